@@ -1,0 +1,6 @@
+import { AppRegistry } from 'react-native';
+
+import { App } from '../src/routes/App';
+
+AppRegistry.registerComponent('main', () => App);
+AppRegistry.runApplication('main', { rootTag: document.getElementById('root') });
