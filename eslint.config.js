@@ -99,6 +99,11 @@ module.exports = defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
+      // These serve the React Compiler, which is not used: three's objects and shared values change in place.
+      'react-hooks/immutability': 'off',
+      'react-hooks/preserve-manual-memoization': 'off',
+      'react-hooks/refs': 'off',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'prefer-const': 'error',
     },
   },
