@@ -1,0 +1,26 @@
+/** The time t in 0..1 of a motion. It changes every frame, so it lives outside React and Redux. */
+export class Playhead {
+  private readonly listeners = new Set<(t: number) => void>();
+  private t: number;
+
+  constructor(t = 0) {
+    this.t = t;
+  }
+
+  get value(): number {
+    return this.t;
+  }
+
+  set(t: number): void {
+    const next = Math.min(1, Math.max(0, t));
+    if (next === this.t) return;
+    this.t = next;
+    this.listeners.forEach((listener) => listener(next));
+  }
+
+  /** Returns the function that ends the subscription. */
+  subscribe(listener: (t: number) => void): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+}

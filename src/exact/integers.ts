@@ -1,0 +1,107 @@
+export const MAX_SAFE = BigInt(Number.MAX_SAFE_INTEGER);
+
+/** Trial division of an integer past 2⁵³ stops at this prime bound, so that no input stalls the app. */
+const TRIAL_BOUND = 30_000;
+
+export const abs = (n: bigint): bigint => (n < 0n ? -n : n);
+
+/** Finishes in doubles as soon as both numbers fit, because BigInt is slow on Hermes. */
+export function gcd(first: bigint, second: bigint): bigint {
+  let a = abs(first);
+  let b = abs(second);
+  while (a > MAX_SAFE || b > MAX_SAFE) {
+    if (b === 0n) return a;
+    const rest = a % b;
+    a = b;
+    b = rest;
+  }
+  let x = Number(a);
+  let y = Number(b);
+  while (y !== 0) {
+    const rest = x % y;
+    x = y;
+    y = rest;
+  }
+  return BigInt(x);
+}
+
+/** The largest integer whose square is at most n. */
+export function floorSqrt(n: bigint): bigint {
+  if (n < 2n) return n;
+  const shift = BigInt(Math.max(0, n.toString(16).length * 2 - 48));
+  let guess = BigInt(Math.ceil(Math.sqrt(Number(n >> (2n * shift)))) + 1) << shift;
+  for (;;) {
+    const next = (guess + n / guess) >> 1n;
+    if (next >= guess) return guess;
+    guess = next;
+  }
+}
+
+/** The square root of a perfect square, else null. */
+export function wholeSqrt(n: bigint): bigint | null {
+  const root = floorSqrt(n);
+  return root * root === n ? root : null;
+}
+
+/** Steps through 2, 3 and the numbers 6k ± 1. */
+const nextDivisor = (p: number): number => (p < 5 ? 2 * p - 1 : p + (p % 6 === 5 ? 2 : 4));
+
+let trialPrimes: bigint[] | undefined;
+
+function sieve(): bigint[] {
+  const struck = new Uint8Array(TRIAL_BOUND);
+  const primes: bigint[] = [];
+  for (let p = 2; p < TRIAL_BOUND; p++) {
+    if (struck[p]) continue;
+    primes.push(BigInt(p));
+    for (let multiple = p * p; multiple < TRIAL_BOUND; multiple += p) struck[multiple] = 1;
+  }
+  return primes;
+}
+
+/** What is left after the divisors up to its cube root is 1, a prime, a prime's square or two distinct primes. */
+function splitSafe(n: number): [bigint, bigint] {
+  let rest = n;
+  let outside = 1;
+  let inside = 1;
+  for (let p = 2; p * p * p <= rest; p = nextDivisor(p)) {
+    if (rest % p !== 0) continue;
+    let count = 0;
+    for (; rest % p === 0; count++) rest /= p;
+    outside *= p ** (count >> 1);
+    if (count & 1) inside *= p;
+  }
+  const root = Math.round(Math.sqrt(rest));
+  return root * root === rest ? [BigInt(outside * root), BigInt(inside)] : [BigInt(outside), BigInt(inside * rest)];
+}
+
+/** Writes a positive n as outside² · inside. Inside is square-free whenever it is below 2⁵³. */
+export function splitSquare(n: bigint): [outside: bigint, inside: bigint] {
+  if (n <= MAX_SAFE) return splitSafe(Number(n));
+  let rest = n;
+  let outside = 1n;
+  let inside = 1n;
+  for (const p of (trialPrimes ??= sieve())) {
+    if (rest % p !== 0n) continue;
+    for (const square = p * p; rest % square === 0n; rest /= square) outside *= p;
+    if (rest % p === 0n) {
+      rest /= p;
+      inside *= p;
+    }
+    if (rest <= MAX_SAFE) {
+      const [restOutside, restInside] = splitSafe(Number(rest));
+      return [outside * restOutside, inside * restInside];
+    }
+  }
+  const root = wholeSqrt(rest);
+  return root === null ? [outside, inside * rest] : [outside * root, inside];
+}
+
+/** n / d as a double, also where n or d alone would overflow one. */
+export function quotient(n: bigint, d: bigint): number {
+  const top = Number(n);
+  const bottom = Number(d);
+  if (Number.isFinite(top) && Number.isFinite(bottom)) return top / bottom;
+  const shift = BigInt(Math.max(n.toString(16).length, d.toString(16).length) * 4 - 1000);
+  return Number(n >> shift) / Number(d >> shift);
+}

@@ -1,0 +1,49 @@
+import type { Vector3 } from 'three';
+import { readMath } from '../../notation/math';
+import { film, lengthLabel, nameLabel, rightAngleMark, segment } from '../figure/parts';
+import type { Parts } from '../figure/types';
+import type { SolidBody } from './types';
+
+const locate = ({ points, guides }: SolidBody, name: string): Vector3 => (points[name] ?? guides?.[name]).toVector3();
+
+/** A segment in the accent colour, with the letter that the formula gives it. */
+export function lengthMark(body: SolidBody, [from, to]: readonly [string, string], letter: string): Parts {
+  const ends = [locate(body, from), locate(body, to)] as const;
+  return {
+    surfaces: [],
+    lines: [segment(...ends, 'accent')],
+    dots: [],
+    labels: [lengthLabel('measured', ...ends, readMath(letter), 'accent')],
+  };
+}
+
+/**
+ * A length with the right triangle that gives it. `corners` names the triangle with its right angle in the middle,
+ * and `measured` is the side in question.
+ */
+export function triangleMark(
+  body: SolidBody,
+  corners: readonly [string, string, string],
+  letter: string,
+  measured: readonly [string, string] = [corners[0], corners[2]],
+): Parts {
+  const [first, corner, last] = corners.map((name) => locate(body, name));
+  const length = lengthMark(body, measured, letter);
+  const inside = first.clone().add(corner).add(last).divideScalar(3);
+  const unlettered = corners.filter((name) => !body.lettered.includes(name));
+  return {
+    surfaces: [film([first, corner, last], 'accentFilm')],
+    lines: [
+      segment(first, corner, 'helper'),
+      segment(corner, last, 'helper'),
+      segment(first, last, 'helper'),
+      rightAngleMark(corner, first, last, 'helper'),
+      ...length.lines,
+    ],
+    dots: unlettered.map((name) => ({ at: locate(body, name), tone: 'helper' })),
+    labels: [
+      ...unlettered.map((name) => nameLabel(name, locate(body, name), 'helper')),
+      { ...length.labels[0], awayFrom: inside },
+    ],
+  };
+}

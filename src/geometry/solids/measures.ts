@@ -1,0 +1,24 @@
+import type { Exact } from '../../exact/Exact';
+import type { Measure } from './types';
+
+export const volume = (formula: string, value: Exact): Measure => ({
+  key: 'volume',
+  name: 'solids.volume',
+  formula: `V = ${formula}`,
+  value,
+});
+
+const area =
+  (key: 'surfaceArea' | 'lateralArea' | 'baseArea', lit: Measure['lit']) =>
+  (formula: string, value: Exact): Measure => ({ key, name: `solids.${key}`, formula: `S = ${formula}`, value, lit });
+
+export const surfaceArea = area('surfaceArea', ['base', 'side']);
+export const lateralArea = area('lateralArea', ['side']);
+export const baseArea = area('baseArea', ['base']);
+
+/** The length of the vector with these perpendicular parts. Each size squares to a rational, so it is exact. */
+export const hypotenuse = (...legs: Exact[]): Exact =>
+  legs
+    .map((leg) => leg.square())
+    .reduce((sum, square) => sum.add(square))
+    .sqrt();

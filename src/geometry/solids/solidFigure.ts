@@ -1,0 +1,78 @@
+import { Vector3 } from 'three';
+import type { Fill } from '../../theme/theme';
+import { frameAround } from '../figure/compose';
+import { levelCircle, nameLabel, segment } from '../figure/parts';
+import type { Figure, Line } from '../figure/types';
+import type { Solid } from './registry';
+import type { Polyhedron, Region, Shape } from './types';
+
+type Body = Pick<Figure, 'surfaces' | 'lines' | 'frame'>;
+type FillOf = (region: Region) => Fill;
+
+function polyhedronBody({ vertices, faces, edges }: Polyhedron, fillOf: FillOf): Body {
+  const at = Object.fromEntries(Object.entries(vertices).map(([name, vertex]) => [name, vertex.toVector3()]));
+  return {
+    surfaces: [
+      {
+        kind: 'polyhedron',
+        faces: faces.map(({ corners, region }) => ({ corners: corners.map((name) => at[name]), fill: fillOf(region) })),
+      },
+    ],
+    lines: edges.map((name) => ({ ...segment(at[name[0]], at[name[1]], 'edge'), name })),
+    frame: frameAround(Object.values(at)),
+  };
+}
+
+const rim = (center: Vector3, radius: number, name: string): Line => ({
+  ...levelCircle(center, radius, 'edge'),
+  name: [name],
+});
+
+function revolvedBody(baseRadius: number, topRadius: number, height: number, fillOf: FillOf): Body {
+  const bottom = new Vector3();
+  const top = new Vector3(0, 0, height);
+  return {
+    surfaces: [{ kind: 'revolved', baseRadius, topRadius, height, sideFill: fillOf('side'), baseFill: fillOf('base') }],
+    lines: [
+      segment(bottom, top, 'fine'),
+      rim(bottom, baseRadius, 'O'),
+      ...(topRadius ? [rim(top, topRadius, 'O1')] : []),
+    ],
+    frame: { center: new Vector3(0, 0, height / 2), radius: Math.hypot(baseRadius, height / 2) },
+  };
+}
+
+function bodyOf(shape: Shape, fillOf: FillOf): Body {
+  if (shape.kind === 'polyhedron') return polyhedronBody(shape, fillOf);
+  const r = shape.r.toNumber();
+  const center = new Vector3();
+  switch (shape.kind) {
+    case 'cylinder':
+      return revolvedBody(r, r, shape.h.toNumber(), fillOf);
+    case 'cone':
+      return revolvedBody(r, 0, shape.h.toNumber(), fillOf);
+    case 'sphere':
+      return {
+        surfaces: [{ kind: 'ball', center, radius: r, fill: fillOf('side') }],
+        lines: [rim(center, r, 'O')],
+        frame: { center, radius: r * 1.1 },
+      };
+    case 'torus':
+      return {
+        surfaces: [{ kind: 'ring', ringRadius: shape.R.toNumber(), tubeRadius: r, fill: fillOf('side') }],
+        lines: [],
+        frame: { center, radius: shape.R.toNumber() + r },
+      };
+  }
+}
+
+/** The closed solid as the textbook draws it, with the faces of the given regions lit. */
+export function solidFigure({ shape, points, lettered }: Solid, lit: readonly Region[] = []): Figure {
+  const labels = lettered.map((name) => nameLabel(name, points[name].toVector3()));
+  const centers = shape.kind === 'polyhedron' ? [] : labels.filter(({ id }) => id[0] === 'O');
+  return {
+    ...bodyOf(shape, (region) => (lit.includes(region) ? 'lit' : 'face')),
+    dots: centers.map(({ at }) => ({ at, tone: 'edge' })),
+    labels,
+  };
+}

@@ -1,0 +1,1 @@
+export const nets = {} as const;

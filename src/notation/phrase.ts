@@ -1,0 +1,27 @@
+import type { TextKey } from '../locales/keys';
+import type { Expr } from './expr';
+import type { Quantity } from './quantity';
+
+/** A sentence without its words: a key of the string table, and what fills each of its {{placeholders}}. */
+export interface Phrase {
+  key: TextKey;
+  values?: Record<string, Expr | Phrase>;
+}
+
+export const phrase = (key: TextKey, values?: Phrase['values']): Phrase => ({ key, values });
+
+/** A named result, such as the area of a section. `id` makes its test id, `measure-<id>`. */
+export interface Finding {
+  id: string;
+  name: Phrase;
+  quantity: Quantity;
+}
+
+/** What a tool has to say about its figure. */
+export interface Report {
+  /** The verdict, such as the section's shape, or why there is no result. */
+  headline?: Phrase;
+  findings: Finding[];
+  notes?: Phrase[];
+  steps?: Phrase[];
+}

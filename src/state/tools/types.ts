@@ -1,0 +1,17 @@
+import type { Show } from '../../geometry/figure/types';
+import type { Solid } from '../../geometry/solids/registry';
+import type { Report } from '../../notation/phrase';
+
+/** What a scene looks like and what is said of it, wherever it is shown. */
+export interface Presentation {
+  show: Show;
+  report: Report;
+}
+
+/** How one tool keeps its state in a scene, and what that state shows. */
+export interface ToolModel<State> {
+  /** Validates a stored `toolState`, which is plain JSON. Throws if it is damaged or does not suit the solid. */
+  read(stored: unknown, solid: Solid): State;
+  initial(solid: Solid): State;
+  present(solid: Solid, state: State): Presentation;
+}

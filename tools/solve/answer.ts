@@ -1,0 +1,15 @@
+import { formulas } from './formulas';
+
+const TOOLS: Record<string, (question: never) => object> = {
+  formulas,
+};
+
+/** Answers one question. One that cannot be answered gets its reason as `error`, and the others go on. */
+export function answer(question: { tool: string }): object {
+  try {
+    if (!Object.keys(TOOLS).includes(question.tool)) throw new RangeError(`Unknown tool: ${question.tool}`);
+    return TOOLS[question.tool](question as never);
+  } catch (error) {
+    return { error: error instanceof Error ? error.message : String(error) };
+  }
+}
