@@ -1,7 +1,9 @@
 import { formulas } from './formulas';
+import { typed } from './typed';
 
 const TOOLS: Record<string, (question: never) => object> = {
   formulas,
+  typed,
 };
 
 /** Answers one question. One that cannot be answered gets its reason as `error`, and the others go on. */

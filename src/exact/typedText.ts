@@ -1,0 +1,60 @@
+/** Zero-width marks, direction marks and the selectors that turn ✔ into an emoji. */
+const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]|[\ufe00-\ufe0f]/g;
+
+/** Full-width, small and mathematical forms. NFKC is kept from the rest, since it would turn 2² into 22. */
+const VARIANTS = /[\ufe50-\ufe6b\uff01-\uff64]|\ud835[\udc00-\udfff]/g;
+
+const VULGAR_FRACTION = /[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+[⁄/][₀-₉]+/g;
+
+const SPELLINGS: [RegExp, string][] = [
+  [/根号下?|根|\\?sqrt|[✓✔⎷]/gi, '√'],
+  [/倍的?|乘以?|[×✕✖∗]/g, '*'],
+  [/[⋅∙•・]/g, '·'],
+  [/除以|[÷⁄∕]/g, '/'],
+  [/[。点]/g, '.'],
+  [/[−‐‑‒–—负]/g, '-'],
+  [/[{[【]/g, '('],
+  [/[}\]】]/g, ')'],
+  [/〇/g, '零'],
+  [/两/g, '二'],
+];
+
+const DIGITS = '零一二三四五六七八九';
+const UNITS: Record<string, number> = { 十: 10, 百: 100, 千: 1000, 万: 10_000 };
+const NUMERAL = /[零一二三四五六七八九十百千万]+/g;
+const PLACE = /(零?)([一二三四五六七八九]?)([十百千万]?)/g;
+
+/** A whole number in Chinese, such as 十二 or 一百零五. Null for 二三 and 一百五, which people read in two ways. */
+function wholeNumber(numeral: string): number | null {
+  if (numeral === '零') return 0;
+  let total = 0;
+  let previous = Infinity;
+  for (const [place, zero, digit, unit] of numeral.matchAll(PLACE)) {
+    if (place === '') continue;
+    const size = UNITS[unit] ?? 1;
+    const skips = total > 0 && size * 10 < previous;
+    if (size >= previous || skips !== (zero !== '') || place === zero) return null;
+    total += (digit ? DIGITS.indexOf(digit) : 1) * size;
+    previous = size;
+  }
+  return total;
+}
+
+/** The figures for a numeral, or the numeral itself where it cannot be read or runs into other figures. */
+function inFigures(numeral: string, at: number, text: string): string {
+  if (/\d/.test(text.charAt(at - 1) + text.charAt(at + numeral.length))) return numeral;
+  if (text[at - 1] !== '.') return String(wholeNumber(numeral) ?? numeral);
+  const places = [...numeral].map((digit) => DIGITS.indexOf(digit));
+  return places.includes(-1) ? numeral : places.join('');
+}
+
+/** The text as it looks: without invisible characters, or spaces at its ends. */
+export const visibleText = (text: string): string => text.replace(INVISIBLE, '').trim();
+
+/** Rewrites the many spellings of a size with figures and . √ * · / ( ) - 分之 又. Whatever it does not know stays. */
+export function canonicalText(visible: string): string {
+  const narrow = visible
+    .replace(VARIANTS, (variant) => variant.normalize('NFKC'))
+    .replace(VULGAR_FRACTION, (fraction) => `(${fraction.normalize('NFKC')})`);
+  return SPELLINGS.reduce((text, [spelling, sign]) => text.replace(spelling, sign), narrow).replace(NUMERAL, inFigures);
+}
