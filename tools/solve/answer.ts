@@ -1,8 +1,10 @@
 import { formulas } from './formulas';
+import { nets } from './nets';
 import { typed } from './typed';
 
 const TOOLS: Record<string, (question: never) => object> = {
   formulas,
+  nets,
   typed,
 };
 
