@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>立体几何</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="./assets/icon/favicon.png" />
     <link rel="stylesheet" href="./web/page.css" />
   </head>
   <body>
