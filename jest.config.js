@@ -31,6 +31,8 @@ const unit = {
   transformIgnorePatterns: ['/node_modules/(?!(three|uuid|pixelmatch)/)'],
 };
 
+const hermes = { ...unit, displayName: 'hermes', testMatch: ['<rootDir>/tests/hermes/*.test.ts'] };
+
 function screens(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
@@ -59,7 +61,7 @@ function screens(platform) {
 }
 
 module.exports = {
-  projects: [unit, screens('ios'), screens('android')],
+  projects: [unit, hermes, screens('ios'), screens('android')],
   testTimeout: 60_000,
   watchman: false,
 };
