@@ -11,6 +11,11 @@ export interface ScreenPoint {
   y: number;
 }
 
+/** A place on the canvas with its depth toward the eye, also in points. */
+export interface Projected extends ScreenPoint {
+  z: number;
+}
+
 /** In the oblique drawing a unit of depth moves a point this far to the right, and as far up. */
 const OBLIQUE_SHIFT = Math.SQRT2 / 4;
 
@@ -55,14 +60,33 @@ export class View {
     return this.origin.y - along * this.scale;
   }
 
-  /** How far toward the eye the point lies, in points of the canvas. */
   depth(point: Vector3): number {
-    const { center, towardEye: eye } = this;
-    return ((point.x - center.x) * eye.x + (point.y - center.y) * eye.y + (point.z - center.z) * eye.z) * this.scale;
+    return this.projectAll([point])[0].z;
   }
 
   project(point: Vector3): ScreenPoint {
     return { x: this.x(point), y: this.y(point) };
+  }
+
+  /** Projects many points at once, each with its depth. */
+  projectAll(points: readonly Vector3[]): Projected[] {
+    const { center, origin, scale } = this;
+    const { x: rx, y: ry, z: rz } = this.right;
+    const { x: ux, y: uy, z: uz } = this.up;
+    const { x: ex, y: ey, z: ez } = this.towardEye;
+    const projected: Projected[] = [];
+    for (let i = 0; i < points.length; i++) {
+      const point = points[i];
+      const x = (point.x - center.x) * scale;
+      const y = (point.y - center.y) * scale;
+      const z = (point.z - center.z) * scale;
+      projected[i] = {
+        x: origin.x + x * rx + y * ry + z * rz,
+        y: origin.y - x * ux - y * uy - z * uz,
+        z: x * ex + y * ey + z * ez,
+      };
+    }
+    return projected;
   }
 
   /** The model's point under a place on the canvas, at the centre's depth. Its line of sight runs along `towardEye`. */

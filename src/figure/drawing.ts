@@ -62,6 +62,6 @@ export interface Drawing extends CanvasSize {
   spots: Spot[];
   letterings: Lettering[];
   view: View;
-  /** The names of the lines that are hidden for most of their length. */
+  /** The names of the lines that have a hidden part. */
   hiddenNames: (readonly string[])[];
 }

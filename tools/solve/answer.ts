@@ -1,11 +1,15 @@
 import { formulas } from './formulas';
+import { hidden } from './hidden';
 import { nets } from './nets';
 import { typed } from './typed';
+import { unfolding } from './unfolding';
 
 const TOOLS: Record<string, (question: never) => object> = {
   formulas,
+  hidden,
   nets,
   typed,
+  unfolding,
 };
 
 /** Answers one question. One that cannot be answered gets its reason as `error`, and the others go on. */

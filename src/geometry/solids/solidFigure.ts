@@ -69,10 +69,11 @@ function bodyOf(shape: Shape, fillOf: FillOf): Body {
 /** The closed solid as the textbook draws it, with the faces of the given regions lit. */
 export function solidFigure({ shape, points, lettered }: Solid, lit: readonly Region[] = []): Figure {
   const labels = lettered.map((name) => nameLabel(name, points[name].toVector3()));
-  const centers = shape.kind === 'polyhedron' ? [] : labels.filter(({ id }) => id[0] === 'O');
+  // Edges show where a vertex is. A centre needs a dot, and so does an apex seen from above.
+  const dotted = shape.kind === 'polyhedron' ? [] : labels;
   return {
     ...bodyOf(shape, (region) => (lit.includes(region) ? 'lit' : 'face')),
-    dots: centers.map(({ at }) => ({ at, tone: 'edge' })),
+    dots: dotted.map(({ id, at }) => ({ at, tone: 'edge', size: id[0] === 'O' ? 1 : 0.6 })),
     labels,
   };
 }

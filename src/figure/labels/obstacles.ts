@@ -1,0 +1,87 @@
+import type { Stroke } from '../drawing';
+
+const TURN = 2 * Math.PI;
+/** A line that passes this close to a point runs through it. */
+const TOUCHING = 1.5;
+
+/** The straight pieces of the strokes within `reach` of a point, as x1, y1, x2, y2 measured from that point. */
+export function piecesNear(strokes: readonly Stroke[], x: number, y: number, reach: number): number[] {
+  const pieces: number[] = [];
+  for (let s = 0; s < strokes.length; s++) {
+    const { points } = strokes[s];
+    let x1 = points[0] - x;
+    let y1 = points[1] - y;
+    for (let i = 2; i < points.length; i += 2) {
+      const x2 = points[i] - x;
+      const y2 = points[i + 1] - y;
+      const apart =
+        (x1 > reach && x2 > reach) ||
+        (x1 < -reach && x2 < -reach) ||
+        (y1 > reach && y2 > reach) ||
+        (y1 < -reach && y2 < -reach);
+      if (!apart) pieces.push(x1, y1, x2, y2);
+      x1 = x2;
+      y1 = y2;
+    }
+  }
+  return pieces;
+}
+
+/** How many of the pieces enter the box with this centre and these half sizes. */
+export function crossings(
+  pieces: readonly number[],
+  x: number,
+  y: number,
+  halfWidth: number,
+  halfHeight: number,
+): number {
+  let count = 0;
+  for (let i = 0; i < pieces.length; i += 4) {
+    const x1 = pieces[i] - x;
+    const y1 = pieces[i + 1] - y;
+    const x2 = pieces[i + 2] - x;
+    const y2 = pieces[i + 3] - y;
+    if ((x1 > halfWidth && x2 > halfWidth) || (x1 < -halfWidth && x2 < -halfWidth)) continue;
+    if ((y1 > halfHeight && y2 > halfHeight) || (y1 < -halfHeight && y2 < -halfHeight)) continue;
+    if (Math.abs(x1 * y2 - x2 * y1) <= halfWidth * Math.abs(y2 - y1) + halfHeight * Math.abs(x2 - x1)) count++;
+  }
+  return count;
+}
+
+/** The directions in which the pieces leave their point, in order. */
+function spokes(pieces: readonly number[]): number[] {
+  const angles: number[] = [];
+  const close = TOUCHING * TOUCHING;
+  for (let i = 0; i < pieces.length; i += 4) {
+    const x1 = pieces[i];
+    const y1 = pieces[i + 1];
+    const x2 = pieces[i + 2];
+    const y2 = pieces[i + 3];
+    const startsHere = x1 * x1 + y1 * y1 < close;
+    const endsHere = x2 * x2 + y2 * y2 < close;
+    const passes = x1 * x2 + y1 * y2 < 0 && (x1 * y2 - x2 * y1) ** 2 < close * ((x2 - x1) ** 2 + (y2 - y1) ** 2);
+    if (!startsHere && (endsHere || passes)) angles.push(Math.atan2(y1, x1));
+    if (!endsHere && (startsHere || passes)) angles.push(Math.atan2(y2, x2));
+  }
+  return angles.sort((a, b) => a - b);
+}
+
+/**
+ * The middle of the best gap between the lines that meet at a point: a wide one, that opens toward `outward`, and
+ * where it is close the one that the label was in.
+ */
+export function freeDirection(pieces: readonly number[], outward: number, before: number | undefined): number {
+  const angles = spokes(pieces);
+  let best = outward;
+  let bestScore = -Infinity;
+  for (let i = 0; i < angles.length; i++) {
+    const width = (i + 1 < angles.length ? angles[i + 1] : angles[0] + TURN) - angles[i];
+    const middle = angles[i] + width / 2;
+    const held = before !== undefined && Math.cos(before - middle) > Math.cos(width / 2);
+    const score = width + 0.3 * Math.cos(middle - outward) + (held ? 0.5 : 0);
+    if (score <= bestScore) continue;
+    best = middle;
+    bestScore = score;
+  }
+  return best;
+}
