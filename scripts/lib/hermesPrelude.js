@@ -1,5 +1,4 @@
 // What a phone has and the command-line Hermes lacks. This is not transpiled.
-/* global print */
 
 globalThis.nativeLoggingHook = (text) => print(text);
 globalThis.performance = { now: Date.now };
