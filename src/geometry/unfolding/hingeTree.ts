@@ -1,0 +1,38 @@
+import type { Face } from '../solids/types';
+
+/** A face of a net, and the index of the earlier one that it hangs from. */
+export interface Branch {
+  face: Face;
+  parent: number | null;
+}
+
+const runsAlong = ({ corners }: Face, from: string, to: string): boolean =>
+  corners.some((corner, i) => corner === from && corners[(i + 1) % corners.length] === to);
+
+/**
+ * The textbook's net. With one base, the sides hang from it like petals. With two, the sides make one strip, whose
+ * length is the base's perimeter, and both bases hang from the front side. Neither layout can overlap itself.
+ */
+export function hingeTree(faces: readonly Face[]): Branch[] {
+  const bases = faces.filter(({ region }) => region === 'base');
+  const root = bases.length === 1 ? bases[0] : faces.filter(({ region }) => region === 'side')[0];
+  const tree: Branch[] = [{ face: root, parent: null }];
+  for (let parent = 0; parent < tree.length; parent++) {
+    const { corners, region } = tree[parent].face;
+    if (parent > 0 && region === 'base') continue;
+    corners.forEach((corner, i) => {
+      const face = faces.find((each) => runsAlong(each, corners[(i + 1) % corners.length], corner));
+      if (face && !tree.some((branch) => branch.face === face)) tree.push({ face, parent });
+    });
+  }
+  return tree;
+}
+
+/** The indexes of the moving faces in the order in which they open: lids from the top down, then sides, outermost first. */
+export function openingOrder(tree: readonly Branch[]): number[] {
+  const moving = tree.map((_, i) => i).slice(1);
+  const lids = moving.filter((i) => tree[i].face.region === 'base').reverse();
+  const sidesOn = (parent: number): number[] =>
+    moving.filter((i) => tree[i].parent === parent && !lids.includes(i)).flatMap((i) => [...sidesOn(i), i]);
+  return [...lids, ...sidesOn(0)];
+}

@@ -1,0 +1,50 @@
+import type { Vector3 } from 'three';
+import type { Label, Line } from '../figure/types';
+import type { Region } from '../solids/types';
+import { along, type Spine } from './bending';
+import { fillsOf, type Opened } from './opening';
+
+/** A rim is drawn as this many straight pieces, which lose under 0.3% of any length or area. */
+export const STRIPS = 48;
+
+/** Every so many points of a rim are enough to keep it in frame. */
+export const spanning = (rim: readonly Vector3[]): Vector3[] => rim.filter((_, i) => i % 4 === 0);
+
+/** The turns of a rim's points, from one cut edge to the other. */
+export const TURNS = Array.from({ length: STRIPS + 1 }, (_, i) => Math.PI * ((2 * i) / STRIPS - 1));
+
+const CIRCLE = TURNS.map((turn) => [Math.sin(turn), 1 - Math.cos(turn)]);
+
+/** A round base that hangs from one point of the side's rim. */
+export interface Lid {
+  name: Pick<Label, 'id' | 'text'>;
+  hinge: Vector3;
+  radius: number;
+  /** 1 for a top, which opens upward, and −1 for a bottom. */
+  way: 1 | -1;
+  /** The angle through which it opens. */
+  swing: number;
+}
+
+/** The lid when it has opened by the share `open` of its swing. */
+export function lidAt(spine: Spine, lid: Lid, open: number, lit: readonly Region[]): Opened {
+  const { name, hinge, radius, way, swing } = lid;
+  const left = swing * (1 - open);
+  const toCenter = along(spine, 0, way * radius * Math.cos(left), -radius * Math.sin(left));
+  const place = (x: number, y: number) =>
+    hinge
+      .clone()
+      .addScaledVector(spine.across, x * radius)
+      .addScaledVector(toCenter, y);
+  const points = CIRCLE.map(([x, y]) => place(x, y));
+  const corners = way > 0 ? points.slice(1) : points.slice(1).reverse();
+  const rim: Line = { points, tone: 'edge' };
+  const center = place(0, 1);
+  return {
+    surfaces: [{ kind: 'panel', corners, ...fillsOf('base', lit) }],
+    lines: [rim],
+    dots: [{ at: center, tone: 'edge' }],
+    labels: [{ ...name, at: center, tone: 'edge', role: 'name' }],
+    hull: spanning(corners),
+  };
+}

@@ -1,0 +1,59 @@
+import { MathUtils, Triangle, Vector3 } from 'three';
+import { points } from '../../notation/expr';
+import { viewFrom } from '../figure/compose';
+import type { Label, Pose } from '../figure/types';
+import type { Polyhedron, Region } from '../solids/types';
+import { hinged, inTurn, together, type Flap } from './hinges';
+import { hingeTree, openingOrder, type Branch } from './hingeTree';
+import { netDimensions } from './netDimensions';
+import { fillsOf, type Unfolding } from './opening';
+
+const Z_AXIS = new Vector3(0, 0, 1);
+
+/** Each copy of a vertex in the net. Faces that are hinged together share the copies at their hinge's ends. */
+function vertexCopies(tree: readonly Branch[]) {
+  const counts: Record<string, number> = {};
+  return tree.flatMap(({ face, parent }, flap) =>
+    face.corners.flatMap((name, corner) => {
+      if (parent !== null && tree[parent].face.corners.includes(name)) return [];
+      counts[name] = (counts[name] ?? 0) + 1;
+      return { id: counts[name] === 1 ? name : `${name}#${counts[name]}`, text: points(name), flap, corner };
+    }),
+  );
+}
+
+/** Opens a convex polyhedron face by face. */
+export function polyhedronNet(shape: Polyhedron, pose: Pose, lit: readonly Region[]): Unfolding {
+  const tree = hingeTree(shape.faces);
+  const order = openingOrder(tree);
+  const places = Object.fromEntries(Object.entries(shape.vertices).map(([name, at]) => [name, at.toVector3()]));
+  const polygons = tree.map(({ face }) => face.corners.map((name) => places[name]));
+  const normals = polygons.map(([a, b, c]) => Triangle.getNormal(a, b, c, new Vector3()));
+  const flaps = tree.map(({ face, parent }, i): Flap => {
+    const flap = { corners: polygons[i], ...fillsOf(face.region, lit) };
+    if (parent === null) return flap;
+    const angle = normals[i].angleTo(normals[parent]);
+    return { ...flap, hinge: { parent, angle, span: inTurn(order.indexOf(i), order.length) } };
+  });
+  const move = hinged(flaps);
+  const copies = vertexCopies(tree);
+
+  // A net that opens on the table is seen from above, and one that opens from the front face is seen from the front.
+  const onTable = tree[0].face.region === 'base';
+  const front = MathUtils.degToRad(pose.front ?? pose.azimuth);
+  const up = onTable ? new Vector3(-Math.cos(front), -Math.sin(front), 0) : Z_AXIS;
+
+  return {
+    at(t) {
+      const { panels, lines } = move(t);
+      const labels: Label[] = [];
+      for (const { id, text, flap, corner } of copies) {
+        const at = panels[flap].corners[corner];
+        if (!labels.some((label) => together(label.at, at))) labels.push({ id, at, text, tone: 'edge', role: 'name' });
+      }
+      return { surfaces: panels, lines, dots: [], labels, hull: labels.map(({ at }) => at) };
+    },
+    dimensions: () => netDimensions(shape, tree, move(1), up),
+    endView: viewFrom(onTable ? Z_AXIS : normals[0], up),
+  };
+}

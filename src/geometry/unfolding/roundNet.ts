@@ -1,0 +1,68 @@
+import { points as named } from '../../notation/expr';
+import { joinParts, viewFrom } from '../figure/compose';
+import { segment } from '../figure/parts';
+import type { Label, Line, Sheet } from '../figure/types';
+import type { Region, Shape } from '../solids/types';
+import { bentCone, bentCylinder, spineAt, type BentSide } from './bending';
+import { progress, type Span } from './hinges';
+import { lidAt, spanning, STRIPS, TURNS, type Lid } from './lid';
+import { fillsOf, type Unfolding } from './opening';
+import { coneDimensions, cylinderDimensions } from './roundDimensions';
+
+export type RoundShape = Extract<Shape, { kind: 'cylinder' | 'cone' }>;
+
+export interface RoundNet extends Unfolding {
+  /** Where each place on the side is at time t. */
+  sideAt(t: number): BentSide;
+}
+
+const LIDS: Span = [0, 0.4];
+const SIDE: Span = [0.25, 1];
+
+const TOP = STRIPS + 1;
+const strips = (facet: (i: number) => number[]) => Array.from({ length: STRIPS }, (_, i) => facet(i));
+const QUADS = strips((i) => [i, i + 1, TOP + i + 1, TOP + i]);
+const WEDGES = strips((i) => [i, i + 1, TOP]);
+
+const nameOf = (id: string) => ({ id, text: named(id) });
+
+/** Unrolls a cylinder or cone about its generatrix at the azimuth `facing`, in radians. The cut is opposite that. */
+export function roundNet(shape: RoundShape, facing: number, lit: readonly Region[]): RoundNet {
+  const [r, h] = [shape.r.toNumber(), shape.h.toNumber()];
+  const pointed = shape.kind === 'cone';
+  const lean = pointed ? Math.atan2(r, h) : 0;
+  const spine = spineAt(facing, r, lean);
+  const sideAt = (t: number) => (pointed ? bentCone : bentCylinder)(spine, r, h, 1 - progress(t, SIDE));
+
+  const head = sideAt(0).point(0, 1);
+  const lids: Lid[] = [{ name: nameOf('O'), hinge: spine.foot, radius: r, way: -1, swing: Math.PI / 2 + lean }];
+  if (!pointed) lids.push({ name: nameOf('O1'), hinge: head, radius: r, way: 1, swing: Math.PI / 2 });
+  const apex: Label[] = pointed ? [{ ...nameOf('P'), at: head, tone: 'edge', role: 'name' }] : [];
+
+  return {
+    sideAt,
+    at(t) {
+      const side = sideAt(t);
+      const bottom = TURNS.map((turn) => side.point(turn, 0));
+      const top = pointed ? [head] : TURNS.map((turn) => side.point(turn, 1));
+      const normals = TURNS.map(side.normal);
+      const sheet: Sheet = {
+        kind: 'sheet',
+        points: bottom.concat(top),
+        normals: normals.concat(pointed ? [spine.out] : normals),
+        facets: pointed ? WEDGES : QUADS,
+        ...fillsOf('side', lit),
+      };
+      const lines: Line[] = [{ points: bottom, tone: 'edge' }, segment(bottom[0], top[0], 'edge')];
+      if (t > SIDE[0]) lines.push(segment(bottom[STRIPS], top[top.length - 1], 'edge'));
+      if (!pointed) lines.push({ points: top, tone: 'edge' });
+      const opened = lids.map((lid) => lidAt(spine, lid, progress(t, LIDS), lit));
+      return {
+        ...joinParts({ surfaces: [sheet], lines, labels: apex }, ...opened),
+        hull: spanning(bottom).concat(spanning(top), ...opened.map(({ hull }) => hull)),
+      };
+    },
+    dimensions: () => (pointed ? coneDimensions : cylinderDimensions)(shape, spine, sideAt(1)),
+    endView: viewFrom(spine.out, spine.up),
+  };
+}

@@ -1,0 +1,192 @@
+import fc from 'fast-check';
+import { Vector3 } from 'three';
+import { cameraAt, homeCamera, viewOf } from '../../../src/figure/camera';
+import { initialParams, solidOf, type Params } from '../../../src/geometry/solids/params';
+import { SOLIDS, type SolidType } from '../../../src/geometry/solids/registry';
+import { solidFigure } from '../../../src/geometry/solids/solidFigure';
+import type { Region } from '../../../src/geometry/solids/types';
+import { GORE_COUNTS, unfoldingShow, type GoreCount } from '../../../src/geometry/unfolding/unfold';
+import { plainText } from '../../../src/notation/plainText';
+import { trianglesOf } from '../../../tools/solve/triangles';
+import { unfolding } from '../../../tools/solve/unfolding';
+import { areaOf, clashes, pieces, sideLengths, sizeOf, volumeOf, type Mesh } from '../../support/meshes';
+
+const { PI, sqrt, hypot } = Math;
+
+type Truth = (sizes: Record<string, number>) => [area: number, volume: number];
+
+const TRUTHS: Record<Exclude<SolidType, 'torus'>, Truth> = {
+  cube: ({ a }) => [6 * a * a, a ** 3],
+  cuboid: ({ a, b, c }) => [2 * (a * b + b * c + a * c), a * b * c],
+  tetrahedron: ({ a }) => [sqrt(3) * a * a, a ** 3 / sqrt(72)],
+  pyramid: ({ a, h }) => [a * a + 2 * a * hypot(h, a / 2), (a * a * h) / 3],
+  prism: ({ a, h }) => [(sqrt(3) * a * a) / 2 + 3 * a * h, (sqrt(3) * a * a * h) / 4],
+  cylinder: ({ r, h }) => [2 * PI * r * (r + h), PI * r * r * h],
+  cone: ({ r, h }) => [PI * r * (r + hypot(r, h)), (PI * r * r * h) / 3],
+  sphere: ({ r }) => [4 * PI * r * r, (4 * PI * r ** 3) / 3],
+};
+const TOLERANCES: Partial<Record<SolidType, number>> = { cylinder: 0.01, cone: 0.01, sphere: 0.05 };
+
+const size = fc
+  .oneof(
+    fc.constantFrom(0.1, 100),
+    fc.integer({ min: 1, max: 80 }).map((n) => n / 10),
+  )
+  .map(String);
+const time = fc.integer({ min: 1, max: 999 }).map((n) => n / 1000);
+
+function showOf(type: SolidType, params = initialParams(type), gores: GoreCount = 12, lit: Region[] = []) {
+  const solid = solidOf(type, params);
+  return unfoldingShow(solid, { lit, gores, closed: solidFigure(solid, lit) });
+}
+
+const error = (value: number, truth: number) => Math.abs(value / truth - 1);
+
+describe.each(Object.keys(TRUTHS) as (keyof typeof TRUTHS)[])('unfolding a %s', (solid) => {
+  const tolerance = TOLERANCES[solid] ?? 1e-9;
+  const round = solid in TOLERANCES;
+
+  function always(check: (meshAt: (t: number) => Mesh, t: number, params: Params, gores: GoreCount) => void) {
+    const sizes = fc.record(Object.fromEntries(SOLIDS[solid].fields.map(({ key }) => [key, size])));
+    const property = fc.property(sizes, time, fc.constantFrom(...GORE_COUNTS), (params, t, gores) => {
+      const meshAt = (at: number) =>
+        unfolding({ solid, params, t: at, gores }).triangles.map((face) => face.map((p) => new Vector3(...p)));
+      check(meshAt, t, params, gores);
+    });
+    fc.assert(property, { seed: 3, numRuns: round ? 12 : 60 });
+  }
+
+  const truthOf = (params: Params) =>
+    TRUTHS[solid](Object.fromEntries(Object.entries(params).map(([key, text]) => [key, Number(text)])));
+
+  it('starts as the solid, with its outside out', () =>
+    always((meshAt, _, params) => {
+      expect(error(volumeOf(meshAt(0)), truthOf(params)[1])).toBeLessThan(tolerance);
+    }));
+
+  it('keeps its area', () =>
+    always((meshAt, t, params) => {
+      for (const at of [0, t, 1]) expect(error(areaOf(meshAt(at)), truthOf(params)[0])).toBeLessThan(tolerance);
+    }));
+
+  if (solid !== 'sphere') {
+    it('keeps every length', () =>
+      always((meshAt, t) => {
+        const closed = sideLengths(meshAt(0));
+        const errors = sideLengths(meshAt(t)).map((length, i) => error(length, closed[i]));
+        expect(Math.max(...errors)).toBeLessThan(tolerance);
+      }));
+  }
+
+  it('stays in one piece, and no face passes through another', () =>
+    always((meshAt, t) => {
+      expect(pieces(meshAt(t), round ? 1 : 2)).toBe(1);
+      expect(clashes(meshAt(t))).toBe(0);
+    }));
+
+  it('ends flat, without overlap, and facing the camera', () =>
+    always((meshAt, _, params) => {
+      const net = meshAt(1);
+      const { endView } = showOf(solid, params).motion!;
+      const depths = net.flat().map((at) => at.clone().applyQuaternion(endView!).z);
+      expect(Math.max(...depths) - Math.min(...depths)).toBeLessThan(sizeOf(net) * 1e-9);
+      expect(clashes(net)).toBe(0);
+    }));
+
+  it('moves without jumps', () =>
+    always((meshAt, t) => {
+      const reach = sizeOf(meshAt(1));
+      for (const at of [0, t, 0.9595]) {
+        const after = meshAt(at + 0.001).flat();
+        const steps = meshAt(at)
+          .flat()
+          .map((point, i) => point.distanceTo(after[i]));
+        expect(Math.max(...steps)).toBeLessThan(reach * 0.02);
+      }
+    }));
+
+  it('is drawn with the triangles that solve gives, and stays on the canvas', () =>
+    always((meshAt, t, params, gores) => {
+      const show = showOf(solid, params, gores);
+      const { surfaces, frame } = show.at(t);
+      expect(JSON.stringify(trianglesOf(surfaces))).toBe(JSON.stringify(meshAt(t)));
+      const view = viewOf(frame, cameraAt(show, homeCamera(show.pose), t), { width: 320, height: 320 });
+      const offsets = meshAt(t)
+        .flat()
+        .flatMap((at) => [view.x(at) - 160, view.y(at) - 160].map(Math.abs));
+      expect(Math.max(...offsets)).toBeLessThan(160);
+    }));
+
+  it('starts to move from the framing of the closed solid', () =>
+    always((_, __, params) => {
+      const show = showOf(solid, params);
+      const [closed, moved] = [0, 1e-4].map((t) =>
+        viewOf(show.at(t).frame, homeCamera(show.pose), { width: 390, height: 400 }),
+      );
+      expect(error(moved.scale, closed.scale)).toBeLessThan(1e-3);
+      expect(moved.center.distanceTo(closed.center) * closed.scale).toBeLessThan(0.1);
+    }));
+});
+
+const texts = (type: SolidType, params: Params, role: string, t = 1) =>
+  showOf(type, params)
+    .at(t)
+    .labels.filter((label) => label.role === role)
+    .map(({ text }) => plainText(text))
+    .sort();
+
+describe('the flat net', () => {
+  it('letters each copy of a vertex, once it has split', () => {
+    expect(texts('pyramid', { a: '2', h: '2' }, 'name', 1e-9)).toEqual([...'ABCDP']);
+    expect(texts('pyramid', { a: '2', h: '2' }, 'name')).toEqual([...'ABCDPPPP']);
+    expect(texts('cube', { a: '2' }, 'name')).toHaveLength(14);
+  });
+
+  it('has five folds and fourteen cut edges for a cube', () => {
+    const tones = showOf('cube')
+      .at(1)
+      .lines.map(({ tone }) => tone);
+    expect(tones.filter((tone) => tone === 'fold')).toHaveLength(5);
+    expect(tones.filter((tone) => tone === 'edge')).toHaveLength(14);
+  });
+
+  it.each<[SolidType, Params, string[]]>([
+    ['cuboid', { a: '4', b: '√2', c: '1/2' }, ['1/2', '4', '√2']],
+    ['pyramid', { a: '2', h: '2' }, ['2', '√5', '√6']],
+    ['prism', { a: '2', h: '5' }, ['2', '5', '√3']],
+    ['cylinder', { r: '3/2', h: '2' }, ['2πr = 3π', 'h = 2', 'r = 3/2']],
+    ['cone', { r: '4', h: '3' }, ['2πr = 8π', 'l = 5', 'r = 4', 'θ = 288°']],
+    ['sphere', { r: '2' }, ['2πr = 4π', 'πr = 2π']],
+  ])('of a %s carries its exact dimensions', (type, params, expected) => {
+    expect([...new Set(texts(type, params, 'value'))]).toEqual(expected);
+  });
+
+  it.each<[SolidType, Region, number]>([
+    ['prism', 'side', 12],
+    ['prism', 'base', 2 * sqrt(3)],
+    ['cylinder', 'side', 4 * PI],
+    ['cone', 'base', 4 * PI],
+  ])('of a %s lights its %s', (type, region, area) => {
+    const { surfaces } = showOf(type, initialParams(type), 12, [region]).at(1);
+    const lit = surfaces.filter((surface) => 'fill' in surface && surface.fill === 'lit');
+    expect(error(areaOf(trianglesOf(lit)), area)).toBeLessThan(0.01);
+  });
+});
+
+it.each(GORE_COUNTS)('starts %i gores on the sphere', (gores) => {
+  const { triangles } = unfolding({ solid: 'sphere', params: { r: '3' }, t: 0, gores });
+  expect(Math.max(...triangles.flat().map((point) => error(hypot(...point), 3)))).toBeLessThan(1e-12);
+});
+
+it('gives the torus no motion', () => {
+  expect(showOf('torus').motion).toBeUndefined();
+  expect(() => unfolding({ solid: 'torus', params: initialParams('torus'), t: 0.5 })).toThrow('cannot be laid flat');
+});
+
+it('can tell a clash', () => {
+  const face = (...xyz: number[]) => [0, 3, 6].map((i) => new Vector3().fromArray(xyz, i));
+  const floor = face(0, 0, 0, 4, 0, 0, 0, 4, 0);
+  expect(clashes([floor, face(1, 1, -1, 1, 1, 1, 2, 1, 1)])).toBe(1);
+  expect(clashes([floor, face(1, 1, 0, 5, 1, 0, 1, 5, 0)])).toBe(1);
+  expect(clashes([floor, face(4, 0, 0, 0, 4, 0, 4, 4, 0)])).toBe(0);
+});
