@@ -1,0 +1,16 @@
+import { lazy, Suspense } from 'react';
+import { View } from 'react-native';
+import type { Drawing } from '../figure/drawing';
+
+const PaintedDrawing = lazy(() => import('./SkiaView/PaintedDrawing'));
+
+/** A drawing at its own size, on a transparent ground. It keeps its place while a browser fetches Skia. */
+export function FlatPicture({ drawing }: { drawing: Drawing }) {
+  return (
+    <View style={{ width: drawing.width, height: drawing.height, pointerEvents: 'none' }}>
+      <Suspense>
+        <PaintedDrawing drawing={drawing} />
+      </Suspense>
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+/** The device has no room for a picture of the size asked for. */
+export class PictureTooLarge extends Error {}

@@ -1,0 +1,80 @@
+import { BlendMode, Skia, VertexMode, type SkCanvas, type SkPaint, type SkPath } from '@shopify/react-native-skia';
+import type { Drawing, Lettering, Shading, Stroke } from '../../figure/drawing';
+import { GLYPHS } from '../../notation/glyphs';
+import { fillPaint, linePaint } from './paints';
+import { scoped } from './scope';
+
+/** Skia's indices have 16 bits, and in a browser it copies a mesh's colours in quadratic time. */
+const INDICES_PER_MESH = 3 * 128;
+
+function paintShading(canvas: SkCanvas, { points, colors, indices }: Shading, paint: SkPaint): void {
+  paint.setColor(Skia.Color('white'));
+  for (let start = 0; start < indices.length; start += INDICES_PER_MESH) {
+    const places = new Map<number, number>();
+    const order = indices.slice(start, start + INDICES_PER_MESH).map((corner) => {
+      if (!places.has(corner)) places.set(corner, places.size);
+      return places.get(corner)!;
+    });
+    const corners = [...places.keys()];
+    const mesh = Skia.MakeVertices(
+      VertexMode.Triangles,
+      corners.map((i) => ({ x: points[2 * i], y: points[2 * i + 1] })),
+      null,
+      corners.map((i) => new Float32Array(colors.slice(4 * i, 4 * i + 4))),
+      order,
+    );
+    canvas.drawVertices(mesh, BlendMode.Modulate, paint);
+    mesh.dispose();
+  }
+}
+
+function paintStroke(canvas: SkCanvas, { points, color, width, dash }: Stroke, paint: SkPaint): void {
+  scoped((own) => {
+    const line = own(Skia.PathBuilder.Make()).moveTo(points[0], points[1]);
+    for (let i = 2; i < points.length; i += 2) line.lineTo(points[i], points[i + 1]);
+    paint.setColor(Skia.Color(color));
+    paint.setStrokeWidth(width);
+    paint.setPathEffect(dash && own(Skia.PathEffect.MakeDash([dash.on, dash.off], dash.phase)));
+    canvas.drawPath(own(line.build()), paint);
+    paint.setPathEffect(null);
+  });
+}
+
+/** Kept for good: the glyph table is small. */
+const outlines = new Map<string, SkPath>();
+
+function outlineOf(id: string): SkPath {
+  if (!outlines.has(id)) outlines.set(id, Skia.Path.MakeFromSVGString(GLYPHS[id].path)!);
+  return outlines.get(id)!;
+}
+
+function paintLettering(canvas: SkCanvas, { box, x, y, size, color }: Lettering, fill: SkPaint, line: SkPaint): void {
+  fill.setColor(Skia.Color(color));
+  line.setColor(Skia.Color(color));
+  for (const glyph of box.glyphs) {
+    canvas.save();
+    canvas.translate(x + glyph.x * size, y + glyph.y * size);
+    canvas.scale(glyph.scaleX * size, glyph.scaleY * size);
+    canvas.drawPath(outlineOf(glyph.id), fill);
+    canvas.restore();
+  }
+  for (const rule of box.rules) {
+    line.setStrokeWidth(rule.thickness * size);
+    canvas.drawLine(x + rule.x1 * size, y + rule.y1 * size, x + rule.x2 * size, y + rule.y2 * size, line);
+  }
+}
+
+/** Paints a drawing in its own points. The caller scales the canvas and paints the ground. */
+export function paintDrawing(canvas: SkCanvas, drawing: Drawing): void {
+  scoped((own) => {
+    const fill = own(fillPaint());
+    const line = own(linePaint());
+    paintShading(canvas, drawing.shading, fill);
+    for (const stroke of drawing.strokes) paintStroke(canvas, stroke, line);
+    for (const { x, y, radius, color } of drawing.spots) {
+      fill.setColor(Skia.Color(color));
+      canvas.drawCircle(x, y, radius, fill);
+    }
+    for (const lettering of drawing.letterings) paintLettering(canvas, lettering, fill, line);
+  });
+}
