@@ -26,14 +26,14 @@ interface Division {
   share: Exact;
 }
 
-const DIVISION = /^(\w+)-(\w+)@(\d{1,6})(?:\/([1-9]\d{0,5}))?$/;
+const DIVISION = /^(\w+)-(\w+)@(\d+)(?:\/([1-9]\d*))?$/;
 
 /** O, P, R, S and V are left out: they stand for centres, the apex, radii, areas and volumes. */
 const NEW_LETTERS = [...'EFGHMNQKLTIJUWXYZ'];
 
 function divisionOf(ref: PointRef): Division | null {
   const match = DIVISION.exec(ref);
-  return match && { from: match[1], to: match[2], share: Exact.ratio(Number(match[3]), Number(match[4] ?? 1)) };
+  return match && { from: match[1], to: match[2], share: Exact.ratio(BigInt(match[3]), BigInt(match[4] ?? 1)) };
 }
 
 export function isPointOf(solid: Solid, ref: PointRef): boolean {

@@ -10,6 +10,7 @@ export const colors = {
   quiet: '#5C5F63',
   /** Whatever is being measured. */
   accent: '#B93A26',
+  accentPressed: '#8F2B1B',
   accentWash: '#FBEBE5',
   /** Constructions that lead to it. */
   helper: '#1F5FA6',
@@ -39,6 +40,8 @@ export const tones = {
   accent: { color: colors.accent, width: 2.2 },
   accentFine: { color: colors.accent, width: 1.2 },
   helper: { color: colors.helper, width: 1.3 },
+  /** The border of a cutting plane. */
+  plane: { color: '#8FB0D6', width: 1 },
 } as const;
 
 /** Colour and opacity of each kind of surface in a figure. */
@@ -52,6 +55,7 @@ export const fills = {
   pairC: { color: '#B9E0C6', opacity: 1 },
   accentFilm: { color: colors.accent, opacity: 0.2 },
   helperFilm: { color: colors.helper, opacity: 0.12 },
+  planeFilm: { color: colors.helper, opacity: 0.07 },
 } as const;
 
 /** Sizes in a figure, in points. */

@@ -1,4 +1,5 @@
 import { formulas } from './formulas';
+import { sections } from './sections';
 import { hidden } from './hidden';
 import { nets } from './nets';
 import { typed } from './typed';
@@ -6,6 +7,7 @@ import { unfolding } from './unfolding';
 
 const TOOLS: Record<string, (question: never) => object> = {
   formulas,
+  sections,
   hidden,
   nets,
   typed,

@@ -1,0 +1,50 @@
+import { points } from '../../notation/expr';
+import { math } from '../../notation/math';
+import { phrase, type Finding, type Phrase, type Report } from '../../notation/phrase';
+import { approximately, inDegrees, resultOf } from '../../notation/quantity';
+import type { Solid } from '../solids/registry';
+import { cutterOf } from './cutter';
+import type { Refusal, Section } from './section';
+import type { SectionShape } from './types';
+
+const SLOPE_RULES: Partial<Record<SectionShape, Phrase['values']>> = {
+  ellipse: { rule: math`α < β` },
+  partOfEllipse: { rule: math`α < β` },
+  parabola: { rule: math`α = β` },
+  hyperbola: { rule: math`α > β` },
+};
+
+const CLIPPED: readonly SectionShape[] = ['partOfEllipse', 'parabola', 'hyperbola'];
+
+const degrees = (value: number) =>
+  Number.isInteger(value) ? math`= ${value}°` : resultOf(inDegrees(approximately(value)));
+
+/** Why a cone's section is the conic that it is. */
+function coneNotes(solid: Solid, { shape, placement }: Section): Phrase[] {
+  const rule = SLOPE_RULES[shape];
+  if (solid.shape.kind !== 'cone' || !rule) return [];
+  const plane = math`α ${degrees(placement.tilt)}`;
+  const generatrix = math`β ${degrees(cutterOf(solid.shape).criticalTilt!)}`;
+  return [phrase('section.coneRule', { ...rule, plane, generatrix })];
+}
+
+/** `corners` are the letters of a polygon's corners, where it has them. */
+export function sectionReport(solid: Solid, section: Section | Refusal, corners: string[] = []): Report {
+  if (typeof section === 'string') return { headline: phrase(`section.${section}`), findings: [] };
+  const { area, perimeter, remark } = section;
+  const shape = phrase(`section.shapes.${section.shape}`);
+  const findings: Finding[] = [{ id: 'area', name: phrase('section.area'), quantity: area }];
+  if (perimeter) findings.push({ id: 'perimeter', name: phrase('section.perimeter'), quantity: perimeter });
+  return {
+    headline:
+      corners.length > 0
+        ? phrase('section.lettered', { corners: points(...corners), shape })
+        : phrase('section.unlettered', { shape }),
+    findings,
+    notes: [
+      ...(remark ? [phrase(`section.remarks.${remark}`)] : []),
+      ...coneNotes(solid, section),
+      ...(CLIPPED.includes(section.shape) ? [phrase('section.clipped')] : []),
+    ],
+  };
+}

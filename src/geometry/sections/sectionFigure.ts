@@ -1,0 +1,44 @@
+import { math } from '../../notation/math';
+import { joinParts, overlay } from '../figure/compose';
+import { film, sides } from '../figure/parts';
+import type { Figure, Parts } from '../figure/types';
+import type { Patch } from './handles';
+import type { Cut } from './types';
+
+/** What the figure and the panel call each control. */
+export const CONTROL_LETTERS = { position: math`t`, tilt: math`α`, turn: math`φ` };
+
+/** The frame grows by this factor to hold the plane. */
+const PLANE_ROOM = 1.25;
+/** The short stretch of each knob's track that shows which way it goes, in the control's own unit. */
+const GUIDE = [-8, -4, 0, 4, 8];
+
+type Drawn = Pick<Cut, 'outline' | 'tiles'>;
+
+export const withSection = (figure: Figure, { outline, tiles }: Drawn): Figure =>
+  overlay(figure, { surfaces: [{ kind: 'film', polygons: tiles, fill: 'accentFilm' }], lines: outline });
+
+const withParts = (figure: Figure, parts: Partial<Parts>): Figure => ({
+  ...joinParts(figure, parts),
+  frame: figure.frame,
+});
+
+/** The solid with the pale cutting plane, and the section if there is one. */
+export function withPlane(plain: Figure, { corners }: Patch, cut: Drawn | null): Figure {
+  const frame = { ...plain.frame, radius: plain.frame.radius * PLANE_ROOM };
+  const figure = { ...(cut ? withSection(plain, cut) : plain), frame };
+  return withParts(figure, { surfaces: [film(corners, 'planeFilm')], lines: sides(corners, 'plane') });
+}
+
+export const withHandles = (figure: Figure, { handles }: Patch): Figure =>
+  withParts(figure, {
+    lines: handles.map(({ track }) => ({ points: GUIDE.map(track), tone: 'helper' })),
+    dots: handles.map(({ at }) => ({ at, tone: 'helper', size: 2.8 })),
+    labels: handles.map(({ control, at }) => ({
+      id: control,
+      at,
+      text: CONTROL_LETTERS[control],
+      tone: 'helper',
+      role: 'value',
+    })),
+  });
