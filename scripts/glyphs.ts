@@ -3,10 +3,15 @@ import { copyFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { openSync, type Font, type Path } from 'fontkit';
 import type { Glyph } from '../src/notation/glyphs';
+import { zh } from '../src/locales/zh';
 import { ROOT } from './lib/paths';
 
-const PACKAGE = path.join(ROOT, 'node_modules/@expo-google-fonts/stix-two-math');
-const font = openSync(path.join(PACKAGE, '400Regular/STIXTwoMath_400Regular.ttf')) as Font;
+const inPackages = (file: string) => path.join(ROOT, 'node_modules/@expo-google-fonts', file);
+const stix = openSync(inPackages('stix-two-math/400Regular/STIXTwoMath_400Regular.ttf')) as Font;
+const noto = openSync(inPackages('noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf')) as Font;
+
+/** Both fonts have this many units to the em. */
+const EM = 1000;
 
 const LATIN = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
 const GREEK = { α: '𝛼', β: '𝛽', γ: '𝛾', θ: '𝜃', φ: '𝜑' };
@@ -19,16 +24,16 @@ const TEXTBOOK_FORMS = { '∥': '⫽', '≤': '⩽', '≥': '⩾' };
 const italic = (letter: string) => (letter === 'h' ? 'ℎ' : String.fromCodePoint(0x1d434 + LATIN.indexOf(letter)));
 
 const COMMANDS = { moveTo: 'M', lineTo: 'L', quadraticCurveTo: 'Q', bezierCurveTo: 'C', closePath: 'Z' };
-const ems = (units: number) => Math.round(units) / font.unitsPerEm;
+const ems = (units: number) => Math.round(units) / EM;
 
 /** Shapes side by side, scaled and then moved by font units, as one glyph with y pointing down. */
-function glyphOf(text: string, { scale = 1, dx = 0, dy = 0 } = {}): Glyph {
+function glyphOf(text: string, { font = stix, scale = 1, dx = 0, dy = 0 } = {}): Glyph {
   const commands: Path['commands'] = [];
   const xs: number[] = [];
   const ys: number[] = [];
   let pen = dx;
   for (const shape of font.glyphsForString(text)) {
-    if (shape.id === 0) throw new Error(`STIX Two Math lacks ${text}`);
+    if (shape.id === 0) throw new Error(`${font.fullName} lacks ${text}`);
     const outline = shape.path.transform(scale, 0, 0, -scale, pen, -dy);
     commands.push(...outline.commands);
     xs.push(outline.bbox.minX, outline.bbox.maxX);
@@ -47,7 +52,7 @@ function glyphOf(text: string, { scale = 1, dx = 0, dy = 0 } = {}): Glyph {
 
 /** Italics lean out of their boxes. Widening the box does the work of TeX's italic correction. */
 function letterOf(text: string): Glyph {
-  const glyph = glyphOf(text, { dx: Math.max(0, -glyphOf(text).left * font.unitsPerEm) });
+  const glyph = glyphOf(text, { dx: Math.max(0, -glyphOf(text).left * EM) });
   return { ...glyph, advance: Math.max(glyph.advance, glyph.right) };
 }
 
@@ -58,7 +63,9 @@ const glyphs = Object.fromEntries([
   ...Object.entries(TEXTBOOK_FORMS).map(([sign, shape]) => [sign, glyphOf(shape)]),
   // The font's triangle is a large operator. Before ABC it stands on the baseline, as tall as a capital.
   ['△', glyphOf('△', { scale: 0.72, dy: 94 })],
+  // The captions of the three views are part of their drawing.
+  ...[...Object.values(zh.views.captions).join('')].map((character) => [character, glyphOf(character, { font: noto })]),
 ]);
 
 writeFileSync(path.join(ROOT, 'src/notation/glyphs.json'), `${JSON.stringify(glyphs, null, 2)}\n`);
-copyFileSync(path.join(PACKAGE, 'LICENSE_FONT'), path.join(ROOT, 'assets/fonts/STIXTwo-OFL.txt'));
+copyFileSync(inPackages('stix-two-math/LICENSE_FONT'), path.join(ROOT, 'assets/fonts/STIXTwo-OFL.txt'));

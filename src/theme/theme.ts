@@ -53,9 +53,15 @@ export const fills = {
   pairA: { color: '#F6D58B', opacity: 1 },
   pairB: { color: '#A9D0F0', opacity: 1 },
   pairC: { color: '#B9E0C6', opacity: 1 },
-  accentFilm: { color: colors.accent, opacity: 0.2 },
+  accentFilm: { color: '#FF7A50', opacity: 0.24 },
   helperFilm: { color: colors.helper, opacity: 0.12 },
   planeFilm: { color: colors.helper, opacity: 0.07 },
+} as const;
+
+/** The classroom's pens. Widths are in points. */
+export const pens = {
+  colors: { red: '#D92B1F', blue: colors.helper, green: '#1B8544', black: colors.ink },
+  widths: { thin: 2, medium: 4, thick: 8 },
 } as const;
 
 /** Sizes in a figure, in points. */

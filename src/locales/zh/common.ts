@@ -1,1 +1,7 @@
-export const common = {} as const;
+export const common = {
+  back: '返回',
+  close: '关闭',
+  cancel: '取消',
+  step: '（{{step}}）',
+  steps: '步骤',
+} as const;

@@ -1,1 +1,41 @@
-export const sizes = {} as const;
+export const sizes = {
+  solid: '几何体',
+  field: '{{name}} {{letter}}',
+  problem: '{{name}}：{{reason}}',
+
+  keypad: '数字键盘',
+  point: '小数点',
+  slash: '分数线',
+  root: '根号',
+  delete: '删除',
+  next: '下一项',
+  done: '完成',
+
+  /** Why a typed size is refused. */
+  causes: {
+    empty: '请输入数值',
+    tooLong: '最多输入 {{length}} 个字符',
+    zero: '不能为零',
+    negative: '不能是负数',
+    tooSmall: '不能小于 {{smallest}}',
+    tooLarge: '不能大于 {{largest}}',
+    incomplete: '还没有输完',
+    brackets: '括号不配对',
+    zeroDenominator: '分母不能为零',
+    root: '根号下只能是正的整数、小数或分数',
+    higherRoot: '只能开平方，请先化简',
+    power: '请先算出乘方的结果',
+    reach: '分母有歧义，请把根号写在分子上，或加上括号',
+    mixed: '带分数有歧义，请写成假分数或小数',
+    comma: '不能有逗号，小数请用小数点',
+    spaced: '数字之间不能有空格',
+    points: '一个数只能有一个小数点',
+    raisedDot: '圆点有歧义，请改用小数点或乘号',
+    sum: '只能输入一个数，不能相加减',
+    pi: '不能含有圆周率',
+    unit: '不用写单位',
+    numeral: '汉字数字有歧义，请改用阿拉伯数字',
+    character: '只能输入数字、小数点、分数线和根号',
+    malformed: '请写成整数、小数、分数或二次根式',
+  },
+} as const;

@@ -1,0 +1,112 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { number, root, row, symbol } from '../notation/expr';
+import { colors, radius, space } from '../theme/theme';
+import { Icon } from './Icon';
+import { useKeypadTarget } from './KeypadProvider';
+import { MathText } from './MathText';
+import { ScaleProvider } from './ScaleProvider';
+import { Tappable } from './Tappable';
+import { Txt } from './Txt';
+
+const COLUMNS = 6;
+const FACE_SIZE = 22;
+const SIGNS = {
+  '√': { name: 'sizes.root', face: root(row([])) },
+  '/': { name: 'sizes.slash', face: symbol('/') },
+  '.': { name: 'sizes.point', face: symbol('.') },
+} as const;
+
+/** In a browser, a press would take the focus from the field. Phones ignore this. */
+const KEEP_FOCUS = { onMouseDown: (event: { preventDefault(): void }) => event.preventDefault() };
+
+interface KeyProps {
+  id: string;
+  label: string;
+  span?: number;
+  ground?: string;
+  onPress?(): void;
+  children: ReactNode;
+}
+
+/** The whole cell takes the tap, so keys are large enough although they are drawn apart. */
+const Key = ({ id, label, span = 1, ground = colors.white, onPress, children }: KeyProps) => (
+  <Tappable
+    aria-label={label}
+    disabled={!onPress}
+    onPress={onPress}
+    tabIndex={Platform.OS === 'web' ? -1 : undefined}
+    style={[styles.key, { width: `${Math.floor((1e4 * span) / COLUMNS) / 100}%`, backgroundColor: ground }]}
+    pressedColor={ground === colors.accent ? colors.accentPressed : colors.outline}
+    testID={`key-${id}`}
+  >
+    {children}
+  </Tappable>
+);
+
+/** The keypad of the size fields, three rows high. It shows while one of them has the focus. */
+export function KeypadDock() {
+  const { t } = useTranslation();
+  const target = useKeypadTarget();
+
+  useEffect(() => {
+    if (!target || Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      target.done();
+      return true;
+    });
+    return () => back.remove();
+  }, [target]);
+
+  if (!target) return null;
+  const typing = (characters: string) =>
+    [...characters].map((key) => {
+      const sign = key in SIGNS ? SIGNS[key as keyof typeof SIGNS] : null;
+      return (
+        <Key key={key} id={key} label={sign ? t(sign.name) : key} onPress={() => target.type(key)}>
+          <MathText expr={sign?.face ?? number(key)} size={FACE_SIZE} />
+        </Key>
+      );
+    });
+
+  // Like the system's keyboard, it keeps its size when text is enlarged.
+  return (
+    <ScaleProvider scale={1}>
+      <View role="group" aria-label={t('sizes.keypad')} style={styles.keypad} testID="keypad" {...KEEP_FOCUS}>
+        {typing('123√')}
+        <Key id="delete" label={t('sizes.delete')} span={2} ground={colors.rule} onPress={() => target.type(null)}>
+          <Icon name="backspace" />
+        </Key>
+        {typing('456/')}
+        <Key id="next" label={t('sizes.next')} span={2} ground={colors.rule} onPress={target.next}>
+          <Txt>{t('sizes.next')}</Txt>
+        </Key>
+        {typing('7890.')}
+        <Key id="done" label={t('sizes.done')} ground={colors.accent} onPress={target.done}>
+          <Txt variant="strong" color={colors.white}>
+            {t('sizes.done')}
+          </Txt>
+        </Key>
+      </View>
+    </ScaleProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  keypad: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: space.xs / 2,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.rule,
+    backgroundColor: colors.tint,
+  },
+  key: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: space.xs / 2,
+    borderColor: colors.tint,
+    borderRadius: radius.control + space.xs / 2,
+  },
+});

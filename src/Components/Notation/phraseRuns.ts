@@ -1,0 +1,15 @@
+import type { TFunction } from 'i18next';
+import type { Expr } from '../../notation/expr';
+import type { Phrase } from '../../notation/phrase';
+import type { Runs } from './flow';
+
+/** A phrase in the table's words. Given no values, i18next leaves the {{placeholders}} for the notation to fill. */
+export function phraseRuns({ key, values }: Phrase, t: TFunction): Runs {
+  const parts = t(key).split(/\{\{(\w+)\}\}/);
+  return parts.flatMap((part, i): (string | Expr)[] => {
+    if (i % 2 === 0) return part ? [part] : [];
+    const value = values?.[part];
+    if (!value) throw new RangeError(`${key} needs a value for ${part}`);
+    return 'key' in value ? [...phraseRuns(value, t)] : [value];
+  });
+}

@@ -1,0 +1,137 @@
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import type { Exact } from '../../exact/Exact';
+import { exactExpr } from '../../notation/exactExpr';
+import { number } from '../../notation/expr';
+import { colors, radius, space, textSize, TOUCH } from '../../theme/theme';
+import { useSetKeypadTarget, type KeypadTarget } from '../KeypadProvider';
+import { MathText } from '../MathText';
+import { useTextScale } from '../ScaleProvider';
+import { afterKey, type Selection } from './editing';
+
+const PLAIN_DECIMAL = /^(0|[1-9]\d*)(\.\d+)?$/;
+
+interface Props {
+  label: string;
+  text: string;
+  /** Null while the text cannot be read. */
+  value: Exact | null;
+  refused: boolean;
+  focused: boolean;
+  input: RefObject<TextInput | null>;
+  area: RefObject<View | null>;
+  onChangeText(text: string): void;
+  onFocus(): void;
+  onBlur(): void;
+  onNext?(): void;
+  testID: string;
+}
+
+/** A size's text input. Its value is typeset beside the text while it is edited, and over the text afterwards. */
+export function SizeInput(props: Props) {
+  const { label, text, value, refused, focused, input, area, onChangeText, onFocus, onBlur, onNext, testID } = props;
+  const scale = useTextScale();
+  const setTarget = useSetKeypadTarget();
+  const selection = useRef<Selection>({ start: 0, end: 0 });
+  // The input keeps its own selection, except just after the keypad has moved it.
+  const [moved, setMoved] = useState<Selection>();
+  const latest = useRef(props);
+  latest.current = props;
+
+  const hasNext = onNext !== undefined;
+  useEffect(() => {
+    if (!focused) return;
+    const target: KeypadTarget = {
+      type(key) {
+        const edited = afterKey(latest.current.text, selection.current, key);
+        selection.current = { start: edited.caret, end: edited.caret };
+        setMoved(selection.current);
+        latest.current.onChangeText(edited.text);
+      },
+      next: hasNext ? () => latest.current.onNext?.() : undefined,
+      done: () => input.current?.blur(),
+      area: () => area.current,
+    };
+    setTarget(target);
+    return () => setTarget((current) => (current === target ? null : current));
+  }, [focused, hasNext, input, area, setTarget]);
+
+  const plain = PLAIN_DECIMAL.test(text);
+  const typeset = value && !(focused && plain) && <MathText expr={plain ? number(text) : exactExpr(value)} />;
+  return (
+    <View
+      style={[styles.box, { minHeight: TOUCH * scale ** 0.5 }, focused && styles.focused, refused && styles.refused]}
+    >
+      <TextInput
+        ref={input}
+        aria-label={label}
+        aria-invalid={refused}
+        value={text}
+        selection={moved}
+        onChangeText={(typed) => {
+          setMoved(undefined);
+          onChangeText(typed);
+        }}
+        onSelectionChange={({ nativeEvent }) => {
+          selection.current = nativeEvent.selection;
+          setMoved(undefined);
+        }}
+        onFocus={() => {
+          selection.current = { start: 0, end: text.length };
+          setMoved(selection.current);
+          onFocus();
+        }}
+        onBlur={() => {
+          setMoved(undefined);
+          onBlur();
+        }}
+        selectTextOnFocus
+        inputMode="none"
+        showSoftInputOnFocus={false}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        allowFontScaling={false}
+        style={[styles.input, { fontSize: textSize.math * scale }]}
+        testID={testID}
+      />
+      {typeset && (
+        <View aria-hidden style={focused ? styles.beside : styles.over} testID={`typeset-${testID}`}>
+          {typeset}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+    backgroundColor: colors.white,
+  },
+  focused: { borderColor: colors.accent, outlineColor: colors.accent, outlineStyle: 'solid', outlineWidth: 1 },
+  refused: { borderColor: colors.error, outlineColor: colors.error, outlineStyle: 'solid', outlineWidth: 1 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH,
+    paddingHorizontal: space.s,
+    paddingVertical: 0,
+    color: colors.ink,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  beside: { justifyContent: 'center', maxWidth: '45%', paddingHorizontal: space.xs, backgroundColor: colors.tint },
+  over: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    paddingHorizontal: space.s,
+    backgroundColor: colors.white,
+    pointerEvents: 'none',
+  },
+});

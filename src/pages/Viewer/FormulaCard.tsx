@@ -1,0 +1,69 @@
+import { memo, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Toggle } from '../../Components/Toggle';
+import { Txt } from '../../Components/Txt';
+import { formulaRows } from '../../geometry/solids/formulaRows';
+import type { Solid } from '../../geometry/solids/registry';
+import { colors, space } from '../../theme/theme';
+import { FormulaLine } from './FormulaLine';
+
+interface Props {
+  solid: Solid;
+  /** The key of the measure whose working is open, and which the figure marks. */
+  chosen: string | null;
+  onChoose(key: string | null): void;
+}
+
+/** Every measure of a solid. A teacher can cover the values, and reveal them one by one. */
+export const FormulaCard = memo(function FormulaCard({ solid, chosen, onChoose }: Props) {
+  const { t } = useTranslation();
+  const rows = useMemo(() => formulaRows(solid), [solid]);
+  const [cover, setCover] = useState<{ solid: Solid; revealed: string[] } | null>(null);
+  // New sizes are a new question, so all their values start covered.
+  const revealed = cover?.solid === solid ? cover.revealed : [];
+  const isCovered = (key: string) => cover !== null && !revealed.includes(key);
+
+  function press(key: string) {
+    if (isCovered(key)) setCover({ solid, revealed: [...revealed, key] });
+    else onChoose(key === chosen ? null : key);
+  }
+
+  return (
+    <View>
+      <View style={styles.head}>
+        <Txt variant="strong" role="heading" aria-level={2}>
+          {t('formulas.title')}
+        </Txt>
+        <Toggle
+          label={t('formulas.cover')}
+          variant="caption"
+          value={cover !== null}
+          onChange={(on) => setCover(on ? { solid, revealed: [] } : null)}
+          testID="cover-values"
+        />
+      </View>
+      {rows.map((row) => (
+        <FormulaLine
+          key={row.key}
+          row={row}
+          covered={isCovered(row.key)}
+          substituted={row.key === chosen && !isCovered(row.key) ? row.substituted(isCovered) : null}
+          onPress={() => press(row.key)}
+        />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.m,
+    borderBottomWidth: 1,
+    borderColor: colors.ink,
+  },
+});
