@@ -7,6 +7,8 @@ export const PRO_TOOLS = ['section', 'measure', 'spheres', 'path', 'nets', 'view
 export type ProTool = (typeof PRO_TOOLS)[number];
 export type Tool = 'viewer' | ProTool;
 
+export const isProTool = (name: string): name is ProTool => PRO_TOOLS.some((tool) => tool === name);
+
 /** What is on a screen, as plain JSON. Saving adds a name, dates and a thumbnail. */
 export interface Scene<State = unknown> {
   solidType: SolidType;
@@ -20,4 +22,16 @@ export interface Scene<State = unknown> {
   tool: Tool;
   /** The tool's own state. A classroom scene's names the tool that it came from, and holds that tool's state. */
   toolState: State;
+}
+
+/** What a screen that shows a scene is opened with. */
+export interface SceneParams {
+  /** What to show. A null `toolState` starts from the tool's own beginning. */
+  scene?: Scene;
+  /** With no scene: the solid to start with, at its usual sizes. The cube by default. */
+  solid?: SolidType;
+  /** The saved scene that this one was opened from, or last saved as. */
+  savedId?: string;
+  /** On the viewer: `scene` belongs to a Pro tool that is locked. */
+  readOnly?: boolean;
 }

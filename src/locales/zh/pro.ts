@@ -1,1 +1,22 @@
-export const pro = {} as const;
+export const pro = {
+  title: '专业版',
+  badge: { pro: '专业版', unused: '可试用', inUse: '试用中', used: '已试用' },
+  trialNotStarted: '试用记录未能保存，工具暂时无法打开。试用次数没有扣除。',
+  trialOver: '“{{tool}}”的试用已结束',
+  pitch: '一次购买，解锁全部八个工具',
+  terms: '不是订阅。购买记录跟随应用商店账号，在同一商店、同一账号的其他设备上可以恢复购买。',
+  owned: '已解锁专业版',
+  notOwned: '了解专业版',
+  price: '价格：{{price}}',
+  askingPrice: '正在获取价格…',
+  buy: '购买专业版',
+  restore: '恢复购买',
+  demonstration: '演示商店：仅供体验购买流程，不会扣款。',
+  outcome: {
+    purchased: '购买成功，已解锁专业版',
+    found: '已恢复购买',
+    pending: '购买正在等待确认，确认后会自动解锁',
+    none: '未找到购买记录',
+    unavailable: '商店暂不可用，请稍后再试',
+  },
+} as const;

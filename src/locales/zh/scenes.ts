@@ -1,1 +1,36 @@
-export const scenes = {} as const;
+export const scenes = {
+  title: '已保存的场景',
+  empty: '还没有保存的场景，可以在任意图形页面保存一个',
+  defaultName: '{{solid}} · {{tool}}',
+  usesTrial: '打开即开始试用',
+  date: '{{year}}年{{month}}月{{day}}日 {{time}}',
+  readOnly: '只读',
+
+  save: '保存场景',
+  saved: '场景已保存',
+  alreadySaved: '这个场景已经保存过。要更新原场景，还是另存一份？',
+  saveOver: '更新原场景',
+  saveCopy: '另存一份',
+  tooLarge: '笔迹太多，无法保存。请擦除一部分后再保存，或先导出为图片。',
+
+  rename: '重命名',
+  renameOne: '重命名“{{name}}”',
+  name: '场景名称',
+  nameLength: '场景名称（{{length}} / {{limit}} 字）',
+  nameFault: { empty: '请输入名称', tooLong: '名称最多 {{limit}} 个字' },
+  confirm: '确定',
+  undecided: '名称已修改。点“确定”保存，或点“取消”放弃。',
+  delete: '删除',
+  deleteOne: '删除“{{name}}”',
+  deleteTitle: '删除场景',
+  deleteQuestion: '要删除“{{name}}”吗？删除后无法恢复。',
+
+  damaged: '有 {{number}} 个场景已损坏，无法显示，其数据仍原样保留。',
+  newer: '有 {{number}} 个场景由更新的版本保存，升级应用后即可打开。',
+  cannotOpen: '这个场景的数据有误，无法打开',
+  listFailed: '无法读取已保存的场景。',
+
+  writeFailed: '未能保存更改，可能是存储空间不足。请清理出一些空间后重试。',
+  retry: '重试',
+  giveUp: '暂不保存',
+} as const;

@@ -2,8 +2,10 @@ import * as z from 'zod/mini';
 import { solidOf } from '../../geometry/solids/params';
 import type { Solid } from '../../geometry/solids/registry';
 import { PRO_TOOLS, type Scene, type Tool } from '../scene';
+import { measureModel } from './measure';
 import { netsModel } from './nets';
 import { sectionModel } from './section';
+import { pathModel } from './path';
 import { spheresModel } from './spheres';
 import type { Presentation, ToolModel } from './types';
 
@@ -32,8 +34,10 @@ export const classroomModel: ToolModel<ClassroomState> = {
 
 const MODELS: Partial<Record<Tool, ToolModel<unknown>>> = {
   classroom: classroomModel,
+  measure: measureModel,
   nets: netsModel,
   section: sectionModel,
+  path: pathModel,
   spheres: spheresModel,
 };
 

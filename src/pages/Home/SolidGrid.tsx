@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { Tappable } from '../../Components/Tappable';
+import { TILES } from '../../Components/tiles';
+import { Txt } from '../../Components/Txt';
+import type { SolidType } from '../../geometry/solids/registry';
+import { colors, space } from '../../theme/theme';
+
+const COLUMNS = 3;
+
+/** The solids, ruled like a table in a book. */
+export function SolidGrid({ onOpen }: { onOpen(solid: SolidType): void }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.grid}>
+      {(Object.keys(TILES) as SolidType[]).map((solid, place) => (
+        <Tappable
+          key={solid}
+          aria-label={t(`solids.${solid}`)}
+          testID={`solid-${solid}`}
+          onPress={() => onOpen(solid)}
+          pressedColor={colors.tint}
+          style={[styles.tile, place % COLUMNS > 0 && styles.ruled]}
+        >
+          <View aria-hidden style={styles.frame}>
+            <Image source={TILES[solid]} resizeMode="contain" fadeDuration={0} style={styles.picture} />
+          </View>
+          <Txt style={styles.name}>{t(`solids.${solid}`)}</Txt>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  tile: {
+    // A full third can round up to a pixel too many, and wrap.
+    width: '33.3%',
+    alignItems: 'center',
+    paddingVertical: space.s,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.rule,
+  },
+  ruled: { borderLeftWidth: StyleSheet.hairlineWidth },
+  name: { textAlign: 'center' },
+  frame: { width: '78%', aspectRatio: 1 },
+  picture: { width: '100%', height: '100%' },
+});

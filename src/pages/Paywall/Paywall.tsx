@@ -1,0 +1,111 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Alert } from '../../Components/Alert';
+import { Button } from '../../Components/Button';
+import { Page } from '../../Components/Page';
+import { Txt } from '../../Components/Txt';
+import { useStoreRequest } from '../../Components/useStoreRequest';
+import type { ScreenProps } from '../../routes/types';
+import { useIsOffline } from '../../services/network';
+import { purchaseService } from '../../services/purchase';
+import { useAppSelector } from '../../state/hooks';
+import { hasPro } from '../../state/purchases';
+import { PRO_TOOLS, type ProTool } from '../../state/scene';
+import { colors, space } from '../../theme/theme';
+
+/** Undefined while the store is being asked, and null if it gave none. It is asked again when the network returns. */
+function usePrice(offline: boolean): string | null | undefined {
+  const [price, setPrice] = useState<string | null>();
+  useEffect(() => {
+    let wanted = !offline;
+    if (wanted) void purchaseService.getPrice().then((answer) => wanted && setPrice(answer));
+    return () => {
+      wanted = false;
+      setPrice(undefined);
+    };
+  }, [offline]);
+  return offline ? null : price;
+}
+
+function Offer() {
+  const { t } = useTranslation();
+  const price = usePrice(useIsOffline());
+  const { ask, running, note } = useStoreRequest();
+  const fault = note ?? (price === null && !running ? t('pro.outcome.unavailable') : null);
+  return (
+    <View style={styles.group}>
+      {purchaseService.isDemonstration && <Txt color={colors.helper}>{t('pro.demonstration')}</Txt>}
+      {price === undefined && <Txt color={colors.quiet}>{t('pro.askingPrice')}</Txt>}
+      {price && (
+        <Txt variant="strong" userText>
+          {t('pro.price', { price })}
+        </Txt>
+      )}
+      {fault && <Alert text={fault} />}
+      <Button
+        kind="primary"
+        label={t('pro.buy')}
+        testID="buy"
+        busy={running === 'buy'}
+        disabled={running === 'restore'}
+        onPress={() => ask('buy')}
+      />
+      <Button
+        label={t('pro.restore')}
+        testID="restore"
+        busy={running === 'restore'}
+        disabled={running === 'buy'}
+        onPress={() => ask('restore')}
+      />
+    </View>
+  );
+}
+
+/** `wanted` is the locked tool in whose place it stands. */
+export function Paywall({ wanted }: { wanted?: ProTool } & Partial<ScreenProps<'paywall'>>) {
+  const { t } = useTranslation();
+  const owned = useAppSelector(hasPro);
+  return (
+    <Page title={t('pro.title')}>
+      <View testID="paywall" style={styles.page}>
+        <View>
+          {wanted && <Txt color={colors.quiet}>{t('pro.trialOver', { tool: t(`home.tools.${wanted}.name`) })}</Txt>}
+          <Txt variant="title">{t(owned ? 'pro.owned' : 'pro.pitch')}</Txt>
+        </View>
+        <View role="list" style={styles.tools}>
+          {PRO_TOOLS.map((tool) => (
+            <View key={tool} role="listitem" accessible style={styles.tool}>
+              <Txt variant="strong" color={tool === wanted ? colors.accent : colors.ink}>
+                {t(`home.tools.${tool}.name`)}
+              </Txt>
+              <Txt variant="caption" color={colors.quiet}>
+                {t(`home.tools.${tool}.about`)}
+              </Txt>
+            </View>
+          ))}
+        </View>
+        {!owned && <Offer />}
+        <Txt variant="caption" color={colors.quiet}>
+          {t('pro.terms')}
+        </Txt>
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { gap: space.l },
+  group: { gap: space.s },
+  tools: { borderTopWidth: 1.5, borderColor: colors.ink },
+  tool: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.m,
+    paddingVertical: space.s,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.rule,
+  },
+});

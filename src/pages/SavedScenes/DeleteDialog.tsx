@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../Components/Button';
+import { Dialog } from '../../Components/Dialog';
+import { Txt } from '../../Components/Txt';
+
+export function DeleteDialog({ name, onDelete, onClose }: { name: string; onDelete(): void; onClose(): void }) {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      visible
+      title={t('scenes.deleteTitle')}
+      onClose={onClose}
+      actions={
+        <>
+          <Button kind="quiet" label={t('common.cancel')} onPress={onClose} />
+          <Button kind="primary" label={t('scenes.delete')} onPress={onDelete} />
+        </>
+      }
+    >
+      <Txt userText>{t('scenes.deleteQuestion', { name })}</Txt>
+    </Dialog>
+  );
+}

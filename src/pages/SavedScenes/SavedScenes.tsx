@@ -1,0 +1,110 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Alert } from '../../Components/Alert';
+import { Button } from '../../Components/Button';
+import { Loading } from '../../Components/Loading';
+import { Page } from '../../Components/Page';
+import { Txt } from '../../Components/Txt';
+import type { ScreenProps } from '../../routes/types';
+import { useAppDispatch } from '../../state/hooks';
+import { announce } from '../../state/notices';
+import { deleteScene, renameScene, sceneOf } from '../../state/savedScenes';
+import type { SceneList } from '../../state/sceneList';
+import type { SavedScene } from '../../state/stored/sceneTables';
+import { persist } from '../../state/writes';
+import { colors, space } from '../../theme/theme';
+import { DeleteDialog } from './DeleteDialog';
+import { RenameDialog } from './RenameDialog';
+import { SceneRow, type SceneAction } from './SceneRow';
+import { useSceneList } from './useSceneList';
+
+function PassedOver({ list }: { list: SceneList }) {
+  const { t } = useTranslation();
+  return (['damaged', 'newer'] as const)
+    .filter((reason) => list[reason] > 0)
+    .map((reason) => (
+      <View key={reason} style={styles.note}>
+        <Txt variant="caption" color={colors.error}>
+          {t(`scenes.${reason}`, { number: list[reason] })}
+        </Txt>
+      </View>
+    ));
+}
+
+export function SavedScenes({ navigation }: ScreenProps<'saved'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { list, refresh, readMore } = useSceneList();
+  const [asking, setAsking] = useState<{ action: SceneAction; saved: SavedScene } | null>(null);
+  const close = () => setAsking(null);
+
+  const act = useCallback(
+    async (action: SceneAction, saved: SavedScene) => {
+      if (action !== 'open') return setAsking({ action, saved });
+      const scene = sceneOf(saved);
+      try {
+        // The tools' geometry is loaded only now, so that the list opens without it.
+        (await import('../../state/tools')).presentScene(scene);
+      } catch {
+        return void dispatch(announce('scenes.cannotOpen'));
+      }
+      navigation.navigate(scene.tool, { scene, savedId: saved.id });
+    },
+    [dispatch, navigation],
+  );
+
+  function change(saved: SavedScene, write: () => Promise<void>) {
+    close();
+    void dispatch(persist(`change ${saved.id}`, () => write().then(refresh)));
+  }
+
+  return (
+    <Page title={t('scenes.title')} scroll={false}>
+      {list === undefined && <Loading />}
+      {list === null && (
+        <View style={styles.blank}>
+          <Alert text={t('scenes.listFailed')} />
+          <Button label={t('scenes.retry')} onPress={refresh} />
+        </View>
+      )}
+      {list && (
+        <FlatList
+          testID="scene-list"
+          data={list.scenes}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <SceneRow saved={item} onAction={act} />}
+          onEndReached={readMore}
+          windowSize={7}
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={<PassedOver list={list} />}
+          ListEmptyComponent={
+            <View style={styles.blank}>
+              <Txt color={colors.quiet}>{t('scenes.empty')}</Txt>
+            </View>
+          }
+        />
+      )}
+      {asking?.action === 'rename' && (
+        <RenameDialog
+          name={asking.saved.name}
+          onClose={close}
+          onRename={(name) => change(asking.saved, () => renameScene(asking.saved.id, name))}
+        />
+      )}
+      {asking?.action === 'delete' && (
+        <DeleteDialog
+          name={asking.saved.name}
+          onClose={close}
+          onDelete={() => change(asking.saved, () => deleteScene(asking.saved))}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1 },
+  note: { paddingHorizontal: space.l, paddingVertical: space.s },
+  blank: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.l, padding: space.xl },
+});

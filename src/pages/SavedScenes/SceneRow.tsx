@@ -1,0 +1,80 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../Components/IconButton';
+import { Tappable } from '../../Components/Tappable';
+import { Txt } from '../../Components/Txt';
+import { useAppSelector } from '../../state/hooks';
+import type { SavedScene } from '../../state/stored/sceneTables';
+import { accessTo } from '../../state/trials';
+import { colors, space } from '../../theme/theme';
+import { Thumbnail } from './Thumbnail';
+
+export type SceneAction = 'open' | 'rename' | 'delete';
+
+interface Props {
+  saved: SavedScene;
+  onAction(action: SceneAction, saved: SavedScene): void;
+}
+
+function localTime(timestamp: string) {
+  const date = new Date(timestamp);
+  const time = [date.getHours(), date.getMinutes()].map((part) => String(part).padStart(2, '0')).join(':');
+  return { year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate(), time };
+}
+
+export const SceneRow = memo(function SceneRow({ saved, onAction }: Props) {
+  const { t } = useTranslation();
+  const { name, tool } = saved;
+  const access = useAppSelector((state) => (tool === 'viewer' ? 'pro' : accessTo(state, tool)));
+  const kind = [
+    tool === 'viewer' ? t(`solids.${saved.solidType}`) : t(`home.tools.${tool}.name`),
+    // Opening the scene would spend the trial, so the row says so first.
+    ...(access === 'unused' ? [t('scenes.usesTrial')] : []),
+    ...(access === 'used' ? [t('scenes.readOnly')] : []),
+  ];
+  return (
+    <View style={styles.row}>
+      <Tappable
+        testID="saved-scene"
+        onPress={() => onAction('open', saved)}
+        pressedColor={colors.tint}
+        style={styles.scene}
+      >
+        <Thumbnail path={saved.thumbnailPath} solidType={saved.solidType} />
+        <View style={styles.words}>
+          <Txt variant="strong" userText>
+            {name}
+          </Txt>
+          <Txt variant="caption" color={colors.quiet}>
+            {kind.join(' · ')}
+          </Txt>
+          <Txt variant="caption" color={colors.quiet}>
+            {t('scenes.date', localTime(saved.updatedAt))}
+          </Txt>
+        </View>
+      </Tappable>
+      <IconButton icon="rename" label={t('scenes.renameOne', { name })} onPress={() => onAction('rename', saved)} />
+      <IconButton icon="trash" label={t('scenes.deleteOne', { name })} onPress={() => onAction('delete', saved)} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.rule,
+  },
+  scene: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingLeft: space.l,
+    paddingVertical: space.s,
+  },
+  words: { flex: 1 },
+});

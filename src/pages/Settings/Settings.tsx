@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Alert } from '../../Components/Alert';
+import { Button } from '../../Components/Button';
+import { Choice } from '../../Components/Choice';
+import { ListRow } from '../../Components/ListRow';
+import { MathText } from '../../Components/MathText';
+import { Page } from '../../Components/Page';
+import { Section } from '../../Components/Section';
+import { Txt } from '../../Components/Txt';
+import { useFigureStyle } from '../../Components/useFigureStyle';
+import { useStoreRequest } from '../../Components/useStoreRequest';
+import { math } from '../../notation/math';
+import type { ScreenProps } from '../../routes/types';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { hasPro } from '../../state/purchases';
+import { changeSettings } from '../../state/settings';
+import { HIDDEN_STYLES, LABEL_STYLES } from '../../state/stored/tables';
+import { colors, space } from '../../theme/theme';
+
+const EXAMPLE = math`ABCD-A_1B_1C_1D_1`;
+
+export function Settings({ navigation }: ScreenProps<'settings'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { labelStyle, hiddenStyle } = useFigureStyle();
+  const owned = useAppSelector(hasPro);
+  const { ask, running, note } = useStoreRequest();
+  return (
+    <Page title={t('settings.title')}>
+      <Section title={t('settings.labelStyle')}>
+        <Choice
+          label={t('settings.labelStyle')}
+          options={LABEL_STYLES.map((value) => ({ value, label: t(`settings.labels.${value}`) }))}
+          value={labelStyle}
+          onChange={(value) => dispatch(changeSettings({ labelStyle: value }))}
+        />
+        <View style={styles.example}>
+          <Txt variant="caption" color={colors.quiet}>
+            {t('settings.labelExample')}
+          </Txt>
+          <MathText expr={EXAMPLE} />
+        </View>
+      </Section>
+      <Section title={t('settings.hiddenStyle')}>
+        <Choice
+          label={t('settings.hiddenStyle')}
+          options={HIDDEN_STYLES.map((value) => ({ value, label: t(`settings.hidden.${value}`) }))}
+          value={hiddenStyle}
+          onChange={(value) => dispatch(changeSettings({ hiddenStyle: value }))}
+        />
+      </Section>
+      <Section title={t('pro.title')}>
+        <ListRow title={t(owned ? 'pro.owned' : 'pro.notOwned')} onPress={() => navigation.navigate('paywall')} />
+        <Button label={t('pro.restore')} busy={running !== null} onPress={() => ask('restore')} />
+        {note && <Alert text={note} />}
+      </Section>
+      <Section title={t('settings.privacy')}>
+        <Txt>{t('settings.privacyText')}</Txt>
+      </Section>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  example: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+});

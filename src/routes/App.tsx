@@ -1,0 +1,39 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { NoticeBar } from '../Components/NoticeBar';
+import '../locales/i18n';
+import { watchOwnership } from '../state/purchases';
+import { openStore } from '../state/openStore';
+import type { AppStore } from '../state/store';
+import { colors } from '../theme/theme';
+import { Routes } from './Routes';
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } };
+
+export function App() {
+  const [store, setStore] = useState<AppStore | null>(null);
+  useEffect(() => void openStore().then(setStore), []);
+  useEffect(() => store?.dispatch(watchOwnership()), [store]);
+
+  return (
+    <GestureHandlerRootView style={styles.app}>
+      <StatusBar barStyle="dark-content" />
+      <SafeAreaProvider>
+        {store && (
+          <Provider store={store}>
+            <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+              <Routes />
+            </NavigationContainer>
+            <NoticeBar />
+          </Provider>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: colors.paper } });

@@ -1,0 +1,11 @@
+import { Loading } from '../Components/Loading';
+import { Page } from '../Components/Page';
+
+/** Stands in for a screen that is not ready, and keeps the way back open. */
+export function Opening() {
+  return (
+    <Page title="" scroll={false}>
+      <Loading />
+    </Page>
+  );
+}

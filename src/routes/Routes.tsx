@@ -1,0 +1,36 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Suspense, type ComponentType } from 'react';
+import { isProTool } from '../state/scene';
+import { ErrorBoundary } from './ErrorBoundary';
+import { Gate, TrialEnder } from './Gate';
+import { Opening } from './Opening';
+import { steadyRouter } from './router';
+import { SCREENS } from './screens';
+import type { RootParams } from './types';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+// A swipe anywhere would go back on recent iOS, taking the drag that turns a solid.
+const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+export function Routes() {
+  return (
+    <Stack.Navigator
+      initialRouteName="home"
+      screenOptions={OPTIONS}
+      UNSTABLE_router={steadyRouter}
+      layout={({ state, children }) => <TrialEnder routes={state.routes}>{children}</TrialEnder>}
+      screenLayout={({ route, children }) => (
+        <ErrorBoundary>
+          <Suspense fallback={<Opening />}>
+            {isProTool(route.name) ? <Gate tool={route.name}>{children}</Gate> : children}
+          </Suspense>
+        </ErrorBoundary>
+      )}
+    >
+      {Object.entries(SCREENS).map(([name, screen]) => (
+        <Stack.Screen key={name} name={name as keyof RootParams} component={screen as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+}

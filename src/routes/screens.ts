@@ -1,0 +1,16 @@
+import { lazy, type ComponentType } from 'react';
+import { Home } from '../pages/Home/Home';
+import type { RootParams, ScreenProps } from './types';
+
+/** A page whose code is neither fetched nor evaluated until it is first opened. */
+const page = <Name extends string, Props>(name: Name, load: () => Promise<Record<Name, ComponentType<Props>>>) =>
+  lazy(async () => ({ default: (await load())[name] }));
+
+export const Paywall = page('Paywall', () => import('../pages/Paywall/Paywall'));
+
+export const SCREENS: { [Name in keyof RootParams]?: ComponentType<ScreenProps<Name>> } = {
+  home: Home,
+  paywall: Paywall,
+  saved: page('SavedScenes', () => import('../pages/SavedScenes/SavedScenes')),
+  settings: page('Settings', () => import('../pages/Settings/Settings')),
+};

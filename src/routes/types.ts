@@ -1,0 +1,20 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SceneParams, Tool } from '../state/scene';
+
+/** A scene's route is named as its tool. */
+export type RootParams = Record<Tool, SceneParams | undefined> & {
+  home: undefined;
+  saved: undefined;
+  settings: undefined;
+  paywall: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootParams {}
+  }
+}

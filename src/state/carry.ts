@@ -1,0 +1,13 @@
+import type { ProTool, Scene } from './scene';
+
+/** What `tool` opens with when it is chosen from a scene. Nets and problems bring their own figures. */
+export function carried(scene: Scene, tool: ProTool): Scene | undefined {
+  if (tool === 'nets' || tool === 'problems') return undefined;
+  if (tool === 'classroom') {
+    return scene.tool === tool ? scene : { ...scene, tool, toolState: { from: scene.tool, state: scene.toolState } };
+  }
+  // The way the solid is turned goes along, but each tool frames its own figure.
+  const turned = scene.progress === 0 && scene.tool !== 'nets' ? scene.camera : null;
+  const camera: Scene['camera'] = turned && { ...turned, zoom: 1, pan: [0, 0], steered: false };
+  return { ...scene, camera, progress: 0, tool, toolState: null };
+}
