@@ -1,0 +1,126 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { colors, TOUCH } from '../../theme/theme';
+import type { Playhead } from '../Playhead';
+
+const THUMB = 22;
+const TRACK = 4;
+const STEP = 0.1;
+
+/** How far each key and each action of a screen reader moves the playhead. */
+const MOVES: Record<string, number | undefined> = {
+  increment: STEP,
+  ArrowRight: STEP,
+  ArrowUp: STEP,
+  decrement: -STEP,
+  ArrowLeft: -STEP,
+  ArrowDown: -STEP,
+  End: 1,
+  Home: -1,
+};
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface Props {
+  playhead: Playhead;
+  /** The time at which the motion last rested, which is what a screen reader says. */
+  rested: number;
+  onHold(): void;
+  onRelease(): void;
+}
+
+/** A slider for a playhead. The thumb follows it without React. */
+export function Scrubber({ playhead, rested, onHold, onRelease }: Props) {
+  const { t } = useTranslation();
+  const [travel, setTravel] = useState(0);
+  const position = useSharedValue(playhead.value);
+  const held = useSharedValue(false);
+  useEffect(() => {
+    position.set(playhead.value);
+    return playhead.subscribe((time) => position.set(time));
+  }, [playhead, position]);
+
+  const drag = useMemo(() => {
+    const follow = ({ x }: { x: number }) => playhead.set((x - THUMB / 2) / Math.max(1, travel));
+    return Gesture.Pan()
+      .withTestId('scrubber')
+      .runOnJS(true)
+      .minDistance(0)
+      .onBegin((event) => {
+        held.set(true);
+        onHold();
+        follow(event);
+      })
+      .onStart(follow)
+      .onUpdate(follow)
+      .onFinalize(() => {
+        held.set(false);
+        onRelease();
+      });
+  }, [held, onHold, onRelease, playhead, travel]);
+
+  function move(name: string) {
+    const step = MOVES[name];
+    if (step === undefined) return;
+    playhead.set(Math.round((playhead.value + step) * 100) / 100);
+    onRelease();
+  }
+  // React Native's types lack the key event, which browsers and Android keyboards send.
+  const keys = { onKeyDown: ({ nativeEvent }: { nativeEvent: { key: string } }) => move(nativeEvent.key) };
+
+  const done = useAnimatedStyle(() => ({ transform: [{ translateX: (position.get() - 1) * travel }] }));
+  const thumb = useAnimatedStyle(() => ({
+    transform: [{ translateX: position.get() * travel }, { scale: held.get() ? 1.2 : 1 }],
+  }));
+  const percent = Math.round(rested * 100);
+
+  return (
+    <GestureDetector gesture={drag}>
+      <View
+        accessible
+        focusable
+        role="slider"
+        aria-label={t('unfolding.progress')}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        aria-valuetext={`${percent}%`}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) => move(nativeEvent.actionName)}
+        {...keys}
+        onLayout={({ nativeEvent }) => setTravel(nativeEvent.layout.width - THUMB)}
+        style={styles.scrubber}
+        testID="scrubber"
+      >
+        <View style={styles.track}>
+          <Animated.View style={[styles.done, done]} />
+        </View>
+        <Animated.View style={[styles.thumb, thumb]} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrubber: { flex: 1, minWidth: 2 * TOUCH, height: TOUCH, justifyContent: 'center' },
+  track: {
+    height: TRACK,
+    marginHorizontal: THUMB / 2,
+    borderRadius: TRACK / 2,
+    overflow: 'hidden',
+    backgroundColor: colors.rule,
+  },
+  done: { flex: 1, backgroundColor: colors.accent },
+  thumb: {
+    position: 'absolute',
+    top: (TOUCH - THUMB) / 2,
+    width: THUMB,
+    height: THUMB,
+    borderRadius: THUMB / 2,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.white,
+  },
+});
