@@ -1,7 +1,10 @@
 import { formulas } from './formulas';
 import { sections } from './sections';
 import { hidden } from './hidden';
+import { measures } from './measures';
 import { nets } from './nets';
+import { spheres } from './spheres';
+import { paths } from './paths';
 import { typed } from './typed';
 import { unfolding } from './unfolding';
 
@@ -9,7 +12,10 @@ const TOOLS: Record<string, (question: never) => object> = {
   formulas,
   sections,
   hidden,
+  measures,
   nets,
+  spheres,
+  paths,
   typed,
   unfolding,
 };

@@ -1,0 +1,75 @@
+import { MathUtils, Vector2 } from 'three';
+import { shortForm, type Quantity } from '../../notation/quantity';
+import { joinParts, overlay } from '../figure/compose';
+import { curve, lengthLabel, rightAngleMark, segment } from '../figure/parts';
+import type { Parts, Show } from '../figure/types';
+import type { Solid } from '../solids/registry';
+import { solidFigure } from '../solids/solidFigure';
+import type { BentSide } from '../unfolding/bending';
+import { opening } from '../unfolding/opening';
+import { roundNet, type RoundShape } from '../unfolding/roundNet';
+import { endMarks } from './marks';
+
+const SECONDS = 3.5;
+const STEPS = 48;
+
+/** A path on a round side. */
+export interface Course {
+  /** The azimuth halfway along it and the turn from start to finish, in degrees. */
+  middle: number;
+  turn: number;
+  /** For the start and the finish. */
+  shares: number[];
+  names: string[];
+  length: Quantity;
+}
+
+type Place = [turn: number, share: number];
+
+/** The places of the line that is straight once the side is flat, for u in 0..1. */
+function straightLine(shape: RoundShape, { turn, shares: [from, to] }: Course): (u: number) => Place {
+  const half = MathUtils.degToRad(turn) / 2;
+  if (shape.kind === 'cylinder' || turn === 0) return (u) => [(2 * u - 1) * half, MathUtils.lerp(from, to, u)];
+  const narrowing = Math.sin(Math.atan2(shape.r.toNumber(), shape.h.toNumber()));
+  const onSector = (angle: number, share: number) =>
+    new Vector2(Math.cos(angle), Math.sin(angle)).multiplyScalar(1 - share);
+  const [start, finish] = [onSector(-half * narrowing, from), onSector(half * narrowing, to)];
+  return (u) => {
+    const { x, y } = start.clone().lerp(finish, u);
+    return [Math.atan2(y, x) / narrowing, 1 - Math.hypot(x, y)];
+  };
+}
+
+/** The triangle on the flat side that gives the path's length. */
+function triangle(shape: RoundShape, flat: BentSide, start: Place, finish: Place): Partial<Parts> {
+  const [from, to] = [flat.point(...start), flat.point(...finish)];
+  const pointed = shape.kind === 'cone';
+  if (start[0] === finish[0] || (!pointed && start[1] === finish[1])) return {};
+  const corner = pointed ? flat.point(0, 1) : flat.point(finish[0], start[1]);
+  const legs = [segment(from, corner, 'helper'), segment(corner, to, 'helper')];
+  return { lines: pointed ? legs : [...legs, rightAngleMark(corner, from, to, 'helper')] };
+}
+
+/** The path on the solid, which straightens as the side unrolls. The side is cut opposite the path's middle. */
+export function sideShow(solid: Solid, shape: RoundShape, course: Course): Show {
+  const net = roundNet(shape, MathUtils.degToRad(course.middle), []);
+  const place = straightLine(shape, course);
+  const marks = endMarks(course.names);
+  const pathOn = (side: BentSide): Parts => {
+    const line = curve((u) => side.point(...place(u)), STEPS, 'accent');
+    return joinParts({ lines: [line] }, marks([line.points[0], line.points[STEPS]]));
+  };
+  return opening(overlay(solidFigure(solid), pathOn(net.sideAt(0))), solid.kind.pose, SECONDS, () => ({
+    endView: net.endView,
+    at(t) {
+      const opened = net.at(t);
+      return { ...joinParts(opened, pathOn(net.sideAt(t))), hull: opened.hull };
+    },
+    dimensions() {
+      const flat = net.sideAt(1);
+      const [from, to] = [0, 1].map((u) => flat.point(...place(u)));
+      const label = lengthLabel('length', from, to, shortForm(course.length), 'accent');
+      return joinParts(triangle(shape, flat, place(0), place(1)), { labels: [label] });
+    },
+  }));
+}
