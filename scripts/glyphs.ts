@@ -1,14 +1,15 @@
 /** Writes src/notation/glyphs.json: the outlines and metrics of every sign that notation can show, from STIX Two Math. */
-import { copyFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { openSync, type Font, type Path } from 'fontkit';
+import { create, type Font, type Path } from 'fontkit';
 import type { Glyph } from '../src/notation/glyphs';
 import { zh } from '../src/locales/zh';
 import { ROOT } from './lib/paths';
 
 const inPackages = (file: string) => path.join(ROOT, 'node_modules/@expo-google-fonts', file);
-const stix = openSync(inPackages('stix-two-math/400Regular/STIXTwoMath_400Regular.ttf')) as Font;
-const noto = openSync(inPackages('noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf')) as Font;
+const fontIn = (file: string) => create(readFileSync(inPackages(file))) as Font;
+const stix = fontIn('stix-two-math/400Regular/STIXTwoMath_400Regular.ttf');
+const noto = fontIn('noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf');
 
 /** Both fonts have this many units to the em. */
 const EM = 1000;

@@ -9,7 +9,7 @@ interface Props<Value> {
   label: string;
   options: readonly { value: Value; label: string; disabled?: boolean; testID?: string }[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** Scrolls sideways where wrapping would fill the panel. */
   oneLine?: boolean;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +23,6 @@ export function Header({ title, subject, actions }: HeaderProps) {
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
   const [hasBack] = useState(() => navigation.canGoBack());
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   // A second tap arrives while the page is leaving, and must not close the page below it too.
   const back = () => navigation.isFocused() && navigation.goBack();
 

@@ -1,17 +1,17 @@
 import { createRef, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { LARGEST_SIZE, MAX_SIZE_LENGTH, SMALLEST_SIZE } from '../exact/readSize';
 import type { Params } from '../geometry/solids/params';
 import { SOLIDS, type SolidType } from '../geometry/solids/registry';
 import { readMath } from '../notation/math';
 import { phrase } from '../notation/phrase';
 import { colors, space } from '../theme/theme';
+import { Alert } from './Alert';
 import { useTextScale } from './ScaleProvider';
 import { Sentence } from './Sentence';
 import { SizeInput } from './Sizes/SizeInput';
 import { useSizeTexts } from './Sizes/useSizeTexts';
-import { Txt } from './Txt';
 import { usePlainPhrase } from './usePlainPhrase';
 
 const LIMITS = { length: MAX_SIZE_LENGTH, smallest: SMALLEST_SIZE, largest: LARGEST_SIZE };
@@ -54,10 +54,6 @@ export function SizePanel({ solidType, params, onChange, onFocusField }: Props) 
     return t('sizes.problem', { name: t(fields[i].name), reason: t(`sizes.causes.${reading.cause}`, LIMITS) });
   });
   const message = conflict ? t(conflict) : messages.join('\n');
-  useEffect(() => {
-    // iOS has no live regions.
-    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
 
   return (
     <View ref={area} collapsable={false}>
@@ -87,18 +83,7 @@ export function SizePanel({ solidType, params, onChange, onFocusField }: Props) 
           );
         })}
       </View>
-      {message !== '' && (
-        <Txt
-          variant="caption"
-          color={colors.error}
-          role="alert"
-          aria-live="polite"
-          style={styles.message}
-          testID="size-message"
-        >
-          {message}
-        </Txt>
-      )}
+      {message !== '' && <Alert text={message} variant="caption" style={styles.message} testID="size-message" />}
     </View>
   );
 }
