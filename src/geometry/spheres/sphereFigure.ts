@@ -1,0 +1,50 @@
+import { math } from '../../notation/math';
+import { overlay } from '../figure/compose';
+import { film, lengthLabel, nameLabel, rightAngleMark, segment, sides } from '../figure/parts';
+import type { Figure, Surface } from '../figure/types';
+import type { Solid } from '../solids/registry';
+import { solidFigure } from '../solids/solidFigure';
+import type { Sphere, SphereKind } from './types';
+
+/** The solid without its own letters O and O₁: here O is the sphere's centre, and the bases' are O₁ and O₂. */
+function relettered(solid: Solid, sphere: Sphere): Figure {
+  const figure = solidFigure(solid);
+  const letterOf = (name: string) =>
+    Object.keys(sphere.points).find((letter) => sphere.points[letter].equals(solid.points[name])) ?? name;
+  return {
+    ...figure,
+    lines: figure.lines.map((line) => ({ ...line, name: line.name?.map(letterOf) })),
+    dots: [],
+    labels: figure.labels.filter(({ id }) => id[0] !== 'O'),
+  };
+}
+
+/** The solid with a sphere, its radius and the lines of the derivation. */
+export function sphereFigure(solid: Solid, sphere: Sphere, kind: SphereKind): Figure {
+  const at = (name: string) => (sphere.points[name] ?? solid.points[name]).toVector3();
+  const figure = relettered(solid, sphere);
+  const center = at('O');
+  const radius = sphere.radius.toNumber();
+  const corners = sphere.polygon.map(at);
+  const added = Object.keys(sphere.points).filter((name) => !figure.labels.some(({ id }) => id === name));
+  const toneOf = (name: string) => (name === 'O' ? 'accent' : 'helper');
+  const surfaces: Surface[] = [
+    { kind: 'bubble', center, radius, fill: 'helperFilm', tone: 'accentFine' },
+    film(corners, 'accentFilm'),
+  ];
+  return overlay(figure, {
+    surfaces: solid.shape.kind === 'sphere' ? [] : surfaces,
+    lines: [
+      ...sides(corners, 'helper'),
+      ...sphere.segments.map(([from, to]) => segment(at(from), at(to), 'helper')),
+      ...sphere.rightAngles.map(([first, corner, last]) => rightAngleMark(at(corner), at(first), at(last), 'helper')),
+      segment(center, at(sphere.radiusTo), 'accent'),
+    ],
+    dots: added.map((name) => ({ at: at(name), tone: toneOf(name) })),
+    labels: [
+      ...added.map((name) => nameLabel(name, at(name), toneOf(name))),
+      lengthLabel('radius', center, at(sphere.radiusTo), math`R`, 'accent'),
+    ],
+    frame: kind === 'circumscribed' ? { center, radius } : figure.frame,
+  });
+}

@@ -1,0 +1,43 @@
+import * as z from 'zod/mini';
+import { still } from '../../geometry/figure/compose';
+import { MEASURE_KINDS, PICKS } from '../../geometry/measures/kinds';
+import { measure } from '../../geometry/measures/measure';
+import { measureReport } from '../../geometry/measures/measureReport';
+import { isPointOf } from '../../geometry/points';
+import type { Solid } from '../../geometry/solids/registry';
+import type { Presentation, ToolModel } from './types';
+
+const schema = z.object({
+  kind: z.enum(MEASURE_KINDS),
+  picks: z.array(z.string()),
+  /** The letters that a problem gives to its points, by reference. */
+  letters: z.optional(z.record(z.string(), z.string().check(z.regex(/^[A-Z]\d?$/)))),
+});
+
+export type MeasureState = z.infer<typeof schema>;
+
+export interface MeasurePresentation extends Presentation {
+  /** True where the picks make no line or plane. */
+  refused: boolean;
+}
+
+export function presentMeasure(solid: Solid, { kind, picks, letters }: MeasureState): MeasurePresentation {
+  const measurement = measure(solid, kind, picks, letters);
+  return {
+    show: still(measurement.sketch.figure(), solid.kind.pose),
+    report: measureReport(measurement),
+    refused: measurement.refusal !== undefined,
+  };
+}
+
+export const measureModel: ToolModel<MeasureState> = {
+  read(stored, solid) {
+    const state = schema.parse(stored);
+    const { kind, picks, letters = {} } = state;
+    const known = [...picks, ...Object.keys(letters)].every((ref) => isPointOf(solid, ref));
+    if (!known || picks.length > PICKS[kind].prompts.length) throw new RangeError('The picks do not suit the measure');
+    return state;
+  },
+  initial: () => ({ kind: 'lineLineAngle', picks: [] }),
+  present: presentMeasure,
+};

@@ -1,0 +1,166 @@
+import fc from 'fast-check';
+import { Line3, Plane, Vector3 } from 'three';
+import presets from '../../../src/content/measurePresets.json';
+import { candidatesOf } from '../../../src/geometry/candidates';
+import { MEASURE_KINDS, PICKS, type MeasureKind } from '../../../src/geometry/measures/kinds';
+import { locate } from '../../../src/geometry/points';
+import { solidOf } from '../../../src/geometry/solids/params';
+import { SOLID_TYPES, SOLIDS } from '../../../src/geometry/solids/registry';
+import type { Report } from '../../../src/notation/phrase';
+import { plainText } from '../../../src/notation/plainText';
+import { shortForm } from '../../../src/notation/quantity';
+import { measureModel, presentMeasure } from '../../../src/state/tools/measure';
+import { degreesBetween, phrasesIn, placesIn } from '../../support/claims';
+import { isTrue } from '../../support/measureClaims';
+
+const cube = solidOf('cube', { a: '2' });
+
+const onCube = (kind: MeasureKind, picks: string) => presentMeasure(cube, { kind, picks: picks.split(' ') });
+
+const textsOf = ({ findings }: Report) =>
+  Object.fromEntries(findings.map(({ id, quantity }) => [id, plainText(shortForm(quantity))]));
+
+const offLine = (at: Vector3, a: Vector3, b: Vector3) =>
+  at.clone().sub(new Line3(a, b).closestPointToPoint(at, false, new Vector3()));
+
+/** Each measure in doubles: an angle in degrees, or a distance. */
+const IN_DOUBLES: Record<MeasureKind, (points: Vector3[]) => number> = {
+  lineLineAngle: ([a, b, c, d]) => 90 - Math.abs(90 - degreesBetween(b.sub(a), d.sub(c))),
+  linePlaneAngle: ([a, b, c, d, e]) =>
+    Math.abs(90 - degreesBetween(b.sub(a), new Plane().setFromCoplanarPoints(c, d, e).normal)),
+  dihedralAngle: ([p, a, b, q]) => degreesBetween(offLine(p, a, b), offLine(q, a, b)),
+  pointPlaneDistance: ([p, a, b, c]) => Math.abs(new Plane().setFromCoplanarPoints(a, b, c).distanceToPoint(p)),
+  lineLineDistance([a, b, c, d]) {
+    const normal = b.clone().sub(a).normalize().cross(d.sub(c).normalize());
+    return normal.length() < 1e-10 ? offLine(c, a, b).length() : Math.abs(c.sub(a).dot(normal.normalize()));
+  },
+};
+
+const SAME_LINES = ['1023', '0132', '2301'];
+const SAME_PICKS: Record<MeasureKind, string[]> = {
+  lineLineAngle: SAME_LINES,
+  linePlaneAngle: ['10234', '01342', '01243'],
+  dihedralAngle: ['3120', '0213'],
+  pointPlaneDistance: ['0231', '0132'],
+  lineLineDistance: SAME_LINES,
+};
+
+const size = fc.constantFrom('1', '2', '3', '√2', '2√3', '√5/2', '0.7', '12.5');
+
+const scenes = fc
+  .record({
+    type: fc.constantFrom(...SOLID_TYPES),
+    sizes: fc.tuple(size, size, size),
+    // Named points alone give the degenerate cases often.
+    ratio: fc.constantFrom<[number, number] | null>(null, null, [1, 1], [2, 5]),
+    indexes: fc.array(fc.noBias(fc.nat(999)), { minLength: 5, maxLength: 5 }),
+  })
+  .map(({ type, sizes, ratio, indexes }) => {
+    const params = Object.fromEntries(SOLIDS[type].fields.map(({ key }, i) => [key, key === 'R' ? '9√2' : sizes[i]]));
+    const solid = solidOf(type, params);
+    const refs = ratio ? candidatesOf(solid, ratio).map(({ ref }) => ref) : Object.keys(solid.points);
+    return { type, params, refs: indexes.map((index) => refs[index % refs.length]) };
+  });
+
+test.each(MEASURE_KINDS)('%s is right for any picks, in any order, and its steps are true of its figure', (kind) => {
+  fc.assert(
+    fc.property(scenes, ({ type, params, refs }) => {
+      const solid = solidOf(type, params);
+      const picks = refs.slice(0, PICKS[kind].prompts.length);
+      const places = picks.map((ref) => locate(solid, ref).toVector3());
+      const { show, report, refused } = presentMeasure(solid, { kind, picks });
+      const figure = show.at(0);
+      const { center, radius } = figure.frame;
+      expect(placesIn(figure).every((at) => at.distanceTo(center) <= radius * (1 + 1e-9))).toBe(true);
+      const letters = figure.labels.filter(({ role }) => role === 'name');
+      expect(new Set(letters.map(({ at }) => at.toArray().join())).size).toBe(letters.length);
+
+      const degenerate = PICKS[kind].groups
+        .map((group) => group.map((index) => places[index]))
+        .some(([a, b, c]) => a.distanceTo(b) < 1e-9 || (c && offLine(c, a, b).length() < 1e-9));
+      expect(refused).toBe(degenerate);
+      if (refused) return;
+
+      const expected = IN_DOUBLES[kind](places);
+      const radians = (expected * Math.PI) / 180;
+      const wanted: Record<string, number> = {
+        distance: expected,
+        degrees: expected,
+        cos: Math.cos(radians),
+        sin: Math.sin(radians),
+        tan: Math.tan(radians),
+        planesDegrees: Math.min(expected, 180 - expected),
+        planesCos: Math.abs(Math.cos(radians)),
+      };
+      expect(report.findings.length).toBeGreaterThan(0);
+      for (const { id, quantity } of report.findings) expect(quantity.value).toBeCloseTo(wanted[id], 6);
+      const sentences = [...report.steps!, ...report.notes!].flatMap(phrasesIn);
+      const untrue = sentences.filter((sentence) => !isTrue(sentence, figure, { θ: expected, d: expected }));
+      expect(untrue.map(({ key }) => key)).toEqual([]);
+      for (const order of SAME_PICKS[kind]) {
+        const reordered = presentMeasure(solid, { kind, picks: [...order].map((index) => picks[Number(index)]) });
+        expect(textsOf(reordered.report)).toEqual(textsOf(report));
+      }
+    }),
+    { seed: 6, numRuns: 300 },
+  );
+});
+
+test.each([
+  ['lineLineAngle', { degrees: '60°', cos: '1/2', sin: '√3/2', tan: '√3' }],
+  ['linePlaneAngle', { degrees: '30°', cos: '√3/2', sin: '1/2', tan: '√3/3' }],
+  ['dihedralAngle', { degrees: '120°', cos: '-1/2', sin: '√3/2', tan: '-√3', planesDegrees: '60°', planesCos: '1/2' }],
+  ['pointPlaneDistance', { distance: '2√3/3' }],
+  ['lineLineDistance', { distance: '2√3/3' }],
+] as const)('the example of %s', (kind, expected) => {
+  expect(textsOf(presentMeasure(cube, { kind, picks: presets[kind].picks }).report)).toEqual(expected);
+});
+
+test.each([
+  ['lineLineAngle', 'A C1 B D', { degrees: '90°' }, ['skew', 'noTangent']],
+  ['lineLineAngle', 'A B C1 D1', { degrees: '0°' }, ['parallel']],
+  ['lineLineAngle', 'A B B A-B@1/2', { degrees: '0°' }, ['coincident']],
+  ['linePlaneAngle', 'A C A B D', { degrees: '0°' }, ['lineInPlane']],
+  ['linePlaneAngle', 'A1 C1 A B D', { degrees: '0°' }, ['lineParallelToPlane']],
+  ['linePlaneAngle', 'A C1 A1 B D', { degrees: '90°' }, ['linePerpendicularToPlane', 'noTangent']],
+  ['dihedralAngle', 'B A C D', { degrees: '180°', planesDegrees: '0°' }, ['onePlane']],
+  ['dihedralAngle', 'C A B C', { degrees: '0°' }, ['onePlane']],
+  ['pointPlaneDistance', 'C A B D', { distance: '0' }, ['pointInPlane']],
+  ['lineLineDistance', 'A B C1 D1', { distance: '2√2' }, ['parallel']],
+  ['lineLineDistance', 'A B A1 B-B1@1/2', { distance: '0' }, ['intersecting']],
+] as const)('%s of %s has a note', (kind, picks, expected, notes) => {
+  const { report } = onCube(kind, picks);
+  expect(textsOf(report)).toMatchObject(expected);
+  expect(report.notes!.map(({ key }) => key)).toEqual(notes.map((note) => `measure.${note}`));
+});
+
+test.each([
+  ['lineLineAngle', 'A A', 'repeated'],
+  ['lineLineDistance', 'A B A-C@1/2 B-D@1/2', 'repeated'],
+  ['pointPlaneDistance', 'C1 A A-B@1/3 B', 'collinear'],
+  ['dihedralAngle', 'A-B@1/2 A B', 'collinear'],
+] as const)('%s refuses %s at once', (kind, picks, reason) => {
+  expect(onCube(kind, picks).report).toMatchObject({ headline: { key: `measure.${reason}` }, findings: [] });
+});
+
+test('a foot takes the letter of the point that is there, also one that a problem names', () => {
+  const picks = ['B', 'A1', 'B1', 'C'];
+  const { report } = presentMeasure(cube, { kind: 'pointPlaneDistance', picks, letters: { 'B-C1@1/2': 'O' } });
+  const footOf = ({ steps }: Report) => steps!.flatMap(phrasesIn).find(({ values }) => values?.foot)!.values!.foot;
+  expect(footOf(report)).toMatchObject({ name: 'O' });
+  expect(footOf(onCube('linePlaneAngle', 'A C1 A B D').report)).toMatchObject({ name: 'C' });
+});
+
+test('a plane is extended only when the foot falls outside its polygon', () => {
+  const films = (picks: string) =>
+    onCube('pointPlaneDistance', picks)
+      .show.at(0)
+      .surfaces.filter(({ kind }) => kind === 'film');
+  expect(films('A A1 B D')).toHaveLength(1);
+  expect(films('C A1 B D')).toHaveLength(2);
+});
+
+test('a state that does not suit the solid is refused', () => {
+  expect(() => measureModel.read({ kind: 'lineLineAngle', picks: ['P'] }, cube)).toThrow();
+  expect(() => measureModel.read({ kind: 'lineLineAngle', picks: ['A', 'B', 'C', 'D', 'A1'] }, cube)).toThrow();
+});
