@@ -103,6 +103,8 @@ module.exports = defineConfig([
       'react-hooks/immutability': 'off',
       'react-hooks/preserve-manual-memoization': 'off',
       'react-hooks/refs': 'off',
+      // It knows only HTML, and the lower-case elements here are three's.
+      'react/no-unknown-property': 'off',
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'prefer-const': 'error',
     },
