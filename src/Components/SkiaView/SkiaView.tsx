@@ -1,7 +1,10 @@
-import { SkiaPictureView } from '@shopify/react-native-skia';
+import { SkiaPictureView, type ISkiaViewApi } from '@shopify/react-native-skia';
 import { useImperativeHandle, useRef } from 'react';
 import { toPicture } from '../../painters/skia/raster';
 import type { SkiaViewProps } from './types';
+
+/** Skia installs this global, but does not export it. */
+declare const SkiaViewApi: ISkiaViewApi;
 
 /** A transparent view that Skia paints. */
 export function SkiaView({ width, height, ref }: SkiaViewProps) {

@@ -1,1 +1,11 @@
-export const views = {} as const;
+export const views = {
+  title: '三视图',
+  /** Drawn into the figure, so the glyph table holds their outlines. */
+  captions: { front: '主视图', left: '左视图', top: '俯视图', solid: '直观图' },
+  figure: '{{solid}}的三视图：左上是主视图，右上是左视图，左下是俯视图，右下是直观图',
+  turned: '按当前朝向投影',
+  uprightNote: '几何体按标准位置摆放，从正面、左面和上面观察。',
+  turnedNote: '以直观图的观察方向为正面。拖动图形可以转动几何体。',
+  rule: '主视图与俯视图长对正，主视图与左视图高平齐，俯视图与左视图宽相等。',
+  lines: '看得见的轮廓线画成实线，看不见的画成虚线。',
+} as const;

@@ -1,11 +1,18 @@
+import type { Camera } from '../../figure/camera';
+import type { Drawing, FigureStyle } from '../../figure/drawing';
+import type { CanvasSize } from '../../figure/View';
 import type { Show } from '../../geometry/figure/types';
 import type { Solid } from '../../geometry/solids/registry';
 import type { Report } from '../../notation/phrase';
+
+export type FlatFigure = (camera: Camera | null, size: CanvasSize, style: FigureStyle) => Drawing;
 
 /** What a scene looks like and what is said of it, wherever it is shown. */
 export interface Presentation {
   show: Show;
   report: Report;
+  /** A flat sheet that is presented in place of `show`. */
+  flat?: FlatFigure;
 }
 
 /** How one tool keeps its state in a scene, and what that state shows. */

@@ -6,3 +6,6 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 require('react-native-reanimated').setUpTests();
+
+// Skia's mock leaves out the global through which its views are given pictures.
+global.SkiaViewApi = { setJsiProperty() {} };
