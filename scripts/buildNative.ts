@@ -14,6 +14,7 @@ const UNWANTED = [
   { pattern: /three\.cjs$/, reason: 'it crashes Hermes at start-up' },
   { pattern: /canvaskit-wasm|react-native-web\//, reason: 'it is for browsers' },
   { pattern: /^\/(src|modules)\/.*\.web\.tsx?$/, reason: 'it is a web twin' },
+  { pattern: /LocalPurchase/, reason: 'it gives Pro away' },
 ];
 
 async function checkSources(platform: string): Promise<void> {

@@ -35,8 +35,7 @@ export const buyPro = (): Thunk<Promise<BuyOutcome>> => async (dispatch) => {
 export const restorePro = (): Thunk<Promise<RestoreOutcome>> => async (dispatch) => {
   const outcome = await purchaseService.restore();
   if (outcome === 'found') dispatch(setPro(true, 'restore'));
-  // Offline, a store answers from a cache that may have lapsed.
-  return outcome === 'none' && (await isOffline()) ? 'unavailable' : outcome;
+  return outcome;
 };
 
 const heedStore =

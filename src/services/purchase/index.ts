@@ -1,4 +1,13 @@
+import { appStoreBilling, playBilling } from '../../../modules/billing';
+import { isOffline } from '../network';
+import { appStorePurchase } from './appStore';
+import { googlePlayPurchase } from './googlePlay';
 import { noStore } from './noStore';
 import type { PurchaseService } from './types';
 
-export const purchaseService: PurchaseService = noStore;
+function ofThisPhone(): PurchaseService {
+  if (appStoreBilling) return appStorePurchase(appStoreBilling);
+  return playBilling ? googlePlayPurchase(playBilling, isOffline) : noStore;
+}
+
+export const purchaseService = ofThisPhone();

@@ -1,5 +1,8 @@
 import type { Entitlement } from './entitlement';
 
+/** The id of Pro in both stores. */
+export const PRO_PRODUCT = 'app.solidgeometry.pro';
+
 export type BuyOutcome = 'purchased' | 'pending' | 'cancelled' | 'unavailable';
 export type RestoreOutcome = 'found' | 'none' | 'cancelled' | 'unavailable';
 
