@@ -20,7 +20,7 @@ export function ToolRow({ tool, testID, onPress }: Props) {
       number={PRO_TOOLS.indexOf(tool) + 1}
       title={t(`home.tools.${tool}.name`)}
       detail={t(`home.tools.${tool}.about`)}
-      badge={{ text: t(`pro.badge.${access}`), color: access === 'unused' ? colors.accent : colors.quiet }}
+      badge={{ text: t(`pro.badge.${access}`), color: access === 'used' ? colors.quiet : colors.ink }}
       testID={testID}
       onPress={onPress}
     />

@@ -20,7 +20,7 @@ function Part({ part, children }: { part: 'solids' | 'tools' | 'appendix'; child
   return (
     <View style={styles.part}>
       <View accessible role="heading" aria-level={2} style={styles.heading}>
-        <Txt variant="caption" color={colors.accent}>
+        <Txt variant="caption" color={colors.quiet}>
           {t(`home.parts.${part}.number`)}
         </Txt>
         <Txt variant="title">{t(`home.parts.${part}.name`)}</Txt>
