@@ -47,31 +47,33 @@ function straightening(solid: Solid, { faces }: Polyhedron, route: BoxRoute): Un
     ...fillsOf('side', i < 2 ? ['side'] : []),
     hinge: i === 1 ? { parent: 0, angle: Math.PI / 2, span: [0, 1] } : undefined,
   }));
-  const move = hinged(flaps);
+  const wholeBox = hinged(flaps);
+  const twoFaces = hinged(flaps.slice(0, 2));
   const [start, crossing, finish] = wayOf(solid, route);
   const { lower, upper } = route;
-  const resting = solid.lettered.map((name) => nameLabel(name, placeOf(solid, name)));
-  const others = resting.filter(({ id }) => id !== lower[0] && id !== upper[2]);
+  const resting = [lower[1], upper[0], upper[1]].map((name) => nameLabel(name, placeOf(solid, name)));
+  const moving = nameLabel(lower[2], placeOf(solid, lower[2]));
+  const boxCorners = solid.lettered.map((name) => placeOf(solid, name));
   const marks = endMarks([lower[0], upper[2]]);
   const [a, b, c] = flaps[0].corners;
   const out = Triangle.getNormal(a, b, c, new Vector3());
 
   return {
     at(t) {
-      const { panels, lines, moves } = move(t);
-      const carry = (at: Vector3) => at.clone().applyMatrix4(moves[1]);
-      const labels = others.map((label) => (label.id === lower[2] ? { ...label, at: carry(label.at) } : label));
-      const end = carry(finish);
+      // At the end the rest of the box is straight behind the two faces, where its dashes would run along their edges.
+      const { panels, lines, moves } = t < 1 ? wholeBox(t) : twoFaces(t);
+      const [corner, end] = [moving.at, finish].map((at) => at.clone().applyMatrix4(moves[1]));
+      const labels = [...resting, { ...moving, at: corner }];
       return {
         ...joinParts(
           { surfaces: panels, lines: [...lines, ...legs([start, crossing, end])], labels },
           marks([start, end]),
         ),
-        hull: [...resting.map(({ at }) => at), ...panels[1].corners],
+        hull: [...boxCorners, corner, end],
       };
     },
     dimensions() {
-      const end = finish.clone().applyMatrix4(move(1).moves[1]);
+      const end = finish.clone().applyMatrix4(twoFaces(1).moves[1]);
       return { labels: [lengthLabel('length', start, end, shortForm(rootOf(route.square)), 'accent')] };
     },
     endView: viewFrom(out, Math.abs(out.z) < 0.5 ? new Vector3(0, 0, 1) : new Vector3(0, 1, 0)),

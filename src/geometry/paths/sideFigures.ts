@@ -69,7 +69,9 @@ export function sideShow(solid: Solid, shape: RoundShape, course: Course): Show 
       const flat = net.sideAt(1);
       const [from, to] = [0, 1].map((u) => flat.point(...place(u)));
       const label = lengthLabel('length', from, to, shortForm(course.length), 'accent');
-      return joinParts(triangle(shape, flat, place(0), place(1)), { labels: [label] });
+      return joinParts(triangle(shape, flat, place(0), place(1)), {
+        labels: [{ ...label, awayFrom: flat.point(0, shape.kind === 'cone' ? 1 : 0) }],
+      });
     },
   }));
 }

@@ -14,7 +14,7 @@ const FRONT = 270;
 export const wrapped = (angleDeg: number): number => MathUtils.euclideanModulo(angleDeg, 360);
 
 /** Throws unless the point's share of the height is a number in 0..1. */
-export function shareOf({ t }: SidePoint): Exact {
+export function shareOf({ t }: Pick<SidePoint, 't'>): Exact {
   const share = parseSize(t);
   if (share.compare(1) > 0) throw new RangeError(`${t} of the height is above the solid`);
   return share;

@@ -116,14 +116,16 @@ export function goreNet(radius: Exact, gores: GoreCount, lit: readonly Region[])
         }
       }
       const pick = (indexes: number[]) => indexes.map((i) => points[i]);
-      const lines = edges.map((edge): Line => ({ points: pick(edge), tone: 'fine' }));
+      // Dashing every gore behind would bury the ones in front.
+      const lines = edges.map((edge): Line => ({ points: pick(edge), tone: 'fine', omitHidden: true }));
       lines.push({ points: pick(equator), tone: 'fold' });
       return {
         surfaces: [{ kind: 'sheet', points, normals, facets, ...fillsOf('side', lit) }],
         lines,
         dots: [],
         labels: [],
-        hull: pick(spanning),
+        // The last point leaves room for the dimension under the flat gores.
+        hull: [...pick(spanning), new Vector3(0, -r, -2 * r * (1 - bend))],
       };
     },
     dimensions: () => goreDimensions(radius),

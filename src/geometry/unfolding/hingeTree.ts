@@ -6,24 +6,21 @@ export interface Branch {
   parent: number | null;
 }
 
-const runsAlong = ({ corners }: Face, from: string, to: string): boolean =>
-  corners.some((corner, i) => corner === from && corners[(i + 1) % corners.length] === to);
+const adjoin = (a: Face, b: Face): boolean => a.corners.filter((name) => b.corners.includes(name)).length === 2;
 
 /**
  * The textbook's net. With one base, the sides hang from it like petals. With two, the sides make one strip, whose
- * length is the base's perimeter, and both bases hang from the front side. Neither layout can overlap itself.
+ * length is the base's perimeter, and both bases hang from the side at the `back`. Neither layout can overlap itself.
  */
-export function hingeTree(faces: readonly Face[]): Branch[] {
+export function hingeTree(faces: readonly Face[], back: Face): Branch[] {
   const bases = faces.filter(({ region }) => region === 'base');
-  const root = bases.length === 1 ? bases[0] : faces.filter(({ region }) => region === 'side')[0];
-  const tree: Branch[] = [{ face: root, parent: null }];
+  const tree: Branch[] = [{ face: bases.length === 1 ? bases[0] : back, parent: null }];
   for (let parent = 0; parent < tree.length; parent++) {
-    const { corners, region } = tree[parent].face;
-    if (parent > 0 && region === 'base') continue;
-    corners.forEach((corner, i) => {
-      const face = faces.find((each) => runsAlong(each, corners[(i + 1) % corners.length], corner));
-      if (face && !tree.some((branch) => branch.face === face)) tree.push({ face, parent });
-    });
+    const from = tree[parent].face;
+    if (parent > 0 && from.region === 'base') continue;
+    for (const face of faces) {
+      if (adjoin(face, from) && !tree.some((branch) => branch.face === face)) tree.push({ face, parent });
+    }
   }
   return tree;
 }

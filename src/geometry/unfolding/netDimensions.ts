@@ -3,7 +3,7 @@ import type { Exact } from '../../exact/Exact';
 import { rootOf, shortForm } from '../../notation/quantity';
 import { joinParts } from '../figure/compose';
 import { lengthLabel, rightAngleMark, segment } from '../figure/parts';
-import type { Label, Parts } from '../figure/types';
+import type { Label, Line, Parts } from '../figure/types';
 import type { Polyhedron } from '../solids/types';
 import type { Hinged } from './hinges';
 import type { Branch } from './hingeTree';
@@ -13,27 +13,34 @@ const lengthText = (square: Exact) => shortForm(rootOf(square));
 const middleOf = (corners: readonly Vector3[]): Vector3 =>
   corners.reduce((sum, corner) => sum.add(corner), new Vector3()).divideScalar(corners.length);
 
-/** Each length once for level, upright and slanting edges, beside the net's outline where there is a choice. */
-function edgeLengths(
-  { vertices }: Polyhedron,
-  tree: readonly Branch[],
-  { panels, lines }: Hinged,
-  up: Vector3,
-): Label[] {
-  const labels = new Map<string, Label>();
-  for (const { points } of [...lines].reverse()) {
-    const [from, to] = points;
+/** The net's edges in sets of one length and one slope: level, upright or slanting. */
+function alikeEdges(lines: readonly Line[], up: Vector3): Line[][] {
+  const sets: Record<string, Line[]> = {};
+  for (const line of lines) {
+    const [from, to] = line.points;
     const rise = Math.abs(to.clone().sub(from).normalize().dot(up));
     const slope = rise < 1e-9 ? 'level' : rise > 1 - 1e-9 ? 'upright' : 'slanting';
-    const key = `${slope} ${from.distanceTo(to).toPrecision(9)}`;
-    if (labels.has(key)) continue;
-    const flap = panels.findIndex(({ corners }) => corners.includes(from));
-    const { corners } = panels[flap];
-    const [a, b] = points.map((end) => vertices[tree[flap].face.corners[corners.indexOf(end)]]);
-    const label = lengthLabel(`edge ${labels.size}`, from, to, lengthText(a.sub(b).lengthSquared()), 'accent');
-    labels.set(key, { ...label, awayFrom: middleOf(corners) });
+    (sets[`${slope} ${from.distanceTo(to).toPrecision(9)}`] ??= []).push(line);
   }
-  return [...labels.values()];
+  return Object.values(sets);
+}
+
+/** One length for each set of alike edges: on the outline if it can be, and far from the middle and from other labels. */
+function edgeLengths({ vertices }: Polyhedron, tree: readonly Branch[], flat: Hinged, up: Vector3): Label[] {
+  const taken = [middleOf(flat.panels.flatMap(({ corners }) => corners))];
+  const room = ({ points }: Line) => Math.min(...taken.map((at) => at.distanceTo(middleOf(points))));
+  return alikeEdges(flat.lines, up).map((alike, i) => {
+    const cuts = alike.filter(({ tone }) => tone === 'edge');
+    const { points } = (cuts.length ? cuts : alike).reduce((best, line) =>
+      room(line) > 1.001 * room(best) ? line : best,
+    );
+    taken.push(middleOf(points));
+    const flap = flat.panels.findIndex(({ corners }) => corners.includes(points[0]));
+    const { corners } = flat.panels[flap];
+    const [from, to] = points.map((end) => vertices[tree[flap].face.corners[corners.indexOf(end)]]);
+    const text = lengthText(from.sub(to).lengthSquared());
+    return { ...lengthLabel(`edge ${i}`, points[0], points[1], text, 'accent'), awayFrom: middleOf(corners) };
+  });
 }
 
 /** The height of one triangular face above its hinge, which its area needs. */

@@ -39,7 +39,7 @@ function once<Value>(make: () => Value): () => Value {
 function frameAt(closed: Frame, hull: Vector3[], t: number): Frame {
   const { center, radius } = frameAround(hull);
   const taken = MathUtils.smoothstep(t, 0, 0.2);
-  const growth = MathUtils.lerp(1, FLAT_GROWTH, MathUtils.smoothstep(t, 0.55, 1));
+  const growth = MathUtils.lerp(1, FLAT_GROWTH, MathUtils.smoothstep(t, 0.3, 1));
   return {
     center: center.lerp(closed.center, 1 - taken),
     radius: MathUtils.lerp(closed.radius, radius, taken) / growth,

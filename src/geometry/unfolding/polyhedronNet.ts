@@ -2,13 +2,11 @@ import { MathUtils, Triangle, Vector3 } from 'three';
 import { points } from '../../notation/expr';
 import { viewFrom } from '../figure/compose';
 import type { Label, Pose } from '../figure/types';
-import type { Polyhedron, Region } from '../solids/types';
+import type { Face, Polyhedron, Region } from '../solids/types';
 import { hinged, inTurn, together, type Flap } from './hinges';
 import { hingeTree, openingOrder, type Branch } from './hingeTree';
 import { netDimensions } from './netDimensions';
 import { fillsOf, type Unfolding } from './opening';
-
-const Z_AXIS = new Vector3(0, 0, 1);
 
 /** Each copy of a vertex in the net. Faces that are hinged together share the copies at their hinge's ends. */
 function vertexCopies(tree: readonly Branch[]) {
@@ -22,26 +20,26 @@ function vertexCopies(tree: readonly Branch[]) {
   );
 }
 
-/** Opens a convex polyhedron face by face. */
+/** Opens a convex polyhedron face by face, toward the viewer, so that no moving face is behind the others. */
 export function polyhedronNet(shape: Polyhedron, pose: Pose, lit: readonly Region[]): Unfolding {
-  const tree = hingeTree(shape.faces);
-  const order = openingOrder(tree);
   const places = Object.fromEntries(Object.entries(shape.vertices).map(([name, at]) => [name, at.toVector3()]));
-  const polygons = tree.map(({ face }) => face.corners.map((name) => places[name]));
-  const normals = polygons.map(([a, b, c]) => Triangle.getNormal(a, b, c, new Vector3()));
+  const normalOf = ({ corners: [a, b, c] }: Face) => Triangle.getNormal(places[a], places[b], places[c], new Vector3());
+  const front = MathUtils.degToRad(pose.front ?? pose.azimuth);
+  const away = new Vector3(-Math.cos(front), -Math.sin(front), 0);
+  const back = shape.faces.reduce((best, face) => (normalOf(face).dot(away) > normalOf(best).dot(away) ? face : best));
+
+  const tree = hingeTree(shape.faces, back);
+  const order = openingOrder(tree);
   const flaps = tree.map(({ face, parent }, i): Flap => {
-    const flap = { corners: polygons[i], ...fillsOf(face.region, lit) };
+    const flap = { corners: face.corners.map((name) => places[name]), ...fillsOf(face.region, lit) };
     if (parent === null) return flap;
-    const angle = normals[i].angleTo(normals[parent]);
+    const angle = normalOf(face).angleTo(normalOf(tree[parent].face));
     return { ...flap, hinge: { parent, angle, span: inTurn(order.indexOf(i), order.length) } };
   });
   const move = hinged(flaps);
   const copies = vertexCopies(tree);
-
-  // A net that opens on the table is seen from above, and one that opens from the front face is seen from the front.
-  const onTable = tree[0].face.region === 'base';
-  const front = MathUtils.degToRad(pose.front ?? pose.azimuth);
-  const up = onTable ? new Vector3(-Math.cos(front), -Math.sin(front), 0) : Z_AXIS;
+  const root = tree[0].face;
+  const up = root === back ? new Vector3(0, 0, 1) : away;
 
   return {
     at(t) {
@@ -54,6 +52,6 @@ export function polyhedronNet(shape: Polyhedron, pose: Pose, lit: readonly Regio
       return { surfaces: panels, lines, dots: [], labels, hull: labels.map(({ at }) => at) };
     },
     dimensions: () => netDimensions(shape, tree, move(1), up),
-    endView: viewFrom(onTable ? Z_AXIS : normals[0], up),
+    endView: viewFrom(normalOf(root).negate(), up),
   };
 }

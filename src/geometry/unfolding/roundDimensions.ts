@@ -40,10 +40,9 @@ function baseRadius(r: Exact, spine: Spine): Partial<Parts> {
 
 /** The rectangle's sides and the base's radius. */
 export function cylinderDimensions({ r, h }: Sizes, spine: Spine, flat: BentSide): Parts {
-  const middle = flat.point(0, 0.5);
   const labels = [
     value('circumference', circumference(r), flat.point(-0.62 * Math.PI, 1), flat.point(-0.62 * Math.PI, 0)),
-    value('height', math`h = ${h}`, flat.point(Math.PI, 0.5), middle),
+    value('height', math`h = ${h}`, flat.point(Math.PI, 0.5), flat.point(2 * Math.PI, 0.5)),
   ];
   return joinParts({ labels }, baseRadius(r, spine));
 }

@@ -5,7 +5,6 @@ export const path = {
   samePoint: '起点和终点重合，请换一个点。',
   unsupported: '最短路径适用于正方体、长方体、圆柱和圆锥，请选择其中一种。',
 
-  unfoldings: '三种展开方式',
   unfolding: '沿棱{{edge}}展开',
   shortest: '最短',
 
@@ -14,10 +13,8 @@ export const path = {
   to: '终点',
   tapCorner: '点击图中的顶点，或在下面选择。',
   tapSide: '点击图中的侧面，或在下面调整。',
-  angle: '绕轴转过的角度',
-  angleDown: '顺时针转动',
-  angleUp: '逆时针转动',
-  height: '所在高度占高的比例',
+  angle: '绕轴的角度',
+  height: '高度（占高的比例）',
 
   steps: {
     edge: '两点是同一条棱的端点，沿这条棱走最短：{{length}}。',

@@ -1,0 +1,123 @@
+import fc from 'fast-check';
+import { Vector3 } from 'three';
+import { Exact } from '../../../src/exact/Exact';
+import { exactCosine } from '../../../src/geometry/paths/cosine';
+import { shortestPath } from '../../../src/geometry/paths/shortestPath';
+import { HEIGHTS, shareOf, sidePointAt } from '../../../src/geometry/paths/sidePoints';
+import type { Ends } from '../../../src/geometry/paths/types';
+import type { Figure } from '../../../src/geometry/figure/types';
+import { solidOf, type Params } from '../../../src/geometry/solids/params';
+import type { SolidType } from '../../../src/geometry/solids/registry';
+import type { RoundShape } from '../../../src/geometry/unfolding/roundNet';
+import { plainText } from '../../../src/notation/plainText';
+import { shortForm } from '../../../src/notation/quantity';
+import { pathModel } from '../../../src/state/tools/path';
+
+const CORNERS = ['A', 'B', 'C', 'D', 'A1', 'B1', 'C1', 'D1'];
+const RUNS = { seed: 7, numRuns: 100 };
+
+const size = fc.integer({ min: 1, max: 12 }).map(String);
+const sidePoint = fc.record({ angleDeg: fc.nat(23).map((n) => 15 * n), t: fc.constantFrom(...HEIGHTS) });
+
+const pathOn = (type: SolidType, params: Params, ends: Ends) => shortestPath(solidOf(type, params), ends);
+const drawn = ({ lines }: Figure) => lines.filter(({ tone }) => tone === 'accent').map(({ points }) => points);
+const lengthOf = (lines: Vector3[][]) =>
+  lines.reduce((sum, line) => sum + line.slice(1).reduce((part, at, i) => part + at.distanceTo(line[i]), 0), 0);
+const ends = (figure: Figure) => figure.dots.filter(({ tone }) => tone === 'accent').map(({ at }) => at);
+
+describe('on a box', () => {
+  it.each([
+    [{ a: '1', b: '2', c: '3' }, [18, 20, 26], [18]],
+    [{ a: '1', b: '3', c: '3' }, [25, 25, 37], [25, 25]],
+    [{ a: '2', b: '2', c: '2' }, [20, 20, 20], [20, 20, 20]],
+  ])('compares three unfoldings of %j, and marks every tie', (params, squares, least) => {
+    const { routes = [] } = pathOn('cuboid', params, { from: 'A', to: 'C1' });
+    expect(routes.map(({ square }) => square.toNumber())).toEqual(squares);
+    expect(routes.filter(({ shortest }) => shortest).map(({ square }) => square.toNumber())).toEqual(least);
+  });
+
+  it('draws each path at its stated length, and opens it straight', () => {
+    const corners = fc.shuffledSubarray(CORNERS, { minLength: 2, maxLength: 2 });
+    const property = fc.property(fc.record({ a: size, b: size, c: size }), corners, (params, [from, to]) => {
+      const { length, show, routes = [] } = pathOn('cuboid', params, { from, to });
+      const ties = Math.max(1, routes.filter(({ shortest }) => shortest).length);
+      expect(lengthOf(drawn(show.at(0)))).toBeCloseTo(ties * length.value, 9);
+      expect(lengthOf(drawn(show.at(0.5)))).toBeCloseTo(length.value, 9);
+      const [start, finish] = ends(show.at(1));
+      expect(start.distanceTo(finish)).toBeCloseTo(length.value, 9);
+    });
+    fc.assert(property, RUNS);
+  });
+});
+
+describe.each(['cylinder', 'cone'] as const)('on a %s', (type) => {
+  const placeOf = ({ r, h }: Params, point: { angleDeg: number; t: string }) => {
+    const share = shareOf(point).toNumber();
+    const radius = Number(r) * (type === 'cone' ? 1 - share : 1);
+    const angle = (point.angleDeg * Math.PI) / 180;
+    return new Vector3(radius * Math.cos(angle), radius * Math.sin(angle), Number(h) * share);
+  };
+
+  it('joins the two points with a curve that keeps its length and ends straight', () => {
+    const property = fc.property(fc.record({ r: size, h: size }), sidePoint, sidePoint, (params, from, to) => {
+      const { length, show } = pathOn(type, params, { from, to });
+      const [start, finish] = ends(show.at(0));
+      expect(start.distanceTo(placeOf(params, from)) + finish.distanceTo(placeOf(params, to))).toBeCloseTo(0, 9);
+      for (const t of [0, 0.6, 1]) {
+        expect(Math.abs(lengthOf(drawn(show.at(t))) - length.value)).toBeLessThan(0.01 * length.value + 1e-9);
+      }
+      const flat = ends(show.at(1));
+      expect(flat[0].distanceTo(flat[1])).toBeCloseTo(length.value, 9);
+    });
+    fc.assert(property, RUNS);
+  });
+
+  it('picks the grid point on the near side under a line of sight', () => {
+    const params = { r: '2', h: '3' };
+    const shape = solidOf(type, params).shape as RoundShape;
+    const eye = new Vector3(0, -1, 0.3).normalize();
+    for (const t of HEIGHTS.slice(0, -1)) {
+      for (const angleDeg of [210, 270, 315]) {
+        const through = placeOf(params, { angleDeg, t }).addScaledVector(eye, -5);
+        expect(sidePointAt(shape, through, eye, 0.05)).toEqual({ angleDeg, t });
+      }
+    }
+    expect(sidePointAt(shape, new Vector3(3, 0, 1), eye, 0.05)).toBeNull();
+    expect(sidePointAt(shape, new Vector3(0, 0, 5), eye, 0.05)).toBeNull();
+  });
+});
+
+it('knows the cosines that are sums of roots', () => {
+  for (let degrees = 0; degrees <= 180; degrees++) {
+    const cosine = exactCosine(Exact.of(degrees));
+    expect(cosine !== null).toBe(degrees % 15 === 0 || degrees % 36 === 0);
+    if (cosine) expect(cosine.toNumber()).toBeCloseTo(Math.cos((degrees * Math.PI) / 180), 12);
+  }
+});
+
+it('finds the side of a regular decagon on a cone whose points unroll 36° apart', () => {
+  const { length } = pathOn(
+    'cone',
+    { r: '2', h: '4√6' },
+    { from: { angleDeg: 0, t: '0' }, to: { angleDeg: 180, t: '0' } },
+  );
+  expect(plainText(shortForm(length))).toBe('5√5-5');
+});
+
+describe('a stored path', () => {
+  const cube = solidOf('cube', { a: '2' });
+  const cone = solidOf('cone', { r: '2', h: '3' });
+  const apex = (angleDeg: number) => ({ angleDeg, t: '1' });
+
+  it('is refused where its ends do not suit the solid', () => {
+    expect(() => pathModel.read({ from: 'A', to: 'P' }, cube)).toThrow();
+    expect(() => pathModel.read(pathModel.initial(cone), cube)).toThrow();
+    expect(() => pathModel.read(pathModel.initial(cube), cone)).toThrow();
+    expect(() => pathModel.read({ from: apex(0), to: { angleDeg: 0, t: '3/2' } }, cone)).toThrow();
+  });
+
+  it('says so when its ends are one point', () => {
+    expect(pathModel.present(cube, { from: 'A', to: 'A' }).report.headline?.key).toBe('path.samePoint');
+    expect(pathModel.present(cone, { from: apex(0), to: apex(90) }).report.headline?.key).toBe('path.samePoint');
+  });
+});
