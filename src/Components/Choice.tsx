@@ -1,13 +1,16 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import type { Expr } from '../notation/expr';
 import { colors, radius, space, TOUCH } from '../theme/theme';
+import { MathText } from './MathText';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
 interface Props<Value> {
   /** The spoken name of the group. */
   label: string;
-  options: readonly { value: Value; label: string; disabled?: boolean; testID?: string }[];
+  /** An option with `expr` shows it typeset, and its label is only spoken. */
+  options: readonly { value: Value; label: string; expr?: Expr; disabled?: boolean; testID?: string }[];
   value: Value | null;
   onChange(value: NoInfer<Value>): void;
   /** Scrolls sideways where wrapping would fill the panel. */
@@ -23,6 +26,7 @@ export function Choice<Value extends string | number>({ label, options, value, o
     <View role="radiogroup" aria-label={label} style={[styles.group, !oneLine && styles.wrap]}>
       {options.map((option) => {
         const checked = option.value === value;
+        const color = checked ? colors.accent : colors.ink;
         return (
           <Tappable
             key={option.value}
@@ -35,9 +39,13 @@ export function Choice<Value extends string | number>({ label, options, value, o
             style={[styles.chip, checked && styles.checked]}
             testID={option.testID}
           >
-            <Txt variant={checked ? 'strong' : 'body'} color={checked ? colors.accent : colors.ink}>
-              {option.label}
-            </Txt>
+            {option.expr ? (
+              <MathText expr={option.expr} color={color} />
+            ) : (
+              <Txt variant={checked ? 'strong' : 'body'} color={color}>
+                {option.label}
+              </Txt>
+            )}
           </Tappable>
         );
       })}

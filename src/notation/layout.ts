@@ -21,7 +21,10 @@ export function layoutTerms(expr: Expr, style: LabelStyle): MathBox[] {
       const signAlone = i === 1 && roles[0] === 'pause';
       if (breaksBetween(roles[i - 1], roles[i]) && !signAlone) terms.push((term = emptyBox()));
     }
-    place(term, layout(item, style), term.width);
+    const box = layout(item, style);
+    // A degree sign stays at the top of tall brackets.
+    const degrees = item.kind === 'symbol' && item.text === '°' && items[i - 1]?.kind === 'group';
+    place(term, box, term.width, degrees ? box.ascent - layout(items[i - 1], style).ascent : 0);
   });
   return terms;
 }

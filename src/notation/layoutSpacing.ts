@@ -31,7 +31,7 @@ export function rolesOf(items: readonly Expr[]): Role[] {
 export function spaceBetween(left: Role, right: Role): number {
   if (left === 'pause') return 0.3;
   if (left === 'relation' || right === 'relation') return 0.22;
-  if (left === 'operator' || right === 'operator') return 0.13;
+  if (left === 'operator' || right === 'operator') return 0.15;
   return left === 'function' || (left === 'operand' && right === 'function') ? 0.15 : 0;
 }
 

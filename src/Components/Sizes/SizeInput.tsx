@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import type { Exact } from '../../exact/Exact';
 import { exactExpr } from '../../notation/exactExpr';
 import { number } from '../../notation/expr';
@@ -33,7 +33,7 @@ export function SizeInput(props: Props) {
   const scale = useTextScale();
   const setTarget = useSetKeypadTarget();
   const selection = useRef<Selection>({ start: 0, end: 0 });
-  // The input keeps its own selection, except just after the keypad has moved it.
+  // The input keeps its own selection, except from the focus or a key of the keypad until the next touch.
   const [moved, setMoved] = useState<Selection>();
   const latest = useRef(props);
   latest.current = props;
@@ -73,9 +73,12 @@ export function SizeInput(props: Props) {
           onChangeText(typed);
         }}
         onSelectionChange={({ nativeEvent }) => {
+          // On a phone, the tap that gives the focus also places a caret, which must not undo selecting all.
+          if (moved && Platform.OS !== 'web') return;
           selection.current = nativeEvent.selection;
           setMoved(undefined);
         }}
+        onPressIn={() => setMoved(undefined)}
         onFocus={() => {
           selection.current = { start: 0, end: text.length };
           setMoved(selection.current);

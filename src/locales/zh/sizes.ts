@@ -1,5 +1,6 @@
 export const sizes = {
   solid: '几何体',
+  solidAndSizes: '几何体与尺寸',
   field: '{{name}} {{letter}}',
   problem: '{{name}}：{{reason}}',
 
