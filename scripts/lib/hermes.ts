@@ -35,7 +35,7 @@ export async function runOnHermes(entry: string): Promise<string> {
         ...['--entry-file', path.resolve(entry), '--bundle-output', bundle],
         ...['--platform', 'android', '--dev', 'false', '--minify', 'false'],
       ],
-      { OLD_HERMES: '1' },
+      { OLD_HERMES: '1', NODE_ENV: 'production' },
     );
     await writeFile(bundle, [await readFile(PRELUDE), await readFile(bundle)]);
     const hermes = path.join(ROOT, 'node_modules/hermes-engine-cli', binary);

@@ -16,3 +16,10 @@ function addMethods(target, methods) {
     },
   }),
 );
+
+// This Hermes turns a BigInt of 2⁶³ or more into the wrong number, which later ones do not.
+const NativeNumber = Number;
+globalThis.Number = Object.setPrototypeOf(function (value) {
+  const huge = typeof value === 'bigint' && (value >= 0x8000000000000000n || value <= -0x8000000000000000n);
+  return NativeNumber(huge ? value.toString() : value);
+}, NativeNumber);
