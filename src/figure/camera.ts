@@ -82,12 +82,28 @@ export function zoomed(camera: Camera, size: CanvasSize, focus: ScreenPoint, fac
   };
 }
 
-/** The camera at time t of a motion: unless steered, it fits the whole figure and turns to the end view. */
-export function cameraAt(show: Show, camera: Camera, t: number): Camera {
+/** The camera that is a share of the way from one to another. */
+export function between(from: Camera, to: Camera, share: number): Camera {
+  return {
+    ...to,
+    orientation: toTuple(orientationOf(from).slerp(orientationOf(to), share)),
+    zoom: from.zoom * (to.zoom / from.zoom) ** share,
+    pan: [MathUtils.lerp(from.pan[0], to.pan[0], share), MathUtils.lerp(from.pan[1], to.pan[1], share)],
+  };
+}
+
+/**
+ * The camera that sees a show at time t: the textbook's if none is set, or if it is oblique and the figure round.
+ * Unless steered, it fits the whole of a moving figure and turns to the end view.
+ */
+export function cameraAt(show: Show, set: Camera | null, t: number): Camera {
+  const usable = set && (set.projection === 'orthographic' || show.pose.front !== undefined);
+  const camera = usable ? set : homeCamera(show.pose);
   if (!show.motion || camera.steered || t === 0) return camera;
   const kept = 1 - MathUtils.smoothstep(t, 0, 0.1);
   const orientation = orientationOf(camera);
-  if (show.motion.endView) orientation.slerp(show.motion.endView, MathUtils.smoothstep(t, 0.35, 1));
+  const { endView, turning = [0.35, 1] } = show.motion;
+  if (endView) orientation.slerp(endView, MathUtils.smoothstep(t, turning[0], turning[1]));
   return {
     ...camera,
     orientation: toTuple(orientation),

@@ -1,6 +1,6 @@
 import type { Figure, Show } from '../geometry/figure/types';
 import { figureSize, tones } from '../theme/theme';
-import { cameraAt, homeCamera, viewOf, type Camera } from './camera';
+import { cameraAt, viewOf, type Camera } from './camera';
 import type { Drawing, FigureStyle } from './drawing';
 import type { LabelMemory } from './labels/LabelMemory';
 import { placeLabels } from './labels/placeLabels';
@@ -22,7 +22,8 @@ export function drawFigure(
   for (const line of body.clearOutlines) pen.add(line, view.projectAll(line.points), []);
   for (const line of body.outlines.concat(figure.lines)) {
     const points = view.projectAll(line.points);
-    if (pen.add(line, points, body.hiddenSpans(line, points)) && line.name) hiddenNames.push(line.name);
+    if (pen.add(line, points, line.sign ? [] : body.hiddenSpans(line, points)) && line.name)
+      hiddenNames.push(line.name);
   }
   const strokes = pen.all();
   const spots = figure.dots.map(({ at, tone, size: scale = 1 }) => ({
@@ -45,6 +46,6 @@ export function drawShow(
   memory?: LabelMemory,
 ): Drawing {
   const figure = show.at(t);
-  const view = viewOf(figure.frame, cameraAt(show, camera ?? homeCamera(show.pose), t), size, style.emphasis);
+  const view = viewOf(figure.frame, cameraAt(show, camera, t), size, style.emphasis);
   return drawFigure(figure, view, size, style, memory);
 }

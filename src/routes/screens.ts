@@ -10,7 +10,11 @@ export const Paywall = page('Paywall', () => import('../pages/Paywall/Paywall'))
 
 export const SCREENS: { [Name in keyof RootParams]?: ComponentType<ScreenProps<Name>> } = {
   home: Home,
+  viewer: page('Viewer', () => import('../pages/Viewer/Viewer')),
+  classroom: page('Classroom', () => import('../pages/Classroom/Classroom')),
+  path: page('Path', () => import('../pages/Path/Path')),
   paywall: Paywall,
   saved: page('SavedScenes', () => import('../pages/SavedScenes/SavedScenes')),
+  section: page('CrossSection', () => import('../pages/Section/CrossSection')),
   settings: page('Settings', () => import('../pages/Settings/Settings')),
 };

@@ -1,7 +1,7 @@
 /** Where a label was in the last frame. */
 export interface Placement {
   /** The direction from its point that it would take if nothing were in the way. */
-  ideal: number;
+  ideal?: number;
   /** Which of the candidate places around that direction it took. */
   candidate: number;
   /** Where its centre was drawn, from its point. It trails the chosen place while it slides there. */
@@ -14,6 +14,11 @@ export class LabelMemory {
   placements: ReadonlyMap<string, Placement> = new Map();
   /** False while a label is still sliding, so that another frame is needed. */
   settled = true;
+
+  /** Lets every label slide to the place that it would take in a fresh drawing. */
+  loosen(): void {
+    this.placements = new Map([...this.placements].map(([id, { dx, dy }]) => [id, { candidate: 0, dx, dy }]));
+  }
 
   copy(): LabelMemory {
     return Object.assign(new LabelMemory(), this);

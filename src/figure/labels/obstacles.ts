@@ -78,7 +78,7 @@ export function freeDirection(pieces: readonly number[], outward: number, before
     const width = (i + 1 < angles.length ? angles[i + 1] : angles[0] + TURN) - angles[i];
     const middle = angles[i] + width / 2;
     const held = before !== undefined && Math.cos(before - middle) > Math.cos(width / 2);
-    const score = width + 0.3 * Math.cos(middle - outward) + (held ? 0.5 : 0);
+    const score = width + 0.3 * Math.cos(middle - outward) + (held ? 1.5 : 0);
     if (score <= bestScore) continue;
     best = middle;
     bestScore = score;

@@ -43,13 +43,13 @@ function arms(corner: Vector3, first: Vector3, second: Vector3, share: number): 
 /** The small square in a right angle. */
 export function rightAngleMark(corner: Vector3, first: Vector3, second: Vector3, tone: Tone): Line {
   const [a, b] = arms(corner, first, second, 0.08);
-  return { points: [corner.clone().add(a), corner.clone().add(a).add(b), corner.clone().add(b)], tone };
+  return { points: [corner.clone().add(a), corner.clone().add(a).add(b), corner.clone().add(b)], tone, sign: true };
 }
 
 /** The small arc in an angle between 0° and 180°, both excluded. */
 export function angleMark(corner: Vector3, first: Vector3, second: Vector3, tone: Tone): Line {
   const [a, b] = arms(corner, first, second, 0.16);
-  return arc(corner, a, b.clone().projectOnPlane(a).setLength(a.length()), a.angleTo(b), tone);
+  return { ...arc(corner, a, b.clone().projectOnPlane(a).setLength(a.length()), a.angleTo(b), tone), sign: true };
 }
 
 export const nameLabel = (name: string, at: Vector3, tone: Tone = 'edge'): Label => ({

@@ -83,6 +83,8 @@ export interface Line {
   name?: readonly string[];
   /** Leaves hidden parts out, for marks painted on a face. */
   omitHidden?: boolean;
+  /** A sign such as an angle's mark, which is no line of the figure and stays solid. */
+  sign?: boolean;
 }
 
 export interface Dot {
@@ -142,5 +144,7 @@ export interface Show {
     seconds: number;
     /** The orientation that the camera turns to by t = 1, unless the user has taken it over. */
     endView?: Quaternion;
+    /** The times between which it turns. By default it waits until the figure has begun to open. */
+    turning?: readonly [number, number];
   };
 }

@@ -9,7 +9,7 @@ export const cone: SolidKind = {
   title: 'PO',
   fields: [
     { key: 'r', name: 'solids.baseRadius', initial: '2', between: ['O', 'B'] },
-    { key: 'h', name: 'solids.height', initial: '4', between: ['P', 'O'] },
+    { key: 'h', name: 'solids.height', initial: '4', between: ['P', 'O'], acrossBase: 'B' },
   ],
   pose: ROUND_POSE,
   body: ({ r, h }) => ({

@@ -17,7 +17,7 @@ export const cube: SolidKind = {
       name: 'solids.spaceDiagonal',
       formula: 'd = \\sqrt{3}a',
       value: hypotenuse(a, a, a),
-      mark: () => triangleMark(body(), ['A', 'C', 'C1'], 'd'),
+      mark: () => triangleMark(body(), ['B', 'D', 'D1'], 'd'),
     },
     {
       key: 'faceDiagonal',

@@ -28,7 +28,7 @@ export const cuboid: SolidKind = {
     return [
       volume('abc', base.mul(c)),
       surfaceArea('2(ab+bc+ac)', base.add(a.add(b).mul(c)).mul(2)),
-      diagonal('spaceDiagonal', 'a^2+b^2+c^2', hypotenuse(a, b, c), ['A', 'C', 'C1']),
+      diagonal('spaceDiagonal', 'a^2+b^2+c^2', hypotenuse(a, b, c), ['B', 'D', 'D1']),
       diagonal('baseDiagonal', 'a^2+b^2', hypotenuse(a, b), ['A', 'B', 'C']),
       diagonal('frontDiagonal', 'a^2+c^2', hypotenuse(a, c), ['A', 'B', 'B1']),
       diagonal('sideDiagonal', 'b^2+c^2', hypotenuse(b, c), ['B', 'C', 'C1']),

@@ -2,12 +2,12 @@ import type { Vector3 } from 'three';
 import { readMath } from '../../notation/math';
 import { film, lengthLabel, nameLabel, rightAngleMark, segment } from '../figure/parts';
 import type { Parts } from '../figure/types';
-import type { SolidBody } from './types';
+import type { SizeField, SolidBody } from './types';
 
 const locate = ({ points, guides }: SolidBody, name: string): Vector3 => (points[name] ?? guides?.[name]).toVector3();
 
 /** A segment in the accent colour, with the letter that the formula gives it. */
-export function lengthMark(body: SolidBody, [from, to]: readonly [string, string], letter: string): Parts {
+function lengthMark(body: SolidBody, [from, to]: readonly [string, string], letter: string): Parts {
   const ends = [locate(body, from), locate(body, to)] as const;
   return {
     surfaces: [],
@@ -45,5 +45,15 @@ export function triangleMark(
       ...unlettered.map((name) => nameLabel(name, locate(body, name), 'helper')),
       { ...length.labels[0], awayFrom: inside },
     ],
+  };
+}
+
+/** The length that a size sets. */
+export function sizeMark(body: SolidBody, { key, between, acrossBase }: SizeField): Parts {
+  if (acrossBase) return triangleMark(body, [...between, acrossBase], key, between);
+  const inside = between.filter((name) => !(name in body.points));
+  return {
+    ...lengthMark(body, between, key),
+    dots: inside.map((name) => ({ at: locate(body, name), tone: 'accent' })),
   };
 }

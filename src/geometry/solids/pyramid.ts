@@ -8,7 +8,7 @@ export const pyramid: SolidKind = {
   title: 'P-ABCD',
   fields: [
     { key: 'a', name: 'solids.baseEdge', initial: '2', between: ['A', 'B'] },
-    { key: 'h', name: 'solids.height', initial: '2', between: ['P', 'O'] },
+    { key: 'h', name: 'solids.height', initial: '2', between: ['P', 'O'], acrossBase: 'M' },
   ],
   pose: BOX_POSE,
   body: ({ a, h }) => pyramidOn(rectangle(a, a), 'P', h),

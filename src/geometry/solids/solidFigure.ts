@@ -1,13 +1,19 @@
 import { Vector3 } from 'three';
 import type { Fill } from '../../theme/theme';
-import { frameAround } from '../figure/compose';
 import { levelCircle, nameLabel, segment } from '../figure/parts';
-import type { Figure, Line } from '../figure/types';
+import type { Figure, Frame, Line } from '../figure/types';
 import type { Solid } from './registry';
 import type { Polyhedron, Region, Shape } from './types';
 
 type Body = Pick<Figure, 'surfaces' | 'lines' | 'frame'>;
 type FillOf = (region: Region) => Fill;
+
+/** Centres a solid on its own axis, so that it spins in place, and a little below half its height if it tapers. */
+function uprightFrame(points: readonly Vector3[]): Frame {
+  const center = points.reduce((sum, point) => sum.add(point), new Vector3()).divideScalar(points.length);
+  center.z = (center.z + Math.max(...points.map(({ z }) => z)) / 2) / 2;
+  return { center, radius: Math.max(...points.map((point) => point.distanceTo(center))) };
+}
 
 function polyhedronBody({ vertices, faces, edges }: Polyhedron, fillOf: FillOf): Body {
   const at = Object.fromEntries(Object.entries(vertices).map(([name, vertex]) => [name, vertex.toVector3()]));
@@ -19,7 +25,7 @@ function polyhedronBody({ vertices, faces, edges }: Polyhedron, fillOf: FillOf):
       },
     ],
     lines: edges.map((name) => ({ ...segment(at[name[0]], at[name[1]], 'edge'), name })),
-    frame: frameAround(Object.values(at)),
+    frame: uprightFrame(Object.values(at)),
   };
 }
 
@@ -38,7 +44,9 @@ function revolvedBody(baseRadius: number, topRadius: number, height: number, fil
       rim(bottom, baseRadius, 'O'),
       ...(topRadius ? [rim(top, topRadius, 'O1')] : []),
     ],
-    frame: { center: new Vector3(0, 0, height / 2), radius: Math.hypot(baseRadius, height / 2) },
+    frame: uprightFrame(
+      [-1, 1].flatMap((side) => [new Vector3(side * baseRadius, 0, 0), new Vector3(side * topRadius, 0, height)]),
+    ),
   };
 }
 

@@ -52,6 +52,8 @@ export interface SizeField {
   initial: string;
   /** The two points of `Solid.points` or `Solid.guides` between which this size is measured. */
   between: [string, string];
+  /** For a pyramid's or cone's height: a point of the base, which makes the right angle at its foot. */
+  acrossBase?: string;
 }
 
 export interface SolidBody {

@@ -8,6 +8,8 @@ import { sectionModel } from './section';
 import { pathModel } from './path';
 import { spheresModel } from './spheres';
 import type { Presentation, ToolModel } from './types';
+import { viewerModel } from './viewer';
+import { viewsModel } from './views';
 
 export interface ClassroomState {
   from: Tool;
@@ -33,12 +35,14 @@ export const classroomModel: ToolModel<ClassroomState> = {
 };
 
 const MODELS: Partial<Record<Tool, ToolModel<unknown>>> = {
+  viewer: viewerModel,
   classroom: classroomModel,
   measure: measureModel,
   nets: netsModel,
   section: sectionModel,
   path: pathModel,
   spheres: spheresModel,
+  views: viewsModel,
 };
 
 export const modelOf = (tool: Tool): ToolModel<unknown> => MODELS[tool]!;

@@ -1,0 +1,40 @@
+// Renders Home's nine tiles with the app's own figure code.
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { homeCamera } from '../src/figure/camera';
+import { drawShow } from '../src/figure/drawFigure';
+import { DEFAULT_STYLE } from '../src/figure/drawing';
+import { still } from '../src/geometry/figure/compose';
+import { initialParams, solidOf } from '../src/geometry/solids/params';
+import { SOLID_TYPES } from '../src/geometry/solids/registry';
+import { solidFigure } from '../src/geometry/solids/solidFigure';
+import { loadPainter } from './lib/skia';
+
+const FOLDER = path.join(__dirname, '../assets/tiles');
+const SIDE = 120;
+const PIXEL_RATIO = 3;
+/** The longer side of every solid's picture, so that the nine look alike in size. */
+const EXTENT = 100;
+const SIZE = { width: SIDE, height: SIDE };
+const STYLE = { ...DEFAULT_STYLE, showLabels: false, emphasis: 0.8 };
+
+async function main(): Promise<void> {
+  const { encodeDrawing } = await loadPainter();
+  mkdirSync(FOLDER, { recursive: true });
+  for (const type of SOLID_TYPES) {
+    const solid = solidOf(type, initialParams(type));
+    const show = still(solidFigure(solid), solid.kind.pose);
+    const flat = drawShow(show, null, 0, SIZE, STYLE).strokes.flatMap(({ points }) => points);
+    const [across, down] = [0, 1].map((axis) => {
+      const places = flat.filter((_, i) => i % 2 === axis);
+      const [least, most] = [Math.min(...places), Math.max(...places)];
+      return { extent: most - least, offset: ((least + most) / 2 - SIDE / 2) / SIDE };
+    });
+    const zoom = EXTENT / Math.max(across.extent, down.extent);
+    const pan: [number, number] = [-across.offset * zoom, -down.offset * zoom];
+    const drawing = drawShow(show, { ...homeCamera(show.pose), zoom, pan }, 0, SIZE, STYLE);
+    writeFileSync(path.join(FOLDER, `${type}.png`), encodeDrawing(drawing, PIXEL_RATIO, 'transparent'));
+  }
+}
+
+void main();

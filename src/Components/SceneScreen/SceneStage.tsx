@@ -1,0 +1,54 @@
+import { useCallback, useMemo, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { cameraAt, homeCamera, type Camera } from '../../figure/camera';
+import type { Scene } from '../../state/scene';
+import { Stage } from '../Stage/Stage';
+import type { StageHandle, StageSettings } from '../Stage/types';
+import { useFigureStyle } from '../useFigureStyle';
+import { ViewButtons } from './ViewButtons';
+
+export type ViewPatch = Partial<Pick<Scene, 'camera' | 'progress' | 'showLabels'>>;
+
+interface Props extends Pick<StageSettings, 'show' | 'playhead' | 'onTap' | 'onGrab'> {
+  scene: Scene;
+  update(patch: ViewPatch): void;
+  stage: RefObject<StageHandle | null>;
+}
+
+/** A scene's live figure, with the buttons that change how it is seen. */
+export function SceneStage({ scene: { solidType, camera, showLabels }, update, stage, ...settings }: Props) {
+  const { t } = useTranslation();
+  const { labelStyle, hiddenStyle } = useFigureStyle();
+  const style = useMemo(
+    () => ({ labelStyle, hiddenStyle, showLabels, emphasis: 1 }),
+    [labelStyle, hiddenStyle, showLabels],
+  );
+  const { pose } = settings.show;
+
+  const reset = useCallback(() => stage.current?.reset(), [stage]);
+  const setLabels = useCallback((show: boolean) => update({ showLabels: show }), [update]);
+  const setOblique = useCallback(
+    (on: boolean) => update({ camera: on ? homeCamera(pose, 'oblique') : null }),
+    [update, pose],
+  );
+
+  return (
+    <>
+      <Stage
+        ref={stage}
+        name={t(`solids.${solidType}`)}
+        camera={camera}
+        onCameraChange={(moved: Camera | null) => update({ camera: moved })}
+        style={style}
+        {...settings}
+      />
+      <ViewButtons
+        onReset={reset}
+        showLabels={showLabels}
+        onShowLabels={setLabels}
+        oblique={pose.front === undefined ? null : cameraAt(settings.show, camera, 0).projection === 'oblique'}
+        onOblique={setOblique}
+      />
+    </>
+  );
+}

@@ -1,0 +1,181 @@
+import { backInSight } from '../../figure/backInSight';
+import { viewOf, type Camera } from '../../figure/camera';
+import { CameraRig } from '../../figure/CameraRig';
+import { drawFigure } from '../../figure/drawFigure';
+import type { Drawing } from '../../figure/drawing';
+import { LabelMemory } from '../../figure/labels/LabelMemory';
+import type { CanvasSize, ScreenPoint } from '../../figure/View';
+import type { Figure, Show } from '../../geometry/figure/types';
+import type { Drag, StageHandle, StageSettings } from './types';
+
+/** A frame after a pause counts as no longer than this, in seconds. */
+const LONGEST_FRAME = 0.1;
+const FIRST_FRAME = 1 / 60;
+
+/** All of a stage that changes from frame to frame. It lives outside React, which hears only when motion stops. */
+export class Director implements StageHandle {
+  /** Asks the canvas for a frame. */
+  private requestFrame: (() => void) | null = null;
+  private settings: StageSettings;
+  private calm = false;
+  private size: CanvasSize | null = null;
+  private readonly rig = new CameraRig();
+  private memory = new LabelMemory();
+  private previewed: Show | null = null;
+  private sampled: { show: Show; t: number; figure: Figure } | null = null;
+  private drawn: Drawing | null = null;
+  private wasMoving = false;
+  private drag: Drag | null = null;
+
+  constructor(settings: StageSettings) {
+    this.settings = settings;
+    this.rig.set(settings.camera, null);
+  }
+
+  /** Takes a render's props. `calm` is the system's wish for less motion. */
+  update(settings: StageSettings, calm: boolean): void {
+    const before = this.settings;
+    this.calm = calm;
+    if (settings.camera !== before.camera && settings.camera !== this.rig.camera) this.moveTo(settings.camera);
+    this.settings = settings;
+    if (settings.show !== before.show) this.previewed = null;
+    if (settings.show !== before.show || settings.style !== before.style) this.redraw();
+  }
+
+  /** Joins a canvas, and returns the function that leaves it. */
+  attach(requestFrame: () => void): () => void {
+    this.requestFrame = requestFrame;
+    requestFrame();
+    return () => {
+      if (this.requestFrame === requestFrame) this.requestFrame = null;
+    };
+  }
+
+  resize(size: CanvasSize): void {
+    // A screen that is covered by another has no size on the web.
+    if (size.width < 1 || size.height < 1) return;
+    this.size = size;
+    this.redraw();
+  }
+
+  /** Once the motion is back at its start, the camera follows it again. */
+  timeChanged(): void {
+    const { camera } = this.rig;
+    if (this.t === 0 && camera?.steered) {
+      this.rig.camera = { ...camera, steered: false };
+      this.commit();
+    }
+    this.redraw();
+  }
+
+  /** The drawing for a frame that comes some seconds after the last. */
+  frame(seconds: number): Drawing | null {
+    if (this.rig.moving) {
+      const rested = this.rig.advance(this.wasMoving ? Math.min(seconds, LONGEST_FRAME) : FIRST_FRAME);
+      this.drawn = null;
+      if (rested) this.settle();
+      else if (!this.rig.moving) this.memory.loosen();
+    }
+    this.wasMoving = this.rig.moving;
+    const drawing = this.drawing();
+    if (drawing) this.settings.onDraw?.(drawing);
+    if (this.rig.moving || !this.memory.settled) this.redraw();
+    return drawing;
+  }
+
+  drawing(): Drawing | null {
+    const { size, t, show } = this;
+    if (this.drawn || !size) return this.drawn;
+    if (this.sampled?.show !== show || this.sampled.t !== t) this.sampled = { show, t, figure: show.at(t) };
+    const { figure } = this.sampled;
+    const { style } = this.settings;
+    const view = viewOf(figure.frame, this.rig.seeing(show, t), size, style.emphasis);
+    return (this.drawn = drawFigure(figure, view, size, style, this.memory));
+  }
+
+  preview(show: Show | null): void {
+    this.previewed = show;
+    this.redraw();
+  }
+
+  labels(): LabelMemory {
+    return this.memory.copy();
+  }
+
+  reset(): void {
+    this.moveTo(null);
+    this.commit();
+  }
+
+  rest(): void {
+    if (this.rig.stop()) this.settle();
+  }
+
+  tap(point: ScreenPoint): void {
+    const drawing = this.drawing();
+    if (drawing) this.settings.onTap?.(point, drawing.view);
+  }
+
+  /** Starts moving the camera, or whatever the page has at `grabbed`. */
+  begin(grabbed?: ScreenPoint): void {
+    const drawing = grabbed && this.settings.onGrab ? this.drawing() : null;
+    if (grabbed && drawing) this.drag = this.settings.onGrab?.(grabbed, drawing.view) ?? null;
+    if (!this.drag) this.rig.takeOver(this.show, this.t);
+  }
+
+  turn(to: ScreenPoint, dx: number, dy: number): void {
+    if (!this.size) return;
+    if (this.drag) {
+      const { show, t } = this;
+      this.drag.move(to, viewOf(show.at(t).frame, this.rig.seeing(show, t), this.size, this.settings.style.emphasis));
+    } else this.rig.turn(dx, dy, this.size);
+    this.redraw();
+  }
+
+  zoom(focus: ScreenPoint, factor: number, dx = 0, dy = 0): void {
+    if (!this.size || this.drag) return;
+    this.rig.zoom(this.size, focus, factor, dx, dy);
+    this.redraw();
+  }
+
+  /** Ends a gesture at a velocity in points a second. */
+  end(velocityX = 0, velocityY = 0): void {
+    const { drag } = this;
+    this.drag = null;
+    if (drag) return drag.end();
+    if (this.size && !this.calm) this.rig.release(velocityX, velocityY, this.size);
+    if (this.rig.moving) this.redraw();
+    else this.settle();
+  }
+
+  private get show(): Show {
+    return this.previewed ?? this.settings.show;
+  }
+
+  private get t(): number {
+    return this.show.motion ? (this.settings.playhead?.value ?? 0) : 0;
+  }
+
+  private moveTo(camera: Camera | null): void {
+    this.rig.set(camera, this.calm ? null : this.rig.seeing(this.show, this.t));
+    if (!this.rig.moving) this.memory = new LabelMemory();
+    this.redraw();
+  }
+
+  /** Brings back a figure that the user has moved out of sight, and reports the camera. */
+  private settle(): void {
+    const drawing = this.drawing();
+    const found = drawing && this.rig.camera && backInSight(this.rig.camera, drawing);
+    if (found) this.moveTo(found);
+    this.commit();
+  }
+
+  private commit(): void {
+    this.settings.onCameraChange(this.rig.camera);
+  }
+
+  private redraw(): void {
+    this.drawn = null;
+    this.requestFrame?.();
+  }
+}

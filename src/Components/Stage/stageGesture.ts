@@ -1,0 +1,57 @@
+import { Gesture } from 'react-native-gesture-handler';
+import type { Director } from './Director';
+
+/** A finger that moves less than this, in points, taps. */
+const TAP_SLOP = 6;
+
+/** One finger taps or turns, and two pinch and pan. Callbacks run on the JavaScript thread, where the figure is. */
+export function stageGesture(director: Director, enabled: boolean) {
+  let last = { x: 0, y: 0, numberOfPointers: 1 };
+  let manyFingers = false;
+
+  const pan = Gesture.Pan()
+    .enabled(enabled)
+    .runOnJS(true)
+    .minDistance(TAP_SLOP)
+    .averageTouches(true)
+    .onBegin(({ x, y }) => {
+      last = { x, y, numberOfPointers: 1 };
+      manyFingers = false;
+      director.rest();
+    })
+    .onStart(({ numberOfPointers }) => director.begin(numberOfPointers === 1 ? last : undefined))
+    .onUpdate((event) => {
+      const dx = event.x - last.x;
+      const dy = event.y - last.y;
+      // The position is the fingers' mean, which jumps when one lands or lifts.
+      const steady = event.numberOfPointers === last.numberOfPointers;
+      last = event;
+      manyFingers ||= event.numberOfPointers > 1;
+      if (steady && event.numberOfPointers > 1) director.zoom(event, 1, dx, dy);
+      else if (steady && !manyFingers) director.turn(event, dx, dy);
+    })
+    .onEnd(({ velocityX, velocityY }, finished) =>
+      finished && !manyFingers ? director.end(velocityX, velocityY) : director.end(),
+    );
+
+  const pinch = Gesture.Pinch()
+    .enabled(enabled)
+    .runOnJS(true)
+    .onStart(() => {
+      manyFingers = true;
+      director.begin();
+    })
+    .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
+      if (numberOfPointers > 1 && scaleChange > 0) director.zoom({ x: focalX, y: focalY }, scaleChange);
+    })
+    .onEnd(() => director.end());
+
+  const tap = Gesture.Tap()
+    .enabled(enabled)
+    .runOnJS(true)
+    .maxDistance(TAP_SLOP)
+    .maxDuration(1000)
+    .onEnd((event, finished) => finished && director.tap(event));
+
+  return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
+}

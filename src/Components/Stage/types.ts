@@ -1,0 +1,38 @@
+import type { Camera } from '../../figure/camera';
+import type { Drawing, FigureStyle } from '../../figure/drawing';
+import type { LabelMemory } from '../../figure/labels/LabelMemory';
+import type { ScreenPoint, View } from '../../figure/View';
+import type { Show } from '../../geometry/figure/types';
+import type { Playhead } from '../Playhead';
+
+/** A finger that moves something in the figure instead of turning it. */
+export interface Drag {
+  move(point: ScreenPoint, view: View): void;
+  end(): void;
+}
+
+export interface StageSettings {
+  show: Show;
+  /** Null is the textbook's view. */
+  camera: Camera | null;
+  /** Called when the camera comes to rest, never while it moves. */
+  onCameraChange(camera: Camera | null): void;
+  playhead?: Playhead;
+  style: FigureStyle;
+  onTap?(point: ScreenPoint, view: View): void;
+  /** Asked where a drag began. A `Drag` takes the finger, and null leaves it to turn the figure. */
+  onGrab?(point: ScreenPoint, view: View): Drag | null;
+  onDraw?(drawing: Drawing): void;
+}
+
+export interface StageHandle {
+  /** What is on screen, or null before the stage has a size. */
+  drawing(): Drawing | null;
+  /** Shows another figure without rendering anything, until null or a new `show` is given. */
+  preview(show: Show | null): void;
+  /** A copy of the labels' places, for drawing the same picture elsewhere. */
+  labels(): LabelMemory;
+  reset(): void;
+  /** Stops a glide, so that the scene's camera is what is on screen. */
+  rest(): void;
+}

@@ -1,0 +1,47 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
+import { SizePanel } from '../../Components/SizePanel';
+import { useScene } from '../../Components/useScene';
+import { useSolid } from '../../Components/useSolid';
+import type { Params } from '../../geometry/solids/params';
+import { readMath } from '../../notation/math';
+import { viewerModel, viewerShow } from '../../state/tools/viewer';
+import { FormulaCard } from './FormulaCard';
+import { GoreChoice } from './GoreChoice';
+
+export function SolidViewer() {
+  const { t } = useTranslation();
+  const [scene, update] = useScene(viewerModel);
+  const { toolState } = scene;
+  const solid = useSolid(scene);
+  const [editing, setEditing] = useState<string | null>(null);
+  const show = useMemo(() => viewerShow(solid, toolState, editing), [solid, toolState, editing]);
+  const subject = useMemo(() => readMath(solid.kind.title), [solid.kind]);
+
+  const resize = useCallback((params: Params) => update({ params }), [update]);
+  const choose = useCallback(
+    (chosen: string | null) => {
+      setEditing(null);
+      update({ toolState: { ...toolState, chosen } });
+    },
+    [update, toolState],
+  );
+
+  return (
+    <SceneScreen
+      title={t(solid.kind.name)}
+      subject={subject}
+      scene={scene}
+      update={update}
+      show={show}
+      player={show.motion ? undefined : { disabledReason: t('unfolding.torusReason') }}
+    >
+      {solid.shape.kind === 'sphere' && (
+        <GoreChoice value={toolState.gores} onChange={(gores) => update({ toolState: { ...toolState, gores } })} />
+      )}
+      <SizePanel solidType={scene.solidType} params={scene.params} onChange={resize} onFocusField={setEditing} />
+      <FormulaCard solid={solid} chosen={toolState.chosen} onChoose={choose} />
+    </SceneScreen>
+  );
+}

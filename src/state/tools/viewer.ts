@@ -1,0 +1,43 @@
+import * as z from 'zod/mini';
+import { overlay } from '../../geometry/figure/compose';
+import type { Show } from '../../geometry/figure/types';
+import { sizeMark } from '../../geometry/solids/marks';
+import { measuresOf, type Solid } from '../../geometry/solids/registry';
+import { solidFigure } from '../../geometry/solids/solidFigure';
+import type { Measure } from '../../geometry/solids/types';
+import { DEFAULT_GORES, GORE_COUNTS, unfoldingShow } from '../../geometry/unfolding/unfold';
+import { phrase, type Finding } from '../../notation/phrase';
+import { exactly } from '../../notation/quantity';
+import type { ToolModel } from './types';
+
+const schema = z.object({
+  /** The key of the open row of the formula card. */
+  chosen: z.nullable(z.string()),
+  gores: z.literal(GORE_COUNTS),
+});
+
+export type ViewerState = z.infer<typeof schema>;
+
+/** The solid and its unfolding, with the size that is being typed marked, or else the chosen measure. */
+export function viewerShow(solid: Solid, { chosen, gores }: ViewerState, editing: string | null = null): Show {
+  const field = solid.kind.fields.find(({ key }) => key === editing);
+  const measure = chosen && !field ? measuresOf(solid).find(({ key }) => key === chosen) : undefined;
+  const lit = measure?.lit ?? [];
+  const mark = field ? sizeMark(solid, field) : measure?.mark?.();
+  return unfoldingShow(solid, { lit, gores, closed: overlay(solidFigure(solid, lit), mark ?? {}) });
+}
+
+const findingOf = ({ key, name, value, unit }: Measure): Finding => ({
+  id: key,
+  name: phrase(name),
+  quantity: { ...exactly(value), unit },
+});
+
+export const viewerModel: ToolModel<ViewerState> = {
+  read: (stored) => schema.parse(stored),
+  initial: () => ({ chosen: null, gores: DEFAULT_GORES }),
+  present: (solid, state) => ({
+    show: viewerShow(solid, state),
+    report: { findings: measuresOf(solid).map(findingOf) },
+  }),
+};

@@ -1,0 +1,20 @@
+import { Quaternion } from 'three';
+import { homeCamera } from '../../src/figure/camera';
+import { initialParams, solidOf } from '../../src/geometry/solids/params';
+import { viewerShow } from '../../src/state/tools/viewer';
+
+export const PHONE_CANVAS = { width: 390, height: 422 };
+
+/** A seeded source of numbers in 0..1. */
+export function randomFrom(seed) {
+  let state = seed;
+  return () => (state = (state * 48271) % 2147483647) / 2147483647;
+}
+
+export const showOf = (type, params = initialParams(type), chosen = null) =>
+  viewerShow(solidOf(type, params), { chosen, gores: 12 });
+
+export function randomCamera(show, random) {
+  const turn = new Quaternion(random() - 0.5, random() - 0.5, random() - 0.5, random() - 0.5).normalize();
+  return { ...homeCamera(show.pose), orientation: turn.toArray(), steered: true };
+}
