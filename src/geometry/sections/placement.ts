@@ -38,7 +38,7 @@ const positionOf = (cutter: Cutter, normal: Vector3, point: Vector3): number =>
 export function placementOf(cutter: Cutter, anyNormal: Vector3, point: Vector3): Placement {
   const { x, y, z } = anyNormal;
   const normal = anyNormal.clone().setLength((z || -y || x) > 0 ? 1 : -1);
-  const tilt = tidy(MathUtils.radToDeg(Math.atan2(Math.hypot(x, y), normal.z)));
+  const tilt = tidy(MathUtils.radToDeg(Math.atan2(Math.hypot(x, y), Math.abs(z))));
   const turn = tilt === 0 ? 0 : tidy(MathUtils.radToDeg(Math.atan2(normal.x, -normal.y)));
   return { position: positionOf(cutter, normal, point), tilt, turn: MathUtils.euclideanModulo(turn, 360) };
 }

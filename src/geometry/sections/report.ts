@@ -1,11 +1,13 @@
-import { points } from '../../notation/expr';
-import { math } from '../../notation/math';
+import { Exact } from '../../exact/Exact';
+import { points, type Expr } from '../../notation/expr';
+import { math, readMath } from '../../notation/math';
 import { phrase, type Finding, type Phrase, type Report } from '../../notation/phrase';
-import { approximately, inDegrees, resultOf } from '../../notation/quantity';
+import { approximately, exactly, inDegrees, resultOf } from '../../notation/quantity';
 import type { Solid } from '../solids/registry';
 import { cutterOf } from './cutter';
+import type { Control, Placement } from './placement';
 import type { Refusal, Section } from './section';
-import type { SectionShape } from './types';
+import { TOLERANCE, type SectionShape } from './types';
 
 const SLOPE_RULES: Partial<Record<SectionShape, Phrase['values']>> = {
   ellipse: { rule: math`α < β` },
@@ -16,14 +18,27 @@ const SLOPE_RULES: Partial<Record<SectionShape, Phrase['values']>> = {
 
 const CLIPPED: readonly SectionShape[] = ['partOfEllipse', 'parabola', 'hyperbola'];
 
-const degrees = (value: number) =>
-  Number.isInteger(value) ? math`= ${value}°` : resultOf(inDegrees(approximately(value)));
+/** What the figure and the panel call each control. */
+export const CONTROL_LETTERS = { position: math`t`, tilt: math`α`, turn: math`φ` };
+
+function degrees(value: number): Expr {
+  const whole = Math.abs(value - Math.round(value)) < TOLERANCE;
+  return resultOf(inDegrees(whole ? exactly(Exact.of(Math.round(value))) : approximately(value)));
+}
+
+/** A control's letter and value: α = 30°. The position is written as a share of the way through the solid. */
+export function readingOf(placement: Placement, control: Control): Expr {
+  const value = placement[control];
+  if (control !== 'position') return math`${CONTROL_LETTERS[control]} ${degrees(value)}`;
+  const share = `${Number.isInteger(value) ? '=' : '≈'} ${(value / 100).toFixed(2).replace('-', '−')}`;
+  return math`${CONTROL_LETTERS.position} ${readMath(share)}`;
+}
 
 /** Why a cone's section is the conic that it is. */
 function coneNotes(solid: Solid, { shape, placement }: Section): Phrase[] {
   const rule = SLOPE_RULES[shape];
   if (solid.shape.kind !== 'cone' || !rule) return [];
-  const plane = math`α ${degrees(placement.tilt)}`;
+  const plane = readingOf(placement, 'tilt');
   const generatrix = math`β ${degrees(cutterOf(solid.shape).criticalTilt!)}`;
   return [phrase('section.coneRule', { ...rule, plane, generatrix })];
 }

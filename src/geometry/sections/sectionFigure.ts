@@ -1,12 +1,9 @@
-import { math } from '../../notation/math';
 import { joinParts, overlay } from '../figure/compose';
 import { film, sides } from '../figure/parts';
 import type { Figure, Parts } from '../figure/types';
 import type { Patch } from './handles';
+import { CONTROL_LETTERS } from './report';
 import type { Cut } from './types';
-
-/** What the figure and the panel call each control. */
-export const CONTROL_LETTERS = { position: math`t`, tilt: math`α`, turn: math`φ` };
 
 /** The frame grows by this factor to hold the plane. */
 const PLANE_ROOM = 1.25;

@@ -2,8 +2,7 @@ export const section = {
   method: '确定截面的方式',
   byPoints: '过三点',
   byHandles: '拖动平面',
-  presets: '常见截面',
-  solidAndSizes: '几何体与尺寸',
+  presets: '{{solid}}的常见截面',
 
   prompt: '在图上点选三个点，还差 {{missing}} 个',
   collinear: '三点共线，请另选一点',
@@ -11,9 +10,11 @@ export const section = {
   lettered: '截面 {{corners}}：{{shape}}',
   unlettered: '截面：{{shape}}',
   area: '面积',
+  liveArea: '面积 ≈ {{area}}',
   perimeter: '周长',
   coneRule: '截面与底面所成的角 {{plane}}，母线与底面所成的角 {{generatrix}}，{{rule}}。',
   clipped: '截面由一部分曲线和底面上的线段围成，面积只算几何体内的部分。',
+  both: '{{first}}{{second}}',
   remarks: {
     face: '这个平面就是几何体的一个面所在的平面，所得图形是这个面。',
     axial: '平面经过轴，这是轴截面。',

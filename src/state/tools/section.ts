@@ -10,7 +10,7 @@ import { withPlane, withSection } from '../../geometry/sections/sectionFigure';
 import type { Solid } from '../../geometry/solids/registry';
 import { solidFigure } from '../../geometry/solids/solidFigure';
 import { number } from '../../notation/expr';
-import { phrase } from '../../notation/phrase';
+import { phrase, type Phrase } from '../../notation/phrase';
 import type { Presentation, ToolModel } from './types';
 
 export const PLANE_POINTS = 3;
@@ -44,6 +44,9 @@ function presentPlaced(solid: Solid, placement: Placement): SectionPresentation 
   return { show: still(figure, solid.kind.pose), report: sectionReport(solid, section), collinear: false };
 }
 
+const inOneParagraph = (sentences: Phrase[]): Phrase[] =>
+  sentences.length > 0 ? [sentences.reduce((first, second) => phrase('section.both', { first, second }))] : [];
+
 function presentPicked(solid: Solid, { picks, letters = {} }: SectionState): SectionPresentation {
   const missing = PLANE_POINTS - picks.length;
   const outcome = missing > 0 ? null : sectionThrough(solid, picks);
@@ -58,7 +61,7 @@ function presentPicked(solid: Solid, { picks, letters = {} }: SectionState): Sec
   const figure = overlay(plain, pointParts(solid, named));
   return {
     show: still(section ? withSection(figure, section) : figure, solid.kind.pose),
-    report: { ...report, notes: [...(report.notes ?? []), ...definitionsOf(named)] },
+    report: { ...report, notes: [...(report.notes ?? []), ...inOneParagraph(definitionsOf(named))] },
     collinear: outcome === 'collinear',
   };
 }

@@ -1,0 +1,86 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choice } from '../../Components/Choice';
+import { PickingPanel } from '../../Components/Picking/PickingPanel';
+import { usePicking } from '../../Components/Picking/usePicking';
+import { ReportCard } from '../../Components/ReportCard';
+import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
+import { SolidAndSizes, withSolid } from '../../Components/SolidAndSizes';
+import { useScene } from '../../Components/useScene';
+import { useSolid } from '../../Components/useSolid';
+import { namePoints } from '../../geometry/points';
+import type { Placement } from '../../geometry/sections/placement';
+import { placementThrough } from '../../geometry/sections/section';
+import { FIRST_PLACEMENT, PLANE_POINTS, presentSection, sectionModel } from '../../state/tools/section';
+import { LiveReadout } from './LiveReadout';
+import { MovablePlane } from './MovablePlane';
+import { PlaneControls } from './PlaneControls';
+import { Presets, type Preset } from './Presets';
+import { usePlaneDrag } from './usePlaneDrag';
+
+const METHODS = ['byPoints', 'byHandles'] as const;
+
+export function CrossSection() {
+  const { t } = useTranslation();
+  const [scene, update] = useScene(sectionModel);
+  const { solidType, toolState: state } = scene;
+  const { picks, placement, letters } = state;
+  const solid = useSolid(scene);
+  const { show, report, collinear } = useMemo(() => presentSection(solid, state), [solid, state]);
+  const plane = useMemo(() => new MovablePlane(solid), [solid]);
+  const handled = useMemo(() => placement && plane.at(placement).show, [plane, placement]);
+
+  const place = (placed?: Placement) => update({ toolState: { ...state, placement: placed } });
+  const { stage, readout, onGrab } = usePlaneDrag(plane, placement, place);
+  const picking = usePicking({
+    solid,
+    show,
+    picks,
+    needed: placement ? 0 : PLANE_POINTS,
+    refused: collinear,
+    onChange(changed) {
+      const repeats = new Set(namePoints(solid, changed)).size < changed.length;
+      if (!repeats) update({ toolState: { ...state, picks: changed } });
+    },
+  });
+
+  function chooseMethod(method: (typeof METHODS)[number]): void {
+    if (method === 'byPoints') return place();
+    // The handles take over the plane of the three points, so that a known section can be slid and tilted.
+    place(placement ?? (picks.length === PLANE_POINTS ? placementThrough(solid, picks) : null) ?? FIRST_PLACEMENT);
+  }
+
+  function choosePreset(preset: Preset): void {
+    const toolState = { picks: preset.picks };
+    update(preset.solid === solidType ? { toolState } : withSolid(preset.solid, () => toolState));
+  }
+
+  return (
+    <SceneScreen
+      title={t('home.tools.section.name')}
+      scene={scene}
+      update={update}
+      show={handled ?? picking.show}
+      onTap={picking.onTap}
+      onGrab={onGrab}
+      stageRef={stage}
+    >
+      <LiveReadout ref={readout}>
+        <ReportCard report={report} />
+      </LiveReadout>
+      <Choice
+        label={t('section.method')}
+        options={METHODS.map((value) => ({ value, label: t(`section.${value}`), testID: `section-${value}` }))}
+        value={placement ? 'byHandles' : 'byPoints'}
+        onChange={chooseMethod}
+      />
+      {placement ? (
+        <PlaneControls placement={placement} onNudge={(control, by) => place(plane.nudge(placement, control, by))} />
+      ) : (
+        <PickingPanel picking={picking} letters={letters} />
+      )}
+      <Presets solidType={solidType} picks={placement ? [] : picks} onChoose={choosePreset} />
+      <SolidAndSizes scene={scene} update={update} stateFor={sectionModel.initial} />
+    </SceneScreen>
+  );
+}

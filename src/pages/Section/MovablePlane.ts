@@ -1,0 +1,57 @@
+import { MathUtils } from 'three';
+import { pick } from '../../figure/picking';
+import type { ScreenPoint, View } from '../../figure/View';
+import { still } from '../../geometry/figure/compose';
+import type { Figure, Pose, Show } from '../../geometry/figure/types';
+import { cutterOf, type Cutter } from '../../geometry/sections/cutter';
+import { patchOf } from '../../geometry/sections/handles';
+import { dragged, nudged, planeAt, RANGES, type Control, type Placement } from '../../geometry/sections/placement';
+import { withHandles, withPlane } from '../../geometry/sections/sectionFigure';
+import type { Cut } from '../../geometry/sections/types';
+import type { Solid } from '../../geometry/solids/registry';
+import { solidFigure } from '../../geometry/solids/solidFigure';
+
+/** The cutting plane of one solid as the user moves it. After the constructor, all is done in doubles. */
+export class MovablePlane {
+  private readonly cutter: Cutter;
+  private readonly plain: Figure;
+  private readonly pose: Pose;
+
+  constructor(solid: Solid) {
+    this.cutter = cutterOf(solid.shape);
+    this.plain = solidFigure(solid);
+    this.pose = solid.kind.pose;
+  }
+
+  /** The section, and its figure with the plane's handles. */
+  at(placement: Placement): { cut: Cut | null; show: Show } {
+    const plane = planeAt(this.cutter, placement);
+    const patch = patchOf(this.cutter, this.plain.frame, plane);
+    const cut = this.cutter.cut(plane);
+    return { cut, show: still(withHandles(withPlane(this.plain, patch, cut), patch), this.pose) };
+  }
+
+  nudge(placement: Placement, control: Control, direction: number): Placement {
+    return nudged(this.cutter, placement, control, direction);
+  }
+
+  /** If a handle is under the finger, the function that gives the placement for each place that the finger moves to. */
+  grab(start: Placement, grabbed: ScreenPoint, view: View): ((finger: ScreenPoint) => Placement) | null {
+    const { handles } = patchOf(this.cutter, this.plain.frame, planeAt(this.cutter, start));
+    const handle = pick(handles, grabbed, view);
+    if (!handle) return null;
+    const { control } = handle;
+    const { min, max } = RANGES[control];
+    const knob = view.project(handle.at);
+    let value = Math.round(start[control]);
+    return (finger) => {
+      const miss = (tried: number) => {
+        const { x, y } = view.project(handle.track(MathUtils.clamp(tried, min, max) - start[control]));
+        return Math.hypot(x - knob.x - finger.x + grabbed.x, y - knob.y - finger.y + grabbed.y);
+      };
+      // Walking along the track, not jumping to its nearest point, keeps the knob on its side of a circle seen edge-on.
+      for (const step of [1, -1]) while (miss(value + step) < miss(value) - 1e-6) value += step;
+      return Math.abs(value - start[control]) < 1 ? start : dragged(this.cutter, start, control, value);
+    };
+  }
+}

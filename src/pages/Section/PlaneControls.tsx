@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MathText } from '../../Components/MathText';
+import { Stepper } from '../../Components/Stepper';
+import { Txt } from '../../Components/Txt';
+import { CONTROLS, RANGES, type Control, type Placement } from '../../geometry/sections/placement';
+import { readingOf } from '../../geometry/sections/report';
+import { colors } from '../../theme/theme';
+
+interface Props {
+  placement: Placement;
+  onNudge(control: Control, direction: number): void;
+}
+
+/** Buttons that do what the three handles do. */
+export function PlaneControls({ placement, onNudge }: Props) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <Txt variant="caption" color={colors.quiet}>
+        {t('section.dragHint')}
+      </Txt>
+      {CONTROLS.map((control) => (
+        <Stepper
+          key={control}
+          name={t(`section.controls.${control}`)}
+          value={placement[control]}
+          min={RANGES[control].min}
+          max={RANGES[control].max}
+          onStep={(direction) => onNudge(control, direction)}
+        >
+          <MathText expr={readingOf(placement, control)} />
+        </Stepper>
+      ))}
+    </View>
+  );
+}

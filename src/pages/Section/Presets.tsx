@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { Choice } from '../../Components/Choice';
+import { Section } from '../../Components/Section';
+import bundled from '../../content/sectionPresets.json';
+import type { PointRef } from '../../geometry/points';
+import type { SectionShape } from '../../geometry/sections/types';
+import { SOLIDS, type SolidType } from '../../geometry/solids/registry';
+
+export interface Preset {
+  solid: SolidType;
+  shape: SectionShape;
+  picks: PointRef[];
+}
+
+const PRESETS = bundled as Preset[];
+const SOLIDS_WITH_PRESETS = [...new Set(PRESETS.map(({ solid }) => solid))];
+
+interface Props {
+  solidType: SolidType;
+  /** The points that set the plane now. */
+  picks: readonly PointRef[];
+  onChoose(preset: Preset): void;
+}
+
+export function Presets({ solidType, picks, onChoose }: Props) {
+  const { t } = useTranslation();
+  return SOLIDS_WITH_PRESETS.map((type) => {
+    const presets = PRESETS.filter(({ solid }) => solid === type);
+    const title = t('section.presets', { solid: t(SOLIDS[type].name) });
+    return (
+      <Section key={type} title={title}>
+        <Choice
+          label={title}
+          options={presets.map(({ shape }, value) => ({
+            value,
+            label: t(`section.shapes.${shape}`),
+            testID: `preset-${shape}`,
+          }))}
+          value={type === solidType ? presets.findIndex((preset) => preset.picks.join() === picks.join()) : null}
+          onChange={(index) => onChoose(presets[index])}
+        />
+      </Section>
+    );
+  });
+}

@@ -1,0 +1,33 @@
+import type { Page } from '@playwright/test';
+import type { Vector3 } from 'three';
+
+import { homeCamera, viewOf } from '../../src/figure/camera';
+import type { Frame } from '../../src/geometry/figure/types';
+import { locate } from '../../src/geometry/points';
+import type { Control } from '../../src/geometry/sections/placement';
+import { solidOf, type Params } from '../../src/geometry/solids/params';
+import type { Solid, SolidType } from '../../src/geometry/solids/registry';
+import { solidFigure } from '../../src/geometry/solids/solidFigure';
+import { MovablePlane } from '../../src/pages/Section/MovablePlane';
+import { FIRST_PLACEMENT } from '../../src/state/tools/section';
+import type { Point, Touch } from './touch';
+
+/** Where a point of the model is on the page, while the figure is in the textbook's view. */
+async function placeOf(page: Page, solid: Solid, frame: Frame, at: Vector3): Promise<Point> {
+  const box = (await page.getByTestId('figure').filter({ visible: true }).boundingBox())!;
+  const { x, y } = viewOf(frame, homeCamera(solid.kind.pose), box).project(at);
+  return { x: box.x + x, y: box.y + y };
+}
+
+/** Taps a point such as `A-B@1/2` on a figure that has not been turned. */
+export async function tapPoint(page: Page, touch: Touch, type: SolidType, params: Params, ref: string): Promise<void> {
+  const solid = solidOf(type, params);
+  await touch.tap(await placeOf(page, solid, solidFigure(solid).frame, locate(solid, ref).toVector3()));
+}
+
+/** Where a knob of the cutting plane is before the plane has been moved. */
+export function knobOf(page: Page, type: SolidType, params: Params, control: Control): Promise<Point> {
+  const solid = solidOf(type, params);
+  const { frame, labels } = new MovablePlane(solid).at(FIRST_PLACEMENT).show.at(0);
+  return placeOf(page, solid, frame, labels.find(({ id }) => id === control)!.at);
+}
