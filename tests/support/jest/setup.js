@@ -9,3 +9,7 @@ require('react-native-reanimated').setUpTests();
 
 // Skia's mock leaves out the global through which its views are given pictures.
 global.SkiaViewApi = { setJsiProperty() {} };
+
+// These two publish no mock that works.
+jest.mock('react-native-fs', () => require('./files'));
+jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
