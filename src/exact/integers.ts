@@ -37,8 +37,18 @@ export function floorSqrt(n: bigint): bigint {
   }
 }
 
+/** Which remainders a square can leave, for a few moduli. Together they turn away nearly all other numbers. */
+const RESIDUES = [64, 63, 65, 11, 17, 19, 23].map((modulus) => {
+  const squares = new Uint8Array(modulus);
+  for (let i = 0; i < modulus; i++) squares[(i * i) % modulus] = 1;
+  return squares;
+});
+const RESIDUE_PRODUCT = BigInt(RESIDUES.reduce((product, squares) => product * squares.length, 1));
+
 /** The square root of a perfect square, else null. */
 export function wholeSqrt(n: bigint): bigint | null {
+  const remainder = Number(n % RESIDUE_PRODUCT);
+  if (!RESIDUES.every((squares) => squares[remainder % squares.length])) return null;
   const root = floorSqrt(n);
   return root * root === n ? root : null;
 }
@@ -46,17 +56,31 @@ export function wholeSqrt(n: bigint): bigint | null {
 /** Steps through 2, 3 and the numbers 6k ± 1. */
 const nextDivisor = (p: number): number => (p < 5 ? 2 * p - 1 : p + (p % 6 === 5 ? 2 : 4));
 
-let trialPrimes: bigint[] | undefined;
+/** Primes whose product fits in a double, so that one BigInt division serves them all. */
+interface Batch {
+  primes: number[];
+  product: bigint;
+}
 
-function sieve(): bigint[] {
+let trialBatches: Batch[] | undefined;
+
+function sieve(): Batch[] {
   const struck = new Uint8Array(TRIAL_BOUND);
-  const primes: bigint[] = [];
+  const batches: Batch[] = [];
+  let primes: number[] = [];
+  let product = 1;
   for (let p = 2; p < TRIAL_BOUND; p++) {
     if (struck[p]) continue;
-    primes.push(BigInt(p));
     for (let multiple = p * p; multiple < TRIAL_BOUND; multiple += p) struck[multiple] = 1;
+    if (product * p > Number.MAX_SAFE_INTEGER) {
+      batches.push({ primes, product: BigInt(product) });
+      primes = [];
+      product = 1;
+    }
+    primes.push(p);
+    product *= p;
   }
-  return primes;
+  return [...batches, { primes, product: BigInt(product) }];
 }
 
 /** What is left after the divisors up to its cube root is 1, a prime, a prime's square or two distinct primes. */
@@ -75,26 +99,33 @@ function splitSafe(n: number): [bigint, bigint] {
   return root * root === rest ? [BigInt(outside * root), BigInt(inside)] : [BigInt(outside), BigInt(inside * rest)];
 }
 
-/** Writes a positive n as outside² · inside. Inside is square-free whenever it is below 2⁵³. */
+/** `splitSquare` without the trial division, for an n that is known to have no small square factor. */
+export function splitLargeSquare(n: bigint): [outside: bigint, inside: bigint] {
+  if (n <= MAX_SAFE) return splitSafe(Number(n));
+  const root = wholeSqrt(n);
+  return root === null ? [1n, n] : [root, 1n];
+}
+
+/** Writes a positive n as outside² · inside. Inside is square-free whenever n is below 2⁵³. */
 export function splitSquare(n: bigint): [outside: bigint, inside: bigint] {
   if (n <= MAX_SAFE) return splitSafe(Number(n));
   let rest = n;
   let outside = 1n;
   let inside = 1n;
-  for (const p of (trialPrimes ??= sieve())) {
-    if (rest % p !== 0n) continue;
-    for (const square = p * p; rest % square === 0n; rest /= square) outside *= p;
-    if (rest % p === 0n) {
+  for (const { primes, product } of (trialBatches ??= sieve())) {
+    const remainder = Number(rest % product);
+    for (let i = 0; i < primes.length; i++) {
+      if (remainder % primes[i] !== 0) continue;
+      const p = BigInt(primes[i]);
+      for (const square = p * p; rest % square === 0n; rest /= square) outside *= p;
+      if (rest % p !== 0n) continue;
       rest /= p;
       inside *= p;
     }
-    if (rest <= MAX_SAFE) {
-      const [restOutside, restInside] = splitSafe(Number(rest));
-      return [outside * restOutside, inside * restInside];
-    }
+    if (rest <= MAX_SAFE) break;
   }
-  const root = wholeSqrt(rest);
-  return root === null ? [outside, inside * rest] : [outside * root, inside];
+  const [restOutside, restInside] = splitLargeSquare(rest);
+  return [outside * restOutside, inside * restInside];
 }
 
 /** n / d as a double, also where n or d alone would overflow one. */

@@ -1,4 +1,4 @@
-import { floorSqrt, gcd, MAX_SAFE, quotient, splitSquare, wholeSqrt } from './integers';
+import { floorSqrt, gcd, MAX_SAFE, quotient, splitLargeSquare, wholeSqrt } from './integers';
 
 /** (n / d) · √root · π^pi, with n / d in lowest terms and d positive. */
 export interface Term {
@@ -25,7 +25,7 @@ export function multiplyTerms(a: Term, b: Term): Term {
   const shared = gcd(a.root, b.root);
   const root = (a.root / shared) * (b.root / shared);
   if (a.root <= MAX_SAFE && b.root <= MAX_SAFE) return term(n * shared, d, root, pi);
-  const [outside, inside] = splitSquare(root);
+  const [outside, inside] = splitLargeSquare(root);
   return term(n * shared * outside, d, inside, pi);
 }
 

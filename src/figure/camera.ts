@@ -118,7 +118,7 @@ export function viewOf(frame: Frame, camera: Camera, size: CanvasSize, emphasis 
   const margin = Math.min(figureSize.margin * emphasis, side / 7);
   const orientation = orientationOf(camera);
   const oblique = camera.projection === 'oblique';
-  let scale = (side / 2 - margin) / frame.radius / (oblique && !frame.hull ? OBLIQUE_ROOM : 1);
+  let scale = (side / 2 - margin) / frame.radius / (oblique ? OBLIQUE_ROOM : 1);
   if (frame.hull) {
     const unit = new View(orientation, oblique, frame.center, { x: 0, y: 0 }, 1);
     const roomX = Math.max(1, size.width / 2 - margin);
