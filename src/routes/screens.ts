@@ -10,10 +10,13 @@ export const Paywall = page('Paywall', () => import('../pages/Paywall/Paywall'))
 
 export const SCREENS: { [Name in keyof RootParams]?: ComponentType<ScreenProps<Name>> } = {
   home: Home,
+  views: page('Views', () => import('../pages/Views/Views')),
   viewer: page('Viewer', () => import('../pages/Viewer/Viewer')),
   classroom: page('Classroom', () => import('../pages/Classroom/Classroom')),
   path: page('Path', () => import('../pages/Path/Path')),
+  measure: page('Measure', () => import('../pages/Measure/Measure')),
   paywall: Paywall,
+  spheres: page('Spheres', () => import('../pages/Spheres/Spheres')),
   saved: page('SavedScenes', () => import('../pages/SavedScenes/SavedScenes')),
   section: page('CrossSection', () => import('../pages/Section/CrossSection')),
   settings: page('Settings', () => import('../pages/Settings/Settings')),

@@ -1,7 +1,8 @@
+import { Vector3 } from 'three';
 import { math } from '../../notation/math';
 import { overlay } from '../figure/compose';
-import { film, lengthLabel, nameLabel, rightAngleMark, segment, sides } from '../figure/parts';
-import type { Figure, Surface } from '../figure/types';
+import { film, lengthLabel, levelCircle, nameLabel, rightAngleMark, segment, sides } from '../figure/parts';
+import type { Figure, Line, Surface } from '../figure/types';
 import type { Solid } from '../solids/registry';
 import { solidFigure } from '../solids/solidFigure';
 import type { Sphere, SphereKind } from './types';
@@ -19,6 +20,14 @@ function relettered(solid: Solid, sphere: Sphere): Figure {
   };
 }
 
+/** The sphere's circle through the base's vertices, which shows that they lie on it. A round solid's rim is one. */
+function baseCircle({ shape }: Solid, center: Vector3): Line[] {
+  if (shape.kind !== 'polyhedron') return [];
+  const vertex = shape.vertices[shape.faces[0].corners[0]].toVector3();
+  const foot = center.clone().setZ(vertex.z);
+  return [levelCircle(foot, foot.distanceTo(vertex), 'accentFine')];
+}
+
 /** The solid with a sphere, its radius and the lines of the derivation. */
 export function sphereFigure(solid: Solid, sphere: Sphere, kind: SphereKind): Figure {
   const at = (name: string) => (sphere.points[name] ?? solid.points[name]).toVector3();
@@ -26,6 +35,7 @@ export function sphereFigure(solid: Solid, sphere: Sphere, kind: SphereKind): Fi
   const center = at('O');
   const radius = sphere.radius.toNumber();
   const corners = sphere.polygon.map(at);
+  const inside = corners.reduce((sum, corner) => sum.addScaledVector(corner, 1 / corners.length), new Vector3());
   const added = Object.keys(sphere.points).filter((name) => !figure.labels.some(({ id }) => id === name));
   const toneOf = (name: string) => (name === 'O' ? 'accent' : 'helper');
   const surfaces: Surface[] = [
@@ -35,6 +45,7 @@ export function sphereFigure(solid: Solid, sphere: Sphere, kind: SphereKind): Fi
   return overlay(figure, {
     surfaces: solid.shape.kind === 'sphere' ? [] : surfaces,
     lines: [
+      ...(kind === 'circumscribed' ? baseCircle(solid, center) : []),
       ...sides(corners, 'helper'),
       ...sphere.segments.map(([from, to]) => segment(at(from), at(to), 'helper')),
       ...sphere.rightAngles.map(([first, corner, last]) => rightAngleMark(at(corner), at(first), at(last), 'helper')),
@@ -43,7 +54,8 @@ export function sphereFigure(solid: Solid, sphere: Sphere, kind: SphereKind): Fi
     dots: added.map((name) => ({ at: at(name), tone: toneOf(name) })),
     labels: [
       ...added.map((name) => nameLabel(name, at(name), toneOf(name))),
-      lengthLabel('radius', center, at(sphere.radiusTo), math`R`, 'accent'),
+      // Outside the polygon, the letter cannot be taken for another side's.
+      { ...lengthLabel('radius', center, at(sphere.radiusTo), math`R`, 'accent'), awayFrom: inside },
     ],
     frame: kind === 'circumscribed' ? { center, radius } : figure.frame,
   });

@@ -1,5 +1,4 @@
 export const measure = {
-  title: '空间角与距离',
   choose: '测量类型',
   example: '看示例',
   kinds: {

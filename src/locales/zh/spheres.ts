@@ -1,5 +1,4 @@
 export const spheres = {
-  title: '外接球与内切球',
   choose: '球的种类',
   circumscribed: '外接球',
   inscribed: '内切球',

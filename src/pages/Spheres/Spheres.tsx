@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choice } from '../../Components/Choice';
+import { ReportCard } from '../../Components/ReportCard';
+import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
+import { Sentence } from '../../Components/Sentence';
+import { SolidAndSizes } from '../../Components/SolidAndSizes';
+import { useScene } from '../../Components/useScene';
+import { useSolid } from '../../Components/useSolid';
+import { SPHERE_KINDS } from '../../geometry/spheres/types';
+import { presentSpheres, spheresModel } from '../../state/tools/spheres';
+import { colors } from '../../theme/theme';
+
+export function Spheres() {
+  const { t } = useTranslation();
+  const [scene, update] = useScene(spheresModel);
+  const state = scene.toolState;
+  const solid = useSolid(scene);
+  const { show, report, available, shown } = useMemo(() => presentSpheres(solid, state), [solid, state]);
+  const options = SPHERE_KINDS.map((kind) => ({
+    value: kind,
+    label: t(`spheres.${kind}`),
+    disabled: !available.includes(kind),
+    testID: `sphere-${kind}`,
+  }));
+  return (
+    <SceneScreen title={t('home.tools.spheres.name')} scene={scene} update={update} show={show}>
+      <Choice
+        label={t('spheres.choose')}
+        options={options}
+        value={shown}
+        onChange={(kind) => update({ toolState: { kind } })}
+      />
+      {/* The reason belongs beside the option that it disables, and the chosen option is the headline. */}
+      {report.notes?.map((note) => (
+        <Sentence key={note.key} phrase={note} variant="caption" color={colors.quiet} />
+      ))}
+      <ReportCard report={shown ? { findings: report.findings, steps: report.steps } : report} />
+      <SolidAndSizes scene={scene} update={update} stateFor={() => state} />
+    </SceneScreen>
+  );
+}
