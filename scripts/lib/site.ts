@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 import { ROOT } from './paths';
@@ -26,9 +27,19 @@ const CONTENT_TYPES: Record<string, string> = {
   '.wasm': 'application/wasm',
 };
 
+/** Vite allows one build of a project at a time, so a second waits for its turn. */
 export async function buildSite(folder: string, mode: BuildMode = 'production'): Promise<void> {
   const vite = path.join(ROOT, 'node_modules/vite/bin/vite.js');
-  await promisify(execFile)(process.execPath, [vite, 'build', '--mode', mode, '--outDir', folder], { cwd: ROOT });
+  const giveUp = Date.now() + 300_000;
+  for (;;) {
+    try {
+      await promisify(execFile)(process.execPath, [vite, 'build', '--mode', mode, '--outDir', folder], { cwd: ROOT });
+      return;
+    } catch (error) {
+      if (!String(error).includes('Found another Vite build') || Date.now() > giveUp) throw error;
+      await setTimeout(1000 + 2000 * Math.random());
+    }
+  }
 }
 
 /** A plain static server on a free local port. */
