@@ -58,6 +58,16 @@ export class Touch {
     return this.stroke([from], [to], options);
   }
 
+  /** A quick flick. Its events carry their own times, so that a busy machine does not slow it down. */
+  async fling(from: Point, to: Point) {
+    const start = Date.now() / 1000;
+    const steps = 8;
+    const at = (step: number) => start + step * 0.012;
+    await this.send('touchStart', [from], start);
+    for (let step = 1; step < steps; step++) await this.send('touchMove', [between(from, to, step / steps)], at(step));
+    await Promise.all([this.send('touchMove', [to], at(steps)), this.send('touchEnd', [], at(steps))]);
+  }
+
   /** Two fingers on either side of `centre` go from one distance apart to another. */
   pinch(centre: Point, fromGap: number, toGap: number, options?: StrokeOptions) {
     const apart = (gap: number) => [-gap / 2, gap / 2].map((dx) => ({ x: centre.x + dx, y: centre.y }));
@@ -75,8 +85,8 @@ export class Touch {
     await nextFrame(this.page);
   }
 
-  private async send(type: 'touchStart' | 'touchMove' | 'touchEnd', fingers: Point[]) {
+  private async send(type: 'touchStart' | 'touchMove' | 'touchEnd', fingers: Point[], timestamp?: number) {
     const touchPoints = fingers.map(({ x, y }, id) => ({ x, y, id }));
-    await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await this.session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   }
 }

@@ -3,10 +3,13 @@ import type { Director } from './Director';
 
 /** A finger that moves less than this, in points, taps. */
 const TAP_SLOP = 6;
+/** A finger that has not moved for this many milliseconds is at rest, whatever velocity it last had. */
+const PAUSE = 100;
 
 /** One finger taps or turns, and two pinch and pan. Callbacks run on the JavaScript thread, where the figure is. */
 export function stageGesture(director: Director, enabled: boolean) {
   let last = { x: 0, y: 0, numberOfPointers: 1 };
+  let lastMoved = 0;
   let manyFingers = false;
 
   const pan = Gesture.Pan()
@@ -26,13 +29,15 @@ export function stageGesture(director: Director, enabled: boolean) {
       // The position is the fingers' mean, which jumps when one lands or lifts.
       const steady = event.numberOfPointers === last.numberOfPointers;
       last = event;
+      if (dx !== 0 || dy !== 0) lastMoved = Date.now();
       manyFingers ||= event.numberOfPointers > 1;
       if (steady && event.numberOfPointers > 1) director.zoom(event, 1, dx, dy);
       else if (steady && !manyFingers) director.turn(event, dx, dy);
     })
-    .onEnd(({ velocityX, velocityY }, finished) =>
-      finished && !manyFingers ? director.end(velocityX, velocityY) : director.end(),
-    );
+    .onEnd(({ velocityX, velocityY }, finished) => {
+      const flung = finished && !manyFingers && Date.now() - lastMoved < PAUSE;
+      director.end(flung ? velocityX : 0, flung ? velocityY : 0);
+    });
 
   const pinch = Gesture.Pinch()
     .enabled(enabled)
