@@ -18,7 +18,7 @@ export const test = base.extend<Fixtures>({
   build: ['production', { option: true }],
 
   baseURL: async ({ build }, provide) => {
-    const site = await serveFolder(await builtSite(build));
+    const site = await serveFolder(builtSite(build));
     await provide(site.url);
     site.close();
   },

@@ -1,19 +1,18 @@
 import { existsSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { buildSite, type BuildMode } from '../../scripts/lib/site';
 
-export const temporaryBuilds = () => path.join(process.env.BROWSER_RUN_DIR!, 'builds');
+const temporaryBuilds = () => path.join(process.env.BROWSER_RUN_DIR!, 'builds');
 
-/** The folder of the built site, built on first use. Set WEB_BUILDS to a folder to keep builds between runs. */
-export async function builtSite(mode: BuildMode): Promise<string> {
-  const folder = path.resolve(process.env.WEB_BUILDS ?? temporaryBuilds(), mode);
-  if (!existsSync(folder)) {
-    // Two workers may both build. The first to finish wins, and neither sees half a site.
-    const draft = `${folder}-${process.pid}`;
-    await buildSite(draft, mode);
-    await rename(draft, folder).catch(() => rm(draft, { recursive: true }));
+/** Set WEB_BUILDS to a folder to keep the builds from one run to the next. */
+export const builtSite = (mode: BuildMode) => path.resolve(process.env.WEB_BUILDS ?? temporaryBuilds(), mode);
+
+/** Playwright's global setup: builds the sites before any worker starts, and returns the teardown. */
+export default async function buildSites() {
+  for (const mode of ['production', 'development'] as const) {
+    if (!existsSync(path.join(builtSite(mode), 'index.html'))) await buildSite(builtSite(mode), mode);
   }
-  return folder;
+  return () => rm(temporaryBuilds(), { recursive: true, force: true });
 }
