@@ -4,26 +4,20 @@ import path from 'node:path';
 import { PNG } from 'pngjs';
 import { drawShow } from '../src/figure/drawFigure';
 import { DEFAULT_STYLE } from '../src/figure/drawing';
-import { initialParams, solidOf } from '../src/geometry/solids/params';
-import { SOLID_TYPES } from '../src/geometry/solids/registry';
-import { solidFigure } from '../src/geometry/solids/solidFigure';
-import { DEFAULT_GORES, unfoldingShow } from '../src/geometry/unfolding/unfold';
 import { colors } from '../src/theme/theme';
 import { main } from './lib/main';
 import { ROOT } from './lib/paths';
 import { loadPainter } from './lib/skia';
+import { UNFOLDINGS } from './lib/unfoldings';
 
 const FILE = path.join(ROOT, 'docs/images/unfoldings.png');
-const MOMENTS = [0, 0.25, 0.5, 0.75, 1];
+const MOMENTS = [0, 0.3, 0.55, 0.75, 1];
 const SIDE = 360;
 
 main(async () => {
   const { encodeDrawing } = await loadPainter();
-  const shows = SOLID_TYPES.map((type) => solidOf(type, initialParams(type)))
-    .map((solid) => unfoldingShow(solid, { lit: [], gores: DEFAULT_GORES, closed: solidFigure(solid) }))
-    .filter(({ motion }) => motion);
-  const sheet = new PNG({ width: MOMENTS.length * SIDE, height: shows.length * SIDE });
-  shows.forEach((show, row) =>
+  const sheet = new PNG({ width: MOMENTS.length * SIDE, height: UNFOLDINGS.length * SIDE });
+  UNFOLDINGS.forEach(({ show }, row) =>
     MOMENTS.forEach((t, column) => {
       const drawing = drawShow(show, null, t, { width: SIDE, height: SIDE }, DEFAULT_STYLE);
       const cell = PNG.sync.read(Buffer.from(encodeDrawing(drawing, 1, colors.paper)));

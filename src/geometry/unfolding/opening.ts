@@ -23,6 +23,8 @@ export interface Unfolding {
 const FLAT = 0.96;
 /** The flat net may grow until its bounding sphere is this many times too large for the canvas; its hull still fits. */
 const FLAT_GROWTH = 1.5;
+/** The share of the way to the canvas's corner that the flat net may reach. */
+const CORNER_REACH = 0.76;
 
 /** How far the surface has opened at time t of its show. */
 export const openedBy = (t: number): number => Math.min(1, t / FLAT);
@@ -35,14 +37,21 @@ function once<Value>(make: () => Value): () => Value {
   return () => (made ??= make());
 }
 
+/** How far a flat net may grow. One that is square with full corners stays clear of the buttons in the canvas's corners. */
+function growthOf(hull: readonly Vector3[], endView: Quaternion): number {
+  const { center, radius } = frameAround(hull);
+  const seen = hull.map((point) => point.clone().sub(center).applyQuaternion(endView));
+  const intoCorner = Math.max(...seen.map(({ x, y }) => Math.min(Math.abs(x), Math.abs(y))));
+  return Math.min(FLAT_GROWTH, (CORNER_REACH * radius) / intoCorner);
+}
+
 /** Starts as the closed figure's frame, follows the surface, and closes in on the flat net. */
-function frameAt(closed: Frame, hull: Vector3[], t: number): Frame {
+function frameAt(closed: Frame, hull: Vector3[], growth: number, t: number): Frame {
   const { center, radius } = frameAround(hull);
   const taken = MathUtils.smoothstep(t, 0, 0.2);
-  const growth = MathUtils.lerp(1, FLAT_GROWTH, MathUtils.smoothstep(t, 0.3, 1));
   return {
     center: center.lerp(closed.center, 1 - taken),
-    radius: MathUtils.lerp(closed.radius, radius, taken) / growth,
+    radius: MathUtils.lerp(closed.radius, radius, taken) / MathUtils.lerp(1, growth, MathUtils.smoothstep(t, 0.3, 1)),
     hull,
   };
 }
@@ -54,11 +63,12 @@ export function opening(closed: Figure, pose: Pose, seconds: number, make: () =>
     const net = unfolding().at(1);
     return { ...joinParts(net, unfolding().dimensions()), hull: net.hull };
   });
+  const growth = once(() => growthOf(flat().hull, unfolding().endView));
   return {
     at(t) {
       if (t <= 0) return closed;
       const { surfaces, lines, dots, labels, hull } = t < FLAT ? unfolding().at(openedBy(t)) : flat();
-      return { surfaces, lines, dots, labels, frame: frameAt(closed.frame, hull, t) };
+      return { surfaces, lines, dots, labels, frame: frameAt(closed.frame, hull, growth(), t) };
     },
     pose,
     motion: {

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Choice } from '../../Components/Choice';
+import { MathText } from '../../Components/MathText';
+import { useTextScale } from '../../Components/ScaleProvider';
+import { Stepper } from '../../Components/Stepper';
+import { useFigureStyle } from '../../Components/useFigureStyle';
+import { ANGLE_STEP, HEIGHTS, shareOf, wrapped } from '../../geometry/paths/sidePoints';
+import type { SidePoint } from '../../geometry/paths/types';
+import type { Solid } from '../../geometry/solids/registry';
+import { number, points } from '../../notation/expr';
+import { math } from '../../notation/math';
+import { plainText } from '../../notation/plainText';
+
+/** A width that sets the base's four corners in one row and the top's in the next. */
+const FOUR_CORNERS = 236;
+
+interface Props<End> {
+  value: End;
+  onChange(end: End): void;
+}
+
+export function CornerChoice({ solid, label, value, onChange }: Props<string> & { solid: Solid; label: string }) {
+  const { labelStyle } = useFigureStyle();
+  const options = solid.lettered.map((name) => ({
+    value: name,
+    label: plainText(points(name), labelStyle),
+    expr: points(name),
+    testID: `corner-${name}`,
+  }));
+  return (
+    <View style={{ maxWidth: FOUR_CORNERS * useTextScale() }}>
+      <Choice label={label} options={options} value={value} onChange={onChange} />
+    </View>
+  );
+}
+
+/** Steps a point around and up a round side. */
+export function SideSteppers({ value, onChange }: Props<SidePoint>) {
+  const { t } = useTranslation();
+  const share = shareOf(value);
+  const heightAfter = (direction: number) => {
+    const beyond = HEIGHTS.filter((height) => shareOf({ t: height }).compare(share) === direction);
+    return direction > 0 ? beyond[0] : beyond[beyond.length - 1];
+  };
+  return (
+    <View>
+      <Stepper
+        name={t('path.angle')}
+        value={value.angleDeg}
+        min={-Infinity}
+        max={Infinity}
+        onStep={(direction) => onChange({ ...value, angleDeg: wrapped(value.angleDeg + direction * ANGLE_STEP) })}
+      >
+        <MathText expr={math`${number(wrapped(value.angleDeg))}°`} />
+      </Stepper>
+      <Stepper
+        name={t('path.height')}
+        value={share.toNumber()}
+        min={0}
+        max={1}
+        onStep={(direction) => onChange({ ...value, t: heightAfter(direction) })}
+      >
+        <MathText expr={math`${share}`} />
+      </Stepper>
+    </View>
+  );
+}

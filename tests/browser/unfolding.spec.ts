@@ -1,0 +1,97 @@
+import type { Page } from '@playwright/test';
+import { activityDuring, countActivity } from '../support/activity';
+import { centreOf, expect, nextFrame, test } from '../support/browser';
+import { openSolid, settle } from '../support/settle';
+
+const FLAT = { timeout: 30_000 };
+const STEPS = 10;
+
+const scrubberOf = (page: Page) => page.getByTestId('scrubber');
+const percentOf = async (page: Page) => Number(await scrubberOf(page).getAttribute('aria-valuenow'));
+
+async function pictureOf(page: Page) {
+  await settle(page);
+  return (await page.getByTestId('figure').screenshot()).toString('base64');
+}
+
+test.beforeEach(({ page }) => countActivity(page));
+
+for (const solid of ['cube', 'cuboid', 'tetrahedron', 'pyramid', 'prism', 'cylinder', 'cone', 'sphere']) {
+  test(`the ${solid} is scrubbed and played open, with no React render per frame`, async ({ page, touch }) => {
+    await page.goto('/');
+    await openSolid(page, solid);
+
+    const { x, y, width, height } = (await scrubberOf(page).boundingBox())!;
+    const at = (share: number) => ({ x: x + width * share, y: y + height / 2 });
+    await touch.down(at(0.3));
+    await touch.move(at(0.8));
+    await settle(page);
+    const scrubbing = await activityDuring(page, async () => {
+      for (let step = 1; step <= STEPS; step++) {
+        await touch.move(at(0.8 - (0.3 * step) / STEPS));
+        await nextFrame(page);
+      }
+    });
+    await touch.up();
+    expect(scrubbing.framesDrawn).toBeGreaterThanOrEqual(STEPS - 1);
+    expect(scrubbing.reactCommits).toBe(0);
+    await expect(scrubberOf(page)).toHaveAttribute('aria-valuenow', '50');
+    const half = await pictureOf(page);
+
+    await page.getByTestId('unfold').tap();
+    const playing = await activityDuring(page, async () => {
+      await expect(scrubberOf(page)).toHaveAttribute('aria-valuenow', '100', FLAT);
+    });
+    // Only the stop renders, however many frames came before it.
+    expect(playing.reactCommits).toBeLessThanOrEqual(4);
+    expect(playing.framesDrawn).toBeGreaterThan(6);
+    expect(await pictureOf(page)).not.toBe(half);
+  });
+}
+
+test('a paused solid can be resized and turned, and then folded back', async ({ page, touch }) => {
+  await page.goto('/');
+  await openSolid(page, 'cuboid');
+  for (let i = 0; i < 3; i++) await scrubberOf(page).press('ArrowRight');
+  await expect(scrubberOf(page)).toHaveAttribute('aria-valuenow', '30');
+  await page.getByRole('button', { name: '展开', exact: true }).tap();
+  await page.getByRole('button', { name: '暂停' }).tap();
+  const paused = await pictureOf(page);
+  const percent = await percentOf(page);
+  expect(percent).toBeLessThan(100);
+
+  const centre = await centreOf(page.getByTestId('figure'));
+  await touch.drag(centre, { x: centre.x + 70, y: centre.y });
+  const turned = await pictureOf(page);
+  await page.getByTestId('param-c').fill('7');
+  await page.getByTestId('param-c').blur();
+  expect(new Set([paused, turned, await pictureOf(page)]).size).toBe(3);
+  expect(await percentOf(page)).toBe(percent);
+
+  await page.getByTestId('fold-back').tap();
+  await expect(page.getByTestId('fold-back')).toBeDisabled(FLAT);
+  expect(await percentOf(page)).toBe(0);
+});
+
+test('with reduced motion the solid opens at once', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto('/');
+  await openSolid(page, 'cone');
+  await page.getByTestId('unfold').tap();
+  await expect(scrubberOf(page)).toHaveAttribute('aria-valuenow', '100', { timeout: 3000 });
+});
+
+test('the sphere is called an approximation, and the torus says why it stays closed', async ({ page }) => {
+  await page.goto('/');
+  await openSolid(page, 'sphere');
+  await scrubberOf(page).press('End');
+  await expect(page.getByText('只是近似')).toBeVisible();
+  const twelve = await pictureOf(page);
+  await page.getByRole('radio', { name: '24' }).tap();
+  expect(await pictureOf(page)).not.toBe(twelve);
+
+  await page.goto('/');
+  await openSolid(page, 'torus');
+  await expect(page.getByTestId('unfold')).toBeDisabled();
+  await expect(page.getByText('不拉伸就无法铺平')).toBeVisible();
+});
