@@ -42,7 +42,10 @@ export function PickingPanel({ picking, letters }: { picking: Picking; letters?:
   const names = namePoints(solid, picks, letters).flatMap(({ name }) => [symbol(','), points(name)]);
   return (
     <View style={styles.panel}>
-      {!none && <Sentence phrase={phrase('picking.picked', { points: row(names.slice(1)) })} testID="picked" />}
+      <Sentence
+        phrase={none ? phrase('picking.nonePicked') : phrase('picking.picked', { points: row(names.slice(1)) })}
+        testID="picked"
+      />
       <View style={styles.wrap}>
         <Button label={t('picking.undo')} disabled={none} onPress={picking.undo} testID="pick-undo" />
         <Button label={t('picking.clear')} disabled={none} onPress={picking.clear} testID="pick-clear" />

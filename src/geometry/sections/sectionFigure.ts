@@ -8,7 +8,10 @@ import type { Cut } from './types';
 /** The frame grows by this factor to hold the plane. */
 const PLANE_ROOM = 1.25;
 /** The short stretch of each knob's track that shows which way it goes, in the control's own unit. */
-const GUIDE = [-8, -4, 0, 4, 8];
+const GUIDE = [-12, -6, 0, 6, 12];
+const KNOB_SIZE = 2.4;
+/** A knob's letter starts this share of the frame's radius outside it, since labels make room only for lines. */
+const LETTER_SHIFT = 0.03;
 
 type Drawn = Pick<Cut, 'outline' | 'tiles'>;
 
@@ -27,15 +30,21 @@ export function withPlane(plain: Figure, { corners }: Patch, cut: Drawn | null):
   return withParts(figure, { surfaces: [film(corners, 'planeFilm')], lines: sides(corners, 'plane') });
 }
 
-export const withHandles = (figure: Figure, { handles }: Patch): Figure =>
-  withParts(figure, {
-    lines: handles.map(({ track }) => ({ points: GUIDE.map(track), tone: 'helper' })),
-    dots: handles.map(({ at }) => ({ at, tone: 'helper', size: 2.8 })),
+export function withHandles(figure: Figure, { corners, handles }: Patch): Figure {
+  const middle = corners[0].clone().lerp(corners[2], 0.5);
+  return withParts(figure, {
+    lines: handles.map(({ track }) => ({ points: GUIDE.map(track), tone: 'helper', sign: true })),
+    dots: handles.map(({ at }) => ({ at, tone: 'helper', size: KNOB_SIZE })),
     labels: handles.map(({ control, at }) => ({
       id: control,
-      at,
+      at: at
+        .clone()
+        .sub(middle)
+        .setLength(LETTER_SHIFT * figure.frame.radius)
+        .add(at),
       text: CONTROL_LETTERS[control],
       tone: 'helper',
       role: 'value',
     })),
   });
+}

@@ -5,7 +5,7 @@ import { pointOn, type CuttingPlane } from './CuttingPlane';
 import { integrate } from './integrate';
 import { TOLERANCE, type Cut, type TorusShape } from './types';
 
-const BAND_STEPS = 14;
+const BAND_STEPS = 20;
 
 const rootOrZero = (square: number): number => (square > 0 ? Math.sqrt(square) : 0);
 

@@ -7,6 +7,7 @@ export const picking = {
   nearEnd: '{{line}} 上靠近 {{end}}',
 
   picked: '已选：{{points}}',
+  nonePicked: '还没有选点',
   ratio: '分点',
   halves: '中点',
   thirds: '三等分点',

@@ -3,19 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { Choice } from '../../Components/Choice';
 import { PickingPanel } from '../../Components/Picking/PickingPanel';
 import { usePicking } from '../../Components/Picking/usePicking';
-import { ReportCard } from '../../Components/ReportCard';
 import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
 import { SolidAndSizes, withSolid } from '../../Components/SolidAndSizes';
 import { useScene } from '../../Components/useScene';
 import { useSolid } from '../../Components/useSolid';
+import { homeCamera } from '../../figure/camera';
 import { namePoints } from '../../geometry/points';
 import type { Placement } from '../../geometry/sections/placement';
 import { placementThrough } from '../../geometry/sections/section';
+import { SOLIDS } from '../../geometry/solids/registry';
 import { FIRST_PLACEMENT, PLANE_POINTS, presentSection, sectionModel } from '../../state/tools/section';
 import { LiveReadout } from './LiveReadout';
 import { MovablePlane } from './MovablePlane';
 import { PlaneControls } from './PlaneControls';
 import { Presets, type Preset } from './Presets';
+import { SplitReport } from './SplitReport';
 import { usePlaneDrag } from './usePlaneDrag';
 
 const METHODS = ['byPoints', 'byHandles'] as const;
@@ -50,9 +52,12 @@ export function CrossSection() {
     place(placement ?? (picks.length === PLANE_POINTS ? placementThrough(solid, picks) : null) ?? FIRST_PLACEMENT);
   }
 
-  function choosePreset(preset: Preset): void {
-    const toolState = { picks: preset.picks };
-    update(preset.solid === solidType ? { toolState } : withSolid(preset.solid, () => toolState));
+  function choosePreset({ solid: type, picks: chosen, azimuth }: Preset): void {
+    const toolState = { picks: chosen };
+    update({
+      ...(type === solidType ? { toolState } : withSolid(type, () => toolState)),
+      ...(azimuth !== undefined && { camera: homeCamera({ ...SOLIDS[type].pose, azimuth }) }),
+    });
   }
 
   return (
@@ -66,21 +71,25 @@ export function CrossSection() {
       stageRef={stage}
     >
       <LiveReadout ref={readout}>
-        <ReportCard report={report} />
+        <SplitReport report={report} split={placement !== undefined}>
+          <Choice
+            label={t('section.method')}
+            options={METHODS.map((value) => ({ value, label: t(`section.${value}`), testID: `section-${value}` }))}
+            value={placement ? 'byHandles' : 'byPoints'}
+            onChange={chooseMethod}
+          />
+          {placement ? (
+            <PlaneControls
+              placement={placement}
+              onNudge={(control, by) => place(plane.nudge(placement, control, by))}
+            />
+          ) : (
+            <PickingPanel picking={picking} letters={letters} />
+          )}
+        </SplitReport>
+        <Presets solidType={solidType} picks={placement ? [] : picks} onChoose={choosePreset} />
+        <SolidAndSizes scene={scene} update={update} stateFor={sectionModel.initial} />
       </LiveReadout>
-      <Choice
-        label={t('section.method')}
-        options={METHODS.map((value) => ({ value, label: t(`section.${value}`), testID: `section-${value}` }))}
-        value={placement ? 'byHandles' : 'byPoints'}
-        onChange={chooseMethod}
-      />
-      {placement ? (
-        <PlaneControls placement={placement} onNudge={(control, by) => place(plane.nudge(placement, control, by))} />
-      ) : (
-        <PickingPanel picking={picking} letters={letters} />
-      )}
-      <Presets solidType={solidType} picks={placement ? [] : picks} onChoose={choosePreset} />
-      <SolidAndSizes scene={scene} update={update} stateFor={sectionModel.initial} />
     </SceneScreen>
   );
 }

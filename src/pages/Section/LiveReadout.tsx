@@ -11,21 +11,28 @@ type Live = { cut: Cut | null } | null;
 
 export type SetLive = (live: Live) => void;
 
-/** Stands in for its children during a drag with two plain lines, which are all that React renders then. */
+/**
+ * Stands in for the whole panel during a drag, so that it is in view however far the panel was scrolled.
+ * Its two plain lines are all that React renders then.
+ */
 export function LiveReadout({ children, ref }: { children: ReactNode; ref: Ref<SetLive> }) {
   const { t } = useTranslation();
   const [live, setLive] = useState<Live>(null);
   useImperativeHandle(ref, () => setLive, []);
-  if (!live) return children;
-  const { cut } = live;
+  const cut = live?.cut;
   return (
-    <View style={styles.readout} testID="live-section">
-      <Txt variant="title">
-        {cut ? t('section.unlettered', { shape: t(`section.shapes.${cut.shape}`) }) : t('section.noIntersection')}
-      </Txt>
-      {cut && <Txt>{t('section.liveArea', { area: decimalOf(cut.area).text })}</Txt>}
-    </View>
+    <>
+      {live && (
+        <View style={styles.readout} testID="live-section">
+          <Txt variant="title">
+            {cut ? t('section.unlettered', { shape: t(`section.shapes.${cut.shape}`) }) : t('section.noIntersection')}
+          </Txt>
+          {cut && <Txt>{t('section.liveArea', { area: decimalOf(cut.area).text })}</Txt>}
+        </View>
+      )}
+      <View style={live ? styles.away : styles.panel}>{children}</View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ readout: { gap: space.l } });
+const styles = StyleSheet.create({ readout: { gap: space.l }, panel: { gap: space.m }, away: { display: 'none' } });

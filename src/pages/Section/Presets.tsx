@@ -10,6 +10,8 @@ export interface Preset {
   solid: SolidType;
   shape: SectionShape;
   picks: PointRef[];
+  /** Where to look from, if the textbook's view would show the plane edge-on. */
+  azimuth?: number;
 }
 
 const PRESETS = bundled as Preset[];
