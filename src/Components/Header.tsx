@@ -7,6 +7,7 @@ import type { Expr } from '../notation/expr';
 import { colors, space, textSize, TOUCH } from '../theme/theme';
 import { IconButton } from './IconButton';
 import { MathText } from './MathText';
+import { BarText } from './ScaleProvider';
 import { Txt } from './Txt';
 
 export interface HeaderProps {
@@ -30,10 +31,12 @@ export function Header({ title, subject, actions }: HeaderProps) {
     <View style={[styles.bar, { paddingTop: top, paddingLeft: left + space.xs, paddingRight: right + space.xs }]}>
       {hasBack && <IconButton icon="back" label={t('common.back')} onPress={back} />}
       <View style={[styles.title, !hasBack && styles.first]}>
-        <Txt variant="title" role="heading">
-          {title}
-        </Txt>
-        {subject && <MathText expr={subject} size={textSize.body} color={colors.quiet} />}
+        <BarText>
+          <Txt variant="title" role="heading">
+            {title}
+          </Txt>
+          {subject && <MathText expr={subject} size={textSize.body} color={colors.quiet} />}
+        </BarText>
       </View>
       {actions}
     </View>

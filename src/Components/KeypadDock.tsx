@@ -1,25 +1,22 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { number, root, row, symbol } from '../notation/expr';
-import { colors, radius, space } from '../theme/theme';
+import type { TextKey } from '../locales/keys';
+import { symbol } from '../notation/expr';
+import { colors, radius, space, TOUCH } from '../theme/theme';
 import { Icon } from './Icon';
 import { useKeypadTarget } from './KeypadProvider';
 import { MathText } from './MathText';
 import { ScaleProvider } from './ScaleProvider';
-import { Tappable } from './Tappable';
+import { KEEP_FOCUS, Tappable } from './Tappable';
 import { Txt } from './Txt';
 
 const COLUMNS = 6;
 const FACE_SIZE = 22;
-const SIGNS = {
-  '√': { name: 'sizes.root', face: root(row([])) },
-  '/': { name: 'sizes.slash', face: symbol('/') },
-  '.': { name: 'sizes.point', face: symbol('.') },
-} as const;
+const NAMES: Partial<Record<string, TextKey>> = { '√': 'sizes.root', '/': 'sizes.slash', '.': 'sizes.point' };
 
-/** In a browser, a press would take the focus from the field. Phones ignore this. */
-const KEEP_FOCUS = { onMouseDown: (event: { preventDefault(): void }) => event.preventDefault() };
+/** The least width in which every key is large enough. */
+export const KEYPAD_WIDTH = COLUMNS * TOUCH + 2 * space.xs;
 
 interface KeyProps {
   id: string;
@@ -62,10 +59,10 @@ export function KeypadDock() {
   if (!target) return null;
   const typing = (characters: string) =>
     [...characters].map((key) => {
-      const sign = key in SIGNS ? SIGNS[key as keyof typeof SIGNS] : null;
+      const name = NAMES[key];
       return (
-        <Key key={key} id={key} label={sign ? t(sign.name) : key} onPress={() => target.type(key)}>
-          <MathText expr={sign?.face ?? number(key)} size={FACE_SIZE} />
+        <Key key={key} id={key} label={name ? t(name) : key} onPress={() => target.type(key)}>
+          {key === '√' ? <Icon name="root" /> : <MathText expr={symbol(key)} size={FACE_SIZE} />}
         </Key>
       );
     });

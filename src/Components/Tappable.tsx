@@ -1,6 +1,12 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, TOUCH } from '../theme/theme';
 
+/**
+ * A press leaves the focus in a text field, as it does on a phone. Otherwise a browser closes the keypad as the finger
+ * lands, and the control moves away from under it.
+ */
+export const KEEP_FOCUS = { onMouseDown: (event: { preventDefault(): void }) => event.preventDefault() };
+
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   pressedColor?: string;
@@ -17,6 +23,7 @@ export function Tappable({ style, pressedColor = colors.rule, ...rest }: Props) 
         pressed && { backgroundColor: pressedColor },
         rest.disabled && styles.disabled,
       ]}
+      {...KEEP_FOCUS}
       {...rest}
     />
   );

@@ -1,7 +1,8 @@
 import { Exact } from './Exact';
 
 /** Why a text in the canonical signs is no single number. */
-export type SyntaxCause = 'incomplete' | 'brackets' | 'zeroDenominator' | 'root' | 'reach' | 'mixed' | 'malformed';
+export type SyntaxCause =
+  'incomplete' | 'brackets' | 'zeroDenominator' | 'root' | 'reach' | 'slashes' | 'mixed' | 'malformed';
 
 export class Unreadable extends Error {
   readonly reason: SyntaxCause;
@@ -73,7 +74,8 @@ export function parseSize(text: string): Exact {
       else if (!take('/')) return value;
       else {
         value = divide(value, factor());
-        if (divided || factorFollows()) throw new Unreadable('reach');
+        if (divided) throw new Unreadable('slashes');
+        if (factorFollows()) throw new Unreadable('reach');
         divided = true;
       }
     }
@@ -89,7 +91,8 @@ export function parseSize(text: string): Exact {
     const value = divide(top, first);
     const rootMayReach = before[before.length - 2] === '√' && top.isRational();
     const sameEitherWay = before.length === 2 && top.equals(1);
-    if (tokens[next] === '分之' || before.includes('*') || (rootMayReach && !sameEitherWay)) {
+    if (tokens[next] === '分之') throw new Unreadable('slashes');
+    if (before.includes('*') || (rootMayReach && !sameEitherWay)) {
       throw new Unreadable('reach');
     }
     return value;

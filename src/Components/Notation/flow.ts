@@ -43,9 +43,20 @@ function spaced(box: MathBox, before: boolean, after: boolean): MathBox {
 const isWord = (text: string | Expr | undefined, at: 0 | -1): boolean =>
   typeof text === 'string' && !CLOSING.test(text.at(at) ?? ' ') && !OPENING.test(text.at(at) ?? '');
 
+/** Joins neighbouring strings, which nested phrases leave. */
+function merged(runs: Runs): Runs {
+  const result: (string | Expr)[] = [];
+  for (const run of runs) {
+    const last = result.at(-1);
+    if (typeof run === 'string' && typeof last === 'string') result[result.length - 1] = last + run;
+    else result.push(run);
+  }
+  return result;
+}
+
 /** Parts a sentence where a line may break. */
 export function clustersOf(sentence: Runs, style: LabelStyle, widest: number): Cluster[] {
-  const runs = sentence.map((run) => (typeof run === 'string' ? run.trim() : run));
+  const runs = merged(sentence).map((run) => (typeof run === 'string' ? run.trim() : run));
   const units = runs.flatMap((run, i): Cluster => {
     if (typeof run === 'string') return run.match(UNBREAKABLE) ?? [];
     return piecesOf(run, style, widest).map((piece, k, { length }) =>

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../theme/theme';
-import { KeypadDock } from '../KeypadDock';
+import { KEYPAD_WIDTH, KeypadDock } from '../KeypadDock';
 import { KeypadProvider } from '../KeypadProvider';
-import { KeypadScrollView } from '../KeypadScrollView';
+import { PanelScrollView } from '../PanelScrollView';
+import { BarText, useTextScale } from '../ScaleProvider';
 
 /** From this width a window in portrait has room for figure and panel side by side. */
 const TABLET = 720;
@@ -24,20 +25,25 @@ export function SplitLayout({ figure, bar, children }: Props) {
   const { width, height } = useWindowDimensions();
   const { left, right, bottom } = useSafeAreaInsets();
   const beside = width > height || width >= TABLET;
-  const panelWidth = Math.min(WIDEST_PANEL, (width - left - right) * 0.46);
+  const panelWidth = Math.min(WIDEST_PANEL, Math.max(KEYPAD_WIDTH, (width - left - right) * 0.46));
+  const least = { height: LEAST_PANEL * Math.sqrt(useTextScale()) };
   return (
     <View
       style={[styles.fill, beside && styles.row, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}
     >
       <View style={beside ? styles.fill : styles.above}>
         <View style={beside ? styles.fill : [styles.above, { height: height / 2 }]}>{figure}</View>
-        {bar && <View style={styles.bar}>{bar}</View>}
+        {bar && (
+          <View style={styles.bar}>
+            <BarText>{bar}</BarText>
+          </View>
+        )}
       </View>
       <View style={beside ? [styles.side, { width: panelWidth }] : styles.below}>
         <KeypadProvider>
-          <KeypadScrollView style={styles.panel} contentContainerStyle={styles.content} testID="panel">
+          <PanelScrollView style={[styles.panel, least]} contentContainerStyle={styles.content} testID="panel">
             {children}
-          </KeypadScrollView>
+          </PanelScrollView>
           <KeypadDock />
         </KeypadProvider>
       </View>
@@ -52,6 +58,6 @@ const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.l, paddingVertical: space.xs },
   below: { flexGrow: 1, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.rule },
   side: { borderLeftWidth: StyleSheet.hairlineWidth, borderColor: colors.rule },
-  panel: { flexGrow: 1, height: LEAST_PANEL },
+  panel: { flexGrow: 1 },
   content: { gap: space.m, paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.xl },
 });

@@ -9,6 +9,7 @@ import { MathText } from '../MathText';
 import { useTextScale } from '../ScaleProvider';
 import { afterKey, type Selection } from './editing';
 
+const BORDER = 1;
 const PLAIN_DECIMAL = /^(0|[1-9]\d*)(\.\d+)?$/;
 
 interface Props {
@@ -60,7 +61,12 @@ export function SizeInput(props: Props) {
   const typeset = value && !(focused && plain) && <MathText expr={plain ? number(text) : exactExpr(value)} />;
   return (
     <View
-      style={[styles.box, { minHeight: TOUCH * scale ** 0.5 }, focused && styles.focused, refused && styles.refused]}
+      style={[
+        styles.box,
+        { minHeight: TOUCH * Math.sqrt(scale) + 2 * BORDER },
+        focused && styles.focused,
+        refused && styles.refused,
+      ]}
     >
       <TextInput
         ref={input}
@@ -95,7 +101,7 @@ export function SizeInput(props: Props) {
         autoComplete="off"
         autoCorrect={false}
         allowFontScaling={false}
-        style={[styles.input, { fontSize: textSize.math * scale }]}
+        style={[styles.input, { fontSize: textSize.math * scale }, typeset && !focused && StyleSheet.absoluteFill]}
         testID={testID}
       />
       {typeset && (
@@ -111,7 +117,7 @@ const styles = StyleSheet.create({
   box: {
     flexDirection: 'row',
     overflow: 'hidden',
-    borderWidth: 1,
+    borderWidth: BORDER,
     borderColor: colors.outline,
     borderRadius: radius.control,
     backgroundColor: colors.white,
@@ -121,7 +127,6 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: TOUCH,
     paddingHorizontal: space.s,
     paddingVertical: 0,
     color: colors.ink,
@@ -130,8 +135,7 @@ const styles = StyleSheet.create({
   },
   beside: { justifyContent: 'center', maxWidth: '45%', paddingHorizontal: space.xs, backgroundColor: colors.tint },
   over: {
-    position: 'absolute',
-    inset: 0,
+    flex: 1,
     justifyContent: 'center',
     paddingHorizontal: space.s,
     backgroundColor: colors.white,

@@ -1,7 +1,9 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Icon } from '../../Components/Icon';
 import { MathText } from '../../Components/MathText';
+import { useReveal } from '../../Components/PanelScrollView';
 import { useTextScale } from '../../Components/ScaleProvider';
 import { Tappable } from '../../Components/Tappable';
 import { Txt } from '../../Components/Txt';
@@ -43,12 +45,28 @@ export function FormulaLine({ row, covered, substituted, onPress }: Props) {
   const minWidth = NAME_WIDTH * useTextScale();
   const name = t(row.name);
   const open = substituted !== null;
+  const reveal = useReveal();
+  const line = useRef<View>(null);
+  // A row that grows under a tap is scrolled into view. One that grows because a size is being typed is not.
+  const opening = useRef(false);
+
+  function press() {
+    Keyboard.dismiss();
+    opening.current = !open && !covered;
+    onPress();
+  }
+
+  function laidOut() {
+    if (opening.current) reveal(line.current, 'top');
+    opening.current = false;
+  }
+
   return (
-    <View style={styles.line}>
+    <View ref={line} onLayout={laidOut} style={styles.line}>
       <Tappable
         aria-label={covered ? t('formulas.covered', { name }) : name + plainText(row.result)}
         aria-expanded={covered ? undefined : open}
-        onPress={onPress}
+        onPress={press}
         pressedColor={colors.tint}
         style={styles.summary}
         testID={`measure-${row.key}`}
