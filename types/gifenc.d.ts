@@ -27,6 +27,7 @@ declare module 'gifenc' {
     maxColours: number,
     options?: { format?: ColourFormat },
   ): Palette;
+  export function nearestColorIndex(palette: Palette, colour: number[]): number;
   export function applyPalette(
     rgba: Uint8Array | Uint8ClampedArray,
     palette: Palette,

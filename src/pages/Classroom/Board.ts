@@ -1,0 +1,91 @@
+import type { PenStroke } from '../../figure/ink';
+
+/** What one undo takes back: a new stroke, or erased ones with the places they had, in the order they went. */
+type Step = { added: PenStroke } | { erased: [number, PenStroke][] };
+
+export type BoardChange = { added: PenStroke } | { altered: PenStroke[] };
+
+/** The classroom's strokes and their history. It changes with the pen, so it lives outside React and Redux. */
+export class Board {
+  private readonly list: PenStroke[];
+  private readonly steps: Step[] = [];
+  private savedAt: Step | undefined;
+  private copy: readonly PenStroke[] | null = null;
+  private readonly listeners = new Set<(change: BoardChange | null) => void>();
+
+  constructor(saved: readonly PenStroke[] = []) {
+    this.list = [...saved];
+  }
+
+  /** Always the same array. */
+  get strokes(): readonly PenStroke[] {
+    return this.list;
+  }
+
+  /** A copy that keeps its identity until the strokes change. */
+  snapshot(): readonly PenStroke[] {
+    return (this.copy ??= [...this.list]);
+  }
+
+  get canUndo(): boolean {
+    return this.steps.length > 0;
+  }
+
+  get hasUnsavedStrokes(): boolean {
+    return this.list.length > 0 && this.lastStep !== this.savedAt;
+  }
+
+  /** The last snapshot was saved. Strokes drawn since it was taken are still unsaved. */
+  markSaved(): void {
+    if (!this.copy) return;
+    this.savedAt = this.lastStep;
+    this.listeners.forEach((listener) => listener(null));
+  }
+
+  add(stroke: PenStroke): void {
+    this.list.push(stroke);
+    this.steps.push({ added: stroke });
+    this.tell({ added: stroke });
+  }
+
+  /** `goingOn` joins this to the erasing before it, so that one undo restores a whole sweep. */
+  erase(strokes: readonly PenStroke[], goingOn = false): void {
+    if (strokes.length === 0) return;
+    const altered = [...strokes];
+    const last = this.lastStep;
+    const step = goingOn && last && 'erased' in last ? last : { erased: [] as [number, PenStroke][] };
+    if (step !== last) this.steps.push(step);
+    for (const stroke of altered.reverse()) {
+      const place = this.list.lastIndexOf(stroke);
+      step.erased.push([place, this.list.splice(place, 1)[0]]);
+    }
+    this.tell({ altered });
+  }
+
+  clear(): void {
+    this.erase(this.list);
+  }
+
+  undo(): void {
+    const step = this.steps.pop();
+    if (!step) return;
+    if ('added' in step) return this.tell({ altered: this.list.splice(-1) });
+    for (const [place, stroke] of step.erased.reverse()) this.list.splice(place, 0, stroke);
+    this.tell({ altered: step.erased.map(([, stroke]) => stroke) });
+  }
+
+  /** A listener hears null after a save. Returns the function that ends the subscription. */
+  subscribe = (listener: (change: BoardChange | null) => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  private get lastStep(): Step | undefined {
+    return this.steps[this.steps.length - 1];
+  }
+
+  private tell(change: BoardChange): void {
+    this.copy = null;
+    this.listeners.forEach((listener) => listener(change));
+  }
+}

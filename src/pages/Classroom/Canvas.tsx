@@ -1,0 +1,79 @@
+import { useCallback, useImperativeHandle, useMemo, useRef, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatStage, type FlatStageHandle } from '../../Components/FlatStage';
+import type { Playhead } from '../../Components/Playhead';
+import { Stage, type StageHandle } from '../../Components/Stage/Stage';
+import { useFigureStyle } from '../../Components/useFigureStyle';
+import type { Camera } from '../../figure/camera';
+import type { Drawing } from '../../figure/drawing';
+import type { Animation } from '../../services/exports/makeGif';
+import type { Scene } from '../../state/scene';
+import type { Presentation } from '../../state/tools/types';
+import { colors } from '../../theme/theme';
+import { animationOf } from './animationOf';
+import type { Board } from './Board';
+import type { Nib, Pen } from './Pen';
+import { PenLayer } from './PenLayer';
+
+/** Labels and lines are this much larger than on a page, for the back of the room. */
+const EMPHASIS = 1.4;
+
+export interface CanvasHandle {
+  /** What is on screen. */
+  drawing(): Drawing | null;
+  animation(shown: Drawing): Animation;
+  /** Stops a glide, so that the scene's camera is what is on screen. */
+  rest(): void;
+}
+
+interface Props {
+  scene: Scene;
+  presentation: Presentation;
+  playhead: Playhead;
+  onCameraChange(camera: Camera | null): void;
+  board: Board;
+  nib: Nib | null;
+  ref: Ref<CanvasHandle>;
+}
+
+/** The figure on white, and the strokes over it. */
+export function Canvas({ scene, presentation, playhead, onCameraChange, board, nib, ref }: Props) {
+  const { t } = useTranslation();
+  const { camera, showLabels } = scene;
+  const { show, flat } = presentation;
+  const { labelStyle, hiddenStyle } = useFigureStyle();
+  const style = useMemo(
+    () => ({ labelStyle, hiddenStyle, showLabels, emphasis: EMPHASIS }),
+    [labelStyle, hiddenStyle, showLabels],
+  );
+  const stage = useRef<StageHandle>(null);
+  const sheet = useRef<FlatStageHandle>(null);
+  const pen = useRef<Pick<Pen, 'place'>>(null);
+  const onDraw = useCallback((drawing: Drawing) => pen.current?.place(drawing, drawing.view), []);
+
+  useImperativeHandle(ref, () => ({
+    drawing: () => (stage.current ?? sheet.current)?.drawing() ?? null,
+    animation: (shown) => animationOf(presentation, camera, shown, style, stage.current?.labels()),
+    rest: () => stage.current?.rest(),
+  }));
+
+  const solid = t(`solids.${scene.solidType}`);
+  const shared = { show, camera, onCameraChange, style, onDraw };
+  return (
+    <>
+      {flat ? (
+        <FlatStage ref={sheet} {...shared} flat={flat} name={t('views.figure', { solid })} />
+      ) : (
+        <Stage
+          ref={stage}
+          {...shared}
+          playhead={playhead}
+          name={solid}
+          background={colors.white}
+          locked={nib !== null}
+        />
+      )}
+      <PenLayer ref={pen} board={board} nib={nib} />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { PixelRatio, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { ReportCard } from '../../Components/ReportCard';
+import { ScaleProvider } from '../../Components/ScaleProvider';
+import type { CanvasSize } from '../../figure/View';
+import type { Report } from '../../notation/phrase';
+import { pixelsOf, requireRoom } from '../../painters/skia/raster';
+import { colors, space } from '../../theme/theme';
+
+export interface CardShotHandle {
+  /** The card as a PNG in base64, to go below a picture of these pixels that is `factor` times the canvas. */
+  capture(picture: CanvasSize, factor: number): Promise<string>;
+}
+
+interface Order {
+  width: number;
+  factor: number;
+  onLayout(event: LayoutChangeEvent): void;
+}
+
+const nextFrame = () => new Promise(requestAnimationFrame);
+
+/** Lays the formula or result card out beside the screen at an export's size: view-shot would only enlarge pixels. */
+export function CardShot({ report, ref }: { report: Report; ref: Ref<CardShotHandle> }) {
+  const card = useRef<View>(null);
+  const [order, setOrder] = useState<Order | null>(null);
+
+  useImperativeHandle(ref, () => ({
+    async capture(picture, factor) {
+      const ratio = PixelRatio.get();
+      try {
+        const laidOut = await new Promise<CanvasSize>((resolve) =>
+          setOrder({
+            width: picture.width / ratio,
+            factor,
+            onLayout: ({ nativeEvent }) => resolve(nativeEvent.layout),
+          }),
+        );
+        requireRoom({ width: picture.width, height: picture.height + pixelsOf(laidOut, ratio).height });
+        // The layout is reported before the native views are mounted.
+        await nextFrame();
+        await nextFrame();
+        // iOS's usual way of capturing gives a blank picture of a view this large.
+        return await captureRef(card, { result: 'base64', useRenderInContext: true });
+      } finally {
+        setOrder(null);
+      }
+    },
+  }));
+
+  if (!order) return null;
+  const { width, factor, onLayout } = order;
+  return (
+    <View
+      ref={card}
+      aria-hidden
+      collapsable={false}
+      onLayout={onLayout}
+      testID="export-card"
+      style={[styles.card, { width, left: -2 * width, padding: space.l * factor }]}
+    >
+      <ScaleProvider scale={factor}>
+        <ReportCard report={{ ...report, steps: [] }} />
+      </ScaleProvider>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ card: { position: 'absolute', top: 0, backgroundColor: colors.white } });

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { IconButton } from '../../Components/IconButton';
+import { Loading } from '../../Components/Loading';
+import { PlayerBar } from '../../Components/PlayerBar/PlayerBar';
+import { SaveSceneButton } from '../../Components/SaveSceneButton';
+import { usePlayhead } from '../../Components/usePlayhead';
+import { useScene } from '../../Components/useScene';
+import { useSolid } from '../../Components/useSolid';
+import type { Camera } from '../../figure/camera';
+import type { Ink } from '../../figure/ink';
+import { classroomModel } from '../../state/tools';
+import { colors, pens, space } from '../../theme/theme';
+import type { Board } from './Board';
+import { Canvas, type CanvasHandle } from './Canvas';
+import { Exporter } from './Exporter';
+import { LeaveGuard } from './LeaveGuard';
+import { Palette, type PenChoice } from './Palette';
+import { Toolbar, type Mode } from './Toolbar';
+import { useBoard } from './useBoard';
+
+function Presenting({ board }: { board: Board }) {
+  const { t } = useTranslation();
+  const [scene, update] = useScene(classroomModel);
+  const solid = useSolid(scene);
+  const presentation = useMemo(() => classroomModel.present(solid, scene.toolState), [solid, scene.toolState]);
+  const { motion } = presentation.show;
+  const playhead = usePlayhead(scene.progress);
+  const canvas = useRef<CanvasHandle>(null);
+  const [mode, setMode] = useState<Mode>('turn');
+  const [pen, setPen] = useState<PenChoice>({ color: 'red', width: 'medium' });
+  const [exporting, setExporting] = useState(false);
+  const nib = useMemo(
+    () =>
+      ({
+        turn: null,
+        pen: { color: pens.colors[pen.color], width: pens.widths[pen.width] },
+        eraser: 'eraser' as const,
+      })[mode],
+    [mode, pen],
+  );
+  const onCameraChange = useCallback((camera: Camera | null) => update({ camera }), [update]);
+  const picture = () => canvas.current?.drawing() ?? null;
+
+  function ink(): Ink | null {
+    const shown = picture();
+    if (!shown) return null;
+    return { strokes: board.snapshot(), canvas: { width: shown.width, height: shown.height }, camera: scene.camera };
+  }
+
+  function choose(next: Mode) {
+    canvas.current?.rest();
+    setMode(next);
+  }
+
+  function openExport() {
+    canvas.current?.rest();
+    setExporting(true);
+  }
+
+  const player = motion && (
+    <PlayerBar
+      playhead={playhead}
+      seconds={motion.seconds}
+      onRest={(progress) => update({ progress })}
+      playLabel={t('classroom.play')}
+      backLabel={t('classroom.playBack')}
+    />
+  );
+  return (
+    <View style={styles.page}>
+      <SafeAreaView style={styles.fill}>
+        <View style={styles.fill}>
+          <Canvas ref={canvas} {...{ scene, presentation, playhead, onCameraChange, board, nib }} />
+          <View style={styles.palette}>{mode === 'pen' && <Palette value={pen} onChange={setPen} />}</View>
+        </View>
+        <Toolbar board={board} mode={mode} onMode={choose} player={player}>
+          <SaveSceneButton scene={scene} picture={picture} strokes={ink} onSaved={() => board.markSaved()} />
+          <IconButton icon="export" label={t('classroom.export.title')} onPress={openExport} testID="export" />
+        </Toolbar>
+      </SafeAreaView>
+      <Exporter open={exporting} onClose={() => setExporting(false)} {...{ presentation, board, canvas }} />
+      <LeaveGuard board={board} />
+    </View>
+  );
+}
+
+/** Any scene full screen on white, with a pen and exports. */
+export function Classroom() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const board = useBoard();
+  // On iOS a stroke from the left edge would otherwise close the page.
+  useEffect(() => navigation.setOptions({ title: t('classroom.title'), gestureEnabled: false }), [navigation, t]);
+  return (
+    <>
+      <StatusBar hidden />
+      {board ? <Presenting board={board} /> : <Loading />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, overflow: 'hidden', backgroundColor: colors.white },
+  fill: { flex: 1 },
+  palette: { position: 'absolute', left: 0, bottom: space.xs, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,107 @@
+import { PixelRatio } from 'react-native';
+import type { SkiaViewHandle } from '../../Components/SkiaView/types';
+import { areaOf, extend, strokesMet, toInk, type Box, type PenStroke, type Placement } from '../../figure/ink';
+import type { CanvasSize, ScreenPoint } from '../../figure/View';
+import { InkSheet } from '../../painters/skia/InkSheet';
+import { paintInk } from '../../painters/skia/paintInk';
+import type { Board, BoardChange } from './Board';
+
+/** What a finger leaves, with the width in points of the canvas. */
+export type Nib = { color: string; width: number } | 'eraser';
+
+const ERASER_RADIUS = 12;
+
+/** Turns a finger's path into strokes of a board, and keeps a view painted with them. React sees none of it. */
+export class Pen {
+  private readonly sheet: InkSheet;
+  private page: (CanvasSize & Placement) | null = null;
+  private stroke: PenStroke | null = null;
+  private eraser: { at: ScreenPoint; used: boolean } | null = null;
+
+  constructor(
+    private readonly board: Board,
+    private readonly show: SkiaViewHandle['show'],
+    private readonly ratio = PixelRatio.get(),
+  ) {
+    this.sheet = new InkSheet(board.strokes);
+  }
+
+  /** Follows the board until the returned function is called. */
+  attach(): () => void {
+    const unsubscribe = this.board.subscribe((change) => change && this.follow(change));
+    return () => {
+      unsubscribe();
+      this.sheet.dispose();
+    };
+  }
+
+  /** Called with every frame of the figure. Turning it leaves the strokes as they are. */
+  place({ width, height }: CanvasSize, { origin, scale }: Placement): void {
+    const old = this.page;
+    const sameSize = old?.width === width && old.height === height;
+    if (sameSize && old.scale === scale && old.origin.x === origin.x && old.origin.y === origin.y) return;
+    this.page = { width, height, origin, scale };
+    const strokes = this.stroke ? [...this.board.strokes, { ...this.stroke }] : this.board.strokes;
+    if (strokes.length === 0) return;
+    if (!sameSize) return this.paint();
+    const [before, after] = [areaOf(strokes, old), areaOf(strokes, this.page)];
+    this.paint({
+      left: Math.min(before.left, after.left),
+      top: Math.min(before.top, after.top),
+      right: Math.max(before.right, after.right),
+      bottom: Math.max(before.bottom, after.bottom),
+    });
+  }
+
+  down(at: ScreenPoint, nib: Nib): void {
+    const { page } = this;
+    if (!page) return;
+    this.up();
+    this.sheet.bake(page, this.ratio, page);
+    if (nib === 'eraser') {
+      this.eraser = { at, used: false };
+      return this.move(at);
+    }
+    const width = Number((nib.width / page.scale).toPrecision(3));
+    this.stroke = { color: nib.color, width, points: [toInk(at, page)] };
+    this.paintTip(this.stroke, page);
+  }
+
+  move(to: ScreenPoint): void {
+    const { page, stroke, eraser } = this;
+    if (!page) return;
+    if (stroke && extend(stroke, to, page)) this.paintTip(stroke, page);
+    if (!eraser) return;
+    const met = strokesMet(this.board.strokes, toInk(eraser.at, page), toInk(to, page), ERASER_RADIUS / page.scale);
+    this.board.erase(met, eraser.used);
+    this.eraser = { at: to, used: eraser.used || met.length > 0 };
+  }
+
+  up(): void {
+    const { stroke } = this;
+    this.stroke = this.eraser = null;
+    if (stroke) this.board.add(stroke);
+  }
+
+  paint(changed?: Box): void {
+    const { page, stroke } = this;
+    if (!page) return;
+    this.show((canvas) => {
+      this.sheet.paint(canvas, page, this.ratio);
+      if (stroke) paintInk(canvas, [stroke], page);
+    }, changed);
+  }
+
+  /** A new point also bends the step before it. */
+  private paintTip(stroke: PenStroke, page: Placement): void {
+    this.paint(areaOf([{ ...stroke, points: stroke.points.slice(-3) }], page));
+  }
+
+  private follow(change: BoardChange): void {
+    if (!this.page) return;
+    const area = areaOf('added' in change ? [change.added] : change.altered, this.page);
+    if ('added' in change) this.sheet.add(change.added);
+    else this.sheet.repaint(area);
+    this.paint(area);
+  }
+}

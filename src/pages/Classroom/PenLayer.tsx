@@ -1,0 +1,52 @@
+import { useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { SkiaView } from '../../Components/SkiaView/SkiaView';
+import type { SkiaViewHandle } from '../../Components/SkiaView/types';
+import { useCanvasSize } from '../../Components/useCanvasSize';
+import type { Board } from './Board';
+import { Pen, type Nib } from './Pen';
+
+interface Props {
+  board: Board;
+  /** Null lets touches through to the figure. */
+  nib: Nib | null;
+  ref: Ref<Pick<Pen, 'place'>>;
+}
+
+/** The strokes, laid over the figure. */
+export function PenLayer({ board, nib, ref }: Props) {
+  const [size, onLayout] = useCanvasSize();
+  const view = useRef<SkiaViewHandle>(null);
+  const pen = useMemo(() => new Pen(board, (paint, changed) => view.current?.show(paint, changed)), [board]);
+  useImperativeHandle(ref, () => pen, [pen]);
+  useEffect(() => pen.attach(), [pen]);
+  useLayoutEffect(() => pen.paint(), [pen, size]);
+
+  const writing = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId('pen')
+        .runOnJS(true)
+        .enabled(nib !== null)
+        .minDistance(0)
+        .maxPointers(1)
+        .onBegin((at) => nib && pen.down(at, nib))
+        .onUpdate((at) => pen.move(at))
+        .onFinalize(() => pen.up()),
+    [pen, nib],
+  );
+
+  return (
+    <GestureDetector gesture={writing}>
+      <View testID="pen-layer" onLayout={onLayout} style={[styles.layer, !nib && styles.passive]}>
+        <View style={[styles.layer, styles.passive]}>{size && <SkiaView ref={view} {...size} />}</View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  passive: { pointerEvents: 'none' },
+});

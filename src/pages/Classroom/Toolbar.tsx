@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../Components/IconButton';
+import { colors, space } from '../../theme/theme';
+import type { Board } from './Board';
+
+const MODES = ['turn', 'pen', 'eraser'] as const;
+
+export type Mode = (typeof MODES)[number];
+
+interface Props {
+  board: Board;
+  mode: Mode;
+  onMode(mode: Mode): void;
+  /** It shares the row where there is room, and otherwise goes above it. */
+  player?: ReactNode;
+  /** The buttons at its end. */
+  children: ReactNode;
+}
+
+export function Toolbar({ board, mode, onMode, player, children }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canUndo = useSyncExternalStore(board.subscribe, () => board.canUndo);
+  const isEmpty = useSyncExternalStore(board.subscribe, () => board.strokes.length === 0);
+  return (
+    <View style={styles.bar}>
+      <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />
+      <View style={styles.group}>
+        {MODES.map((name) => (
+          <IconButton
+            key={name}
+            icon={name}
+            label={t(`classroom.modes.${name}`)}
+            selected={mode === name}
+            onPress={() => onMode(name)}
+            testID={`mode-${name}`}
+          />
+        ))}
+        <IconButton icon="undo" label={t('classroom.undo')} disabled={!canUndo} onPress={() => board.undo()} />
+        <IconButton icon="trash" label={t('classroom.clear')} disabled={isEmpty} onPress={() => board.clear()} />
+      </View>
+      <View style={styles.group}>{children}</View>
+      {player && <View style={styles.player}>{player}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.rule,
+  },
+  group: { flexDirection: 'row' },
+  player: { flexGrow: 1, flexShrink: 1, flexBasis: 300, paddingHorizontal: space.s, paddingVertical: space.xs },
+});

@@ -1,0 +1,58 @@
+import fc from 'fast-check';
+import { onCanvas, strokesMet, toInk, type PenStroke } from '../../../src/figure/ink';
+import { Board } from '../../../src/pages/Classroom/Board';
+
+const stroke = (...points: [number, number][]): PenStroke => ({ color: '#000000', width: 0.2, points });
+
+test('undo walks back through every state that strokes, sweeps of the eraser and clearing have made', () => {
+  const action = fc.oneof(
+    fc.constant('add'),
+    fc.constant('add'),
+    fc.constant('clear'),
+    fc.array(fc.nat(), { minLength: 1 }),
+  );
+  fc.assert(
+    fc.property(fc.array(action, { maxLength: 30, size: 'max' }), (actions) => {
+      const board = new Board([stroke([-1, 0]), stroke([-2, 0])]);
+      const states: PenStroke[][] = [];
+      actions.forEach((act, i) => {
+        if (act === 'add' || board.strokes.length > 0) states.push([...board.strokes]);
+        if (act === 'add') board.add(stroke([i, 0]));
+        else if (act === 'clear') board.clear();
+        else act.forEach((pick, k) => board.erase(board.strokes.slice(pick % board.strokes.length).slice(0, 2), k > 0));
+      });
+      for (const state of states.reverse()) {
+        board.undo();
+        expect(board.strokes).toEqual(state);
+      }
+      expect(board.canUndo).toBe(false);
+    }),
+    { seed: 8 },
+  );
+});
+
+test('strokes are unsaved until a snapshot of just those has been saved', () => {
+  const board = new Board([stroke([0, 0])]);
+  expect(board.hasUnsavedStrokes).toBe(false);
+  board.add(stroke([1, 0]));
+  board.snapshot();
+  board.add(stroke([2, 0]));
+  board.markSaved();
+  expect(board.hasUnsavedStrokes).toBe(true);
+  expect(board.snapshot()).toBe(board.snapshot());
+  board.markSaved();
+  expect(board.hasUnsavedStrokes).toBe(false);
+  board.undo();
+  expect(board.hasUnsavedStrokes).toBe(true);
+});
+
+test('a quick eraser meets what it crosses between two touches, and dots, and nothing else', () => {
+  const [crossed, dot, beside] = [stroke([0, -9], [0, 9]), stroke([3, 0.5]), stroke([-9, 0.7], [9, 0.7])];
+  expect(strokesMet([crossed, dot, beside], [-5, 0], [5, 0], 0.5)).toEqual([crossed, dot]);
+});
+
+test.each([0.4, 70, 25_000])('a point is kept to a tenth of a point at scale %d', (scale) => {
+  const placement = { origin: { x: 195, y: 333.3 }, scale };
+  const back = onCanvas(toInk({ x: 12.345, y: 678.912 }, placement), placement);
+  expect(Math.hypot(back.x - 12.345, back.y - 678.912)).toBeLessThan(0.1);
+});
