@@ -13,6 +13,7 @@ export function stageGesture(director: Director, enabled: boolean) {
   let manyFingers = false;
 
   const pan = Gesture.Pan()
+    .withTestId('turn')
     .enabled(enabled)
     .runOnJS(true)
     .minDistance(TAP_SLOP)

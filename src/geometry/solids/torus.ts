@@ -11,7 +11,7 @@ export const torus: SolidKind = {
     { key: 'R', name: 'solids.ringRadius', initial: '3', between: ['O', 'tubeCenter'] },
     { key: 'r', name: 'solids.tubeRadius', initial: '1', between: ['tubeCenter', 'B'] },
   ],
-  pose: { ...ROUND_POSE, elevation: 30 },
+  pose: { ...ROUND_POSE, elevation: 37 },
   conflict: ({ R, r }) => (R.compare(r) > 0 ? null : 'solids.ringTooSmall'),
   body: ({ R, r }) => ({
     shape: { kind: 'torus', R, r },
