@@ -13,6 +13,6 @@ export async function settle(page: Page): Promise<void> {
 export async function openSolid(page: Page, type: string): Promise<void> {
   const { framesDrawn } = await activityOf(page);
   await page.getByTestId(`solid-${type}`).tap();
-  await page.waitForFunction(`activity.framesDrawn > ${framesDrawn}`, null, { polling: 100 });
+  await expect.poll(async () => (await activityOf(page)).framesDrawn, { timeout: 20_000 }).toBeGreaterThan(framesDrawn);
   await settle(page);
 }
