@@ -7,6 +7,7 @@ import { colors, space, TOUCH } from '../theme/theme';
 import { MathText } from './MathText';
 import { useLayoutScale } from './ScaleProvider';
 import { Sentence } from './Sentence';
+import { SpokenAsOne } from './SpokenAsOne';
 import { Txt } from './Txt';
 import { usePlainPhrase } from './usePlainPhrase';
 
@@ -16,7 +17,7 @@ function FindingRow({ finding: { id, name, quantity } }: { finding: Finding }) {
   const result = resultOf(quantity);
   const spacing = {
     minHeight: TOUCH * scale,
-    columnGap: space.s * scale,
+    columnGap: space.xs * scale,
     paddingVertical: space.xs * scale,
     borderBottomWidth: StyleSheet.hairlineWidth * scale,
   };
@@ -28,8 +29,10 @@ function FindingRow({ finding: { id, name, quantity } }: { finding: Finding }) {
       style={[styles.finding, spacing]}
       testID={`measure-${id}`}
     >
-      <Sentence phrase={name} />
-      <MathText expr={result} />
+      <SpokenAsOne value>
+        <Sentence phrase={name} />
+        <MathText expr={result} />
+      </SpokenAsOne>
     </View>
   );
 }

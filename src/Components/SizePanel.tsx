@@ -89,7 +89,7 @@ export function SizePanel({ solidType, params, onChange, onFocusField }: Props) 
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.s },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   field: { flexGrow: 1, gap: space.xs / 2 },
   message: { marginTop: space.xs },
 });

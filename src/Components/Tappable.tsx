@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, TOUCH } from '../theme/theme';
+import { SpokenAsOne } from './SpokenAsOne';
 
 /**
  * A press leaves the focus in a text field, as it does on a phone. Otherwise a browser closes the keypad as the finger
@@ -15,17 +16,19 @@ interface Props extends Omit<PressableProps, 'style'> {
 /** What every control is made of: a button by default, large enough for a thumb, and darker while it is pressed. */
 export function Tappable({ style, pressedColor = colors.rule, ...rest }: Props) {
   return (
-    <Pressable
-      role="button"
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && { backgroundColor: pressedColor },
-        rest.disabled && styles.disabled,
-      ]}
-      {...KEEP_FOCUS}
-      {...rest}
-    />
+    <SpokenAsOne value>
+      <Pressable
+        role="button"
+        style={({ pressed }) => [
+          styles.target,
+          style,
+          pressed && { backgroundColor: pressedColor },
+          rest.disabled && styles.disabled,
+        ]}
+        {...KEEP_FOCUS}
+        {...rest}
+      />
+    </SpokenAsOne>
   );
 }
 

@@ -32,7 +32,7 @@ test('a row is named with its exact value, and is one drawing', async () => {
   );
   expect(row('spaceDiagonal')).toHaveAccessibleName('体对角线 = 2√3 ≈ 3.464');
   expect(row('volume')).toHaveAccessibleName('体积 = 8');
-  expect(within(row('spaceDiagonal')).getByRole('math').findAllByType(Svg)).toHaveLength(1);
+  expect(row('spaceDiagonal').findByType(MathText.type).findAllByType(Svg)).toHaveLength(1);
 });
 
 test('a row opens into formula, substitution and result, and closes again', async () => {

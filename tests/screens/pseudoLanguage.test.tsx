@@ -32,15 +32,15 @@ const notation = (): string[] => [
   ...screen.root
     .findAllByType(MathPiece.type)
     .map(({ props }) => props.box.glyphs.map(({ id }: { id: string }) => id).join('')),
-  ...screen.queryAllByRole('math').map(({ props }) => props['aria-label']),
+  ...screen.root.findAllByProps({ role: 'math' }).map(({ props }) => props['aria-label']),
 ];
 
 const press = async (testId: string) => fireEvent.press(await screen.findByTestId(testId, {}, { timeout: 30_000 }));
 
 async function open(testId: string) {
   await press(testId);
-  await waitFor(() => expect(screen.queryByTestId('solid-cube')).toBeNull(), { timeout: 30_000 });
-  await waitFor(() => expect(screen.UNSAFE_queryAllByType(ActivityIndicator)).toEqual([]), { timeout: 30_000 });
+  await waitFor(() => expect(screen.queryAllByTestId('solid-cube').length).toBe(0), { timeout: 30_000 });
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(ActivityIndicator).length).toBe(0), { timeout: 30_000 });
 }
 
 async function expectLanguageFree(records: Stored[], visit: () => Promise<unknown>) {
@@ -55,6 +55,7 @@ async function expectLanguageFree(records: Stored[], visit: () => Promise<unknow
   }
   const chinese = await seenIn('zh');
   const other = await seenIn('ru');
+  expect(chinese.words).not.toContain(zh.home.crash.title);
   expect(chinese.words.filter((text) => CHINESE.test(text)).length).toBeGreaterThan(3);
   expect(other.words.filter((text) => CHINESE.test(text) || /[a-z]{4}|\{\{/.test(text))).toEqual([]);
   expect(other.notation).toEqual(chinese.notation);

@@ -1,7 +1,9 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, textSize } from '../../theme/theme';
 import { useLayoutScale, useTextScale } from '../ScaleProvider';
+import { SpokenAsOne } from '../SpokenAsOne';
 import { Txt, VARIANTS, type Variant } from '../Txt';
 import { useFigureStyle } from '../useFigureStyle';
 import { clustersOf, plainRuns, type Cluster, type Runs } from './flow';
@@ -29,6 +31,7 @@ export function Paragraph({
   const { t } = useTranslation();
   const runs = step ? [t('common.step', { step }), ...given] : given;
   const { labelStyle } = useFigureStyle();
+  const alone = !useContext(SpokenAsOne);
   const wordSize = VARIANTS[variant].size * useTextScale();
   const pieceWidth = PIECE_WIDTH * useLayoutScale();
   const plain = plainRuns(runs, labelStyle);
@@ -50,7 +53,13 @@ export function Paragraph({
       <MathPiece key={key} box={part} size={size} wordSize={wordSize} color={color} />
     );
   return (
-    <View accessible role="group" aria-label={plain} style={[styles.line, styles.wrap, styles.shrink]} testID={testID}>
+    <View
+      accessible={alone}
+      role="group"
+      aria-label={plain}
+      style={[styles.line, styles.wrap, styles.shrink]}
+      testID={testID}
+    >
       {clustersOf(runs, labelStyle, pieceWidth / size).map((cluster, i) =>
         cluster.length === 1 ? (
           show(cluster[0], i)

@@ -26,7 +26,7 @@ export function SplitLayout({ figure, bar, children }: Props) {
   const { left, right, bottom } = useSafeAreaInsets();
   const beside = width > height || width >= TABLET;
   const panelWidth = Math.min(WIDEST_PANEL, Math.max(KEYPAD_WIDTH, (width - left - right) * 0.46));
-  const least = { height: LEAST_PANEL * Math.sqrt(useTextScale()) };
+  const least = { height: LEAST_PANEL * useTextScale() ** 0.75 };
   return (
     <View
       style={[styles.fill, beside && styles.row, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}

@@ -115,6 +115,7 @@ export function SizeInput(props: Props) {
 
 const styles = StyleSheet.create({
   box: {
+    flexGrow: 1,
     flexDirection: 'row',
     overflow: 'hidden',
     borderWidth: BORDER,
