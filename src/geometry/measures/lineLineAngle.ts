@@ -5,7 +5,7 @@ import { shortForm } from '../../notation/quantity';
 import { acuteAngle, supplement } from './angle';
 import { meetingPoint } from './feet';
 import type { Outcome } from './outcome';
-import { clutterIn, placeBetween } from './placement';
+import { clutterIn, OUTSIDE, placeBetween } from './placement';
 import type { Sketch } from './Sketch';
 import { cheapest, direction, relationOf, squaredCosine, type Line, type Point } from './space';
 import { solveTriangle } from './triangle';
@@ -20,6 +20,32 @@ const isObtuse = ([first, corner, last]: Corner): boolean =>
   direction([corner, first])
     .dot(direction([corner, last]))
     .sign() < 0;
+
+/** Moves both lines, as midlines of two triangles. Midpoints never leave a convex solid. */
+function midlines(sketch: Sketch, [first, [c, d]]: [Line, Line]): Corner {
+  const [a, b] =
+    direction(first)
+      .dot(direction([c, d]))
+      .sign() < 0
+      ? [first[1], first[0]]
+      : first;
+  const middle = (line: Line, letter: string) => {
+    const point = sketch.point(line[0].at.lerp(line[1].at, halves(1)), letter);
+    sketch.join('helper', ...line);
+    return { point, sentence: phrase('measure.takeMidpoint', { line: names(...line), point: names(point) }) };
+  };
+  const [corner, arm, end] = [middle([a, c], 'M'), middle([b, c], 'N'), middle([a, d], 'Q')];
+  sketch.say(corner.sentence, arm.sentence, end.sentence);
+  sketch.say(
+    phrase('measure.midlines', {
+      first: math`${names(corner.point, arm.point)} ∥ ${names(...first)}`,
+      second: math`${names(corner.point, end.point)} ∥ ${names(c, d)}`,
+    }),
+  );
+  sketch.join('helper', corner.point, arm.point);
+  sketch.join('helper', corner.point, end.point);
+  return [arm.point, corner.point, end.point];
+}
 
 /** Moves one line, whole or halved, to an end or the middle of the other: wherever that adds least to the figure. */
 function translate(sketch: Sketch, lines: [Line, Line]): Corner {
@@ -37,7 +63,8 @@ function translate(sketch: Sketch, lines: [Line, Line]): Corner {
       }),
     );
   });
-  const { kept, moved, from, by, arm } = cheapest(options, ({ cost }) => cost);
+  const { kept, moved, from, by, arm, cost } = cheapest(options, (option) => option.cost);
+  if (cost >= OUTSIDE) return midlines(sketch, lines);
   const corner = sketch.point(kept[0].at.lerp(kept[1].at, halves(from)), 'M');
   const end = sketch.point(corner.at.add(direction(moved).scale(halves(by))), 'N');
   const [copy, original] = [names(corner, end), names(...moved)];

@@ -13,7 +13,7 @@ function throughDiagonal({ shape }: Solid, axial: Axial): Sphere | null {
   const center = above(axial, axial.height.div(2));
   const { vertices } = shape;
   const [first, second, third] = baseOf(shape);
-  const mirrored = center.scale(2).sub(vertices[first]);
+  const mirrored = center.scale(2).sub(vertices[third]);
   const far = Object.keys(vertices).find((name) => vertices[name].equals(mirrored));
   if (!far) return null;
   const length = (from: string, to: string) => vertices[from].sub(vertices[to]).lengthSquared().sqrt();
@@ -22,21 +22,21 @@ function throughDiagonal({ shape }: Solid, axial: Axial): Sphere | null {
       triangle: points(from, corner, to),
       equation: math`${points(from, to)} = \sqrt{${length(from, corner)}^2+${length(corner, to)}^2} = ${length(from, to)}`,
     });
-  const diagonal = points(first, far);
-  const radius = length(first, far).div(2);
+  const diagonal = points(far, third);
+  const radius = length(far, third).div(2);
   return {
     radius,
     steps: [
       phrase('spheres.diagonalIsDiameter', { diagonal, center: O }),
       hypotenuse(first, second, third),
-      hypotenuse(first, third, far),
+      hypotenuse(far, first, third),
       phrase('spheres.so', { equation: math`R = \frac{1}{2}${diagonal} = ${radius}` }),
     ],
     points: { O: center },
-    polygon: [first, third, far],
-    rightAngles: [[first, third, far]],
+    polygon: [far, first, third],
+    rightAngles: [[far, first, third]],
     segments: [],
-    radiusTo: far,
+    radiusTo: third,
   };
 }
 

@@ -1,11 +1,20 @@
-import { Vector3 } from 'three';
+import { MathUtils, Vector3 } from 'three';
 import { math } from '../../notation/math';
 import { overlay } from '../figure/compose';
 import { film, lengthLabel, levelCircle, nameLabel, rightAngleMark, segment, sides } from '../figure/parts';
-import type { Figure, Line, Surface } from '../figure/types';
+import type { Figure, Line, Pose, Surface } from '../figure/types';
 import type { Solid } from '../solids/registry';
 import { solidFigure } from '../solids/solidFigure';
 import type { Sphere, SphereKind } from './types';
+
+/**
+ * The solid's pose without its oblique drawing, which would shear a sphere into an ellipse. A flat cone is seen from
+ * lower down, so that its apex stands clear of its base.
+ */
+export function spherePose({ kind: { pose }, shape }: Solid): Pose {
+  const slope = shape.kind === 'cone' ? MathUtils.radToDeg(Math.atan2(shape.h.toNumber(), shape.r.toNumber())) : 90;
+  return { azimuth: pose.azimuth, elevation: Math.min(pose.elevation, slope / 2) };
+}
 
 /** The solid without its own letters O and O₁: here O is the sphere's centre, and the bases' are O₁ and O₂. */
 function relettered(solid: Solid, sphere: Sphere): Figure {

@@ -60,6 +60,7 @@ export const measure = {
 
   takeMidpoint: '取 {{line}} 的中点 {{point}}。',
   translate: '过点 {{point}} 作 {{parallel}}，且 {{length}}。',
+  midlines: '由三角形中位线定理，{{first}}，{{second}}。',
   connect: '连接 {{copy}}，则 {{parallel}}。',
   angleOrSupplement: '{{angle}} 或其补角就是直线 {{first}} 与 {{second}} 所成的角 {{theta}}。',
   takeSupplement: '两条直线所成的角不大于直角，应取这个钝角的补角，所以 {{cos}}，{{theta}}。',

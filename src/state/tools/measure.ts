@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { still } from '../../geometry/figure/compose';
+import type { Pose } from '../../geometry/figure/types';
 import { MEASURE_KINDS, PICKS } from '../../geometry/measures/kinds';
 import { measure } from '../../geometry/measures/measure';
 import { measureReport } from '../../geometry/measures/measureReport';
@@ -21,10 +22,14 @@ export interface MeasurePresentation extends Presentation {
   refused: boolean;
 }
 
+/** Seen squarely, a round solid's front and back points would lie on its axis, and lines between them on each other. */
+const poseOf = ({ kind: { pose }, shape }: Solid): Pose =>
+  shape.kind === 'polyhedron' ? pose : { ...pose, azimuth: pose.azimuth - 22 };
+
 export function presentMeasure(solid: Solid, { kind, picks, letters }: MeasureState): MeasurePresentation {
   const measurement = measure(solid, kind, picks, letters);
   return {
-    show: still(measurement.sketch.figure(), solid.kind.pose),
+    show: still(measurement.sketch.figure(), poseOf(solid)),
     report: measureReport(measurement),
     refused: measurement.refusal !== undefined,
   };

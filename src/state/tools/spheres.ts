@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { still } from '../../geometry/figure/compose';
 import type { Solid } from '../../geometry/solids/registry';
 import { solidFigure } from '../../geometry/solids/solidFigure';
-import { sphereFigure } from '../../geometry/spheres/sphereFigure';
+import { sphereFigure, spherePose } from '../../geometry/spheres/sphereFigure';
 import { sphereOf, sphereReport } from '../../geometry/spheres/sphereOf';
 import { SPHERE_KINDS, type SphereKind } from '../../geometry/spheres/types';
 import type { Presentation, ToolModel } from './types';
@@ -23,10 +23,8 @@ export function presentSpheres(solid: Solid, state: SpheresState): SpheresPresen
   const spheres = outcomes.filter((outcome) => 'radius' in outcome);
   const reason = outcomes.find((outcome) => 'reason' in outcome)?.reason;
   const sphere = spheres.find(({ kind }) => kind === state.kind) ?? spheres.at(0);
-  // The oblique drawing would shear a sphere into an ellipse, so the pose offers none.
-  const pose = { ...solid.kind.pose, front: undefined };
   return {
-    show: still(sphere ? sphereFigure(solid, sphere, sphere.kind) : solidFigure(solid), pose),
+    show: still(sphere ? sphereFigure(solid, sphere, sphere.kind) : solidFigure(solid), spherePose(solid)),
     report: sphere
       ? { ...sphereReport(sphere, sphere.kind), notes: reason && [reason] }
       : { headline: reason, findings: [] },
