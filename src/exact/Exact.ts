@@ -118,7 +118,12 @@ export class Exact {
   }
 
   equals(other: Operand): boolean {
-    return this.sub(other).isZero();
+    const { terms } = Exact.of(other);
+    if (terms.length !== this.terms.length) return false;
+    // Over the same radicands, lowest terms can be compared as they stand.
+    const alike = terms.every(({ root, pi }, i) => root === this.terms[i].root && pi === this.terms[i].pi);
+    if (!alike) return this.sub(other).isZero();
+    return terms.every(({ n, d }, i) => n === this.terms[i].n && d === this.terms[i].d);
   }
 
   /** The value as a double, to twelve digits or more even where the terms nearly cancel. */

@@ -55,7 +55,7 @@ export class ExactVector {
   }
 
   equals(other: ExactVector): boolean {
-    return this.sub(other).isZero();
+    return this.x.equals(other.x) && this.y.equals(other.y) && this.z.equals(other.z);
   }
 
   toVector3(): Vector3 {

@@ -11,11 +11,13 @@ const GAP = 5;
 const CLEARANCE = 2;
 /** A label returns to a better place only once that is this much clearer than it needs, so it does not dither. */
 const SPARE = 2;
+/** A label that is this much nearer to another point than to its own would be read as that point's. */
+const MISLEADING = 9;
 const SLIDE_PER_FRAME = 3.5;
 const EXTRA_DISTANCES = [0, 4, 9, 15, 23, 33];
 
 /** What a place costs: a step of 15° from the ideal direction costs 2, and a point of extra distance 1. */
-const COST = { overlap: 1000, firstLine: 60, eachLine: 10, nearerAnother: 25 };
+const COST = { overlap: 1000, firstLine: 60, eachLine: 10, nearerAnother: 25, readsAsAnother: 120 };
 
 /** Places around a point, from the best to the worst. */
 const CANDIDATES = EXTRA_DISTANCES.flatMap((extra) =>
@@ -52,11 +54,13 @@ function faultsOf(box: Box, at: ScreenPoint, pieces: number[], room: number, { t
     if (Math.abs(other.x - box.x) > other.halfWidth + box.halfWidth + room) continue;
     if (Math.abs(other.y - box.y) <= other.halfHeight + box.halfHeight + room) cost += COST.overlap;
   }
-  const own = 0.8 * (dx * dx + dy * dy);
+  const own = Math.sqrt(dx * dx + dy * dy);
+  let nearest = Infinity;
   for (let i = 0; i < named.length; i++) {
-    if ((named[i].x - box.x) ** 2 + (named[i].y - box.y) ** 2 < own) return cost + COST.nearerAnother;
+    nearest = Math.min(nearest, (named[i].x - box.x) ** 2 + (named[i].y - box.y) ** 2);
   }
-  return cost;
+  const lead = own - Math.sqrt(nearest);
+  return cost + (lead > MISLEADING ? COST.readsAsAnother : lead > 0.1 * own ? COST.nearerAnother : 0);
 }
 
 /** The cheapest candidate. `shape` gives the label's half sizes, and its centre is the point that it belongs to. */

@@ -6,6 +6,7 @@ import { measuresOf, type Solid } from '../../geometry/solids/registry';
 import { solidFigure } from '../../geometry/solids/solidFigure';
 import type { Measure } from '../../geometry/solids/types';
 import { DEFAULT_GORES, GORE_COUNTS, unfoldingShow } from '../../geometry/unfolding/unfold';
+import { readMath } from '../../notation/math';
 import { phrase, type Finding } from '../../notation/phrase';
 import { exactly } from '../../notation/quantity';
 import type { ToolModel } from './types';
@@ -27,9 +28,9 @@ export function viewerShow(solid: Solid, { chosen, gores }: ViewerState, editing
   return unfoldingShow(solid, { lit, gores, closed: overlay(solidFigure(solid, lit), mark ?? {}) });
 }
 
-const findingOf = ({ key, name, value, unit }: Measure): Finding => ({
+const findingOf = ({ key, name, formula, value, unit }: Measure): Finding => ({
   id: key,
-  name: phrase(name),
+  name: phrase('viewer.named', { name: phrase(name), formula: readMath(formula) }),
   quantity: { ...exactly(value), unit },
 });
 

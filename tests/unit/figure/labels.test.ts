@@ -47,6 +47,24 @@ describe.each([PHONE_CANVAS, { width: 320, height: 284 }])('on a canvas of %j', 
   });
 });
 
+test.each([
+  ['cuboid', { a: '99.9', b: '77.7', c: '12.3' }],
+  ['prism', { a: '10', h: '1' }],
+  ['cube', { a: '2' }],
+])('no label of the %s %j is much nearer to another vertex than to its own', (type, params) => {
+  const show = showOf(type, params);
+  const random = randomFrom(8);
+  for (let i = 0; i < 100; i++) {
+    const camera = i === 0 ? null : randomCamera(show, random);
+    const { letterings, view } = drawShow(show, camera, 0, { width: 320, height: 284 }, DEFAULT_STYLE);
+    const vertices = show.at(0).labels.map(({ at }) => view.project(at));
+    letterings.forEach((lettering, own) => {
+      const distances = vertices.map((vertex) => boxOf(lettering).getCenter(new Vector2()).distanceTo(vertex));
+      expect(distances[own] - Math.min(...distances)).toBeLessThan(10);
+    });
+  }
+});
+
 test('along AC₁, A and C₁ are both readable', () => {
   const show = showOf('cube');
   const orientation = viewFrom(new Vector3(1, 1, 1), new Vector3(0, 0, 1)).toArray();
