@@ -10,6 +10,10 @@ export const LIGHT = new Vector3(-0.36, -0.52, 0.77).normalize();
 /** A surface that catches this much of the light has its fill's own colour. */
 const PLAIN = 0.78;
 
+const CHANNELS = Object.fromEntries(
+  Object.entries(fills).map(([fill, { color, opacity }]) => [fill, [...channelsOf(color).toArray(), opacity]]),
+);
+
 /** Collects the shaded triangles of a drawing, in the order in which they are added. */
 export class Shader {
   readonly shading: Shading = { points: [], colors: [], indices: [] };
@@ -26,15 +30,12 @@ export class Shader {
 
   /** Adds a corner and returns its index. `lit` is the cosine between the surface's normal and the light. */
   corner(x: number, y: number, fill: Fill, lit = PLAIN): number {
-    const { color, opacity } = fills[fill];
-    const { r, g, b } = channelsOf(color);
+    const plain = CHANNELS[fill];
     const shadow = PLAIN - lit;
-    this.shading.colors.push(
-      Math.min(1, r - 0.13 * shadow),
-      Math.min(1, g - 0.11 * shadow),
-      Math.min(1, b - 0.08 * shadow),
-      opacity,
-    );
+    const r = plain[0] - 0.13 * shadow;
+    const g = plain[1] - 0.11 * shadow;
+    const b = plain[2] - 0.08 * shadow;
+    this.shading.colors.push(r < 1 ? r : 1, g < 1 ? g : 1, b < 1 ? b : 1, plain[3]);
     return this.shading.points.push(x, y) / 2 - 1;
   }
 

@@ -34,6 +34,16 @@ function sagOf({ points, normals, facets }: Sheet): number {
   return 1.5 * Math.max(...sags);
 }
 
+/** The facets' indices by depth. Each rides in the low digits of its key, since Hermes is slow to call a comparator. */
+function backToFront(facets: readonly Facet[]): Float64Array {
+  const count = facets.length;
+  const keys = new Float64Array(count);
+  for (let i = 0; i < count; i++) keys[i] = ((facets[i].meanDepth * 1e3 + 1e9) | 0) * count + i;
+  keys.sort();
+  for (let i = 0; i < count; i++) keys[i] %= count;
+  return keys;
+}
+
 /** A bent sheet's facets, its outline where it turns from the eye, and how to paint it. */
 export function seeSheet(
   sheet: Sheet,
@@ -44,13 +54,11 @@ export function seeSheet(
   const projected = view.projectAll(points);
   const sag = sagOf(sheet) * view.scale;
   const facets: Facet[] = [];
-  const order: number[] = [];
   for (let i = 0; i < sheet.facets.length; i++) {
     const indices = sheet.facets[i];
     const corners: Projected[] = [];
     for (let k = 0; k < indices.length; k++) corners[k] = projected[indices[k]];
     facets.push(new Facet(corners, sag));
-    order.push(i);
   }
 
   const outlines: Line[] = [];
@@ -63,7 +71,7 @@ export function seeSheet(
   }
 
   function paint(): void {
-    order.sort((a, b) => facets[a].meanDepth - facets[b].meanDepth);
+    const order = backToFront(facets);
     // A point gets one corner for each side of the sheet that shows at it.
     const made = new Int32Array(2 * points.length).fill(-1);
     const triangles = shader.shading.indices;
