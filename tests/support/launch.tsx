@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../src/routes/App';
 import type { Stored } from './storedRecords';
@@ -8,7 +8,7 @@ export * from './storedRecords';
 
 /** Starts the app again on whatever is stored, as after a kill, and waits for Home. */
 export async function relaunch(): Promise<void> {
-  cleanup();
+  await cleanupAsync();
   render(<App />);
   await screen.findByTestId('solid-cube');
 }
@@ -23,6 +23,9 @@ export async function launch(...records: Stored[]): Promise<void> {
 /** The first opening of a page compiles it, which takes long on a busy machine. */
 export const PATIENTLY = { timeout: 30_000 };
 
-export const tap = async (testID: string) => fireEvent.press(await screen.findByTestId(testID, {}, PATIENTLY));
+/** Also lets the writes and navigation that a press sets off take place. */
+const pressing = (element: Parameters<typeof fireEvent>[0]) => act(async () => void fireEvent.press(element));
 
-export const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }, PATIENTLY));
+export const tap = async (testID: string) => pressing(await screen.findByTestId(testID, {}, PATIENTLY));
+
+export const press = async (name: string) => pressing(await screen.findByRole('button', { name }, PATIENTLY));

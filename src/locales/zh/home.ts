@@ -7,7 +7,7 @@ export const home = {
     tools: { number: '第二部分', name: '专题工具' },
     appendix: { number: '附录', name: '场景与设置' },
   },
-  trialRule: '每个专业版工具都可以完整试用一次，退出该工具后试用结束。',
+  trialRule: '专业版工具各可完整试用一次，退出即结束。',
   toolMenu: '工具',
   tools: {
     section: { name: '截面', about: '用平面截几何体，看形状、求面积' },

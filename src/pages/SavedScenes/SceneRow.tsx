@@ -23,12 +23,17 @@ function localTime(timestamp: string) {
   return { year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate(), time };
 }
 
+const sizesOf = ({ params }: SavedScene) =>
+  Object.entries(params)
+    .map(([key, size]) => `${key} = ${size}`)
+    .join(', ');
+
 export const SceneRow = memo(function SceneRow({ saved, onAction }: Props) {
   const { t } = useTranslation();
   const { name, tool } = saved;
   const access = useAppSelector((state) => (tool === 'viewer' ? 'pro' : accessTo(state, tool)));
   const kind = [
-    tool === 'viewer' ? t(`solids.${saved.solidType}`) : t(`home.tools.${tool}.name`),
+    tool === 'viewer' ? sizesOf(saved) : t(`home.tools.${tool}.name`),
     // Opening the scene would spend the trial, so the row says so first.
     ...(access === 'unused' ? [t('scenes.usesTrial')] : []),
     ...(access === 'used' ? [t('scenes.readOnly')] : []),
@@ -46,7 +51,7 @@ export const SceneRow = memo(function SceneRow({ saved, onAction }: Props) {
           <Txt variant="strong" userText>
             {name}
           </Txt>
-          <Txt variant="caption" color={colors.quiet}>
+          <Txt variant="caption" color={colors.quiet} userText>
             {kind.join(' · ')}
           </Txt>
           <Txt variant="caption" color={colors.quiet}>

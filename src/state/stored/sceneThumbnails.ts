@@ -6,6 +6,9 @@ import { removeThumbnail, thumbnailUri, writeThumbnail } from '../../services/th
 /** The length in pixels of a thumbnail's shorter side. */
 const SIDE = 240;
 
+/** Lines drawn for a whole screen would fade away at a thumbnail's size. */
+const BOLDER = 2.2;
+
 const beingPainted = new Map<string, Promise<void>>();
 
 /** A scene is whole without its thumbnail, so no failure of one is worth the user's attention. */
@@ -15,7 +18,12 @@ const ignore = () => undefined;
 export const newThumbnailPath = (): string => `thumbnails/${newId()}.png`;
 
 export function paintThumbnail(path: string, drawing: Drawing): void {
-  const painting = drawingToPng(drawing, SIDE / Math.min(drawing.width, drawing.height))
+  const strokes = drawing.strokes.map((stroke) => ({
+    ...stroke,
+    width: stroke.width * BOLDER,
+    dash: stroke.dash && { ...stroke.dash, on: stroke.dash.on * BOLDER, off: stroke.dash.off * BOLDER },
+  }));
+  const painting = drawingToPng({ ...drawing, strokes }, SIDE / Math.min(drawing.width, drawing.height))
     .then((png) => writeThumbnail(path, png))
     .catch(ignore)
     .finally(() => beingPainted.delete(path));

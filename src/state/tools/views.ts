@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { drawThreeViews, type Captions } from '../../figure/threeViews/threeViews';
 import { still } from '../../geometry/figure/compose';
 import { solidFigure } from '../../geometry/solids/solidFigure';
-import { i18n } from '../../locales/i18n';
+import { views } from '../../locales/zh/views';
 import type { MathBox } from '../../notation/box';
 import { GLYPHS } from '../../notation/glyphs';
 import { phrase } from '../../notation/phrase';
@@ -13,9 +13,10 @@ const viewsState = z.object({ turned: z.boolean() });
 
 export type ViewsState = z.infer<typeof viewsState>;
 
+/** Set from the words whose outlines the glyph table was built with. */
 function caption(name: keyof Captions): MathBox {
   const box: MathBox = { width: 0, ascent: 0, descent: 0, glyphs: [], rules: [] };
-  for (const id of i18n.t(`views.captions.${name}`)) {
+  for (const id of views.captions[name]) {
     box.glyphs.push({ id, x: box.width, y: 0, scaleX: 1, scaleY: 1 });
     box.width += GLYPHS[id].advance;
     box.ascent = Math.max(box.ascent, GLYPHS[id].ascent);

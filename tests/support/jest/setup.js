@@ -13,3 +13,8 @@ global.SkiaViewApi = { setJsiProperty() {} };
 // These two publish no mock that works.
 jest.mock('react-native-fs', () => require('./files'));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
+
+// Nor do the three that exports use. Tests give each call its outcome.
+jest.mock('@react-native-camera-roll/camera-roll', () => ({ CameraRoll: { saveAsset: jest.fn() } }));
+jest.mock('react-native-share', () => ({ __esModule: true, default: { open: jest.fn() } }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));

@@ -1,0 +1,23 @@
+import * as z from 'zod/mini';
+import { SYMMETRIES } from '../../geometry/nets/cells';
+import { foldReport } from '../../geometry/nets/foldReport';
+import { foldShow } from '../../geometry/nets/foldShow';
+import { cellsOf, NETS, SHAPES, type PlacedShape } from '../../geometry/nets/shapes';
+import type { Presentation, ToolModel } from './types';
+
+const schema = z.object({
+  shapeId: z.enum(SHAPES.map(({ id }) => id)),
+  symmetry: z.int().check(z.gte(0), z.lt(SYMMETRIES)),
+});
+
+export function presentFold(shape: PlacedShape): Presentation {
+  const cells = cellsOf(shape);
+  return { show: foldShow(cells), report: foldReport(cells) };
+}
+
+/** A fold is of unit squares, whatever the scene's solid. */
+export const netsModel: ToolModel<PlacedShape> = {
+  read: (stored) => schema.parse(stored),
+  initial: () => ({ shapeId: NETS[0].id, symmetry: 0 }),
+  present: (_solid, shape) => presentFold(shape),
+};

@@ -1,0 +1,220 @@
+import { CameraRoll } from '@react-native-camera-roll/camera-roll';
+import { Skia } from '@shopify/react-native-skia';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { PermissionsAndroid, PixelRatio, Platform, StyleSheet } from 'react-native';
+import { writeFile } from 'react-native-fs';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import Share from 'react-native-share';
+import { captureRef } from 'react-native-view-shot';
+
+import { drawShow } from '../../src/figure/drawFigure';
+import { DEFAULT_STYLE } from '../../src/figure/drawing';
+import { solidOf } from '../../src/geometry/solids/params';
+import { encodeDrawing, toPng } from '../../src/painters/skia/raster';
+import { viewerModel } from '../../src/state/tools/viewer';
+import { files, storedOfType } from '../support/disk';
+import { launch, PATIENTLY, PRO_OWNED, record, savedScene, sceneId, tap } from '../support/launch';
+import { edgeSoftness, findPixels, isRedPen, penError, pixelsApart, readGif, readPng } from '../support/pixels';
+
+// There is no GL here, so each frame that is asked for is worked out at once and not painted.
+jest.mock('../../src/Components/Stage/GlCanvas', () => ({
+  GlCanvas({ director }: { director: { attach(frame: () => void): () => void; frame(seconds: number): void } }) {
+    require('react').useEffect(
+      () => director.attach(() => void Promise.resolve().then(() => director.frame(0))),
+      [director],
+    );
+    return null;
+  },
+}));
+
+const CANVAS = { width: 200, height: 250 };
+const RATIO = PixelRatio.get();
+const STROKE: Parameters<typeof penError>[2] = [28, 38, 152, 102];
+
+const saveAsset = jest.mocked(CameraRoll.saveAsset);
+const share = jest.mocked(Share.open);
+const hidden = { includeHiddenElements: true };
+const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+const exports = () => [...files.keys()].filter((path) => path.startsWith('/caches/'));
+const written = () =>
+  Buffer.from(jest.mocked(writeFile).mock.calls.findLast(([path]) => path.startsWith('/caches/'))![1], 'base64');
+const finished = () => waitFor(() => expect(screen.queryByTestId('export-progress')).toBeNull(), PATIENTLY);
+
+async function layOut(layout = CANVAS) {
+  await screen.findByTestId('pen-layer', {}, PATIENTLY);
+  for (const id of ['figure', 'pen-layer']) fireEvent(screen.getByTestId(id), 'layout', { nativeEvent: { layout } });
+  await act(async () => {});
+}
+
+async function openClassroom(layout = CANVAS) {
+  await launch(PRO_OWNED);
+  await tap('tool-classroom');
+  await layOut(layout);
+}
+
+async function openSaved(...records: Parameters<typeof launch>) {
+  await launch(PRO_OWNED, ...records);
+  await tap('saved-scenes');
+  await tap('saved-scene');
+  await layOut();
+}
+
+async function drawStroke() {
+  await tap('mode-pen');
+  const at = (share: number) => ({ x: 30 + 120 * share, y: 40 + 60 * share });
+  await act(async () => {});
+  act(() => fireGestureHandler(getByGestureTestId('pen'), [at(0), at(0.2), at(0.5), at(1), at(1)]));
+}
+
+async function exportAs(choice: string) {
+  await tap('export');
+  await tap(`export-${choice}`);
+  await finished();
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  files.clear();
+  saveAsset.mockReset();
+  share.mockReset().mockResolvedValue({ success: true, message: '' });
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+});
+
+test('acceptance 12: Classroom PNG export', async () => {
+  await openClassroom();
+  await drawStroke();
+  await exportAs('png-4x');
+
+  const picture = readPng(written());
+  expect([picture.width, picture.height]).toEqual([4 * RATIO * 200, 4 * RATIO * 250]);
+  expect(penError(picture, 4 * RATIO, STROKE)).toBeLessThan(0.5);
+  const cube = solidOf('cube', { a: '2' });
+  const drawing = drawShow(viewerModel.present(cube, viewerModel.initial(cube)).show, null, 0, CANVAS, {
+    ...DEFAULT_STYLE,
+    emphasis: 1.4,
+  });
+  expect(edgeSoftness(picture)).toBeLessThan(1.15 * edgeSoftness(readPng(encodeDrawing(drawing, RATIO, 'white'))));
+  expect(saveAsset.mock.calls).toEqual([
+    [expect.stringMatching(/^file:\/\/\/caches\/exports\/solid-[\d-]+\.png$/), { type: 'photo' }],
+  ]);
+  expect(screen.getByText('已保存到相册')).toBeVisible();
+  expect(exports()).toEqual([]);
+});
+
+test('a double tap exports once, and the scene’s name has no say in the file', async () => {
+  await openSaved(savedScene(1, { tool: 'classroom', name: '../../documents/x' }));
+  await tap('export');
+  const { onClick } = screen.getByTestId('export-png-2x').props;
+  act(() => [1, 2].forEach(() => onClick({ nativeEvent: {} })));
+  await finished();
+  expect(saveAsset.mock.calls.map(([url]) => url)).toEqual([
+    expect.stringMatching(/^file:\/\/\/caches\/exports\/solid-[\d-]+\.png$/),
+  ]);
+});
+
+test('the card is laid out at the export’s scale and placed below the figure, pixel for pixel', async () => {
+  await openClassroom();
+  const cardPixels = { width: 2 * RATIO * 200, height: 60 * RATIO };
+  jest.mocked(captureRef).mockResolvedValue(Buffer.from(toPng(cardPixels, '#E01010', () => {})).toString('base64'));
+  await tap('export');
+  fireEvent.press(screen.getByRole('switch', { name: '图片附上公式或结果' }));
+  await tap('export-png-2x');
+  const card = await screen.findByTestId('export-card', hidden, PATIENTLY);
+  expect(StyleSheet.flatten(card.props.style).width).toBe(400);
+  fireEvent(card, 'layout', { nativeEvent: { layout: { width: 400, height: 60 } } });
+  await finished();
+
+  expect(jest.mocked(captureRef).mock.calls[0][1]).toEqual({ result: 'base64', useRenderInContext: true });
+  expect(findPixels(readPng(written()), isRedPen)).toMatchObject({
+    left: 0,
+    top: 500 * RATIO,
+    count: cardPixels.width * cardPixels.height,
+  });
+});
+
+test.each(['refused', 'too many pixels'])(
+  'a picture that the device cannot hold (%s) is reported, and 2× is offered',
+  async (cause) => {
+    await openClassroom(cause === 'refused' ? CANVAS : { width: 3200 / RATIO, height: 2000 / RATIO });
+    if (cause === 'refused') jest.spyOn(Skia.Surface, 'Make').mockReturnValueOnce(null);
+    await exportAs('png-4x');
+    expect(await screen.findByText(/图片太大.*2 倍/)).toBeVisible();
+    expect(saveAsset).not.toHaveBeenCalled();
+    await layOut();
+    await tap('export-png-2x');
+    await finished();
+    expect(saveAsset).toHaveBeenCalledTimes(1);
+  },
+);
+
+test('refused access opens the share sheet, and the shared file stays for the other app', async () => {
+  if (Platform.OS === 'ios') saveAsset.mockRejectedValue({ code: 'E_PHOTO_LIBRARY_AUTH_DENIED' });
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(28);
+  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('never_ask_again');
+  await openClassroom();
+  await exportAs('png-2x');
+  expect(saveAsset).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+  expect(share.mock.calls).toEqual([[{ url: `file://${exports()[0]}`, type: 'image/png', failOnCancel: false }]]);
+});
+
+test('a cancelled share says nothing and leaves nothing', async () => {
+  share.mockResolvedValue({ success: false, message: '', dismissedAction: true });
+  await openClassroom();
+  await tap('export');
+  fireEvent.press(screen.getByRole('radio', { name: '分享' }));
+  await tap('export-png-2x');
+  await finished();
+  expect([share.mock.calls.length, saveAsset.mock.calls.length, exports()]).toEqual([1, 0, []]);
+  expect(screen.queryByText(/失败|已保存/)).toBeNull();
+});
+
+test('a failed save is reported and not repeated', async () => {
+  saveAsset.mockRejectedValue({ code: 'E_UNABLE_TO_SAVE' });
+  await openClassroom();
+  await exportAs('png-2x');
+  expect(await screen.findByText(/导出失败/)).toBeVisible();
+  expect([saveAsset.mock.calls.length, share.mock.calls.length, exports()]).toEqual([1, 0, []]);
+});
+
+test('a scene without a motion makes one full turn, with the strokes in every frame', async () => {
+  await openSaved(savedScene(1, { tool: 'classroom', toolState: { from: 'spheres', state: null } }));
+  await drawStroke();
+  await exportAs('gif');
+  const gif = readGif(written());
+  const frames = [0, 1, gif.delays.length / 4, gif.delays.length - 1].map(gif.frame);
+  for (const frame of frames) expect(penError(frame, frame.width / 200, STROKE)).toBeLessThan(1);
+  const [, toNext, toQuarter, toLast] = frames.map((frame) => pixelsApart(frame, frames[0], 60));
+  expect(toQuarter).toBeGreaterThan(toNext);
+  expect(toQuarter).toBeGreaterThan(toLast);
+  expect(saveAsset.mock.calls[0][0]).toMatch(/\.gif$/);
+});
+
+test('cancelling a GIF acts at once and writes no file', async () => {
+  await openClassroom();
+  await tap('export');
+  await tap('export-gif');
+  const bar = await screen.findByRole('progressbar');
+  await waitFor(() => expect(bar.props['aria-valuenow']).toBeGreaterThan(15), PATIENTLY);
+  const surfaces = jest.spyOn(Skia.Surface, 'Make').mockClear();
+  pressButton('取消');
+  expect(screen.queryByTestId('export-progress')).toBeNull();
+  await act(() => new Promise((resolve) => setTimeout(resolve, 200)));
+  expect([surfaces.mock.calls.length, jest.mocked(writeFile).mock.calls.length]).toEqual([0, 0]);
+});
+
+test('leaving with unsaved strokes asks first', async () => {
+  await openClassroom();
+  await drawStroke();
+  pressButton('返回');
+  pressButton('留下');
+  expect(screen.getByTestId('export')).toBeVisible();
+  pressButton('返回');
+  pressButton('不保存，离开');
+  expect(await screen.findByTestId('solid-cube')).toBeVisible();
+  expect(storedOfType('annotation')).toEqual([]);
+});
+
+test('a scene whose strokes are damaged opens without them, and says so', async () => {
+  await openSaved(savedScene(1, { tool: 'classroom' }), record(`annotation/${sceneId(1)}`, { strokes: 7 }));
+  expect(screen.getByText(/笔迹无法读取/)).toBeVisible();
+});
