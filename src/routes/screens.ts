@@ -8,13 +8,17 @@ const page = <Name extends string, Props>(name: Name, load: () => Promise<Record
 
 export const Paywall = page('Paywall', () => import('../pages/Paywall/Paywall'));
 
-export const SCREENS: { [Name in keyof RootParams]?: ComponentType<ScreenProps<Name>> } = {
+export const SCREENS: { [Name in keyof RootParams]: ComponentType<ScreenProps<Name>> } = {
   home: Home,
   views: page('Views', () => import('../pages/Views/Views')),
   viewer: page('Viewer', () => import('../pages/Viewer/Viewer')),
   classroom: page('Classroom', () => import('../pages/Classroom/Classroom')),
   path: page('Path', () => import('../pages/Path/Path')),
   measure: page('Measure', () => import('../pages/Measure/Measure')),
+  nets: page('Nets', () => import('../pages/Nets/Nets')),
+  quiz: page('Quiz', () => import('../pages/Nets/Quiz')),
+  problems: page('Problems', () => import('../pages/Problems/Problems')),
+  problem: page('ProblemDetail', () => import('../pages/Problems/ProblemDetail')),
   paywall: Paywall,
   spheres: page('Spheres', () => import('../pages/Spheres/Spheres')),
   saved: page('SavedScenes', () => import('../pages/SavedScenes/SavedScenes')),

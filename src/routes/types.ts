@@ -7,12 +7,14 @@ export type RootParams = Record<Tool, SceneParams | undefined> & {
   saved: undefined;
   settings: undefined;
   paywall: undefined;
+  /** These two open only above their tool, and so inside its trial. */
+  quiz: undefined;
+  problem: { problemId: number };
 };
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RootParams {}

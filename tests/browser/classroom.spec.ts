@@ -125,6 +125,8 @@ test('the pen never turns the solid or renders React, and its marks can be erase
   const writing = await activityDuring(page, async () => {
     for (let step = 1; step <= 20; step++) await touch.move({ x: FROM.x + 11 * step, y: FROM.y + 15 * step });
   });
+  // Chromium ignores the tap that follows a flick, so the finger rests first.
+  await settle(page);
   await touch.up();
   expect(writing.reactCommits).toBe(0);
   await page.getByTestId('mode-eraser').tap();

@@ -38,7 +38,7 @@ const pressButton = (name: string) => fireEvent.press(screen.getByRole('button',
 const exports = () => [...files.keys()].filter((path) => path.startsWith('/caches/'));
 const written = () =>
   Buffer.from(jest.mocked(writeFile).mock.calls.findLast(([path]) => path.startsWith('/caches/'))![1], 'base64');
-const finished = () => waitFor(() => expect(screen.queryByTestId('export-progress')).toBeNull(), PATIENTLY);
+const finished = () => waitFor(() => expect(screen.queryAllByTestId('export-progress').length).toBe(0), PATIENTLY);
 
 async function layOut(layout = CANVAS) {
   await screen.findByTestId('pen-layer', {}, PATIENTLY);
@@ -88,6 +88,8 @@ test('acceptance 12: Classroom PNG export', async () => {
   const picture = readPng(written());
   expect([picture.width, picture.height]).toEqual([4 * RATIO * 200, 4 * RATIO * 250]);
   expect(penError(picture, 4 * RATIO, STROKE)).toBeLessThan(0.5);
+  const paleBlue = findPixels(picture, (red, _, blue) => red > 170 && blue > red + 10);
+  expect(paleBlue.count / (picture.width * picture.height)).toBeGreaterThan(0.15);
   const cube = solidOf('cube', { a: '2' });
   const drawing = drawShow(viewerModel.present(cube, viewerModel.initial(cube)).show, null, 0, CANVAS, {
     ...DEFAULT_STYLE,

@@ -116,7 +116,7 @@ export class Reader {
     }
     const sign = signOf(item);
     if (sign === 'cos' || sign === 'sin') return Math[sign](MathUtils.degToRad(this.factor(rest)));
-    if (sign !== '∠') return { π: Math.PI, '°': 1, '·': 1 }[sign] ?? NaN;
+    if (sign !== '∠') return { π: Math.PI, '°': 1, '·': 1, '×': 1 }[sign] ?? NaN;
     const [first, corner, last] = this.places(rest.splice(0, 3));
     return degreesBetween(first.sub(corner), last.sub(corner));
   }

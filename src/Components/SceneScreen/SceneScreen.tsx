@@ -16,6 +16,8 @@ import { SplitLayout } from './SplitLayout';
 interface Props extends Pick<StageSettings, 'show' | 'onTap' | 'onGrab'> {
   title: string;
   subject?: Expr;
+  /** What a screen reader calls the figure, where it is not the scene's solid. */
+  name?: string;
   scene: Scene;
   update(patch: ViewPatch): void;
   stageRef?: RefObject<StageHandle | null>;
@@ -33,7 +35,7 @@ export function SceneScreen({ title, subject, stageRef, player, figure, picture,
   const { scene, update, show } = staged;
   const ownStage = useRef<StageHandle>(null);
   const stage = stageRef ?? ownStage;
-  const playhead = usePlayhead(scene.progress);
+  const playhead = usePlayhead(scene.progress, show);
 
   /** A finger on the header may save or present the scene, which must first catch up with what is moving. */
   function catchUp() {

@@ -11,12 +11,13 @@ export type ViewPatch = Partial<Pick<Scene, 'camera' | 'progress' | 'showLabels'
 
 interface Props extends Pick<StageSettings, 'show' | 'playhead' | 'onTap' | 'onGrab'> {
   scene: Scene;
+  name?: string;
   update(patch: ViewPatch): void;
   stage: RefObject<StageHandle | null>;
 }
 
 /** A scene's live figure, with the buttons that change how it is seen. */
-export function SceneStage({ scene: { solidType, camera, showLabels }, update, stage, ...settings }: Props) {
+export function SceneStage({ scene: { solidType, camera, showLabels }, name, update, stage, ...settings }: Props) {
   const { t } = useTranslation();
   const { labelStyle, hiddenStyle } = useFigureStyle();
   const style = useMemo(
@@ -36,7 +37,7 @@ export function SceneStage({ scene: { solidType, camera, showLabels }, update, s
     <>
       <Stage
         ref={stage}
-        name={t(`solids.${solidType}`)}
+        name={name ?? t(`solids.${solidType}`)}
         camera={camera}
         onCameraChange={(moved: Camera | null) => update({ camera: moved })}
         style={style}

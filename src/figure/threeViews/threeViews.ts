@@ -71,7 +71,7 @@ export function drawThreeViews(
   const whole = { ...solidFigure(solid), labels: [] };
   const figure = outlineFigure(solid, whole);
   // A turning solid keeps one scale.
-  const { center, radius } = turned ? figure.frame : fitOf(figure, front);
+  const { center, radius } = turned ? figure.frame : fitOf(figure.lines.length > 0 ? whole : figure, front);
 
   const cell = Math.min(size.width, size.height) / 2;
   const middle = { x: size.width / 2, y: size.height / 2 };

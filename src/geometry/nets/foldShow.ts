@@ -125,5 +125,5 @@ export function foldShow(cells: Cells, { plain, marks, corners = {} }: Decoratio
     return t < 1 ? figure : gaps.reduce(overlay, figure);
   }
 
-  return { at, pose: FACING, motion: { seconds: SECONDS, endView: endViewOf(folding) } };
+  return { at, pose: FACING, motion: { seconds: SECONDS, endView: endViewOf(folding), turning: [0, 0.3] } };
 }

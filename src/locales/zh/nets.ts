@@ -1,7 +1,5 @@
 export const nets = {
   title: '正方体展开图',
-  tabs: '内容',
-  gallery: '图鉴',
   quiz: '测验',
 
   galleryIntro: '正方体的展开图共有 11 种，分为四类。点一个图形，看它怎样折起来。',
@@ -10,6 +8,8 @@ export const nets = {
   tricksIntro: '这些图形也由六个正方形连成，却折不成正方体。',
   group: '{{name}}（{{size}} 种）',
   tile: '{{name}}，第 {{place}} 种',
+  described: '{{name}}。{{layout}}',
+  shape: '六个正方形（{{layout}}）',
   layout: '从上到下，每行的正方形依次在{{rows}}',
   row: '第 {{columns}} 列',
   columnSeparator: '、',

@@ -28,7 +28,7 @@ function Presenting({ board }: { board: Board }) {
   const solid = useSolid(scene);
   const presentation = useMemo(() => classroomModel.present(solid, scene.toolState), [solid, scene.toolState]);
   const { motion } = presentation.show;
-  const playhead = usePlayhead(scene.progress);
+  const playhead = usePlayhead(scene.progress, presentation.show);
   const canvas = useRef<CanvasHandle>(null);
   const [mode, setMode] = useState<Mode>('turn');
   const [pen, setPen] = useState<PenChoice>({ color: 'red', width: 'medium' });

@@ -32,6 +32,7 @@ export function LockedScene({ tool }: { tool: Tool }) {
   const figure = flat && (
     <FlatStage
       flat={flat}
+      show={show}
       camera={scene.camera}
       onCameraChange={(camera) => update({ camera })}
       style={style}

@@ -6,6 +6,7 @@ import { measureModel } from './measure';
 import { netsModel } from './nets';
 import { sectionModel } from './section';
 import { pathModel } from './path';
+import { problemsModel } from './problems';
 import { spheresModel } from './spheres';
 import type { Presentation, ToolModel } from './types';
 import { viewerModel } from './viewer';
@@ -34,18 +35,19 @@ export const classroomModel: ToolModel<ClassroomState> = {
   present: (solid, { from, state }) => modelOf(from).present(solid, state),
 };
 
-const MODELS: Partial<Record<Tool, ToolModel<unknown>>> = {
+const MODELS: Record<Tool, ToolModel<unknown>> = {
   viewer: viewerModel,
   classroom: classroomModel,
   measure: measureModel,
   nets: netsModel,
   section: sectionModel,
   path: pathModel,
+  problems: problemsModel,
   spheres: spheresModel,
   views: viewsModel,
 };
 
-export const modelOf = (tool: Tool): ToolModel<unknown> => MODELS[tool]!;
+export const modelOf = (tool: Tool): ToolModel<unknown> => MODELS[tool];
 
 /** Throws if the scene's tool state is damaged. */
 export function presentScene({ solidType, params, tool, toolState }: Scene): Presentation {

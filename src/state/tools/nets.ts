@@ -3,11 +3,22 @@ import { SYMMETRIES } from '../../geometry/nets/cells';
 import { foldReport } from '../../geometry/nets/foldReport';
 import { foldShow } from '../../geometry/nets/foldShow';
 import { cellsOf, NETS, SHAPES, type PlacedShape } from '../../geometry/nets/shapes';
+import type { Scene } from '../scene';
 import type { Presentation, ToolModel } from './types';
 
 const schema = z.object({
   shapeId: z.enum(SHAPES.map(({ id }) => id)),
   symmetry: z.int().check(z.gte(0), z.lt(SYMMETRIES)),
+});
+
+export const foldScene = (shape: PlacedShape): Scene<PlacedShape> => ({
+  solidType: 'cube',
+  params: { a: '1' },
+  camera: null,
+  progress: 0,
+  showLabels: true,
+  tool: 'nets',
+  toolState: shape,
 });
 
 export function presentFold(shape: PlacedShape): Presentation {

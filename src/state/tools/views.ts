@@ -3,8 +3,7 @@ import { drawThreeViews, type Captions } from '../../figure/threeViews/threeView
 import { still } from '../../geometry/figure/compose';
 import { solidFigure } from '../../geometry/solids/solidFigure';
 import { views } from '../../locales/zh/views';
-import type { MathBox } from '../../notation/box';
-import { GLYPHS } from '../../notation/glyphs';
+import { glyphBox } from '../../notation/layoutBoxes';
 import { phrase } from '../../notation/phrase';
 import type { ToolModel } from './types';
 
@@ -14,16 +13,7 @@ const viewsState = z.object({ turned: z.boolean() });
 export type ViewsState = z.infer<typeof viewsState>;
 
 /** Set from the words whose outlines the glyph table was built with. */
-function caption(name: keyof Captions): MathBox {
-  const box: MathBox = { width: 0, ascent: 0, descent: 0, glyphs: [], rules: [] };
-  for (const id of views.captions[name]) {
-    box.glyphs.push({ id, x: box.width, y: 0, scaleX: 1, scaleY: 1 });
-    box.width += GLYPHS[id].advance;
-    box.ascent = Math.max(box.ascent, GLYPHS[id].ascent);
-    box.descent = Math.max(box.descent, GLYPHS[id].descent);
-  }
-  return box;
-}
+const caption = (name: keyof Captions) => glyphBox(views.captions[name]);
 
 export const viewsModel: ToolModel<ViewsState> = {
   read: (stored) => viewsState.parse(stored),

@@ -9,5 +9,7 @@ module.exports = class extends ReactNativeEnvironment {
     await super.setup();
     canvasKit ??= loadCanvasKit();
     this.global.CanvasKit = await canvasKit;
+    // CanvasKit knows colours by `instanceof Float32Array`, and reads an array of the sandbox's as packed integers.
+    this.global.Float32Array = Float32Array;
   }
 };

@@ -42,6 +42,20 @@ function viewIn({ strokes, spots, view: { scale } }: Drawing, name: keyof typeof
 
 const viewsIn = (drawing: Drawing) => (['front', 'left', 'top'] as const).map((name) => viewIn(drawing, name));
 
+test.each<[SolidType, Params]>([
+  ...SOLID_TYPES.map((type): [SolidType, Params] => [type, initialParams(type)]),
+  ['cone', { r: '3', h: '4' }],
+  ['cone', { r: '0.1', h: '100' }],
+  ['torus', { R: '1.1', r: '1' }],
+])('each view of the %s %j stays in its own quarter of the sheet', (type, params) => {
+  for (const camera of [null, cameraOf(0.4, 1, 2)]) {
+    for (const stroke of draw(type, params, camera).strokes) {
+      const quarters = pointsOf(stroke).map(({ x, y }) => `${Math.floor(x / 200)} ${Math.floor(y / 200)}`);
+      expect([...new Set(quarters)]).toEqual([expect.stringMatching(/^[01] [01]$/)]);
+    }
+  }
+});
+
 test.each<[SolidType, Params, number, number, number]>([
   ['cube', { a: '2' }, 2, 2, 2],
   ['cuboid', { a: '5', b: '3', c: '2' }, 5, 3, 2],

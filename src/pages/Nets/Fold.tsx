@@ -1,0 +1,29 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReportCard } from '../../Components/ReportCard';
+import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
+import { useScene } from '../../Components/useScene';
+import { useSceneRoute } from '../../Components/useSceneRoute';
+import { cellsOf } from '../../geometry/nets/shapes';
+import { netsModel, presentFold } from '../../state/tools/nets';
+import { useLayoutText } from './useLayoutText';
+
+export function Fold() {
+  const { t } = useTranslation();
+  const [scene, update] = useScene(netsModel);
+  const { show, report } = useMemo(() => presentFold(scene.toolState), [scene.toolState]);
+  // A saved fold opens as it was saved, and one from the gallery plays.
+  const [autoPlay] = useState(useSceneRoute().params?.savedId === undefined);
+  return (
+    <SceneScreen
+      title={t('nets.title')}
+      name={t('nets.shape', { layout: useLayoutText(cellsOf(scene.toolState)) })}
+      scene={scene}
+      update={update}
+      show={show}
+      player={{ playLabel: t('nets.fold'), backLabel: t('nets.unfold'), autoPlay }}
+    >
+      <ReportCard report={report} />
+    </SceneScreen>
+  );
+}

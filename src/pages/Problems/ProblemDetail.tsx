@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../Components/Button';
+import { FlatPicture } from '../../Components/FlatPicture';
+import { Page } from '../../Components/Page';
+import { RichText } from '../../Components/RichText';
+import { useFigureStyle } from '../../Components/useFigureStyle';
+import { drawShow } from '../../figure/drawFigure';
+import { DEFAULT_STYLE } from '../../figure/drawing';
+import type { ScreenProps } from '../../routes/types';
+import { problemOf, sceneOfProblem } from '../../state/problems/catalogue';
+import { figuresOf } from '../../state/problems/figures';
+import { space } from '../../theme/theme';
+import { Solution } from './Solution';
+
+const PICTURE = { width: 288, height: 260 };
+
+export function ProblemDetail({ route, navigation }: ScreenProps<'problem'>) {
+  const { t } = useTranslation();
+  const problem = problemOf(route.params.problemId);
+  const settings = useFigureStyle();
+  const drawing = useMemo(() => {
+    const { stated } = figuresOf(problem.sceneSeed);
+    const style = { ...DEFAULT_STYLE, ...settings, emphasis: 0.85 };
+    return typeof stated === 'function' ? stated(null, PICTURE, style) : drawShow(stated, null, 0, PICTURE, style);
+  }, [problem, settings]);
+
+  return (
+    <Page title={t('problems.numbered', { number: problem.id })}>
+      <View style={styles.column}>
+        <RichText text={problem.statement} />
+        <View accessible role="img" aria-label={t('problems.figure', { number: problem.id })} style={styles.picture}>
+          <FlatPicture drawing={drawing} />
+        </View>
+        <Button
+          kind="primary"
+          label={t('problems.open')}
+          onPress={() => navigation.push('problems', { scene: sceneOfProblem(problem) })}
+          testID="open-scene"
+        />
+        <Solution problem={problem} />
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ column: { gap: space.m }, picture: { alignSelf: 'center' } });

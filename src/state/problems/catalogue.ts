@@ -1,0 +1,58 @@
+import * as z from 'zod/mini';
+import bundled from '../../content/problems.json';
+import { SOLID_TYPES } from '../../geometry/solids/registry';
+import type { Scene } from '../scene';
+
+export const LEVELS = ['middle', 'high'] as const;
+
+const three = z.tuple([z.string(), z.string(), z.string()]);
+
+const additions = z.object({
+  points: z.optional(z.record(z.string(), three)),
+  lines: z.optional(z.array(z.tuple([z.string(), z.string()]))),
+  rightAngles: z.optional(z.array(three)),
+  angles: z.optional(z.array(three)),
+});
+
+const problem = z.object({
+  id: z.int(),
+  level: z.enum(LEVELS),
+  title: z.string(),
+  statement: z.string(),
+  hint: z.string(),
+  answer: z.string(),
+  steps: z.array(z.string()),
+  sceneSeed: z.object({
+    /** The tool that works the problem out, and its state. */
+    tool: z.enum(['viewer', 'section', 'measure', 'spheres', 'path', 'views', 'nets']),
+    solidType: z.enum(SOLID_TYPES),
+    params: z.record(z.string(), z.string()),
+    toolState: z.unknown(),
+    /** Where to look from, if the textbook's view would lay one line on another. */
+    azimuth: z.optional(z.number()),
+    /** What the statement draws, and what the solution adds. */
+    given: z.optional(additions),
+    construction: z.optional(additions),
+  }),
+});
+
+export type Problem = z.infer<typeof problem>;
+export type SceneSeed = Problem['sceneSeed'];
+
+export const PROBLEMS: Problem[] = z.array(problem).parse(bundled);
+
+export function problemOf(problemId: number): Problem {
+  const found = PROBLEMS.find(({ id }) => id === problemId);
+  if (!found) throw new RangeError(`There is no problem ${problemId}`);
+  return found;
+}
+
+export const sceneOfProblem = ({ id, sceneSeed: { solidType, params } }: Problem): Scene => ({
+  solidType,
+  params,
+  camera: null,
+  progress: 0,
+  showLabels: true,
+  tool: 'problems',
+  toolState: { problemId: id },
+});

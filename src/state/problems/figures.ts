@@ -1,0 +1,82 @@
+import * as z from 'zod/mini';
+import { withAdditions, withNewPoints } from '../../geometry/figure/additions';
+import { still } from '../../geometry/figure/compose';
+import type { Figure, Show } from '../../geometry/figure/types';
+import { pipsMark } from '../../geometry/nets/faceMarks';
+import { foldShow } from '../../geometry/nets/foldShow';
+import { solidOf } from '../../geometry/solids/params';
+import { solidFigure } from '../../geometry/solids/solidFigure';
+import type { Report } from '../../notation/phrase';
+import { measureModel } from '../tools/measure';
+import { pathModel } from '../tools/path';
+import { sectionModel } from '../tools/section';
+import { spheresModel } from '../tools/spheres';
+import type { FlatFigure, ToolModel } from '../tools/types';
+import { viewerModel } from '../tools/viewer';
+import { viewsModel } from '../tools/views';
+import type { SceneSeed } from './catalogue';
+
+export interface ProblemFigures {
+  /** Stands beside the statement, and gives nothing away. */
+  stated: Show | FlatFigure;
+  /** The scene in 3D, with the solution's construction. */
+  solved: Show;
+  findings: Report['findings'];
+}
+
+const SOLVERS: Record<Exclude<SceneSeed['tool'], 'nets'>, ToolModel<unknown>> = {
+  viewer: viewerModel,
+  section: sectionModel,
+  measure: measureModel,
+  spheres: spheresModel,
+  path: pathModel,
+  views: viewsModel,
+};
+
+const corners = z.optional(z.record(z.string(), z.tuple([z.int(), z.int(), z.int()])));
+
+const netSeed = z.object({
+  cells: z.array(z.tuple([z.int(), z.int()])),
+  pips: z.optional(z.array(z.int())),
+  corners,
+  /** Corners that only the solution names. */
+  foundCorners: corners,
+});
+
+function netFigures(seed: unknown): ProblemFigures {
+  const { cells, pips, corners: given, foundCorners } = netSeed.parse(seed);
+  const marks = pips?.map(pipsMark);
+  return {
+    stated: foldShow(cells, { plain: true, marks, corners: given }),
+    solved: foldShow(cells, { plain: !marks, marks, corners: { ...given, ...foundCorners } }),
+    findings: [],
+  };
+}
+
+/** Drops the letters that the solution uses for other points, as it does the O of a cone with a sphere. */
+const agreeingWith = (solved: Figure, figure: Figure): Figure => ({
+  ...figure,
+  labels: figure.labels.filter(({ id, at }) =>
+    solved.labels.every((other) => other.id !== id || other.at.distanceTo(at) < 1e-9),
+  ),
+});
+
+export function figuresOf(seed: SceneSeed): ProblemFigures {
+  const { tool, solidType, params, toolState, azimuth, given = {}, construction = {} } = seed;
+  if (tool === 'nets') return netFigures(toolState);
+  const solid = solidOf(solidType, params);
+  const { show, report, flat } = SOLVERS[tool].present(solid, SOLVERS[tool].read(toolState, solid));
+  const plain = solidFigure(solid);
+  const own = Object.fromEntries(Object.entries(solid.points).map(([name, at]) => [name, at.toVector3()]));
+  const places = withNewPoints(withNewPoints(own, given), construction);
+  const withGiven = (figure: Figure) => withAdditions(figure, places, given, 'accent');
+
+  // The measuring tool has a construction of its own, which need not be the one that the solution describes.
+  const closed = withAdditions(withGiven(tool === 'measure' ? plain : show.at(0)), places, construction, 'helper');
+  const pose = { ...(tool === 'measure' ? solid.kind.pose : show.pose), ...(azimuth !== undefined && { azimuth }) };
+  return {
+    stated: flat ?? still(agreeingWith(closed, withGiven(plain)), pose),
+    solved: { at: (t) => (t === 0 || !show.motion ? closed : show.at(t)), pose, motion: show.motion },
+    findings: report.findings,
+  };
+}
