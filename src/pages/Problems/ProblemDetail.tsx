@@ -9,22 +9,26 @@ import { useFigureStyle } from '../../Components/useFigureStyle';
 import { drawShow } from '../../figure/drawFigure';
 import { DEFAULT_STYLE } from '../../figure/drawing';
 import type { ScreenProps } from '../../routes/types';
+import { useAppSelector } from '../../state/hooks';
+import { problemStatusOf } from '../../state/practice';
 import { problemOf, sceneOfProblem } from '../../state/problems/catalogue';
 import { figuresOf } from '../../state/problems/figures';
 import { space } from '../../theme/theme';
 import { Solution } from './Solution';
 
-const PICTURE = { width: 288, height: 260 };
+const PICTURE = { width: 288, height: 288 };
 
 export function ProblemDetail({ route, navigation }: ScreenProps<'problem'>) {
   const { t } = useTranslation();
   const problem = problemOf(route.params.problemId);
   const settings = useFigureStyle();
+  // The steps name points that the statement's figure does not have.
+  const withSteps = useAppSelector((state) => problemStatusOf(state, problem.id) === 'solved');
   const drawing = useMemo(() => {
-    const { stated } = figuresOf(problem.sceneSeed);
+    const figure = figuresOf(problem.sceneSeed)[withSteps ? 'solved' : 'stated'];
     const style = { ...DEFAULT_STYLE, ...settings, emphasis: 0.85 };
-    return typeof stated === 'function' ? stated(null, PICTURE, style) : drawShow(stated, null, 0, PICTURE, style);
-  }, [problem, settings]);
+    return typeof figure === 'function' ? figure(null, PICTURE, style) : drawShow(figure, null, 0, PICTURE, style);
+  }, [problem, settings, withSteps]);
 
   return (
     <Page title={t('problems.numbered', { number: problem.id })}>
