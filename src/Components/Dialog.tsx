@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../theme/theme';
+import { isEcho, noteDialogChange } from './echo';
 import { IconButton } from './IconButton';
 import { Txt } from './Txt';
 
@@ -19,6 +20,11 @@ interface Props {
 export function Dialog({ visible, title, onClose, children, actions }: Props) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  useLayoutEffect(() => {
+    if (!visible) return;
+    noteDialogChange();
+    return noteDialogChange;
+  }, [visible]);
   return (
     <Modal
       visible={visible}
@@ -30,7 +36,13 @@ export function Dialog({ visible, title, onClose, children, actions }: Props) {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={(event) => isEcho(event) || onClose()}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { marginTop: top + space.s, marginBottom: bottom + space.s }]}

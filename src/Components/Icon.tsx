@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { colors } from '../theme/theme';
 
@@ -39,8 +40,10 @@ interface Props {
 }
 
 /** Decoration only: the control around it carries the name. */
-export const Icon = ({ name, size = 24, color = colors.ink }: Props) => (
-  <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
-    <Path d={ICONS[name]} fill="none" stroke={color} strokeWidth={1.7} strokeLinecap="round" strokeLinejoin="round" />
-  </Svg>
-);
+export const Icon = memo(function Icon({ name, size = 24, color = colors.ink }: Props) {
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+      <Path d={ICONS[name]} fill="none" stroke={color} strokeWidth={1.7} strokeLinecap="round" strokeLinejoin="round" />
+    </Svg>
+  );
+});

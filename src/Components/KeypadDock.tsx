@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import type { TextKey } from '../locales/keys';
@@ -43,7 +43,7 @@ const Key = ({ id, label, span = 1, ground = colors.white, onPress, children }: 
 );
 
 /** The keypad of the size fields, three rows high. It shows while one of them has the focus. */
-export function KeypadDock() {
+export const KeypadDock = memo(function KeypadDock() {
   const { t } = useTranslation();
   const target = useKeypadTarget();
 
@@ -88,7 +88,7 @@ export function KeypadDock() {
       </View>
     </ScaleProvider>
   );
-}
+});
 
 const styles = StyleSheet.create({
   keypad: {

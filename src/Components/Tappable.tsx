@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, TOUCH } from '../theme/theme';
+import { isEcho } from './echo';
 import { SpokenAsOne } from './SpokenAsOne';
 
 /**
@@ -14,7 +15,7 @@ interface Props extends Omit<PressableProps, 'style'> {
 }
 
 /** What every control is made of: a button by default, large enough for a thumb, and darker while it is pressed. */
-export function Tappable({ style, pressedColor = colors.rule, ...rest }: Props) {
+export function Tappable({ style, pressedColor = colors.rule, onPress, ...rest }: Props) {
   return (
     <SpokenAsOne value>
       <Pressable
@@ -25,6 +26,7 @@ export function Tappable({ style, pressedColor = colors.rule, ...rest }: Props) 
           pressed && { backgroundColor: pressedColor },
           rest.disabled && styles.disabled,
         ]}
+        onPress={(event) => isEcho(event) || onPress?.(event)}
         {...KEEP_FOCUS}
         {...rest}
       />

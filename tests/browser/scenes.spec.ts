@@ -59,3 +59,17 @@ test('a long list scrolls to its end with few rows alive, and without Skia', asy
   await expect.poll(() => page.getByTestId('saved-scene').count()).toBeLessThan(100);
   expect(fetched.filter((url) => url.endsWith('.wasm'))).toEqual([]);
 });
+
+test('the second half of a double tap reaches nothing that a dialog has covered or uncovered', async ({ page }) => {
+  const button = (name) => page.getByRole('button', { name, exact: true });
+  await seedStorage(page, savedScenes(12));
+  await page.goto('/');
+  await page.getByTestId('saved-scenes').tap();
+  await button('重命名“场景 12”').dblclick();
+  await button('确定').dblclick();
+  await button('删除“场景 11”').dblclick();
+  await button('删除').dblclick();
+  await expect.poll(() => storedData(page, 'scene')).toHaveLength(11);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByTestId('scene-list')).toBeVisible();
+});

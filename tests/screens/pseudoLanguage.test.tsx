@@ -4,7 +4,7 @@ import { SOLIDS } from '../../src/geometry/solids/registry';
 import { i18n } from '../../src/locales/i18n';
 import { zh } from '../../src/locales/zh';
 import { MathPiece } from '../../src/Components/Notation/MathPiece';
-import { launch, PRO_OWNED, savedScene, trial, type Stored } from '../support/launch';
+import { launch, PATIENTLY, PRO_OWNED, savedScene, trial, type Stored } from '../support/launch';
 
 const CHINESE = /[\u3000-\u303f\u3400-\u9fff\uff00-\uffef]/;
 
@@ -35,12 +35,12 @@ const notation = (): string[] => [
   ...screen.root.findAllByProps({ role: 'math' }).map(({ props }) => props['aria-label']),
 ];
 
-const press = async (testId: string) => fireEvent.press(await screen.findByTestId(testId, {}, { timeout: 30_000 }));
+const press = async (testId: string) => fireEvent.press(await screen.findByTestId(testId, {}, PATIENTLY));
 
 async function open(testId: string) {
   await press(testId);
-  await waitFor(() => expect(screen.queryAllByTestId('solid-cube').length).toBe(0), { timeout: 30_000 });
-  await waitFor(() => expect(screen.UNSAFE_queryAllByType(ActivityIndicator).length).toBe(0), { timeout: 30_000 });
+  await waitFor(() => expect(screen.queryAllByTestId('solid-cube').length).toBe(0), PATIENTLY);
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(ActivityIndicator).length).toBe(0), PATIENTLY);
 }
 
 async function expectLanguageFree(records: Stored[], visit: () => Promise<unknown>) {
