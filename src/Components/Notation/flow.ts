@@ -15,6 +15,9 @@ const WORD_GAP = 0.16;
 /** Chinese may break after any character. Taking two at a time halves the native views, at little cost to the margin. */
 const CLUSTER_LENGTH = 2;
 
+/** A first term narrower than this, in ems, stays with the next: a line that began with its = would seem to continue the last. */
+const NAME_WIDTH = 3;
+
 /** Punctuation that may not start a line, and that may not end one. */
 const CLOSING = /^[\s,.;:!?)\u2019\u201d\u2026\u3001\u3002\u300b\u300d\uff01\uff09\uff0c\uff0e\uff1a\uff1b\uff1f]/;
 const OPENING = /[(\u2018\u201c\u300a\u300c\uff08]$/;
@@ -24,9 +27,10 @@ const UNBREAKABLE = /[!-~\u00c0-\u024f]+|[^]/gu;
 export function piecesOf(expr: Expr, style: LabelStyle, widest: number): MathBox[] {
   const pieces: MathBox[][] = [];
   let width = Infinity;
-  for (const term of layoutTerms(expr, style)) {
+  for (const [index, term] of layoutTerms(expr, style).entries()) {
+    const afterName = index === 1 && width < NAME_WIDTH;
     width += term.width;
-    if (width > widest) {
+    if (width > widest && !afterName) {
       pieces.push([]);
       width = term.width;
     }

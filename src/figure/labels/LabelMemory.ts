@@ -14,6 +14,8 @@ export class LabelMemory {
   placements: ReadonlyMap<string, Placement> = new Map();
   /** False while a label is still sliding, so that another frame is needed. */
   settled = true;
+  /** How far a label may slide in one frame, in points. */
+  slide = 3.5;
 
   /** Lets every label slide to the place that it would take in a fresh drawing. */
   loosen(): void {

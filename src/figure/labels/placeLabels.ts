@@ -13,7 +13,6 @@ const CLEARANCE = 2;
 const SPARE = 2;
 /** A label that is this much nearer to another point than to its own would be read as that point's. */
 const MISLEADING = 9;
-const SLIDE_PER_FRAME = 3.5;
 const EXTRA_DISTANCES = [0, 4, 9, 15, 23, 33];
 
 /** What a place costs: a step of 15° from the ideal direction costs 2, and a point of extra distance 1. */
@@ -121,7 +120,7 @@ export function placeLabels(
 
     let dx = place.box.x - x;
     let dy = place.box.y - y;
-    const share = before ? SLIDE_PER_FRAME / Math.hypot(dx - before.dx, dy - before.dy) : 1;
+    const share = memory && before ? memory.slide / Math.hypot(dx - before.dx, dy - before.dy) : 1;
     if (before && share < 1) {
       dx = within(x + before.dx + (dx - before.dx) * share, halfWidth, size.width) - x;
       dy = within(y + before.dy + (dy - before.dy) * share, halfHeight, size.height) - y;

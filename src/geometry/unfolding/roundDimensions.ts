@@ -28,10 +28,11 @@ const value = (id: string, text: Expr, at: Vector3, awayFrom: Vector3): Label =>
 
 export const circumference = (r: Exact): Expr => math`2πr = ${r.mul(2).mul(Exact.PI)}`;
 
+const baseCenter = (r: Exact, spine: Spine): Vector3 => along(spine, 0, -r.toNumber(), 0).add(spine.foot);
+
 function baseRadius(r: Exact, spine: Spine): Partial<Parts> {
-  const size = r.toNumber();
-  const center = along(spine, 0, -size, 0).add(spine.foot);
-  const rim = along(spine, size, 0, 0).add(center);
+  const center = baseCenter(r, spine);
+  const rim = along(spine, r.toNumber(), 0, 0).add(center);
   return {
     lines: [segment(center, rim, 'helper')],
     labels: [{ ...lengthLabel('radius', rim, rim, math`r = ${r}`, 'helper'), awayFrom: center }],
@@ -55,7 +56,14 @@ export function coneDimensions({ r, h }: Sizes, spine: Spine, flat: BentSide): P
   const labels = [
     value('generatrix', math`l = ${generatrix}`, flat.point(Math.PI, 0.45), flat.point(0.8 * Math.PI, 0.45)),
     value('circumference', circumference(r), flat.point(-0.6 * Math.PI, 0), apex),
-    value('angle', math`θ = ${angle}`, flat.point(0, ANGLE_MARK), apex),
+    value('theta', math`θ`, flat.point(-0.45 * Math.PI, ANGLE_MARK), apex),
+    // The value is often too long to fit inside the sector, so it stands beside the base.
+    value(
+      'angle',
+      math`θ = ${angle}`,
+      along(spine, -r.toNumber(), 0, 0).add(baseCenter(r, spine)),
+      baseCenter(r, spine),
+    ),
   ];
   const mark = curve((u) => flat.point((2 * u - 1) * Math.PI, ANGLE_MARK), 24, 'accentFine');
   return joinParts({ lines: [mark], labels }, baseRadius(r, spine));

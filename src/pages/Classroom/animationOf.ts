@@ -20,6 +20,8 @@ export function animationOf(
     timeline: show.motion ? motionTimeline(show.motion.seconds) : turnTimeline(),
     play() {
       const memory = labels?.copy();
+      // A GIF has too few frames for sliding, and its last must not catch a label on the way.
+      if (memory) memory.slide = Infinity;
       return (t) => {
         if (show.motion) return drawShow(show, camera, t, size, style, memory);
         const eye = turned(camera ?? homeCamera(show.pose), 2 * Math.PI * t, 0);

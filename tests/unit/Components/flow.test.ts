@@ -18,6 +18,10 @@ test('punctuation stays with the formula before it, and a bracket with what foll
   ]);
 });
 
+test('a short name stays on the line of its value', () => {
+  expect(clusters(['所以', math`OE=\sqrt{(2\sqrt{2})^2+2^2}=2\sqrt{3}`])[1]).toMatch(/^OE=/);
+});
+
 test('a number is never parted', () => {
   expect(clusters(['共有125个', math`A`])).toContain('125');
 });
