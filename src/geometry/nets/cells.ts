@@ -5,7 +5,7 @@ export type Cells = readonly Cell[];
 /** Four quarter turns, each with and without a mirror. */
 export const SYMMETRIES = 8;
 
-export const indexAt = (cells: Cells, row: number, column: number): number =>
+const indexAt = (cells: Cells, row: number, column: number): number =>
   cells.findIndex(([r, c]) => r === row && c === column);
 
 export const areNeighbours = (a: Cell, b: Cell): boolean => Math.abs(a[0] - b[0]) + Math.abs(a[1] - b[1]) === 1;

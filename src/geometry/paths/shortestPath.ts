@@ -7,8 +7,7 @@ export const PATH_SOLIDS: SolidType[] = ['cube', 'cuboid', 'cylinder', 'cone'];
 
 export const onBox = (ends: Ends): ends is Ends<string> => typeof ends.from === 'string' && typeof ends.to === 'string';
 
-export const onSide = (ends: Ends): ends is Ends<SidePoint> =>
-  typeof ends.from === 'object' && typeof ends.to === 'object';
+const onSide = (ends: Ends): ends is Ends<SidePoint> => typeof ends.from === 'object' && typeof ends.to === 'object';
 
 /** The shortest path over a box, or along the side of a cylinder or cone. Throws if the ends do not suit the solid. */
 export function shortestPath(solid: Solid, ends: Ends): ShortestPath & Partial<BoxPath> {

@@ -10,7 +10,7 @@ import { roundNet } from './roundNet';
 
 export { DEFAULT_GORES, GORE_COUNTS, type GoreCount } from './gores';
 
-export const UNFOLDING_SECONDS = 4.5;
+const UNFOLDING_SECONDS = 4.5;
 
 export interface UnfoldingOptions {
   lit: readonly Region[];

@@ -155,7 +155,7 @@ describe('the flat net', () => {
     ['pyramid', { a: '2', h: '2' }, ['2', '√5', '√6']],
     ['prism', { a: '2', h: '5' }, ['2', '5', '√3']],
     ['cylinder', { r: '3/2', h: '2' }, ['2πr = 3π', 'h = 2', 'r = 3/2']],
-    ['cone', { r: '4', h: '3' }, ['2πr = 8π', 'l = 5', 'r = 4', 'θ = 288°']],
+    ['cone', { r: '4', h: '3' }, ['2πr = 8π', 'l = 5', 'r = 4', 'θ', 'θ = 288°']],
     ['sphere', { r: '2' }, ['2πr = 4π', 'πr = 2π']],
   ])('of a %s carries its exact dimensions', (type, params, expected) => {
     expect([...new Set(texts(type, params, 'value'))]).toEqual(expected);
