@@ -5,8 +5,8 @@ import { oppositePairs } from '../../src/geometry/nets/folding';
 import { readMath } from '../../src/notation/math';
 import { plainText } from '../../src/notation/plainText';
 import { shortForm } from '../../src/notation/quantity';
-import { PROBLEMS } from '../../src/state/problems/catalogue';
-import { figuresOf } from '../../src/state/problems/figures';
+import { PROBLEMS } from '../../src/state/tools/problems/catalogue';
+import { figuresOf } from '../../src/state/tools/problems/figures';
 import { Reader } from '../support/claims';
 
 const notationIn = (text) => [...text.matchAll(/\$([^$]+)\$/g)].map(([, source]) => readMath(source));

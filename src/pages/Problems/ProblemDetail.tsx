@@ -11,8 +11,8 @@ import { DEFAULT_STYLE } from '../../figure/drawing';
 import type { ScreenProps } from '../../routes/types';
 import { useAppSelector } from '../../state/hooks';
 import { problemStatusOf } from '../../state/practice';
-import { problemOf, sceneOfProblem } from '../../state/problems/catalogue';
-import { figuresOf } from '../../state/problems/figures';
+import { problemOf, sceneOfProblem } from '../../state/tools/problems/catalogue';
+import { figuresOf } from '../../state/tools/problems/figures';
 import { space } from '../../theme/theme';
 import { Solution } from './Solution';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { RichText } from '../../Components/RichText';
 import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
 import { useScene } from '../../Components/useScene';
-import { problemOf } from '../../state/problems/catalogue';
-import { figuresOf } from '../../state/problems/figures';
-import { problemsModel } from '../../state/tools/problems';
+import { problemOf } from '../../state/tools/problems/catalogue';
+import { figuresOf } from '../../state/tools/problems/figures';
+import { problemsModel } from '../../state/tools/problems/model';
 import { Solution } from './Solution';
 
 export function ProblemScene() {

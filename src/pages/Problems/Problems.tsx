@@ -6,7 +6,7 @@ import { Section } from '../../Components/Section';
 import type { ScreenProps } from '../../routes/types';
 import { useAppSelector } from '../../state/hooks';
 import { problemStatusOf } from '../../state/practice';
-import { LEVELS, PROBLEMS, type Problem } from '../../state/problems/catalogue';
+import { LEVELS, PROBLEMS, type Problem } from '../../state/tools/problems/catalogue';
 import { ProblemScene } from './ProblemScene';
 
 function ProblemRow({ problem: { id, title }, onPress }: { problem: Problem; onPress(): void }) {

@@ -4,7 +4,7 @@ import { RichText } from '../../Components/RichText';
 import { Section } from '../../Components/Section';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { advanceProblem, problemStatusOf } from '../../state/practice';
-import type { Problem } from '../../state/problems/catalogue';
+import type { Problem } from '../../state/tools/problems/catalogue';
 import { PROBLEM_STATUSES } from '../../state/stored/tables';
 
 const PARTS = ['hintSeen', 'answered', 'solved'] as const;

@@ -6,7 +6,7 @@ import { measureModel } from './measure';
 import { netsModel } from './nets';
 import { sectionModel } from './section';
 import { pathModel } from './path';
-import { problemsModel } from './problems';
+import { problemsModel } from './problems/model';
 import { spheresModel } from './spheres';
 import type { Presentation, ToolModel } from './types';
 import { viewerModel } from './viewer';

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
-import { problemOf, PROBLEMS } from '../problems/catalogue';
-import { figuresOf } from '../problems/figures';
-import type { ToolModel } from './types';
+import { problemOf, PROBLEMS } from './catalogue';
+import { figuresOf } from './figures';
+import type { ToolModel } from '../types';
 
 const schema = z.object({ problemId: z.literal(PROBLEMS.map(({ id }) => id)) });
 

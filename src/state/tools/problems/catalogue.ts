@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
-import bundled from '../../content/problems.json';
-import { SOLID_TYPES } from '../../geometry/solids/registry';
-import type { Scene } from '../scene';
+import bundled from '../../../content/problems.json';
+import { SOLID_TYPES } from '../../../geometry/solids/registry';
+import type { Scene } from '../../scene';
 
 export const LEVELS = ['middle', 'high'] as const;
 

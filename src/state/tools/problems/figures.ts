@@ -1,19 +1,19 @@
 import * as z from 'zod/mini';
-import { withAdditions, withNewPoints } from '../../geometry/figure/additions';
-import { still } from '../../geometry/figure/compose';
-import type { Figure, Show } from '../../geometry/figure/types';
-import { pipsMark } from '../../geometry/nets/faceMarks';
-import { foldShow } from '../../geometry/nets/foldShow';
-import { solidOf } from '../../geometry/solids/params';
-import { solidFigure } from '../../geometry/solids/solidFigure';
-import type { Report } from '../../notation/phrase';
-import { measureModel } from '../tools/measure';
-import { pathModel } from '../tools/path';
-import { sectionModel } from '../tools/section';
-import { spheresModel } from '../tools/spheres';
-import type { FlatFigure, ToolModel } from '../tools/types';
-import { viewerModel } from '../tools/viewer';
-import { viewsModel } from '../tools/views';
+import { withAdditions, withNewPoints } from '../../../geometry/figure/additions';
+import { still } from '../../../geometry/figure/compose';
+import type { Figure, Show } from '../../../geometry/figure/types';
+import { pipsMark } from '../../../geometry/nets/faceMarks';
+import { foldShow } from '../../../geometry/nets/foldShow';
+import { solidOf } from '../../../geometry/solids/params';
+import { solidFigure } from '../../../geometry/solids/solidFigure';
+import type { Report } from '../../../notation/phrase';
+import { measureModel } from '../measure';
+import { pathModel } from '../path';
+import { sectionModel } from '../section';
+import { spheresModel } from '../spheres';
+import type { FlatFigure, ToolModel } from '../types';
+import { viewerModel } from '../viewer';
+import { viewsModel } from '../views';
 import type { SceneSeed } from './catalogue';
 
 export interface ProblemFigures {
