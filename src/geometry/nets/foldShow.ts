@@ -77,6 +77,8 @@ export function foldShow(cells: Cells, { plain, marks, corners = {} }: Decoratio
   const folding = fold(cells);
   const { landings, missing } = folding;
   const placeOf = (cell: number) => landings.findIndex((landing) => landing.cell === cell);
+  // Two squares that make for one side would pass through each other if their turns overlapped.
+  const headStart = missing.length > 0 ? 1 : undefined;
   const squares = landings.map((landing, place) => {
     const { cell, parent, surplus } = landing;
     const [row, column] = cells[cell];
@@ -91,7 +93,7 @@ export function foldShow(cells: Cells, { plain, marks, corners = {} }: Decoratio
           : {
               parent: placeOf(parent),
               angle: surplus ? -AJAR : -Math.PI / 2,
-              span: inTurn(place - 1, landings.length - 1),
+              span: inTurn(place - 1, landings.length - 1, headStart),
             },
     };
     const painted = (marks?.[cell] ?? mark).map((line) =>

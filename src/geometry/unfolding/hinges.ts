@@ -33,16 +33,13 @@ export interface Hinged {
   moves: Matrix4[];
 }
 
-/** The share of one flap's turn that passes before the next one starts. */
-const HEAD_START = 0.6;
-
 /** How far a movement has got at time t, starting and stopping gently. */
 export const progress = (t: number, span: Span): number => MathUtils.smoothstep(t, span[0], span[1]);
 
-/** The span of the turn at `place` in a sequence of `count`, each of which starts before the last has ended. */
-export function inTurn(place: number, count: number): Span {
-  const total = 1 + (count - 1) * HEAD_START;
-  return [(place * HEAD_START) / total, (place * HEAD_START + 1) / total];
+/** The span of the turn at `place` in a sequence of `count`. Each starts once the last is `headStart` of its way. */
+export function inTurn(place: number, count: number, headStart = 0.6): Span {
+  const total = 1 + (count - 1) * headStart;
+  return [(place * headStart) / total, (place * headStart + 1) / total];
 }
 
 /** Sizes are at least 0.1, so points this near are one point. */

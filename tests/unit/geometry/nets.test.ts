@@ -2,8 +2,11 @@ import bundled from '../../../src/content/nets.json';
 import { oriented, SYMMETRIES, type Cell, type Cells } from '../../../src/geometry/nets/cells';
 import { FAMILIES, familyOf, flawOf } from '../../../src/geometry/nets/families';
 import { fold, foldsToCube, oppositePairs } from '../../../src/geometry/nets/folding';
+import { foldShow } from '../../../src/geometry/nets/foldShow';
 import { drawShape } from '../../../src/geometry/nets/quiz';
 import { cellsOf, NETS, SHAPES, TRICKS } from '../../../src/geometry/nets/shapes';
+import { trianglesOf } from '../../../tools/solve/triangles';
+import { areaOf, clashes } from '../../support/meshes';
 
 const turnsOf = (cells: Cells) => Array.from({ length: SYMMETRIES }, (_, symmetry) => oriented(cells, symmetry));
 const spelling = (cells: Cells) => cells.map(String).sort().join(' ');
@@ -75,6 +78,16 @@ test('a failed fold doubles as many sides as it misses, and nothing needed hangs
     expect(missing.length).toBeGreaterThan(0);
     expect(new Set(surplus.map(({ side }) => side)).size).toBe(missing.length);
     expect(landings.slice(-surplus.length)).toEqual(surplus);
+  }
+});
+
+test.each(SHAPES)('$id folds with its six squares whole, and none passes through another', ({ cells }) => {
+  for (const show of turnsOf(cells).map((turned) => foldShow(turned))) {
+    for (let step = 0; step <= 24; step++) {
+      const mesh = trianglesOf(show.at(step / 24).surfaces);
+      expect(areaOf(mesh)).toBeCloseTo(6, 9);
+      expect(clashes(mesh)).toBe(0);
+    }
   }
 });
 
