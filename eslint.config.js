@@ -21,7 +21,9 @@ const MATHS = ['exact', 'notation', 'geometry', 'figure'];
 /** What a folder of src may not import: the layers above it, and for the mathematics any UI library or text. */
 function forbiddenImports(folder, above, depth) {
   const folderPattern = (folders) => `^(\\.\\./){${depth}}(${folders.join('|')})(/|$)`;
-  const rules = [{ regex: '^(\\.\\./)+(tests|tools|scripts|bench)/', message: 'The app ships without these.' }];
+  const rules = [
+    { regex: `^(\\.\\./){${depth + 1}}(tests|tools|scripts|bench)/`, message: 'The app ships without these.' },
+  ];
   if (folder === 'pages') {
     rules.push({ regex: folderPattern(above), allowTypeImports: true, message: 'Pages take only types from routes.' });
   } else if (above.length > 0) {

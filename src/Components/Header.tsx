@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,8 @@ import { BarText } from './ScaleProvider';
 import { Txt } from './Txt';
 
 export interface HeaderProps {
-  title: string;
+  /** Words, or tabs in their place. */
+  title: string | ReactElement;
   /** The figure's name in letters, such as P-ABCD, after the title. */
   subject?: Expr;
   /** Buttons at the right. */
@@ -32,9 +33,13 @@ export function Header({ title, subject, actions }: HeaderProps) {
       {hasBack && <IconButton icon="back" label={t('common.back')} onPress={back} />}
       <View style={[styles.title, !hasBack && styles.first]}>
         <BarText>
-          <Txt variant="title" role="heading">
-            {title}
-          </Txt>
+          {typeof title === 'string' ? (
+            <Txt variant="title" role="heading">
+              {title}
+            </Txt>
+          ) : (
+            title
+          )}
           {subject && <MathText expr={subject} size={textSize.body} color={colors.quiet} />}
         </BarText>
       </View>

@@ -12,6 +12,7 @@ const Stack = createNativeStackNavigator<RootParams>();
 
 // A swipe anywhere would go back on recent iOS, taking the drag that turns a solid.
 const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+const AS_A_TAB = { animation: 'none' } as const;
 
 export function Routes() {
   return (
@@ -29,7 +30,12 @@ export function Routes() {
       )}
     >
       {Object.entries(SCREENS).map(([name, screen]) => (
-        <Stack.Screen key={name} name={name as keyof RootParams} component={screen as ComponentType} />
+        <Stack.Screen
+          key={name}
+          name={name as keyof RootParams}
+          component={screen as ComponentType}
+          options={name === 'quiz' ? AS_A_TAB : undefined}
+        />
       ))}
     </Stack.Navigator>
   );

@@ -5,7 +5,8 @@ import { DocumentDirectoryPath, exists, mkdir, unlink, writeFile } from 'react-n
 const absolute = (path: string) => `${DocumentDirectoryPath}/${path}`;
 
 export async function writeThumbnail(path: string, png: Uint8Array): Promise<void> {
-  await mkdir(absolute(path.slice(0, path.lastIndexOf('/'))));
+  // iOS would copy the folder to iCloud, though it leaves AsyncStorage's records out.
+  await mkdir(absolute(path.slice(0, path.lastIndexOf('/'))), { NSURLIsExcludedFromBackupKey: true });
   await writeFile(absolute(path), fromByteArray(png), 'base64');
 }
 

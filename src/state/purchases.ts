@@ -39,9 +39,9 @@ export const restorePro = (): Thunk<Promise<RestoreOutcome>> => async (dispatch)
 };
 
 const heedStore =
-  (ownership: Ownership): Thunk =>
+  (ownership: Ownership, firstSource: Entitlement['source']): Thunk =>
   (dispatch, getState) => {
-    const source = getState().records.entitlement?.source ?? 'restore';
+    const source = getState().records.entitlement?.source ?? firstSource;
     if (ownership === 'owned') dispatch(setPro(true, source));
     if (ownership === 'revoked' && hasPro(getState())) dispatch(setPro(false, source));
   };
@@ -52,7 +52,7 @@ export const watchOwnership = (): Thunk<() => void> => (dispatch, getState) => {
     const before = getState().records.entitlement;
     const ownership = await purchaseService.ownership();
     // A purchase that came through meanwhile is newer than this answer.
-    if (getState().records.entitlement === before) dispatch(heedStore(ownership));
+    if (getState().records.entitlement === before) dispatch(heedStore(ownership, 'restore'));
   }
   function isDue() {
     const { entitlement } = getState().records;
@@ -60,7 +60,7 @@ export const watchOwnership = (): Thunk<() => void> => (dispatch, getState) => {
   }
 
   void ask();
-  const stopListening = purchaseService.onOwnershipChange((ownership) => dispatch(heedStore(ownership)));
+  const stopListening = purchaseService.onOwnershipChange((ownership) => dispatch(heedStore(ownership, 'purchase')));
   const foreground = Lifecycle.addEventListener('change', (status) => {
     if (status === 'active' && isDue()) void ask();
   });

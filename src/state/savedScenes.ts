@@ -22,13 +22,14 @@ export interface Saving {
 export async function saveScene({ id, name, scene, picture, ink }: Saving): Promise<void> {
   const earlier = valueOf(await scenes.read(id));
   const updatedAt = now();
-  const thumbnailPath = newThumbnailPath();
+  const thumbnailPath = (!picture && earlier?.thumbnailPath) || newThumbnailPath();
   const record = { name, createdAt: updatedAt, ...earlier, ...scene, id, thumbnailPath, updatedAt };
   const annotation = ink
     ? [annotations.entry({ ...ink, strokes: [...ink.strokes], id: newId(), sceneId: id, updatedAt })]
     : [];
   await writeEntries([...annotation, scenes.entry(record)]);
-  if (picture) paintThumbnail(thumbnailPath, picture);
+  if (!picture) return;
+  paintThumbnail(thumbnailPath, picture);
   if (earlier) void discardThumbnail(earlier.thumbnailPath);
 }
 

@@ -44,6 +44,16 @@ test('corners of one face are joined by its diagonal', async ({ page, touch }) =
   await expect(page.getByTestId('route')).toHaveCount(0);
 });
 
+test('another solid stops the path that is playing, and starts closed', async ({ page }) => {
+  await openWith(page, '圆柱', {});
+  await page.getByTestId('unfold').tap();
+  await expect(page.getByTestId('fold-back')).toBeEnabled();
+  await page.getByRole('radio', { name: '圆锥' }).tap();
+  await settle(page);
+  await expect(page.getByTestId('unfold')).toHaveText('展开');
+  await expect(page.getByTestId('scrubber')).toHaveAttribute('aria-valuenow', '0');
+});
+
 test('points on a cylinder are tapped or stepped, and the scene reopens with them', async ({ page, touch }) => {
   const sizes = { r: '2', h: '3' };
   await openWith(page, '圆柱', sizes);

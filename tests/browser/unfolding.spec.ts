@@ -73,12 +73,20 @@ test('a paused solid can be resized and turned, and then folded back', async ({ 
   expect(await percentOf(page)).toBe(0);
 });
 
-test('with reduced motion the solid opens at once', async ({ page }) => {
+test('with reduced motion the solid opens at once, and the setting is followed while the app runs', async ({
+  page,
+}) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/');
   await openSolid(page, 'cone');
   await page.getByTestId('unfold').tap();
   await expect(scrubberOf(page)).toHaveAttribute('aria-valuenow', '100', { timeout: 3000 });
+
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await settle(page);
+  await page.getByTestId('fold-back').tap();
+  await page.getByRole('button', { name: '暂停' }).tap();
+  expect(await percentOf(page)).toBeGreaterThan(0);
 });
 
 test('the sphere is called an approximation, and the torus says why it stays closed', async ({ page }) => {

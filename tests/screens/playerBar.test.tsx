@@ -84,6 +84,11 @@ it('follows a finger that takes over from playing', async () => {
 
 it('is stepped by a screen reader', async () => {
   await open(0.5);
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 40 });
+  const slider = screen.getByRole('adjustable');
+  expect(slider).toHaveProp('accessibilityActions', [
+    { name: 'increment', label: '前进' },
+    { name: 'decrement', label: '后退' },
+  ]);
+  fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+  expect(slider).toHaveAccessibilityValue({ now: 40 });
 });

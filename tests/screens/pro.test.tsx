@@ -182,7 +182,7 @@ describe('the store’s own news', () => {
     await seeTool();
     act(() => shop.announce('revoked'));
     await screen.findByTestId('paywall');
-    await waitFor(() => expect(storedOfType('entitlement')).toMatchObject([{ proActive: false }]));
+    await waitFor(() => expect(storedOfType('entitlement')).toMatchObject([{ proActive: false, source: 'purchase' }]));
   });
 
   test('a purchase made elsewhere is found on coming back to the app', async () => {

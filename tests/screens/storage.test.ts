@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { writeFile } from 'react-native-fs';
+import { mkdir, writeFile } from 'react-native-fs';
 
 import { DEFAULT_STYLE } from '../../src/figure/drawing';
 import { drawShow } from '../../src/figure/drawFigure';
@@ -41,6 +41,7 @@ describe('a saved scene', () => {
     expect(await readInk(saved.id)).toMatchObject({ status: 'ok', value: inkOf(3) });
     expect(await findThumbnail(saved.thumbnailPath)).toBe(`file:///documents/${saved.thumbnailPath}`);
     expect(Buffer.from([...files.values()][0], 'base64').toString('latin1', 1, 4)).toBe('PNG');
+    expect(mkdir).toHaveBeenLastCalledWith('/documents/thumbnails', { NSURLIsExcludedFromBackupKey: true });
   });
 
   test('keeps its name and birthday when saved over, and leaves nothing behind when deleted', async () => {
@@ -56,6 +57,13 @@ describe('a saved scene', () => {
     await Promise.all([first, second].map(({ thumbnailPath }) => findThumbnail(thumbnailPath)));
     await new Promise(setImmediate);
     expect([stored(), files.size]).toEqual([{}, 0]);
+  });
+
+  test('keeps its thumbnail when saved over before there is a picture', async () => {
+    await saveScene(saving);
+    await saveScene({ ...saving, picture: null });
+    const [saved] = await listed();
+    expect(await findThumbnail(saved.thumbnailPath)).toBe(`file:///documents/${saved.thumbnailPath}`);
   });
 
   test('survives a thumbnail that cannot be written', async () => {

@@ -21,7 +21,7 @@ const MOVES: Record<string, number | undefined> = {
   End: 1,
   Home: -1,
 };
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACTIONS = ['increment', 'decrement'] as const;
 
 interface Props {
   playhead: Playhead;
@@ -81,13 +81,14 @@ export function Scrubber({ playhead, rested, onHold, onRelease }: Props) {
       <View
         accessible
         focusable
-        role="slider"
+        // iOS makes nothing of role="slider".
+        accessibilityRole="adjustable"
         aria-label={t('unfolding.progress')}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
         aria-valuetext={`${percent}%`}
-        accessibilityActions={ACTIONS}
+        accessibilityActions={ACTIONS.map((name) => ({ name, label: t(`unfolding.${name}`) }))}
         onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) => move(nativeEvent.actionName)}
         {...keys}
         onLayout={({ nativeEvent }) => setTravel(nativeEvent.layout.width - THUMB)}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { wantsLessMotion } from '../lessMotion';
 import type { Playhead } from '../Playhead';
 
 export type Direction = 'forward' | 'back';
@@ -13,7 +13,6 @@ const END = { forward: 1, back: 0 };
 /** Runs a playhead at a steady pace. React hears only of starts and stops. */
 export function usePlayer(playhead: Playhead, seconds: number, onRest: (t: number) => void, autoPlay: boolean) {
   const navigation = useNavigation();
-  const reduceMotion = useReducedMotion();
   const [running, setRunning] = useState<Direction | null>(autoPlay ? 'forward' : null);
   const [rested, setRested] = useState(playhead.value);
   const frame = useRef(0);
@@ -33,7 +32,7 @@ export function usePlayer(playhead: Playhead, seconds: number, onRest: (t: numbe
     if (!running) return;
     let before: number | undefined;
     frame.current = requestAnimationFrame(function advance(now) {
-      const step = reduceMotion ? 1 : Math.min(now - (before ?? now), LONGEST_FRAME) / (1000 * seconds);
+      const step = wantsLessMotion() ? 1 : Math.min(now - (before ?? now), LONGEST_FRAME) / (1000 * seconds);
       before = now;
       playhead.set(playhead.value + (running === 'forward' ? step : -step));
       if (playhead.value === END[running]) stop();
@@ -44,7 +43,7 @@ export function usePlayer(playhead: Playhead, seconds: number, onRest: (t: numbe
       cancelAnimationFrame(frame.current);
       unsubscribe();
     };
-  }, [navigation, playhead, reduceMotion, running, seconds]);
+  }, [navigation, playhead, running, seconds]);
 
   return {
     running,

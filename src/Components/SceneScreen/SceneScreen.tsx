@@ -1,10 +1,9 @@
 import { useRef, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Drawing } from '../../figure/drawing';
-import type { Expr } from '../../notation/expr';
 import type { Scene } from '../../state/scene';
 import { colors } from '../../theme/theme';
-import { Header } from '../Header';
+import { Header, type HeaderProps } from '../Header';
 import { PlayerBar } from '../PlayerBar/PlayerBar';
 import { SaveSceneButton } from '../SaveSceneButton';
 import type { StageHandle, StageSettings } from '../Stage/types';
@@ -13,9 +12,7 @@ import { usePlayhead } from '../usePlayhead';
 import { SceneStage, type ViewPatch } from './SceneStage';
 import { SplitLayout } from './SplitLayout';
 
-interface Props extends Pick<StageSettings, 'show' | 'onTap' | 'onGrab'> {
-  title: string;
-  subject?: Expr;
+interface Props extends Pick<StageSettings, 'show' | 'onTap' | 'onGrab'>, Pick<HeaderProps, 'title' | 'subject'> {
   /** What a screen reader calls the figure, where it is not the scene's solid. */
   name?: string;
   scene: Scene;
@@ -23,6 +20,8 @@ interface Props extends Pick<StageSettings, 'show' | 'onTap' | 'onGrab'> {
   stageRef?: RefObject<StageHandle | null>;
   /** The player shows when there is a motion, or a reason for there being none. */
   player?: { playLabel?: string; backLabel?: string; autoPlay?: boolean; disabledReason?: string };
+  /** Tells one motion from another. When it changes, the player stops and goes back to the scene's progress. */
+  motionKey?: string;
   /** Takes the place of the live figure. `picture` then gives the thumbnail. */
   figure?: ReactNode;
   picture?(): Drawing | null;
@@ -31,11 +30,21 @@ interface Props extends Pick<StageSettings, 'show' | 'onTap' | 'onGrab'> {
 }
 
 /** The page of a scene: its header, its figure with the player, and a panel. */
-export function SceneScreen({ title, subject, stageRef, player, figure, picture, children, ...staged }: Props) {
+export function SceneScreen({
+  title,
+  subject,
+  stageRef,
+  player,
+  motionKey,
+  figure,
+  picture,
+  children,
+  ...staged
+}: Props) {
   const { scene, update, show } = staged;
   const ownStage = useRef<StageHandle>(null);
   const stage = stageRef ?? ownStage;
-  const playhead = usePlayhead(scene.progress, show);
+  const playhead = usePlayhead(scene.progress, show, motionKey);
 
   /** A finger on the header may save or present the scene, which must first catch up with what is moving. */
   function catchUp() {
@@ -53,6 +62,7 @@ export function SceneScreen({ title, subject, stageRef, player, figure, picture,
   const hasPlayer = show.motion !== undefined || player?.disabledReason !== undefined;
   const bar = hasPlayer && (
     <PlayerBar
+      key={motionKey}
       playhead={playhead}
       seconds={show.motion?.seconds ?? 0}
       onRest={(progress) => update({ progress })}

@@ -6,6 +6,7 @@ import type { Drawing } from '../../figure/drawing';
 import { LabelMemory } from '../../figure/labels/LabelMemory';
 import type { CanvasSize, ScreenPoint } from '../../figure/View';
 import type { Figure, Show } from '../../geometry/figure/types';
+import { wantsLessMotion } from '../lessMotion';
 import type { Drag, StageHandle, StageSettings } from './types';
 
 /** A frame after a pause counts as no longer than this, in seconds. */
@@ -17,7 +18,6 @@ export class Director implements StageHandle {
   /** Asks the canvas for a frame. */
   private requestFrame: (() => void) | null = null;
   private settings: StageSettings;
-  private calm = false;
   private size: CanvasSize | null = null;
   private readonly rig = new CameraRig();
   private memory = new LabelMemory();
@@ -32,10 +32,9 @@ export class Director implements StageHandle {
     this.rig.set(settings.camera, null);
   }
 
-  /** Takes a render's props. `calm` is the system's wish for less motion. */
-  update(settings: StageSettings, calm: boolean): void {
+  /** Takes a render's props. */
+  update(settings: StageSettings): void {
     const before = this.settings;
-    this.calm = calm;
     if (settings.camera !== before.camera && settings.camera !== this.rig.camera) this.moveTo(settings.camera);
     this.settings = settings;
     if (settings.show !== before.show) this.previewed = null;
@@ -143,7 +142,7 @@ export class Director implements StageHandle {
     const { drag } = this;
     this.drag = null;
     if (drag) return drag.end();
-    if (this.size && !this.calm) this.rig.release(velocityX, velocityY, this.size);
+    if (this.size && !wantsLessMotion()) this.rig.release(velocityX, velocityY, this.size);
     if (this.rig.moving) this.redraw();
     else this.settle();
   }
@@ -157,7 +156,7 @@ export class Director implements StageHandle {
   }
 
   private moveTo(camera: Camera | null): void {
-    this.rig.set(camera, this.calm ? null : this.rig.seeing(this.show, this.t));
+    this.rig.set(camera, wantsLessMotion() ? null : this.rig.seeing(this.show, this.t));
     if (!this.rig.moving) this.memory = new LabelMemory();
     this.redraw();
   }

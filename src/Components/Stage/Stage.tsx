@@ -1,7 +1,6 @@
 import { useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../theme/theme';
 import { Director } from './Director';
 import { GlCanvas } from './GlCanvas';
@@ -24,9 +23,8 @@ interface Props extends StageSettings {
 /** The live figure, which fills its parent and is turned, zoomed and tapped. */
 export function Stage({ name, background = colors.paper, locked = false, ref, ...settings }: Props) {
   const [director] = useState(() => new Director(settings));
-  const calm = useReducedMotion();
   const { playhead } = settings;
-  useLayoutEffect(() => director.update(settings, calm));
+  useLayoutEffect(() => director.update(settings));
   useEffect(() => playhead?.subscribe(() => director.timeChanged()), [director, playhead]);
   useImperativeHandle(ref, () => director, [director]);
 

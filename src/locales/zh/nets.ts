@@ -1,5 +1,6 @@
 export const nets = {
   title: '正方体展开图',
+  gallery: '展开图',
   quiz: '测验',
 
   galleryIntro: '正方体的展开图共有 11 种，分为四类。点一个图形，看它怎样折起来。',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '../../Components/Button';
-import { Txt } from '../../Components/Txt';
+import { Status } from '../../Components/Status';
 import { colors, radius, space } from '../../theme/theme';
 import type { Work } from './useExport';
 
@@ -13,7 +13,7 @@ export function Progress({ work: { format, share, cancel } }: { work: Work }) {
   return (
     <View accessibilityViewIsModal testID="export-progress" style={styles.scrim}>
       <View style={styles.sheet}>
-        <Txt aria-live="polite">{label}</Txt>
+        <Status text={label} />
         {format === 'gif' ? (
           <View
             accessible

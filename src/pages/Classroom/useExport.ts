@@ -43,7 +43,7 @@ export function useExport() {
       setWork({ format, share: 1 });
       const delivery = await deliver(bytes, format, destination);
       // Android cannot tell whether a share went through.
-      if (delivery && delivery !== 'share') dispatch(announce(`classroom.export.done.${delivery}`));
+      if (delivery !== 'share') dispatch(announce(`classroom.export.done.${delivery}`));
     } catch (error) {
       if (!signal.aborted) throw error;
     } finally {

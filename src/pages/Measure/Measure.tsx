@@ -7,7 +7,7 @@ import { usePicking } from '../../Components/Picking/usePicking';
 import { ReportCard } from '../../Components/ReportCard';
 import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
 import { SolidAndSizes, withSolid } from '../../Components/SolidAndSizes';
-import { Txt } from '../../Components/Txt';
+import { Status } from '../../Components/Status';
 import { useScene } from '../../Components/useScene';
 import { useSolid } from '../../Components/useSolid';
 import bundled from '../../content/measurePresets.json';
@@ -65,9 +65,11 @@ export function Measure() {
         onChange={chooseKind}
       />
       {picked < needed && !refused && (
-        <Txt variant="strong" aria-live="polite" testID="prompt">
-          {t('measure.progress', { prompt: t(`measure.prompts.${prompts[picked]}`), picked, needed })}
-        </Txt>
+        <Status
+          variant="strong"
+          testID="prompt"
+          text={t('measure.progress', { prompt: t(`measure.prompts.${prompts[picked]}`), picked, needed })}
+        />
       )}
       <ReportCard report={result} />
       <PickingPanel picking={picking} letters={letters} />

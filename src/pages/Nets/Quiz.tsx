@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../Components/Button';
 import { ReportCard } from '../../Components/ReportCard';
 import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
+import { Status } from '../../Components/Status';
 import { Txt } from '../../Components/Txt';
 import { still } from '../../geometry/figure/compose';
 import { foldsToCube } from '../../geometry/nets/folding';
@@ -14,6 +15,7 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { quizScoreOf, recordQuizAttempt } from '../../state/practice';
 import { foldScene, presentFold } from '../../state/tools/nets';
 import { colors, space } from '../../theme/theme';
+import { NetsTabs } from './NetsTabs';
 import { useLayoutText } from './useLayoutText';
 
 export function Quiz() {
@@ -47,7 +49,7 @@ export function Quiz() {
 
   return (
     <SceneScreen
-      title={t('nets.quiz')}
+      title={<NetsTabs />}
       name={t('nets.shape', { layout: useLayoutText(cells) })}
       scene={scene}
       update={(patch) => setScene((before) => (before.toolState === shape ? { ...before, ...patch } : before))}
@@ -65,9 +67,12 @@ export function Quiz() {
       ) : (
         <>
           <View style={[styles.row, styles.verdict]}>
-            <Txt variant="title" role="alert" color={correct ? colors.success : colors.error} testID="verdict">
-              {t(correct ? 'nets.correct' : 'nets.incorrect')}
-            </Txt>
+            <Status
+              variant="title"
+              color={correct ? colors.success : colors.error}
+              testID="verdict"
+              text={t(correct ? 'nets.correct' : 'nets.incorrect')}
+            />
             <Button kind="primary" label={t('nets.next')} onPress={next} testID="quiz-next" />
           </View>
           <ReportCard report={folded.report} />

@@ -55,6 +55,7 @@ export function Path() {
       scene={scene}
       update={update}
       show={show}
+      motionKey={JSON.stringify([solidType, ends])}
       onTap={supported && scene.progress === 0 ? tap : undefined}
     >
       <SolidPicker value={solidType} among={PATH_SOLIDS} onChange={choose} />

@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { ReportCard } from '../../Components/ReportCard';
 import { useTextScale } from '../../Components/ScaleProvider';
 import { LINE_HEIGHT } from '../../Components/Txt';
+import { usePlainPhrase } from '../../Components/usePlainPhrase';
+import { useSpoken } from '../../Components/useSpoken';
 import type { Report } from '../../notation/phrase';
 import { space, textSize, TOUCH } from '../../theme/theme';
 
@@ -16,10 +18,12 @@ interface Props {
 /** The report, with the controls under it or in its middle. */
 export function SplitReport({ report, split, children }: Props) {
   const { headline, findings, notes } = report;
+  const plain = usePlainPhrase();
+  useSpoken(headline ? plain(headline) : '');
   const minHeight = textSize.title * LINE_HEIGHT * useTextScale() + space.s + TOUCH;
   return (
     <>
-      <View style={split && { minHeight }} aria-live="polite">
+      <View style={split && { minHeight }} role="status">
         <ReportCard report={split ? { headline, findings: findings.slice(0, 1) } : report} />
       </View>
       {children}

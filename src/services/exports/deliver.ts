@@ -3,7 +3,7 @@ import { fromByteArray } from 'base64-js';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { CachesDirectoryPath, mkdir, unlink, writeFile } from 'react-native-fs';
 import Share from 'react-native-share';
-import { fileName, mimeOf, type Delivery, type Destination, type Format } from './file';
+import { fileName, mimeOf, type Destination, type Format } from './file';
 
 export const DESTINATIONS: Destination[] = ['photos', 'share'];
 
@@ -31,16 +31,16 @@ async function addToPhotos(url: string): Promise<boolean> {
   }
 }
 
-async function send(url: string, format: Format, destination: Destination): Promise<Delivery> {
+async function send(url: string, format: Format, destination: Destination): Promise<Destination> {
   if (destination === 'photos' && (await addToPhotos(url))) return 'photos';
-  const { success } = await Share.open({ url, type: mimeOf(format), failOnCancel: false });
-  return success ? 'share' : null;
+  await Share.open({ url, type: mimeOf(format), failOnCancel: false });
+  return 'share';
 }
 
 /** Hands a picture to the photo library, or to the share sheet if that is chosen or the library is refused. */
-export async function deliver(bytes: Uint8Array, format: Format, destination: Destination): Promise<Delivery> {
+export async function deliver(bytes: Uint8Array, format: Format, destination: Destination): Promise<Destination> {
   const path = `${FOLDER}/${fileName(format)}`;
-  let delivery: Delivery = null;
+  let delivery: Destination | undefined;
   await tidy();
   try {
     await mkdir(FOLDER);
@@ -48,7 +48,8 @@ export async function deliver(bytes: Uint8Array, format: Format, destination: De
     delivery = await send(`file://${path}`, format, destination);
     return delivery;
   } finally {
-    // On Android the other app reads a shared file after the sheet has closed, so it stays until the next export.
+    // On Android the other app reads a shared file after the sheet has closed, and a share that went through is often
+    // reported as cancelled. So the file stays until the next export.
     if (delivery !== 'share') await tidy();
   }
 }

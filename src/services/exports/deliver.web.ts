@@ -1,11 +1,11 @@
-import { fileName, mimeOf, type Delivery, type Destination, type Format } from './file';
+import { fileName, mimeOf, type Destination, type Format } from './file';
 
 export const DESTINATIONS: Destination[] = ['download'];
 
 /** Safari reads the file only once its user has agreed to the download. */
 const KEEP_MS = 60_000;
 
-export async function deliver(bytes: Uint8Array<ArrayBuffer>, format: Format): Promise<Delivery> {
+export async function deliver(bytes: Uint8Array<ArrayBuffer>, format: Format): Promise<Destination> {
   const href = URL.createObjectURL(new Blob([bytes], { type: mimeOf(format) }));
   Object.assign(document.createElement('a'), { href, download: fileName(format) }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_MS);

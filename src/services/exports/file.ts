@@ -1,7 +1,5 @@
 export type Format = 'png' | 'gif';
 export type Destination = 'photos' | 'share' | 'download';
-/** Where a file went, or null if the user closed the share sheet. */
-export type Delivery = Destination | null;
 
 export const mimeOf = (format: Format) => `image/${format}`;
 

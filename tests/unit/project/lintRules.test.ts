@@ -17,6 +17,8 @@ const CASES: [string, string, string?][] = [
   ['src/pages/Home/a.ts', "export { App } from '../../routes/App';", IMPORTS],
   ['src/pages/Home/a.ts', "export type { RootParams } from '../../routes/types';"],
   ['src/Components/a.ts', "export { Home } from '../pages/Home/Home';", IMPORTS],
+  ['src/state/stored/a.ts', "export { x } from '../tools/x';"],
+  ['src/state/stored/a.ts', "export { x } from '../../../tools/x';", IMPORTS],
   ['src/state/a.ts', 'export const x = [2, 1].toSorted();', 'no-restricted-properties'],
   ['src/services/a.ts', 'export const x = document.title;', 'no-restricted-globals'],
   ['src/services/a.web.ts', 'export const x = document.title;'],
