@@ -8,9 +8,11 @@ import { still } from '../src/geometry/figure/compose';
 import { initialParams, solidOf } from '../src/geometry/solids/params';
 import { SOLID_TYPES } from '../src/geometry/solids/registry';
 import { solidFigure } from '../src/geometry/solids/solidFigure';
+import { main } from './lib/main';
+import { ROOT } from './lib/paths';
 import { loadPainter } from './lib/skia';
 
-const FOLDER = path.join(__dirname, '../assets/tiles');
+const FOLDER = path.join(ROOT, 'assets/tiles');
 const SIDE = 120;
 const PIXEL_RATIO = 3;
 /** The longer side of every solid's picture, so that the nine look alike in size. */
@@ -18,7 +20,7 @@ const EXTENT = 100;
 const SIZE = { width: SIDE, height: SIDE };
 const STYLE = { ...DEFAULT_STYLE, showLabels: false, emphasis: 0.8 };
 
-async function main(): Promise<void> {
+main(async () => {
   const { encodeDrawing } = await loadPainter();
   mkdirSync(FOLDER, { recursive: true });
   for (const type of SOLID_TYPES) {
@@ -35,6 +37,4 @@ async function main(): Promise<void> {
     const drawing = drawShow(show, { ...homeCamera(show.pose), zoom, pan }, 0, SIZE, STYLE);
     writeFileSync(path.join(FOLDER, `${type}.png`), encodeDrawing(drawing, PIXEL_RATIO, 'transparent'));
   }
-}
-
-void main();
+});

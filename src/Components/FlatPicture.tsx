@@ -1,8 +1,9 @@
-import { lazy, Suspense } from 'react';
+import { Suspense } from 'react';
 import { View } from 'react-native';
 import type { Drawing } from '../figure/drawing';
+import { lazily } from './lazily';
 
-const PaintedDrawing = lazy(() => import('./SkiaView/PaintedDrawing'));
+const PaintedDrawing = lazily('PaintedDrawing', () => import('./SkiaView/PaintedDrawing'));
 
 /** A drawing at its own size, on a transparent ground. It keeps its place while a browser fetches Skia. */
 export function FlatPicture({ drawing }: { drawing: Drawing }) {

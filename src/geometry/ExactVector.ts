@@ -50,6 +50,11 @@ export class ExactVector {
     return this.dot(this);
   }
 
+  /** Throws where the distance is no exact value. */
+  distanceTo(other: ExactVector): Exact {
+    return this.sub(other).lengthSquared().sqrt();
+  }
+
   isZero(): boolean {
     return this.x.isZero() && this.y.isZero() && this.z.isZero();
   }

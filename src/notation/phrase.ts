@@ -10,6 +10,10 @@ export interface Phrase {
 
 export const phrase = (key: TextKey, values?: Phrase['values']): Phrase => ({ key, values });
 
+/** One or more sentences, run together as a paragraph. */
+export const paragraph = (sentences: readonly Phrase[]): Phrase =>
+  sentences.reduce((first, second) => phrase('common.both', { first, second }));
+
 /** A named result, such as the area of a section. `id` makes its test id, `measure-<id>`. */
 export interface Finding {
   id: string;

@@ -5,7 +5,7 @@ import { Page } from '../Components/Page';
 import { Txt } from '../Components/Txt';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import type { ProTool } from '../state/scene';
-import { abandonTrialStart, accessTo, endTrialsOutside, startTrial } from '../state/trials';
+import { abandonTrialStart, accessTo, startTrial } from '../state/trials';
 import { Opening } from './Opening';
 import { Paywall } from './screens';
 import type { ScreenProps } from './types';
@@ -44,12 +44,4 @@ function ToReadOnly() {
   const { params } = useRoute<Props['route']>();
   useLayoutEffect(() => navigation.replace('viewer', { ...params, readOnly: true }), [navigation, params]);
   return null;
-}
-
-/** A trial lasts while its tool is anywhere in the stack, whatever opens above it. */
-export function TrialEnder({ routes, children }: { routes: readonly { name: string }[]; children: ReactNode }) {
-  const dispatch = useAppDispatch();
-  const trials = useAppSelector((state) => state.records.trials);
-  useEffect(() => dispatch(endTrialsOutside(routes.map(({ name }) => name))), [dispatch, routes, trials]);
-  return children;
 }

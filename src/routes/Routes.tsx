@@ -2,10 +2,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, type ComponentType } from 'react';
 import { isProTool } from '../state/scene';
 import { ErrorBoundary } from './ErrorBoundary';
-import { Gate, TrialEnder } from './Gate';
+import { Gate } from './Gate';
 import { Opening } from './Opening';
 import { steadyRouter } from './router';
 import { SCREENS } from './screens';
+import { TrialEnder } from './TrialEnder';
 import type { RootParams } from './types';
 
 const Stack = createNativeStackNavigator<RootParams>();

@@ -4,7 +4,7 @@ import { paintDrawing } from '../../painters/skia/paintDrawing';
 import { SkiaView } from './SkiaView';
 import type { SkiaViewHandle } from './types';
 
-export default function PaintedDrawing({ drawing }: { drawing: Drawing }) {
+export function PaintedDrawing({ drawing }: { drawing: Drawing }) {
   const view = useRef<SkiaViewHandle>(null);
   useLayoutEffect(() => view.current?.show((canvas) => paintDrawing(canvas, drawing)), [drawing]);
   return <SkiaView ref={view} width={drawing.width} height={drawing.height} />;

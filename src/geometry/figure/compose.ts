@@ -3,6 +3,9 @@ import type { Figure, Frame, Line, Parts, Pose, Show } from './types';
 
 const TOLERANCE = 1e-9;
 
+export const meanOf = (points: readonly Vector3[]): Vector3 =>
+  points.reduce((sum, point) => sum.add(point), new Vector3()).divideScalar(points.length || 1);
+
 /** A frame around the points, centred on their bounding box. */
 export function frameAround(points: readonly Vector3[]): Frame {
   const center = new Box3().setFromPoints(points as Vector3[]).getCenter(new Vector3());

@@ -1,6 +1,6 @@
 import { Sphere, Vector3 } from 'three';
 import { math } from '../../notation/math';
-import { phrase, type Phrase } from '../../notation/phrase';
+import { paragraph, type Phrase } from '../../notation/phrase';
 import type { Tone } from '../../theme/theme';
 import type { ExactVector } from '../ExactVector';
 import { joinParts, overlay } from '../figure/compose';
@@ -52,9 +52,7 @@ export class Sketch {
 
   /** Adds one step, made of the sentences that are given. */
   say(first: Phrase, ...more: (Phrase | null)[]): void {
-    this.steps.push(
-      more.reduce<Phrase>((said, next) => (next ? phrase('measure.both', { first: said, second: next }) : said), first),
-    );
+    this.steps.push(paragraph([first, ...more.filter((sentence) => sentence !== null)]));
   }
 
   draw(parts: Partial<Parts>): void {

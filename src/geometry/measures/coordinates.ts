@@ -3,9 +3,10 @@ import type { Expr } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { phrase, type Phrase } from '../../notation/phrase';
 import { plainText } from '../../notation/plainText';
+import { cheapest } from '../cheapest';
 import { ExactVector } from '../ExactVector';
 import type { Sketch } from './Sketch';
-import { cheapest, direction, type Line, type Point } from './space';
+import { direction, type Line, type Point } from './space';
 import { lengthIs, lengthOf, listOf, names } from './wording';
 
 const tuple = ({ x, y, z }: ExactVector): Expr => math`(${x},${y},${z})`;

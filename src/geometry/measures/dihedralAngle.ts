@@ -1,13 +1,14 @@
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
 import { shortForm } from '../../notation/quantity';
+import { cheapest } from '../cheapest';
 import { acuteAngle, supplement } from './angle';
 import { dropOnLine, farthest, footSentence } from './feet';
 import type { Outcome } from './outcome';
 import { clutterIn, placeBetween, placeOnLine } from './placement';
 import { drawHalfPlane } from './planes';
 import type { Sketch } from './Sketch';
-import { cheapest, footOnLine, normalOf, squaredCosine, type Line, type Point } from './space';
+import { footOnLine, normalOf, squaredCosine, type Line, type Point } from './space';
 import { solveTriangle } from './triangle';
 import { names, thetaIs } from './wording';
 

@@ -2,12 +2,13 @@ import { Exact } from '../../exact/Exact';
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
 import { shortForm } from '../../notation/quantity';
+import { cheapest } from '../cheapest';
 import { acuteAngle, supplement } from './angle';
 import { meetingPoint } from './feet';
 import type { Outcome } from './outcome';
 import { clutterIn, OUTSIDE, placeBetween } from './placement';
 import type { Sketch } from './Sketch';
-import { cheapest, direction, relationOf, squaredCosine, type Line, type Point } from './space';
+import { direction, relationOf, squaredCosine, type Line, type Point } from './space';
 import { solveTriangle } from './triangle';
 import { names, thetaIs } from './wording';
 

@@ -2,12 +2,13 @@ import { Exact } from '../../exact/Exact';
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
 import { exactly, rootOf, shortForm } from '../../notation/quantity';
+import { cheapest } from '../cheapest';
 import { findPerpendicular } from './coordinates';
 import { dropOnLine, farthest, footSentence, meetingPoint } from './feet';
 import type { Outcome } from './outcome';
 import { clutterIn, placeOnLine } from './placement';
 import type { Sketch } from './Sketch';
-import { cheapest, footOnLine, nearestTo, relationOf, squaredLength, type Line, type Point } from './space';
+import { footOnLine, nearestTo, relationOf, squaredLength, type Line, type Point } from './space';
 import { lengthIs, names } from './wording';
 
 function commonPerpendicular(sketch: Sketch, first: Line, second: Line): Line {

@@ -2,13 +2,14 @@ import { Exact } from '../../exact/Exact';
 import { math } from '../../notation/math';
 import { phrase, type Phrase } from '../../notation/phrase';
 import { shortForm } from '../../notation/quantity';
+import { cheapest } from '../cheapest';
 import { acuteAngle, type Angle } from './angle';
 import { dropOnPlane, farthest, findHeight } from './feet';
 import type { Outcome } from './outcome';
 import { clutterIn, OUTSIDE, placeOnLine } from './placement';
 import { drawPlane } from './planes';
 import type { Sketch } from './Sketch';
-import { cheapest, direction, footOnPlane, liesIn, meetPlane, normalOf, squaredCosine } from './space';
+import { direction, footOnPlane, liesIn, meetPlane, normalOf, squaredCosine } from './space';
 import type { Line, Plane, Point } from './space';
 import { lengthIs, names, thetaIs } from './wording';
 

@@ -1,8 +1,9 @@
 import { Plane, type Vector3 } from 'three';
 import { phrase, type Phrase } from '../../notation/phrase';
+import { cheapest } from '../cheapest';
 import { solidFigure } from '../solids/solidFigure';
 import type { Sketch } from './Sketch';
-import { cheapest, shareAlong, type Line, type Point } from './space';
+import { shareAlong, type Line, type Point } from './space';
 import { lengthIs, names } from './wording';
 
 const TOLERANCE = 1e-9;

@@ -54,10 +54,3 @@ export function nearestTo(line: Line, other: Line): ExactVector {
   const across = direction([line[0], other[0]]);
   return line[0].at.lerp(line[1].at, across.cross(direction(other)).dot(normal).div(normal.lengthSquared()));
 }
-
-/** The first of the options whose cost is least. */
-export function cheapest<Option>(options: readonly Option[], cost: (option: Option) => number): Option {
-  const costs = options.map(cost);
-  const least = Math.min(...costs);
-  return options[costs.findIndex((each) => each <= least + 1e-9)];
-}

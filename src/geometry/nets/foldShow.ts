@@ -1,6 +1,7 @@
 import { MathUtils, Vector3 } from 'three';
 import { symbol } from '../../notation/expr';
 import type { Fill } from '../../theme/theme';
+import { cheapest } from '../cheapest';
 import { frameAround, overlay, viewFrom } from '../figure/compose';
 import { film, nameLabel, sides } from '../figure/parts';
 import type { Figure, Line, Parts, Pose, Show } from '../figure/types';
@@ -45,7 +46,7 @@ function endViewOf({ landings, missing }: Folding) {
   const worth = (eye: Vector3) =>
     missing.reduce((sum, side) => sum + facing(side, eye), 0) +
     doubled.reduce((sum, { side }) => sum + 1.5 * facing(side, eye), 0);
-  const best = VIEWPOINTS.reduce((chosen, eye) => (worth(eye) > worth(chosen) ? eye : chosen));
+  const best = cheapest(VIEWPOINTS, (eye) => -worth(eye));
   return viewFrom(best, new Vector3(0, 0, 1));
 }
 

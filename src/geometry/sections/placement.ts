@@ -1,4 +1,5 @@
 import { MathUtils, type Vector3 } from 'three';
+import { cheapest } from '../cheapest';
 import type { Cutter } from './cutter';
 import { Slope, type CuttingPlane } from './CuttingPlane';
 import { TOLERANCE } from './types';
@@ -56,8 +57,7 @@ function limited(control: Control, value: number): number {
   return control === 'turn' ? MathUtils.euclideanModulo(value, 360) : MathUtils.clamp(value, min, max);
 }
 
-const nearest = (values: number[], to: number): number =>
-  values.reduce((best, value) => (Math.abs(value - to) < Math.abs(best - to) ? value : best));
+const nearest = (values: number[], to: number): number => cheapest(values, (value) => Math.abs(value - to));
 
 /** Sets a control to a dragged value, or to a stop that is near it. */
 export function dragged(cutter: Cutter, placement: Placement, control: Control, wanted: number): Placement {

@@ -1,5 +1,6 @@
 import type { Vector3 } from 'three';
 import { readMath } from '../../notation/math';
+import { meanOf } from '../figure/compose';
 import { film, lengthLabel, nameLabel, rightAngleMark, segment } from '../figure/parts';
 import type { Parts } from '../figure/types';
 import type { SizeField, SolidBody } from './types';
@@ -29,7 +30,7 @@ export function triangleMark(
 ): Parts {
   const [first, corner, last] = corners.map((name) => locate(body, name));
   const length = lengthMark(body, measured, letter);
-  const inside = first.clone().add(corner).add(last).divideScalar(3);
+  const inside = meanOf([first, corner, last]);
   const unlettered = corners.filter((name) => !body.lettered.includes(name));
   return {
     surfaces: [film([first, corner, last], 'accentFilm')],

@@ -1,5 +1,6 @@
 import { Vector3 } from 'three';
 import type { Fill } from '../../theme/theme';
+import { meanOf } from '../figure/compose';
 import { levelCircle, nameLabel, segment } from '../figure/parts';
 import type { Figure, Frame, Line } from '../figure/types';
 import type { Solid } from './registry';
@@ -10,7 +11,7 @@ type FillOf = (region: Region) => Fill;
 
 /** Centres a solid on its own axis, so that it spins in place, and a little below half its height if it tapers. */
 function uprightFrame(points: readonly Vector3[]): Frame {
-  const center = points.reduce((sum, point) => sum.add(point), new Vector3()).divideScalar(points.length);
+  const center = meanOf(points);
   center.z = (center.z + Math.max(...points.map(({ z }) => z)) / 2) / 2;
   return { center, radius: Math.max(...points.map((point) => point.distanceTo(center))) };
 }

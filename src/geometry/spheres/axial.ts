@@ -30,8 +30,6 @@ export interface Axial {
 export const above = ({ baseCenter }: Axial, height: Exact): ExactVector =>
   baseCenter.add(new ExactVector(0, 0, height));
 
-const distance = (from: ExactVector, to: ExactVector): Exact => from.sub(to).lengthSquared().sqrt();
-
 export const baseOf = ({ faces }: Polyhedron): string[] => [...faces[0].corners].reverse();
 
 function polyhedronAxial(shape: Polyhedron): Axial {
@@ -40,9 +38,9 @@ function polyhedronAxial(shape: Polyhedron): Axial {
   const baseCenter = ExactVector.mean(base.map((name) => vertices[name]));
   const raised = Object.keys(vertices).filter((name) => !base.includes(name));
   const [first, second, third] = base;
-  const edge = distance(vertices[second], vertices[third]);
+  const edge = vertices[second].distanceTo(vertices[third]);
   const spoke = (name: string, at: ExactVector, key: Phrase['key'], side: Expr): Spoke => {
-    const length = distance(baseCenter, at);
+    const length = baseCenter.distanceTo(at);
     const equation = math`O_1${points(name)} = ${length.div(edge)}${side} = ${length}`;
     return { name, at, length, step: phrase(key, { point: points(name), side, equation }) };
   };

@@ -16,7 +16,7 @@ function throughDiagonal({ shape }: Solid, axial: Axial): Sphere | null {
   const mirrored = center.scale(2).sub(vertices[third]);
   const far = Object.keys(vertices).find((name) => vertices[name].equals(mirrored));
   if (!far) return null;
-  const length = (from: string, to: string) => vertices[from].sub(vertices[to]).lengthSquared().sqrt();
+  const length = (from: string, to: string) => vertices[from].distanceTo(vertices[to]);
   const hypotenuse = (from: string, corner: string, to: string) =>
     phrase('spheres.inRightTriangle', {
       triangle: points(from, corner, to),

@@ -1,6 +1,6 @@
 import { MathUtils, Vector3 } from 'three';
 import { math } from '../../notation/math';
-import { overlay } from '../figure/compose';
+import { meanOf, overlay } from '../figure/compose';
 import { film, lengthLabel, levelCircle, nameLabel, rightAngleMark, segment, sides } from '../figure/parts';
 import type { Figure, Line, Pose, Surface } from '../figure/types';
 import type { Solid } from '../solids/registry';
@@ -44,7 +44,6 @@ export function sphereFigure(solid: Solid, sphere: Sphere, kind: SphereKind): Fi
   const center = at('O');
   const radius = sphere.radius.toNumber();
   const corners = sphere.polygon.map(at);
-  const inside = corners.reduce((sum, corner) => sum.addScaledVector(corner, 1 / corners.length), new Vector3());
   const added = Object.keys(sphere.points).filter((name) => !figure.labels.some(({ id }) => id === name));
   const toneOf = (name: string) => (name === 'O' ? 'accent' : 'helper');
   const surfaces: Surface[] = [
@@ -64,7 +63,7 @@ export function sphereFigure(solid: Solid, sphere: Sphere, kind: SphereKind): Fi
     labels: [
       ...added.map((name) => nameLabel(name, at(name), toneOf(name))),
       // Outside the polygon, the letter cannot be taken for another side's.
-      { ...lengthLabel('radius', center, at(sphere.radiusTo), math`R`, 'accent'), awayFrom: inside },
+      { ...lengthLabel('radius', center, at(sphere.radiusTo), math`R`, 'accent'), awayFrom: meanOf(corners) },
     ],
     frame: kind === 'circumscribed' ? { center, radius } : figure.frame,
   });

@@ -1,9 +1,10 @@
-import { Exact } from '../../exact/Exact';
+import type { Exact } from '../../exact/Exact';
 import { points } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { phrase, type Report } from '../../notation/phrase';
 import { exactly } from '../../notation/quantity';
 import type { Solid } from '../solids/registry';
+import { sphereArea, sphereVolume } from '../solids/sphere';
 import { axialOf } from './axial';
 import { circumscribed } from './circumscribed';
 import { inscribed } from './inscribed';
@@ -27,8 +28,8 @@ export function sphereOf(solid: Solid, kind: SphereKind): Sphere | NoSphere {
 }
 
 export function sphereReport({ radius, steps }: Sphere, kind: SphereKind): Report {
-  const area = radius.square().mul(4).mul(Exact.PI);
-  const volume = area.mul(radius).div(3);
+  const area = sphereArea(radius);
+  const volume = sphereVolume(radius);
   return {
     headline: phrase(`spheres.${kind}`),
     findings: [

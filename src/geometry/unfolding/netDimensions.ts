@@ -1,7 +1,7 @@
 import { Line3, Vector3 } from 'three';
 import type { Exact } from '../../exact/Exact';
 import { rootOf, shortForm } from '../../notation/quantity';
-import { joinParts } from '../figure/compose';
+import { joinParts, meanOf } from '../figure/compose';
 import { lengthLabel, rightAngleMark, segment } from '../figure/parts';
 import type { Label, Line, Parts } from '../figure/types';
 import type { Polyhedron } from '../solids/types';
@@ -9,9 +9,6 @@ import type { Hinged } from './hinges';
 import type { Branch } from './hingeTree';
 
 const lengthText = (square: Exact) => shortForm(rootOf(square));
-
-const middleOf = (corners: readonly Vector3[]): Vector3 =>
-  corners.reduce((sum, corner) => sum.add(corner), new Vector3()).divideScalar(corners.length);
 
 /** The net's edges in sets of one length and one slope: level, upright or slanting. */
 function alikeEdges(lines: readonly Line[], up: Vector3): Line[][] {
@@ -27,19 +24,19 @@ function alikeEdges(lines: readonly Line[], up: Vector3): Line[][] {
 
 /** One length for each set of alike edges: on the outline if it can be, and far from the middle and from other labels. */
 function edgeLengths({ vertices }: Polyhedron, tree: readonly Branch[], flat: Hinged, up: Vector3): Label[] {
-  const taken = [middleOf(flat.panels.flatMap(({ corners }) => corners))];
-  const room = ({ points }: Line) => Math.min(...taken.map((at) => at.distanceTo(middleOf(points))));
+  const taken = [meanOf(flat.panels.flatMap(({ corners }) => corners))];
+  const room = ({ points }: Line) => Math.min(...taken.map((at) => at.distanceTo(meanOf(points))));
   return alikeEdges(flat.lines, up).map((alike, i) => {
     const cuts = alike.filter(({ tone }) => tone === 'edge');
     const { points } = (cuts.length ? cuts : alike).reduce((best, line) =>
       room(line) > 1.001 * room(best) ? line : best,
     );
-    taken.push(middleOf(points));
+    taken.push(meanOf(points));
     const flap = flat.panels.findIndex(({ corners }) => corners.includes(points[0]));
     const { corners } = flat.panels[flap];
     const [from, to] = points.map((end) => vertices[tree[flap].face.corners[corners.indexOf(end)]]);
     const text = lengthText(from.sub(to).lengthSquared());
-    return { ...lengthLabel(`edge ${i}`, points[0], points[1], text, 'accent'), awayFrom: middleOf(corners) };
+    return { ...lengthLabel(`edge ${i}`, points[0], points[1], text, 'accent'), awayFrom: meanOf(corners) };
   });
 }
 

@@ -1,5 +1,6 @@
 import { MathUtils, Triangle, Vector3 } from 'three';
 import { points } from '../../notation/expr';
+import { cheapest } from '../cheapest';
 import { viewFrom } from '../figure/compose';
 import type { Label, Pose } from '../figure/types';
 import type { Face, Polyhedron, Region } from '../solids/types';
@@ -26,7 +27,7 @@ export function polyhedronNet(shape: Polyhedron, pose: Pose, lit: readonly Regio
   const normalOf = ({ corners: [a, b, c] }: Face) => Triangle.getNormal(places[a], places[b], places[c], new Vector3());
   const front = MathUtils.degToRad(pose.front ?? pose.azimuth);
   const away = new Vector3(-Math.cos(front), -Math.sin(front), 0);
-  const back = shape.faces.reduce((best, face) => (normalOf(face).dot(away) > normalOf(best).dot(away) ? face : best));
+  const back = cheapest(shape.faces, (face) => -normalOf(face).dot(away));
 
   const tree = hingeTree(shape.faces, back);
   const order = openingOrder(tree);

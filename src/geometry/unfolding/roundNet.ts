@@ -5,8 +5,9 @@ import type { Label, Line, Sheet } from '../figure/types';
 import type { Region, Shape } from '../solids/types';
 import { bentCone, bentCylinder, spineAt, type BentSide } from './bending';
 import { progress, type Span } from './hinges';
-import { lidAt, spanning, STRIPS, TURNS, type Lid } from './lid';
+import { lidAt, type Lid } from './lid';
 import { fillsOf, type Unfolding } from './opening';
+import { spanning, STRIPS, TURNS } from './rim';
 import { coneDimensions, cylinderDimensions } from './roundDimensions';
 
 export type RoundShape = Extract<Shape, { kind: 'cylinder' | 'cone' }>;

@@ -50,7 +50,6 @@ export const measure = {
   noTangent: '直角的正切值不存在。',
 
   list: '{{first}}，{{rest}}',
-  both: '{{first}}{{second}}',
   onSegment: '{{point}} 在线段 {{line}} 上，{{length}}。',
   onExtension: '{{point}} 在 {{line}} 的延长线上，{{length}}。',
   footOnLine: '过点 {{point}} 作直线 {{line}} 的垂线，垂足为 {{foot}}。',

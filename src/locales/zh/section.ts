@@ -14,7 +14,6 @@ export const section = {
   perimeter: '周长',
   coneRule: '截面与底面所成的角 {{plane}}，母线与底面所成的角 {{generatrix}}，{{rule}}。',
   clipped: '截面由一部分曲线和底面上的线段围成，面积只算几何体内的部分。',
-  both: '{{first}}{{second}}',
   remarks: {
     face: '这个平面就是几何体的一个面所在的平面，所得图形是这个面。',
     axial: '平面经过轴，这是轴截面。',

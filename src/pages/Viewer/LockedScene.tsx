@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { lazy, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../Components/Button';
+import { lazily } from '../../Components/lazily';
 import { ReportCard } from '../../Components/ReportCard';
 import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
 import { Txt } from '../../Components/Txt';
@@ -13,7 +14,7 @@ import type { Tool } from '../../state/scene';
 import { modelOf } from '../../state/tools';
 import { colors } from '../../theme/theme';
 
-const FlatStage = lazy(async () => ({ default: (await import('../../Components/FlatStage')).FlatStage }));
+const FlatStage = lazily('FlatStage', () => import('../../Components/FlatStage'));
 
 /** A saved scene of a Pro tool that is locked. It can be turned and played, but not changed or saved. */
 export function LockedScene({ tool }: { tool: Tool }) {

@@ -4,6 +4,7 @@ import { FlatStage, type FlatStageHandle } from '../../Components/FlatStage';
 import { ReportCard } from '../../Components/ReportCard';
 import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
 import { SizePanel } from '../../Components/SizePanel';
+import { withSolid } from '../../Components/SolidAndSizes';
 import { SolidPicker } from '../../Components/SolidPicker';
 import { Toggle } from '../../Components/Toggle';
 import { useFigureStyle } from '../../Components/useFigureStyle';
@@ -11,7 +12,6 @@ import { useScene } from '../../Components/useScene';
 import { useSolid } from '../../Components/useSolid';
 import type { Camera } from '../../figure/camera';
 import { DEFAULT_STYLE } from '../../figure/drawing';
-import { initialParams } from '../../geometry/solids/params';
 import { viewsModel } from '../../state/tools/views';
 
 export function Views() {
@@ -35,10 +35,7 @@ export function Views() {
       figure={<FlatStage ref={sheet} flat={flat!} {...{ show, camera, onCameraChange, style, name }} />}
       picture={() => sheet.current?.drawing() ?? null}
     >
-      <SolidPicker
-        value={solidType}
-        onChange={(type) => update({ solidType: type, params: initialParams(type), camera: null })}
-      />
+      <SolidPicker value={solidType} onChange={(type) => update(withSolid(type, () => toolState))} />
       <SizePanel solidType={solidType} params={params} onChange={(sizes) => update({ params: sizes })} />
       <Toggle
         label={t('views.turned')}

@@ -4,15 +4,14 @@ import type { Pose } from '../../geometry/figure/types';
 import { MEASURE_KINDS, PICKS } from '../../geometry/measures/kinds';
 import { measure } from '../../geometry/measures/measure';
 import { measureReport } from '../../geometry/measures/measureReport';
-import { isPointOf } from '../../geometry/points';
 import type { Solid } from '../../geometry/solids/registry';
+import { pointLetters, requirePoints } from './picks';
 import type { Presentation, ToolModel } from './types';
 
 const schema = z.object({
   kind: z.enum(MEASURE_KINDS),
   picks: z.array(z.string()),
-  /** The letters that a problem gives to its points, by reference. */
-  letters: z.optional(z.record(z.string(), z.string().check(z.regex(/^[A-Z]\d?$/)))),
+  letters: pointLetters,
 });
 
 export type MeasureState = z.infer<typeof schema>;
@@ -38,9 +37,8 @@ export function presentMeasure(solid: Solid, { kind, picks, letters }: MeasureSt
 export const measureModel: ToolModel<MeasureState> = {
   read(stored, solid) {
     const state = schema.parse(stored);
-    const { kind, picks, letters = {} } = state;
-    const known = [...picks, ...Object.keys(letters)].every((ref) => isPointOf(solid, ref));
-    if (!known || picks.length > PICKS[kind].prompts.length) throw new RangeError('The picks do not suit the measure');
+    requirePoints(solid, state);
+    if (state.picks.length > PICKS[state.kind].prompts.length) throw new RangeError('The measure takes fewer picks');
     return state;
   },
   initial: () => ({ kind: 'lineLineAngle', picks: [] }),

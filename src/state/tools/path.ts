@@ -6,6 +6,7 @@ import type { Ends } from '../../geometry/paths/types';
 import type { Solid, SolidType } from '../../geometry/solids/registry';
 import { solidFigure } from '../../geometry/solids/solidFigure';
 import { phrase } from '../../notation/phrase';
+import { pointLetter } from './picks';
 import type { Presentation, ToolModel } from './types';
 
 export type PathState = Ends;
@@ -14,10 +15,7 @@ export interface PathPresentation extends Presentation {
   routes: BoxRoute[];
 }
 
-const end = z.union([
-  z.string(),
-  z.object({ angleDeg: z.number(), t: z.string(), name: z.optional(z.string().check(z.regex(/^[A-Z]\d?$/))) }),
-]);
+const end = z.union([z.string(), z.object({ angleDeg: z.number(), t: z.string(), name: z.optional(pointLetter) })]);
 const schema = z.object({ from: end, to: end });
 
 /** The ends of the textbook's problem on each solid. */

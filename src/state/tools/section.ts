@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { overlay, still } from '../../geometry/figure/compose';
-import { definitionsOf, isPointOf, namePoints, pointParts } from '../../geometry/points';
+import { definitionsOf, namePoints, pointParts } from '../../geometry/points';
 import { cutterOf } from '../../geometry/sections/cutter';
 import { patchOf } from '../../geometry/sections/handles';
 import { planeAt, RANGES, type Placement } from '../../geometry/sections/placement';
@@ -10,7 +10,8 @@ import { withPlane, withSection } from '../../geometry/sections/sectionFigure';
 import type { Solid } from '../../geometry/solids/registry';
 import { solidFigure } from '../../geometry/solids/solidFigure';
 import { number } from '../../notation/expr';
-import { phrase, type Phrase } from '../../notation/phrase';
+import { paragraph, phrase } from '../../notation/phrase';
+import { pointLetters, requirePoints } from './picks';
 import type { Presentation, ToolModel } from './types';
 
 export const PLANE_POINTS = 3;
@@ -22,8 +23,7 @@ const within = ({ min, max }: { min: number; max: number }) => z.number().check(
 
 const schema = z.object({
   picks: z.array(z.string()).check(z.maxLength(PLANE_POINTS)),
-  /** Letters that a problem gives to its points. */
-  letters: z.optional(z.record(z.string(), z.string())),
+  letters: pointLetters,
   /** While there is one, it sets the plane, and the picks wait. */
   placement: z.optional(z.object({ position: within(RANGES.position), tilt: within(RANGES.tilt), turn: z.number() })),
 });
@@ -44,9 +44,6 @@ function presentPlaced(solid: Solid, placement: Placement): SectionPresentation 
   return { show: still(figure, solid.kind.pose), report: sectionReport(solid, section), collinear: false };
 }
 
-const inOneParagraph = (sentences: Phrase[]): Phrase[] =>
-  sentences.length > 0 ? [sentences.reduce((first, second) => phrase('section.both', { first, second }))] : [];
-
 function presentPicked(solid: Solid, { picks, letters = {} }: SectionState): SectionPresentation {
   const missing = PLANE_POINTS - picks.length;
   const outcome = missing > 0 ? null : sectionThrough(solid, picks);
@@ -57,11 +54,14 @@ function presentPicked(solid: Solid, { picks, letters = {} }: SectionState): Sec
   const report = outcome
     ? sectionReport(solid, outcome, cornerNames)
     : { headline: phrase('section.prompt', { missing: number(missing) }), findings: [] };
-  const plain = solidFigure(solid);
-  const figure = overlay(plain, pointParts(solid, named));
+  const definitions = definitionsOf(named);
+  const figure = overlay(solidFigure(solid), pointParts(solid, named));
   return {
     show: still(section ? withSection(figure, section) : figure, solid.kind.pose),
-    report: { ...report, notes: [...(report.notes ?? []), ...inOneParagraph(definitionsOf(named))] },
+    report: {
+      ...report,
+      notes: [...(report.notes ?? []), ...(definitions.length > 0 ? [paragraph(definitions)] : [])],
+    },
     collinear: outcome === 'collinear',
   };
 }
@@ -72,9 +72,7 @@ export const presentSection = (solid: Solid, state: SectionState): SectionPresen
 export const sectionModel: ToolModel<SectionState> = {
   read(stored, solid) {
     const state = schema.parse(stored);
-    const refs = [...state.picks, ...Object.keys(state.letters ?? {})];
-    if (!refs.every((ref) => isPointOf(solid, ref)))
-      throw new RangeError(`Not all of these are points: ${refs.join()}`);
+    requirePoints(solid, state);
     return state;
   },
   // A round solid has few points to pick, so it starts with the handles.
