@@ -53,43 +53,36 @@ export function wholeSqrt(n: bigint): bigint | null {
   return root * root === n ? root : null;
 }
 
-/** Steps through 2, 3 and the numbers 6k ± 1. */
-const nextDivisor = (p: number): number => (p < 5 ? 2 * p - 1 : p + (p % 6 === 5 ? 2 : 4));
+/** Primes are multiplied in batches of this many, since Hermes limits the size of a BigInt. */
+const BATCH = 128;
 
-/** Primes whose product fits in a double, so that one BigInt division serves them all. */
-interface Batch {
-  primes: number[];
-  product: bigint;
-}
+let primeProducts: bigint[] | undefined;
 
-let trialBatches: Batch[] | undefined;
-
-function sieve(): Batch[] {
+/** Products that between them hold each prime below the bound once. */
+function sieve(): bigint[] {
   const struck = new Uint8Array(TRIAL_BOUND);
-  const batches: Batch[] = [];
-  let primes: number[] = [];
-  let product = 1;
-  for (let p = 2; p < TRIAL_BOUND; p++) {
+  const products: bigint[] = [];
+  for (let p = 2, count = 0; p < TRIAL_BOUND; p++) {
     if (struck[p]) continue;
     for (let multiple = p * p; multiple < TRIAL_BOUND; multiple += p) struck[multiple] = 1;
-    if (product * p > Number.MAX_SAFE_INTEGER) {
-      batches.push({ primes, product: BigInt(product) });
-      primes = [];
-      product = 1;
-    }
-    primes.push(p);
-    product *= p;
+    const batch = Math.floor(count++ / BATCH);
+    products[batch] = (products[batch] ?? 1n) * BigInt(p);
   }
-  return [...batches, { primes, product: BigInt(product) }];
+  return products;
 }
+
+/** Adding this and taking it away again rounds a double to a whole number. On Hermes that is much faster than %. */
+const ROUNDER = 2 ** 52;
 
 /** What is left after the divisors up to its cube root is 1, a prime, a prime's square or two distinct primes. */
 function splitSafe(n: number): [bigint, bigint] {
   let rest = n;
   let outside = 1;
   let inside = 1;
-  for (let p = 2; p * p * p <= rest; p = nextDivisor(p)) {
-    if (rest % p !== 0) continue;
+  // 2, 3, and then the numbers 6k ± 1.
+  for (let p = 2, step = 4; p * p * p <= rest; p += p < 5 ? p - 1 : (step = 6 - step)) {
+    const share = rest / p;
+    if (share + ROUNDER - ROUNDER !== share) continue;
     let count = 0;
     for (; rest % p === 0; count++) rest /= p;
     outside *= p ** (count >> 1);
@@ -112,17 +105,14 @@ export function splitSquare(n: bigint): [outside: bigint, inside: bigint] {
   let rest = n;
   let outside = 1n;
   let inside = 1n;
-  for (const { primes, product } of (trialBatches ??= sieve())) {
-    const remainder = Number(rest % product);
-    for (let i = 0; i < primes.length; i++) {
-      if (remainder % primes[i] !== 0) continue;
-      const p = BigInt(primes[i]);
-      for (const square = p * p; rest % square === 0n; rest /= square) outside *= p;
-      if (rest % p !== 0n) continue;
-      rest /= p;
-      inside *= p;
-    }
-    if (rest <= MAX_SAFE) break;
+  const primorial = (primeProducts ??= sieve()).reduce((product, batch) => (product * batch) % n, 1n);
+  // Each pass takes out every small prime that is left, and a second copy of those that have one.
+  for (let once = gcd(n, primorial); once > 1n;) {
+    const twice = gcd(rest / once, once);
+    rest /= once * twice;
+    outside *= twice;
+    inside *= once / twice;
+    once = gcd(rest, twice);
   }
   const [restOutside, restInside] = splitLargeSquare(rest);
   return [outside * restOutside, inside * restInside];

@@ -97,6 +97,26 @@ describe('integers', () => {
     );
   });
 
+  test('past 2⁵³, every power of a prime below 30,000 is sorted out, whatever large prime goes with it', () => {
+    const primes = [2n, 3n, 719n, 727n, 1009n, 17389n, 29989n];
+    const large = 2n ** 89n - 1n;
+    const powers = fc.array(fc.bigInt(0n, 9n), { minLength: primes.length, maxLength: primes.length });
+    fc.assert(
+      fc.property(powers, fc.bigInt(1n, 2n), (counts, largeCount) => {
+        const product = (power: (count: bigint) => bigint) =>
+          primes.reduce((all, p, i) => all * p ** power(counts[i]), large ** power(largeCount));
+        const expected = [product((count) => count / 2n), product((count) => count % 2n)];
+        expect(splitSquare(product((count) => count)).map(String)).toEqual(expected.map(String));
+      }),
+      RUNS,
+    );
+  });
+
+  test('a square just under 2⁵³ is found, and a prime there is left whole', () => {
+    expect(splitSquare(208001n ** 2n * 208003n).map(String)).toEqual(['208001', '208003']);
+    expect(splitSquare(2n ** 53n - 111n).map(String)).toEqual(['1', String(2n ** 53n - 111n)]);
+  });
+
   test('whole roots and common divisors hold for any size', () => {
     fc.assert(
       fc.property(fc.bigInt(0n, 10n ** 400n), fc.bigInt(1n, 10n ** 30n), (n, factor) => {
