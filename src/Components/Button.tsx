@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radius, space } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
+import { steady } from './steady';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
@@ -21,7 +22,7 @@ interface Props {
   testID?: string;
 }
 
-export function Button({ label, onPress, kind = 'plain', icon, disabled, busy, testID }: Props) {
+export const Button = steady(function Button({ label, onPress, kind = 'plain', icon, disabled, busy, testID }: Props) {
   const { ink, ground, border, pressed } = KINDS[kind];
   return (
     <Tappable
@@ -39,7 +40,7 @@ export function Button({ label, onPress, kind = 'plain', icon, disabled, busy, t
       </Txt>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,16 +1,51 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { Expr } from '../notation/expr';
 import { colors, radius, space, TOUCH } from '../theme/theme';
 import { MathText } from './MathText';
+import { steady } from './steady';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
+
+interface Option {
+  label: string;
+  /** Is shown typeset, and the label is then only spoken. */
+  expr?: Expr;
+  disabled?: boolean;
+  testID?: string;
+}
+
+interface ChipProps extends Option {
+  checked: boolean;
+  onPress(): void;
+  onLayout?(event: LayoutChangeEvent): void;
+}
+
+const Chip = steady(function Chip({ label, expr, checked, ...rest }: ChipProps) {
+  const color = checked ? colors.accent : colors.ink;
+  return (
+    <Tappable
+      role="radio"
+      aria-label={label}
+      aria-checked={checked}
+      style={[styles.chip, checked && styles.checked]}
+      {...rest}
+    >
+      {expr ? (
+        <MathText expr={expr} color={color} />
+      ) : (
+        <Txt variant={checked ? 'strong' : 'body'} color={color}>
+          {label}
+        </Txt>
+      )}
+    </Tappable>
+  );
+});
 
 interface Props<Value> {
   /** The spoken name of the group. */
   label: string;
-  /** An option with `expr` shows it typeset, and its label is only spoken. */
-  options: readonly { value: Value; label: string; expr?: Expr; disabled?: boolean; testID?: string }[];
+  options: readonly (Option & { value: Value })[];
   value: Value | null;
   onChange(value: NoInfer<Value>): void;
   /** Scrolls sideways where wrapping would fill the panel. */
@@ -20,35 +55,22 @@ interface Props<Value> {
 /** One of a few, as chips that wrap. */
 export function Choice<Value extends string | number>({ label, options, value, onChange, oneLine }: Props<Value>) {
   const scroller = useRef<ScrollView>(null);
-  const reveal = ({ nativeEvent }: LayoutChangeEvent) =>
-    scroller.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - 2 * TOUCH), animated: false });
+  const reveal = useCallback(
+    ({ nativeEvent }: LayoutChangeEvent) =>
+      scroller.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - 2 * TOUCH), animated: false }),
+    [],
+  );
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.group, !oneLine && styles.wrap]}>
-      {options.map((option) => {
-        const checked = option.value === value;
-        const color = checked ? colors.accent : colors.ink;
-        return (
-          <Tappable
-            key={option.value}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={checked}
-            disabled={option.disabled}
-            onPress={() => onChange(option.value)}
-            onLayout={checked && oneLine ? reveal : undefined}
-            style={[styles.chip, checked && styles.checked]}
-            testID={option.testID}
-          >
-            {option.expr ? (
-              <MathText expr={option.expr} color={color} />
-            ) : (
-              <Txt variant={checked ? 'strong' : 'body'} color={color}>
-                {option.label}
-              </Txt>
-            )}
-          </Tappable>
-        );
-      })}
+      {options.map(({ value: own, ...option }) => (
+        <Chip
+          key={own}
+          {...option}
+          checked={own === value}
+          onPress={() => onChange(own)}
+          onLayout={own === value && oneLine ? reveal : undefined}
+        />
+      ))}
     </View>
   );
   if (!oneLine) return chips;

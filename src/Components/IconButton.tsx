@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colors, radius } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
+import { steady } from './steady';
 import { Tappable } from './Tappable';
 
 interface Props {
@@ -13,7 +14,7 @@ interface Props {
   testID?: string;
 }
 
-export const IconButton = ({ icon, label, onPress, selected, disabled, testID }: Props) => (
+export const IconButton = steady(({ icon, label, onPress, selected, disabled, testID }: Props) => (
   <Tappable
     role={selected === undefined ? 'button' : 'switch'}
     aria-label={label}
@@ -25,7 +26,7 @@ export const IconButton = ({ icon, label, onPress, selected, disabled, testID }:
   >
     <Icon name={icon} color={selected ? colors.accent : colors.ink} />
   </Tappable>
-);
+));
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { colors, fonts, textSize } from '../theme/theme';
 import { useTextScale } from './ScaleProvider';
@@ -21,11 +22,11 @@ export interface TxtProps extends TextProps {
   userText?: boolean;
 }
 
-export function Txt({ variant = 'body', color = colors.ink, userText, style, ...rest }: TxtProps) {
+export const Txt = memo(function Txt({ variant = 'body', color = colors.ink, userText, style, ...rest }: TxtProps) {
   const { size, font } = VARIANTS[variant];
   const fontSize = size * useTextScale();
   const face: TextStyle = userText ? { fontWeight: font === fonts.strong ? '600' : '400' } : { fontFamily: font };
   const metrics = { fontSize, lineHeight: fontSize * LINE_HEIGHT, includeFontPadding: false };
   // The system's text size is applied above. Android's own scaling is not linear, and would part words from notation.
   return <Text allowFontScaling={false} style={[face, metrics, { color }, style]} {...rest} />;
-}
+});

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Icon } from '../../Components/Icon';
@@ -42,7 +42,8 @@ interface Props {
 /** One row of the formula card. */
 export function FormulaLine({ row, covered, substituted, onPress }: Props) {
   const { t } = useTranslation();
-  const minWidth = NAME_WIDTH * useTextScale();
+  const scale = useTextScale();
+  const nameColumn = useMemo(() => ({ minWidth: NAME_WIDTH * scale }), [scale]);
   const name = t(row.name);
   const open = substituted !== null;
   const reveal = useReveal();
@@ -72,7 +73,7 @@ export function FormulaLine({ row, covered, substituted, onPress }: Props) {
         testID={`measure-${row.key}`}
       >
         <View style={styles.words}>
-          <Txt variant={open ? 'strong' : 'body'} color={open ? colors.accent : colors.ink} style={{ minWidth }}>
+          <Txt variant={open ? 'strong' : 'body'} color={open ? colors.accent : colors.ink} style={nameColumn}>
             {name}
           </Txt>
           {covered && (
