@@ -16,6 +16,8 @@ export interface Quantity {
 
 /** An exact form of more plain characters than this comes after its decimal. */
 const READABLE_LENGTH = 40;
+/** One of more than this would run across the lines of a figure. */
+const BRIEF_LENGTH = 10;
 
 export const exactly = (exact: Exact): Quantity => ({ value: exact.toNumber(), exact, form: exactExpr(exact) });
 
@@ -41,6 +43,12 @@ const decimalExpr = (text: string): Expr =>
 /** The shortest way to write a quantity: its closed form, or else its decimal. */
 export const shortForm = (quantity: Quantity): Expr =>
   withUnit(quantity.form ?? decimalExpr(decimalOf(quantity.value).text), quantity);
+
+export const isBrief = ({ form }: Quantity): boolean => form !== null && plainText(form).length <= BRIEF_LENGTH;
+
+/** For a label whose exact value is also given beside the figure: that value if it is brief, and else ≈ its decimal. */
+export const briefForm = (quantity: Quantity): Expr =>
+  isBrief(quantity) ? shortForm(quantity) : resultOf({ ...quantity, form: null });
 
 /** What follows a quantity's name: `= 2√3 ≈ 3.464`, `= 1/2 = 0.500`, `= 8` or `≈ 5.196`. */
 export function resultOf(quantity: Quantity): Expr {

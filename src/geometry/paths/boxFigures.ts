@@ -1,6 +1,6 @@
 import { Triangle, Vector3 } from 'three';
 import { exactExpr } from '../../notation/exactExpr';
-import { rootOf, shortForm } from '../../notation/quantity';
+import { briefForm, rootOf } from '../../notation/quantity';
 import { frameAround, joinParts, overlay, viewFrom } from '../figure/compose';
 import { lengthLabel, nameLabel, segment, sides } from '../figure/parts';
 import type { Figure, Line, Panel, Show } from '../figure/types';
@@ -74,7 +74,7 @@ function straightening(solid: Solid, { faces }: Polyhedron, route: BoxRoute): Un
     },
     dimensions() {
       const end = finish.clone().applyMatrix4(twoFaces(1).moves[1]);
-      return { labels: [lengthLabel('length', start, end, shortForm(rootOf(route.square)), 'accent')] };
+      return { labels: [lengthLabel('length', start, end, briefForm(rootOf(route.square)), 'accent')] };
     },
     endView: viewFrom(out, Math.abs(out.z) < 0.5 ? new Vector3(0, 0, 1) : new Vector3(0, 1, 0)),
   };

@@ -1,5 +1,5 @@
 import { MathUtils, Vector2 } from 'three';
-import { shortForm, type Quantity } from '../../notation/quantity';
+import { briefForm, type Quantity } from '../../notation/quantity';
 import { joinParts, overlay } from '../figure/compose';
 import { curve, lengthLabel, rightAngleMark, segment } from '../figure/parts';
 import type { Parts, Show } from '../figure/types';
@@ -68,7 +68,7 @@ export function sideShow(solid: Solid, shape: RoundShape, course: Course): Show 
     dimensions() {
       const flat = net.sideAt(1);
       const [from, to] = [0, 1].map((u) => flat.point(...place(u)));
-      const label = lengthLabel('length', from, to, shortForm(course.length), 'accent');
+      const label = lengthLabel('length', from, to, briefForm(course.length), 'accent');
       return joinParts(triangle(shape, flat, place(0), place(1)), {
         labels: [{ ...label, awayFrom: flat.point(0, shape.kind === 'cone' ? 1 : 0) }],
       });

@@ -121,3 +121,14 @@ describe('a stored path', () => {
     expect(pathModel.present(cone, { from: apex(0), to: apex(90) }).report.headline?.key).toBe('path.samePoint');
   });
 });
+
+test('a flat path is labelled with its exact length, or with the decimal of one too long for the figure', () => {
+  const labelOn = (type: SolidType, params: Params, t: string) => {
+    const ends = { from: { angleDeg: 180, t: '0' }, to: { angleDeg: 0, t } };
+    const { labels } = shortestPath(solidOf(type, params), ends).show.at(1);
+    return plainText(labels.find(({ id }) => id === 'length')!.text).trim();
+  };
+  expect(labelOn('cylinder', { r: '2', h: '3' }, '1')).toBe('√(9+4π²)');
+  const byCosines = Math.sqrt(20 + 5 - 20 * Math.cos(Math.PI / Math.sqrt(5)));
+  expect(labelOn('cone', { r: '2', h: '4' }, '1/2')).toBe(`≈ ${byCosines.toFixed(3)}`);
+});

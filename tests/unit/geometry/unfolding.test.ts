@@ -156,9 +156,16 @@ describe('the flat net', () => {
     ['prism', { a: '2', h: '5' }, ['2', '5', '√3']],
     ['cylinder', { r: '3/2', h: '2' }, ['2πr = 3π', 'h = 2', 'r = 3/2']],
     ['cone', { r: '4', h: '3' }, ['2πr = 8π', 'l = 5', 'r = 4', 'θ', 'θ = 288°']],
+    ['cone', { r: '1', h: '2√2' }, ['2πr = 2π', 'l = 3', 'r = 1', 'θ = 120°']],
     ['sphere', { r: '2' }, ['2πr = 4π', 'πr = 2π']],
   ])('of a %s carries its exact dimensions', (type, params, expected) => {
     expect([...new Set(texts(type, params, 'value'))]).toEqual(expected);
+  });
+
+  it.each([0.2, 1, 1.7, 4, 10])('of a cone of height %s has its angle written by the sector', (h) => {
+    const { labels } = showOf('cone', { r: '1', h: String(h) }).at(1);
+    const placeOf = (id: string) => labels.find((label) => label.id === id)!.at;
+    expect(placeOf('angle').distanceTo(placeOf('P'))).toBeLessThan(hypot(1, h) + 1e-9);
   });
 
   it.each<[SolidType, Region, number]>([
