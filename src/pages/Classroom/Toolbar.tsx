@@ -3,6 +3,7 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../Components/IconButton';
+import { BarText } from '../../Components/ScaleProvider';
 import { colors, space } from '../../theme/theme';
 import type { Board } from './Board';
 
@@ -43,7 +44,11 @@ export function Toolbar({ board, mode, onMode, player, children }: Props) {
         <IconButton icon="trash" label={t('classroom.clear')} disabled={isEmpty} onPress={() => board.clear()} />
       </View>
       <View style={styles.group}>{children}</View>
-      {player && <View style={styles.player}>{player}</View>}
+      {player && (
+        <View style={styles.player}>
+          <BarText>{player}</BarText>
+        </View>
+      )}
     </View>
   );
 }
