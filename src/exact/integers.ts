@@ -105,14 +105,19 @@ export function splitSquare(n: bigint): [outside: bigint, inside: bigint] {
   let rest = n;
   let outside = 1n;
   let inside = 1n;
-  const primorial = (primeProducts ??= sieve()).reduce((product, batch) => (product * batch) % n, 1n);
-  // Each pass takes out every small prime that is left, and a second copy of those that have one.
-  for (let once = gcd(n, primorial); once > 1n;) {
-    const twice = gcd(rest / once, once);
-    rest /= once * twice;
-    outside *= twice;
-    inside *= once / twice;
-    once = gcd(rest, twice);
+  const [smallest, ...others] = (primeProducts ??= sieve());
+  // The smallest primes alone often bring a number within reach of doubles.
+  for (const batches of [[smallest], others]) {
+    if (rest <= MAX_SAFE) break;
+    const primes = batches.reduce((product, batch) => (product * batch) % rest, 1n);
+    // Each pass takes out every one of them that is left, and a second copy of those that have one.
+    for (let once = gcd(rest, primes); once > 1n;) {
+      const twice = gcd(rest / once, once);
+      rest /= once * twice;
+      outside *= twice;
+      inside *= once / twice;
+      once = gcd(rest, twice);
+    }
   }
   const [restOutside, restInside] = splitLargeSquare(rest);
   return [outside * restOutside, inside * restInside];
