@@ -21,7 +21,7 @@ export function backInSight(camera: Camera, { strokes, width, height }: Drawing)
         MathUtils.clamp(y, -REACH * height, REACH * height) - y,
         0,
       );
-      if (move.lengthSq() === 0) return null;
+      if (move.lengthSq() < 1) return null;
       if (move.lengthSq() < (shortest?.lengthSq() ?? Infinity)) shortest = move;
     }
   }

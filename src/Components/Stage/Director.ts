@@ -25,6 +25,7 @@ export class Director implements StageHandle {
   private sampled: { show: Show; t: number; figure: Figure } | null = null;
   private drawn: Drawing | null = null;
   private wasMoving = false;
+  private held = false;
   private drag: Drag | null = null;
 
   constructor(settings: StageSettings) {
@@ -78,6 +79,8 @@ export class Director implements StageHandle {
     this.wasMoving = this.rig.moving;
     const drawing = this.drawing();
     if (drawing) this.settings.onDraw?.(drawing);
+    // A motion, new sizes or a turn of the device can also take a zoomed figure off the canvas.
+    if (!this.held && !this.rig.moving && this.bringBack()) this.commit();
     if (this.rig.moving || !this.memory.settled) this.redraw();
     return drawing;
   }
@@ -117,6 +120,7 @@ export class Director implements StageHandle {
 
   /** Starts moving the camera, or whatever the page has at `grabbed`. */
   begin(grabbed?: ScreenPoint): void {
+    this.held = true;
     const drawing = grabbed && this.settings.onGrab ? this.drawing() : null;
     if (grabbed && drawing) this.drag = this.settings.onGrab?.(grabbed, drawing.view) ?? null;
     if (!this.drag) this.rig.takeOver(this.show, this.t);
@@ -141,6 +145,7 @@ export class Director implements StageHandle {
   end(velocityX = 0, velocityY = 0): void {
     const { drag } = this;
     this.drag = null;
+    this.held = false;
     if (drag) return drag.end();
     if (this.size && !wantsLessMotion()) this.rig.release(velocityX, velocityY, this.size);
     if (this.rig.moving) this.redraw();
@@ -161,11 +166,16 @@ export class Director implements StageHandle {
     this.redraw();
   }
 
-  /** Brings back a figure that the user has moved out of sight, and reports the camera. */
-  private settle(): void {
+  /** Slides a figure that is out of sight back, and tells whether it was. */
+  private bringBack(): boolean {
     const drawing = this.drawing();
     const found = drawing && this.rig.camera && backInSight(this.rig.camera, drawing);
     if (found) this.moveTo(found);
+    return found !== null;
+  }
+
+  private settle(): void {
+    this.bringBack();
     this.commit();
   }
 
