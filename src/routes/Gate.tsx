@@ -17,7 +17,7 @@ export function Gate({ tool, children }: { tool: ProTool; children: ReactNode })
   const access = useAppSelector((state) => accessTo(state, tool));
   const { params } = useRoute<Props['route']>();
   if (access === 'unused') return <TrialStart tool={tool} />;
-  if (access === 'used') return params?.savedId ? <ToReadOnly /> : <Paywall wanted={tool} />;
+  if (access === 'used') return params?.savedId ? <ToReadOnly /> : <Paywall insteadOf={tool} />;
   return children;
 }
 

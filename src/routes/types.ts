@@ -1,12 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { SceneParams, Tool } from '../state/scene';
+import type { ProTool, SceneParams, Tool } from '../state/scene';
 
 /** A scene's route is named as its tool. */
 export type RootParams = Record<Tool, SceneParams | undefined> & {
   home: undefined;
   saved: undefined;
   settings: undefined;
-  paywall: undefined;
+  /** `wanted` is the tool of the read-only scene below, to which a purchase goes back. */
+  paywall: { wanted: ProTool } | undefined;
   /** These two open only above their tool, and so inside its trial. */
   quiz: undefined;
   problem: { problemId: number };

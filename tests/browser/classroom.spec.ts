@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { SOLID_TYPES } from '../../src/geometry/solids/registry';
 import { activityDuring, countActivity } from '../support/activity';
 import { centreOf, expect, test } from '../support/browser';
-import { exported, openSavedClassroom } from '../support/classroom';
-import { facesIn, pictureOf } from '../support/pictures';
+import { exported, onlyTop, onScreen, openSavedClassroom, present } from '../support/classroom';
+import { strokeOnSolid } from '../support/pictures';
 import {
   edgeSoftness,
   findPixels,
@@ -28,21 +28,6 @@ const [FROM, TO] = [
 const STROKE: Parameters<typeof penError>[2] = [78, 118, 302, 422];
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-
-/** The pages below the classroom keep their figures. */
-const onlyTop = (page: Page) => page.getByTestId('figure').filter({ visible: true });
-
-async function onScreen(page: Page) {
-  await settle(page);
-  return pictureOf(onlyTop(page));
-}
-
-async function present(page: Page, opener: string) {
-  await page.getByTestId(opener).tap();
-  await page.getByTestId('open-tools').tap();
-  await page.getByTestId('menu-classroom').tap();
-  await page.getByTestId('export').waitFor();
-}
 
 test.beforeEach(async ({ page }) => {
   await countActivity(page);
@@ -144,13 +129,9 @@ test('strokes stay on the figure through zooming, saving, reopening and turning 
   page,
   touch,
 }) => {
-  /** The stroke's box in widths of the solid, from the solid's centre. */
   async function placeOnFigure() {
     await page.getByTestId('mode-turn').tap();
-    const shown = await onScreen(page);
-    const faces = facesIn(shown);
-    const { left, top, right, bottom } = findPixels(shown, isRedPen);
-    return [left - faces.x, top - faces.y, right - faces.x, bottom - faces.y].map((side) => side / faces.width);
+    return strokeOnSolid(await onScreen(page));
   }
   await openWithPen(page);
   const centre = await centreOf(onlyTop(page));

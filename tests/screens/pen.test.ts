@@ -1,8 +1,8 @@
 import { Skia } from '@shopify/react-native-skia';
 import fc from 'fast-check';
 
-import { Board } from '../../src/pages/Classroom/Board';
-import { Pen, type Nib } from '../../src/pages/Classroom/Pen';
+import { Board } from '../../src/Components/Ink/Board';
+import { Pen, type Nib } from '../../src/Components/Ink/Pen';
 import { paintInk } from '../../src/painters/skia/paintInk';
 import { toRgba, type Painting } from '../../src/painters/skia/raster';
 import { pixelsApart } from '../support/pixels';

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { purchaseService } from '../../src/services/purchase';
 import { LocalPurchase } from '../../src/services/purchase/LocalPurchase';
 import { fillDisk, interceptWrites, stored, storedOfType } from '../support/disk';
-import { launch, PATIENTLY, press, PRO_OWNED, relaunch, tap, trial } from '../support/launch';
+import { launch, PATIENTLY, press, PRO_OWNED, relaunch, savedScene, tap, trial } from '../support/launch';
 
 jest.mock('../../src/services/purchase', () => ({
   purchaseService: new (require('../../src/services/purchase/LocalPurchase').LocalPurchase)(),
@@ -172,6 +172,37 @@ describe('the Paywall', () => {
     await seeBadge('专业版');
     expect(buy).toHaveBeenCalledTimes(1);
     buy.mockRestore();
+  });
+});
+
+describe('a read-only scene', () => {
+  beforeEach(async () => {
+    await launch(USED, savedScene(1, { tool: 'spheres', toolState: { kind: 'circumscribed' } }));
+    await tap('saved-scenes');
+    await tap('saved-scene');
+    await screen.findByTestId('read-only', {}, PATIENTLY);
+  });
+
+  const WAYS_TO_PRO = {
+    'a purchase': () => tap('unlock').then(() => tap('buy')),
+    'an approval that comes meanwhile': () => act(async () => shop.announce('owned')),
+  };
+  test.each(Object.entries(WAYS_TO_PRO))('opens in its tool as the same saved scene after %s', async (_, getPro) => {
+    await getPro();
+    await tap('save-scene');
+    await press('更新原场景');
+    await see('场景已保存');
+    expect(storedOfType('scene')).toMatchObject([{ name: '场景 1', tool: 'spheres' }]);
+    await press('返回');
+    expect(await screen.findByRole('button', { name: '重命名“场景 1”' })).toBeTruthy();
+    expect(screen.queryByTestId('read-only', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('is still there when the Paywall is left', async () => {
+    await tap('unlock');
+    await screen.findByTestId('paywall', {}, PATIENTLY);
+    await press('返回');
+    expect(await screen.findByTestId('read-only')).toBeTruthy();
   });
 });
 

@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
+import { pictureOf } from './pictures';
+import { settle } from './settle';
 import { record, savedScene, sceneId, type Stored } from './storedRecords';
 
 /** A saved classroom scene of the cube of edge 2, with so many wavy strokes of 40 points each scattered over it. */
@@ -19,6 +21,21 @@ export function sceneWithStrokes(count: number): Stored {
     ...savedScene(1, { solidType: 'cube', params: { a: '2' }, camera: null, tool: 'classroom' }),
     ...record(`annotation/${id}`, { id, sceneId: id, strokes, canvas, camera: null, updatedAt: new Date(0) }),
   };
+}
+
+/** The pages below the classroom keep their figures. */
+export const onlyTop = (page: Page) => page.getByTestId('figure').filter({ visible: true });
+
+export async function onScreen(page: Page) {
+  await settle(page);
+  return pictureOf(onlyTop(page));
+}
+
+export async function present(page: Page, opener: string) {
+  await page.getByTestId(opener).tap();
+  await page.getByTestId('open-tools').tap();
+  await page.getByTestId('menu-classroom').tap();
+  await page.getByTestId('export').waitFor();
 }
 
 /** From Home, opens the newest saved scene, which is one of the classroom. */

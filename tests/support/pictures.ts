@@ -2,6 +2,8 @@ import type { Locator } from '@playwright/test';
 import pixelmatch from 'pixelmatch';
 import { PNG } from 'pngjs';
 
+import { findPixels, isRedPen } from './pixels';
+
 export const pictureOf = async (locator: Locator) => PNG.sync.read(await locator.screenshot());
 
 /** The share of pixels that differ visibly. */
@@ -19,4 +21,11 @@ export function facesIn({ data, width, height }: PNG) {
     }
   }
   return { x: (left + right) / 2, y: (top + bottom) / 2, width: right - left, height: bottom - top };
+}
+
+/** The box around the red pen's strokes, in widths of the solid, from the solid's centre. */
+export function strokeOnSolid(picture: PNG) {
+  const faces = facesIn(picture);
+  const { left, top, right, bottom } = findPixels(picture, isRedPen);
+  return [left - faces.x, top - faces.y, right - faces.x, bottom - faces.y].map((side) => side / faces.width);
 }

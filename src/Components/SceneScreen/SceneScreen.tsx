@@ -12,7 +12,8 @@ import { usePlayhead } from '../usePlayhead';
 import { SceneStage, type ViewPatch } from './SceneStage';
 import { SplitLayout } from './SplitLayout';
 
-interface Props extends Pick<StageSettings, 'show' | 'onTap' | 'onGrab'>, Pick<HeaderProps, 'title' | 'subject'> {
+interface Props
+  extends Pick<StageSettings, 'show' | 'onTap' | 'onGrab' | 'onDraw'>, Pick<HeaderProps, 'title' | 'subject'> {
   /** What a screen reader calls the figure, where it is not the scene's solid. */
   name?: string;
   scene: Scene;
@@ -22,6 +23,8 @@ interface Props extends Pick<StageSettings, 'show' | 'onTap' | 'onGrab'>, Pick<H
   player?: { playLabel?: string; backLabel?: string; autoPlay?: boolean; disabledReason?: string };
   /** Tells one motion from another. When it changes, the player stops and goes back to the scene's progress. */
   motionKey?: string;
+  /** Lies over the live figure, under its buttons. */
+  overlay?: ReactNode;
   /** Takes the place of the live figure. `picture` then gives the thumbnail. */
   figure?: ReactNode;
   picture?(): Drawing | null;

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type RefObject } from 'react';
+import { useCallback, useMemo, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cameraAt, homeCamera, type Camera } from '../../figure/camera';
 import type { Scene } from '../../state/scene';
@@ -9,16 +9,18 @@ import { ViewButtons } from './ViewButtons';
 
 export type ViewPatch = Partial<Pick<Scene, 'camera' | 'progress' | 'showLabels'>>;
 
-interface Props extends Pick<StageSettings, 'show' | 'playhead' | 'onTap' | 'onGrab'> {
+interface Props extends Pick<StageSettings, 'show' | 'playhead' | 'onTap' | 'onGrab' | 'onDraw'> {
   scene: Scene;
   name?: string;
   update(patch: ViewPatch): void;
   stage: RefObject<StageHandle | null>;
+  overlay?: ReactNode;
 }
 
 /** A scene's live figure, with the buttons that change how it is seen. */
-export function SceneStage({ scene: { solidType, camera, showLabels }, name, update, stage, ...settings }: Props) {
+export function SceneStage({ scene, name, update, stage, overlay, ...settings }: Props) {
   const { t } = useTranslation();
+  const { solidType, camera, showLabels } = scene;
   const { labelStyle, hiddenStyle } = useFigureStyle();
   const style = useMemo(
     () => ({ labelStyle, hiddenStyle, showLabels, emphasis: 1 }),
@@ -43,6 +45,7 @@ export function SceneStage({ scene: { solidType, camera, showLabels }, name, upd
         style={style}
         {...settings}
       />
+      {overlay}
       <ViewButtons
         onReset={reset}
         showLabels={showLabels}

@@ -1,6 +1,9 @@
-import { useCallback, useImperativeHandle, useMemo, useRef, type Ref } from 'react';
+import { useImperativeHandle, useMemo, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatStage, type FlatStageHandle } from '../../Components/FlatStage';
+import type { Board } from '../../Components/Ink/Board';
+import type { Nib } from '../../Components/Ink/Pen';
+import { PenLayer, usePenPlace } from '../../Components/Ink/PenLayer';
 import type { Playhead } from '../../Components/Playhead';
 import { Stage, type StageHandle } from '../../Components/Stage/Stage';
 import { useFigureStyle } from '../../Components/useFigureStyle';
@@ -11,9 +14,6 @@ import type { Scene } from '../../state/scene';
 import type { Presentation } from '../../state/tools/types';
 import { colors } from '../../theme/theme';
 import { animationOf } from './animationOf';
-import type { Board } from './Board';
-import type { Nib, Pen } from './Pen';
-import { PenLayer } from './PenLayer';
 
 /** Labels and lines are this much larger than on a page, for the back of the room. */
 const EMPHASIS = 1.4;
@@ -48,8 +48,7 @@ export function Canvas({ scene, presentation, playhead, onCameraChange, board, n
   );
   const stage = useRef<StageHandle>(null);
   const sheet = useRef<FlatStageHandle>(null);
-  const pen = useRef<Pick<Pen, 'place'>>(null);
-  const onDraw = useCallback((drawing: Drawing) => pen.current?.place(drawing, drawing.view), []);
+  const [pen, onDraw] = usePenPlace();
 
   useImperativeHandle(ref, () => ({
     drawing: () => (stage.current ?? sheet.current)?.drawing() ?? null,

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../../Components/IconButton';
+import type { Board } from '../../Components/Ink/Board';
+import { useBoard } from '../../Components/Ink/useBoard';
 import { Loading } from '../../Components/Loading';
 import { PlayerBar } from '../../Components/PlayerBar/PlayerBar';
 import { SaveSceneButton } from '../../Components/SaveSceneButton';
@@ -14,13 +16,11 @@ import type { Camera } from '../../figure/camera';
 import type { Ink } from '../../figure/ink';
 import { classroomModel } from '../../state/tools';
 import { colors, pens, space } from '../../theme/theme';
-import type { Board } from './Board';
 import { Canvas, type CanvasHandle } from './Canvas';
 import { Exporter } from './Exporter';
 import { LeaveGuard } from './LeaveGuard';
 import { Palette, type PenChoice } from './Palette';
 import { Toolbar, type Mode } from './Toolbar';
-import { useBoard } from './useBoard';
 
 function Presenting({ board }: { board: Board }) {
   const { t } = useTranslation();

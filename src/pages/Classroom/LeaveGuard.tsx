@@ -3,8 +3,8 @@ import { useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../Components/Button';
 import { Dialog } from '../../Components/Dialog';
+import type { Board } from '../../Components/Ink/Board';
 import { Txt } from '../../Components/Txt';
-import type { Board } from './Board';
 
 /** Asks before the page closes on strokes that are not saved. */
 export function LeaveGuard({ board }: { board: Board }) {

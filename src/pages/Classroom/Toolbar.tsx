@@ -3,9 +3,9 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../Components/IconButton';
+import type { Board } from '../../Components/Ink/Board';
 import { BarText } from '../../Components/ScaleProvider';
 import { colors, space } from '../../theme/theme';
-import type { Board } from './Board';
 
 const MODES = ['turn', 'pen', 'eraser'] as const;
 

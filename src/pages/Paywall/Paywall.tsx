@@ -62,10 +62,18 @@ function Offer() {
   );
 }
 
-/** `wanted` is the locked tool in whose place it stands. */
-export function Paywall({ wanted }: { wanted?: ProTool } & Partial<ScreenProps<'paywall'>>) {
+type Props = Partial<ScreenProps<'paywall'>> & {
+  /** The locked tool in whose place it stands, where it is not a screen of its own. */
+  insteadOf?: ProTool;
+};
+
+export function Paywall({ insteadOf, route, navigation }: Props) {
   const { t } = useTranslation();
   const owned = useAppSelector(hasPro);
+  const wanted = insteadOf ?? route?.params?.wanted;
+  useEffect(() => {
+    if (owned && wanted) navigation?.goBack();
+  }, [navigation, owned, wanted]);
   return (
     <Page title={t('pro.title')}>
       <View testID="paywall" style={styles.page}>

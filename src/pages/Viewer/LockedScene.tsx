@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../Components/Button';
 import { lazily } from '../../Components/lazily';
@@ -8,19 +8,40 @@ import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
 import { Txt } from '../../Components/Txt';
 import { useFigureStyle } from '../../Components/useFigureStyle';
 import { useScene } from '../../Components/useScene';
+import { useSceneRoute } from '../../Components/useSceneRoute';
 import { useSolid } from '../../Components/useSolid';
-import { DEFAULT_STYLE } from '../../figure/drawing';
-import type { Tool } from '../../state/scene';
+import { DEFAULT_STYLE, type Drawing } from '../../figure/drawing';
+import { useAppSelector } from '../../state/hooks';
+import { hasPro } from '../../state/purchases';
+import type { ProTool, Scene } from '../../state/scene';
 import { modelOf } from '../../state/tools';
 import { colors } from '../../theme/theme';
 
 const FlatStage = lazily('FlatStage', () => import('../../Components/FlatStage'));
 
+/** Once Pro is owned and the page is on top, it gives way to the same saved scene in its own tool. */
+function useUnlocking(scene: Scene) {
+  const navigation = useNavigation();
+  const savedId = useSceneRoute().params?.savedId;
+  const owned = useAppSelector(hasPro);
+  const onTop = useIsFocused();
+  useEffect(() => {
+    if (owned && onTop) navigation.dispatch(StackActions.replace(scene.tool, { scene, savedId }));
+  }, [navigation, onTop, owned, savedId, scene]);
+}
+
+interface Props {
+  tool: ProTool;
+  overlay?: ReactNode;
+  onDraw?(drawing: Drawing): void;
+}
+
 /** A saved scene of a Pro tool that is locked. It can be turned and played, but not changed or saved. */
-export function LockedScene({ tool }: { tool: Tool }) {
+export function LockedScene({ tool, overlay, onDraw }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [scene, update] = useScene(modelOf(tool));
+  useUnlocking(scene);
   const solid = useSolid(scene);
   const { show, report, flat } = useMemo(
     () => modelOf(tool).present(solid, scene.toolState),
@@ -28,20 +49,24 @@ export function LockedScene({ tool }: { tool: Tool }) {
   );
   const settings = useFigureStyle();
   const style = useMemo(() => ({ ...DEFAULT_STYLE, ...settings }), [settings]);
-  const title = tool === 'viewer' ? t(solid.kind.name) : t(`home.tools.${tool}.name`);
+  const title = t(`home.tools.${tool}.name`);
 
   const figure = flat && (
-    <FlatStage
-      flat={flat}
-      show={show}
-      camera={scene.camera}
-      onCameraChange={(camera) => update({ camera })}
-      style={style}
-      name={title}
-    />
+    <>
+      <FlatStage
+        flat={flat}
+        show={show}
+        camera={scene.camera}
+        onCameraChange={(camera) => update({ camera })}
+        style={style}
+        name={title}
+        onDraw={onDraw}
+      />
+      {overlay}
+    </>
   );
   return (
-    <SceneScreen title={title} scene={scene} update={update} show={show} figure={figure}>
+    <SceneScreen {...{ title, scene, update, show, figure, overlay, onDraw }}>
       <Txt variant="caption" color={colors.quiet} testID="read-only">
         {t('viewer.readOnly')}
       </Txt>
@@ -49,7 +74,7 @@ export function LockedScene({ tool }: { tool: Tool }) {
       <Button
         kind="primary"
         label={t('viewer.unlock')}
-        onPress={() => navigation.navigate(tool, { scene })}
+        onPress={() => navigation.navigate('paywall', { wanted: tool })}
         testID="unlock"
       />
     </SceneScreen>

@@ -2,8 +2,12 @@ import { lazily } from '../../Components/lazily';
 import type { ScreenProps } from '../../routes/types';
 import { SolidViewer } from './SolidViewer';
 
-/** It can show any tool's scene, so it brings every tool's geometry with it. */
+/** These can show any tool's scene, so they bring every tool's geometry with them. The second also brings Skia. */
 const LockedScene = lazily('LockedScene', () => import('./LockedScene'));
+const LockedBoard = lazily('LockedBoard', () => import('./LockedBoard'));
 
-export const Viewer = ({ route: { params } }: ScreenProps<'viewer'>) =>
-  params?.readOnly && params.scene ? <LockedScene tool={params.scene.tool} /> : <SolidViewer />;
+export function Viewer({ route: { params } }: ScreenProps<'viewer'>) {
+  const tool = params?.readOnly ? params.scene?.tool : undefined;
+  if (!tool || tool === 'viewer') return <SolidViewer />;
+  return tool === 'classroom' ? <LockedBoard /> : <LockedScene tool={tool} />;
+}

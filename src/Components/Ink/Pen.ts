@@ -1,9 +1,9 @@
 import { PixelRatio } from 'react-native';
-import type { SkiaViewHandle } from '../../Components/SkiaView/types';
 import { areaOf, extend, strokesMet, toInk, type Box, type PenStroke, type Placement } from '../../figure/ink';
 import type { CanvasSize, ScreenPoint } from '../../figure/View';
 import { InkSheet } from '../../painters/skia/InkSheet';
 import { paintInk } from '../../painters/skia/paintInk';
+import type { SkiaViewHandle } from '../SkiaView/types';
 import type { Board, BoardChange } from './Board';
 
 /** What a finger leaves, with the width in points of the canvas. */

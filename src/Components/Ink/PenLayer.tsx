@@ -1,9 +1,10 @@
-import { useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, type Ref } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { SkiaView } from '../../Components/SkiaView/SkiaView';
-import type { SkiaViewHandle } from '../../Components/SkiaView/types';
-import { useCanvasSize } from '../../Components/useCanvasSize';
+import type { Drawing } from '../../figure/drawing';
+import { SkiaView } from '../SkiaView/SkiaView';
+import type { SkiaViewHandle } from '../SkiaView/types';
+import { useCanvasSize } from '../useCanvasSize';
 import type { Board } from './Board';
 import { Pen, type Nib } from './Pen';
 
@@ -12,6 +13,13 @@ interface Props {
   /** Null lets touches through to the figure. */
   nib: Nib | null;
   ref: Ref<Pick<Pen, 'place'>>;
+}
+
+/** A ref for the layer, and the `onDraw` with which a figure keeps the layer's strokes on itself. */
+export function usePenPlace() {
+  const pen = useRef<Pick<Pen, 'place'>>(null);
+  const onDraw = useCallback((drawing: Drawing) => pen.current?.place(drawing, drawing.view), []);
+  return [pen, onDraw] as const;
 }
 
 /** The strokes, laid over the figure. */
