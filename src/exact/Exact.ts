@@ -53,6 +53,7 @@ export class Exact {
 
   mul(other: Operand): Exact {
     const factors = Exact.of(other).terms;
+    if (this.terms.length === 1 && factors.length === 1) return new Exact([multiplyTerms(this.terms[0], factors[0])]);
     const terms: Term[] = [];
     for (const a of this.terms) for (const b of factors) addTerm(terms, multiplyTerms(a, b));
     return new Exact(terms);

@@ -16,7 +16,8 @@ export class Unreadable extends Error {
 const TOKEN = /\d+\.?\d*|\.\d+|分之|\S/g;
 
 function decimal(token: string): Exact {
-  const [whole, places = ''] = token.split('.');
+  if (!token.includes('.')) return Exact.of(BigInt(token));
+  const [whole, places] = token.split('.');
   return Exact.ratio(BigInt(whole + places), 10n ** BigInt(places.length));
 }
 

@@ -23,6 +23,8 @@ const TELLTALES = [
   ['character', /[^\d\s.√*·/()又分之+-]/],
 ] as const;
 
+const ANY_TELLTALE = new RegExp(TELLTALES.map(([, { source }]) => source).join('|'), 'i');
+
 type RangeCause = 'zero' | 'negative' | 'tooSmall' | 'tooLarge';
 
 /** Why a text is refused. Each cause has its own message. */
@@ -31,13 +33,16 @@ export type SizeCause = 'empty' | 'tooLong' | RangeCause | SyntaxCause | (typeof
 export type SizeReading =
   { ok: true; value: Exact } | { ok: false; error: 'empty' | 'syntax' | 'range' | 'tooLong'; cause: SizeCause };
 
+const SMALLEST_SQUARE = Exact.ratio(1, 1 / SMALLEST_SIZE).square();
+const LARGEST_SQUARE = Exact.of(LARGEST_SIZE).square();
+
 /** Squares are rational, so the limits are compared exactly. */
 function outOfRange(size: Exact, negative: boolean): RangeCause | null {
   if (size.isZero()) return 'zero';
   if (negative) return 'negative';
   const square = size.square();
-  if (square.compare(Exact.ratio(1, 1 / SMALLEST_SIZE).square()) < 0) return 'tooSmall';
-  return square.compare(LARGEST_SIZE ** 2) > 0 ? 'tooLarge' : null;
+  if (square.compare(SMALLEST_SQUARE) < 0) return 'tooSmall';
+  return square.compare(LARGEST_SQUARE) > 0 ? 'tooLarge' : null;
 }
 
 /** Reads a size q√n as people type, say or paste it. What could mean two things is refused, never guessed. */
@@ -47,7 +52,7 @@ export function readSize(typed: string): SizeReading {
   if ([...visible].length > MAX_SIZE_LENGTH) return { ok: false, error: 'tooLong', cause: 'tooLong' };
 
   const text = canonicalText(visible);
-  const telltale = TELLTALES.find(([, pattern]) => pattern.test(text));
+  const telltale = ANY_TELLTALE.test(text) && TELLTALES.find(([, pattern]) => pattern.test(text));
   if (telltale) return { ok: false, error: 'syntax', cause: telltale[0] };
 
   try {

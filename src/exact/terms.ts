@@ -45,6 +45,10 @@ export function addTerm(terms: Term[], added: Term): void {
   for (let i = 0; i < terms.length; i++) {
     const merged = merge(terms[i], added);
     if (merged === null) continue;
+    if (merged.n !== 0n && merged.root === terms[i].root) {
+      terms[i] = merged;
+      return;
+    }
     terms.splice(i, 1);
     if (merged.n !== 0n) addTerm(terms, merged);
     return;

@@ -6,6 +6,9 @@ const VARIANTS = /[\ufe50-\ufe6b\uff01-\uff64]|\ud835[\udc00-\udfff]/g;
 
 const VULGAR_FRACTION = /[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+[⁄/][₀-₉]+/g;
 
+/** What the app's keypad types, in which there is nothing to rewrite. */
+const CANONICAL = /^[\d.√/]*$/;
+
 const SPELLINGS: [RegExp, string][] = [
   [/根号下?|根|\\?sqrt|[✓✔⎷]/gi, '√'],
   [/倍的?|乘以?|[×✕✖∗]/g, '*'],
@@ -53,6 +56,7 @@ export const visibleText = (text: string): string => text.replace(INVISIBLE, '')
 
 /** Rewrites the many spellings of a size with figures and . √ * · / ( ) - 分之 又. Whatever it does not know stays. */
 export function canonicalText(visible: string): string {
+  if (CANONICAL.test(visible)) return visible;
   const narrow = visible
     .replace(VARIANTS, (variant) => variant.normalize('NFKC'))
     .replace(VULGAR_FRACTION, (fraction) => `(${fraction.normalize('NFKC')})`);

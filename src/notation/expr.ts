@@ -28,7 +28,10 @@ export const itemsOf = (expr: Expr): readonly Expr[] => (expr.kind === 'row' ? e
 /** Sets expressions side by side. Rows never nest directly. */
 export function row(parts: readonly Expr[]): Expr {
   const items: Expr[] = [];
-  for (const part of parts) items.push(...itemsOf(part));
+  for (const part of parts) {
+    if (part.kind === 'row') items.push(...part.items);
+    else items.push(part);
+  }
   return items.length === 1 ? items[0] : { kind: 'row', items };
 }
 

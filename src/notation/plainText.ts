@@ -9,10 +9,22 @@ const shifted = (digits: string, into: string): string => digits.replace(/\d/g, 
 const isSum = (expr: Expr): boolean =>
   itemsOf(expr).some((item) => item.kind === 'symbol' && (item.text === '+' || item.text === '−'));
 
+const enclosed = (part: Expr, style: LabelStyle): string =>
+  part.kind === 'row' || part.kind === 'fraction' ? `(${plainText(part, style)})` : plainText(part, style);
+
+/** A fraction before a factor is bracketed, so that ⅓πr² does not read as 1/(3πr²). */
+function rowText(items: readonly Expr[], style: LabelStyle): string {
+  let text = '';
+  for (let i = 0; i < items.length; i++) {
+    const after: Expr | undefined = items[i + 1];
+    const beforeFactor = after && (after.kind !== 'symbol' || after.text === 'π');
+    text += items[i].kind === 'fraction' && beforeFactor ? enclosed(items[i], style) : plainText(items[i], style);
+  }
+  return text;
+}
+
 /** Notation on one line, for screen readers and `solve`: 3√2/2, (2√13-4)/3, 12π². */
 export function plainText(expr: Expr, style: LabelStyle = 'subscript'): string {
-  const text = (part: Expr) => plainText(part, style);
-  const enclosed = (part: Expr) => (part.kind === 'row' || part.kind === 'fraction' ? `(${text(part)})` : text(part));
   switch (expr.kind) {
     case 'number':
       return expr.text;
@@ -23,21 +35,14 @@ export function plainText(expr: Expr, style: LabelStyle = 'subscript'): string {
     case 'symbol':
       return expr.text === '−' ? '-' : SPACED.includes(expr.text) ? ` ${expr.text} ` : expr.text;
     case 'row':
-      // A fraction before a factor is bracketed, so that ⅓πr² does not read as 1/(3πr²).
-      return expr.items
-        .map((item, i) => {
-          const after: Expr | undefined = expr.items[i + 1];
-          const beforeFactor = after && (after.kind !== 'symbol' || after.text === 'π');
-          return item.kind === 'fraction' && beforeFactor ? enclosed(item) : text(item);
-        })
-        .join('');
+      return rowText(expr.items, style);
     case 'fraction':
-      return `${isSum(expr.top) || expr.top.kind === 'fraction' ? enclosed(expr.top) : text(expr.top)}/${enclosed(expr.bottom)}`;
+      return `${isSum(expr.top) || expr.top.kind === 'fraction' ? enclosed(expr.top, style) : plainText(expr.top, style)}/${enclosed(expr.bottom, style)}`;
     case 'root':
-      return `√${enclosed(expr.body)}`;
+      return `√${enclosed(expr.body, style)}`;
     case 'power':
-      return text(expr.base) + shifted(text(expr.exponent), SUPERSCRIPTS);
+      return plainText(expr.base, style) + shifted(plainText(expr.exponent, style), SUPERSCRIPTS);
     case 'group':
-      return `(${text(expr.body)})`;
+      return `(${plainText(expr.body, style)})`;
   }
 }
