@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 import { colors, fonts, textSize } from '../theme/theme';
 import { useTextScale } from './ScaleProvider';
 
@@ -13,6 +13,9 @@ export const VARIANTS = {
 
 export const LINE_HEIGHT = 1.5;
 
+/** The system's font. A phone's always has Chinese, but a computer's may not, and then the app's own steps in. */
+export const systemFont = (fallback: string = fonts.regular) => Platform.select({ web: `System, ${fallback}` });
+
 export type Variant = keyof typeof VARIANTS;
 
 export interface TxtProps extends TextProps {
@@ -25,7 +28,9 @@ export interface TxtProps extends TextProps {
 export const Txt = memo(function Txt({ variant = 'body', color = colors.ink, userText, style, ...rest }: TxtProps) {
   const { size, font } = VARIANTS[variant];
   const fontSize = size * useTextScale();
-  const face: TextStyle = userText ? { fontWeight: font === fonts.strong ? '600' : '400' } : { fontFamily: font };
+  const face: TextStyle = userText
+    ? { fontFamily: systemFont(font), fontWeight: font === fonts.strong ? '600' : '400' }
+    : { fontFamily: font };
   const metrics = { fontSize, lineHeight: fontSize * LINE_HEIGHT, includeFontPadding: false };
   // The system's text size is applied above. Android's own scaling is not linear, and would part words from notation.
   return <Text allowFontScaling={false} style={[face, metrics, { color }, style]} {...rest} />;

@@ -73,3 +73,18 @@ test('the second half of a double tap reaches nothing that a dialog has covered 
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.getByTestId('scene-list')).toBeVisible();
 });
+
+test('a scene’s name is in Chinese characters, whether or not the computer has a font for them', async ({ page }) => {
+  /** A Chinese character is one em wide, and the box for a missing one is narrower. */
+  const ems = (element) => {
+    const context = document.createElement('canvas').getContext('2d')!;
+    context.font = `100px ${getComputedStyle(element).fontFamily}`;
+    return context.measureText('场景').width / 100;
+  };
+  await seedStorage(page, savedScenes(1));
+  await page.goto('/');
+  await page.getByTestId('saved-scenes').tap();
+  await expect.poll(() => page.getByText('场景 1', { exact: true }).evaluate(ems)).toBeCloseTo(2, 1);
+  await page.getByRole('button', { name: '重命名“场景 1”' }).tap();
+  await expect.poll(() => page.getByTestId('scene-name').evaluate(ems)).toBeCloseTo(2, 1);
+});

@@ -7,6 +7,7 @@ import { colors, radius, space, textSize, TOUCH } from '../../theme/theme';
 import { useSetKeypadTarget, type KeypadTarget } from '../KeypadProvider';
 import { MathText } from '../MathText';
 import { useTextScale } from '../ScaleProvider';
+import { systemFont } from '../Txt';
 import { afterKey, type Selection } from './editing';
 
 const BORDER = 1;
@@ -131,6 +132,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
     paddingVertical: 0,
     color: colors.ink,
+    fontFamily: systemFont(),
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

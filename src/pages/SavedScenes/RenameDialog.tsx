@@ -4,7 +4,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { Alert } from '../../Components/Alert';
 import { Button } from '../../Components/Button';
 import { Dialog } from '../../Components/Dialog';
-import { Txt } from '../../Components/Txt';
+import { systemFont, Txt } from '../../Components/Txt';
 import { NAME_LIMIT, nameFault, nameLength } from '../../state/stored/sceneTables';
 import { colors, radius, space, textSize, TOUCH } from '../../theme/theme';
 
@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.white,
     color: colors.ink,
+    fontFamily: systemFont(),
     fontSize: textSize.body,
   },
 });
