@@ -10,13 +10,14 @@ const LAYERS = [
   ['state'],
   ['services'],
   ['painters'],
+  ['drawing'],
+  ['reading', 'geometry'],
   ['figure'],
-  ['geometry'],
   ['notation'],
   ['exact'],
   ['locales', 'content', 'theme'],
 ];
-const MATHS = ['exact', 'notation', 'geometry', 'figure'];
+const MATHS = ['exact', 'notation', 'figure', 'geometry', 'reading', 'drawing'];
 
 /** What a folder of src may not import: the layers above it, and for the mathematics any UI library or text. */
 function forbiddenImports(folder, above, depth) {
@@ -132,8 +133,8 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**', 'modules/**'],
-    // The reader of typed sizes accepts what a Chinese keyboard types.
-    ignores: ['src/locales/**', 'src/content/**', 'src/exact/{read,parse,typed}*'],
+    // The readers of sizes and problems accept what a Chinese keyboard types.
+    ignores: ['src/locales/**', 'src/content/**', 'src/reading/**'],
     rules: { 'no-restricted-syntax': ['error', ...noChinese] },
   },
 ]);

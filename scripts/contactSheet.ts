@@ -2,8 +2,8 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { PNG } from 'pngjs';
-import { drawShow } from '../src/figure/drawFigure';
-import { DEFAULT_STYLE } from '../src/figure/drawing';
+import { drawAnimation } from '../src/drawing/drawFigure';
+import { DEFAULT_STYLE } from '../src/drawing/drawing';
 import { colors } from '../src/theme/theme';
 import { main } from './lib/main';
 import { ROOT } from './lib/paths';
@@ -17,9 +17,9 @@ const SIDE = 360;
 main(async () => {
   const { encodeDrawing } = await loadPainter();
   const sheet = new PNG({ width: MOMENTS.length * SIDE, height: UNFOLDINGS.length * SIDE });
-  UNFOLDINGS.forEach(({ show }, row) =>
+  UNFOLDINGS.forEach(({ animation }, row) =>
     MOMENTS.forEach((t, column) => {
-      const drawing = drawShow(show, null, t, { width: SIDE, height: SIDE }, DEFAULT_STYLE);
+      const drawing = drawAnimation(animation, null, t, { width: SIDE, height: SIDE }, DEFAULT_STYLE);
       const cell = PNG.sync.read(Buffer.from(encodeDrawing(drawing, 1, colors.paper)));
       PNG.bitblt(cell, sheet, 0, 0, SIDE, SIDE, column * SIDE, row * SIDE);
     }),

@@ -1,10 +1,10 @@
 // Renders Home's nine tiles with the app's own figure code.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { homeCamera } from '../src/figure/camera';
-import { drawShow } from '../src/figure/drawFigure';
-import { DEFAULT_STYLE } from '../src/figure/drawing';
-import { still } from '../src/geometry/figure/compose';
+import { homeCamera } from '../src/drawing/camera';
+import { drawAnimation } from '../src/drawing/drawFigure';
+import { DEFAULT_STYLE } from '../src/drawing/drawing';
+import { still } from '../src/figure/compose';
 import { initialParams, solidOf } from '../src/geometry/solids/params';
 import { SOLID_TYPES } from '../src/geometry/solids/registry';
 import { solidFigure } from '../src/geometry/solids/solidFigure';
@@ -25,8 +25,8 @@ main(async () => {
   mkdirSync(FOLDER, { recursive: true });
   for (const type of SOLID_TYPES) {
     const solid = solidOf(type, initialParams(type));
-    const show = still(solidFigure(solid), solid.kind.pose);
-    const flat = drawShow(show, null, 0, SIZE, STYLE).strokes.flatMap(({ points }) => points);
+    const animation = still(solidFigure(solid), solid.kind.pose);
+    const flat = drawAnimation(animation, null, 0, SIZE, STYLE).strokes.flatMap(({ points }) => points);
     const [across, down] = [0, 1].map((axis) => {
       const places = flat.filter((_, i) => i % 2 === axis);
       const [least, most] = [Math.min(...places), Math.max(...places)];
@@ -34,7 +34,7 @@ main(async () => {
     });
     const zoom = EXTENT / Math.max(across.extent, down.extent);
     const pan: [number, number] = [-across.offset * zoom, -down.offset * zoom];
-    const drawing = drawShow(show, { ...homeCamera(show.pose), zoom, pan }, 0, SIZE, STYLE);
+    const drawing = drawAnimation(animation, { ...homeCamera(animation.pose), zoom, pan }, 0, SIZE, STYLE);
     writeFileSync(path.join(FOLDER, `${type}.png`), encodeDrawing(drawing, PIXEL_RATIO, 'transparent'));
   }
 });

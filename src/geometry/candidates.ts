@@ -1,8 +1,8 @@
 import type { Vector3 } from 'three';
+import { nameLabel } from '../figure/parts';
+import type { Parts } from '../figure/types';
 import { points } from '../notation/expr';
 import { phrase, type Phrase } from '../notation/phrase';
-import { nameLabel } from './figure/parts';
-import type { Parts } from './figure/types';
 import type { PointRef } from './points';
 import type { Solid } from './solids/registry';
 

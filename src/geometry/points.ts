@@ -1,10 +1,10 @@
 import { Exact } from '../exact/Exact';
+import { nameLabel, segment } from '../figure/parts';
+import type { Parts } from '../figure/types';
 import { points } from '../notation/expr';
 import { math } from '../notation/math';
 import { phrase, type Phrase } from '../notation/phrase';
 import type { ExactVector } from './ExactVector';
-import { nameLabel, segment } from './figure/parts';
-import type { Parts } from './figure/types';
 import type { Solid } from './solids/registry';
 
 /** A point of a solid in a way that suits any sizes: `A`, `C1`, or `A-B@1/3`, a third of the way from A to B. */

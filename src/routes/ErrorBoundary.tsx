@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../Components/Button';
-import { Page } from '../Components/Page';
-import { Txt } from '../Components/Txt';
+import { Button } from '../Components/Controls/Button';
+import { Page } from '../Components/Layout/Page';
+import { Txt } from '../Components/Text/Txt';
 
 function Crashed() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '../Components/Page';
-import { Txt } from '../Components/Txt';
+import { Page } from '../Components/Layout/Page';
+import { Txt } from '../Components/Text/Txt';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import type { ProTool } from '../state/scene';
 import { abandonTrialStart, accessTo, startTrial } from '../state/trials';

@@ -1,5 +1,5 @@
-import { Loading } from '../Components/Loading';
-import { Page } from '../Components/Page';
+import { Loading } from '../Components/Layout/Loading';
+import { Page } from '../Components/Layout/Page';
 
 /** Stands in for a screen that is not ready, and keeps the way back open. */
 export function Opening() {

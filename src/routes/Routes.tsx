@@ -4,7 +4,7 @@ import { isProTool } from '../state/scene';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Gate } from './Gate';
 import { Opening } from './Opening';
-import { steadyRouter } from './router';
+import { guardedRouter } from './router';
 import { SCREENS } from './screens';
 import { TrialEnder } from './TrialEnder';
 import type { RootParams } from './types';
@@ -20,7 +20,7 @@ export function Routes() {
     <Stack.Navigator
       initialRouteName="home"
       screenOptions={OPTIONS}
-      UNSTABLE_router={steadyRouter}
+      UNSTABLE_router={guardedRouter}
       layout={({ state, children }) => <TrialEnder routes={state.routes}>{children}</TrialEnder>}
       screenLayout={({ route, children }) => (
         <ErrorBoundary>

@@ -13,7 +13,7 @@ function unwound(state: Stack, { type, payload }: NavigationAction): Stack {
 }
 
 /** Only the screen on top may navigate, so the second tap of a double tap neither opens nor closes another screen. */
-export function steadyRouter<Action extends NavigationAction>(stack: Router<Stack, Action>) {
+export function guardedRouter<Action extends NavigationAction>(stack: Router<Stack, Action>) {
   const getStateForAction: typeof stack.getStateForAction = (state, action, options) => {
     const fromBelow = action.source !== undefined && action.source !== state.routes[state.index].key;
     if (fromBelow && MOVES.includes(action.type)) return state;

@@ -1,5 +1,5 @@
 import { type ComponentType } from 'react';
-import { lazily } from '../Components/lazily';
+import { lazily } from '../Components/Layout/lazily';
 import { Home } from '../pages/Home/Home';
 import type { RootParams, ScreenProps } from './types';
 

@@ -38,7 +38,7 @@ export const restorePro = (): Thunk<Promise<RestoreOutcome>> => async (dispatch)
   return outcome;
 };
 
-const heedStore =
+const applyOwnership =
   (ownership: Ownership, firstSource: Entitlement['source']): Thunk =>
   (dispatch, getState) => {
     const source = getState().records.entitlement?.source ?? firstSource;
@@ -52,7 +52,7 @@ export const watchOwnership = (): Thunk<() => void> => (dispatch, getState) => {
     const before = getState().records.entitlement;
     const ownership = await purchaseService.ownership();
     // A purchase that came through meanwhile is newer than this answer.
-    if (getState().records.entitlement === before) dispatch(heedStore(ownership, 'restore'));
+    if (getState().records.entitlement === before) dispatch(applyOwnership(ownership, 'restore'));
   }
   function isDue() {
     const { entitlement } = getState().records;
@@ -60,7 +60,9 @@ export const watchOwnership = (): Thunk<() => void> => (dispatch, getState) => {
   }
 
   void ask();
-  const stopListening = purchaseService.onOwnershipChange((ownership) => dispatch(heedStore(ownership, 'purchase')));
+  const stopListening = purchaseService.onOwnershipChange((ownership) =>
+    dispatch(applyOwnership(ownership, 'purchase')),
+  );
   const foreground = Lifecycle.addEventListener('change', (status) => {
     if (status === 'active' && isDue()) void ask();
   });

@@ -1,5 +1,5 @@
-import type { Drawing } from '../figure/drawing';
-import type { Ink } from '../figure/ink';
+import type { Drawing } from '../drawing/drawing';
+import type { Ink } from '../drawing/ink';
 import { newId } from '../services/storage/newId';
 import { now, removeKeys, valueOf, writeEntries, type Reading } from '../services/storage/records';
 import type { Scene } from './scene';

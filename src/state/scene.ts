@@ -1,4 +1,4 @@
-import type { Camera } from '../figure/camera';
+import type { Camera } from '../drawing/camera';
 import type { Params } from '../geometry/solids/params';
 import type { SolidType } from '../geometry/solids/registry';
 

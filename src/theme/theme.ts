@@ -53,9 +53,9 @@ export const fills = {
   pairA: { color: '#F6D58B', opacity: 1 },
   pairB: { color: '#A9D0F0', opacity: 1 },
   pairC: { color: '#B9E0C6', opacity: 1 },
-  accentFilm: { color: '#FF7A50', opacity: 0.24 },
-  helperFilm: { color: colors.helper, opacity: 0.12 },
-  planeFilm: { color: colors.helper, opacity: 0.07 },
+  accentTint: { color: '#FF7A50', opacity: 0.24 },
+  helperTint: { color: colors.helper, opacity: 0.12 },
+  planeTint: { color: colors.helper, opacity: 0.07 },
 } as const;
 
 /** The classroom's pens. Widths are in points. */

@@ -7,8 +7,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 
-import { drawShow } from '../../src/figure/drawFigure';
-import { DEFAULT_STYLE } from '../../src/figure/drawing';
+import { drawAnimation } from '../../src/drawing/drawFigure';
+import { DEFAULT_STYLE } from '../../src/drawing/drawing';
 import { solidOf } from '../../src/geometry/solids/params';
 import { encodeDrawing, toPng } from '../../src/painters/skia/raster';
 import { viewerModel } from '../../src/state/tools/viewer';
@@ -18,10 +18,10 @@ import { edgeSoftness, findPixels, isRedPen, penError, pixelsApart, readGif, rea
 
 // There is no GL here, so each frame that is asked for is worked out at once and not painted.
 jest.mock('../../src/Components/Stage/GlCanvas', () => ({
-  GlCanvas({ director }: { director: { attach(frame: () => void): () => void; frame(seconds: number): void } }) {
+  GlCanvas({ controller }: { controller: { attach(frame: () => void): () => void; frame(seconds: number): void } }) {
     require('react').useEffect(
-      () => director.attach(() => void Promise.resolve().then(() => director.frame(0))),
-      [director],
+      () => controller.attach(() => void Promise.resolve().then(() => controller.frame(0))),
+      [controller],
     );
     return null;
   },
@@ -91,7 +91,7 @@ test('acceptance 12: Classroom PNG export', async () => {
   const paleBlue = findPixels(picture, (red, _, blue) => red > 170 && blue > red + 10);
   expect(paleBlue.count / (picture.width * picture.height)).toBeGreaterThan(0.15);
   const cube = solidOf('cube', { a: '2' });
-  const drawing = drawShow(viewerModel.present(cube, viewerModel.initial(cube)).show, null, 0, CANVAS, {
+  const drawing = drawAnimation(viewerModel.present(cube, viewerModel.initial(cube)).animation, null, 0, CANVAS, {
     ...DEFAULT_STYLE,
     emphasis: 1.4,
   });

@@ -2,7 +2,7 @@ import { Skia } from '@shopify/react-native-skia';
 import fc from 'fast-check';
 
 import { Board } from '../../src/Components/Ink/Board';
-import { Pen, type Nib } from '../../src/Components/Ink/Pen';
+import { Pen, type PenTip } from '../../src/Components/Ink/Pen';
 import { paintInk } from '../../src/painters/skia/paintInk';
 import { toRgba, type Painting } from '../../src/painters/skia/raster';
 import { pixelsApart } from '../support/pixels';
@@ -26,8 +26,8 @@ function setUp(board = new Board()) {
   );
   pen.attach();
   pen.place(SIZE, placed(30));
-  function write(nib: Nib, [first, ...rest]: { x: number; y: number }[]) {
-    pen.down(first, nib);
+  function write(tip: PenTip, [first, ...rest]: { x: number; y: number }[]) {
+    pen.down(first, tip);
     rest.forEach((point) => pen.move(point));
     pen.up();
   }

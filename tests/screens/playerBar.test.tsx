@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { PlayerBar } from '../../src/Components/PlayerBar/PlayerBar';
-import { Playhead } from '../../src/Components/Playhead';
+import { Playhead } from '../../src/Components/PlayerBar/Playhead';
 import { renderPart } from '../support/renderPart';
 
 type Routes = { player: undefined; other: undefined };

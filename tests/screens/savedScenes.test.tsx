@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { TILES } from '../../src/Components/tiles';
+import { TILES } from '../../src/Components/Sizes/tiles';
 import { fillDisk, stored, storedOfType } from '../support/disk';
 import { launch, PATIENTLY, press, record, savedScene, savedScenes, sceneId, tap, trial } from '../support/launch';
 

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { TILES } from '../../src/Components/tiles';
+import { TILES } from '../../src/Components/Sizes/tiles';
 import { SOLID_TYPES } from '../../src/geometry/solids/registry';
 import { storedOfType } from '../support/disk';
 import { launch, PATIENTLY, press, relaunch, tap } from '../support/launch';

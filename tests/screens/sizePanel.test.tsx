@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { KeypadDock } from '../../src/Components/KeypadDock';
-import { KeypadProvider } from '../../src/Components/KeypadProvider';
-import { SizePanel } from '../../src/Components/SizePanel';
+import { KeypadDock } from '../../src/Components/Sizes/KeypadDock';
+import { KeypadProvider } from '../../src/Components/Sizes/KeypadProvider';
+import { SizePanel } from '../../src/Components/Sizes/SizePanel';
 import { initialParams, type Params } from '../../src/geometry/solids/params';
 import type { SolidType } from '../../src/geometry/solids/registry';
 import { renderPart } from '../support/renderPart';

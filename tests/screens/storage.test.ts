@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { mkdir, writeFile } from 'react-native-fs';
 
-import { DEFAULT_STYLE } from '../../src/figure/drawing';
-import { drawShow } from '../../src/figure/drawFigure';
+import { drawAnimation } from '../../src/drawing/drawFigure';
+import { DEFAULT_STYLE } from '../../src/drawing/drawing';
 import { RecordTooLarge } from '../../src/services/storage/records';
 import { openStore } from '../../src/state/openStore';
 import { advanceProblem, ATTEMPTS_KEPT, recordQuizAttempt } from '../../src/state/practice';
@@ -18,7 +18,7 @@ import { record, savedScene, savedScenes, sceneData, sceneId, type Stored } from
 
 const scene = sceneOf(sceneData(1) as SavedScene);
 const canvas = { width: 390, height: 420 };
-const picture = drawShow(presentScene(scene).show, scene.camera, 0, canvas, DEFAULT_STYLE);
+const picture = drawAnimation(presentScene(scene).animation, scene.camera, 0, canvas, DEFAULT_STYLE);
 const inkOf = (length: number) => ({
   strokes: [{ color: '#B93A26', width: 0.02, points: Array.from({ length }, (_, x): [number, number] => [x, -0.125]) }],
   canvas,

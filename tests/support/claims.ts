@@ -1,5 +1,5 @@
 import { MathUtils, type Vector3 } from 'three';
-import type { Figure } from '../../src/geometry/figure/types';
+import type { Figure } from '../../src/figure/types';
 import { itemsOf, type Expr } from '../../src/notation/expr';
 import type { Phrase } from '../../src/notation/phrase';
 import { plainText } from '../../src/notation/plainText';
@@ -129,7 +129,7 @@ export const degreesBetween = (u: Vector3, v: Vector3) =>
 export const placesIn = ({ lines, dots, labels, surfaces }: Figure): Vector3[] => [
   ...lines.flatMap(({ points }) => points),
   ...[...dots, ...labels].map(({ at }) => at),
-  ...surfaces.flatMap((surface) => (surface.kind === 'film' ? surface.polygons.flat() : [])),
+  ...surfaces.flatMap((surface) => (surface.kind === 'translucentPolygons' ? surface.polygons.flat() : [])),
 ];
 
 /** Whether one straight line of the figure, or several end to end, run from one place to the other. */

@@ -1,15 +1,15 @@
 import type { Page } from '@playwright/test';
 import type { Vector3 } from 'three';
 
-import { homeCamera, viewOf } from '../../src/figure/camera';
-import type { Frame } from '../../src/geometry/figure/types';
+import { homeCamera, viewOf } from '../../src/drawing/camera';
+import type { Frame } from '../../src/figure/types';
 import { locate } from '../../src/geometry/points';
-import type { Control } from '../../src/geometry/sections/placement';
+import type { Control } from '../../src/geometry/sections/planeSetting';
 import { solidOf, type Params } from '../../src/geometry/solids/params';
 import type { Solid, SolidType } from '../../src/geometry/solids/registry';
 import { solidFigure } from '../../src/geometry/solids/solidFigure';
 import { MovablePlane } from '../../src/pages/Section/MovablePlane';
-import { FIRST_PLACEMENT } from '../../src/state/tools/section';
+import { FIRST_SETTING } from '../../src/state/tools/section';
 import type { Point, Touch } from './touch';
 
 /** Where a point of the model is on the page, while the figure is in the textbook's view. */
@@ -28,6 +28,6 @@ export async function tapPoint(page: Page, touch: Touch, type: SolidType, params
 /** Where a knob of the cutting plane is before the plane has been moved. */
 export function knobOf(page: Page, type: SolidType, params: Params, control: Control): Promise<Point> {
   const solid = solidOf(type, params);
-  const { frame, labels } = new MovablePlane(solid).at(FIRST_PLACEMENT).show.at(0);
+  const { frame, labels } = new MovablePlane(solid).at(FIRST_SETTING).animation.at(0);
   return placeOf(page, solid, frame, labels.find(({ id }) => id === control)!.at);
 }

@@ -1,5 +1,5 @@
 import { Line3, Plane, Vector3 } from 'three';
-import type { Figure } from '../../src/geometry/figure/types';
+import type { Figure } from '../../src/figure/types';
 import { itemsOf, type Expr } from '../../src/notation/expr';
 import type { Phrase } from '../../src/notation/phrase';
 import { degreesBetween, isDrawn, notationOf, Reader } from './claims';

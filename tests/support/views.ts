@@ -1,7 +1,7 @@
 import { Quaternion } from 'three';
-import { homeCamera } from '../../src/figure/camera';
+import { homeCamera } from '../../src/drawing/camera';
 import { initialParams, solidOf } from '../../src/geometry/solids/params';
-import { viewerShow } from '../../src/state/tools/viewer';
+import { viewerAnimation } from '../../src/state/tools/viewer';
 
 export const PHONE_CANVAS = { width: 390, height: 422 };
 
@@ -11,10 +11,10 @@ export function randomFrom(seed) {
   return () => (state = (state * 48271) % 2147483647) / 2147483647;
 }
 
-export const showOf = (type, params = initialParams(type), chosen = null) =>
-  viewerShow(solidOf(type, params), { chosen, gores: 12 });
+export const animationOf = (type, params = initialParams(type), chosen = null) =>
+  viewerAnimation(solidOf(type, params), { chosen, gores: 12 });
 
-export function randomCamera(show, random) {
+export function randomCamera(animation, random) {
   const turn = new Quaternion(random() - 0.5, random() - 0.5, random() - 0.5, random() - 0.5).normalize();
-  return { ...homeCamera(show.pose), orientation: turn.toArray(), steered: true };
+  return { ...homeCamera(animation.pose), orientation: turn.toArray(), steered: true };
 }

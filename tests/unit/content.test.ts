@@ -1,7 +1,7 @@
 import { Box3, Vector3 } from 'three';
-import { solidOf } from '../../src/geometry/solids/params';
-import { measuresOf } from '../../src/geometry/solids/registry';
 import { oppositePairs } from '../../src/geometry/nets/folding';
+import { solidOf } from '../../src/geometry/solids/params';
+import { formulasOf } from '../../src/geometry/solids/registry';
 import { readMath } from '../../src/notation/math';
 import { plainText } from '../../src/notation/plainText';
 import { shortForm } from '../../src/notation/quantity';
@@ -13,7 +13,7 @@ const notationIn = (text) => [...text.matchAll(/\$([^$]+)\$/g)].map(([, source])
 
 const finding = (id) => (seed) => figuresOf(seed).findings.find((each) => each.id === id).quantity;
 const measure = (key) => (seed) =>
-  measuresOf(solidOf(seed.solidType, seed.params))
+  formulasOf(solidOf(seed.solidType, seed.params))
     .find((each) => each.key === key)
     .value.toNumber();
 const pipPairs = ({ toolState: { cells, pips } }) => oppositePairs(cells).map((pair) => pair.map((cell) => pips[cell]));

@@ -1,5 +1,5 @@
 import { Vector3 } from 'three';
-import { hiddenShares } from '../../src/figure/hiddenShares';
+import { hiddenShares } from '../../src/drawing/hiddenShares';
 import { solidFigure } from '../../src/geometry/solids/solidFigure';
 import { solidIn, type SolidQuestion } from './format';
 

@@ -1,5 +1,5 @@
 import type { Vector3 } from 'three';
-import type { Surface } from '../../src/geometry/figure/types';
+import type { Surface } from '../../src/figure/types';
 
 function polygonsOf(surface: Surface): Vector3[][] {
   if (surface.kind === 'panel') return [surface.corners];

@@ -1,5 +1,5 @@
-import { readSize } from '../../src/exact/readSize';
 import { exactly } from '../../src/notation/quantity';
+import { readSize } from '../../src/reading/readSize';
 import { valueOf } from './format';
 
 export function typed({ text }: { text: string }) {

@@ -1,4 +1,4 @@
-import type { PenStroke } from '../../figure/ink';
+import type { PenStroke } from '../../drawing/ink';
 
 /** What one undo takes back: a new stroke, or erased ones with the places they had, in the order they went. */
 type Step = { added: PenStroke } | { erased: [number, PenStroke][] };

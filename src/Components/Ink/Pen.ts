@@ -1,20 +1,20 @@
 import { PixelRatio } from 'react-native';
-import { areaOf, extend, strokesMet, toInk, type Box, type PenStroke, type Placement } from '../../figure/ink';
-import type { CanvasSize, ScreenPoint } from '../../figure/View';
+import { areaOf, extend, strokesMet, toInk, type Box, type PenStroke, type InkTransform } from '../../drawing/ink';
+import type { CanvasSize, ScreenPoint } from '../../drawing/View';
 import { InkSheet } from '../../painters/skia/InkSheet';
 import { paintInk } from '../../painters/skia/paintInk';
 import type { SkiaViewHandle } from '../SkiaView/types';
 import type { Board, BoardChange } from './Board';
 
 /** What a finger leaves, with the width in points of the canvas. */
-export type Nib = { color: string; width: number } | 'eraser';
+export type PenTip = { color: string; width: number } | 'eraser';
 
 const ERASER_RADIUS = 12;
 
 /** Turns a finger's path into strokes of a board, and keeps a view painted with them. React sees none of it. */
 export class Pen {
   private readonly sheet: InkSheet;
-  private page: (CanvasSize & Placement) | null = null;
+  private page: (CanvasSize & InkTransform) | null = null;
   private stroke: PenStroke | null = null;
   private eraser: { at: ScreenPoint; used: boolean } | null = null;
 
@@ -36,7 +36,7 @@ export class Pen {
   }
 
   /** Called with every frame of the figure. Turning it leaves the strokes as they are. */
-  place({ width, height }: CanvasSize, { origin, scale }: Placement): void {
+  place({ width, height }: CanvasSize, { origin, scale }: InkTransform): void {
     const old = this.page;
     const sameSize = old?.width === width && old.height === height;
     if (sameSize && old.scale === scale && old.origin.x === origin.x && old.origin.y === origin.y) return;
@@ -53,17 +53,17 @@ export class Pen {
     });
   }
 
-  down(at: ScreenPoint, nib: Nib): void {
+  down(at: ScreenPoint, tip: PenTip): void {
     const { page } = this;
     if (!page) return;
     this.up();
     this.sheet.bake(page, this.ratio, page);
-    if (nib === 'eraser') {
+    if (tip === 'eraser') {
       this.eraser = { at, used: false };
       return this.move(at);
     }
-    const width = Number((nib.width / page.scale).toPrecision(3));
-    this.stroke = { color: nib.color, width, points: [toInk(at, page)] };
+    const width = Number((tip.width / page.scale).toPrecision(3));
+    this.stroke = { color: tip.color, width, points: [toInk(at, page)] };
     this.paintTip(this.stroke, page);
   }
 
@@ -93,7 +93,7 @@ export class Pen {
   }
 
   /** A new point also bends the step before it. */
-  private paintTip(stroke: PenStroke, page: Placement): void {
+  private paintTip(stroke: PenStroke, page: InkTransform): void {
     this.paint(areaOf([{ ...stroke, points: stroke.points.slice(-3) }], page));
   }
 

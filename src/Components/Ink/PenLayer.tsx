@@ -1,17 +1,17 @@
 import { useCallback, useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import type { Drawing } from '../../figure/drawing';
+import type { Drawing } from '../../drawing/drawing';
 import { SkiaView } from '../SkiaView/SkiaView';
 import type { SkiaViewHandle } from '../SkiaView/types';
-import { useCanvasSize } from '../useCanvasSize';
+import { useCanvasSize } from '../Stage/useCanvasSize';
 import type { Board } from './Board';
-import { Pen, type Nib } from './Pen';
+import { Pen, type PenTip } from './Pen';
 
 interface Props {
   board: Board;
   /** Null lets touches through to the figure. */
-  nib: Nib | null;
+  tip: PenTip | null;
   ref: Ref<Pick<Pen, 'place'>>;
 }
 
@@ -23,7 +23,7 @@ export function usePenPlace() {
 }
 
 /** The strokes, laid over the figure. */
-export function PenLayer({ board, nib, ref }: Props) {
+export function PenLayer({ board, tip, ref }: Props) {
   const [size, onLayout] = useCanvasSize();
   const view = useRef<SkiaViewHandle>(null);
   const pen = useMemo(() => new Pen(board, (paint, changed) => view.current?.show(paint, changed)), [board]);
@@ -36,18 +36,18 @@ export function PenLayer({ board, nib, ref }: Props) {
       Gesture.Pan()
         .withTestId('pen')
         .runOnJS(true)
-        .enabled(nib !== null)
+        .enabled(tip !== null)
         .minDistance(0)
         .maxPointers(1)
-        .onBegin((at) => nib && pen.down(at, nib))
+        .onBegin((at) => tip && pen.down(at, tip))
         .onUpdate((at) => pen.move(at))
         .onFinalize(() => pen.up()),
-    [pen, nib],
+    [pen, tip],
   );
 
   return (
     <GestureDetector gesture={writing}>
-      <View testID="pen-layer" onLayout={onLayout} style={[styles.layer, !nib && styles.passive]}>
+      <View testID="pen-layer" onLayout={onLayout} style={[styles.layer, !tip && styles.passive]}>
         <View style={[styles.layer, styles.passive]}>{size && <SkiaView ref={view} {...size} />}</View>
       </View>
     </GestureDetector>

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useAppDispatch } from '../../state/hooks';
 import { announce } from '../../state/notices';
 import { readInk } from '../../state/savedScenes';
-import { useSceneRoute } from '../useSceneRoute';
+import { useSceneRoute } from '../Scene/useSceneRoute';
 import { Board } from './Board';
 
 /** The board with the strokes of the saved scene that the page opened with. Null while they are being read. */

@@ -2,12 +2,12 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, textSize } from '../../theme/theme';
-import { useLayoutScale, useTextScale } from '../ScaleProvider';
-import { SpokenAsOne } from '../SpokenAsOne';
-import { Txt, VARIANTS, type Variant } from '../Txt';
-import { useFigureStyle } from '../useFigureStyle';
+import { useLayoutScale, useTextScale } from '../Text/ScaleProvider';
+import { SpokenAsOne } from '../Text/speech';
+import { Txt, VARIANTS, type Variant } from '../Text/Txt';
 import { clustersOf, plainRuns, type Cluster, type Runs } from './flow';
 import { MathPiece } from './MathPiece';
+import { useFigureStyle } from './useFigureStyle';
 
 /** In a sentence, a formula may break about every so many points. */
 const PIECE_WIDTH = 110;

@@ -6,10 +6,10 @@ import { namePoints, type Letters } from '../../geometry/points';
 import { points, row, symbol } from '../../notation/expr';
 import { phrase } from '../../notation/phrase';
 import { colors, radius, space } from '../../theme/theme';
-import { Button } from '../Button';
-import { Sentence } from '../Sentence';
-import { Tappable } from '../Tappable';
-import { usePlainPhrase } from '../usePlainPhrase';
+import { Button } from '../Controls/Button';
+import { Tappable } from '../Controls/Tappable';
+import { Sentence } from '../Notation/Sentence';
+import { usePlainPhrase } from '../Notation/usePlainPhrase';
 import { RatioChoice } from './RatioChoice';
 import type { Picking } from './usePicking';
 

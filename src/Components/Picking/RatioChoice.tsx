@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Ratio } from '../../geometry/candidates';
 import { math } from '../../notation/math';
-import { Choice } from '../Choice';
-import { MathText } from '../MathText';
-import { Stepper } from '../Stepper';
+import { Choice } from '../Controls/Choice';
+import { Stepper } from '../Controls/Stepper';
+import { MathText } from '../Notation/MathText';
 
 const USUAL = { halves: [1, 1], thirds: [1, 2], quarters: [1, 3], otherRatio: [2, 3] } as const;
 const KINDS = Object.keys(USUAL) as (keyof typeof USUAL)[];

@@ -1,16 +1,16 @@
 import { useMemo, useState } from 'react';
-import { pick } from '../../figure/picking';
-import type { ScreenPoint, View } from '../../figure/View';
+import { pick } from '../../drawing/picking';
+import type { ScreenPoint, View } from '../../drawing/View';
+import { overlay } from '../../figure/compose';
+import type { FigureAnimation } from '../../figure/types';
 import { candidateParts, candidatesOf, type Candidate, type Ratio } from '../../geometry/candidates';
-import { overlay } from '../../geometry/figure/compose';
-import type { Show } from '../../geometry/figure/types';
 import type { PointRef } from '../../geometry/points';
 import type { Solid } from '../../geometry/solids/registry';
 
 interface Options {
   solid: Solid;
   /** The tool's figure, without the points on offer. */
-  show: Show;
+  animation: FigureAnimation;
   picks: readonly PointRef[];
   /** How many picks the tool takes. */
   needed: number;
@@ -25,7 +25,7 @@ export interface Picking {
   /** Empty once the tool has all its points. */
   candidates: Candidate[];
   /** The tool's figure, with a dot on each candidate. */
-  show: Show;
+  animation: FigureAnimation;
   ratio: Ratio;
   setRatio(ratio: Ratio): void;
   add(ref: PointRef): void;
@@ -35,27 +35,27 @@ export interface Picking {
 }
 
 /** Lets the user choose points of a solid, on the figure or from `PickingPanel`'s list. */
-export function usePicking({ solid, show, picks, needed, refused = false, onChange }: Options): Picking {
+export function usePicking({ solid, animation, picks, needed, refused = false, onChange }: Options): Picking {
   const [ratio, setRatio] = useState<Ratio>([1, 1]);
   const open = refused || picks.length < needed;
   const candidates = useMemo(() => (open ? candidatesOf(solid, ratio) : []), [open, solid, ratio]);
-  const offering = useMemo((): Show => {
+  const offering = useMemo((): FigureAnimation => {
     const { dots, labels } = candidateParts(solid, candidates);
     return {
-      ...show,
+      ...animation,
       at(t) {
-        const figure = show.at(t);
+        const figure = animation.at(t);
         // The tool's own marks go on top, so that a picked point keeps its colour.
         return overlay({ ...figure, dots, labels }, { dots: figure.dots, labels: figure.labels });
       },
     };
-  }, [show, solid, candidates]);
+  }, [animation, solid, candidates]);
   const add = (ref: PointRef) => onChange([...(refused ? picks.slice(0, -1) : picks), ref]);
   return {
     solid,
     picks,
     candidates,
-    show: offering,
+    animation: offering,
     ratio,
     setRatio,
     add,

@@ -2,9 +2,9 @@ import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../theme/theme';
-import { Button } from '../Button';
-import type { Playhead } from '../Playhead';
-import { Txt } from '../Txt';
+import { Button } from '../Controls/Button';
+import { Txt } from '../Text/Txt';
+import type { Playhead } from './Playhead';
 import { Scrubber } from './Scrubber';
 import { usePlayer } from './usePlayer';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { colors, TOUCH } from '../../theme/theme';
-import type { Playhead } from '../Playhead';
+import type { Playhead } from './Playhead';
 
 const THUMB = 22;
 const TRACK = 4;

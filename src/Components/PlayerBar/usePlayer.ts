@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { wantsLessMotion } from '../lessMotion';
-import type { Playhead } from '../Playhead';
+import { prefersReducedMotion } from '../Stage/reduceMotion';
+import type { Playhead } from './Playhead';
 
 export type Direction = 'forward' | 'back';
 
@@ -32,7 +32,7 @@ export function usePlayer(playhead: Playhead, seconds: number, onRest: (t: numbe
     if (!running) return;
     let before: number | undefined;
     frame.current = requestAnimationFrame(function advance(now) {
-      const step = wantsLessMotion() ? 1 : Math.min(now - (before ?? now), LONGEST_FRAME) / (1000 * seconds);
+      const step = prefersReducedMotion() ? 1 : Math.min(now - (before ?? now), LONGEST_FRAME) / (1000 * seconds);
       before = now;
       playhead.set(playhead.value + (running === 'forward' ? step : -step));
       if (playhead.value === END[running]) stop();

@@ -4,11 +4,11 @@ import type { Exact } from '../../exact/Exact';
 import { exactExpr } from '../../notation/exactExpr';
 import { number } from '../../notation/expr';
 import { colors, radius, space, textSize, TOUCH } from '../../theme/theme';
-import { useSetKeypadTarget, type KeypadTarget } from '../KeypadProvider';
-import { MathText } from '../MathText';
-import { useTextScale } from '../ScaleProvider';
-import { systemFont } from '../Txt';
+import { MathText } from '../Notation/MathText';
+import { useTextScale } from '../Text/ScaleProvider';
+import { systemFont } from '../Text/Txt';
 import { afterKey, type Selection } from './editing';
+import { useSetKeypadTarget, type KeypadTarget } from './KeypadProvider';
 
 const BORDER = 1;
 const PLAIN_DECIMAL = /^(0|[1-9]\d*)(\.\d+)?$/;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { readSize, type SizeReading } from '../../exact/readSize';
 import { readParams, type Params } from '../../geometry/solids/params';
 import { SOLIDS, type SolidType } from '../../geometry/solids/registry';
 import type { TextKey } from '../../locales/keys';
+import { readSize, type SizeReading } from '../../reading/readSize';
 
 export interface SizeTexts {
   texts: Params;

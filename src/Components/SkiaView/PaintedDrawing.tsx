@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef } from 'react';
-import type { Drawing } from '../../figure/drawing';
+import type { Drawing } from '../../drawing/drawing';
 import { paintDrawing } from '../../painters/skia/paintDrawing';
 import { SkiaView } from './SkiaView';
 import type { SkiaViewHandle } from './types';

@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
-import type { CanvasSize } from '../../figure/View';
-import type { Box } from '../../figure/ink';
+import type { Box } from '../../drawing/ink';
+import type { CanvasSize } from '../../drawing/View';
 import type { Painting } from '../../painters/skia/raster';
 
 export interface SkiaViewHandle {

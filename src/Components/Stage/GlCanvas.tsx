@@ -1,22 +1,22 @@
 import { Canvas, useFrame, useThree, type CanvasProps } from '@react-three/fiber';
 import { memo, useCallback, useEffect, useState } from 'react';
 import { AppState, PixelRatio, StyleSheet, View } from 'react-native';
-import { channelsOf } from '../../figure/color';
+import { channelsOf } from '../../drawing/color';
 import { ThreePainter } from '../../painters/three/ThreePainter';
-import type { Director } from './Director';
+import type { StageController } from './StageController';
 
 const GL = { antialias: false, depth: false, stencil: false, sortObjects: false };
 /** Picking is done in the figure, so the canvas takes no pointer events. */
 const NO_EVENTS: CanvasProps['events'] = () => ({ enabled: false, priority: 0 });
 const UNTOUCHABLE = { pointerEvents: 'none' } as const;
 
-function Painting({ director, onLost }: { director: Director; onLost: () => void }) {
+function Painting({ controller, onLost }: { controller: StageController; onLost: () => void }) {
   const [painter] = useState(() => new ThreePainter());
   const invalidate = useThree((state) => state.invalidate);
   const canvas = useThree((state) => state.gl.domElement);
 
   useEffect(() => () => painter.release(), [painter]);
-  useEffect(() => director.attach(() => invalidate()), [director, invalidate]);
+  useEffect(() => controller.attach(() => invalidate()), [controller, invalidate]);
   useEffect(() => {
     // A phone may drop the picture while the app is in the background.
     const waking = AppState.addEventListener('change', (state) => state === 'active' && invalidate());
@@ -28,15 +28,21 @@ function Painting({ director, onLost }: { director: Director; onLost: () => void
   }, [canvas, invalidate, onLost]);
 
   useFrame(({ viewport }, seconds) => {
-    const drawing = director.frame(seconds);
+    const drawing = controller.frame(seconds);
     painter.group.visible = drawing !== null;
     if (drawing) painter.paint(drawing, viewport.dpr);
   });
   return <primitive object={painter.group} />;
 }
 
-/** The GL canvas of a stage. It draws only when the director asks, and starts afresh if its context is lost. */
-export const GlCanvas = memo(function GlCanvas({ director, background }: { director: Director; background: string }) {
+/** The GL canvas of a stage. It draws only when the controller asks, and starts afresh if its context is lost. */
+export const GlCanvas = memo(function GlCanvas({
+  controller,
+  background,
+}: {
+  controller: StageController;
+  background: string;
+}) {
   const [generation, setGeneration] = useState(0);
   const restart = useCallback(() => setGeneration((count) => count + 1), []);
   return (
@@ -52,7 +58,7 @@ export const GlCanvas = memo(function GlCanvas({ director, background }: { direc
         style={UNTOUCHABLE}
       >
         <primitive object={channelsOf(background)} attach="background" />
-        <Painting director={director} onLost={restart} />
+        <Painting controller={controller} onLost={restart} />
       </Canvas>
     </View>
   );

@@ -2,8 +2,8 @@ import { useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, useSt
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { colors } from '../../theme/theme';
-import { Director } from './Director';
 import { GlCanvas } from './GlCanvas';
+import { StageController } from './StageController';
 import { stageGesture } from './stageGesture';
 import type { StageHandle, StageSettings } from './types';
 import { useDescription } from './useDescription';
@@ -22,15 +22,15 @@ interface Props extends StageSettings {
 
 /** The live figure, which fills its parent and is turned, zoomed and tapped. */
 export function Stage({ name, background = colors.paper, locked = false, ref, ...settings }: Props) {
-  const [director] = useState(() => new Director(settings));
+  const [controller] = useState(() => new StageController(settings));
   const { playhead } = settings;
-  useLayoutEffect(() => director.update(settings));
-  useEffect(() => playhead?.subscribe(() => director.timeChanged()), [director, playhead]);
-  useImperativeHandle(ref, () => director, [director]);
+  useLayoutEffect(() => controller.update(settings));
+  useEffect(() => playhead?.subscribe(() => controller.timeChanged()), [controller, playhead]);
+  useImperativeHandle(ref, () => controller, [controller]);
 
-  const gesture = useMemo(() => stageGesture(director, !locked), [director, locked]);
+  const gesture = useMemo(() => stageGesture(controller, !locked), [controller, locked]);
   const surface = useRef<View>(null);
-  useMouse(surface, director, !locked);
+  useMouse(surface, controller, !locked);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -41,10 +41,10 @@ export function Stage({ name, background = colors.paper, locked = false, ref, ..
         role="img"
         aria-label={useDescription(name, settings)}
         collapsable={false}
-        onLayout={({ nativeEvent: { layout } }) => director.resize({ width: layout.width, height: layout.height })}
+        onLayout={({ nativeEvent: { layout } }) => controller.resize({ width: layout.width, height: layout.height })}
         style={[styles.stage, { backgroundColor: background }]}
       >
-        <GlCanvas director={director} background={background} />
+        <GlCanvas controller={controller} background={background} />
       </View>
     </GestureDetector>
   );

@@ -1,5 +1,5 @@
 import { Gesture } from 'react-native-gesture-handler';
-import type { Director } from './Director';
+import type { StageController } from './StageController';
 
 /** A finger that moves less than this, in points, taps. */
 const TAP_SLOP = 6;
@@ -7,7 +7,7 @@ const TAP_SLOP = 6;
 const PAUSE = 100;
 
 /** One finger taps or turns, and two pinch and pan. Callbacks run on the JavaScript thread, where the figure is. */
-export function stageGesture(director: Director, enabled: boolean) {
+export function stageGesture(controller: StageController, enabled: boolean) {
   let last = { x: 0, y: 0, numberOfPointers: 1 };
   let lastMoved = 0;
   let manyFingers = false;
@@ -21,9 +21,9 @@ export function stageGesture(director: Director, enabled: boolean) {
     .onBegin(({ x, y }) => {
       last = { x, y, numberOfPointers: 1 };
       manyFingers = false;
-      director.rest();
+      controller.rest();
     })
-    .onStart(({ numberOfPointers }) => director.begin(numberOfPointers === 1 ? last : undefined))
+    .onStart(({ numberOfPointers }) => controller.begin(numberOfPointers === 1 ? last : undefined))
     .onUpdate((event) => {
       const dx = event.x - last.x;
       const dy = event.y - last.y;
@@ -32,12 +32,12 @@ export function stageGesture(director: Director, enabled: boolean) {
       last = event;
       if (dx !== 0 || dy !== 0) lastMoved = Date.now();
       manyFingers ||= event.numberOfPointers > 1;
-      if (steady && event.numberOfPointers > 1) director.zoom(event, 1, dx, dy);
-      else if (steady && !manyFingers) director.turn(event, dx, dy);
+      if (steady && event.numberOfPointers > 1) controller.zoom(event, 1, dx, dy);
+      else if (steady && !manyFingers) controller.turn(event, dx, dy);
     })
     .onEnd(({ velocityX, velocityY }, finished) => {
       const flung = finished && !manyFingers && Date.now() - lastMoved < PAUSE;
-      director.end(flung ? velocityX : 0, flung ? velocityY : 0);
+      controller.end(flung ? velocityX : 0, flung ? velocityY : 0);
     });
 
   const pinch = Gesture.Pinch()
@@ -45,19 +45,19 @@ export function stageGesture(director: Director, enabled: boolean) {
     .runOnJS(true)
     .onStart(() => {
       manyFingers = true;
-      director.begin();
+      controller.begin();
     })
     .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
-      if (numberOfPointers > 1 && scaleChange > 0) director.zoom({ x: focalX, y: focalY }, scaleChange);
+      if (numberOfPointers > 1 && scaleChange > 0) controller.zoom({ x: focalX, y: focalY }, scaleChange);
     })
-    .onEnd(() => director.end());
+    .onEnd(() => controller.end());
 
   const tap = Gesture.Tap()
     .enabled(enabled)
     .runOnJS(true)
     .maxDistance(TAP_SLOP)
     .maxDuration(1000)
-    .onEnd((event, finished) => finished && director.tap(event));
+    .onEnd((event, finished) => finished && controller.tap(event));
 
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
 }

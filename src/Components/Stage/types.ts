@@ -1,9 +1,9 @@
-import type { Camera } from '../../figure/camera';
-import type { Drawing, FigureStyle } from '../../figure/drawing';
-import type { LabelMemory } from '../../figure/labels/LabelMemory';
-import type { ScreenPoint, View } from '../../figure/View';
-import type { Show } from '../../geometry/figure/types';
-import type { Playhead } from '../Playhead';
+import type { Camera } from '../../drawing/camera';
+import type { Drawing, FigureStyle } from '../../drawing/drawing';
+import type { LabelMemory } from '../../drawing/labels/LabelMemory';
+import type { ScreenPoint, View } from '../../drawing/View';
+import type { FigureAnimation } from '../../figure/types';
+import type { Playhead } from '../PlayerBar/Playhead';
 
 /** A finger that moves something in the figure instead of turning it. */
 export interface Drag {
@@ -12,7 +12,7 @@ export interface Drag {
 }
 
 export interface StageSettings {
-  show: Show;
+  animation: FigureAnimation;
   /** Null is the textbook's view. */
   camera: Camera | null;
   /** Called when the camera comes to rest, never while it moves. */
@@ -29,7 +29,7 @@ export interface StageHandle {
   /** What is on screen, or null before the stage has a size. */
   drawing(): Drawing | null;
   /** Shows another figure without rendering anything, until null or a new `show` is given. */
-  preview(show: Show | null): void;
+  preview(animation: FigureAnimation | null): void;
   /** A copy of the labels' places, for drawing the same picture elsewhere. */
   labels(): LabelMemory;
   reset(): void;

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { drawShow } from '../../figure/drawFigure';
+import { drawAnimation } from '../../drawing/drawFigure';
 import { points } from '../../notation/expr';
 import { plainText } from '../../notation/plainText';
 import type { StageSettings } from './types';
@@ -8,11 +8,11 @@ import type { StageSettings } from './types';
 const NOMINAL_SIZE = { width: 400, height: 400 };
 
 /** What a screen reader says of the figure at rest: what it is, and which of its edges and rims are hidden. */
-export function useDescription(name: string, { show, camera, playhead, style }: StageSettings): string {
+export function useDescription(name: string, { animation, camera, playhead, style }: StageSettings): string {
   const { t } = useTranslation();
-  const time = show.motion ? (playhead?.value ?? 0) : 0;
+  const time = animation.motion ? (playhead?.value ?? 0) : 0;
   return useMemo(() => {
-    const { hiddenNames } = drawShow(show, camera, time, NOMINAL_SIZE, { ...style, showLabels: false });
+    const { hiddenNames } = drawAnimation(animation, camera, time, NOMINAL_SIZE, { ...style, showLabels: false });
     const written = (ends: readonly string[]) => plainText(points(...ends), style.labelStyle);
     const listed = (length: number) =>
       [...new Set(hiddenNames.filter((ends) => ends.length === length).map(written))]
@@ -22,5 +22,5 @@ export function useDescription(name: string, { show, camera, playhead, style }: 
     const how = t(`figure.drawn.${style.hiddenStyle}`);
     if (edges) return t('figure.withHiddenEdges', { name, edges, how });
     return circles ? t('figure.withHiddenArcs', { name, circles, how }) : t('figure.plain', { name });
-  }, [name, show, camera, time, style, t]);
+  }, [name, animation, camera, time, style, t]);
 }

@@ -1,6 +1,10 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
-import type { Director } from './Director';
+import type { StageController } from './StageController';
 
 /** A phone zooms and pans with two fingers. The web twin adds the wheel and the right button. */
-export const useMouse: (target: RefObject<View | null>, director: Director, enabled: boolean) => void = () => {};
+export const useMouse: (
+  target: RefObject<View | null>,
+  controller: StageController,
+  enabled: boolean,
+) => void = () => {};

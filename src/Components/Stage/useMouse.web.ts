@@ -7,7 +7,7 @@ const PIXELS_PER_LINE = 30;
 const WHEEL_REST = 150;
 
 /** The wheel zooms, and a drag with the right or middle button pans. */
-export const useMouse: typeof native = (target, director, enabled) =>
+export const useMouse: typeof native = (target, controller, enabled) =>
   useEffect(() => {
     if (!enabled) return;
     const element = target.current as unknown as HTMLElement;
@@ -18,24 +18,24 @@ export const useMouse: typeof native = (target, director, enabled) =>
     function zoom(event: WheelEvent): void {
       event.preventDefault();
       const pixels = event.deltaY * (event.deltaMode === WheelEvent.DOM_DELTA_PIXEL ? 1 : PIXELS_PER_LINE);
-      director.begin();
-      director.zoom({ x: event.offsetX, y: event.offsetY }, Math.exp(-pixels * ZOOM_PER_PIXEL));
+      controller.begin();
+      controller.zoom({ x: event.offsetX, y: event.offsetY }, Math.exp(-pixels * ZOOM_PER_PIXEL));
       clearTimeout(resting);
-      resting = setTimeout(() => director.end(), WHEEL_REST);
+      resting = setTimeout(() => controller.end(), WHEEL_REST);
     }
 
     function pan({ button, clientX, clientY }: MouseEvent): void {
       if (button === 0) return;
       let last = { x: clientX, y: clientY };
       const move = (event: MouseEvent) => {
-        director.zoom(last, 1, event.clientX - last.x, event.clientY - last.y);
+        controller.zoom(last, 1, event.clientX - last.x, event.clientY - last.y);
         last = { x: event.clientX, y: event.clientY };
       };
       const end = () => {
         window.removeEventListener('mousemove', move);
-        director.end();
+        controller.end();
       };
-      director.begin();
+      controller.begin();
       window.addEventListener('mousemove', move, { signal });
       window.addEventListener('mouseup', end, { signal, once: true });
     }
@@ -46,4 +46,4 @@ export const useMouse: typeof native = (target, director, enabled) =>
       listening.abort();
       clearTimeout(resting);
     };
-  }, [target, director, enabled]);
+  }, [target, controller, enabled]);

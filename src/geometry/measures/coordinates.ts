@@ -1,11 +1,11 @@
 import type { Exact } from '../../exact/Exact';
+import { minBy } from '../../figure/minBy';
 import type { Expr } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { phrase, type Phrase } from '../../notation/phrase';
 import { plainText } from '../../notation/plainText';
-import { cheapest } from '../cheapest';
 import { ExactVector } from '../ExactVector';
-import type { Sketch } from './Sketch';
+import type { Construction } from './Construction';
 import { direction, type Line, type Point } from './space';
 import { lengthIs, lengthOf, listOf, names } from './wording';
 
@@ -20,15 +20,15 @@ function simplest(vector: ExactVector): ExactVector {
     for (const axis of ['x', 'y', 'z'] as const) scaled = scaled.scale(scaled[axis].terms[0]?.d ?? 1n);
     return scaled;
   });
-  return cheapest(multiples, (multiple) => plainText(tuple(multiple)).length);
+  return minBy(multiples, (multiple) => plainText(tuple(multiple)).length);
 }
 
 /** The axes in which the solid's points are given, described by points on them. */
-function axes(sketch: Sketch, located: Expr | Phrase): Phrase {
-  const all = Object.values(sketch.solid.points);
+function axes(construction: Construction, located: Expr | Phrase): Phrase {
+  const all = Object.values(construction.solid.points);
   const onAxis = (axis: 'x' | 'z') => all.filter((at) => at[axis].sign() > 0 && nonzeroParts(at).length === 1);
-  const origin = sketch.point(new ExactVector(0, 0, 0), 'O');
-  const toward = (at: ExactVector) => names(origin, sketch.point(at, 'Q'));
+  const origin = construction.point(new ExactVector(0, 0, 0), 'O');
+  const toward = (at: ExactVector) => names(origin, construction.point(at, 'Q'));
   const [above] = onAxis('z');
   return phrase('measure.axes', {
     origin: names(origin),
@@ -44,15 +44,20 @@ function axes(sketch: Sketch, located: Expr | Phrase): Phrase {
  * Gives the length of a segment that is perpendicular to two lines. `across` joins the same two levels as it does.
  * Along an axis the length can be read off the solid; any other is found with a normal vector.
  */
-export function findPerpendicular(sketch: Sketch, perpendicular: Line, lines: [Line, Line], across: Line): void {
+export function findPerpendicular(
+  construction: Construction,
+  perpendicular: Line,
+  lines: [Line, Line],
+  across: Line,
+): void {
   const normal = direction(lines[0]).cross(direction(lines[1]));
   if (nonzeroParts(normal).length === 1) {
-    sketch.say(phrase('measure.fromSizes', { equation: lengthIs(...perpendicular) }));
+    construction.say(phrase('measure.fromSizes', { equation: lengthIs(...perpendicular) }));
     return;
   }
   const used = new Set<Point>([...lines[0], ...lines[1], ...across]);
-  sketch.say(axes(sketch, listOf([...used].map((point) => math`${names(point)}${tuple(point.at)}`))));
-  sketch.say(
+  construction.say(axes(construction, listOf([...used].map((point) => math`${names(point)}${tuple(point.at)}`))));
+  construction.say(
     phrase('measure.normal', {
       first: names(...lines[0]),
       second: names(...lines[1]),

@@ -1,25 +1,25 @@
 import { Exact } from '../../exact/Exact';
+import { minBy } from '../../figure/minBy';
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
 import { exactly, rootOf, shortForm } from '../../notation/quantity';
-import { cheapest } from '../cheapest';
+import type { Construction } from './Construction';
 import { findPerpendicular } from './coordinates';
 import { dropOnLine, farthest, footSentence, meetingPoint } from './feet';
+import { clutterIn, placeOnLine } from './locating';
 import type { Outcome } from './outcome';
-import { clutterIn, placeOnLine } from './placement';
-import type { Sketch } from './Sketch';
 import { footOnLine, nearestTo, relationOf, squaredLength, type Line, type Point } from './space';
 import { lengthIs, names } from './wording';
 
-function commonPerpendicular(sketch: Sketch, first: Line, second: Line): Line {
-  const from = sketch.point(nearestTo(first, second), 'M');
-  const to = sketch.point(nearestTo(second, first), 'N');
+function commonPerpendicular(construction: Construction, first: Line, second: Line): Line {
+  const from = construction.point(nearestTo(first, second), 'M');
+  const to = construction.point(nearestTo(second, first), 'N');
   const segment = names(from, to);
-  sketch.join('helper', ...first, from);
-  sketch.join('helper', ...second, to);
-  sketch.markRightAngle(to, from, farthest(first, from));
-  sketch.markRightAngle(from, to, farthest(second, to));
-  sketch.say(
+  construction.join('helper', ...first, from);
+  construction.join('helper', ...second, to);
+  construction.markRightAngle(to, from, farthest(first, from));
+  construction.markRightAngle(from, to, farthest(second, to));
+  construction.say(
     phrase('measure.commonPerpendicular', {
       segment,
       toFirst: math`${segment} ⊥ ${names(...first)}`,
@@ -27,42 +27,46 @@ function commonPerpendicular(sketch: Sketch, first: Line, second: Line): Line {
       from: names(from),
       to: names(to),
     }),
-    placeOnLine(sketch, from, first),
-    placeOnLine(sketch, to, second),
+    placeOnLine(construction, from, first),
+    placeOnLine(construction, to, second),
   );
-  findPerpendicular(sketch, [from, to], [first, second], [first[0], second[0]]);
+  findPerpendicular(construction, [from, to], [first, second], [first[0], second[0]]);
   return [from, to];
 }
 
-function betweenParallels(sketch: Sketch, first: Line, second: Line): Line {
-  const clutter = clutterIn(sketch);
+function betweenParallels(construction: Construction, first: Line, second: Line): Line {
+  const clutter = clutterIn(construction);
   const options = [
     ...first.map((point) => ({ point, line: second })),
     ...second.map((point) => ({ point, line: first })),
   ];
-  const { point, line } = cheapest(options, (option) => clutter(footOnLine(option.line, option.point.at).toVector3()));
-  const foot = dropOnLine(sketch, point, line, 'H');
-  sketch.say(phrase('measure.parallelsKeepDistance'), footSentence(point, line, foot), placeOnLine(sketch, foot, line));
-  sketch.say(phrase('measure.fromSizes', { equation: lengthIs(point, foot) }));
+  const { point, line } = minBy(options, (option) => clutter(footOnLine(option.line, option.point.at).toVector3()));
+  const foot = dropOnLine(construction, point, line, 'H');
+  construction.say(
+    phrase('measure.parallelsKeepDistance'),
+    footSentence(point, line, foot),
+    placeOnLine(construction, foot, line),
+  );
+  construction.say(phrase('measure.fromSizes', { equation: lengthIs(point, foot) }));
   return [point, foot];
 }
 
-export function lineLineDistance(sketch: Sketch, [a, b, c, d]: readonly Point[]): Outcome {
+export function lineLineDistance(construction: Construction, [a, b, c, d]: readonly Point[]): Outcome {
   const first: Line = [a, b];
   const second: Line = [c, d];
   const lines = { first: names(a, b), second: names(c, d) };
   const relation = relationOf(first, second);
   const outcome = { headline: phrase('measure.lineLineDistanceOf', lines), note: phrase(`measure.${relation}`, lines) };
-  sketch.join('helper', a, b);
-  sketch.join('helper', c, d);
+  construction.join('helper', a, b);
+  construction.join('helper', c, d);
   if (relation === 'intersecting' || relation === 'coincident') {
-    if (relation === 'intersecting') meetingPoint(sketch, first, second);
-    sketch.say(phrase('measure.sharedPoint', { equation: math`d = 0` }));
+    if (relation === 'intersecting') meetingPoint(construction, first, second);
+    construction.say(phrase('measure.sharedPoint', { equation: math`d = 0` }));
     return { ...outcome, relation, distance: exactly(Exact.ZERO) };
   }
-  const segment = (relation === 'skew' ? commonPerpendicular : betweenParallels)(sketch, first, second);
+  const segment = (relation === 'skew' ? commonPerpendicular : betweenParallels)(construction, first, second);
   const distance = rootOf(squaredLength(...segment));
-  sketch.markDistance(...segment);
-  sketch.say(phrase('measure.soDistance', { equation: math`d = ${names(...segment)} = ${shortForm(distance)}` }));
+  construction.markDistance(...segment);
+  construction.say(phrase('measure.soDistance', { equation: math`d = ${names(...segment)} = ${shortForm(distance)}` }));
   return { ...outcome, relation, distance };
 }

@@ -1,6 +1,7 @@
 import { phrase, type Phrase } from '../../notation/phrase';
 import { definitionsOf, namePoints, type Letters, type PointRef } from '../points';
 import type { Solid } from '../solids/registry';
+import { Construction } from './Construction';
 import { dihedralAngle } from './dihedralAngle';
 import { PICKS, type MeasureKind } from './kinds';
 import { lineLineAngle } from './lineLineAngle';
@@ -9,7 +10,6 @@ import { linePlaneAngle } from './linePlaneAngle';
 import type { Outcome } from './outcome';
 import { drawHalfPlane } from './planes';
 import { pointPlaneDistance } from './pointPlaneDistance';
-import { Sketch } from './Sketch';
 import { normalOf, type Point } from './space';
 import { names } from './wording';
 
@@ -22,7 +22,7 @@ export interface Refusal {
 
 /** Without an outcome or a refusal, the measure waits for more picks. */
 export interface Measurement {
-  sketch: Sketch;
+  construction: Construction;
   outcome?: Outcome;
   refusal?: Refusal;
 }
@@ -47,15 +47,16 @@ export function measure(
   if (picks.length > prompts.length) throw new RangeError(`${kind} takes ${prompts.length} points`);
   const named = namePoints(solid, [...picks, ...Object.keys(letters)], letters);
   const picked = named.slice(0, picks.length);
-  const sketch = new Sketch(solid, named);
+  const construction = new Construction(solid, named);
   const [definition, ...definitions] = definitionsOf(named);
-  if (definition) sketch.say(definition, ...definitions);
+  if (definition) construction.say(definition, ...definitions);
   const given = groups.map((group) => group.flatMap((index) => picked[index] ?? []));
   const refusal = given.map(refusalOf).find(Boolean);
-  if (!refusal && picks.length === prompts.length) return { sketch, outcome: MEASURES[kind](sketch, picked) };
+  if (!refusal && picks.length === prompts.length)
+    return { construction, outcome: MEASURES[kind](construction, picked) };
   for (const [a, b, c] of given.filter((group) => group.length > 1 && !refusalOf(group))) {
-    if (c) drawHalfPlane(sketch, [b, c, a]);
-    else sketch.join('helper', a, b);
+    if (c) drawHalfPlane(construction, [b, c, a]);
+    else construction.join('helper', a, b);
   }
-  return { sketch, refusal };
+  return { construction, refusal };
 }

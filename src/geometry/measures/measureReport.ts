@@ -22,9 +22,9 @@ function findingsOf({ angle, planesAngle, distance }: Outcome): Finding[] {
   );
 }
 
-export function measureReport({ sketch, outcome, refusal }: Measurement): Report {
-  if (!outcome) return { headline: refusal?.reason, findings: [], notes: sketch.steps };
+export function measureReport({ construction, outcome, refusal }: Measurement): Report {
+  if (!outcome) return { headline: refusal?.reason, findings: [], notes: construction.steps };
   const notes: Phrase[] = outcome.note ? [outcome.note] : [];
   if (outcome.angle?.tan === null) notes.push(phrase('measure.noTangent'));
-  return { headline: outcome.headline, findings: findingsOf(outcome), notes, steps: sketch.steps };
+  return { headline: outcome.headline, findings: findingsOf(outcome), notes, steps: construction.steps };
 }

@@ -1,6 +1,6 @@
 import { Box2, ShapeUtils, Vector2, type Vector3 } from 'three';
-import { film, sides } from '../figure/parts';
-import type { Sketch } from './Sketch';
+import { translucentPolygon, sides } from '../../figure/parts';
+import type { Construction } from './Construction';
 import { direction, normalOf, type Plane, type Point } from './space';
 
 /** An extended plane reaches past its points by this share of its size. */
@@ -37,7 +37,7 @@ function hullOf(points: readonly Vector2[]): Vector2[] {
 }
 
 /** The plane's own points, and the solid's lettered points that lie in it: plane ABC of a cube is the whole face. */
-function pointsIn({ solid }: Sketch, plane: Plane): Point[] {
+function pointsIn({ solid }: Construction, plane: Plane): Point[] {
   const normal = normalOf(plane);
   const level = plane[0].at.dot(normal);
   const lettered = solid.lettered.map((name) => ({ name, at: solid.points[name] }));
@@ -45,23 +45,26 @@ function pointsIn({ solid }: Sketch, plane: Plane): Point[] {
 }
 
 /** Draws a plane. If it does not hold the given points of it, it is extended to a rectangle that does. */
-export function drawPlane(sketch: Sketch, plane: Plane, held: readonly Point[] = []): void {
+export function drawPlane(construction: Construction, plane: Plane, held: readonly Point[] = []): void {
   const { flatten, lift } = chartOf(plane);
-  const own = hullOf(pointsIn(sketch, plane).map(flatten));
+  const own = hullOf(pointsIn(construction, plane).map(flatten));
   const all = [...own, ...held.map(flatten)];
-  sketch.draw({ surfaces: [film(own.map(lift), 'helperFilm')], lines: sides(own.map(lift), 'helper') });
+  construction.draw({
+    surfaces: [translucentPolygon(own.map(lift), 'helperTint')],
+    lines: sides(own.map(lift), 'helper'),
+  });
   if (ShapeUtils.area(hullOf(all)) <= ShapeUtils.area(own) * (1 + 1e-9)) return;
   const box = new Box2().setFromPoints(all);
   const { min, max } = box.expandByVector(box.getSize(new Vector2()).multiplyScalar(MARGIN));
   const sheet = [min, new Vector2(max.x, min.y), max, new Vector2(min.x, max.y)].map(lift);
-  sketch.draw({ surfaces: [film(sheet, 'helperFilm')], lines: sides(sheet, 'fold') });
+  construction.draw({ surfaces: [translucentPolygon(sheet, 'helperTint')], lines: sides(sheet, 'fold') });
 }
 
 /** Draws the half-plane that runs from the edge through the third point, large enough for the given points of it. */
-export function drawHalfPlane(sketch: Sketch, half: Plane, held: readonly Point[] = []): void {
+export function drawHalfPlane(construction: Construction, half: Plane, held: readonly Point[] = []): void {
   const { flatten, lift } = chartOf(half);
   const least = -1e-9 * flatten(half[2]).y;
-  const flat = [...pointsIn(sketch, half), ...held].map(flatten);
+  const flat = [...pointsIn(construction, half), ...held].map(flatten);
   const corners = hullOf([...half.map(flatten), ...flat.filter(({ y }) => y >= least)]).map(lift);
-  sketch.draw({ surfaces: [film(corners, 'helperFilm')], lines: sides(corners, 'helper') });
+  construction.draw({ surfaces: [translucentPolygon(corners, 'helperTint')], lines: sides(corners, 'helper') });
 }

@@ -2,7 +2,7 @@ import { math } from '../../notation/math';
 import { phrase, type Phrase } from '../../notation/phrase';
 import { shortForm } from '../../notation/quantity';
 import type { Angle } from './angle';
-import type { Sketch } from './Sketch';
+import type { Construction } from './Construction';
 import { squaredLength, type Point } from './space';
 import { lengthIs, listOf, names } from './wording';
 
@@ -34,13 +34,19 @@ function reasoning(first: Point, corner: Point, last: Point, { cos }: Angle): Ph
 }
 
 /** Closes the triangle on an angle, and works that angle out from the three sides. */
-export function solveTriangle(sketch: Sketch, first: Point, corner: Point, last: Point, angle: Angle): void {
-  sketch.join('helper', first, last);
-  sketch.say(
+export function solveTriangle(
+  construction: Construction,
+  first: Point,
+  corner: Point,
+  last: Point,
+  angle: Angle,
+): void {
+  construction.join('helper', first, last);
+  construction.say(
     phrase('measure.sides', {
       triangle: names(first, corner, last),
       sides: listOf([lengthIs(corner, first), lengthIs(corner, last), lengthIs(first, last)]),
     }),
   );
-  sketch.say(reasoning(first, corner, last, angle));
+  construction.say(reasoning(first, corner, last, angle));
 }

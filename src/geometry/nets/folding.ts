@@ -1,5 +1,5 @@
 import { Vector3 } from 'three';
-import { cheapest } from '../cheapest';
+import { minBy } from '../../figure/minBy';
 import { areNeighbours, type Cells } from './cells';
 
 /** The six sides of the cube by their outward directions. Sides 2k and 2k+1 are opposite. */
@@ -78,7 +78,7 @@ function awkwardness(landings: Landing[]): number {
 /** Folds a shape of one square or more. Where four squares meet at a point, one seam between them is cut. */
 export function fold(cells: Cells): Folding {
   const fromEachSquare = cells.map((_, root) => wrapFrom(cells, root));
-  const landings = cheapest(fromEachSquare, awkwardness);
+  const landings = minBy(fromEachSquare, awkwardness);
   return { landings, missing: [...SIDES.keys()].filter((side) => landings.every((landed) => landed.side !== side)) };
 }
 

@@ -1,9 +1,9 @@
 import { Triangle, Vector3 } from 'three';
+import { frameAround, joinParts, overlay, viewFrom } from '../../figure/compose';
+import { lengthLabel, nameLabel, segment, sides } from '../../figure/parts';
+import type { Figure, Line, Panel, FigureAnimation } from '../../figure/types';
 import { exactExpr } from '../../notation/exactExpr';
 import { briefForm, rootOf } from '../../notation/quantity';
-import { frameAround, joinParts, overlay, viewFrom } from '../figure/compose';
-import { lengthLabel, nameLabel, segment, sides } from '../figure/parts';
-import type { Figure, Line, Panel, Show } from '../figure/types';
 import type { Solid } from '../solids/registry';
 import { solidFigure } from '../solids/solidFigure';
 import type { Polyhedron } from '../solids/types';
@@ -81,7 +81,12 @@ function straightening(solid: Solid, { faces }: Polyhedron, route: BoxRoute): Un
 }
 
 /** Every shortest route drawn on the box, the first of which then opens out straight. */
-export function routesShow(solid: Solid, shape: Polyhedron, ends: Ends<string>, routes: readonly BoxRoute[]): Show {
+export function routesAnimation(
+  solid: Solid,
+  shape: Polyhedron,
+  ends: Ends<string>,
+  routes: readonly BoxRoute[],
+): FigureAnimation {
   const shortest = routes.filter((route) => route.shortest);
   const lines = shortest.flatMap((route) => legs(wayOf(solid, route)));
   return opening(markedBox(solid, ends, lines), solid.kind.pose, SECONDS, () =>

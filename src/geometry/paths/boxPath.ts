@@ -1,13 +1,13 @@
 import { Exact } from '../../exact/Exact';
+import { still } from '../../figure/compose';
+import { segment } from '../../figure/parts';
 import { points, type Expr } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { phrase, type Phrase } from '../../notation/phrase';
 import { rootOf, shortForm } from '../../notation/quantity';
-import { still } from '../figure/compose';
-import { segment } from '../figure/parts';
 import type { Solid } from '../solids/registry';
 import type { Polyhedron } from '../solids/types';
-import { markedBox, routesShow } from './boxFigures';
+import { markedBox, routesAnimation } from './boxFigures';
 import { boxRoutes, faceOf, stepsBetween, type BoxRoute } from './boxRoutes';
 import type { Ends, ShortestPath } from './types';
 import { equalities, rootForms } from './working';
@@ -40,7 +40,7 @@ function straightPath(solid: Solid, ends: Ends<string>, name: Expr, legs: Exact[
     name,
     routes: [],
     steps: apart ? [phrase(legs.length === 2 ? 'path.steps.diagonal' : 'path.steps.edge', values)] : [],
-    show: still(markedBox(solid, ends, apart ? [segment(from, to, 'accent')] : []), solid.kind.pose),
+    animation: still(markedBox(solid, ends, apart ? [segment(from, to, 'accent')] : []), solid.kind.pose),
   };
 }
 
@@ -61,6 +61,6 @@ export function boxPath(solid: Solid, shape: Polyhedron, ends: Ends<string>): Bo
       ...routes.map((route) => routeStep(name, route)),
       phrase(`path.steps.${verdict}`, { length: shortForm(length) }),
     ],
-    show: routesShow(solid, shape, ends, routes),
+    animation: routesAnimation(solid, shape, ends, routes),
   };
 }

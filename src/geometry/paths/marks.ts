@@ -1,6 +1,6 @@
 import type { Vector3 } from 'three';
+import type { Parts } from '../../figure/types';
 import { points } from '../../notation/expr';
-import type { Parts } from '../figure/types';
 
 /** Returns the dots and letters of a path's ends, for wherever they are. The letters are typeset only once. */
 export function endMarks(names: readonly string[]): (places: readonly Vector3[]) => Pick<Parts, 'dots' | 'labels'> {

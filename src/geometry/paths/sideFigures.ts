@@ -1,8 +1,8 @@
 import { MathUtils, Vector2 } from 'three';
+import { joinParts, overlay } from '../../figure/compose';
+import { curve, lengthLabel, rightAngleMark, segment } from '../../figure/parts';
+import type { Parts, FigureAnimation } from '../../figure/types';
 import { briefForm, type Quantity } from '../../notation/quantity';
-import { joinParts, overlay } from '../figure/compose';
-import { curve, lengthLabel, rightAngleMark, segment } from '../figure/parts';
-import type { Parts, Show } from '../figure/types';
 import type { Solid } from '../solids/registry';
 import { solidFigure } from '../solids/solidFigure';
 import type { BentSide } from '../unfolding/bending';
@@ -51,7 +51,7 @@ function triangle(shape: RoundShape, flat: BentSide, start: Place, finish: Place
 }
 
 /** The path on the solid, which straightens as the side unrolls. The side is cut opposite the path's middle. */
-export function sideShow(solid: Solid, shape: RoundShape, course: Course): Show {
+export function sideAnimation(solid: Solid, shape: RoundShape, course: Course): FigureAnimation {
   const net = roundNet(shape, MathUtils.degToRad(course.middle), []);
   const place = straightLine(shape, course);
   const marks = endMarks(course.names);

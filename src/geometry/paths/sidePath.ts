@@ -1,14 +1,14 @@
 import { Exact } from '../../exact/Exact';
-import { parseSize } from '../../exact/parseSize';
 import { points, type Expr } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
 import { closedForm, exactly, inDegrees, rootOf, shortForm } from '../../notation/quantity';
+import { parseSize } from '../../reading/parseSize';
 import { hypotenuse } from '../solids/measures';
 import type { Solid } from '../solids/registry';
 import type { RoundShape } from '../unfolding/roundNet';
 import { exactCosine } from './cosine';
-import { sideShow } from './sideFigures';
+import { sideAnimation } from './sideFigures';
 import { isApex, shareOf, turnBetween } from './sidePoints';
 import type { Ends, ShortestPath, SidePoint } from './types';
 import { equalities } from './working';
@@ -92,5 +92,5 @@ export function sidePath(solid: Solid, shape: RoundShape, ends: Ends<SidePoint>)
   const { length, steps } = (shape.kind === 'cone' ? onCone : onCylinder)(shape, shares, exactTurn, names);
   const middle = (isApex(shape, ends.from) ? ends.to : ends.from).angleDeg + turn / 2;
   const course = { middle, turn, shares: shares.map((share) => share.toNumber()), names, length };
-  return { length, steps, name: points(...names), show: sideShow(solid, shape, course) };
+  return { length, steps, name: points(...names), animation: sideAnimation(solid, shape, course) };
 }

@@ -1,7 +1,7 @@
 import { MathUtils, type Vector3 } from 'three';
 import type { Exact } from '../../exact/Exact';
-import { parseSize } from '../../exact/parseSize';
-import { cheapest } from '../cheapest';
+import { minBy } from '../../figure/minBy';
+import { parseSize } from '../../reading/parseSize';
 import type { RoundShape } from '../unfolding/roundNet';
 import type { Ends, SidePoint } from './types';
 
@@ -57,6 +57,6 @@ export function sidePointAt(shape: RoundShape, through: Vector3, towardEye: Vect
   const gap = (t: string) => Math.abs(parseSize(t).toNumber() - hit.z / h);
   return {
     angleDeg: wrapped(Math.round(MathUtils.radToDeg(Math.atan2(hit.y, hit.x)) / ANGLE_STEP) * ANGLE_STEP),
-    t: cheapest(HEIGHTS, gap),
+    t: minBy(HEIGHTS, gap),
   };
 }

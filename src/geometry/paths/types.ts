@@ -1,7 +1,7 @@
+import type { FigureAnimation } from '../../figure/types';
 import type { Expr } from '../../notation/expr';
 import type { Phrase } from '../../notation/phrase';
 import type { Quantity } from '../../notation/quantity';
-import type { Show } from '../figure/types';
 
 /** A place on the side of a cylinder or cone. */
 export interface SidePoint {
@@ -21,5 +21,5 @@ export interface ShortestPath {
   /** The names of its ends, side by side. */
   name: Expr;
   steps: Phrase[];
-  show: Show;
+  animation: FigureAnimation;
 }

@@ -2,7 +2,7 @@ import { Exact } from '../../exact/Exact';
 import { ExactVector } from '../ExactVector';
 import type { Polyhedron, Shape } from '../solids/types';
 import type { ExactPlane, ExactSizes } from './exactPolygon';
-import type { Placement } from './placement';
+import type { PlaneSetting } from './planeSetting';
 
 type Round = Exclude<Shape, Polyhedron>;
 
@@ -42,7 +42,7 @@ export function exactRound(shape: Round, { normal, offset }: ExactPlane): ExactS
  * An exact plane whose section is congruent to that of a placed plane. There is one where the position is a whole
  * number and the plane is level or upright, or cuts a sphere.
  */
-export function congruentPlane(shape: Round, { position, tilt }: Placement): ExactPlane | null {
+export function congruentPlane(shape: Round, { position, tilt }: PlaneSetting): ExactPlane | null {
   if (!Number.isInteger(position)) return null;
   const share = Exact.ratio(position, 100);
   const within = (radius: Exact) => radius.mul(share.mul(2).sub(1));

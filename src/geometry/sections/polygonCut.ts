@@ -1,5 +1,5 @@
 import { Vector3 } from 'three';
-import { sides } from '../figure/parts';
+import { sides } from '../../figure/parts';
 import type { Polyhedron } from '../solids/types';
 import type { CuttingPlane } from './CuttingPlane';
 import { polygonShape, type Chord } from './polygonShape';

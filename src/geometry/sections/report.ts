@@ -5,7 +5,7 @@ import { phrase, type Finding, type Phrase, type Report } from '../../notation/p
 import { approximately, exactly, inDegrees, resultOf } from '../../notation/quantity';
 import type { Solid } from '../solids/registry';
 import { cutterOf } from './cutter';
-import type { Control, Placement } from './placement';
+import type { Control, PlaneSetting } from './planeSetting';
 import type { Refusal, Section } from './section';
 import { TOLERANCE, type SectionShape } from './types';
 
@@ -27,7 +27,7 @@ function degrees(value: number): Expr {
 }
 
 /** A control's letter and value: α = 30°. The position is written as a share of the way through the solid. */
-export function readingOf(placement: Placement, control: Control): Expr {
+export function readingOf(placement: PlaneSetting, control: Control): Expr {
   const value = placement[control];
   if (control !== 'position') return math`${CONTROL_LETTERS[control]} ${degrees(value)}`;
   const share = `${Number.isInteger(value) ? '=' : '≈'} ${(value / 100).toFixed(2).replace('-', '−')}`;

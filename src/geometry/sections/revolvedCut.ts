@@ -1,5 +1,5 @@
-import { arc, curve, segment } from '../figure/parts';
-import type { Line } from '../figure/types';
+import { arc, curve, segment } from '../../figure/parts';
+import type { Line } from '../../figure/types';
 import { pointOn, type CuttingPlane } from './CuttingPlane';
 import { polygonCut } from './polygonCut';
 import { TOLERANCE, type ConicShape, type Cut } from './types';

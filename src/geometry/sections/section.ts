@@ -5,7 +5,7 @@ import type { Solid } from '../solids/registry';
 import { cutterOf } from './cutter';
 import { exactPolygon, type ExactPlane, type ExactSizes } from './exactPolygon';
 import { congruentPlane, exactRound } from './exactRound';
-import { placementOf, planeAt, type Placement } from './placement';
+import { settingOf, planeAt, type PlaneSetting } from './planeSetting';
 import { polygonCut } from './polygonCut';
 import type { Cut } from './types';
 
@@ -13,21 +13,21 @@ import type { Cut } from './types';
 export interface Section extends Omit<Cut, 'area' | 'perimeter'> {
   area: Quantity;
   perimeter?: Quantity;
-  placement: Placement;
+  placement: PlaneSetting;
   /** The corners in order, where three points cut a polyhedron. */
   corners?: PointRef[];
 }
 
 export type Refusal = 'collinear' | 'noIntersection';
 
-function measured(cut: Cut, placement: Placement, exact: ExactSizes | null): Section {
+function measured(cut: Cut, placement: PlaneSetting, exact: ExactSizes | null): Section {
   if (exact) return { ...cut, placement, area: exactly(exact.area), perimeter: exactly(exact.perimeter) };
   const perimeter = cut.perimeter === undefined ? undefined : approximately(cut.perimeter);
   return { ...cut, placement, area: approximately(cut.area), perimeter };
 }
 
 /** The section by a plane that the user has moved into place. */
-export function sectionAt({ shape }: Solid, placement: Placement): Section | Refusal {
+export function sectionAt({ shape }: Solid, placement: PlaneSetting): Section | Refusal {
   const cutter = cutterOf(shape);
   const cut = cutter.cut(planeAt(cutter, placement));
   if (!cut) return 'noIntersection';
@@ -36,16 +36,16 @@ export function sectionAt({ shape }: Solid, placement: Placement): Section | Ref
   return measured(cut, placement, plane && exactRound(shape, plane));
 }
 
-function planeThrough(solid: Solid, refs: readonly PointRef[]): (ExactPlane & { placement: Placement }) | null {
+function planeThrough(solid: Solid, refs: readonly PointRef[]): (ExactPlane & { placement: PlaneSetting }) | null {
   const [first, second, third] = refs.map((ref) => locate(solid, ref));
   const normal = second.sub(first).cross(third.sub(first));
   if (normal.isZero()) return null;
-  const placement = placementOf(cutterOf(solid.shape), normal.toVector3(), first.toVector3());
+  const placement = settingOf(cutterOf(solid.shape), normal.toVector3(), first.toVector3());
   return { normal, offset: normal.dot(first), placement };
 }
 
 /** The placement of the plane through three points, or null if they lie on one line. */
-export const placementThrough = (solid: Solid, refs: readonly PointRef[]): Placement | null =>
+export const settingThrough = (solid: Solid, refs: readonly PointRef[]): PlaneSetting | null =>
   planeThrough(solid, refs)?.placement ?? null;
 
 /** Starts at the corner nearest to the first pick, and runs the way that the picks do about their normal. */

@@ -1,6 +1,6 @@
-import { joinParts, overlay } from '../figure/compose';
-import { film, sides } from '../figure/parts';
-import type { Figure, Parts } from '../figure/types';
+import { joinParts, overlay } from '../../figure/compose';
+import { translucentPolygon, sides } from '../../figure/parts';
+import type { Figure, Parts } from '../../figure/types';
 import type { Patch } from './handles';
 import { CONTROL_LETTERS } from './report';
 import type { Cut } from './types';
@@ -16,7 +16,7 @@ const LETTER_SHIFT = 0.03;
 type Drawn = Pick<Cut, 'outline' | 'tiles'>;
 
 export const withSection = (figure: Figure, { outline, tiles }: Drawn): Figure =>
-  overlay(figure, { surfaces: [{ kind: 'film', polygons: tiles, fill: 'accentFilm' }], lines: outline });
+  overlay(figure, { surfaces: [{ kind: 'translucentPolygons', polygons: tiles, fill: 'accentTint' }], lines: outline });
 
 const withParts = (figure: Figure, parts: Partial<Parts>): Figure => ({
   ...joinParts(figure, parts),
@@ -27,7 +27,7 @@ const withParts = (figure: Figure, parts: Partial<Parts>): Figure => ({
 export function withPlane(plain: Figure, { corners }: Patch, cut: Drawn | null): Figure {
   const frame = { ...plain.frame, radius: plain.frame.radius * PLANE_ROOM };
   const figure = { ...(cut ? withSection(plain, cut) : plain), frame };
-  return withParts(figure, { surfaces: [film(corners, 'planeFilm')], lines: sides(corners, 'plane') });
+  return withParts(figure, { surfaces: [translucentPolygon(corners, 'planeTint')], lines: sides(corners, 'plane') });
 }
 
 export function withHandles(figure: Figure, { corners, handles }: Patch): Figure {

@@ -1,6 +1,6 @@
 import type { Vector3 } from 'three';
-import { curve } from '../figure/parts';
-import type { Line } from '../figure/types';
+import { curve } from '../../figure/parts';
+import type { Line } from '../../figure/types';
 import { pointOn, type CuttingPlane } from './CuttingPlane';
 import { integrate } from './integrate';
 import { TOLERANCE, type Cut, type TorusShape } from './types';

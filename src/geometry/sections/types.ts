@@ -1,5 +1,5 @@
 import type { Vector3 } from 'three';
-import type { Line } from '../figure/types';
+import type { Line } from '../../figure/types';
 
 export type PolygonShape =
   | 'equilateralTriangle'

@@ -2,7 +2,7 @@ import type { Exact } from '../../exact/Exact';
 import { triangleMark } from './marks';
 import { baseArea, hypotenuse, surfaceArea, volume } from './measures';
 import { BOX_POSE, prismOn, rectangle } from './polyhedra';
-import type { Measure, SolidKind } from './types';
+import type { Formula, SolidKind } from './types';
 
 type Diagonal = 'spaceDiagonal' | 'baseDiagonal' | 'frontDiagonal' | 'sideDiagonal';
 
@@ -17,7 +17,7 @@ export const cuboid: SolidKind = {
   pose: BOX_POSE,
   body: ({ a, b, c }) => prismOn(rectangle(a, b), c),
   measures: ({ a, b, c }, body) => {
-    const diagonal = (key: Diagonal, squares: string, value: Exact, triangle: [string, string, string]): Measure => ({
+    const diagonal = (key: Diagonal, squares: string, value: Exact, triangle: [string, string, string]): Formula => ({
       key,
       name: `solids.${key}`,
       formula: `d = \\sqrt{${squares}}`,

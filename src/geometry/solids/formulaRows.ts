@@ -4,7 +4,7 @@ import { itemsOf, row, type Expr } from '../../notation/expr';
 import { readMath } from '../../notation/math';
 import { exactly, inDegrees, resultOf } from '../../notation/quantity';
 import { substitute } from '../../notation/substitute';
-import { measuresOf, type Solid } from './registry';
+import { formulasOf, type Solid } from './registry';
 
 /** A measure as the formula card shows it. Each line that follows the symbol starts with its = or ≈. */
 export interface FormulaRow {
@@ -33,7 +33,7 @@ function sidesOf(source: string) {
 
 /** Everything that the formula card says about a solid. */
 export function formulaRows(solid: Pick<Solid, 'type' | 'sizes'>): FormulaRow[] {
-  const measures = measuresOf(solid);
+  const measures = formulasOf(solid);
   return measures.map(({ key, name, formula: source, value, unit }) => {
     const { symbol, formula } = sidesOf(source);
     const quantity = exactly(value);

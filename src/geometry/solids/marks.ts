@@ -1,8 +1,8 @@
 import type { Vector3 } from 'three';
+import { meanOf } from '../../figure/compose';
+import { translucentPolygon, lengthLabel, nameLabel, rightAngleMark, segment } from '../../figure/parts';
+import type { Parts } from '../../figure/types';
 import { readMath } from '../../notation/math';
-import { meanOf } from '../figure/compose';
-import { film, lengthLabel, nameLabel, rightAngleMark, segment } from '../figure/parts';
-import type { Parts } from '../figure/types';
 import type { SizeField, SolidBody } from './types';
 
 const locate = ({ points, guides }: SolidBody, name: string): Vector3 => (points[name] ?? guides?.[name]).toVector3();
@@ -33,7 +33,7 @@ export function triangleMark(
   const inside = meanOf([first, corner, last]);
   const unlettered = corners.filter((name) => !body.lettered.includes(name));
   return {
-    surfaces: [film([first, corner, last], 'accentFilm')],
+    surfaces: [translucentPolygon([first, corner, last], 'accentTint')],
     lines: [
       segment(first, corner, 'helper'),
       segment(corner, last, 'helper'),

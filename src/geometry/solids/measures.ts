@@ -1,7 +1,7 @@
 import type { Exact } from '../../exact/Exact';
-import type { Measure } from './types';
+import type { Formula } from './types';
 
-export const volume = (formula: string, value: Exact): Measure => ({
+export const volume = (formula: string, value: Exact): Formula => ({
   key: 'volume',
   name: 'solids.volume',
   formula: `V = ${formula}`,
@@ -9,8 +9,8 @@ export const volume = (formula: string, value: Exact): Measure => ({
 });
 
 const area =
-  (key: 'surfaceArea' | 'lateralArea' | 'baseArea', lit: Measure['lit']) =>
-  (formula: string, value: Exact): Measure => ({ key, name: `solids.${key}`, formula: `S = ${formula}`, value, lit });
+  (key: 'surfaceArea' | 'lateralArea' | 'baseArea', lit: Formula['lit']) =>
+  (formula: string, value: Exact): Formula => ({ key, name: `solids.${key}`, formula: `S = ${formula}`, value, lit });
 
 export const surfaceArea = area('surfaceArea', ['base', 'side']);
 export const lateralArea = area('lateralArea', ['side']);

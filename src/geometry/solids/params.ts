@@ -1,5 +1,5 @@
 import type { Exact } from '../../exact/Exact';
-import { readSize } from '../../exact/readSize';
+import { readSize } from '../../reading/readSize';
 import { makeSolid, SOLIDS, type Solid, type SolidType } from './registry';
 import type { Sizes } from './types';
 

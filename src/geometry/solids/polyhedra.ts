@@ -1,6 +1,6 @@
 import { Exact } from '../../exact/Exact';
+import type { Pose } from '../../figure/types';
 import { ExactVector } from '../ExactVector';
-import type { Pose } from '../figure/types';
 import type { Face, SolidBody } from './types';
 
 type Base = Record<string, ExactVector>;

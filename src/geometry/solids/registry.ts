@@ -7,7 +7,7 @@ import { pyramid } from './pyramid';
 import { sphere } from './sphere';
 import { tetrahedron } from './tetrahedron';
 import { torus } from './torus';
-import type { Measure, Sizes, SolidBody, SolidKind } from './types';
+import type { Formula, Sizes, SolidBody, SolidKind } from './types';
 
 export const SOLIDS = { cube, cuboid, tetrahedron, pyramid, prism, cylinder, cone, sphere, torus };
 
@@ -28,7 +28,7 @@ export function makeSolid(type: SolidType, sizes: Sizes): Solid {
 }
 
 /** The rows of the formula card. */
-export function measuresOf({ type, sizes }: Pick<Solid, 'type' | 'sizes'>): Measure[] {
+export function formulasOf({ type, sizes }: Pick<Solid, 'type' | 'sizes'>): Formula[] {
   const kind = SOLIDS[type];
   return kind.measures(sizes, () => kind.body(sizes));
 }

@@ -1,6 +1,6 @@
 import type { Exact, Operand } from '../../exact/Exact';
+import type { Pose } from '../../figure/types';
 import { ExactVector } from '../ExactVector';
-import type { Pose } from '../figure/types';
 
 /** Rims are level ellipses, with the diameter AB across the canvas. */
 export const ROUND_POSE: Pose = { azimuth: -90, elevation: 18 };

@@ -1,8 +1,8 @@
 import { Vector3 } from 'three';
+import { meanOf } from '../../figure/compose';
+import { levelCircle, nameLabel, segment } from '../../figure/parts';
+import type { Figure, Frame, Line } from '../../figure/types';
 import type { Fill } from '../../theme/theme';
-import { meanOf } from '../figure/compose';
-import { levelCircle, nameLabel, segment } from '../figure/parts';
-import type { Figure, Frame, Line } from '../figure/types';
 import type { Solid } from './registry';
 import type { Polyhedron, Region, Shape } from './types';
 
@@ -62,13 +62,13 @@ function bodyOf(shape: Shape, fillOf: FillOf): Body {
       return revolvedBody(r, 0, shape.h.toNumber(), fillOf);
     case 'sphere':
       return {
-        surfaces: [{ kind: 'ball', center, radius: r, fill: fillOf('side') }],
+        surfaces: [{ kind: 'sphere', center, radius: r, fill: fillOf('side') }],
         lines: [rim(center, r, 'O')],
         frame: { center, radius: r * 1.1 },
       };
     case 'torus':
       return {
-        surfaces: [{ kind: 'ring', ringRadius: shape.R.toNumber(), tubeRadius: r, fill: fillOf('side') }],
+        surfaces: [{ kind: 'torus', ringRadius: shape.R.toNumber(), tubeRadius: r, fill: fillOf('side') }],
         lines: [],
         frame: { center, radius: shape.R.toNumber() + r },
       };

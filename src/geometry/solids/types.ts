@@ -1,7 +1,7 @@
 import type { Exact } from '../../exact/Exact';
+import type { Parts, Pose } from '../../figure/types';
 import type { TextKey } from '../../locales/keys';
 import type { ExactVector } from '../ExactVector';
-import type { Parts, Pose } from '../figure/types';
 
 /** Exact sizes by their keys, such as r and h. */
 export type Sizes = Readonly<Record<string, Exact>>;
@@ -32,7 +32,7 @@ export type Shape =
   | { kind: 'torus'; R: Exact; r: Exact };
 
 /** One row of the formula card. */
-export interface Measure {
+export interface Formula {
   key: string;
   name: TextKey;
   /** The general formula in notation's source form, `V = a^3`. Its letters are sizes, or other measures' symbols. */
@@ -77,5 +77,5 @@ export interface SolidKind {
   conflict?(sizes: Sizes): TextKey | null;
   body(sizes: Sizes): SolidBody;
   /** Marks ask for the body only when they are drawn. */
-  measures(sizes: Sizes, body: () => SolidBody): Measure[];
+  measures(sizes: Sizes, body: () => SolidBody): Formula[];
 }

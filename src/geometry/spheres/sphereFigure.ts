@@ -1,8 +1,16 @@
 import { MathUtils, Vector3 } from 'three';
+import { meanOf, overlay } from '../../figure/compose';
+import {
+  translucentPolygon,
+  lengthLabel,
+  levelCircle,
+  nameLabel,
+  rightAngleMark,
+  segment,
+  sides,
+} from '../../figure/parts';
+import type { Figure, Line, Pose, Surface } from '../../figure/types';
 import { math } from '../../notation/math';
-import { meanOf, overlay } from '../figure/compose';
-import { film, lengthLabel, levelCircle, nameLabel, rightAngleMark, segment, sides } from '../figure/parts';
-import type { Figure, Line, Pose, Surface } from '../figure/types';
 import type { Solid } from '../solids/registry';
 import { solidFigure } from '../solids/solidFigure';
 import type { Sphere, SphereKind } from './types';
@@ -47,8 +55,8 @@ export function sphereFigure(solid: Solid, sphere: Sphere, kind: SphereKind): Fi
   const added = Object.keys(sphere.points).filter((name) => !figure.labels.some(({ id }) => id === name));
   const toneOf = (name: string) => (name === 'O' ? 'accent' : 'helper');
   const surfaces: Surface[] = [
-    { kind: 'bubble', center, radius, fill: 'helperFilm', tone: 'accentFine' },
-    film(corners, 'accentFilm'),
+    { kind: 'translucentSphere', center, radius, fill: 'helperTint', tone: 'accentFine' },
+    translucentPolygon(corners, 'accentTint'),
   ];
   return overlay(figure, {
     surfaces: solid.shape.kind === 'sphere' ? [] : surfaces,

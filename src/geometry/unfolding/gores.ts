@@ -1,9 +1,9 @@
 import { Vector3 } from 'three';
 import { Exact } from '../../exact/Exact';
+import { viewFrom } from '../../figure/compose';
+import { lengthLabel, segment } from '../../figure/parts';
+import type { Line, Parts } from '../../figure/types';
 import { math } from '../../notation/math';
-import { viewFrom } from '../figure/compose';
-import { lengthLabel, segment } from '../figure/parts';
-import type { Line, Parts } from '../figure/types';
 import type { Region } from '../solids/types';
 import { drop, reach } from './bending';
 import { progress, type Span } from './hinges';

@@ -1,7 +1,7 @@
 import { MathUtils, Matrix4, Vector3 } from 'three';
+import { segment } from '../../figure/parts';
+import type { Line, Panel } from '../../figure/types';
 import type { Fill } from '../../theme/theme';
-import { segment } from '../figure/parts';
-import type { Line, Panel } from '../figure/types';
 
 /** The part of a motion's time, within 0..1, in which one thing moves. */
 export type Span = readonly [start: number, end: number];

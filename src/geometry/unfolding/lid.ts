@@ -1,5 +1,5 @@
 import type { Vector3 } from 'three';
-import type { Label, Line } from '../figure/types';
+import type { Label, Line } from '../../figure/types';
 import type { Region } from '../solids/types';
 import { along, type Spine } from './bending';
 import { fillsOf, type Opened } from './opening';

@@ -1,9 +1,9 @@
 import { Line3, Vector3 } from 'three';
 import type { Exact } from '../../exact/Exact';
+import { joinParts, meanOf } from '../../figure/compose';
+import { lengthLabel, rightAngleMark, segment } from '../../figure/parts';
+import type { Label, Line, Parts } from '../../figure/types';
 import { rootOf, shortForm } from '../../notation/quantity';
-import { joinParts, meanOf } from '../figure/compose';
-import { lengthLabel, rightAngleMark, segment } from '../figure/parts';
-import type { Label, Line, Parts } from '../figure/types';
 import type { Polyhedron } from '../solids/types';
 import type { Hinged } from './hinges';
 import type { Branch } from './hingeTree';

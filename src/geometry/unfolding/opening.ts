@@ -1,7 +1,7 @@
 import { MathUtils, type Quaternion, type Vector3 } from 'three';
+import { frameAround, joinParts } from '../../figure/compose';
+import type { Figure, Frame, Parts, Pose, FigureAnimation } from '../../figure/types';
 import type { Fill } from '../../theme/theme';
-import { frameAround, joinParts } from '../figure/compose';
-import type { Figure, Frame, Parts, Pose, Show } from '../figure/types';
 import type { Region } from '../solids/types';
 
 /** An opened surface, with a few points that span it. */
@@ -26,7 +26,7 @@ const FLAT_GROWTH = 1.5;
 /** The share of the way to the canvas's corner that the flat net may reach. */
 const CORNER_REACH = 0.76;
 
-/** How far the surface has opened at time t of its show. */
+/** How far the surface has opened at time t of its animation. */
 export const openedBy = (t: number): number => Math.min(1, t / FLAT);
 
 export const fillsOf = (region: Region, lit: readonly Region[]): { fill: Fill; insideFill: Fill } =>
@@ -56,8 +56,8 @@ function frameAt(closed: Frame, hull: Vector3[], growth: number, t: number): Fra
   };
 }
 
-/** The show of a closed figure that opens. Nothing of the unfolding is made until it first moves. */
-export function opening(closed: Figure, pose: Pose, seconds: number, make: () => Unfolding): Show {
+/** The animation of a closed figure that opens. Nothing of the unfolding is made until it first moves. */
+export function opening(closed: Figure, pose: Pose, seconds: number, make: () => Unfolding): FigureAnimation {
   const unfolding = once(make);
   const flat = once((): Opened => {
     const net = unfolding().at(1);

@@ -1,8 +1,8 @@
 import { MathUtils, Triangle, Vector3 } from 'three';
+import { viewFrom } from '../../figure/compose';
+import { minBy } from '../../figure/minBy';
+import type { Label, Pose } from '../../figure/types';
 import { points } from '../../notation/expr';
-import { cheapest } from '../cheapest';
-import { viewFrom } from '../figure/compose';
-import type { Label, Pose } from '../figure/types';
 import type { Face, Polyhedron, Region } from '../solids/types';
 import { hinged, inTurn, together, type Flap } from './hinges';
 import { hingeTree, openingOrder, type Branch } from './hingeTree';
@@ -27,7 +27,7 @@ export function polyhedronNet(shape: Polyhedron, pose: Pose, lit: readonly Regio
   const normalOf = ({ corners: [a, b, c] }: Face) => Triangle.getNormal(places[a], places[b], places[c], new Vector3());
   const front = MathUtils.degToRad(pose.front ?? pose.azimuth);
   const away = new Vector3(-Math.cos(front), -Math.sin(front), 0);
-  const back = cheapest(shape.faces, (face) => -normalOf(face).dot(away));
+  const back = minBy(shape.faces, (face) => -normalOf(face).dot(away));
 
   const tree = hingeTree(shape.faces, back);
   const order = openingOrder(tree);

@@ -1,11 +1,11 @@
 import type { Vector3 } from 'three';
 import { Exact } from '../../exact/Exact';
+import { joinParts } from '../../figure/compose';
+import { curve, lengthLabel, segment } from '../../figure/parts';
+import type { Label, Parts } from '../../figure/types';
 import type { Expr } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { exactly, inDegrees, isBrief, shortForm } from '../../notation/quantity';
-import { joinParts } from '../figure/compose';
-import { curve, lengthLabel, segment } from '../figure/parts';
-import type { Label, Parts } from '../figure/types';
 import { hypotenuse } from '../solids/measures';
 import { along, type BentSide, type Spine } from './bending';
 

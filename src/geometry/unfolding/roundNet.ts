@@ -1,7 +1,7 @@
+import { joinParts, viewFrom } from '../../figure/compose';
+import { segment } from '../../figure/parts';
+import type { Label, Line, Sheet } from '../../figure/types';
 import { points as named } from '../../notation/expr';
-import { joinParts, viewFrom } from '../figure/compose';
-import { segment } from '../figure/parts';
-import type { Label, Line, Sheet } from '../figure/types';
 import type { Region, Shape } from '../solids/types';
 import { bentCone, bentCylinder, spineAt, type BentSide } from './bending';
 import { progress, type Span } from './hinges';

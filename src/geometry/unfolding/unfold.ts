@@ -1,6 +1,6 @@
 import { MathUtils } from 'three';
-import { still } from '../figure/compose';
-import type { Figure, Show } from '../figure/types';
+import { still } from '../../figure/compose';
+import type { Figure, FigureAnimation } from '../../figure/types';
 import type { Solid } from '../solids/registry';
 import type { Region } from '../solids/types';
 import { goreNet, type GoreCount } from './gores';
@@ -32,8 +32,11 @@ export function unfolderOf({ shape, kind }: Solid, { lit, gores }: UnfoldingOpti
   }
 }
 
-/** The solid opening from `closed`, its figure at t = 0, to its net. The torus's show has no motion. */
-export function unfoldingShow(solid: Solid, { closed, ...options }: UnfoldingOptions & { closed: Figure }): Show {
+/** The solid opening from `closed`, its figure at t = 0, to its net. The torus's animation has no motion. */
+export function unfoldingAnimation(
+  solid: Solid,
+  { closed, ...options }: UnfoldingOptions & { closed: Figure },
+): FigureAnimation {
   const make = unfolderOf(solid, options);
   return make ? opening(closed, solid.kind.pose, UNFOLDING_SECONDS, make) : still(closed, solid.kind.pose);
 }

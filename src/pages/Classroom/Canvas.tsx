@@ -1,19 +1,19 @@
 import { useImperativeHandle, useMemo, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatStage, type FlatStageHandle } from '../../Components/FlatStage';
 import type { Board } from '../../Components/Ink/Board';
-import type { Nib } from '../../Components/Ink/Pen';
+import type { PenTip } from '../../Components/Ink/Pen';
 import { PenLayer, usePenPlace } from '../../Components/Ink/PenLayer';
-import type { Playhead } from '../../Components/Playhead';
+import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
+import type { Playhead } from '../../Components/PlayerBar/Playhead';
+import { FlatStage, type FlatStageHandle } from '../../Components/Stage/FlatStage';
 import { Stage, type StageHandle } from '../../Components/Stage/Stage';
-import { useFigureStyle } from '../../Components/useFigureStyle';
-import type { Camera } from '../../figure/camera';
-import type { Drawing } from '../../figure/drawing';
-import type { Animation } from '../../services/exports/makeGif';
+import type { Camera } from '../../drawing/camera';
+import type { Drawing } from '../../drawing/drawing';
+import type { GifSource } from '../../services/exports/makeGif';
 import type { Scene } from '../../state/scene';
 import type { Presentation } from '../../state/tools/types';
 import { colors } from '../../theme/theme';
-import { animationOf } from './animationOf';
+import { gifSourceOf } from './gifSourceOf';
 
 /** Labels and lines are this much larger than on a page, for the back of the room. */
 const EMPHASIS = 1.4;
@@ -21,7 +21,7 @@ const EMPHASIS = 1.4;
 export interface CanvasHandle {
   /** What is on screen. */
   drawing(): Drawing | null;
-  animation(shown: Drawing): Animation;
+  gifSource(shown: Drawing): GifSource;
   /** Stops a glide, so that the scene's camera is what is on screen. */
   rest(): void;
 }
@@ -32,15 +32,15 @@ interface Props {
   playhead: Playhead;
   onCameraChange(camera: Camera | null): void;
   board: Board;
-  nib: Nib | null;
+  tip: PenTip | null;
   ref: Ref<CanvasHandle>;
 }
 
 /** The figure on white, and the strokes over it. */
-export function Canvas({ scene, presentation, playhead, onCameraChange, board, nib, ref }: Props) {
+export function Canvas({ scene, presentation, playhead, onCameraChange, board, tip, ref }: Props) {
   const { t } = useTranslation();
   const { camera, showLabels } = scene;
-  const { show, flat } = presentation;
+  const { animation, flat } = presentation;
   const { labelStyle, hiddenStyle } = useFigureStyle();
   const style = useMemo(
     () => ({ labelStyle, hiddenStyle, showLabels, emphasis: EMPHASIS }),
@@ -52,12 +52,12 @@ export function Canvas({ scene, presentation, playhead, onCameraChange, board, n
 
   useImperativeHandle(ref, () => ({
     drawing: () => (stage.current ?? sheet.current)?.drawing() ?? null,
-    animation: (shown) => animationOf(presentation, camera, shown, style, stage.current?.labels()),
+    gifSource: (shown) => gifSourceOf(presentation, camera, shown, style, stage.current?.labels()),
     rest: () => stage.current?.rest(),
   }));
 
   const solid = t(`solids.${scene.solidType}`);
-  const shared = { show, camera, onCameraChange, style, onDraw };
+  const shared = { animation, camera, onCameraChange, style, onDraw };
   return (
     <>
       {flat ? (
@@ -69,10 +69,10 @@ export function Canvas({ scene, presentation, playhead, onCameraChange, board, n
           playhead={playhead}
           name={solid}
           background={colors.white}
-          locked={nib !== null}
+          locked={tip !== null}
         />
       )}
-      <PenLayer ref={pen} board={board} nib={nib} />
+      <PenLayer ref={pen} board={board} tip={tip} />
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { PixelRatio, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import { ReportCard } from '../../Components/ReportCard';
-import { ScaleProvider } from '../../Components/ScaleProvider';
-import type { CanvasSize } from '../../figure/View';
+import { ReportCard } from '../../Components/Notation/ReportCard';
+import { ScaleProvider } from '../../Components/Text/ScaleProvider';
+import type { CanvasSize } from '../../drawing/View';
 import type { Report } from '../../notation/phrase';
 import { pixelsOf, requireRoom } from '../../painters/skia/raster';
 import { colors, space } from '../../theme/theme';

@@ -3,17 +3,17 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { IconButton } from '../../Components/IconButton';
+import { IconButton } from '../../Components/Controls/IconButton';
 import type { Board } from '../../Components/Ink/Board';
 import { useBoard } from '../../Components/Ink/useBoard';
-import { Loading } from '../../Components/Loading';
+import { Loading } from '../../Components/Layout/Loading';
 import { PlayerBar } from '../../Components/PlayerBar/PlayerBar';
-import { SaveSceneButton } from '../../Components/SaveSceneButton';
-import { usePlayhead } from '../../Components/usePlayhead';
-import { useScene } from '../../Components/useScene';
-import { useSolid } from '../../Components/useSolid';
-import type { Camera } from '../../figure/camera';
-import type { Ink } from '../../figure/ink';
+import { usePlayhead } from '../../Components/PlayerBar/usePlayhead';
+import { SaveSceneButton } from '../../Components/Scene/SaveSceneButton';
+import { useScene } from '../../Components/Scene/useScene';
+import { useSolid } from '../../Components/Scene/useSolid';
+import type { Camera } from '../../drawing/camera';
+import type { Ink } from '../../drawing/ink';
 import { classroomModel } from '../../state/tools';
 import { colors, pens, space } from '../../theme/theme';
 import { Canvas, type CanvasHandle } from './Canvas';
@@ -27,13 +27,13 @@ function Presenting({ board }: { board: Board }) {
   const [scene, update] = useScene(classroomModel);
   const solid = useSolid(scene);
   const presentation = useMemo(() => classroomModel.present(solid, scene.toolState), [solid, scene.toolState]);
-  const { motion } = presentation.show;
-  const playhead = usePlayhead(scene.progress, presentation.show);
+  const { motion } = presentation.animation;
+  const playhead = usePlayhead(scene.progress, presentation.animation);
   const canvas = useRef<CanvasHandle>(null);
   const [mode, setMode] = useState<Mode>('turn');
   const [pen, setPen] = useState<PenChoice>({ color: 'red', width: 'medium' });
   const [exporting, setExporting] = useState(false);
-  const nib = useMemo(
+  const tip = useMemo(
     () =>
       ({
         turn: null,
@@ -74,7 +74,7 @@ function Presenting({ board }: { board: Board }) {
     <View style={styles.page}>
       <SafeAreaView style={styles.fill}>
         <View style={styles.fill}>
-          <Canvas ref={canvas} {...{ scene, presentation, playhead, onCameraChange, board, nib }} />
+          <Canvas ref={canvas} {...{ scene, presentation, playhead, onCameraChange, board, tip }} />
           <View style={styles.palette}>{mode === 'pen' && <Palette value={pen} onChange={setPen} />}</View>
         </View>
         <Toolbar board={board} mode={mode} onMode={choose} player={player}>

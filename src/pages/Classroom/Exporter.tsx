@@ -1,12 +1,12 @@
 import { useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio } from 'react-native';
-import { Alert } from '../../Components/Alert';
-import { Button } from '../../Components/Button';
-import { Choice } from '../../Components/Choice';
-import { Dialog } from '../../Components/Dialog';
+import { Button } from '../../Components/Controls/Button';
+import { Choice } from '../../Components/Controls/Choice';
+import { Dialog } from '../../Components/Controls/Dialog';
+import { Toggle } from '../../Components/Controls/Toggle';
 import type { Board } from '../../Components/Ink/Board';
-import { Toggle } from '../../Components/Toggle';
+import { Alert } from '../../Components/Text/Status';
 import { PictureTooLarge } from '../../painters/skia/PictureTooLarge';
 import { DESTINATIONS } from '../../services/exports/deliver';
 import { makeGif } from '../../services/exports/makeGif';
@@ -28,7 +28,7 @@ interface Props {
 }
 
 /** The export's choices, its progress and its failures. */
-export function Exporter({ open, onClose, presentation: { show, report }, board, canvas }: Props) {
+export function Exporter({ open, onClose, presentation: { animation, report }, board, canvas }: Props) {
   const { t } = useTranslation();
   const [destination, setDestination] = useState(DESTINATIONS[0]);
   const [withCard, setWithCard] = useState(false);
@@ -54,10 +54,10 @@ export function Exporter({ open, onClose, presentation: { show, report }, board,
 
   function exportGif() {
     const shown = canvas.current?.drawing();
-    const animation = shown && canvas.current?.animation(shown);
-    if (!animation) return;
+    const gifSource = shown && canvas.current?.gifSource(shown);
+    if (!gifSource) return;
     close();
-    run('gif', destination, (signal, onProgress) => makeGif(animation, [...board.strokes], signal, onProgress)).catch(
+    run('gif', destination, (signal, onProgress) => makeGif(gifSource, [...board.strokes], signal, onProgress)).catch(
       () => setFault('failed'),
     );
   }
@@ -87,7 +87,7 @@ export function Exporter({ open, onClose, presentation: { show, report }, board,
           />
         ))}
         <Button
-          label={t(show.motion ? 'classroom.export.gifMotion' : 'classroom.export.gifTurn')}
+          label={t(animation.motion ? 'classroom.export.gifMotion' : 'classroom.export.gifTurn')}
           onPress={exportGif}
           testID="export-gif"
         />

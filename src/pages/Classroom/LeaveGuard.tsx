@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../Components/Button';
-import { Dialog } from '../../Components/Dialog';
+import { Button } from '../../Components/Controls/Button';
+import { Dialog } from '../../Components/Controls/Dialog';
 import type { Board } from '../../Components/Ink/Board';
-import { Txt } from '../../Components/Txt';
+import { Txt } from '../../Components/Text/Txt';
 
 /** Asks before the page closes on strokes that are not saved. */
 export function LeaveGuard({ board }: { board: Board }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Button } from '../../Components/Button';
-import { Status } from '../../Components/Status';
+import { Button } from '../../Components/Controls/Button';
+import { Status } from '../../Components/Text/Status';
 import { colors, radius, space } from '../../theme/theme';
 import type { Work } from './useExport';
 

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../Components/IconButton';
+import { IconButton } from '../../Components/Controls/IconButton';
 import type { Board } from '../../Components/Ink/Board';
-import { BarText } from '../../Components/ScaleProvider';
+import { BarText } from '../../Components/Text/ScaleProvider';
 import { colors, space } from '../../theme/theme';
 
 const MODES = ['turn', 'pen', 'eraser'] as const;

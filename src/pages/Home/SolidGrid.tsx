@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { Tappable } from '../../Components/Tappable';
-import { TILES } from '../../Components/tiles';
-import { Txt } from '../../Components/Txt';
+import { Tappable } from '../../Components/Controls/Tappable';
+import { TILES } from '../../Components/Sizes/tiles';
+import { Txt } from '../../Components/Text/Txt';
 import type { SolidType } from '../../geometry/solids/registry';
 import { colors, space } from '../../theme/theme';
 

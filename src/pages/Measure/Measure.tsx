@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../Components/Button';
-import { Choice } from '../../Components/Choice';
+import { Button } from '../../Components/Controls/Button';
+import { Choice } from '../../Components/Controls/Choice';
+import { ReportCard } from '../../Components/Notation/ReportCard';
 import { PickingPanel } from '../../Components/Picking/PickingPanel';
 import { usePicking } from '../../Components/Picking/usePicking';
-import { ReportCard } from '../../Components/ReportCard';
-import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
-import { SolidAndSizes, withSolid } from '../../Components/SolidAndSizes';
-import { Status } from '../../Components/Status';
-import { useScene } from '../../Components/useScene';
-import { useSolid } from '../../Components/useSolid';
+import { SceneScreen } from '../../Components/Scene/SceneScreen';
+import { useScene } from '../../Components/Scene/useScene';
+import { useSolid } from '../../Components/Scene/useSolid';
+import { SolidAndSizes, withSolid } from '../../Components/Sizes/SolidAndSizes';
+import { Status } from '../../Components/Text/Status';
 import bundled from '../../content/measurePresets.json';
 import { MEASURE_KINDS, PICKS, type MeasureKind } from '../../geometry/measures/kinds';
 import type { PointRef } from '../../geometry/points';
@@ -24,7 +24,7 @@ export function Measure() {
   const state = scene.toolState;
   const { kind, picks, letters } = state;
   const solid = useSolid(scene);
-  const { show, report, refused } = useMemo(() => presentMeasure(solid, state), [solid, state]);
+  const { animation, report, refused } = useMemo(() => presentMeasure(solid, state), [solid, state]);
   // The steps are long, so they follow the buttons that change the picks.
   const { steps, ...result } = report;
   const { prompts } = PICKS[kind];
@@ -32,7 +32,7 @@ export function Measure() {
   const picked = picks.length;
   const picking = usePicking({
     solid,
-    show,
+    animation,
     picks,
     needed,
     refused,
@@ -55,7 +55,7 @@ export function Measure() {
       title={t('home.tools.measure.name')}
       scene={scene}
       update={update}
-      show={picking.show}
+      animation={picking.animation}
       onTap={picking.onTap}
     >
       <Choice

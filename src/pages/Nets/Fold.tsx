@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReportCard } from '../../Components/ReportCard';
-import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
-import { useScene } from '../../Components/useScene';
-import { useSceneRoute } from '../../Components/useSceneRoute';
+import { ReportCard } from '../../Components/Notation/ReportCard';
+import { SceneScreen } from '../../Components/Scene/SceneScreen';
+import { useScene } from '../../Components/Scene/useScene';
+import { useSceneRoute } from '../../Components/Scene/useSceneRoute';
 import { cellsOf } from '../../geometry/nets/shapes';
 import { netsModel, presentFold } from '../../state/tools/nets';
 import { useLayoutText } from './useLayoutText';
@@ -11,7 +11,7 @@ import { useLayoutText } from './useLayoutText';
 export function Fold() {
   const { t } = useTranslation();
   const [scene, update] = useScene(netsModel);
-  const { show, report } = useMemo(() => presentFold(scene.toolState), [scene.toolState]);
+  const { animation, report } = useMemo(() => presentFold(scene.toolState), [scene.toolState]);
   // A saved fold opens as it was saved, and one from the gallery plays.
   const [autoPlay] = useState(useSceneRoute().params?.savedId === undefined);
   return (
@@ -20,7 +20,7 @@ export function Fold() {
       name={t('nets.shape', { layout: useLayoutText(cellsOf(scene.toolState)) })}
       scene={scene}
       update={update}
-      show={show}
+      animation={animation}
       player={{ playLabel: t('nets.fold'), backLabel: t('nets.unfold'), autoPlay }}
     >
       <ReportCard report={report} />

@@ -1,15 +1,15 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FlatPicture } from '../../Components/FlatPicture';
-import { Section } from '../../Components/Section';
-import { Tappable } from '../../Components/Tappable';
-import { Txt } from '../../Components/Txt';
-import { homeCamera } from '../../figure/camera';
-import { drawShow } from '../../figure/drawFigure';
-import { DEFAULT_STYLE } from '../../figure/drawing';
+import { Tappable } from '../../Components/Controls/Tappable';
+import { TitledGroup } from '../../Components/Layout/TitledGroup';
+import { FlatPicture } from '../../Components/SkiaView/FlatPicture';
+import { Txt } from '../../Components/Text/Txt';
+import { homeCamera } from '../../drawing/camera';
+import { drawAnimation } from '../../drawing/drawFigure';
+import { DEFAULT_STYLE } from '../../drawing/drawing';
 import { FAMILIES, familyOf } from '../../geometry/nets/families';
-import { foldShow } from '../../geometry/nets/foldShow';
+import { foldAnimation } from '../../geometry/nets/foldAnimation';
 import { NETS, TRICKS, type NetShape, type PlacedShape } from '../../geometry/nets/shapes';
 import { colors, radius, space } from '../../theme/theme';
 import { useLayoutText } from './useLayoutText';
@@ -26,8 +26,8 @@ interface Props {
 function Tile({ shape: { id, cells }, name, onOpen }: Props & { shape: NetShape; name: string }) {
   const { t } = useTranslation();
   const drawing = useMemo(() => {
-    const show = foldShow(cells, { plain: true });
-    return drawShow(show, { ...homeCamera(show.pose), zoom: TILE_ZOOM }, 0, TILE, TILE_STYLE);
+    const animation = foldAnimation(cells, { plain: true });
+    return drawAnimation(animation, { ...homeCamera(animation.pose), zoom: TILE_ZOOM }, 0, TILE, TILE_STYLE);
   }, [cells]);
   return (
     <Tappable
@@ -45,14 +45,14 @@ function Tile({ shape: { id, cells }, name, onOpen }: Props & { shape: NetShape;
 function Group({ name, about, shapes, onOpen }: Props & { name: string; about?: string; shapes: NetShape[] }) {
   const { t } = useTranslation();
   return (
-    <Section title={t('nets.group', { name, size: shapes.length })}>
+    <TitledGroup title={t('nets.group', { name, size: shapes.length })}>
       {about && <Txt color={colors.quiet}>{about}</Txt>}
       <View style={styles.grid}>
         {shapes.map((shape, i) => (
           <Tile key={shape.id} shape={shape} name={t('nets.tile', { name, place: i + 1 })} onOpen={onOpen} />
         ))}
       </View>
-    </Section>
+    </TitledGroup>
   );
 }
 

@@ -1,4 +1,4 @@
-import { Page } from '../../Components/Page';
+import { Page } from '../../Components/Layout/Page';
 import type { PlacedShape } from '../../geometry/nets/shapes';
 import type { ScreenProps } from '../../routes/types';
 import { foldScene } from '../../state/tools/nets';

@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Tappable } from '../../Components/Tappable';
-import { Txt } from '../../Components/Txt';
+import { Tappable } from '../../Components/Controls/Tappable';
+import { Txt } from '../../Components/Text/Txt';
 import { colors, space } from '../../theme/theme';
 
 const TABS = ['gallery', 'quiz'] as const;

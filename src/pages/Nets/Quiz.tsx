@@ -1,14 +1,14 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../Components/Button';
-import { ReportCard } from '../../Components/ReportCard';
-import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
-import { Status } from '../../Components/Status';
-import { Txt } from '../../Components/Txt';
-import { still } from '../../geometry/figure/compose';
+import { Button } from '../../Components/Controls/Button';
+import { ReportCard } from '../../Components/Notation/ReportCard';
+import { SceneScreen } from '../../Components/Scene/SceneScreen';
+import { Status } from '../../Components/Text/Status';
+import { Txt } from '../../Components/Text/Txt';
+import { still } from '../../figure/compose';
+import { foldAnimation } from '../../geometry/nets/foldAnimation';
 import { foldsToCube } from '../../geometry/nets/folding';
-import { foldShow } from '../../geometry/nets/foldShow';
 import { drawShape } from '../../geometry/nets/quiz';
 import { cellsOf } from '../../geometry/nets/shapes';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
@@ -30,7 +30,7 @@ export function Quiz() {
   const cells = useMemo(() => cellsOf(shape), [shape]);
   const folded = useMemo(() => presentFold(shape), [shape]);
   const asked = useMemo(() => {
-    const plain = foldShow(cells, { plain: true });
+    const plain = foldAnimation(cells, { plain: true });
     return still(plain.at(0), plain.pose);
   }, [cells]);
 
@@ -53,7 +53,7 @@ export function Quiz() {
       name={t('nets.shape', { layout: useLayoutText(cells) })}
       scene={scene}
       update={(patch) => setScene((before) => (before.toolState === shape ? { ...before, ...patch } : before))}
-      show={correct === null ? asked : folded.show}
+      animation={correct === null ? asked : folded.animation}
       player={{ playLabel: t('nets.fold'), backLabel: t('nets.unfold'), autoPlay: true }}
     >
       {correct === null ? (

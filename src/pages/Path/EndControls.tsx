@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Choice } from '../../Components/Choice';
-import { MathText } from '../../Components/MathText';
-import { useTextScale } from '../../Components/ScaleProvider';
-import { Stepper } from '../../Components/Stepper';
-import { useFigureStyle } from '../../Components/useFigureStyle';
+import { Choice } from '../../Components/Controls/Choice';
+import { Stepper } from '../../Components/Controls/Stepper';
+import { MathText } from '../../Components/Notation/MathText';
+import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
+import { useTextScale } from '../../Components/Text/ScaleProvider';
 import { ANGLE_STEP, HEIGHTS, shareOf, wrapped } from '../../geometry/paths/sidePoints';
 import type { SidePoint } from '../../geometry/paths/types';
 import type { Solid } from '../../geometry/solids/registry';

@@ -1,15 +1,15 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice } from '../../Components/Choice';
-import { ReportCard } from '../../Components/ReportCard';
-import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
-import { Section } from '../../Components/Section';
-import { SizePanel } from '../../Components/SizePanel';
-import { SolidPicker } from '../../Components/SolidPicker';
-import { Txt } from '../../Components/Txt';
-import { useScene } from '../../Components/useScene';
-import { useSolid } from '../../Components/useSolid';
-import type { ScreenPoint, View } from '../../figure/View';
+import { Choice } from '../../Components/Controls/Choice';
+import { TitledGroup } from '../../Components/Layout/TitledGroup';
+import { ReportCard } from '../../Components/Notation/ReportCard';
+import { SceneScreen } from '../../Components/Scene/SceneScreen';
+import { useScene } from '../../Components/Scene/useScene';
+import { useSolid } from '../../Components/Scene/useSolid';
+import { SizePanel } from '../../Components/Sizes/SizePanel';
+import { SolidPicker } from '../../Components/Sizes/SolidPicker';
+import { Txt } from '../../Components/Text/Txt';
+import type { ScreenPoint, View } from '../../drawing/View';
 import { PATH_SOLIDS } from '../../geometry/paths/shortestPath';
 import type { SidePoint } from '../../geometry/paths/types';
 import { initialParams } from '../../geometry/solids/params';
@@ -30,7 +30,7 @@ export function Path() {
   const [scene, update] = useScene(pathModel);
   const { solidType, params, toolState: ends } = scene;
   const solid = useSolid(scene);
-  const { show, report, routes } = useMemo(() => presentPath(solid, ends), [solid, ends]);
+  const { animation, report, routes } = useMemo(() => presentPath(solid, ends), [solid, ends]);
   const [editing, setEditing] = useState<(typeof ENDS)[number]>('from');
   const supported = PATH_SOLIDS.includes(solidType);
   const end = ends[editing];
@@ -54,7 +54,7 @@ export function Path() {
       title={t('home.tools.path.name')}
       scene={scene}
       update={update}
-      show={show}
+      animation={animation}
       motionKey={JSON.stringify([solidType, ends])}
       onTap={supported && scene.progress === 0 ? tap : undefined}
     >
@@ -63,7 +63,7 @@ export function Path() {
       {routes.length > 0 && <RouteCards routes={routes} />}
       <ReportCard report={{ ...report, steps: [] }} />
       {supported && (
-        <Section title={t('path.ends')}>
+        <TitledGroup title={t('path.ends')}>
           <Txt variant="caption" color={colors.quiet}>
             {t(typeof end === 'string' ? 'path.tapCorner' : 'path.tapSide')}
           </Txt>
@@ -78,7 +78,7 @@ export function Path() {
           ) : (
             <SideSteppers value={end} onChange={place} />
           )}
-        </Section>
+        </TitledGroup>
       )}
       <ReportCard report={{ findings: [], steps: report.steps }} />
     </SceneScreen>

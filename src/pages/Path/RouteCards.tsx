@@ -1,12 +1,12 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FlatPicture } from '../../Components/FlatPicture';
-import { MathText } from '../../Components/MathText';
-import { useTextScale } from '../../Components/ScaleProvider';
-import { Txt } from '../../Components/Txt';
-import { useFigureStyle } from '../../Components/useFigureStyle';
-import { usePlainPhrase } from '../../Components/usePlainPhrase';
+import { MathText } from '../../Components/Notation/MathText';
+import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
+import { usePlainPhrase } from '../../Components/Notation/usePlainPhrase';
+import { FlatPicture } from '../../Components/SkiaView/FlatPicture';
+import { useTextScale } from '../../Components/Text/ScaleProvider';
+import { Txt } from '../../Components/Text/Txt';
 import type { BoxRoute } from '../../geometry/paths/boxRoutes';
 import { equalities, rootForms } from '../../geometry/paths/working';
 import { points } from '../../notation/expr';

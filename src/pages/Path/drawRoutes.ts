@@ -1,7 +1,7 @@
 import { Quaternion } from 'three';
-import { drawFigure } from '../../figure/drawFigure';
-import type { Drawing, FigureStyle } from '../../figure/drawing';
-import { View } from '../../figure/View';
+import { drawFigure } from '../../drawing/drawFigure';
+import type { Drawing, FigureStyle } from '../../drawing/drawing';
+import { View } from '../../drawing/View';
 import { routeFigure } from '../../geometry/paths/boxFigures';
 import type { BoxRoute } from '../../geometry/paths/boxRoutes';
 

@@ -1,5 +1,5 @@
-import { pick } from '../../figure/picking';
-import type { ScreenPoint, View } from '../../figure/View';
+import { pick } from '../../drawing/picking';
+import type { ScreenPoint, View } from '../../drawing/View';
 import { sidePointAt } from '../../geometry/paths/sidePoints';
 import type { SidePoint } from '../../geometry/paths/types';
 import type { Solid } from '../../geometry/solids/registry';

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Alert } from '../../Components/Alert';
-import { Button } from '../../Components/Button';
-import { Page } from '../../Components/Page';
-import { Txt } from '../../Components/Txt';
-import { useStoreRequest } from '../../Components/useStoreRequest';
+import { Button } from '../../Components/Controls/Button';
+import { Page } from '../../Components/Layout/Page';
+import { useStoreRequest } from '../../Components/Purchase/useStoreRequest';
+import { Alert } from '../../Components/Text/Status';
+import { Txt } from '../../Components/Text/Txt';
 import type { ScreenProps } from '../../routes/types';
 import { useIsOffline } from '../../services/network';
 import { purchaseService } from '../../services/purchase';

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../Components/Button';
-import { FlatPicture } from '../../Components/FlatPicture';
-import { Page } from '../../Components/Page';
-import { RichText } from '../../Components/RichText';
-import { useFigureStyle } from '../../Components/useFigureStyle';
-import { drawShow } from '../../figure/drawFigure';
-import { DEFAULT_STYLE } from '../../figure/drawing';
+import { Button } from '../../Components/Controls/Button';
+import { Page } from '../../Components/Layout/Page';
+import { RichText } from '../../Components/Notation/RichText';
+import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
+import { FlatPicture } from '../../Components/SkiaView/FlatPicture';
+import { drawAnimation } from '../../drawing/drawFigure';
+import { DEFAULT_STYLE } from '../../drawing/drawing';
 import type { ScreenProps } from '../../routes/types';
 import { useAppSelector } from '../../state/hooks';
 import { problemStatusOf } from '../../state/practice';
@@ -27,7 +27,7 @@ export function ProblemDetail({ route, navigation }: ScreenProps<'problem'>) {
   const drawing = useMemo(() => {
     const figure = figuresOf(problem.sceneSeed)[withSteps ? 'solved' : 'stated'];
     const style = { ...DEFAULT_STYLE, ...settings, emphasis: 0.85 };
-    return typeof figure === 'function' ? figure(null, PICTURE, style) : drawShow(figure, null, 0, PICTURE, style);
+    return typeof figure === 'function' ? figure(null, PICTURE, style) : drawAnimation(figure, null, 0, PICTURE, style);
   }, [problem, settings, withSteps]);
 
   return (

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RichText } from '../../Components/RichText';
-import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
-import { useScene } from '../../Components/useScene';
+import { RichText } from '../../Components/Notation/RichText';
+import { SceneScreen } from '../../Components/Scene/SceneScreen';
+import { useScene } from '../../Components/Scene/useScene';
 import { problemOf } from '../../state/tools/problems/catalogue';
 import { figuresOf } from '../../state/tools/problems/figures';
 import { problemsModel } from '../../state/tools/problems/model';
@@ -18,7 +18,7 @@ export function ProblemScene() {
       title={t('problems.numbered', { number: problem.id })}
       scene={scene}
       update={update}
-      show={solved}
+      animation={solved}
       player={
         problem.sceneSeed.tool === 'nets' ? { playLabel: t('nets.fold'), backLabel: t('nets.unfold') } : undefined
       }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListRow } from '../../Components/ListRow';
-import { Page } from '../../Components/Page';
-import { Section } from '../../Components/Section';
+import { ListRow } from '../../Components/Controls/ListRow';
+import { Page } from '../../Components/Layout/Page';
+import { TitledGroup } from '../../Components/Layout/TitledGroup';
 import type { ScreenProps } from '../../routes/types';
 import { useAppSelector } from '../../state/hooks';
 import { problemStatusOf } from '../../state/practice';
@@ -29,7 +29,7 @@ export function Problems({ route, navigation }: ScreenProps<'problems'>) {
   return (
     <Page title={t('home.tools.problems.name')}>
       {LEVELS.map((level) => (
-        <Section key={level} title={t(`problems.levels.${level}`)}>
+        <TitledGroup key={level} title={t(`problems.levels.${level}`)}>
           <View>
             {PROBLEMS.filter((problem) => problem.level === level).map((problem) => (
               <ProblemRow
@@ -39,7 +39,7 @@ export function Problems({ route, navigation }: ScreenProps<'problems'>) {
               />
             ))}
           </View>
-        </Section>
+        </TitledGroup>
       ))}
     </Page>
   );

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../Components/Button';
-import { RichText } from '../../Components/RichText';
-import { Section } from '../../Components/Section';
+import { Button } from '../../Components/Controls/Button';
+import { TitledGroup } from '../../Components/Layout/TitledGroup';
+import { RichText } from '../../Components/Notation/RichText';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { advanceProblem, problemStatusOf } from '../../state/practice';
-import type { Problem } from '../../state/tools/problems/catalogue';
 import { PROBLEM_STATUSES } from '../../state/stored/tables';
+import type { Problem } from '../../state/tools/problems/catalogue';
 
 const PARTS = ['hintSeen', 'answered', 'solved'] as const;
 
@@ -21,9 +21,9 @@ export function Solution({ problem: { id, hint, answer, steps } }: { problem: Pr
   };
   return PARTS.map((part, place) =>
     place < revealed ? (
-      <Section key={part} title={t(`problems.parts.${part}`)}>
+      <TitledGroup key={part} title={t(`problems.parts.${part}`)}>
         {contents[part]}
-      </Section>
+      </TitledGroup>
     ) : (
       <Button
         key={part}

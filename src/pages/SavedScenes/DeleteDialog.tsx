@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../Components/Button';
-import { Dialog } from '../../Components/Dialog';
-import { Txt } from '../../Components/Txt';
+import { Button } from '../../Components/Controls/Button';
+import { Dialog } from '../../Components/Controls/Dialog';
+import { Txt } from '../../Components/Text/Txt';
 
 export function DeleteDialog({ name, onDelete, onClose }: { name: string; onDelete(): void; onClose(): void }) {
   const { t } = useTranslation();

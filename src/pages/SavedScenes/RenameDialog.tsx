@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { Alert } from '../../Components/Alert';
-import { Button } from '../../Components/Button';
-import { Dialog } from '../../Components/Dialog';
-import { systemFont, Txt } from '../../Components/Txt';
+import { Button } from '../../Components/Controls/Button';
+import { Dialog } from '../../Components/Controls/Dialog';
+import { Alert } from '../../Components/Text/Status';
+import { systemFont, Txt } from '../../Components/Text/Txt';
 import { NAME_LIMIT, nameFault, nameLength } from '../../state/stored/sceneTables';
 import { colors, radius, space, textSize, TOUCH } from '../../theme/theme';
 

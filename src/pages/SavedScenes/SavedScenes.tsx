@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Alert } from '../../Components/Alert';
-import { Button } from '../../Components/Button';
-import { Loading } from '../../Components/Loading';
-import { Page } from '../../Components/Page';
-import { Txt } from '../../Components/Txt';
+import { Button } from '../../Components/Controls/Button';
+import { Loading } from '../../Components/Layout/Loading';
+import { Page } from '../../Components/Layout/Page';
+import { Alert } from '../../Components/Text/Status';
+import { Txt } from '../../Components/Text/Txt';
 import type { ScreenProps } from '../../routes/types';
 import { useAppDispatch } from '../../state/hooks';
 import { announce } from '../../state/notices';

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../Components/IconButton';
-import { Tappable } from '../../Components/Tappable';
-import { Txt } from '../../Components/Txt';
+import { IconButton } from '../../Components/Controls/IconButton';
+import { Tappable } from '../../Components/Controls/Tappable';
+import { Txt } from '../../Components/Text/Txt';
 import { useAppSelector } from '../../state/hooks';
 import type { SavedScene } from '../../state/stored/sceneTables';
 import { accessTo } from '../../state/trials';

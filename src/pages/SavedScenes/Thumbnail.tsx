@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View, type ImageSourcePropType } from 'react-native';
-import { TILES } from '../../Components/tiles';
+import { TILES } from '../../Components/Sizes/tiles';
 import type { SolidType } from '../../geometry/solids/registry';
 import { findThumbnail } from '../../state/stored/sceneThumbnails';
 import { colors } from '../../theme/theme';

@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice } from '../../Components/Choice';
+import { Choice } from '../../Components/Controls/Choice';
 import { PickingPanel } from '../../Components/Picking/PickingPanel';
 import { usePicking } from '../../Components/Picking/usePicking';
-import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
-import { SolidAndSizes, withSolid } from '../../Components/SolidAndSizes';
-import { useScene } from '../../Components/useScene';
-import { useSolid } from '../../Components/useSolid';
-import { homeCamera } from '../../figure/camera';
+import { SceneScreen } from '../../Components/Scene/SceneScreen';
+import { useScene } from '../../Components/Scene/useScene';
+import { useSolid } from '../../Components/Scene/useSolid';
+import { SolidAndSizes, withSolid } from '../../Components/Sizes/SolidAndSizes';
+import { homeCamera } from '../../drawing/camera';
 import { namePoints } from '../../geometry/points';
-import type { Placement } from '../../geometry/sections/placement';
-import { placementThrough } from '../../geometry/sections/section';
+import type { PlaneSetting } from '../../geometry/sections/planeSetting';
+import { settingThrough } from '../../geometry/sections/section';
 import { SOLIDS } from '../../geometry/solids/registry';
-import { FIRST_PLACEMENT, PLANE_POINTS, presentSection, sectionModel } from '../../state/tools/section';
+import { FIRST_SETTING, PLANE_POINTS, presentSection, sectionModel } from '../../state/tools/section';
 import { LiveReadout } from './LiveReadout';
 import { MovablePlane } from './MovablePlane';
 import { PlaneControls } from './PlaneControls';
@@ -28,15 +28,15 @@ export function CrossSection() {
   const { solidType, toolState: state } = scene;
   const { picks, placement, letters } = state;
   const solid = useSolid(scene);
-  const { show, report, collinear } = useMemo(() => presentSection(solid, state), [solid, state]);
+  const { animation, report, collinear } = useMemo(() => presentSection(solid, state), [solid, state]);
   const plane = useMemo(() => new MovablePlane(solid), [solid]);
-  const handled = useMemo(() => placement && plane.at(placement).show, [plane, placement]);
+  const handled = useMemo(() => placement && plane.at(placement).animation, [plane, placement]);
 
-  const place = (placed?: Placement) => update({ toolState: { ...state, placement: placed } });
+  const place = (placed?: PlaneSetting) => update({ toolState: { ...state, placement: placed } });
   const { stage, readout, onGrab } = usePlaneDrag(plane, placement, place);
   const picking = usePicking({
     solid,
-    show,
+    animation,
     picks,
     needed: placement ? 0 : PLANE_POINTS,
     refused: collinear,
@@ -49,7 +49,7 @@ export function CrossSection() {
   function chooseMethod(method: (typeof METHODS)[number]): void {
     if (method === 'byPoints') return place();
     // The handles take over the plane of the three points, so that a known section can be slid and tilted.
-    place(placement ?? (picks.length === PLANE_POINTS ? placementThrough(solid, picks) : null) ?? FIRST_PLACEMENT);
+    place(placement ?? (picks.length === PLANE_POINTS ? settingThrough(solid, picks) : null) ?? FIRST_SETTING);
   }
 
   function choosePreset({ solid: type, picks: chosen, azimuth }: Preset): void {
@@ -65,7 +65,7 @@ export function CrossSection() {
       title={t('home.tools.section.name')}
       scene={scene}
       update={update}
-      show={handled ?? picking.show}
+      animation={handled ?? picking.animation}
       onTap={picking.onTap}
       onGrab={onGrab}
       stageRef={stage}

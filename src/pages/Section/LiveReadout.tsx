@@ -1,7 +1,7 @@
 import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Txt } from '../../Components/Txt';
+import { Txt } from '../../Components/Text/Txt';
 import { decimalOf } from '../../exact/decimal';
 import type { Cut } from '../../geometry/sections/types';
 import { space } from '../../theme/theme';

@@ -1,11 +1,18 @@
 import { MathUtils } from 'three';
-import { pick } from '../../figure/picking';
-import type { ScreenPoint, View } from '../../figure/View';
-import { still } from '../../geometry/figure/compose';
-import type { Figure, Pose, Show } from '../../geometry/figure/types';
+import { pick } from '../../drawing/picking';
+import type { ScreenPoint, View } from '../../drawing/View';
+import { still } from '../../figure/compose';
+import type { Figure, Pose, FigureAnimation } from '../../figure/types';
 import { cutterOf, type Cutter } from '../../geometry/sections/cutter';
 import { patchOf } from '../../geometry/sections/handles';
-import { dragged, nudged, planeAt, RANGES, type Control, type Placement } from '../../geometry/sections/placement';
+import {
+  dragged,
+  nudged,
+  planeAt,
+  RANGES,
+  type Control,
+  type PlaneSetting,
+} from '../../geometry/sections/planeSetting';
 import { withHandles, withPlane } from '../../geometry/sections/sectionFigure';
 import type { Cut } from '../../geometry/sections/types';
 import type { Solid } from '../../geometry/solids/registry';
@@ -24,19 +31,19 @@ export class MovablePlane {
   }
 
   /** The section, and its figure with the plane's handles. */
-  at(placement: Placement): { cut: Cut | null; show: Show } {
+  at(placement: PlaneSetting): { cut: Cut | null; animation: FigureAnimation } {
     const plane = planeAt(this.cutter, placement);
     const patch = patchOf(this.cutter, this.plain.frame, plane);
     const cut = this.cutter.cut(plane);
-    return { cut, show: still(withHandles(withPlane(this.plain, patch, cut), patch), this.pose) };
+    return { cut, animation: still(withHandles(withPlane(this.plain, patch, cut), patch), this.pose) };
   }
 
-  nudge(placement: Placement, control: Control, direction: number): Placement {
+  nudge(placement: PlaneSetting, control: Control, direction: number): PlaneSetting {
     return nudged(this.cutter, placement, control, direction);
   }
 
   /** If a handle is under the finger, the function that gives the placement for each place that the finger moves to. */
-  grab(start: Placement, grabbed: ScreenPoint, view: View): ((finger: ScreenPoint) => Placement) | null {
+  grab(start: PlaneSetting, grabbed: ScreenPoint, view: View): ((finger: ScreenPoint) => PlaneSetting) | null {
     const { handles } = patchOf(this.cutter, this.plain.frame, planeAt(this.cutter, start));
     const handle = pick(handles, grabbed, view);
     if (!handle) return null;

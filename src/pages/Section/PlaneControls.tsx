@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MathText } from '../../Components/MathText';
-import { Stepper } from '../../Components/Stepper';
-import { Txt } from '../../Components/Txt';
-import { CONTROLS, RANGES, type Control, type Placement } from '../../geometry/sections/placement';
+import { Stepper } from '../../Components/Controls/Stepper';
+import { MathText } from '../../Components/Notation/MathText';
+import { Txt } from '../../Components/Text/Txt';
+import { CONTROLS, RANGES, type Control, type PlaneSetting } from '../../geometry/sections/planeSetting';
 import { readingOf } from '../../geometry/sections/report';
 import { colors } from '../../theme/theme';
 
 interface Props {
-  placement: Placement;
+  placement: PlaneSetting;
   onNudge(control: Control, direction: number): void;
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Choice } from '../../Components/Choice';
-import { Section } from '../../Components/Section';
+import { Choice } from '../../Components/Controls/Choice';
+import { TitledGroup } from '../../Components/Layout/TitledGroup';
 import bundled from '../../content/sectionPresets.json';
 import type { PointRef } from '../../geometry/points';
 import type { SectionShape } from '../../geometry/sections/types';
@@ -30,7 +30,7 @@ export function Presets({ solidType, picks, onChoose }: Props) {
     const presets = PRESETS.filter(({ solid }) => solid === type);
     const title = t('section.presets', { solid: t(SOLIDS[type].name) });
     return (
-      <Section key={type} title={title}>
+      <TitledGroup key={type} title={title}>
         <Choice
           label={title}
           options={presets.map(({ shape }, value) => ({
@@ -41,7 +41,7 @@ export function Presets({ solidType, picks, onChoose }: Props) {
           value={type === solidType ? presets.findIndex((preset) => preset.picks.join() === picks.join()) : null}
           onChange={(index) => onChoose(presets[index])}
         />
-      </Section>
+      </TitledGroup>
     );
   });
 }

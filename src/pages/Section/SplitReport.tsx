@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ReportCard } from '../../Components/ReportCard';
-import { useTextScale } from '../../Components/ScaleProvider';
-import { LINE_HEIGHT } from '../../Components/Txt';
-import { usePlainPhrase } from '../../Components/usePlainPhrase';
-import { useSpoken } from '../../Components/useSpoken';
+import { ReportCard } from '../../Components/Notation/ReportCard';
+import { usePlainPhrase } from '../../Components/Notation/usePlainPhrase';
+import { useTextScale } from '../../Components/Text/ScaleProvider';
+import { useSpoken } from '../../Components/Text/speech';
+import { LINE_HEIGHT } from '../../Components/Text/Txt';
 import type { Report } from '../../notation/phrase';
 import { space, textSize, TOUCH } from '../../theme/theme';
 

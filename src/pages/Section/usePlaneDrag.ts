@@ -1,15 +1,15 @@
 import { useRef } from 'react';
 import type { Drag, StageHandle } from '../../Components/Stage/Stage';
-import type { ScreenPoint, View } from '../../figure/View';
-import type { Placement } from '../../geometry/sections/placement';
+import type { ScreenPoint, View } from '../../drawing/View';
+import type { PlaneSetting } from '../../geometry/sections/planeSetting';
 import type { SetLive } from './LiveReadout';
 import type { MovablePlane } from './MovablePlane';
 
 /** Lets a finger drag the plane's handles. The stage and the readout follow it, and `onRest` hears where it ended. */
 export function usePlaneDrag(
   plane: MovablePlane,
-  start: Placement | undefined,
-  onRest: (placement: Placement) => void,
+  start: PlaneSetting | undefined,
+  onRest: (placement: PlaneSetting) => void,
 ) {
   const stage = useRef<StageHandle>(null);
   const readout = useRef<SetLive>(null);
@@ -23,8 +23,8 @@ export function usePlaneDrag(
         const { position, tilt, turn } = reached;
         reached = follow(finger);
         if (reached.position === position && reached.tilt === tilt && reached.turn === turn) return;
-        const { cut, show } = plane.at(reached);
-        stage.current?.preview(show);
+        const { cut, animation } = plane.at(reached);
+        stage.current?.preview(animation);
         readout.current?.({ cut });
       },
       end() {

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Alert } from '../../Components/Alert';
-import { Button } from '../../Components/Button';
-import { Choice } from '../../Components/Choice';
-import { ListRow } from '../../Components/ListRow';
-import { MathText } from '../../Components/MathText';
-import { Page } from '../../Components/Page';
-import { Section } from '../../Components/Section';
-import { Txt } from '../../Components/Txt';
-import { useFigureStyle } from '../../Components/useFigureStyle';
-import { useStoreRequest } from '../../Components/useStoreRequest';
+import { Button } from '../../Components/Controls/Button';
+import { Choice } from '../../Components/Controls/Choice';
+import { ListRow } from '../../Components/Controls/ListRow';
+import { Page } from '../../Components/Layout/Page';
+import { TitledGroup } from '../../Components/Layout/TitledGroup';
+import { MathText } from '../../Components/Notation/MathText';
+import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
+import { useStoreRequest } from '../../Components/Purchase/useStoreRequest';
+import { Alert } from '../../Components/Text/Status';
+import { Txt } from '../../Components/Text/Txt';
 import { math } from '../../notation/math';
 import type { ScreenProps } from '../../routes/types';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
@@ -28,7 +28,7 @@ export function Settings({ navigation }: ScreenProps<'settings'>) {
   const { ask, running, note } = useStoreRequest();
   return (
     <Page title={t('settings.title')}>
-      <Section title={t('settings.labelStyle')}>
+      <TitledGroup title={t('settings.labelStyle')}>
         <Choice
           label={t('settings.labelStyle')}
           options={LABEL_STYLES.map((value) => ({ value, label: t(`settings.labels.${value}`) }))}
@@ -41,23 +41,23 @@ export function Settings({ navigation }: ScreenProps<'settings'>) {
           </Txt>
           <MathText expr={EXAMPLE} />
         </View>
-      </Section>
-      <Section title={t('settings.hiddenStyle')}>
+      </TitledGroup>
+      <TitledGroup title={t('settings.hiddenStyle')}>
         <Choice
           label={t('settings.hiddenStyle')}
           options={HIDDEN_STYLES.map((value) => ({ value, label: t(`settings.hidden.${value}`) }))}
           value={hiddenStyle}
           onChange={(value) => dispatch(changeSettings({ hiddenStyle: value }))}
         />
-      </Section>
-      <Section title={t('pro.title')}>
+      </TitledGroup>
+      <TitledGroup title={t('pro.title')}>
         <ListRow title={t(owned ? 'pro.owned' : 'pro.notOwned')} onPress={() => navigation.navigate('paywall')} />
         <Button label={t('pro.restore')} busy={running !== null} onPress={() => ask('restore')} />
         {note && <Alert text={note} />}
-      </Section>
-      <Section title={t('settings.privacy')}>
+      </TitledGroup>
+      <TitledGroup title={t('settings.privacy')}>
         <Txt>{t('settings.privacyText')}</Txt>
-      </Section>
+      </TitledGroup>
     </Page>
   );
 }

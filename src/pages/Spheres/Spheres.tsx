@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice } from '../../Components/Choice';
-import { ReportCard } from '../../Components/ReportCard';
-import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
-import { Sentence } from '../../Components/Sentence';
-import { SolidAndSizes } from '../../Components/SolidAndSizes';
-import { useScene } from '../../Components/useScene';
-import { useSolid } from '../../Components/useSolid';
+import { Choice } from '../../Components/Controls/Choice';
+import { ReportCard } from '../../Components/Notation/ReportCard';
+import { Sentence } from '../../Components/Notation/Sentence';
+import { SceneScreen } from '../../Components/Scene/SceneScreen';
+import { useScene } from '../../Components/Scene/useScene';
+import { useSolid } from '../../Components/Scene/useSolid';
+import { SolidAndSizes } from '../../Components/Sizes/SolidAndSizes';
 import { SPHERE_KINDS } from '../../geometry/spheres/types';
 import { presentSpheres, spheresModel } from '../../state/tools/spheres';
 import { colors } from '../../theme/theme';
@@ -16,7 +16,7 @@ export function Spheres() {
   const [scene, update] = useScene(spheresModel);
   const state = scene.toolState;
   const solid = useSolid(scene);
-  const { show, report, available, shown } = useMemo(() => presentSpheres(solid, state), [solid, state]);
+  const { animation, report, available, shown } = useMemo(() => presentSpheres(solid, state), [solid, state]);
   const options = SPHERE_KINDS.map((kind) => ({
     value: kind,
     label: t(`spheres.${kind}`),
@@ -24,7 +24,7 @@ export function Spheres() {
     testID: `sphere-${kind}`,
   }));
   return (
-    <SceneScreen title={t('home.tools.spheres.name')} scene={scene} update={update} show={show}>
+    <SceneScreen title={t('home.tools.spheres.name')} scene={scene} update={update} animation={animation}>
       <Choice
         label={t('spheres.choose')}
         options={options}

@@ -1,8 +1,8 @@
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Toggle } from '../../Components/Toggle';
-import { Txt } from '../../Components/Txt';
+import { Toggle } from '../../Components/Controls/Toggle';
+import { Txt } from '../../Components/Text/Txt';
 import { formulaRows } from '../../geometry/solids/formulaRows';
 import type { Solid } from '../../geometry/solids/registry';
 import { colors, space } from '../../theme/theme';

@@ -1,12 +1,12 @@
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Icon } from '../../Components/Icon';
-import { MathText } from '../../Components/MathText';
-import { useReveal } from '../../Components/PanelScrollView';
-import { useTextScale } from '../../Components/ScaleProvider';
-import { Tappable } from '../../Components/Tappable';
-import { Txt } from '../../Components/Txt';
+import { Icon } from '../../Components/Controls/Icon';
+import { Tappable } from '../../Components/Controls/Tappable';
+import { MathText } from '../../Components/Notation/MathText';
+import { useReveal } from '../../Components/Scene/PanelScrollView';
+import { useTextScale } from '../../Components/Text/ScaleProvider';
+import { Txt } from '../../Components/Text/Txt';
 import type { FormulaRow } from '../../geometry/solids/formulaRows';
 import { row as sideBySide, type Expr } from '../../notation/expr';
 import { layoutTerms } from '../../notation/layout';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Choice } from '../../Components/Choice';
-import { Txt } from '../../Components/Txt';
+import { Choice } from '../../Components/Controls/Choice';
+import { Txt } from '../../Components/Text/Txt';
 import { GORE_COUNTS, type GoreCount } from '../../geometry/unfolding/unfold';
 import { colors, space } from '../../theme/theme';
 

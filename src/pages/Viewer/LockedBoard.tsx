@@ -1,6 +1,6 @@
 import { PenLayer, usePenPlace } from '../../Components/Ink/PenLayer';
 import { useBoard } from '../../Components/Ink/useBoard';
-import { Loading } from '../../Components/Loading';
+import { Loading } from '../../Components/Layout/Loading';
 import { LockedScene } from './LockedScene';
 
 /** A saved scene of the locked classroom, with its strokes over it. */
@@ -8,5 +8,5 @@ export function LockedBoard() {
   const board = useBoard();
   const [pen, onDraw] = usePenPlace();
   if (!board) return <Loading />;
-  return <LockedScene tool="classroom" onDraw={onDraw} overlay={<PenLayer ref={pen} board={board} nib={null} />} />;
+  return <LockedScene tool="classroom" onDraw={onDraw} overlay={<PenLayer ref={pen} board={board} tip={null} />} />;
 }

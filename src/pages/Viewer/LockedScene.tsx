@@ -1,23 +1,23 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../Components/Button';
-import { lazily } from '../../Components/lazily';
-import { ReportCard } from '../../Components/ReportCard';
-import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
-import { Txt } from '../../Components/Txt';
-import { useFigureStyle } from '../../Components/useFigureStyle';
-import { useScene } from '../../Components/useScene';
-import { useSceneRoute } from '../../Components/useSceneRoute';
-import { useSolid } from '../../Components/useSolid';
-import { DEFAULT_STYLE, type Drawing } from '../../figure/drawing';
+import { Button } from '../../Components/Controls/Button';
+import { lazily } from '../../Components/Layout/lazily';
+import { ReportCard } from '../../Components/Notation/ReportCard';
+import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
+import { SceneScreen } from '../../Components/Scene/SceneScreen';
+import { useScene } from '../../Components/Scene/useScene';
+import { useSceneRoute } from '../../Components/Scene/useSceneRoute';
+import { useSolid } from '../../Components/Scene/useSolid';
+import { Txt } from '../../Components/Text/Txt';
+import { DEFAULT_STYLE, type Drawing } from '../../drawing/drawing';
 import { useAppSelector } from '../../state/hooks';
 import { hasPro } from '../../state/purchases';
 import type { ProTool, Scene } from '../../state/scene';
 import { modelOf } from '../../state/tools';
 import { colors } from '../../theme/theme';
 
-const FlatStage = lazily('FlatStage', () => import('../../Components/FlatStage'));
+const FlatStage = lazily('FlatStage', () => import('../../Components/Stage/FlatStage'));
 
 /** Once Pro is owned and the page is on top, it gives way to the same saved scene in its own tool. */
 function useUnlocking(scene: Scene) {
@@ -43,7 +43,7 @@ export function LockedScene({ tool, overlay, onDraw }: Props) {
   const [scene, update] = useScene(modelOf(tool));
   useUnlocking(scene);
   const solid = useSolid(scene);
-  const { show, report, flat } = useMemo(
+  const { animation, report, flat } = useMemo(
     () => modelOf(tool).present(solid, scene.toolState),
     [tool, solid, scene.toolState],
   );
@@ -55,7 +55,7 @@ export function LockedScene({ tool, overlay, onDraw }: Props) {
     <>
       <FlatStage
         flat={flat}
-        show={show}
+        animation={animation}
         camera={scene.camera}
         onCameraChange={(camera) => update({ camera })}
         style={style}
@@ -66,7 +66,7 @@ export function LockedScene({ tool, overlay, onDraw }: Props) {
     </>
   );
   return (
-    <SceneScreen {...{ title, scene, update, show, figure, overlay, onDraw }}>
+    <SceneScreen {...{ title, scene, update, animation, figure, overlay, onDraw }}>
       <Txt variant="caption" color={colors.quiet} testID="read-only">
         {t('viewer.readOnly')}
       </Txt>

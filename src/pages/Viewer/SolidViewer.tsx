@@ -1,12 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
-import { SizePanel } from '../../Components/SizePanel';
-import { useScene } from '../../Components/useScene';
-import { useSolid } from '../../Components/useSolid';
+import { SceneScreen } from '../../Components/Scene/SceneScreen';
+import { useScene } from '../../Components/Scene/useScene';
+import { useSolid } from '../../Components/Scene/useSolid';
+import { SizePanel } from '../../Components/Sizes/SizePanel';
 import type { Params } from '../../geometry/solids/params';
 import { readMath } from '../../notation/math';
-import { viewerModel, viewerShow } from '../../state/tools/viewer';
+import { viewerModel, viewerAnimation } from '../../state/tools/viewer';
 import { FormulaCard } from './FormulaCard';
 import { GoreChoice } from './GoreChoice';
 
@@ -16,7 +16,7 @@ export function SolidViewer() {
   const { toolState } = scene;
   const solid = useSolid(scene);
   const [editing, setEditing] = useState<string | null>(null);
-  const show = useMemo(() => viewerShow(solid, toolState, editing), [solid, toolState, editing]);
+  const animation = useMemo(() => viewerAnimation(solid, toolState, editing), [solid, toolState, editing]);
   const subject = useMemo(() => readMath(solid.kind.title), [solid.kind]);
 
   const resize = useCallback((params: Params) => update({ params }), [update]);
@@ -34,8 +34,8 @@ export function SolidViewer() {
       subject={subject}
       scene={scene}
       update={update}
-      show={show}
-      player={show.motion ? undefined : { disabledReason: t('unfolding.torusReason') }}
+      animation={animation}
+      player={animation.motion ? undefined : { disabledReason: t('unfolding.torusReason') }}
     >
       {solid.shape.kind === 'sphere' && (
         <GoreChoice value={toolState.gores} onChange={(gores) => update({ toolState: { ...toolState, gores } })} />

@@ -1,4 +1,4 @@
-import { lazily } from '../../Components/lazily';
+import { lazily } from '../../Components/Layout/lazily';
 import type { ScreenProps } from '../../routes/types';
 import { SolidViewer } from './SolidViewer';
 

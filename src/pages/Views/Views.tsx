@@ -1,17 +1,17 @@
 import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatStage, type FlatStageHandle } from '../../Components/FlatStage';
-import { ReportCard } from '../../Components/ReportCard';
-import { SceneScreen } from '../../Components/SceneScreen/SceneScreen';
-import { SizePanel } from '../../Components/SizePanel';
-import { withSolid } from '../../Components/SolidAndSizes';
-import { SolidPicker } from '../../Components/SolidPicker';
-import { Toggle } from '../../Components/Toggle';
-import { useFigureStyle } from '../../Components/useFigureStyle';
-import { useScene } from '../../Components/useScene';
-import { useSolid } from '../../Components/useSolid';
-import type { Camera } from '../../figure/camera';
-import { DEFAULT_STYLE } from '../../figure/drawing';
+import { Toggle } from '../../Components/Controls/Toggle';
+import { ReportCard } from '../../Components/Notation/ReportCard';
+import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
+import { SceneScreen } from '../../Components/Scene/SceneScreen';
+import { useScene } from '../../Components/Scene/useScene';
+import { useSolid } from '../../Components/Scene/useSolid';
+import { SizePanel } from '../../Components/Sizes/SizePanel';
+import { withSolid } from '../../Components/Sizes/SolidAndSizes';
+import { SolidPicker } from '../../Components/Sizes/SolidPicker';
+import { FlatStage, type FlatStageHandle } from '../../Components/Stage/FlatStage';
+import type { Camera } from '../../drawing/camera';
+import { DEFAULT_STYLE } from '../../drawing/drawing';
 import { viewsModel } from '../../state/tools/views';
 
 export function Views() {
@@ -19,7 +19,7 @@ export function Views() {
   const [scene, update] = useScene(viewsModel);
   const { solidType, params, camera, toolState } = scene;
   const solid = useSolid(scene);
-  const { show, flat, report } = useMemo(() => viewsModel.present(solid, toolState), [solid, toolState]);
+  const { animation, flat, report } = useMemo(() => viewsModel.present(solid, toolState), [solid, toolState]);
   const { hiddenStyle } = useFigureStyle();
   const style = useMemo(() => ({ ...DEFAULT_STYLE, hiddenStyle }), [hiddenStyle]);
   const sheet = useRef<FlatStageHandle>(null);
@@ -31,8 +31,8 @@ export function Views() {
       title={t('views.title')}
       scene={scene}
       update={update}
-      show={show}
-      figure={<FlatStage ref={sheet} flat={flat!} {...{ show, camera, onCameraChange, style, name }} />}
+      animation={animation}
+      figure={<FlatStage ref={sheet} flat={flat!} {...{ animation, camera, onCameraChange, style, name }} />}
       picture={() => sheet.current?.drawing() ?? null}
     >
       <SolidPicker value={solidType} onChange={(type) => update(withSolid(type, () => toolState))} />

@@ -1,6 +1,6 @@
 import { ClipOp, Skia, type SkCanvas, type SkImage, type SkPicture, type SkSurface } from '@shopify/react-native-skia';
-import { strokesIn, type Box, type PenStroke, type Placement } from '../../figure/ink';
-import type { CanvasSize } from '../../figure/View';
+import { strokesIn, type Box, type PenStroke, type InkTransform } from '../../drawing/ink';
+import type { CanvasSize } from '../../drawing/View';
 import { paintInk } from './paintInk';
 import { makeSurface, pixelsOf, toPicture } from './raster';
 
@@ -9,14 +9,14 @@ import { makeSurface, pixelsOf, toPicture } from './raster';
  * as a recording that can be scaled while the figure moves.
  */
 export class InkSheet {
-  private bitmap: { surface: SkSurface; image: SkImage | null; placement: Placement } | null = null;
-  private recording: { picture: SkPicture; placement: Placement } | null = null;
+  private bitmap: { surface: SkSurface; image: SkImage | null; placement: InkTransform } | null = null;
+  private recording: { picture: SkPicture; placement: InkTransform } | null = null;
 
   /** `strokes` may change in place, if `add` or `repaint` follows. */
   constructor(private readonly strokes: readonly PenStroke[]) {}
 
   /** Turns the strokes into pixels, unless they already are for this placement. */
-  bake(size: CanvasSize, ratio: number, placement: Placement): void {
+  bake(size: CanvasSize, ratio: number, placement: InkTransform): void {
     if (this.bitmap?.placement === placement) return;
     this.dropBitmap();
     const surface = makeSurface(pixelsOf(size, ratio));
@@ -41,7 +41,7 @@ export class InkSheet {
     });
   }
 
-  paint(canvas: SkCanvas, placement: Placement, ratio: number): void {
+  paint(canvas: SkCanvas, placement: InkTransform, ratio: number): void {
     if (this.bitmap?.placement !== placement) this.dropBitmap();
     canvas.save();
     if (this.bitmap) {
@@ -64,7 +64,7 @@ export class InkSheet {
     this.dropRecording();
   }
 
-  private alter(change: (canvas: SkCanvas, placement: Placement) => void): void {
+  private alter(change: (canvas: SkCanvas, placement: InkTransform) => void): void {
     this.dropRecording();
     if (!this.bitmap) return;
     this.bitmap.image?.dispose();

@@ -1,4 +1,4 @@
-import type { Drawing } from '../../figure/drawing';
+import type { Drawing } from '../../drawing/drawing';
 import { colors } from '../../theme/theme';
 
 /** A drawing as a PNG file of `scale` pixels to the point. Skia is loaded by the first call. */

@@ -1,5 +1,5 @@
 import { BlendMode, Skia, VertexMode, type SkCanvas, type SkPaint, type SkPath } from '@shopify/react-native-skia';
-import type { Drawing, Lettering, Shading, Stroke } from '../../figure/drawing';
+import type { Drawing, Lettering, Shading, Stroke } from '../../drawing/drawing';
 import { GLYPHS } from '../../notation/glyphs';
 import { fillPaint, linePaint } from './paints';
 import { scoped } from './scope';

@@ -1,10 +1,10 @@
 import { Skia, type SkCanvas } from '@shopify/react-native-skia';
-import { onCanvas, type PenStroke, type Placement } from '../../figure/ink';
+import { onCanvas, type PenStroke, type InkTransform } from '../../drawing/ink';
 import { linePaint } from './paints';
 import { scoped } from './scope';
 
 /** Paints pen strokes, rounding each corner between the middles of its two steps. A single point is a dot. */
-export function paintInk(canvas: SkCanvas, strokes: readonly PenStroke[], placement: Placement): void {
+export function paintInk(canvas: SkCanvas, strokes: readonly PenStroke[], placement: InkTransform): void {
   scoped((own) => {
     const paint = own(linePaint());
     const line = own(Skia.PathBuilder.Make());

@@ -1,6 +1,6 @@
 import { AlphaType, ColorType, Skia, type SkCanvas, type SkPicture, type SkSurface } from '@shopify/react-native-skia';
-import type { Drawing } from '../../figure/drawing';
-import type { CanvasSize } from '../../figure/View';
+import type { Drawing } from '../../drawing/drawing';
+import type { CanvasSize } from '../../drawing/View';
 import { paintDrawing } from './paintDrawing';
 import { PictureTooLarge } from './PictureTooLarge';
 import { scoped } from './scope';

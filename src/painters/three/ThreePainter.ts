@@ -1,6 +1,6 @@
 import { Group, Vector3 } from 'three';
-import { channelsOf } from '../../figure/color';
-import type { Drawing, Lettering, Stroke } from '../../figure/drawing';
+import { channelsOf } from '../../drawing/color';
+import type { Drawing, Lettering, Stroke } from '../../drawing/drawing';
 import { GlyphAtlas } from './GlyphAtlas';
 import { MarkLayer, ShadingLayer } from './layers';
 import { markMaterial, shadingMaterial, type Uniforms } from './materials';

@@ -8,7 +8,7 @@ import {
   Mesh,
   type Material,
 } from 'three';
-import type { Shading } from '../../figure/drawing';
+import type { Shading } from '../../drawing/drawing';
 
 /** Numbers to a mark: its `ends`, `ink` and `detail`. */
 const MARK_SIZE = 12;

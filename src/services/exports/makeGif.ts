@@ -1,6 +1,6 @@
-import type { Drawing } from '../../figure/drawing';
-import type { PenStroke } from '../../figure/ink';
-import type { CanvasSize } from '../../figure/View';
+import type { Drawing } from '../../drawing/drawing';
+import type { PenStroke } from '../../drawing/ink';
+import type { CanvasSize } from '../../drawing/View';
 import { InkSheet } from '../../painters/skia/InkSheet';
 import { paintDrawing } from '../../painters/skia/paintDrawing';
 import { pixelsOf, toRgba } from '../../painters/skia/raster';
@@ -8,7 +8,7 @@ import { colors } from '../../theme/theme';
 import { coloursOf, GifWriter } from './GifWriter';
 import { frameScale, PALETTE_TIMES, type Moment } from './timeline';
 
-export interface Animation {
+export interface GifSource {
   size: CanvasSize;
   timeline: Moment[];
   /** Starts a pass through the animation. Labels keep their places from one frame of a pass to the next. */
@@ -20,7 +20,7 @@ export const breathe = (ms = 0) => new Promise<void>((resolve) => setTimeout(res
 
 /** The bytes of a GIF, or null once `signal` is aborted. Touches are served between frames. */
 export async function makeGif(
-  { size, timeline, play }: Animation,
+  { size, timeline, play }: GifSource,
   strokes: readonly PenStroke[],
   signal: AbortSignal,
   onProgress: (share: number) => void,

@@ -1,7 +1,7 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia';
-import type { Drawing } from '../../figure/drawing';
-import type { PenStroke } from '../../figure/ink';
-import type { CanvasSize } from '../../figure/View';
+import type { Drawing } from '../../drawing/drawing';
+import type { PenStroke } from '../../drawing/ink';
+import type { CanvasSize } from '../../drawing/View';
 import { paintDrawing } from '../../painters/skia/paintDrawing';
 import { paintInk } from '../../painters/skia/paintInk';
 import { PictureTooLarge } from '../../painters/skia/PictureTooLarge';

@@ -1,4 +1,4 @@
-import type { CanvasSize } from '../../figure/View';
+import type { CanvasSize } from '../../drawing/View';
 
 /** A GIF counts in hundredths of a second, and 70 ms is the shortest such step that stays under 15 frames a second. */
 const STEP = 70;

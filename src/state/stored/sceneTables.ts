@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { MAX_ZOOM, MIN_ZOOM } from '../../figure/camera';
+import { MAX_ZOOM, MIN_ZOOM } from '../../drawing/camera';
 import { readParams } from '../../geometry/solids/params';
 import { SOLID_TYPES } from '../../geometry/solids/registry';
 import { Table, timestamp } from '../../services/storage/records';

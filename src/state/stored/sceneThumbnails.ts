@@ -1,4 +1,4 @@
-import type { Drawing } from '../../figure/drawing';
+import type { Drawing } from '../../drawing/drawing';
 import { drawingToPng } from '../../painters/skia/drawingToPng';
 import { newId } from '../../services/storage/newId';
 import { removeThumbnail, thumbnailUri, writeThumbnail } from '../../services/thumbnails';

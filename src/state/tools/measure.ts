@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { still } from '../../geometry/figure/compose';
-import type { Pose } from '../../geometry/figure/types';
+import { still } from '../../figure/compose';
+import type { Pose } from '../../figure/types';
 import { MEASURE_KINDS, PICKS } from '../../geometry/measures/kinds';
 import { measure } from '../../geometry/measures/measure';
 import { measureReport } from '../../geometry/measures/measureReport';
@@ -28,7 +28,7 @@ const poseOf = ({ kind: { pose }, shape }: Solid): Pose =>
 export function presentMeasure(solid: Solid, { kind, picks, letters }: MeasureState): MeasurePresentation {
   const measurement = measure(solid, kind, picks, letters);
   return {
-    show: still(measurement.sketch.figure(), poseOf(solid)),
+    animation: still(measurement.construction.figure(), poseOf(solid)),
     report: measureReport(measurement),
     refused: measurement.refusal !== undefined,
   };

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { SYMMETRIES } from '../../geometry/nets/cells';
+import { foldAnimation } from '../../geometry/nets/foldAnimation';
 import { foldReport } from '../../geometry/nets/foldReport';
-import { foldShow } from '../../geometry/nets/foldShow';
 import { cellsOf, NETS, SHAPES, type PlacedShape } from '../../geometry/nets/shapes';
 import type { Scene } from '../scene';
 import type { Presentation, ToolModel } from './types';
@@ -23,7 +23,7 @@ export const foldScene = (shape: PlacedShape): Scene<PlacedShape> => ({
 
 export function presentFold(shape: PlacedShape): Presentation {
   const cells = cellsOf(shape);
-  return { show: foldShow(cells), report: foldReport(cells) };
+  return { animation: foldAnimation(cells), report: foldReport(cells) };
 }
 
 /** A fold is of unit squares, whatever the scene's solid. */

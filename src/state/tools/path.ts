@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { still } from '../../geometry/figure/compose';
+import { still } from '../../figure/compose';
 import type { BoxRoute } from '../../geometry/paths/boxRoutes';
 import { onBox, PATH_SOLIDS, shortestPath } from '../../geometry/paths/shortestPath';
 import type { Ends } from '../../geometry/paths/types';
@@ -27,13 +27,13 @@ export function initialEnds(type: SolidType): PathState {
 export function presentPath(solid: Solid, ends: PathState): PathPresentation {
   if (!PATH_SOLIDS.includes(solid.type)) {
     const report = { headline: phrase('path.unsupported'), findings: [] };
-    return { show: still(solidFigure(solid), solid.kind.pose), report, routes: [] };
+    return { animation: still(solidFigure(solid), solid.kind.pose), report, routes: [] };
   }
-  const { length, steps, show, routes = [] } = shortestPath(solid, ends);
-  if (length.value === 0) return { show, report: { headline: phrase('path.samePoint'), findings: [] }, routes };
+  const { length, steps, animation, routes = [] } = shortestPath(solid, ends);
+  if (length.value === 0) return { animation, report: { headline: phrase('path.samePoint'), findings: [] }, routes };
   const name = phrase(onBox(ends) ? 'path.overSurface' : 'path.alongSide');
   const notes = onBox(ends) ? [] : [phrase('path.sideOnly')];
-  return { show, report: { findings: [{ id: 'shortest', name, quantity: length }], notes, steps }, routes };
+  return { animation, report: { findings: [{ id: 'shortest', name, quantity: length }], notes, steps }, routes };
 }
 
 export const pathModel: ToolModel<PathState> = {

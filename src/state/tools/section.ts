@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
-import { overlay, still } from '../../geometry/figure/compose';
+import { overlay, still } from '../../figure/compose';
 import { definitionsOf, namePoints, pointParts } from '../../geometry/points';
 import { cutterOf } from '../../geometry/sections/cutter';
 import { patchOf } from '../../geometry/sections/handles';
-import { planeAt, RANGES, type Placement } from '../../geometry/sections/placement';
+import { planeAt, RANGES, type PlaneSetting } from '../../geometry/sections/planeSetting';
 import { sectionReport } from '../../geometry/sections/report';
 import { sectionAt, sectionThrough } from '../../geometry/sections/section';
 import { withPlane, withSection } from '../../geometry/sections/sectionFigure';
@@ -17,7 +17,7 @@ import type { Presentation, ToolModel } from './types';
 export const PLANE_POINTS = 3;
 
 /** A plane that leans toward the textbook's view. */
-export const FIRST_PLACEMENT: Placement = { position: 50, tilt: 30, turn: 30 };
+export const FIRST_SETTING: PlaneSetting = { position: 50, tilt: 30, turn: 30 };
 
 const within = ({ min, max }: { min: number; max: number }) => z.number().check(z.gte(min), z.lte(max));
 
@@ -35,13 +35,13 @@ export interface SectionPresentation extends Presentation {
   collinear: boolean;
 }
 
-function presentPlaced(solid: Solid, placement: Placement): SectionPresentation {
+function presentPlaced(solid: Solid, placement: PlaneSetting): SectionPresentation {
   const plain = solidFigure(solid);
   const cutter = cutterOf(solid.shape);
   const section = sectionAt(solid, placement);
   const patch = patchOf(cutter, plain.frame, planeAt(cutter, placement));
   const figure = withPlane(plain, patch, typeof section === 'string' ? null : section);
-  return { show: still(figure, solid.kind.pose), report: sectionReport(solid, section), collinear: false };
+  return { animation: still(figure, solid.kind.pose), report: sectionReport(solid, section), collinear: false };
 }
 
 function presentPicked(solid: Solid, { picks, letters = {} }: SectionState): SectionPresentation {
@@ -57,7 +57,7 @@ function presentPicked(solid: Solid, { picks, letters = {} }: SectionState): Sec
   const definitions = definitionsOf(named);
   const figure = overlay(solidFigure(solid), pointParts(solid, named));
   return {
-    show: still(section ? withSection(figure, section) : figure, solid.kind.pose),
+    animation: still(section ? withSection(figure, section) : figure, solid.kind.pose),
     report: {
       ...report,
       notes: [...(report.notes ?? []), ...(definitions.length > 0 ? [paragraph(definitions)] : [])],
@@ -76,6 +76,6 @@ export const sectionModel: ToolModel<SectionState> = {
     return state;
   },
   // A round solid has few points to pick, so it starts with the handles.
-  initial: ({ shape }) => (shape.kind === 'polyhedron' ? { picks: [] } : { picks: [], placement: FIRST_PLACEMENT }),
+  initial: ({ shape }) => (shape.kind === 'polyhedron' ? { picks: [] } : { picks: [], placement: FIRST_SETTING }),
   present: presentSection,
 };

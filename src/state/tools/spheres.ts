@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { still } from '../../geometry/figure/compose';
+import { still } from '../../figure/compose';
 import type { Solid } from '../../geometry/solids/registry';
 import { solidFigure } from '../../geometry/solids/solidFigure';
 import { sphereFigure, spherePose } from '../../geometry/spheres/sphereFigure';
@@ -24,7 +24,7 @@ export function presentSpheres(solid: Solid, state: SpheresState): SpheresPresen
   const reason = outcomes.find((outcome) => 'reason' in outcome)?.reason;
   const sphere = spheres.find(({ kind }) => kind === state.kind) ?? spheres.at(0);
   return {
-    show: still(sphere ? sphereFigure(solid, sphere, sphere.kind) : solidFigure(solid), spherePose(solid)),
+    animation: still(sphere ? sphereFigure(solid, sphere, sphere.kind) : solidFigure(solid), spherePose(solid)),
     report: sphere
       ? { ...sphereReport(sphere, sphere.kind), notes: reason && [reason] }
       : { headline: reason, findings: [] },

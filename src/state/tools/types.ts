@@ -1,7 +1,7 @@
-import type { Camera } from '../../figure/camera';
-import type { Drawing, FigureStyle } from '../../figure/drawing';
-import type { CanvasSize } from '../../figure/View';
-import type { Show } from '../../geometry/figure/types';
+import type { Camera } from '../../drawing/camera';
+import type { Drawing, FigureStyle } from '../../drawing/drawing';
+import type { CanvasSize } from '../../drawing/View';
+import type { FigureAnimation } from '../../figure/types';
 import type { Solid } from '../../geometry/solids/registry';
 import type { Report } from '../../notation/phrase';
 
@@ -9,7 +9,7 @@ export type FlatFigure = (camera: Camera | null, size: CanvasSize, style: Figure
 
 /** What a scene looks like and what is said of it, wherever it is shown. */
 export interface Presentation {
-  show: Show;
+  animation: FigureAnimation;
   report: Report;
   /** A flat sheet that is presented in place of `show`. */
   flat?: FlatFigure;

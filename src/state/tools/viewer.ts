@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
-import { overlay } from '../../geometry/figure/compose';
-import type { Show } from '../../geometry/figure/types';
+import { overlay } from '../../figure/compose';
+import type { FigureAnimation } from '../../figure/types';
 import { sizeMark } from '../../geometry/solids/marks';
-import { measuresOf, type Solid } from '../../geometry/solids/registry';
+import { formulasOf, type Solid } from '../../geometry/solids/registry';
 import { solidFigure } from '../../geometry/solids/solidFigure';
-import type { Measure } from '../../geometry/solids/types';
-import { DEFAULT_GORES, GORE_COUNTS, unfoldingShow } from '../../geometry/unfolding/unfold';
+import type { Formula } from '../../geometry/solids/types';
+import { DEFAULT_GORES, GORE_COUNTS, unfoldingAnimation } from '../../geometry/unfolding/unfold';
 import { readMath } from '../../notation/math';
 import { phrase, type Finding } from '../../notation/phrase';
 import { exactly } from '../../notation/quantity';
@@ -20,15 +20,19 @@ const schema = z.object({
 export type ViewerState = z.infer<typeof schema>;
 
 /** The solid and its unfolding, with the size that is being typed marked, or else the chosen measure. */
-export function viewerShow(solid: Solid, { chosen, gores }: ViewerState, editing: string | null = null): Show {
+export function viewerAnimation(
+  solid: Solid,
+  { chosen, gores }: ViewerState,
+  editing: string | null = null,
+): FigureAnimation {
   const field = solid.kind.fields.find(({ key }) => key === editing);
-  const measure = chosen && !field ? measuresOf(solid).find(({ key }) => key === chosen) : undefined;
+  const measure = chosen && !field ? formulasOf(solid).find(({ key }) => key === chosen) : undefined;
   const lit = measure?.lit ?? [];
   const mark = field ? sizeMark(solid, field) : measure?.mark?.();
-  return unfoldingShow(solid, { lit, gores, closed: overlay(solidFigure(solid, lit), mark ?? {}) });
+  return unfoldingAnimation(solid, { lit, gores, closed: overlay(solidFigure(solid, lit), mark ?? {}) });
 }
 
-const findingOf = ({ key, name, formula, value, unit }: Measure): Finding => ({
+const findingOf = ({ key, name, formula, value, unit }: Formula): Finding => ({
   id: key,
   name: phrase('viewer.named', { name: phrase(name), formula: readMath(formula) }),
   quantity: { ...exactly(value), unit },
@@ -38,7 +42,7 @@ export const viewerModel: ToolModel<ViewerState> = {
   read: (stored) => schema.parse(stored),
   initial: () => ({ chosen: null, gores: DEFAULT_GORES }),
   present: (solid, state) => ({
-    show: viewerShow(solid, state),
-    report: { findings: measuresOf(solid).map(findingOf) },
+    animation: viewerAnimation(solid, state),
+    report: { findings: formulasOf(solid).map(findingOf) },
   }),
 };

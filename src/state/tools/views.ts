@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { drawThreeViews, type Captions } from '../../figure/threeViews/threeViews';
-import { still } from '../../geometry/figure/compose';
+import { drawThreeViews, type Captions } from '../../drawing/threeViews/threeViews';
+import { still } from '../../figure/compose';
 import { solidFigure } from '../../geometry/solids/solidFigure';
 import { views } from '../../locales/zh/views';
 import { glyphBox } from '../../notation/layoutBoxes';
@@ -21,7 +21,7 @@ export const viewsModel: ToolModel<ViewsState> = {
   present(solid, { turned }) {
     const captions = { front: caption('front'), left: caption('left'), top: caption('top'), solid: caption('solid') };
     return {
-      show: still(solidFigure(solid), solid.kind.pose),
+      animation: still(solidFigure(solid), solid.kind.pose),
       flat: (camera, size, style) => drawThreeViews(solid, turned, captions, camera, size, style),
       report: {
         findings: [],

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { onCanvas, strokesMet, toInk, type PenStroke } from '../../../src/figure/ink';
 import { Board } from '../../../src/Components/Ink/Board';
+import { onCanvas, strokesMet, toInk, type PenStroke } from '../../../src/drawing/ink';
 
 const stroke = (...points: [number, number][]): PenStroke => ({ color: '#000000', width: 0.2, points });
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { formulaRows } from '../../../src/geometry/solids/formulaRows';
 import { readParams, solidOf, type Params } from '../../../src/geometry/solids/params';
-import { measuresOf, SOLID_TYPES, SOLIDS, type SolidType } from '../../../src/geometry/solids/registry';
+import { formulasOf, SOLID_TYPES, SOLIDS, type SolidType } from '../../../src/geometry/solids/registry';
 import type { Expr } from '../../../src/notation/expr';
 import { math } from '../../../src/notation/math';
 import { plainText } from '../../../src/notation/plainText';
@@ -50,7 +50,7 @@ test.each(SOLID_TYPES)('every substituted line of the %s comes to its value', (t
     fc.property(params, (texts) => {
       fc.pre(readParams(type, texts) !== null);
       const solid = solidOf(type, texts);
-      const values = measuresOf(solid).map(({ value }) => value.toNumber());
+      const values = formulasOf(solid).map(({ value }) => value.toNumber());
       formulaRows(solid).forEach((row, i) => expect(evaluate(row.substituted()) / values[i]).toBeCloseTo(1, 10));
     }),
     { seed: 4, numRuns: 60 },

@@ -68,8 +68,8 @@ test.each(MEASURE_KINDS)('%s is right for any picks, in any order, and its steps
       const solid = solidOf(type, params);
       const picks = refs.slice(0, PICKS[kind].prompts.length);
       const places = picks.map((ref) => locate(solid, ref).toVector3());
-      const { show, report, refused } = presentMeasure(solid, { kind, picks });
-      const figure = show.at(0);
+      const { animation, report, refused } = presentMeasure(solid, { kind, picks });
+      const figure = animation.at(0);
       const { center, radius } = figure.frame;
       expect(placesIn(figure).every((at) => at.distanceTo(center) <= radius * (1 + 1e-9))).toBe(true);
       const letters = figure.labels.filter(({ role }) => role === 'name');
@@ -152,12 +152,12 @@ test('a foot takes the letter of the point that is there, also one that a proble
 });
 
 test('a plane is extended only when the foot falls outside its polygon', () => {
-  const films = (picks: string) =>
+  const planes = (picks: string) =>
     onCube('pointPlaneDistance', picks)
-      .show.at(0)
-      .surfaces.filter(({ kind }) => kind === 'film');
-  expect(films('A A1 B D')).toHaveLength(1);
-  expect(films('C A1 B D')).toHaveLength(2);
+      .animation.at(0)
+      .surfaces.filter(({ kind }) => kind === 'translucentPolygons');
+  expect(planes('A A1 B D')).toHaveLength(1);
+  expect(planes('C A1 B D')).toHaveLength(2);
 });
 
 test('a state that does not suit the solid is refused', () => {

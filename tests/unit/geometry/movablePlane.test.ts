@@ -1,25 +1,25 @@
-import { homeCamera, viewOf } from '../../../src/figure/camera';
-import { CONTROLS, type Control, type Placement } from '../../../src/geometry/sections/placement';
-import { placementThrough } from '../../../src/geometry/sections/section';
+import { homeCamera, viewOf } from '../../../src/drawing/camera';
+import { CONTROLS, type Control, type PlaneSetting } from '../../../src/geometry/sections/planeSetting';
+import { settingThrough } from '../../../src/geometry/sections/section';
 import { initialParams, solidOf } from '../../../src/geometry/solids/params';
 import { SOLID_TYPES, type Solid } from '../../../src/geometry/solids/registry';
 import { MovablePlane } from '../../../src/pages/Section/MovablePlane';
-import { FIRST_PLACEMENT } from '../../../src/state/tools/section';
+import { FIRST_SETTING } from '../../../src/state/tools/section';
 
 const SIZE = { width: 390, height: 400 };
 const cone = solidOf('cone', { r: '3', h: '4' });
 
 /** Grabs a control's knob in the textbook's view, and gives the placement at each point of a straight drag. */
-function drag(solid: Solid, start: Placement, control: Control, dx: number, dy: number): Placement[] {
+function drag(solid: Solid, start: PlaneSetting, control: Control, dx: number, dy: number): PlaneSetting[] {
   const plane = new MovablePlane(solid);
-  const figure = plane.at(start).show.at(0);
+  const figure = plane.at(start).animation.at(0);
   const view = viewOf(figure.frame, homeCamera(solid.kind.pose), SIZE);
   const knob = view.project(figure.labels.find(({ id }) => id === control)!.at);
   const follow = plane.grab(start, knob, view)!;
   return Array.from({ length: 201 }, (_, i) => follow({ x: knob.x + (dx * i) / 200, y: knob.y + (dy * i) / 200 }));
 }
 
-const shapesAlong = (solid: Solid, placements: Placement[]) => {
+const shapesAlong = (solid: Solid, placements: PlaneSetting[]) => {
   const plane = new MovablePlane(solid);
   const shapes = placements.map((placement) => plane.at(placement).cut?.shape ?? 'none');
   return shapes.filter((shape, i) => shape !== shapes[i - 1]);
@@ -27,16 +27,16 @@ const shapesAlong = (solid: Solid, placements: Placement[]) => {
 
 it.each(SOLID_TYPES)('each knob on the %s changes its own control, once the finger moves', (type) => {
   for (const control of CONTROLS) {
-    const path = drag(solidOf(type, initialParams(type)), FIRST_PLACEMENT, control, -30, 30);
-    expect(path[0]).toEqual(FIRST_PLACEMENT);
-    expect(CONTROLS.filter((each) => path[200][each] !== FIRST_PLACEMENT[each])).toEqual([control]);
+    const path = drag(solidOf(type, initialParams(type)), FIRST_SETTING, control, -30, 30);
+    expect(path[0]).toEqual(FIRST_SETTING);
+    expect(CONTROLS.filter((each) => path[200][each] !== FIRST_SETTING[each])).toEqual([control]);
   }
 });
 
 it('leaves a finger that is on no knob to turn the figure', () => {
   const plane = new MovablePlane(cone);
-  const view = viewOf(plane.at(FIRST_PLACEMENT).show.at(0).frame, homeCamera(cone.kind.pose), SIZE);
-  expect(plane.grab(FIRST_PLACEMENT, { x: 195, y: 200 }, view)).toBeNull();
+  const view = viewOf(plane.at(FIRST_SETTING).animation.at(0).frame, homeCamera(cone.kind.pose), SIZE);
+  expect(plane.grab(FIRST_SETTING, { x: 195, y: 200 }, view)).toBeNull();
 });
 
 it("a drag of the cone's tilt lands on the circle and on the parabola", () => {
@@ -50,7 +50,7 @@ it("a drag of the cone's tilt lands on the circle and on the parabola", () => {
   ]);
 });
 
-function nudges(solid: Solid, start: Placement, control: Control, direction: number, count: number): Placement[] {
+function nudges(solid: Solid, start: PlaneSetting, control: Control, direction: number, count: number): PlaneSetting[] {
   const plane = new MovablePlane(solid);
   const path = [start];
   while (path.length <= count) path.push(plane.nudge(path[path.length - 1], control, direction));
@@ -59,7 +59,7 @@ function nudges(solid: Solid, start: Placement, control: Control, direction: num
 
 it('the buttons slide the regular hexagon through every kind of section and out of the cube', () => {
   const cube = solidOf('cube', { a: '2' });
-  const start = placementThrough(cube, ['A-B@1/2', 'C-C1@1/2', 'A1-D1@1/2'])!;
+  const start = settingThrough(cube, ['A-B@1/2', 'C-C1@1/2', 'A1-D1@1/2'])!;
   const path = nudges(cube, start, 'position', 1, 15);
   expect(shapesAlong(cube, path)).toEqual(['regularHexagon', 'hexagon', 'equilateralTriangle', 'none']);
   expect(path.map(({ position }) => position.toFixed(1)).slice(3, 6)).toEqual(['65.0', '66.7', '70.0']);
@@ -71,5 +71,5 @@ it('the buttons stop at the parabola and at the apex, and turn past 0°', () => 
   expect(shapesAlong(cone, tilted)).toEqual(['partOfEllipse', 'parabola', 'hyperbola']);
   const slid = nudges(cone, { position: 50, tilt: 70, turn: 0 }, 'position', 1, 8);
   expect(shapesAlong(cone, slid)).toEqual(['hyperbola', 'isoscelesTriangle', 'hyperbola']);
-  expect(nudges(cone, FIRST_PLACEMENT, 'turn', -1, 3).map(({ turn }) => turn)).toEqual([30, 15, 0, 345]);
+  expect(nudges(cone, FIRST_SETTING, 'turn', -1, 3).map(({ turn }) => turn)).toEqual([30, 15, 0, 345]);
 });

@@ -1,8 +1,8 @@
 import bundled from '../../../src/content/nets.json';
 import { oriented, SYMMETRIES, type Cell, type Cells } from '../../../src/geometry/nets/cells';
 import { FAMILIES, familyOf, flawOf } from '../../../src/geometry/nets/families';
+import { foldAnimation } from '../../../src/geometry/nets/foldAnimation';
 import { fold, foldsToCube, oppositePairs } from '../../../src/geometry/nets/folding';
-import { foldShow } from '../../../src/geometry/nets/foldShow';
 import { drawShape } from '../../../src/geometry/nets/quiz';
 import { cellsOf, NETS, SHAPES, TRICKS } from '../../../src/geometry/nets/shapes';
 import { trianglesOf } from '../../../tools/solve/triangles';
@@ -82,9 +82,9 @@ test('a failed fold doubles as many sides as it misses, and nothing needed hangs
 });
 
 test.each(SHAPES)('$id folds with its six squares whole, and none passes through another', ({ cells }) => {
-  for (const show of turnsOf(cells).map((turned) => foldShow(turned))) {
+  for (const animation of turnsOf(cells).map((turned) => foldAnimation(turned))) {
     for (let step = 0; step <= 24; step++) {
-      const mesh = trianglesOf(show.at(step / 24).surfaces);
+      const mesh = trianglesOf(animation.at(step / 24).surfaces);
       expect(areaOf(mesh)).toBeCloseTo(6, 9);
       expect(clashes(mesh)).toBe(0);
     }

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { Vector3 } from 'three';
 import { Exact } from '../../../src/exact/Exact';
+import type { Figure } from '../../../src/figure/types';
 import { exactCosine } from '../../../src/geometry/paths/cosine';
 import { shortestPath } from '../../../src/geometry/paths/shortestPath';
 import { HEIGHTS, shareOf, sidePointAt } from '../../../src/geometry/paths/sidePoints';
 import type { Ends } from '../../../src/geometry/paths/types';
-import type { Figure } from '../../../src/geometry/figure/types';
 import { solidOf, type Params } from '../../../src/geometry/solids/params';
 import type { SolidType } from '../../../src/geometry/solids/registry';
 import type { RoundShape } from '../../../src/geometry/unfolding/roundNet';
@@ -39,11 +39,11 @@ describe('on a box', () => {
   it('draws each path at its stated length, and opens it straight', () => {
     const corners = fc.shuffledSubarray(CORNERS, { minLength: 2, maxLength: 2 });
     const property = fc.property(fc.record({ a: size, b: size, c: size }), corners, (params, [from, to]) => {
-      const { length, show, routes = [] } = pathOn('cuboid', params, { from, to });
+      const { length, animation, routes = [] } = pathOn('cuboid', params, { from, to });
       const ties = Math.max(1, routes.filter(({ shortest }) => shortest).length);
-      expect(lengthOf(drawn(show.at(0)))).toBeCloseTo(ties * length.value, 9);
-      expect(lengthOf(drawn(show.at(0.5)))).toBeCloseTo(length.value, 9);
-      const [start, finish] = ends(show.at(1));
+      expect(lengthOf(drawn(animation.at(0)))).toBeCloseTo(ties * length.value, 9);
+      expect(lengthOf(drawn(animation.at(0.5)))).toBeCloseTo(length.value, 9);
+      const [start, finish] = ends(animation.at(1));
       expect(start.distanceTo(finish)).toBeCloseTo(length.value, 9);
     });
     fc.assert(property, RUNS);
@@ -60,13 +60,13 @@ describe.each(['cylinder', 'cone'] as const)('on a %s', (type) => {
 
   it('joins the two points with a curve that keeps its length and ends straight', () => {
     const property = fc.property(fc.record({ r: size, h: size }), sidePoint, sidePoint, (params, from, to) => {
-      const { length, show } = pathOn(type, params, { from, to });
-      const [start, finish] = ends(show.at(0));
+      const { length, animation } = pathOn(type, params, { from, to });
+      const [start, finish] = ends(animation.at(0));
       expect(start.distanceTo(placeOf(params, from)) + finish.distanceTo(placeOf(params, to))).toBeCloseTo(0, 9);
       for (const t of [0, 0.6, 1]) {
-        expect(Math.abs(lengthOf(drawn(show.at(t))) - length.value)).toBeLessThan(0.01 * length.value + 1e-9);
+        expect(Math.abs(lengthOf(drawn(animation.at(t))) - length.value)).toBeLessThan(0.01 * length.value + 1e-9);
       }
-      const flat = ends(show.at(1));
+      const flat = ends(animation.at(1));
       expect(flat[0].distanceTo(flat[1])).toBeCloseTo(length.value, 9);
     });
     fc.assert(property, RUNS);
@@ -125,7 +125,7 @@ describe('a stored path', () => {
 test('a flat path is labelled with its exact length, or with the decimal of one too long for the figure', () => {
   const labelOn = (type: SolidType, params: Params, t: string) => {
     const ends = { from: { angleDeg: 180, t: '0' }, to: { angleDeg: 0, t } };
-    const { labels } = shortestPath(solidOf(type, params), ends).show.at(1);
+    const { labels } = shortestPath(solidOf(type, params), ends).animation.at(1);
     return plainText(labels.find(({ id }) => id === 'length')!.text).trim();
   };
   expect(labelOn('cylinder', { r: '2', h: '3' }, '1')).toBe('√(9+4π²)');

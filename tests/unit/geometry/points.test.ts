@@ -1,6 +1,6 @@
 import { Vector3 } from 'three';
-import { homeCamera, viewOf } from '../../../src/figure/camera';
-import { pick } from '../../../src/figure/picking';
+import { homeCamera, viewOf } from '../../../src/drawing/camera';
+import { pick } from '../../../src/drawing/picking';
 import { candidatesOf } from '../../../src/geometry/candidates';
 import { definitionsOf, isPointOf, locate, namePoints, pointParts } from '../../../src/geometry/points';
 import { initialParams, solidOf } from '../../../src/geometry/solids/params';

@@ -4,7 +4,7 @@ import presets from '../../../src/content/sectionPresets.json';
 import { candidatesOf } from '../../../src/geometry/candidates';
 import { locate } from '../../../src/geometry/points';
 import { cutterOf } from '../../../src/geometry/sections/cutter';
-import { placementOf } from '../../../src/geometry/sections/placement';
+import { settingOf } from '../../../src/geometry/sections/planeSetting';
 import { sectionAt, sectionThrough, type Section } from '../../../src/geometry/sections/section';
 import { solidOf } from '../../../src/geometry/solids/params';
 import type { SolidType } from '../../../src/geometry/solids/registry';
@@ -108,7 +108,7 @@ it.each([
   ['touches an edge', [1, 1, 0], [2, 2, 0]],
   ['misses', [0, 0, 1], [0, 0, 2.1]],
 ])('a moved plane that %s has no section', (_, normal, point) => {
-  const placement = placementOf(cutterOf(cube.shape), new Vector3(...normal), new Vector3(...point));
+  const placement = settingOf(cutterOf(cube.shape), new Vector3(...normal), new Vector3(...point));
   expect(sectionAt(cube, placement)).toBe('noIntersection');
 });
 

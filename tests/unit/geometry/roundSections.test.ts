@@ -3,7 +3,7 @@ import { Triangle, type Vector3 } from 'three';
 import { candidatesOf } from '../../../src/geometry/candidates';
 import { cutterOf } from '../../../src/geometry/sections/cutter';
 import { pointOn, Slope } from '../../../src/geometry/sections/CuttingPlane';
-import { planeAt, type Placement } from '../../../src/geometry/sections/placement';
+import { planeAt, type PlaneSetting } from '../../../src/geometry/sections/planeSetting';
 import { sectionAt, sectionThrough, type Section } from '../../../src/geometry/sections/section';
 import { solidOf, type Params } from '../../../src/geometry/solids/params';
 import type { Solid, SolidType } from '../../../src/geometry/solids/registry';
@@ -30,7 +30,7 @@ const placements = fc.record({
 });
 
 /** Adds up the chords of the solid along many lines of the plane. It knows only what is inside. */
-function scannedArea(solid: Solid, depth: (point: Vector3) => number, placement: Placement): number {
+function scannedArea(solid: Solid, depth: (point: Vector3) => number, placement: PlaneSetting): number {
   const cutter = cutterOf(solid.shape);
   const plane = planeAt(cutter, placement);
   const [left, right] = cutter.span(plane.across);
@@ -67,7 +67,7 @@ describe.each(BODIES)('a moved plane on the %s', (_, solid, depth) => {
       expect(Math.abs(area.value - scannedArea(solid, depth, placement))).toBeLessThan(0.004 + area.value * 0.002);
     }));
 
-  it('has a closed outline on the surface, and a film that fills it', () =>
+  it('has a closed outline on the surface, and a tint that fills it', () =>
     forSections(150, ({ outline, tiles, area }) => {
       const samples = outline.flatMap(({ points, curve }) => [...points, ...(curve ? [curve(0.31)] : [])]);
       expect(Math.max(...samples.map((point) => Math.abs(depth(point))))).toBeLessThan(1e-7);

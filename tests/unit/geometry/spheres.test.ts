@@ -34,8 +34,8 @@ test('every sphere touches its solid, and every step is true of the figure', () 
   fc.assert(
     fc.property(solids, fc.tuple(size, size, size), fc.constantFrom(...SPHERE_KINDS), (type, sizes, wanted) => {
       const solid = solidOf(type, Object.fromEntries(SOLIDS[type].fields.map(({ key }, i) => [key, sizes[i]])));
-      const { show, report, shown } = presentSpheres(solid, { kind: wanted });
-      const figure = show.at(0);
+      const { animation, report, shown } = presentSpheres(solid, { kind: wanted });
+      const figure = animation.at(0);
       const [R, S, V] = report.findings.map(({ quantity }) => quantity.value);
       const reader = new Reader(figure, { R, S, V });
       const center = figure.labels.find(({ id }) => id === 'O')!.at;

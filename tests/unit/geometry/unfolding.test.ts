@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { Vector3 } from 'three';
-import { cameraAt, homeCamera, viewOf } from '../../../src/figure/camera';
+import { cameraAt, homeCamera, viewOf } from '../../../src/drawing/camera';
 import { initialParams, solidOf, type Params } from '../../../src/geometry/solids/params';
 import { SOLIDS, type SolidType } from '../../../src/geometry/solids/registry';
 import { solidFigure } from '../../../src/geometry/solids/solidFigure';
 import type { Region } from '../../../src/geometry/solids/types';
-import { GORE_COUNTS, unfoldingShow, type GoreCount } from '../../../src/geometry/unfolding/unfold';
+import { GORE_COUNTS, unfoldingAnimation, type GoreCount } from '../../../src/geometry/unfolding/unfold';
 import { plainText } from '../../../src/notation/plainText';
 import { trianglesOf } from '../../../tools/solve/triangles';
 import { unfolding } from '../../../tools/solve/unfolding';
@@ -35,9 +35,9 @@ const size = fc
   .map(String);
 const time = fc.integer({ min: 1, max: 999 }).map((n) => n / 1000);
 
-function showOf(type: SolidType, params = initialParams(type), gores: GoreCount = 12, lit: Region[] = []) {
+function animationOf(type: SolidType, params = initialParams(type), gores: GoreCount = 12, lit: Region[] = []) {
   const solid = solidOf(type, params);
-  return unfoldingShow(solid, { lit, gores, closed: solidFigure(solid, lit) });
+  return unfoldingAnimation(solid, { lit, gores, closed: solidFigure(solid, lit) });
 }
 
 const error = (value: number, truth: number) => Math.abs(value / truth - 1);
@@ -87,7 +87,7 @@ describe.each(Object.keys(TRUTHS) as (keyof typeof TRUTHS)[])('unfolding a %s', 
   it('ends flat, without overlap, and facing the camera', () =>
     always((meshAt, _, params) => {
       const net = meshAt(1);
-      const { endView } = showOf(solid, params).motion!;
+      const { endView } = animationOf(solid, params).motion!;
       const depths = net.flat().map((at) => at.clone().applyQuaternion(endView!).z);
       expect(Math.max(...depths) - Math.min(...depths)).toBeLessThan(sizeOf(net) * 1e-9);
       expect(clashes(net)).toBe(0);
@@ -107,10 +107,10 @@ describe.each(Object.keys(TRUTHS) as (keyof typeof TRUTHS)[])('unfolding a %s', 
 
   it('is drawn with the triangles that solve gives, and stays on the canvas', () =>
     always((meshAt, t, params, gores) => {
-      const show = showOf(solid, params, gores);
-      const { surfaces, frame } = show.at(t);
+      const animation = animationOf(solid, params, gores);
+      const { surfaces, frame } = animation.at(t);
       expect(JSON.stringify(trianglesOf(surfaces))).toBe(JSON.stringify(meshAt(t)));
-      const view = viewOf(frame, cameraAt(show, homeCamera(show.pose), t), { width: 320, height: 320 });
+      const view = viewOf(frame, cameraAt(animation, homeCamera(animation.pose), t), { width: 320, height: 320 });
       const offsets = meshAt(t)
         .flat()
         .flatMap((at) => [view.x(at) - 160, view.y(at) - 160].map(Math.abs));
@@ -119,9 +119,9 @@ describe.each(Object.keys(TRUTHS) as (keyof typeof TRUTHS)[])('unfolding a %s', 
 
   it('starts to move from the framing of the closed solid', () =>
     always((_, __, params) => {
-      const show = showOf(solid, params);
+      const animation = animationOf(solid, params);
       const [closed, moved] = [0, 1e-4].map((t) =>
-        viewOf(show.at(t).frame, homeCamera(show.pose), { width: 390, height: 400 }),
+        viewOf(animation.at(t).frame, homeCamera(animation.pose), { width: 390, height: 400 }),
       );
       expect(error(moved.scale, closed.scale)).toBeLessThan(1e-3);
       expect(moved.center.distanceTo(closed.center) * closed.scale).toBeLessThan(0.1);
@@ -129,7 +129,7 @@ describe.each(Object.keys(TRUTHS) as (keyof typeof TRUTHS)[])('unfolding a %s', 
 });
 
 const texts = (type: SolidType, params: Params, role: string, t = 1) =>
-  showOf(type, params)
+  animationOf(type, params)
     .at(t)
     .labels.filter((label) => label.role === role)
     .map(({ text }) => plainText(text))
@@ -143,7 +143,7 @@ describe('the flat net', () => {
   });
 
   it('has five folds and fourteen cut edges for a cube', () => {
-    const tones = showOf('cube')
+    const tones = animationOf('cube')
       .at(1)
       .lines.map(({ tone }) => tone);
     expect(tones.filter((tone) => tone === 'fold')).toHaveLength(5);
@@ -163,7 +163,7 @@ describe('the flat net', () => {
   });
 
   it.each([0.2, 1, 1.7, 4, 10])('of a cone of height %s has its angle written by the sector', (h) => {
-    const { labels } = showOf('cone', { r: '1', h: String(h) }).at(1);
+    const { labels } = animationOf('cone', { r: '1', h: String(h) }).at(1);
     const placeOf = (id: string) => labels.find((label) => label.id === id)!.at;
     expect(placeOf('angle').distanceTo(placeOf('P'))).toBeLessThan(hypot(1, h) + 1e-9);
   });
@@ -174,7 +174,7 @@ describe('the flat net', () => {
     ['cylinder', 'side', 4 * PI],
     ['cone', 'base', 4 * PI],
   ])('of a %s lights its %s', (type, region, area) => {
-    const { surfaces } = showOf(type, initialParams(type), 12, [region]).at(1);
+    const { surfaces } = animationOf(type, initialParams(type), 12, [region]).at(1);
     const lit = surfaces.filter((surface) => 'fill' in surface && surface.fill === 'lit');
     expect(error(areaOf(trianglesOf(lit)), area)).toBeLessThan(0.01);
   });
@@ -186,7 +186,7 @@ it.each(GORE_COUNTS)('starts %i gores on the sphere', (gores) => {
 });
 
 it('gives the torus no motion', () => {
-  expect(showOf('torus').motion).toBeUndefined();
+  expect(animationOf('torus').motion).toBeUndefined();
   expect(() => unfolding({ solid: 'torus', params: initialParams('torus'), t: 0.5 })).toThrow('cannot be laid flat');
 });
 

@@ -6,10 +6,10 @@ const IMPORTS = '@typescript-eslint/no-restricted-imports';
 
 /** A file, its code, and the rule that refuses it, if any. */
 const CASES: [string, string, string?][] = [
-  ['src/geometry/a.ts', "export { x } from '../figure/x';", IMPORTS],
-  ['src/geometry/solids/a.ts', "export { x } from '../../figure/x';", IMPORTS],
-  ['src/geometry/solids/a.ts', "export { x } from '../figure/x';"],
-  ['src/figure/a.ts', "export { x } from '../geometry/x';"],
+  ['src/geometry/a.ts', "export { x } from '../drawing/x';", IMPORTS],
+  ['src/geometry/solids/a.ts', "export { x } from '../../drawing/x';", IMPORTS],
+  ['src/geometry/solids/a.ts', "export { x } from '../drawing/x';"],
+  ['src/drawing/a.ts', "export { x } from '../geometry/x';"],
   ['src/figure/a.ts', "export { View } from 'react-native';", IMPORTS],
   ['src/exact/a.ts', "export { createSlice } from '@reduxjs/toolkit';", IMPORTS],
   ['src/notation/a.ts', "export { zh } from '../locales/zh';", IMPORTS],

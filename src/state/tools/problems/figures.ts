@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
-import { withAdditions, withNewPoints } from '../../../geometry/figure/additions';
-import { still } from '../../../geometry/figure/compose';
-import type { Figure, Show } from '../../../geometry/figure/types';
+import { withAdditions, withNewPoints } from '../../../figure/additions';
+import { still } from '../../../figure/compose';
+import type { Figure, FigureAnimation } from '../../../figure/types';
 import { pipsMark } from '../../../geometry/nets/faceMarks';
-import { foldShow } from '../../../geometry/nets/foldShow';
+import { foldAnimation } from '../../../geometry/nets/foldAnimation';
 import { solidOf } from '../../../geometry/solids/params';
 import { solidFigure } from '../../../geometry/solids/solidFigure';
 import type { Report } from '../../../notation/phrase';
@@ -18,9 +18,9 @@ import type { SceneSeed } from './catalogue';
 
 export interface ProblemFigures {
   /** Stands beside the statement, and gives nothing away. */
-  stated: Show | FlatFigure;
+  stated: FigureAnimation | FlatFigure;
   /** The scene in 3D, with the solution's construction. */
-  solved: Show;
+  solved: FigureAnimation;
   findings: Report['findings'];
 }
 
@@ -47,8 +47,8 @@ function netFigures(seed: unknown): ProblemFigures {
   const { cells, pips, corners: given, foundCorners } = netSeed.parse(seed);
   const marks = pips?.map(pipsMark);
   return {
-    stated: foldShow(cells, { plain: true, marks, corners: given }),
-    solved: foldShow(cells, { plain: !marks, marks, corners: { ...given, ...foundCorners } }),
+    stated: foldAnimation(cells, { plain: true, marks, corners: given }),
+    solved: foldAnimation(cells, { plain: !marks, marks, corners: { ...given, ...foundCorners } }),
     findings: [],
   };
 }
@@ -65,18 +65,21 @@ export function figuresOf(seed: SceneSeed): ProblemFigures {
   const { tool, solidType, params, toolState, azimuth, given = {}, construction = {} } = seed;
   if (tool === 'nets') return netFigures(toolState);
   const solid = solidOf(solidType, params);
-  const { show, report, flat } = SOLVERS[tool].present(solid, SOLVERS[tool].read(toolState, solid));
+  const { animation, report, flat } = SOLVERS[tool].present(solid, SOLVERS[tool].read(toolState, solid));
   const plain = solidFigure(solid);
   const own = Object.fromEntries(Object.entries(solid.points).map(([name, at]) => [name, at.toVector3()]));
   const places = withNewPoints(withNewPoints(own, given), construction);
   const withGiven = (figure: Figure) => withAdditions(figure, places, given, 'accent');
 
   // The measuring tool has a construction of its own, which need not be the one that the solution describes.
-  const closed = withAdditions(withGiven(tool === 'measure' ? plain : show.at(0)), places, construction, 'helper');
-  const pose = { ...(tool === 'measure' ? solid.kind.pose : show.pose), ...(azimuth !== undefined && { azimuth }) };
+  const closed = withAdditions(withGiven(tool === 'measure' ? plain : animation.at(0)), places, construction, 'helper');
+  const pose = {
+    ...(tool === 'measure' ? solid.kind.pose : animation.pose),
+    ...(azimuth !== undefined && { azimuth }),
+  };
   return {
     stated: flat ?? still(agreeingWith(closed, withGiven(plain)), pose),
-    solved: { at: (t) => (t === 0 || !show.motion ? closed : show.at(t)), pose, motion: show.motion },
+    solved: { at: (t) => (t === 0 || !animation.motion ? closed : animation.at(t)), pose, motion: animation.motion },
     findings: report.findings,
   };
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
+import type { ToolModel } from '../types';
 import { problemOf, PROBLEMS } from './catalogue';
 import { figuresOf } from './figures';
-import type { ToolModel } from '../types';
 
 const schema = z.object({ problemId: z.literal(PROBLEMS.map(({ id }) => id)) });
 
@@ -11,6 +11,6 @@ export const problemsModel: ToolModel<z.infer<typeof schema>> = {
   initial: () => ({ problemId: PROBLEMS[0].id }),
   present(_solid, { problemId }) {
     const { solved, findings } = figuresOf(problemOf(problemId).sceneSeed);
-    return { show: solved, report: { findings } };
+    return { animation: solved, report: { findings } };
   },
 };

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Finding, Report } from '../../notation/phrase';
+import { plainText } from '../../notation/plainText';
+import { resultOf } from '../../notation/quantity';
+import { colors, space, TOUCH } from '../../theme/theme';
+import { useLayoutScale } from '../Text/ScaleProvider';
+import { SpokenAsOne } from '../Text/speech';
+import { Txt } from '../Text/Txt';
+import { MathText } from './MathText';
+import { Sentence } from './Sentence';
+import { usePlainPhrase } from './usePlainPhrase';
+
+function FindingRow({ finding: { id, name, quantity } }: { finding: Finding }) {
+  const scale = useLayoutScale();
+  const plain = usePlainPhrase();
+  const result = resultOf(quantity);
+  const spacing = {
+    minHeight: TOUCH * scale,
+    columnGap: space.xs * scale,
+    paddingVertical: space.xs * scale,
+    borderBottomWidth: StyleSheet.hairlineWidth * scale,
+  };
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={plain(name) + plainText(result)}
+      style={[styles.finding, spacing]}
+      testID={`measure-${id}`}
+    >
+      <SpokenAsOne value>
+        <Sentence phrase={name} />
+        <MathText expr={result} />
+      </SpokenAsOne>
+    </View>
+  );
+}
+
+/** What a tool has found: its verdict, the values, any notes, and the numbered steps. */
+export function ReportCard({ report: { headline, findings, notes = [], steps = [] } }: { report: Report }) {
+  const { t } = useTranslation();
+  const gap = space.s * useLayoutScale();
+  return (
+    <View style={{ gap }}>
+      {headline && <Sentence phrase={headline} variant="title" testID="headline" />}
+      {findings.length > 0 && (
+        <View>
+          {findings.map((finding) => (
+            <FindingRow key={finding.id} finding={finding} />
+          ))}
+        </View>
+      )}
+      {notes.map((note, i) => (
+        <Sentence key={i} phrase={note} variant="caption" color={colors.quiet} />
+      ))}
+      {steps.length > 0 && (
+        <Txt variant="strong" role="heading" aria-level={2} style={{ marginTop: gap }}>
+          {t('common.steps')}
+        </Txt>
+      )}
+      {steps.map((step, i) => (
+        <Sentence key={i} phrase={step} step={i + 1} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  finding: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    borderColor: colors.rule,
+  },
+});

@@ -1,0 +1,52 @@
+import { createContext, useCallback, useContext, useEffect, useRef } from 'react';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { space } from '../../theme/theme';
+import { useKeypadTarget } from '../Sizes/KeypadProvider';
+
+/** Scrolls as little as will show a part of the panel. `end` says which end to show of a part that does not fit. */
+type Reveal = (part: View | null | undefined, end: 'top' | 'bottom') => void;
+
+const RevealContext = createContext<Reveal>(() => {});
+
+export const useReveal = (): Reveal => useContext(RevealContext);
+
+type Props = Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children' | 'testID'>;
+
+/** The panel above a `KeypadDock`. While the keypad is open, it keeps the size fields and their message in view. */
+export function PanelScrollView({ contentContainerStyle, children, ...rest }: Props) {
+  const target = useKeypadTarget();
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const view = useRef({ top: 0, height: 0 });
+
+  const reveal = useCallback<Reveal>((part, end) => {
+    if (!content.current) return;
+    part?.measureLayout(content.current, (_x, top, _width, height) => {
+      const least = top + height + space.xs - view.current.height;
+      const now = view.current.top;
+      const y = end === 'top' ? Math.min(Math.max(now, least), top) : Math.max(Math.min(now, top), least);
+      if (y !== now) scroller.current?.scrollTo({ y, animated: end === 'top' });
+    });
+  }, []);
+  const revealFields = useCallback(() => reveal(target?.area(), 'bottom'), [reveal, target]);
+  useEffect(revealFields, [revealFields]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => {
+        view.current.height = nativeEvent.layout.height;
+        revealFields();
+      }}
+      onContentSizeChange={revealFields}
+      {...rest}
+    >
+      <View ref={content} collapsable={false} style={contentContainerStyle}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Drawing } from '../../drawing/drawing';
+import type { Ink } from '../../drawing/ink';
+import { newId } from '../../services/storage/newId';
+import { RecordTooLarge } from '../../services/storage/records';
+import { useAppDispatch } from '../../state/hooks';
+import { announce } from '../../state/notices';
+import { saveScene } from '../../state/savedScenes';
+import type { Scene, SceneParams } from '../../state/scene';
+import { persist } from '../../state/writes';
+import { Button } from '../Controls/Button';
+import { Dialog } from '../Controls/Dialog';
+import { IconButton } from '../Controls/IconButton';
+import { Txt } from '../Text/Txt';
+import { useSceneRoute } from './useSceneRoute';
+
+interface Props {
+  scene: Scene;
+  /** What is on screen, for the thumbnail. */
+  picture(): Drawing | null;
+  /** The classroom's pen strokes. */
+  strokes?(): Ink | null;
+  onSaved?(): void;
+}
+
+/** Saves a new scene at one tap. One that is already in the list is saved over or copied, as the user chooses. */
+export function SaveSceneButton({ scene, picture, strokes, onSaved }: Props) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<NativeStackNavigationProp<Record<string, SceneParams>>>();
+  const route = useSceneRoute();
+  const { savedId, readOnly } = route.params ?? {};
+  const [asking, setAsking] = useState(false);
+  const saving = useRef(false);
+  const lastSaved = useRef<{ scene: Scene; strokes?: Ink['strokes'] }>(null);
+
+  function defaultName() {
+    const solid = t(`solids.${scene.solidType}`);
+    if (scene.tool === 'viewer') return solid;
+    const tool = t(`home.tools.${scene.tool}.name`);
+    return scene.tool === 'nets' ? tool : t('scenes.defaultName', { solid, tool });
+  }
+
+  async function save(id: string) {
+    setAsking(false);
+    if (saving.current) return;
+    const wanted = { id, name: defaultName(), scene, picture: picture(), ink: strokes?.() };
+    async function write() {
+      saving.current = true;
+      try {
+        await saveScene(wanted);
+        lastSaved.current = { scene, strokes: wanted.ink?.strokes };
+        if (navigation.getState().routes.some(({ key }) => key === route.key)) navigation.setParams({ savedId: id });
+        dispatch(announce('scenes.saved'));
+        onSaved?.();
+      } catch (error) {
+        if (!(error instanceof RecordTooLarge)) throw error;
+        dispatch(announce('scenes.tooLarge'));
+      } finally {
+        saving.current = false;
+      }
+    }
+    await dispatch(persist(`save ${route.key}`, write));
+  }
+
+  function press() {
+    if (saving.current) return;
+    const unchanged = lastSaved.current?.scene === scene && lastSaved.current.strokes === strokes?.()?.strokes;
+    if (unchanged) dispatch(announce('scenes.saved'));
+    else if (savedId) setAsking(true);
+    else void save(newId());
+  }
+
+  if (readOnly) return null;
+  return (
+    <>
+      <IconButton icon="save" label={t('scenes.save')} testID="save-scene" onPress={press} />
+      {savedId && (
+        <Dialog
+          visible={asking}
+          title={t('scenes.save')}
+          onClose={() => setAsking(false)}
+          actions={
+            <>
+              <Button label={t('scenes.saveCopy')} onPress={() => save(newId())} />
+              <Button kind="primary" label={t('scenes.saveOver')} onPress={() => save(savedId)} />
+            </>
+          }
+        >
+          <Txt>{t('scenes.alreadySaved')}</Txt>
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { useRef, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Drawing } from '../../drawing/drawing';
+import type { Scene } from '../../state/scene';
+import { colors } from '../../theme/theme';
+import { Header, type HeaderProps } from '../Layout/Header';
+import { PlayerBar } from '../PlayerBar/PlayerBar';
+import { usePlayhead } from '../PlayerBar/usePlayhead';
+import type { StageHandle, StageSettings } from '../Stage/types';
+import { SaveSceneButton } from './SaveSceneButton';
+import { SceneStage, type ViewPatch } from './SceneStage';
+import { SplitLayout } from './SplitLayout';
+import { ToolMenu } from './ToolMenu';
+
+interface Props
+  extends Pick<StageSettings, 'animation' | 'onTap' | 'onGrab' | 'onDraw'>, Pick<HeaderProps, 'title' | 'subject'> {
+  /** What a screen reader calls the figure, where it is not the scene's solid. */
+  name?: string;
+  scene: Scene;
+  update(patch: ViewPatch): void;
+  stageRef?: RefObject<StageHandle | null>;
+  /** The player shows when there is a motion, or a reason for there being none. */
+  player?: { playLabel?: string; backLabel?: string; autoPlay?: boolean; disabledReason?: string };
+  /** Tells one motion from another. When it changes, the player stops and goes back to the scene's progress. */
+  motionKey?: string;
+  /** Lies over the live figure, under its buttons. */
+  overlay?: ReactNode;
+  /** Takes the place of the live figure. `picture` then gives the thumbnail. */
+  figure?: ReactNode;
+  picture?(): Drawing | null;
+  /** The panel. */
+  children: ReactNode;
+}
+
+/** The page of a scene: its header, its figure with the player, and a panel. */
+export function SceneScreen({
+  title,
+  subject,
+  stageRef,
+  player,
+  motionKey,
+  figure,
+  picture,
+  children,
+  ...staged
+}: Props) {
+  const { scene, update, animation } = staged;
+  const ownStage = useRef<StageHandle>(null);
+  const stage = stageRef ?? ownStage;
+  const playhead = usePlayhead(scene.progress, animation, motionKey);
+
+  /** A finger on the header may save or present the scene, which must first catch up with what is moving. */
+  function catchUp() {
+    stage.current?.rest();
+    if (playhead.value !== scene.progress) update({ progress: playhead.value });
+    return false;
+  }
+
+  const actions = (
+    <>
+      <SaveSceneButton scene={scene} picture={picture ?? (() => stage.current?.drawing() ?? null)} />
+      <ToolMenu scene={scene} />
+    </>
+  );
+  const hasPlayer = animation.motion !== undefined || player?.disabledReason !== undefined;
+  const bar = hasPlayer && (
+    <PlayerBar
+      key={motionKey}
+      playhead={playhead}
+      seconds={animation.motion?.seconds ?? 0}
+      onRest={(progress) => update({ progress })}
+      {...player}
+    />
+  );
+
+  return (
+    <View style={styles.page}>
+      <View onStartShouldSetResponderCapture={catchUp}>
+        <Header title={title} subject={subject} actions={actions} />
+      </View>
+      <SplitLayout figure={figure ?? <SceneStage stage={stage} playhead={playhead} {...staged} />} bar={bar}>
+        {children}
+      </SplitLayout>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1, backgroundColor: colors.paper } });

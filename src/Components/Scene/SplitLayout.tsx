@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, space } from '../../theme/theme';
+import { KEYPAD_WIDTH, KeypadDock } from '../Sizes/KeypadDock';
+import { KeypadProvider } from '../Sizes/KeypadProvider';
+import { BarText, useTextScale } from '../Text/ScaleProvider';
+import { PanelScrollView } from './PanelScrollView';
+
+/** From this width a window in portrait has room for figure and panel side by side. */
+const TABLET = 720;
+const WIDEST_PANEL = 440;
+/** Room for the size fields and a message. On the smallest phones the figure gives way to them while the keypad is open. */
+const LEAST_PANEL = 92;
+
+interface Props {
+  figure: ReactNode;
+  /** A row of controls that belongs under the figure. */
+  bar: ReactNode;
+  children: ReactNode;
+}
+
+/** The figure over a scrolling panel, or beside it in landscape and on tablets. Both stay mounted when that changes. */
+export function SplitLayout({ figure, bar, children }: Props) {
+  const { width, height } = useWindowDimensions();
+  const { left, right, bottom } = useSafeAreaInsets();
+  const beside = width > height || width >= TABLET;
+  const panelWidth = Math.min(WIDEST_PANEL, Math.max(KEYPAD_WIDTH, (width - left - right) * 0.46));
+  const least = { height: LEAST_PANEL * useTextScale() ** 0.75 };
+  return (
+    <View
+      style={[styles.fill, beside && styles.row, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}
+    >
+      <View style={beside ? styles.fill : styles.above}>
+        <View style={beside ? styles.fill : [styles.above, { height: height / 2 }]}>{figure}</View>
+        {bar && (
+          <View style={styles.bar}>
+            <BarText>{bar}</BarText>
+          </View>
+        )}
+      </View>
+      <View style={beside ? [styles.side, { width: panelWidth }] : styles.below}>
+        <KeypadProvider>
+          <PanelScrollView style={[styles.panel, least]} contentContainerStyle={styles.content} testID="panel">
+            {children}
+          </PanelScrollView>
+          <KeypadDock />
+        </KeypadProvider>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  above: { flexShrink: 1 },
+  bar: { paddingHorizontal: space.l, paddingVertical: space.xs },
+  below: { flexGrow: 1, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.rule },
+  side: { borderLeftWidth: StyleSheet.hairlineWidth, borderColor: colors.rule },
+  panel: { flexGrow: 1 },
+  content: { gap: space.m, paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.xl },
+});

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { carried } from '../../state/carry';
+import { PRO_TOOLS, type ProTool, type Scene } from '../../state/scene';
+import { Dialog } from '../Controls/Dialog';
+import { IconButton } from '../Controls/IconButton';
+import { ToolRow } from '../Purchase/ToolRow';
+
+export function ToolMenu({ scene }: { scene: Scene }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [visible, setVisible] = useState(false);
+  const close = () => setVisible(false);
+
+  function open(tool: ProTool) {
+    close();
+    // A tool that is already open below is replaced, so going round the tools piles up no screens.
+    navigation.navigate(tool, { scene: carried(scene, tool) }, { pop: true });
+  }
+
+  return (
+    <>
+      <IconButton icon="tools" label={t('home.toolMenu')} testID="open-tools" onPress={() => setVisible(true)} />
+      <Dialog visible={visible} title={t('home.toolMenu')} onClose={close}>
+        <View>
+          {PRO_TOOLS.filter((tool) => tool !== scene.tool).map((tool) => (
+            <ToolRow key={tool} tool={tool} testID={`menu-${tool}`} onPress={() => open(tool)} />
+          ))}
+        </View>
+      </Dialog>
+    </>
+  );
+}

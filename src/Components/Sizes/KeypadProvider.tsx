@@ -1,0 +1,31 @@
+import { createContext, useContext, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import type { View } from 'react-native';
+import type { TextKeystroke } from './editing';
+
+/** The field that has the focus. */
+export interface KeypadTarget {
+  type(key: TextKeystroke): void;
+  /** Absent where the field is the only one. */
+  next?(): void;
+  done(): void;
+  /** The fields and their messages, which must stay in view. */
+  area(): View | null;
+}
+
+const Target = createContext<KeypadTarget | null>(null);
+const SetTarget = createContext<Dispatch<SetStateAction<KeypadTarget | null>>>(() => {});
+
+/** Joins the size fields below it to a `KeypadDock` below it. */
+export function KeypadProvider({ children }: { children: ReactNode }) {
+  const [target, setTarget] = useState<KeypadTarget | null>(null);
+  return (
+    <SetTarget value={setTarget}>
+      <Target value={target}>{children}</Target>
+    </SetTarget>
+  );
+}
+
+/** Null while the keypad is closed. */
+export const useKeypadTarget = () => useContext(Target);
+
+export const useSetKeypadTarget = () => useContext(SetTarget);

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { initialParams, solidOf } from '../../geometry/solids/params';
+import type { Solid, SolidType } from '../../geometry/solids/registry';
+import type { Scene } from '../../state/scene';
+import { TitledGroup } from '../Layout/TitledGroup';
+import { SizePanel } from './SizePanel';
+import { SolidPicker } from './SolidPicker';
+
+/** The change that gives a scene another solid, at its usual sizes and in the textbook's view. */
+export function withSolid<State>(solidType: SolidType, stateFor: (solid: Solid) => State): Partial<Scene<State>> {
+  const params = initialParams(solidType);
+  return { solidType, params, camera: null, toolState: stateFor(solidOf(solidType, params)) };
+}
+
+interface Props<State> {
+  scene: Scene<State>;
+  update(patch: Partial<Scene<State>>): void;
+  /** The tool's state on a newly chosen solid. */
+  stateFor(solid: Solid): State;
+}
+
+/** The part of a tool's panel that chooses its solid and takes the sizes. */
+export function SolidAndSizes<State>({ scene: { solidType, params }, update, stateFor }: Props<State>) {
+  const { t } = useTranslation();
+  return (
+    <TitledGroup title={t('sizes.solidAndSizes')}>
+      <SolidPicker value={solidType} onChange={(type) => update(withSolid(type, stateFor))} />
+      <SizePanel solidType={solidType} params={params} onChange={(typed) => update({ params: typed })} />
+    </TitledGroup>
+  );
+}

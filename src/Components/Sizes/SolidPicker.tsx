@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { SOLID_TYPES, SOLIDS, type SolidType } from '../../geometry/solids/registry';
+import { Choice } from '../Controls/Choice';
+
+interface Props {
+  value: SolidType;
+  among?: readonly SolidType[];
+  /** Called only when the solid changes, so that tapping the chosen one loses no sizes or picks. */
+  onChange(type: SolidType): void;
+}
+
+export function SolidPicker({ value, among = SOLID_TYPES, onChange }: Props) {
+  const { t } = useTranslation();
+  const options = among.map((type) => ({ value: type, label: t(SOLIDS[type].name) }));
+  return (
+    <Choice
+      label={t('sizes.solid')}
+      options={options}
+      value={value}
+      onChange={(type) => type === value || onChange(type)}
+      oneLine
+    />
+  );
+}

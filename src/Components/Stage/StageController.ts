@@ -1,0 +1,194 @@
+import { backInSight } from '../../drawing/backInSight';
+import { viewOf, type Camera } from '../../drawing/camera';
+import { CameraRig } from '../../drawing/CameraRig';
+import { drawFigure } from '../../drawing/drawFigure';
+import type { Drawing } from '../../drawing/drawing';
+import { LabelMemory } from '../../drawing/labels/LabelMemory';
+import type { CanvasSize, ScreenPoint } from '../../drawing/View';
+import type { Figure, FigureAnimation } from '../../figure/types';
+import { prefersReducedMotion } from './reduceMotion';
+import type { Drag, StageHandle, StageSettings } from './types';
+
+/** A frame after a pause counts as no longer than this, in seconds. */
+const LONGEST_FRAME = 0.1;
+const FIRST_FRAME = 1 / 60;
+
+/** All of a stage that changes from frame to frame. It lives outside React, which hears only when motion stops. */
+export class StageController implements StageHandle {
+  /** Asks the canvas for a frame. */
+  private requestFrame: (() => void) | null = null;
+  private settings: StageSettings;
+  private size: CanvasSize | null = null;
+  private readonly rig = new CameraRig();
+  private memory = new LabelMemory();
+  private previewed: FigureAnimation | null = null;
+  private sampled: { animation: FigureAnimation; t: number; figure: Figure } | null = null;
+  private drawn: Drawing | null = null;
+  private wasMoving = false;
+  private held = false;
+  private drag: Drag | null = null;
+
+  constructor(settings: StageSettings) {
+    this.settings = settings;
+    this.rig.set(settings.camera, null);
+  }
+
+  /** Takes a render's props. */
+  update(settings: StageSettings): void {
+    const before = this.settings;
+    if (settings.camera !== before.camera && settings.camera !== this.rig.camera) this.moveTo(settings.camera);
+    this.settings = settings;
+    if (settings.animation !== before.animation) this.previewed = null;
+    if (settings.animation !== before.animation || settings.style !== before.style) this.redraw();
+  }
+
+  /** Joins a canvas, and returns the function that leaves it. */
+  attach(requestFrame: () => void): () => void {
+    this.requestFrame = requestFrame;
+    requestFrame();
+    return () => {
+      if (this.requestFrame === requestFrame) this.requestFrame = null;
+    };
+  }
+
+  resize(size: CanvasSize): void {
+    // A screen that is covered by another has no size on the web.
+    if (size.width < 1 || size.height < 1) return;
+    this.size = size;
+    this.redraw();
+  }
+
+  /** Once the motion is back at its start, the camera follows it again. */
+  timeChanged(): void {
+    const { camera } = this.rig;
+    if (this.t === 0 && camera?.steered) {
+      this.rig.camera = { ...camera, steered: false };
+      this.commit();
+    }
+    this.redraw();
+  }
+
+  /** The drawing for a frame that comes some seconds after the last. */
+  frame(seconds: number): Drawing | null {
+    if (this.rig.moving) {
+      const rested = this.rig.advance(this.wasMoving ? Math.min(seconds, LONGEST_FRAME) : FIRST_FRAME);
+      this.drawn = null;
+      if (rested) this.settle();
+      else if (!this.rig.moving) this.memory.loosen();
+    }
+    this.wasMoving = this.rig.moving;
+    const drawing = this.drawing();
+    if (drawing) this.settings.onDraw?.(drawing);
+    // A motion, new sizes or a turn of the device can also take a zoomed figure off the canvas.
+    if (!this.held && !this.rig.moving && this.bringBack()) this.commit();
+    if (this.rig.moving || !this.memory.settled) this.redraw();
+    return drawing;
+  }
+
+  drawing(): Drawing | null {
+    const { size, t, animation } = this;
+    if (this.drawn || !size) return this.drawn;
+    if (this.sampled?.animation !== animation || this.sampled.t !== t)
+      this.sampled = { animation, t, figure: animation.at(t) };
+    const { figure } = this.sampled;
+    const { style } = this.settings;
+    const view = viewOf(figure.frame, this.rig.seeing(animation, t), size, style.emphasis);
+    return (this.drawn = drawFigure(figure, view, size, style, this.memory));
+  }
+
+  preview(animation: FigureAnimation | null): void {
+    this.previewed = animation;
+    this.redraw();
+  }
+
+  labels(): LabelMemory {
+    return this.memory.copy();
+  }
+
+  reset(): void {
+    this.moveTo(null);
+    this.commit();
+  }
+
+  rest(): void {
+    if (this.rig.stop()) this.settle();
+  }
+
+  tap(point: ScreenPoint): void {
+    const drawing = this.drawing();
+    if (drawing) this.settings.onTap?.(point, drawing.view);
+  }
+
+  /** Starts moving the camera, or whatever the page has at `grabbed`. */
+  begin(grabbed?: ScreenPoint): void {
+    this.held = true;
+    const drawing = grabbed && this.settings.onGrab ? this.drawing() : null;
+    if (grabbed && drawing) this.drag = this.settings.onGrab?.(grabbed, drawing.view) ?? null;
+    if (!this.drag) this.rig.takeOver(this.animation, this.t);
+  }
+
+  turn(to: ScreenPoint, dx: number, dy: number): void {
+    if (!this.size) return;
+    if (this.drag) {
+      const { animation, t } = this;
+      this.drag.move(
+        to,
+        viewOf(animation.at(t).frame, this.rig.seeing(animation, t), this.size, this.settings.style.emphasis),
+      );
+    } else this.rig.turn(dx, dy, this.size);
+    this.redraw();
+  }
+
+  zoom(focus: ScreenPoint, factor: number, dx = 0, dy = 0): void {
+    if (!this.size || this.drag) return;
+    this.rig.zoom(this.size, focus, factor, dx, dy);
+    this.redraw();
+  }
+
+  /** Ends a gesture at a velocity in points a second. */
+  end(velocityX = 0, velocityY = 0): void {
+    const { drag } = this;
+    this.drag = null;
+    this.held = false;
+    if (drag) return drag.end();
+    if (this.size && !prefersReducedMotion()) this.rig.release(velocityX, velocityY, this.size);
+    if (this.rig.moving) this.redraw();
+    else this.settle();
+  }
+
+  private get animation(): FigureAnimation {
+    return this.previewed ?? this.settings.animation;
+  }
+
+  private get t(): number {
+    return this.animation.motion ? (this.settings.playhead?.value ?? 0) : 0;
+  }
+
+  private moveTo(camera: Camera | null): void {
+    this.rig.set(camera, prefersReducedMotion() ? null : this.rig.seeing(this.animation, this.t));
+    if (!this.rig.moving) this.memory = new LabelMemory();
+    this.redraw();
+  }
+
+  /** Slides a figure that is out of sight back, and tells whether it was. */
+  private bringBack(): boolean {
+    const drawing = this.drawing();
+    const found = drawing && this.rig.camera && backInSight(this.rig.camera, drawing);
+    if (found) this.moveTo(found);
+    return found !== null;
+  }
+
+  private settle(): void {
+    this.bringBack();
+    this.commit();
+  }
+
+  private commit(): void {
+    this.settings.onCameraChange(this.rig.camera);
+  }
+
+  private redraw(): void {
+    this.drawn = null;
+    this.requestFrame?.();
+  }
+}

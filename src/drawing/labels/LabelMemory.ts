@@ -1,0 +1,28 @@
+/** Where a label was in the last frame. */
+export interface LabelSpot {
+  /** The direction from its point that it would take if nothing were in the way. */
+  ideal?: number;
+  /** Which of the candidate places around that direction it took. */
+  candidate: number;
+  /** Where its centre was drawn, from its point. It trails the chosen place while it slides there. */
+  dx: number;
+  dy: number;
+}
+
+/** Carries labels' places from one frame to the next, so that they hold still or slide instead of jumping. */
+export class LabelMemory {
+  placements: ReadonlyMap<string, LabelSpot> = new Map();
+  /** False while a label is still sliding, so that another frame is needed. */
+  settled = true;
+  /** How far a label may slide in one frame, in points. */
+  slide = 3.5;
+
+  /** Lets every label slide to the place that it would take in a fresh drawing. */
+  loosen(): void {
+    this.placements = new Map([...this.placements].map(([id, { dx, dy }]) => [id, { candidate: 0, dx, dy }]));
+  }
+
+  copy(): LabelMemory {
+    return Object.assign(new LabelMemory(), this);
+  }
+}

@@ -1,0 +1,97 @@
+import type { Line } from '../figure/types';
+import { figureSize, tones } from '../theme/theme';
+import type { FigureStyle, Stroke } from './drawing';
+import type { Spans } from './surfaces/types';
+import type { Projected } from './View';
+
+/** A stretch shorter than this on the canvas is not drawn. */
+const SPECK = 0.05;
+/** Hidden lines are this much thinner, so that a visible line in the same place covers them whole. */
+const HIDDEN_WIDTH = 0.72;
+
+/** The stretch of a line between two places, as x and y of each point. */
+function stretch(points: readonly Projected[], start: number, end: number): number[] {
+  const flat: number[] = [];
+  for (let place = start; ; place = Math.min(end, Math.floor(place) + 1)) {
+    const index = Math.floor(place);
+    const share = place - index;
+    const { x, y } = points[index];
+    if (share === 0) flat.push(x, y);
+    else flat.push(x + (points[index + 1].x - x) * share, y + (points[index + 1].y - y) * share);
+    if (place >= end) return flat;
+  }
+}
+
+function lengthOf(flat: readonly number[]): number {
+  let length = 0;
+  for (let i = 2; i < flat.length; i += 2) {
+    const dx = flat[i] - flat[i - 2];
+    const dy = flat[i + 1] - flat[i - 1];
+    length += Math.sqrt(dx * dx + dy * dy);
+  }
+  return length;
+}
+
+/** A line's hidden stretches. On a closed line, those at its two ends are one. */
+function hiddenStretches(points: readonly Projected[], spans: Spans): number[][] {
+  const stretches: number[][] = [];
+  for (let i = 0; i < spans.length; i += 2) stretches.push(stretch(points, spans[i], spans[i + 1]));
+  if (stretches.length < 2) return stretches;
+  const [first, ...rest] = stretches;
+  const last = rest[rest.length - 1];
+  if (Math.hypot(first[0] - last[last.length - 2], first[1] - last[last.length - 1]) > SPECK) return stretches;
+  last.push(...first.slice(2));
+  return rest;
+}
+
+/** Turns lines into strokes: dashed where hidden, and solid over the dashes elsewhere. */
+export class Strokes {
+  private readonly hidden: Stroke[] = [];
+  private readonly visible: Stroke[] = [];
+  private readonly style: FigureStyle;
+
+  constructor(style: FigureStyle) {
+    this.style = style;
+  }
+
+  /** Returns whether any of the line is hidden. */
+  add(line: Line, points: readonly Projected[], spans: Spans): boolean {
+    const { color, width: plainWidth } = tones[line.tone];
+    const width = plainWidth * this.style.emphasis;
+    const last = points.length - 1;
+    for (let i = 0; i <= spans.length; i += 2) {
+      const start = i === 0 ? 0 : spans[i - 1];
+      const end = i === spans.length ? last : spans[i];
+      if (end <= start) continue;
+      const flat = stretch(points, start, end);
+      if (flat.length > 6 || lengthOf(flat) > SPECK) this.visible.push({ points: flat, color, width, dash: null });
+    }
+    if (spans.length === 0) return false;
+
+    let anyHidden = false;
+    for (const flat of hiddenStretches(points, spans)) {
+      const length = lengthOf(flat);
+      if (length <= SPECK) continue;
+      anyHidden = true;
+      // The setting that leaves hidden edges out must not take away what is being measured.
+      const leftOut = this.style.hiddenStyle === 'none' && (line.tone === 'edge' || line.tone === 'fold');
+      if (!leftOut && !line.omitHidden) this.hidden.push(this.dashed(flat, length, color, width));
+    }
+    return anyHidden;
+  }
+
+  all(): Stroke[] {
+    return this.hidden.concat(this.visible);
+  }
+
+  /** A dash is centred on the middle of the stretch, so the pattern holds still however the line is run or spun. */
+  private dashed(points: number[], length: number, color: string, visibleWidth: number): Stroke {
+    const { hiddenStyle, emphasis } = this.style;
+    const dotted = hiddenStyle === 'dotted';
+    const width = visibleWidth * (dotted ? 0.9 : HIDDEN_WIDTH);
+    const period = (dotted ? figureSize.gap + 0.5 : figureSize.dash + figureSize.gap) * emphasis;
+    const on = dotted ? 0.1 : figureSize.dash * emphasis - width;
+    const phase = period - ((length / 2 - on / 2 + period) % period);
+    return { points, color, width, dash: { on, off: period - on, phase } };
+  }
+}

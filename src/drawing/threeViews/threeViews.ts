@@ -1,0 +1,110 @@
+import { Box3, Quaternion, Vector3 } from 'three';
+import type { Figure, Frame } from '../../figure/types';
+import type { Solid } from '../../geometry/solids/registry';
+import { solidFigure } from '../../geometry/solids/solidFigure';
+import type { MathBox } from '../../notation/box';
+import { colors } from '../../theme/theme';
+import { homeCamera, orientationOf, type Camera } from '../camera';
+import { drawFigure } from '../drawFigure';
+import type { Drawing, FigureStyle, Lettering } from '../drawing';
+import { View, type CanvasSize } from '../View';
+import { untangle } from './untangle';
+
+export type Captions = Record<'front' | 'left' | 'top' | 'solid', MathBox>;
+
+/** Shares of a cell's side. All of the sheet grows together, so pen strokes keep their places on it. */
+const CELL = { reach: 0.35, middle: 0.44, baseline: 0.94, caption: 0.085 };
+const CELLS = { front: [0, 0], left: [1, 0], top: [0, 1], solid: [1, 1] } as const;
+
+const quarterTurn = (axis: Vector3) => new Quaternion().setFromAxisAngle(axis, Math.PI / 2);
+/** From the front view to each view. In both others the solid's front ends up on the far side from the front view. */
+const TURNS = {
+  front: new Quaternion(),
+  left: quarterTurn(new Vector3(0, 1, 0)),
+  top: quarterTurn(new Vector3(1, 0, 0)),
+};
+const SIDES = ['front', 'left', 'top'] as const;
+
+/** Edges and rims only: no axis, equator, centres or letters. */
+function outlineFigure(solid: Solid, figure: Figure): Figure {
+  const lines = solid.shape.kind === 'sphere' ? [] : figure.lines.filter(({ tone }) => tone === 'edge');
+  return { ...figure, lines, dots: [], labels: [] };
+}
+
+/** A cone seen from so high that it has no slanted outline shows its apex as a dot. */
+function withApex(figure: Figure, { towardEye }: View): Figure {
+  const [body] = figure.surfaces;
+  if (body.kind !== 'revolved' || body.topRadius > 0) return figure;
+  const steep = towardEye.z * body.baseRadius > Math.hypot(towardEye.x, towardEye.y) * body.height;
+  return steep ? { ...figure, dots: [{ at: new Vector3(0, 0, body.height), tone: 'edge' }] } : figure;
+}
+
+/** The middle of the box around the figure as it stands, and half its longest side. */
+function fitOf({ lines, frame }: Figure, front: Quaternion): Frame {
+  if (lines.length === 0) return frame;
+  const box = new Box3().setFromPoints(
+    lines.flatMap(({ points }) => points.map((at) => at.clone().applyQuaternion(front))),
+  );
+  return {
+    center: box.getCenter(new Vector3()).applyQuaternion(front.clone().invert()),
+    radius: Math.max(...box.getSize(new Vector3()).toArray()) / 2,
+  };
+}
+
+/**
+ * The front view, the view from the left on its right and the top view below it, on one scale. The free corner shows
+ * the solid as `camera` sees it. With `turned`, that direction is the front; otherwise the solid stands upright.
+ */
+export function drawThreeViews(
+  solid: Solid,
+  turned: boolean,
+  captions: Captions,
+  camera: Camera | null,
+  size: CanvasSize,
+  wanted: FigureStyle,
+): Drawing {
+  // Views without their hidden edges would describe another solid.
+  const style: FigureStyle = wanted.hiddenStyle === 'none' ? { ...wanted, hiddenStyle: 'dashed' } : wanted;
+  const { pose } = solid.kind;
+  const eye = camera ?? homeCamera(pose);
+  const front = orientationOf(turned ? eye : homeCamera({ azimuth: pose.front ?? pose.azimuth, elevation: 0 }));
+  const whole = { ...solidFigure(solid), labels: [] };
+  const figure = outlineFigure(solid, whole);
+  // A turning solid keeps one scale.
+  const { center, radius } = turned ? figure.frame : fitOf(figure.lines.length > 0 ? whole : figure, front);
+
+  const cell = Math.min(size.width, size.height) / 2;
+  const middle = { x: size.width / 2, y: size.height / 2 };
+  const placeIn = (name: keyof Captions, down: number) => ({
+    x: middle.x + (CELLS[name][0] - 0.5) * cell,
+    y: middle.y + (CELLS[name][1] - 1 + down) * cell,
+  });
+  const scale = (CELL.reach * cell) / radius;
+
+  const views = SIDES.map((name) => {
+    const view = new View(TURNS[name].clone().multiply(front), false, center, placeIn(name, CELL.middle), scale);
+    return drawFigure(withApex(figure, view), view, size, style);
+  });
+  const cornerScale = (CELL.reach * cell) / whole.frame.radius;
+  const corner = new View(
+    orientationOf(eye),
+    eye.projection === 'oblique',
+    whole.frame.center,
+    placeIn('solid', CELL.middle),
+    cornerScale,
+  );
+  const pictorial = drawFigure(whole, corner, size, style);
+
+  const letterings = [...SIDES, 'solid' as const].map((name): Lettering => {
+    const { x, y } = placeIn(name, CELL.baseline);
+    const em = CELL.caption * cell;
+    return { id: name, box: captions[name], x: x - (captions[name].width * em) / 2, y, size: em, color: colors.ink };
+  });
+  return {
+    ...pictorial,
+    strokes: [...views.flatMap(({ strokes }) => untangle(strokes)), ...pictorial.strokes],
+    spots: [...views, pictorial].flatMap(({ spots }) => spots),
+    letterings,
+    view: new View(front, false, center, middle, scale),
+  };
+}

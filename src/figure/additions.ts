@@ -1,0 +1,50 @@
+import type { Vector3 } from 'three';
+import type { Tone } from '../theme/theme';
+import { frameAround, overlay } from './compose';
+import { angleMark, nameLabel, rightAngleMark, segment } from './parts';
+import type { Figure } from './types';
+
+type Corner = readonly [arm: string, corner: string, arm: string];
+
+/** What a problem draws on a figure, by the names of points. */
+export interface Additions {
+  /** Each new point lies a share of the way, such as `1/3` or `3/2`, from one known point to another. */
+  points?: Readonly<Record<string, readonly [from: string, to: string, share: string]>>;
+  lines?: readonly (readonly [string, string])[];
+  rightAngles?: readonly Corner[];
+  angles?: readonly Corner[];
+}
+
+export type Places = Readonly<Record<string, Vector3>>;
+
+export function withNewPoints(known: Places, { points = {} }: Additions): Places {
+  const places = { ...known };
+  for (const [name, [from, to, share]] of Object.entries(points)) {
+    const [top, bottom = 1] = share.split('/').map(Number);
+    places[name] = places[from].clone().lerp(places[to], top / bottom);
+  }
+  return places;
+}
+
+/** Draws additions, letters every point that they use and the figure lacks, and widens the frame to hold them. */
+export function withAdditions(figure: Figure, places: Places, additions: Additions, tone: Tone): Figure {
+  const { points = {}, lines = [], rightAngles = [], angles = [] } = additions;
+  const unlettered = [...new Set([...Object.keys(points), ...lines.flat()])].filter(
+    (name) => !figure.labels.some(({ role, at }) => role === 'name' && at.distanceTo(places[name]) < 1e-9),
+  );
+  const marked = (mark: typeof angleMark) => (names: Corner) =>
+    mark(places[names[1]], places[names[0]], places[names[2]], 'accentFine');
+  const labels = unlettered.map((name) => nameLabel(name, places[name], tone));
+  const { center, radius } = figure.frame;
+  const outside = labels.some(({ at }) => at.distanceTo(center) > radius * 1.001);
+  return overlay(figure, {
+    lines: [
+      ...lines.map(([from, to]) => segment(places[from], places[to], tone)),
+      ...rightAngles.map(marked(rightAngleMark)),
+      ...angles.map(marked(angleMark)),
+    ],
+    dots: labels.map(({ at }) => ({ at, tone })),
+    labels,
+    frame: outside ? frameAround(Object.values(places)) : undefined,
+  });
+}
