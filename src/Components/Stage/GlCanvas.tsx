@@ -1,8 +1,11 @@
 import { Canvas, useFrame, useThree, type CanvasProps } from '@react-three/fiber';
-import { memo, useCallback, useEffect, useState } from 'react';
-import { AppState, PixelRatio, StyleSheet, View } from 'react-native';
+import { memo, useEffect, useState } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { channelsOf } from '../../drawing/color';
+import '../../painters/three/polyfills';
 import { ThreePainter } from '../../painters/three/ThreePainter';
+import { Restarter } from '../GlSurface/Restarter';
+import { useSurface, type SurfaceEvents } from '../GlSurface/useSurface';
 import type { StageController } from './StageController';
 
 const GL = { antialias: false, depth: false, stencil: false, sortObjects: false };
@@ -10,32 +13,22 @@ const GL = { antialias: false, depth: false, stencil: false, sortObjects: false 
 const NO_EVENTS: CanvasProps['events'] = () => ({ enabled: false, priority: 0 });
 const UNTOUCHABLE = { pointerEvents: 'none' } as const;
 
-function Painting({ controller, onLost }: { controller: StageController; onLost: () => void }) {
+function Painting({ controller, surface }: { controller: StageController; surface: SurfaceEvents }) {
   const [painter] = useState(() => new ThreePainter());
   const invalidate = useThree((state) => state.invalidate);
-  const canvas = useThree((state) => state.gl.domElement);
 
   useEffect(() => () => painter.release(), [painter]);
   useEffect(() => controller.attach(() => invalidate()), [controller, invalidate]);
-  useEffect(() => {
-    // A phone may drop the picture while the app is in the background.
-    const waking = AppState.addEventListener('change', (state) => state === 'active' && invalidate());
-    canvas.addEventListener('webglcontextlost', onLost);
-    return () => {
-      waking.remove();
-      canvas.removeEventListener('webglcontextlost', onLost);
-    };
-  }, [canvas, invalidate, onLost]);
-
   useFrame(({ viewport }, seconds) => {
     const drawing = controller.frame(seconds);
     painter.group.visible = drawing !== null;
     if (drawing) painter.paint(drawing, viewport.dpr);
   });
+  useSurface(surface);
   return <primitive object={painter.group} />;
 }
 
-/** The GL canvas of a stage. It draws only when the controller asks, and starts afresh if its context is lost. */
+/** The GL canvas of a stage. It draws only when the controller asks, and starts afresh if its surface is lost. */
 export const GlCanvas = memo(function GlCanvas({
   controller,
   background,
@@ -43,23 +36,16 @@ export const GlCanvas = memo(function GlCanvas({
   controller: StageController;
   background: string;
 }) {
-  const [generation, setGeneration] = useState(0);
-  const restart = useCallback(() => setGeneration((count) => count + 1), []);
   return (
     <View style={[StyleSheet.absoluteFill, UNTOUCHABLE]}>
-      <Canvas
-        key={generation}
-        frameloop="demand"
-        flat
-        linear
-        gl={GL}
-        dpr={PixelRatio.get()}
-        events={NO_EVENTS}
-        style={UNTOUCHABLE}
-      >
-        <primitive object={channelsOf(background)} attach="background" />
-        <Painting controller={controller} onLost={restart} />
-      </Canvas>
+      <Restarter>
+        {(surface) => (
+          <Canvas frameloop="demand" flat linear gl={GL} dpr={PixelRatio.get()} events={NO_EVENTS} style={UNTOUCHABLE}>
+            <primitive object={channelsOf(background)} attach="background" />
+            <Painting controller={controller} surface={surface} />
+          </Canvas>
+        )}
+      </Restarter>
     </View>
   );
 });

@@ -15,10 +15,12 @@ const methods = listed(read('EXWebGLMethods.def'), /^NATIVE\w*_METHOD\((\w+)/gm)
 const constants = listed(read('EXWebGLConstants.def'), /^GL_CONSTANT\((\w+)/gm);
 
 const contexts = [];
+/** Set `dying` to the number of coming surfaces that are destroyed before JavaScript hears of them. */
+const surfaces = { dying: 0 };
 
 function makeContext() {
   const calls = [];
-  const gl = { calls, drawingBufferWidth: 780, drawingBufferHeight: 844 };
+  const gl = { calls, destroyed: surfaces.dying-- > 0, drawingBufferWidth: 780, drawingBufferHeight: 844 };
   constants.forEach((name, i) => (gl[name] = i + 1));
   const answers = {
     getContextAttributes: () => ({ alpha: true }),
@@ -36,6 +38,7 @@ function makeContext() {
   };
   for (const name of methods) {
     gl[name] = (...args) => {
+      if (gl.destroyed) return undefined;
       calls.push([name, ...args]);
       return answers[name]?.(...args) ?? (name.startsWith('create') ? {} : null);
     };
@@ -49,4 +52,4 @@ function GLView({ onContextCreate }) {
   return null;
 }
 
-module.exports = { GLView, contexts };
+module.exports = { GLView, contexts, surfaces };
