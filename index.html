@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>立体几何</title>
     <link rel="icon" href="./assets/icon/favicon.png" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="stylesheet" href="./web/page.css" />
   </head>
   <body>

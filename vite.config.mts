@@ -1,6 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
+import { offline } from './web/offline.mjs';
 import { awaitCanvasKit, canvasKitFile, worklets } from './web/plugins.mjs';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -14,9 +15,9 @@ export default defineConfig(({ mode }) => {
   };
   return {
     base: './',
-    publicDir: false,
+    publicDir: 'assets/icon/site',
     define,
-    plugins: [worklets(), react(), awaitCanvasKit(), canvasKitFile()],
+    plugins: [worklets(), react(), awaitCanvasKit(), canvasKitFile(), offline()],
     resolve: {
       extensions,
       alias: [

@@ -26,6 +26,9 @@ const ICONS: Icon[] = [
   { file: 'monochrome.png', pixels: 1024, share: 0.4, monochrome: true },
   { file: 'launch.png', pixels: 1024, share: 0.6, weight: 0.032 },
   { file: 'favicon.png', pixels: 64, share: 0.76, weight: 0.08, background: colors.paper },
+  { file: 'site/icon-192.png', pixels: 192, share: 0.6, background: colors.paper },
+  { file: 'site/icon-512.png', pixels: 512, share: 0.6, background: colors.paper },
+  { file: 'site/maskable-512.png', pixels: 512, share: 0.52, background: colors.paper },
 ];
 
 /** A unit cube in the textbook's oblique view: depth runs at 45° and is halved. */

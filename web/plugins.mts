@@ -6,6 +6,7 @@ import type { Plugin } from 'vite';
 const require = createRequire(import.meta.url);
 
 const WASM_FILE = 'canvaskit.wasm';
+const RETRY_MS = 2000;
 const readWasm = () => readFileSync(require.resolve(`canvaskit-wasm/bin/full/${WASM_FILE}`));
 
 /** Serves Skia's WebAssembly from the site itself. */
@@ -26,10 +27,14 @@ export function canvasKitFile(): Plugin {
 /**
  * Skia reads a global CanvasKit as it is evaluated. Making it wait for the WebAssembly first means that an
  * `import()` of any module that uses Skia works in a browser just as it does on a phone.
+ * A module that has thrown can never be evaluated again, so a failed download is repeated until it works.
  */
 export function awaitCanvasKit(): Plugin {
-  const prelude = `import { LoadSkiaWeb } from '../web/LoadSkiaWeb';
-await LoadSkiaWeb({ locateFile: () => new URL('${WASM_FILE}', document.baseURI).href });`;
+  const prelude = `import loadCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
+while (!globalThis.CanvasKit) {
+  globalThis.CanvasKit = await loadCanvasKit({ locateFile: () => new URL('${WASM_FILE}', document.baseURI).href })
+    .catch(() => new Promise((resolve) => setTimeout(resolve, ${RETRY_MS})));
+}`;
   return {
     name: 'await-canvaskit',
     transform: {

@@ -9,6 +9,8 @@ export const PHONE = {
   hasTouch: true,
   isMobile: true,
   locale: 'zh-CN',
+  // Otherwise every fresh tab would download the whole site in the background.
+  serviceWorkers: 'block',
 } satisfies BrowserContextOptions;
 
 export const launchOptions = () => ({ executablePath: requireChrome(), args: CHROME_FLAGS });
