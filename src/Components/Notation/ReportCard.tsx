@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Finding, Report } from '../../notation/phrase';
+import type { Finding } from '../../notation/phrase';
 import { plainText } from '../../notation/plainText';
 import { resultOf } from '../../notation/quantity';
+import type { SceneReport } from '../../state/tools/types';
 import { colors, space, TOUCH } from '../../theme/theme';
 import { useLayoutScale } from '../Text/ScaleProvider';
 import { SpokenAsOne } from '../Text/speech';
 import { Txt } from '../Text/Txt';
 import { MathText } from './MathText';
+import { RichText } from './RichText';
 import { Sentence } from './Sentence';
 import { usePlainPhrase } from './usePlainPhrase';
 
@@ -37,12 +39,17 @@ function FindingRow({ finding: { id, name, quantity } }: { finding: Finding }) {
   );
 }
 
-/** What a tool has found: its verdict, the values, any notes, and the numbered steps. */
-export function ReportCard({ report: { headline, findings, notes = [], steps = [] } }: { report: Report }) {
+/** What is given, and what a tool has found: its verdict, the values, any notes, and the numbered steps. */
+export function ReportCard({ report: { given, headline, findings, notes = [], steps = [] } }: { report: SceneReport }) {
   const { t } = useTranslation();
   const gap = space.s * useLayoutScale();
   return (
     <View style={{ gap }}>
+      {typeof given === 'string' ? (
+        <RichText text={given} testID="given" />
+      ) : (
+        given && <Sentence phrase={given} testID="given" />
+      )}
       {headline && <Sentence phrase={headline} variant="title" testID="headline" />}
       {findings.length > 0 && (
         <View>

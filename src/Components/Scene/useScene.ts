@@ -3,7 +3,7 @@ import { initialParams, solidOf } from '../../geometry/solids/params';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { openScenes } from '../../state/openScenes';
 import { isProTool, type Scene, type SceneParams } from '../../state/scene';
-import type { ToolModel } from '../../state/tools/types';
+import { stateOf, type ToolModel } from '../../state/tools/types';
 import { useSceneRoute } from './useSceneRoute';
 
 function openingScene<State>(model: ToolModel<State>, routeName: string, params: SceneParams = {}): Scene<State> {
@@ -21,7 +21,7 @@ function openingScene<State>(model: ToolModel<State>, routeName: string, params:
   return {
     ...scene,
     tool: isProTool(routeName) ? routeName : scene.tool,
-    toolState: scene.toolState === null ? model.initial(solid) : model.read(scene.toolState, solid),
+    toolState: stateOf(model, scene.toolState, solid),
   };
 }
 

@@ -3,6 +3,9 @@ export const common = {
   close: '关闭',
   cancel: '取消',
   both: '{{first}}{{second}}',
+  listed: '{{first}}，{{second}}',
+  undo: '撤销',
+  redo: '重做',
   step: '（{{step}}）',
   steps: '步骤',
 } as const;

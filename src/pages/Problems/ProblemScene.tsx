@@ -5,7 +5,7 @@ import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useScene } from '../../Components/Scene/useScene';
 import { problemOf } from '../../state/tools/problems/catalogue';
 import { figuresOf } from '../../state/tools/problems/figures';
-import { problemsModel } from '../../state/tools/problems/model';
+import { problemsModel } from '../../state/tools/problems';
 import { Solution } from './Solution';
 
 export function ProblemScene() {

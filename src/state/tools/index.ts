@@ -1,56 +1,43 @@
-import * as z from 'zod/mini';
+// The registry. It loads every tool's geometry, so a tool's own page imports that tool's folder instead.
 import { solidOf } from '../../geometry/solids/params';
-import type { Solid } from '../../geometry/solids/registry';
-import { PRO_TOOLS, type Scene, type Tool } from '../scene';
+import type { Scene, Tool } from '../scene';
+import { presenting, type Presented, type PresentedTool } from './classroom';
 import { measureModel } from './measure';
 import { netsModel } from './nets';
-import { sectionModel } from './section';
 import { pathModel } from './path';
-import { problemsModel } from './problems/model';
+import { problemsModel } from './problems';
+import { sectionModel } from './section';
 import { spheresModel } from './spheres';
-import type { Presentation, ToolModel } from './types';
+import { presentStored, type Presentation, type ToolModel } from './types';
 import { viewerModel } from './viewer';
 import { viewsModel } from './views';
+import { withSizes } from './withSizes';
 
-export interface ClassroomState {
-  from: Tool;
-  state: unknown;
+const PRESENTED = {
+  viewer: withSizes(viewerModel),
+  section: withSizes(sectionModel),
+  measure: withSizes(measureModel),
+  spheres: withSizes(spheresModel),
+  path: withSizes(pathModel),
+  views: withSizes(viewsModel),
+  nets: netsModel,
+  problems: problemsModel,
+};
+
+type PresentedStates = { [T in PresentedTool]: ReturnType<(typeof PRESENTED)[T]['initial']> };
+
+export type ClassroomState = Presented<PresentedStates>;
+
+export const classroomModel = presenting<PresentedStates>(PRESENTED);
+
+export interface ToolStates extends PresentedStates {
+  classroom: ClassroomState;
 }
 
-const classroomState = z.object({
-  from: z.enum(['viewer', ...PRO_TOOLS.filter((tool) => tool !== 'classroom')]),
-  state: z.unknown(),
-});
+const MODELS: { [T in Tool]: ToolModel<ToolStates[T]> } = { ...PRESENTED, classroom: classroomModel };
 
-const stateOf = (tool: Tool, stored: unknown, solid: Solid): unknown =>
-  stored === null ? modelOf(tool).initial(solid) : modelOf(tool).read(stored, solid);
-
-/** The classroom shows whatever another tool would. */
-export const classroomModel: ToolModel<ClassroomState> = {
-  read(stored, solid) {
-    const { from, state } = classroomState.parse(stored);
-    return { from, state: stateOf(from, state, solid) };
-  },
-  initial: (solid) => ({ from: 'viewer', state: modelOf('viewer').initial(solid) }),
-  present: (solid, { from, state }) => modelOf(from).present(solid, state),
-};
-
-const MODELS: Record<Tool, ToolModel<unknown>> = {
-  viewer: viewerModel,
-  classroom: classroomModel,
-  measure: measureModel,
-  nets: netsModel,
-  section: sectionModel,
-  path: pathModel,
-  problems: problemsModel,
-  spheres: spheresModel,
-  views: viewsModel,
-};
-
-export const modelOf = (tool: Tool): ToolModel<unknown> => MODELS[tool];
+export const modelOf = <T extends Tool>(tool: T): ToolModel<ToolStates[T]> => MODELS[tool];
 
 /** Throws if the scene's tool state is damaged. */
-export function presentScene({ solidType, params, tool, toolState }: Scene): Presentation {
-  const solid = solidOf(solidType, params);
-  return modelOf(tool).present(solid, stateOf(tool, toolState, solid));
-}
+export const presentScene = ({ solidType, params, tool, toolState }: Scene): Presentation =>
+  presentStored(modelOf(tool), toolState, solidOf(solidType, params));

@@ -3,15 +3,21 @@ import type { Drawing, FigureStyle } from '../../drawing/drawing';
 import type { CanvasSize } from '../../drawing/View';
 import type { FigureAnimation } from '../../figure/types';
 import type { Solid } from '../../geometry/solids/registry';
-import type { Report } from '../../notation/phrase';
+import type { Phrase, Report } from '../../notation/phrase';
 
 export type FlatFigure = (camera: Camera | null, size: CanvasSize, style: FigureStyle) => Drawing;
+
+/** A report that can stand away from its tool's page, because it begins with what is given. */
+export interface SceneReport extends Report {
+  /** The solid and its sizes, or a problem's statement as bundled text. */
+  given?: Phrase | string;
+}
 
 /** What a scene looks like and what is said of it, wherever it is shown. */
 export interface Presentation {
   animation: FigureAnimation;
-  report: Report;
-  /** A flat sheet that is presented in place of `show`. */
+  report: SceneReport;
+  /** A flat sheet that is presented in place of `animation`. */
   flat?: FlatFigure;
 }
 
@@ -22,3 +28,10 @@ export interface ToolModel<State> {
   initial(solid: Solid): State;
   present(solid: Solid, state: State): Presentation;
 }
+
+/** A scene's `toolState` as its tool's own type. Null is the tool's beginning. Throws as `read` does. */
+export const stateOf = <State>(model: ToolModel<State>, stored: unknown, solid: Solid): State =>
+  stored === null ? model.initial(solid) : model.read(stored, solid);
+
+export const presentStored = <State>(model: ToolModel<State>, stored: unknown, solid: Solid): Presentation =>
+  model.present(solid, stateOf(model, stored, solid));

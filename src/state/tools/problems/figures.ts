@@ -5,13 +5,14 @@ import type { Figure, FigureAnimation } from '../../../figure/types';
 import { pipsMark } from '../../../geometry/nets/faceMarks';
 import { foldAnimation } from '../../../geometry/nets/foldAnimation';
 import { solidOf } from '../../../geometry/solids/params';
+import type { Solid } from '../../../geometry/solids/registry';
 import { solidFigure } from '../../../geometry/solids/solidFigure';
 import type { Report } from '../../../notation/phrase';
 import { measureModel } from '../measure';
 import { pathModel } from '../path';
 import { sectionModel } from '../section';
 import { spheresModel } from '../spheres';
-import type { FlatFigure, ToolModel } from '../types';
+import { presentStored, type FlatFigure, type ToolModel } from '../types';
 import { viewerModel } from '../viewer';
 import { viewsModel } from '../views';
 import type { SceneSeed } from './catalogue';
@@ -24,13 +25,18 @@ export interface ProblemFigures {
   findings: Report['findings'];
 }
 
-const SOLVERS: Record<Exclude<SceneSeed['tool'], 'nets'>, ToolModel<unknown>> = {
-  viewer: viewerModel,
-  section: sectionModel,
-  measure: measureModel,
-  spheres: spheresModel,
-  path: pathModel,
-  views: viewsModel,
+const solver =
+  <State>(model: ToolModel<State>) =>
+  (solid: Solid, stored: unknown) =>
+    presentStored(model, stored, solid);
+
+const SOLVERS = {
+  viewer: solver(viewerModel),
+  section: solver(sectionModel),
+  measure: solver(measureModel),
+  spheres: solver(spheresModel),
+  path: solver(pathModel),
+  views: solver(viewsModel),
 };
 
 const corners = z.optional(z.record(z.string(), z.tuple([z.int(), z.int(), z.int()])));
@@ -65,7 +71,7 @@ export function figuresOf(seed: SceneSeed): ProblemFigures {
   const { tool, solidType, params, toolState, azimuth, given = {}, construction = {} } = seed;
   if (tool === 'nets') return netFigures(toolState);
   const solid = solidOf(solidType, params);
-  const { animation, report, flat } = SOLVERS[tool].present(solid, SOLVERS[tool].read(toolState, solid));
+  const { animation, report, flat } = SOLVERS[tool](solid, toolState);
   const plain = solidFigure(solid);
   const own = Object.fromEntries(Object.entries(solid.points).map(([name, at]) => [name, at.toVector3()]));
   const places = withNewPoints(withNewPoints(own, given), construction);

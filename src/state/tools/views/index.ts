@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
-import { drawThreeViews, type Captions } from '../../drawing/threeViews/threeViews';
-import { still } from '../../figure/compose';
-import { solidFigure } from '../../geometry/solids/solidFigure';
-import { views } from '../../locales/zh/views';
-import { glyphBox } from '../../notation/layoutBoxes';
-import { phrase } from '../../notation/phrase';
-import type { ToolModel } from './types';
+import { drawThreeViews, type Captions } from '../../../drawing/threeViews/threeViews';
+import { still } from '../../../figure/compose';
+import { solidFigure } from '../../../geometry/solids/solidFigure';
+import { views } from '../../../locales/zh/views';
+import { glyphBox } from '../../../notation/layoutBoxes';
+import { phrase } from '../../../notation/phrase';
+import type { ToolModel } from '../types';
 
 /** `turned`: the front is the way that the solid is looked at, and not its upright pose. */
 const viewsState = z.object({ turned: z.boolean() });

@@ -1,18 +1,18 @@
 import * as z from 'zod/mini';
-import { overlay, still } from '../../figure/compose';
-import { definitionsOf, namePoints, pointParts } from '../../geometry/points';
-import { cutterOf } from '../../geometry/sections/cutter';
-import { patchOf } from '../../geometry/sections/handles';
-import { planeAt, RANGES, type PlaneSetting } from '../../geometry/sections/planeSetting';
-import { sectionReport } from '../../geometry/sections/report';
-import { sectionAt, sectionThrough } from '../../geometry/sections/section';
-import { withPlane, withSection } from '../../geometry/sections/sectionFigure';
-import type { Solid } from '../../geometry/solids/registry';
-import { solidFigure } from '../../geometry/solids/solidFigure';
-import { number } from '../../notation/expr';
-import { paragraph, phrase } from '../../notation/phrase';
-import { pointLetters, requirePoints } from './picks';
-import type { Presentation, ToolModel } from './types';
+import { overlay, still } from '../../../figure/compose';
+import { definitionsOf, namePoints, pointParts } from '../../../geometry/points';
+import { cutterOf } from '../../../geometry/sections/cutter';
+import { patchOf } from '../../../geometry/sections/handles';
+import { planeAt, RANGES, type PlaneSetting } from '../../../geometry/sections/planeSetting';
+import { sectionReport } from '../../../geometry/sections/report';
+import { sectionAt, sectionThrough } from '../../../geometry/sections/section';
+import { withPlane, withSection } from '../../../geometry/sections/sectionFigure';
+import type { Solid } from '../../../geometry/solids/registry';
+import { solidFigure } from '../../../geometry/solids/solidFigure';
+import { number } from '../../../notation/expr';
+import { paragraph, phrase } from '../../../notation/phrase';
+import { pointLetters, requirePoints } from '../picks';
+import type { Presentation, ToolModel } from '../types';
 
 export const PLANE_POINTS = 3;
 

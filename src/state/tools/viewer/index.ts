@@ -1,15 +1,15 @@
 import * as z from 'zod/mini';
-import { overlay } from '../../figure/compose';
-import type { FigureAnimation } from '../../figure/types';
-import { sizeMark } from '../../geometry/solids/marks';
-import { formulasOf, type Solid } from '../../geometry/solids/registry';
-import { solidFigure } from '../../geometry/solids/solidFigure';
-import type { Formula } from '../../geometry/solids/types';
-import { DEFAULT_GORES, GORE_COUNTS, unfoldingAnimation } from '../../geometry/unfolding/unfold';
-import { readMath } from '../../notation/math';
-import { phrase, type Finding } from '../../notation/phrase';
-import { exactly } from '../../notation/quantity';
-import type { ToolModel } from './types';
+import { overlay } from '../../../figure/compose';
+import type { FigureAnimation } from '../../../figure/types';
+import { sizeMark } from '../../../geometry/solids/marks';
+import { formulasOf, type Solid } from '../../../geometry/solids/registry';
+import { solidFigure } from '../../../geometry/solids/solidFigure';
+import type { Formula } from '../../../geometry/solids/types';
+import { DEFAULT_GORES, GORE_COUNTS, unfoldingAnimation } from '../../../geometry/unfolding/unfold';
+import { readMath } from '../../../notation/math';
+import { phrase, type Finding } from '../../../notation/phrase';
+import { exactly } from '../../../notation/quantity';
+import type { ToolModel } from '../types';
 
 const schema = z.object({
   /** The key of the open row of the formula card. */

@@ -1,13 +1,13 @@
 import * as z from 'zod/mini';
-import { still } from '../../figure/compose';
-import type { BoxRoute } from '../../geometry/paths/boxRoutes';
-import { onBox, PATH_SOLIDS, shortestPath } from '../../geometry/paths/shortestPath';
-import type { Ends } from '../../geometry/paths/types';
-import type { Solid, SolidType } from '../../geometry/solids/registry';
-import { solidFigure } from '../../geometry/solids/solidFigure';
-import { phrase } from '../../notation/phrase';
-import { pointLetter } from './picks';
-import type { Presentation, ToolModel } from './types';
+import { still } from '../../../figure/compose';
+import type { BoxRoute } from '../../../geometry/paths/boxRoutes';
+import { onBox, PATH_SOLIDS, shortestPath } from '../../../geometry/paths/shortestPath';
+import type { Ends } from '../../../geometry/paths/types';
+import type { Solid, SolidType } from '../../../geometry/solids/registry';
+import { solidFigure } from '../../../geometry/solids/solidFigure';
+import { phrase } from '../../../notation/phrase';
+import { pointLetter } from '../picks';
+import type { Presentation, ToolModel } from '../types';
 
 export type PathState = Ends;
 

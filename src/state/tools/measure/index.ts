@@ -1,12 +1,12 @@
 import * as z from 'zod/mini';
-import { still } from '../../figure/compose';
-import type { Pose } from '../../figure/types';
-import { MEASURE_KINDS, PICKS } from '../../geometry/measures/kinds';
-import { measure } from '../../geometry/measures/measure';
-import { measureReport } from '../../geometry/measures/measureReport';
-import type { Solid } from '../../geometry/solids/registry';
-import { pointLetters, requirePoints } from './picks';
-import type { Presentation, ToolModel } from './types';
+import { still } from '../../../figure/compose';
+import type { Pose } from '../../../figure/types';
+import { MEASURE_KINDS, PICKS } from '../../../geometry/measures/kinds';
+import { measure } from '../../../geometry/measures/measure';
+import { measureReport } from '../../../geometry/measures/measureReport';
+import type { Solid } from '../../../geometry/solids/registry';
+import { pointLetters, requirePoints } from '../picks';
+import type { Presentation, ToolModel } from '../types';
 
 const schema = z.object({
   kind: z.enum(MEASURE_KINDS),

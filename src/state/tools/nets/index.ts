@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
-import { SYMMETRIES } from '../../geometry/nets/cells';
-import { foldAnimation } from '../../geometry/nets/foldAnimation';
-import { foldReport } from '../../geometry/nets/foldReport';
-import { cellsOf, NETS, SHAPES, type PlacedShape } from '../../geometry/nets/shapes';
-import type { Scene } from '../scene';
-import type { Presentation, ToolModel } from './types';
+import { SYMMETRIES } from '../../../geometry/nets/cells';
+import { foldAnimation } from '../../../geometry/nets/foldAnimation';
+import { foldReport } from '../../../geometry/nets/foldReport';
+import { cellsOf, NETS, SHAPES, type PlacedShape } from '../../../geometry/nets/shapes';
+import type { Scene } from '../../scene';
+import type { Presentation, ToolModel } from '../types';
 
 const schema = z.object({
   shapeId: z.enum(SHAPES.map(({ id }) => id)),

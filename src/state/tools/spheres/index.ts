@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
-import { still } from '../../figure/compose';
-import type { Solid } from '../../geometry/solids/registry';
-import { solidFigure } from '../../geometry/solids/solidFigure';
-import { sphereFigure, spherePose } from '../../geometry/spheres/sphereFigure';
-import { sphereOf, sphereReport } from '../../geometry/spheres/sphereOf';
-import { SPHERE_KINDS, type SphereKind } from '../../geometry/spheres/types';
-import type { Presentation, ToolModel } from './types';
+import { still } from '../../../figure/compose';
+import type { Solid } from '../../../geometry/solids/registry';
+import { solidFigure } from '../../../geometry/solids/solidFigure';
+import { sphereFigure, spherePose } from '../../../geometry/spheres/sphereFigure';
+import { sphereOf, sphereReport } from '../../../geometry/spheres/sphereOf';
+import { SPHERE_KINDS, type SphereKind } from '../../../geometry/spheres/types';
+import type { Presentation, ToolModel } from '../types';
 
 const schema = z.object({ kind: z.enum(SPHERE_KINDS) });
 

@@ -10,7 +10,8 @@ export const problemsModel: ToolModel<z.infer<typeof schema>> = {
   read: (stored) => schema.parse(stored),
   initial: () => ({ problemId: PROBLEMS[0].id }),
   present(_solid, { problemId }) {
-    const { solved, findings } = figuresOf(problemOf(problemId).sceneSeed);
-    return { animation: solved, report: { findings } };
+    const { statement, sceneSeed } = problemOf(problemId);
+    const { solved, findings } = figuresOf(sceneSeed);
+    return { animation: solved, report: { given: statement, findings } };
   },
 };
