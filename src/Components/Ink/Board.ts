@@ -9,12 +9,13 @@ export type BoardChange = { added: PenStroke } | { altered: PenStroke[] };
 export class Board {
   private readonly list: PenStroke[];
   private readonly steps: Step[] = [];
-  private savedAt: Step | undefined;
+  private saved: readonly PenStroke[];
   private copy: readonly PenStroke[] | null = null;
   private readonly listeners = new Set<(change: BoardChange | null) => void>();
 
   constructor(saved: readonly PenStroke[] = []) {
     this.list = [...saved];
+    this.saved = saved;
   }
 
   /** Always the same array. */
@@ -31,14 +32,14 @@ export class Board {
     return this.steps.length > 0;
   }
 
-  get hasUnsavedStrokes(): boolean {
-    return this.list.length > 0 && this.lastStep !== this.savedAt;
+  /** Erasing saved strokes is a change too. */
+  get hasUnsavedChanges(): boolean {
+    return this.list.length !== this.saved.length || this.list.some((stroke, i) => stroke !== this.saved[i]);
   }
 
-  /** The last snapshot was saved. Strokes drawn since it was taken are still unsaved. */
-  markSaved(): void {
-    if (!this.copy) return;
-    this.savedAt = this.lastStep;
+  /** Takes the snapshot that was saved. Strokes drawn since it was taken are still unsaved. */
+  markSaved(snapshot: readonly PenStroke[]): void {
+    this.saved = snapshot;
     this.listeners.forEach((listener) => listener(null));
   }
 
@@ -52,7 +53,7 @@ export class Board {
   erase(strokes: readonly PenStroke[], goingOn = false): void {
     if (strokes.length === 0) return;
     const altered = [...strokes];
-    const last = this.lastStep;
+    const last = this.steps.at(-1);
     const step = goingOn && last && 'erased' in last ? last : { erased: [] as [number, PenStroke][] };
     if (step !== last) this.steps.push(step);
     for (const stroke of altered.reverse()) {
@@ -79,10 +80,6 @@ export class Board {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
   };
-
-  private get lastStep(): Step | undefined {
-    return this.steps[this.steps.length - 1];
-  }
 
   private tell(change: BoardChange): void {
     this.copy = null;

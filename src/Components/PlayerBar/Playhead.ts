@@ -2,6 +2,8 @@
 export class Playhead {
   private readonly listeners = new Set<(t: number) => void>();
   private t: number;
+  /** Stops the playing and reports the time, as the pause button does. The player sets it while it runs. */
+  pause: (() => void) | null = null;
 
   constructor(t = 0) {
     this.t = t;

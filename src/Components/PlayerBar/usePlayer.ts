@@ -39,7 +39,9 @@ export function usePlayer(playhead: Playhead, seconds: number, onRest: (t: numbe
       else frame.current = requestAnimationFrame(advance);
     });
     const unsubscribe = navigation.addListener('blur', () => stop());
+    playhead.pause = () => stop();
     return () => {
+      playhead.pause = null;
       cancelAnimationFrame(frame.current);
       unsubscribe();
     };

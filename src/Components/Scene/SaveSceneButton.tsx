@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Drawing } from '../../drawing/drawing';
 import type { Ink } from '../../drawing/ink';
@@ -19,21 +19,24 @@ import { useSceneRoute } from './useSceneRoute';
 
 interface Props {
   scene: Scene;
+  /** Stops whatever moves, so that `scene` catches up with the screen. */
+  halt?(): void;
   /** What is on screen, for the thumbnail. */
   picture(): Drawing | null;
   /** The classroom's pen strokes. */
   strokes?(): Ink | null;
-  onSaved?(): void;
+  onSaved?(ink?: Ink | null): void;
 }
 
 /** Saves a new scene at one tap. One that is already in the list is saved over or copied, as the user chooses. */
-export function SaveSceneButton({ scene, picture, strokes, onSaved }: Props) {
+export function SaveSceneButton({ scene, halt, picture, strokes, onSaved }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation<NativeStackNavigationProp<Record<string, SceneParams>>>();
   const route = useSceneRoute();
   const { savedId, readOnly } = route.params ?? {};
   const [asking, setAsking] = useState(false);
+  const [presses, setPresses] = useState(0);
   const saving = useRef(false);
   const lastSaved = useRef<{ scene: Scene; strokes?: Ink['strokes'] }>(null);
 
@@ -55,7 +58,7 @@ export function SaveSceneButton({ scene, picture, strokes, onSaved }: Props) {
         lastSaved.current = { scene, strokes: wanted.ink?.strokes };
         if (navigation.getState().routes.some(({ key }) => key === route.key)) navigation.setParams({ savedId: id });
         dispatch(announce('scenes.saved'));
-        onSaved?.();
+        onSaved?.(wanted.ink);
       } catch (error) {
         if (!(error instanceof RecordTooLarge)) throw error;
         dispatch(announce('scenes.tooLarge'));
@@ -66,12 +69,20 @@ export function SaveSceneButton({ scene, picture, strokes, onSaved }: Props) {
     await dispatch(persist(`save ${route.key}`, write));
   }
 
-  function press() {
+  const saveOrAsk = useEffectEvent(() => {
     if (saving.current) return;
     const unchanged = lastSaved.current?.scene === scene && lastSaved.current.strokes === strokes?.()?.strokes;
     if (unchanged) dispatch(announce('scenes.saved'));
     else if (savedId) setAsking(true);
     else void save(newId());
+  });
+  // Halting changes the scene, so the saving waits for the render that follows a press.
+  // eslint-disable-next-line react-hooks/set-state-in-effect
+  useEffect(() => void (presses > 0 && saveOrAsk()), [presses]);
+
+  function press() {
+    halt?.();
+    setPresses(presses + 1);
   }
 
   if (readOnly) return null;

@@ -56,8 +56,13 @@ function Presenting({ board }: { board: Board }) {
     setMode(next);
   }
 
-  function openExport() {
+  function halt() {
     canvas.current?.rest();
+    playhead.pause?.();
+  }
+
+  function openExport() {
+    halt();
     setExporting(true);
   }
 
@@ -78,7 +83,11 @@ function Presenting({ board }: { board: Board }) {
           <View style={styles.palette}>{mode === 'pen' && <Palette value={pen} onChange={setPen} />}</View>
         </View>
         <Toolbar board={board} mode={mode} onMode={choose} player={player}>
-          <SaveSceneButton scene={scene} picture={picture} strokes={ink} onSaved={() => board.markSaved()} />
+          <SaveSceneButton
+            {...{ scene, halt, picture }}
+            strokes={ink}
+            onSaved={(saved) => saved && board.markSaved(saved.strokes)}
+          />
           <IconButton icon="export" label={t('classroom.export.title')} onPress={openExport} testID="export" />
         </Toolbar>
       </SafeAreaView>

@@ -6,11 +6,11 @@ import { Dialog } from '../../Components/Controls/Dialog';
 import type { Board } from '../../Components/Ink/Board';
 import { Txt } from '../../Components/Text/Txt';
 
-/** Asks before the page closes on strokes that are not saved. */
+/** Asks before the page closes on changes to the strokes that are not saved. */
 export function LeaveGuard({ board }: { board: Board }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unsaved = useSyncExternalStore(board.subscribe, () => board.hasUnsavedStrokes);
+  const unsaved = useSyncExternalStore(board.subscribe, () => board.hasUnsavedChanges);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
 

@@ -31,19 +31,21 @@ test('undo walks back through every state that strokes, sweeps of the eraser and
   );
 });
 
-test('strokes are unsaved until a snapshot of just those has been saved', () => {
+test('the board is unsaved just while its strokes differ from the saved ones', () => {
   const board = new Board([stroke([0, 0])]);
-  expect(board.hasUnsavedStrokes).toBe(false);
+  expect(board.hasUnsavedChanges).toBe(false);
   board.add(stroke([1, 0]));
-  board.snapshot();
+  const beingSaved = board.snapshot();
   board.add(stroke([2, 0]));
-  board.markSaved();
-  expect(board.hasUnsavedStrokes).toBe(true);
-  expect(board.snapshot()).toBe(board.snapshot());
-  board.markSaved();
-  expect(board.hasUnsavedStrokes).toBe(false);
+  board.markSaved(beingSaved);
+  expect(board.hasUnsavedChanges).toBe(true);
   board.undo();
-  expect(board.hasUnsavedStrokes).toBe(true);
+  expect(board.hasUnsavedChanges).toBe(false);
+  board.clear();
+  expect(board.hasUnsavedChanges).toBe(true);
+  expect(board.snapshot()).toBe(board.snapshot());
+  board.markSaved(board.snapshot());
+  expect(board.hasUnsavedChanges).toBe(false);
 });
 
 test('a quick eraser meets what it crosses between two touches, and dots, and nothing else', () => {
