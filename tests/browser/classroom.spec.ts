@@ -125,6 +125,16 @@ test('the pen never turns the solid or renders React, and its marks can be erase
   expect(pixelsApart(await onScreen(page), plain, 0)).toBe(0);
 });
 
+test('a resting hand neither stops the pen nor leaves a mark', async ({ page, touch }) => {
+  await openWithPen(page);
+  const hand = { x: 340, y: 600 };
+  await touch.down(hand);
+  await page.waitForTimeout(200);
+  await touch.stroke([hand, FROM], [hand, TO]);
+  await page.getByTestId('mode-eraser').tap();
+  expect(penError(await onScreen(page), RATIO, STROKE)).toBeLessThan(1);
+});
+
 test('strokes stay on the figure through zooming, saving, reopening and turning the device', async ({
   page,
   touch,

@@ -1,9 +1,9 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import { Skia } from '@shopify/react-native-skia';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { PermissionsAndroid, PixelRatio, Platform, StyleSheet } from 'react-native';
+import { DeviceEventEmitter, PermissionsAndroid, PixelRatio, Platform, StyleSheet } from 'react-native';
 import { writeFile } from 'react-native-fs';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 
@@ -13,8 +13,9 @@ import { solidOf } from '../../src/geometry/solids/params';
 import { encodeDrawing, toPng } from '../../src/painters/skia/raster';
 import { viewerModel } from '../../src/state/tools/viewer';
 import { files, storedOfType } from '../support/disk';
-import { launch, PATIENTLY, PRO_OWNED, record, savedScene, sceneId, tap } from '../support/launch';
+import { launch, PATIENTLY, press, PRO_OWNED, record, savedScene, sceneId, tap } from '../support/launch';
 import { edgeSoftness, findPixels, isRedPen, penError, pixelsApart, readGif, readPng } from '../support/pixels';
+import { sceneWithInk, wavyStrokes } from '../support/savedInk';
 
 // There is no GL here, so each frame that is asked for is worked out at once and not painted.
 jest.mock('../../src/Components/Stage/GlCanvas', () => ({
@@ -63,7 +64,18 @@ async function drawStroke() {
   await tap('mode-pen');
   const at = (share: number) => ({ x: 30 + 120 * share, y: 40 + 60 * share });
   await act(async () => {});
-  act(() => fireGestureHandler(getByGestureTestId('pen'), [at(0), at(0.2), at(0.5), at(1), at(1)]));
+  const { handlerTag } = getByGestureTestId('pen');
+  const send = (eventType: number, share: number) => {
+    const touches = [{ id: 0, ...at(share) }];
+    DeviceEventEmitter.emit('onGestureHandlerEvent', {
+      handlerTag,
+      eventType,
+      allTouches: touches,
+      changedTouches: touches,
+    });
+  };
+  const [DOWN, MOVE, UP] = [1, 2, 3];
+  act(() => [DOWN, MOVE, MOVE, UP].forEach((eventType, i) => send(eventType, i / 3)));
 }
 
 async function exportAs(choice: string) {
@@ -214,6 +226,29 @@ test('leaving with unsaved strokes asks first', async () => {
   pressButton('不保存，离开');
   expect(await screen.findByTestId('solid-cube')).toBeVisible();
   expect(storedOfType('annotation')).toEqual([]);
+});
+
+test('leaving after clearing saved strokes asks too', async () => {
+  await openSaved(sceneWithInk(wavyStrokes(2)));
+  pressButton('清除全部笔迹');
+  pressButton('返回');
+  expect(screen.getByRole('button', { name: '不保存，离开' })).toBeVisible();
+});
+
+test.each(['tool-classroom'])('saving during playback pauses it and stores that moment: %s', async (opener) => {
+  await launch(PRO_OWNED);
+  await tap(opener);
+  for (const saves of [1, 2]) {
+    await tap('unfold');
+    await act(() => new Promise((resolve) => setTimeout(resolve, 150)));
+    await tap('save-scene');
+    if (saves === 2) await press('另存一份');
+    await waitFor(() => expect(storedOfType('scene')).toHaveLength(saves));
+    expect(screen.queryByRole('button', { name: '暂停' })).toBeNull();
+  }
+  const [first, second] = storedOfType('scene').map(({ progress }) => progress);
+  expect(first).toBeGreaterThan(0);
+  expect(second).toBeGreaterThan(first);
 });
 
 test('a scene whose strokes are damaged opens without them, and says so', async () => {

@@ -26,18 +26,20 @@ function setUp(board = new Board()) {
   );
   pen.attach();
   pen.place(SIZE, placed(30));
-  function write(tip: PenTip, [first, ...rest]: { x: number; y: number }[]) {
+  function write(tip: PenTip, [first, ...rest]: { x: number; y: number }[], end: 'up' | 'cancel' = 'up') {
     pen.down(first, tip);
     rest.forEach((point) => pen.move(point));
-    pen.up();
+    pen[end]();
   }
   return { board, pen, screen, write };
 }
 
-test('whatever is written, erased, undone or zoomed, the view shows just the board’s strokes', () => {
+beforeEach(() => jest.useFakeTimers());
+
+test('whatever is written, erased, taken back or zoomed, the view shows just the board’s strokes', () => {
   const place = fc.integer({ min: -10, max: 130 });
   const path = fc.array(fc.record({ x: place, y: place }), { minLength: 1, maxLength: 4 });
-  const act = fc.constantFrom('pen', 'pen', 'pen', 'eraser', 'undo', 'clear', 'zoom');
+  const act = fc.constantFrom('pen', 'pen', 'pen', 'eraser', 'undo', 'clear', 'zoom', 'cancel', 'pause');
   fc.assert(
     fc.property(fc.array(fc.tuple(act, path), { minLength: 8, maxLength: 12 }), (steps) => {
       const { board, pen, screen, write } = setUp();
@@ -45,7 +47,12 @@ test('whatever is written, erased, undone or zoomed, the view shows just the boa
       for (const [name, points] of steps) {
         if (name === 'undo' || name === 'clear') board[name]();
         else if (name === 'zoom') pen.place(SIZE, (placement = placed(25 + points[0].x / 4)));
-        else write(name === 'pen' ? RED : 'eraser', points);
+        else if (name === 'pause') jest.advanceTimersByTime(100);
+        else if (name === 'cancel') {
+          const before = board.snapshot();
+          write(points.length % 2 ? RED : 'eraser', points, 'cancel');
+          expect(board.strokes).toEqual(before);
+        } else write(name === 'pen' ? RED : 'eraser', points);
         expect(
           pixelsApart(
             screen,
@@ -59,20 +66,48 @@ test('whatever is written, erased, undone or zoomed, the view shows just the boa
   );
 });
 
-test('a stroke takes as much painting after 1,000 others as after 10', () => {
-  const colours = jest.spyOn(Skia, 'Color');
-  const [few, many] = [10, 1000].map((count) => {
-    const { write } = setUp(
-      new Board(Array.from({ length: count }, (_, i) => ({ color: 'blue', width: 0.1, points: [[i / 1000, 0]] }))),
-    );
-    write(RED, [{ x: 5, y: 5 }]);
-    colours.mockClear();
-    write(
-      RED,
-      [20, 40, 60, 80].map((x) => ({ x, y: 60 })),
-    );
-    return colours.mock.calls.filter(([color]) => color === 'red' || color === 'blue').length;
-  });
-  expect(few).toBeGreaterThan(0);
-  expect(many).toBe(few);
+test.each([0, 101, 1000])(
+  'the first stroke, %d ms after opening, takes as much painting over 1,000 others as over 10',
+  (ms) => {
+    const colours = jest.spyOn(Skia, 'Color');
+    const [few, many] = [10, 1000].map((count) => {
+      const { write } = setUp(
+        new Board(Array.from({ length: count }, (_, i) => ({ color: 'blue', width: 0.1, points: [[i / 1000, 0]] }))),
+      );
+      jest.advanceTimersByTime(ms);
+      colours.mockClear();
+      write(
+        RED,
+        [20, 40, 60, 80].map((x) => ({ x, y: 60 })),
+      );
+      const painted = colours.mock.calls.filter(([color]) => color === 'blue').length;
+      jest.runAllTimers();
+      return painted;
+    });
+    expect([few, many]).toEqual([0, 0]);
+  },
+);
+
+test('strokes that are baked in several goes, with writing and undoing between them, all show', () => {
+  const dots = Array.from({ length: 300 }, (_, i) => [(i % 20) / 6 - 1.6, Math.floor(i / 20) / 5 - 1.5]);
+  const { board, pen, screen, write } = setUp(
+    new Board(dots.map((dot) => ({ color: 'blue', width: 0.1, points: [dot] }))),
+  );
+  for (const y of [10, 50, 90]) {
+    jest.advanceTimersToNextTimer(2);
+    write(RED, [
+      { x: 10, y },
+      { x: 110, y },
+    ]);
+    if (y === 50) board.undo();
+  }
+  jest.runAllTimers();
+  pen.paint();
+  expect(
+    pixelsApart(
+      screen,
+      pictureOf((canvas) => paintInk(canvas, board.strokes, placed(30))),
+      8,
+    ),
+  ).toBe(0);
 });

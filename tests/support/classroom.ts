@@ -4,24 +4,6 @@ import type { Page } from '@playwright/test';
 
 import { pictureOf } from './pictures';
 import { settle } from './settle';
-import { record, savedScene, sceneId, type Stored } from './storedRecords';
-
-/** A saved classroom scene of the cube of edge 2, with so many wavy strokes of 40 points each scattered over it. */
-export function sceneWithStrokes(count: number): Stored {
-  const strokes = Array.from({ length: count }, (_, i) => ({
-    color: '#1F5FA6',
-    width: 0.03,
-    points: Array.from({ length: 40 }, (__, k) =>
-      [((i * 0.618) % 1) * 3 - 2 + k / 40, ((i * 0.755) % 1) * 6 - 3 + Math.sin(k / 3) / 9].map((at) => +at.toFixed(3)),
-    ),
-  }));
-  const id = sceneId(1);
-  const canvas = { width: 390, height: 700 };
-  return {
-    ...savedScene(1, { solidType: 'cube', params: { a: '2' }, camera: null, tool: 'classroom' }),
-    ...record(`annotation/${id}`, { id, sceneId: id, strokes, canvas, camera: null, updatedAt: new Date(0) }),
-  };
-}
 
 /** The pages below the classroom keep their figures. */
 export const onlyTop = (page: Page) => page.getByTestId('figure').filter({ visible: true });

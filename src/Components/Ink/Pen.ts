@@ -10,6 +10,10 @@ import type { Board, BoardChange } from './Board';
 export type PenTip = { color: string; width: number } | 'eraser';
 
 const ERASER_RADIUS = 12;
+/** The strokes are turned into pixels once the figure and the pen have been still for this many milliseconds. */
+const REST_MS = 100;
+/** So many strokes are painted between two chances for a touch. */
+const STROKES_AT_ONCE = 50;
 
 /** Turns a finger's path into strokes of a board, and keeps a view painted with them. React sees none of it. */
 export class Pen {
@@ -17,6 +21,7 @@ export class Pen {
   private page: (CanvasSize & InkTransform) | null = null;
   private stroke: PenStroke | null = null;
   private eraser: { at: ScreenPoint; used: boolean } | null = null;
+  private baking: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly board: Board,
@@ -31,6 +36,7 @@ export class Pen {
     const unsubscribe = this.board.subscribe((change) => change && this.follow(change));
     return () => {
       unsubscribe();
+      clearTimeout(this.baking);
       this.sheet.dispose();
     };
   }
@@ -43,6 +49,7 @@ export class Pen {
     this.page = { width, height, origin, scale };
     const strokes = this.stroke ? [...this.board.strokes, { ...this.stroke }] : this.board.strokes;
     if (strokes.length === 0) return;
+    this.bakeLater();
     if (!sameSize) return this.paint();
     const [before, after] = [areaOf(strokes, old), areaOf(strokes, this.page)];
     this.paint({
@@ -57,8 +64,8 @@ export class Pen {
     const { page } = this;
     if (!page) return;
     this.up();
-    this.sheet.bake(page, this.ratio, page);
     if (tip === 'eraser') {
+      this.sheet.bake(page, this.ratio, page, Infinity);
       this.eraser = { at, used: false };
       return this.move(at);
     }
@@ -83,6 +90,14 @@ export class Pen {
     if (stroke) this.board.add(stroke);
   }
 
+  /** Takes back what the finger has written or erased since it went down. */
+  cancel(): void {
+    const { page, stroke, eraser } = this;
+    this.stroke = this.eraser = null;
+    if (stroke && page) this.paint(areaOf([stroke], page));
+    if (eraser?.used) this.board.undo();
+  }
+
   paint(changed?: Box): void {
     const { page, stroke } = this;
     if (!page) return;
@@ -100,8 +115,19 @@ export class Pen {
   private follow(change: BoardChange): void {
     if (!this.page) return;
     const area = areaOf('added' in change ? [change.added] : change.altered, this.page);
-    if ('added' in change) this.sheet.add(change.added);
+    if ('added' in change) this.sheet.add();
     else this.sheet.repaint(area);
     this.paint(area);
+    this.bakeLater();
+  }
+
+  /** Works in the pauses, so that no stroke waits for it. */
+  private bakeLater(wait = REST_MS): void {
+    clearTimeout(this.baking);
+    this.baking = setTimeout(() => {
+      const { page } = this;
+      if (this.stroke) this.bakeLater();
+      else if (page && !this.sheet.bake(page, this.ratio, page, STROKES_AT_ONCE)) this.bakeLater(0);
+    }, wait);
   }
 }

@@ -1,17 +1,32 @@
-import { useCallback, useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, type Ref } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type Ref,
+  type RefObject,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 import type { Drawing } from '../../drawing/drawing';
+import type { ScreenPoint } from '../../drawing/View';
 import { SkiaView } from '../SkiaView/SkiaView';
 import type { SkiaViewHandle } from '../SkiaView/types';
 import { useCanvasSize } from '../Stage/useCanvasSize';
 import type { Board } from './Board';
+import { Fingers, type Zooming } from './Fingers';
 import { Pen, type PenTip } from './Pen';
+import { penGesture } from './penGesture';
 
 interface Props {
   board: Board;
   /** Null lets touches through to the figure. */
   tip: PenTip | null;
+  /** What two fingers zoom while the layer has the touches. */
+  stage?: RefObject<Zooming | null>;
   ref: Ref<Pick<Pen, 'place'>>;
 }
 
@@ -23,7 +38,7 @@ export function usePenPlace() {
 }
 
 /** The strokes, laid over the figure. */
-export function PenLayer({ board, tip, ref }: Props) {
+export function PenLayer({ board, tip, stage, ref }: Props) {
   const [size, onLayout] = useCanvasSize();
   const view = useRef<SkiaViewHandle>(null);
   const pen = useMemo(() => new Pen(board, (paint, changed) => view.current?.show(paint, changed)), [board]);
@@ -31,19 +46,20 @@ export function PenLayer({ board, tip, ref }: Props) {
   useEffect(() => pen.attach(), [pen]);
   useLayoutEffect(() => pen.paint(), [pen, size]);
 
-  const writing = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId('pen')
-        .runOnJS(true)
-        .enabled(tip !== null)
-        .minDistance(0)
-        .maxPointers(1)
-        .onBegin((at) => tip && pen.down(at, tip))
-        .onUpdate((at) => pen.move(at))
-        .onFinalize(() => pen.up()),
-    [pen, tip],
-  );
+  // The fingers outlast a change of tip, so that a hand that rests meanwhile is still known.
+  const down = useLatestCallback((at: ScreenPoint) => tip && pen.down(at, tip));
+  const enabled = tip !== null;
+  const writing = useMemo(() => {
+    const fingers = new Fingers(
+      { down, move: (to) => pen.move(to), up: () => pen.up(), cancel: () => pen.cancel() },
+      {
+        begin: () => stage?.current?.begin(),
+        zoom: (...pinch) => stage?.current?.zoom(...pinch),
+        end: () => stage?.current?.end(),
+      },
+    );
+    return penGesture(fingers, enabled);
+  }, [pen, down, enabled, stage]);
 
   return (
     <GestureDetector gesture={writing}>
