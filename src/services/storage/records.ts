@@ -1,9 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod/mini';
 
-/** The stored format. A release that changes any record's shape raises it, and goes on reading the earlier ones. */
-const FORMAT = 1;
-
 /** Android cannot read back a value of about 2 MB or more. */
 const MAX_LENGTH = 1_800_000;
 
@@ -14,7 +11,10 @@ export type Reading<Value> = { status: 'ok'; value: Value } | { status: 'missing
 export const valueOf = <Value>(reading: Reading<Value>): Value | undefined =>
   reading.status === 'ok' ? reading.value : undefined;
 
-const envelope = z.object({ format: z.int(), data: z.optional(z.unknown()) });
+const envelope = z.object({ format: z.int().check(z.positive()), data: z.optional(z.unknown()) });
+
+/** Converts a record's data from one format to the next. Nothing has checked that data, so it throws on damage. */
+export type Migration = (data: unknown) => unknown;
 
 /** One record, ready to be written. */
 export interface Entry {
@@ -23,16 +23,22 @@ export interface Entry {
   canRead(stored: string): boolean;
 }
 
-/** The records of one type, each under the key `<name>/<id>`. */
+/**
+ * The records of one type, each under the key `<name>/<id>`. A table has a format of its own, which each of its
+ * migrations raises by one: the first converts format 1 to 2. Reading converts a record and leaves it as it is stored.
+ */
 export class Table<Value> {
   private readonly prefix: string;
+  private readonly format: number;
 
   constructor(
     name: string,
     private readonly schema: z.ZodMiniType<Value>,
     private readonly idOf: (value: Value) => string,
+    private readonly migrations: readonly Migration[] = [],
   ) {
     this.prefix = `${name}/`;
+    this.format = migrations.length + 1;
   }
 
   key(id: string): string {
@@ -66,7 +72,7 @@ export class Table<Value> {
   /** Throws rather than store what could not be read back. */
   entry(value: Value): Entry {
     const id = this.idOf(value);
-    const text = JSON.stringify({ format: FORMAT, data: this.schema.parse(value) });
+    const text = JSON.stringify({ format: this.format, data: this.schema.parse(value) });
     if (text.length > MAX_LENGTH) throw new RecordTooLarge(this.key(id));
     return { key: this.key(id), text, canRead: (stored) => this.parse(id, stored).status === 'ok' };
   }
@@ -79,8 +85,8 @@ export class Table<Value> {
     if (text === null) return { status: 'missing' };
     try {
       const { format, data } = envelope.parse(JSON.parse(text));
-      if (format > FORMAT) return { status: 'newer' };
-      const value = this.schema.parse(data);
+      if (format > this.format) return { status: 'newer' };
+      const value = this.schema.parse(this.migrations.slice(format - 1).reduce((old, migrate) => migrate(old), data));
       return this.idOf(value) === id ? { status: 'ok', value } : { status: 'damaged' };
     } catch {
       return { status: 'damaged' };
@@ -97,19 +103,33 @@ function inTurn(change: () => Promise<void>): Promise<void> {
   return done;
 }
 
-/** Writes in the given order. A damaged or newer record in the way is first copied to `unreadable/<key>`. */
+/** Where a record is kept that could not be read when another was written in its place. */
+export const asideKey = (key: string): string => `unreadable/${key}`;
+
+/** Writes in the given order. If one write fails, those before it are taken back. */
 export const writeEntries = (entries: readonly Entry[]): Promise<void> =>
   inTurn(async () => {
-    for (const { key, text, canRead } of entries) {
-      const stored = await AsyncStorage.getItem(key);
-      if (stored !== null && !canRead(stored)) await AsyncStorage.setItem(`unreadable/${key}`, stored);
-      await AsyncStorage.setItem(key, text);
+    const replaced: [key: string, stored: string | null][] = [];
+    try {
+      for (const { key, text, canRead } of entries) {
+        const stored = await AsyncStorage.getItem(key);
+        if (stored !== null && !canRead(stored)) await AsyncStorage.setItem(asideKey(key), stored);
+        await AsyncStorage.setItem(key, text);
+        replaced.unshift([key, stored]);
+      }
+    } catch (error) {
+      for (const [key, stored] of replaced) {
+        await (stored === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, stored));
+      }
+      throw error;
     }
   });
 
-export const removeKeys = (keys: readonly string[]): Promise<void> =>
+/** Keys that depend on what is stored are given as a function, which runs while no write is half done. */
+export const removeKeys = (keys: readonly string[] | (() => Promise<string[]>)): Promise<void> =>
   inTurn(async () => {
-    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+    const chosen = typeof keys === 'function' ? await keys() : keys;
+    if (chosen.length > 0) await AsyncStorage.multiRemove(chosen);
   });
 
 /** The id of a record of which there is only one. */

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { MAX_ZOOM, MIN_ZOOM } from '../../drawing/camera';
 import { readParams } from '../../geometry/solids/params';
 import { SOLID_TYPES } from '../../geometry/solids/registry';
-import { Table, timestamp } from '../../services/storage/records';
+import { Table, timestamp, type Migration } from '../../services/storage/records';
 import { PRO_TOOLS } from '../scene';
 
 export const NAME_LIMIT = 60;
@@ -48,7 +48,19 @@ const savedScene = z
 
 export type SavedScene = z.infer<typeof savedScene>;
 
-export const scenes = new Table('scene', savedScene, ({ id }) => id);
+const SCENE_MIGRATIONS: Migration[] = [];
+
+export const scenes = new Table('scene', savedScene, ({ id }) => id, SCENE_MIGRATIONS);
+
+const sceneName = z.object({ id: z.string(), name: z.string() });
+
+/** The same records for their names alone, which are much quicker to check. */
+export const sceneNames: Pick<Table<z.infer<typeof sceneName>>, 'readMany'> = new Table(
+  'scene',
+  sceneName,
+  ({ id }) => id,
+  SCENE_MIGRATIONS,
+);
 
 const annotation = z.object({
   id: z.uuid(),
