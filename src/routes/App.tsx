@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { NoticeBar } from '../Components/Layout/NoticeBar';
 import '../locales/i18n';
-import { openStore } from '../state/openStore';
+import { followOtherTabs, openStore } from '../state/openStore';
 import { watchOwnership } from '../state/purchases';
 import type { AppStore } from '../state/store';
 import { colors } from '../theme/theme';
@@ -18,6 +18,7 @@ export function App() {
   const [store, setStore] = useState<AppStore | null>(null);
   useEffect(() => void openStore().then(setStore), []);
   useEffect(() => store?.dispatch(watchOwnership()), [store]);
+  useEffect(() => store?.dispatch(followOtherTabs()), [store]);
 
   return (
     <GestureHandlerRootView style={styles.app}>

@@ -1,8 +1,9 @@
 import { purchaseService } from '../services/purchase';
+import { onChangeInOtherTab } from '../services/storage/otherTabs';
 import { ONLY, valueOf } from '../services/storage/records';
-import { FRESH_RECORDS, type Records } from './records';
+import { FRESH_RECORDS, records, type Records } from './records';
 import { PRO_TOOLS } from './scene';
-import { createStore, type AppStore } from './store';
+import { createStore, type AppStore, type Thunk } from './store';
 import { PROBLEM_COUNT, problemProgresses, quizScores, storedSettings, trialUses } from './stored/tables';
 
 async function readTrials(): Promise<Records['trials']> {
@@ -21,8 +22,7 @@ async function readProblems(): Promise<Records['problems']> {
   return Object.fromEntries(found.map(({ problemId, status }) => [problemId, status]));
 }
 
-/** The store with the small records read in. No scene is read. */
-export async function openStore(): Promise<AppStore> {
+async function readRecords(): Promise<Records> {
   const [settings, entitlement, trials, quizScore, problems] = await Promise.all([
     storedSettings.read(ONLY),
     purchaseService.currentEntitlement(),
@@ -30,11 +30,18 @@ export async function openStore(): Promise<AppStore> {
     quizScores.read(ONLY),
     readProblems(),
   ]);
-  return createStore({
+  return {
     settings: valueOf(settings) ?? FRESH_RECORDS.settings,
     entitlement,
     trials,
     quizScore: valueOf(quizScore) ?? FRESH_RECORDS.quizScore,
     problems,
-  });
+  };
 }
+
+/** The store with the small records read in. No scene is read. */
+export const openStore = async (): Promise<AppStore> => createStore(await readRecords());
+
+/** Keeps the small records up with other tabs, so that no write starts from an old value. Returns the way to stop. */
+export const followOtherTabs = (): Thunk<() => void> => (dispatch) =>
+  onChangeInOtherTab(async () => dispatch(records.actions.reread(await readRecords())));

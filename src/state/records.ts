@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { Entitlement } from '../services/purchase/entitlement';
 import type { ProTool } from './scene';
 import type { ProblemProgress, ProblemStatus, QuizScore, Settings, TrialUse } from './stored/tables';
@@ -26,6 +26,16 @@ export const records = createSlice({
   name: 'records',
   initialState: FRESH_RECORDS,
   reducers: {
+    /** Another tab has written. A trial runs only in the tab that started it. */
+    reread(state, { payload }: PayloadAction<Records>) {
+      const trials: Records['trials'] = {};
+      for (const trial of Object.values(payload.trials)) {
+        trials[trial.toolId] = trial.state === 'inUse' ? { ...trial, state: 'used' } : trial;
+      }
+      for (const trial of Object.values(current(state.trials)))
+        if (trial.state === 'inUse') trials[trial.toolId] = trial;
+      return { ...payload, trials };
+    },
     settingsChanged(state, { payload }: PayloadAction<Partial<Settings>>) {
       Object.assign(state.settings, payload);
     },
@@ -34,6 +44,9 @@ export const records = createSlice({
     },
     trialChanged(state, { payload }: PayloadAction<TrialUse>) {
       state.trials[payload.toolId] = payload;
+    },
+    trialReturned(state, { payload: tool }: PayloadAction<ProTool>) {
+      delete state.trials[tool];
     },
     quizAnswered({ quizScore }, { payload }: PayloadAction<{ correct: boolean }>) {
       quizScore.answered += 1;

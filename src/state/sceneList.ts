@@ -3,9 +3,9 @@ import { scenes, type SavedScene } from './stored/sceneTables';
 /** The saved scenes, newest first, read as far as they have been wanted. */
 export interface SceneList {
   scenes: SavedScene[];
-  /** How many records were passed over so far. They stay as they are. */
-  damaged: number;
-  newer: number;
+  /** The ids of the records that were passed over so far. */
+  damaged: string[];
+  newer: string[];
   unreadIds: string[];
 }
 
@@ -13,10 +13,11 @@ export interface SceneList {
 export async function extendSceneList(list: SceneList, length: number): Promise<SceneList> {
   const longer = { ...list, scenes: [...list.scenes], unreadIds: [...list.unreadIds] };
   while (longer.scenes.length < length && longer.unreadIds.length > 0) {
-    for (const reading of await scenes.readMany(longer.unreadIds.splice(0, length - longer.scenes.length))) {
+    const ids = longer.unreadIds.splice(0, length - longer.scenes.length);
+    (await scenes.readMany(ids)).forEach((reading, index) => {
       if (reading.status === 'ok') longer.scenes.push(reading.value);
-      else if (reading.status !== 'missing') longer[reading.status] += 1;
-    }
+      else if (reading.status !== 'missing') longer[reading.status] = [...longer[reading.status], ids[index]];
+    });
   }
   return longer;
 }
@@ -24,5 +25,5 @@ export async function extendSceneList(list: SceneList, length: number): Promise<
 /** Ids sort by time, so the keys alone give the order and there is no index to fall out of step. */
 export async function readSceneList(length: number): Promise<SceneList> {
   const unreadIds = (await scenes.ids()).reverse();
-  return extendSceneList({ scenes: [], damaged: 0, newer: 0, unreadIds }, length);
+  return extendSceneList({ scenes: [], damaged: [], newer: [], unreadIds }, length);
 }

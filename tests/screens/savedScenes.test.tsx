@@ -114,10 +114,19 @@ test('a scene is deleted only after confirmation', async () => {
 });
 
 test('the list says what it passed over, and shows a tile for a missing thumbnail', async () => {
-  await openList(savedScene(1), { [`scene/${sceneId(2)}`]: '{' }, record(`scene/${sceneId(3)}`, {}, 2));
+  await openList(savedScene(1), { [`scene/${sceneId(2)}`]: '{' }, record(`scene/${sceneId(3)}`, {}, 99));
   await see(/有 1 个场景已损坏/);
   await see(/有 1 个场景由更新的版本保存/);
   expect((await screen.findByTestId('thumbnail', { includeHiddenElements: true })).props.source).toBe(TILES.cuboid);
+});
+
+test('damaged scenes are deleted with their strokes, and newer ones are kept', async () => {
+  const kept = { ...savedScene(1), ...record(`scene/${sceneId(3)}`, {}, 99), [`annotation/${sceneId(3)}`]: '{}' };
+  await openList(kept, { [`scene/${sceneId(2)}`]: '{', [`annotation/${sceneId(2)}`]: '{}' });
+  await press('删除损坏的场景');
+  await press('删除');
+  await waitFor(() => expect(screen.queryByText(/已损坏/)).toBeNull());
+  expect(stored()).toEqual(kept);
 });
 
 test('a scene whose tool state is damaged does not open, and spends no trial', async () => {

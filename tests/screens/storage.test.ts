@@ -6,14 +6,22 @@ import { DEFAULT_STYLE } from '../../src/drawing/drawing';
 import { RecordTooLarge } from '../../src/services/storage/records';
 import { openStore } from '../../src/state/openStore';
 import { advanceProblem, ATTEMPTS_KEPT, recordQuizAttempt } from '../../src/state/practice';
-import { deleteScene, readInk, renameScene, saveScene, sceneOf } from '../../src/state/savedScenes';
+import {
+  deleteDamagedScenes,
+  deleteOrphanedInk,
+  deleteScene,
+  readInk,
+  renameScene,
+  saveScene,
+  sceneOf,
+} from '../../src/state/savedScenes';
 import { readSceneList } from '../../src/state/sceneList';
 import { changeSettings } from '../../src/state/settings';
 import { nameFault, type SavedScene } from '../../src/state/stored/sceneTables';
 import { findThumbnail } from '../../src/state/stored/sceneThumbnails';
 import { presentScene } from '../../src/state/tools';
 import { retryFailedWrites } from '../../src/state/writes';
-import { files, fillDisk, stored, storedOfType } from '../support/disk';
+import { files, fillDisk, interceptWrites, stored, storedOfType } from '../support/disk';
 import { record, savedScene, savedScenes, sceneData, sceneId, type Stored } from '../support/storedRecords';
 
 const scene = sceneOf(sceneData(1) as SavedScene);
@@ -73,11 +81,44 @@ describe('a saved scene', () => {
     expect(await findThumbnail(saved.thumbnailPath)).toBeUndefined();
   });
 
-  test.each(['annotation/', 'scene/'])('is never half there after a kill before its %s record', async (prefix) => {
+  test.each(['annotation/', 'scene/'])('leaves nothing behind when its %s record is refused', async (prefix) => {
     await seed(savedScene(2));
     fillDisk(prefix);
     await expect(saveScene({ ...saving, ink: inkOf(3) })).rejects.toThrow();
-    expect(await readSceneList(Infinity)).toMatchObject({ scenes: [{ id: sceneId(2) }], damaged: 0 });
+    expect(stored()).toEqual(savedScene(2));
+  });
+
+  test('keeps its earlier strokes when saving over it fails halfway', async () => {
+    await saveScene({ ...saving, ink: inkOf(3) });
+    const before = stored();
+    fillDisk('scene/');
+    await expect(saveScene({ ...saving, ink: inkOf(5) })).rejects.toThrow();
+    expect(stored()).toEqual(before);
+  });
+
+  test('loses no strokes to the sweep that clears up after a kill, even while it is being saved', async () => {
+    await saveScene({ ...saving, id: sceneId(2), ink: inkOf(3) });
+    await AsyncStorage.removeItem(`scene/${sceneId(2)}`);
+    let sweep;
+    interceptWrites((key) => void (key.startsWith('scene/') && (sweep = deleteOrphanedInk())));
+    await saveScene({ ...saving, ink: inkOf(3) });
+    await sweep;
+    expect(storedOfType('annotation')).toMatchObject([{ sceneId: sceneId(1) }]);
+  });
+
+  test('gets the first name that is free', async () => {
+    await seed(savedScene(1, { name: '长方体' }), savedScene(2, { name: '长方体 (3)' }));
+    for (const number of [3, 4, 3]) await saveScene({ ...saving, id: sceneId(number) });
+    expect(storedOfType('scene').map(({ name }) => name)).toEqual(['长方体', '长方体 (3)', '长方体 (2)', '长方体 (4)']);
+  });
+
+  test('that another tab has changed is left alone, and a new one is made', async () => {
+    await saveScene({ ...saving, ink: inkOf(3) });
+    await seed(savedScene(1));
+    const id = await saveScene({ ...saving, ink: inkOf(5) });
+    expect(await saveScene({ ...saving, id, ink: inkOf(7) })).toBe(id);
+    expect(stored()).toMatchObject(savedScene(1));
+    expect(storedOfType('annotation').map(({ strokes }) => strokes[0].points.length)).toEqual([3, 7]);
   });
 
   test('with more strokes than Android can read back is refused, and stays as it was', async () => {
@@ -112,13 +153,13 @@ describe('the list of scenes', () => {
     await seed(savedScenes(3), damaged);
     const before = stored();
     const list = await readSceneList(2);
-    expect(list).toMatchObject({ scenes: [{ name: '场景 3' }, { name: '场景 1' }], damaged: 1, newer: 0 });
+    expect(list).toMatchObject({ scenes: [{ name: '场景 3' }, { name: '场景 1' }], damaged: [sceneId(2)], newer: [] });
     expect(stored()).toEqual(before);
   });
 
   test('tells a newer format from damage', async () => {
-    await seed(savedScene(1), record(key, sceneData(2), 2));
-    expect(await readSceneList(9)).toMatchObject({ scenes: [{ name: '场景 1' }], damaged: 0, newer: 1 });
+    await seed(savedScene(1), record(key, sceneData(2), 99));
+    expect(await readSceneList(9)).toMatchObject({ scenes: [{ name: '场景 1' }], damaged: [], newer: [sceneId(2)] });
   });
 
   test('loses only the one record that the device cannot deliver', async () => {
@@ -128,13 +169,15 @@ describe('the list of scenes', () => {
     multiGet.mockImplementation((keys) => (keys.includes(key) ? Promise.reject(new Error('Row too big')) : real(keys)));
     const list = await readSceneList(9);
     multiGet.mockImplementation(real);
-    expect([list.scenes.length, list.damaged]).toEqual([2, 1]);
+    expect([list.scenes.length, list.damaged]).toEqual([2, [sceneId(2)]]);
+    await deleteDamagedScenes(list.damaged);
+    expect(stored()).toEqual(savedScenes(3));
   });
 });
 
 describe('the small records', () => {
   test('a newer one gives way to the defaults, and is kept when the user writes in its place', async () => {
-    const newer = record('settings/current', { theme: 'dark' }, 2);
+    const newer = record('settings/current', { theme: 'dark' }, 99);
     await seed(newer);
     const store = await openStore();
     expect(store.getState().records.settings).toEqual({ labelStyle: 'subscript', hiddenStyle: 'dashed' });

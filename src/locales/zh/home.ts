@@ -19,6 +19,9 @@ export const home = {
     problems: { name: '例题', about: '二十四道题，附提示与解析' },
     classroom: { name: '课堂模式', about: '全屏演示、批注，导出图片和动画' },
   },
+  notLoaded: {
+    notice: '加载失败，请检查网络后重试',
+  },
   crash: {
     title: '出错了',
     text: '这个页面出了问题，无法继续显示。已保存的内容不受影响。',

@@ -25,7 +25,9 @@ export const scenes = {
   deleteTitle: '删除场景',
   deleteQuestion: '要删除“{{name}}”吗？删除后无法恢复。',
 
-  damaged: '有 {{number}} 个场景已损坏，无法显示，其数据仍原样保留。',
+  damaged: '有 {{number}} 个场景已损坏，无法显示。',
+  deleteDamaged: '删除损坏的场景',
+  deleteDamagedQuestion: '要删除这 {{number}} 个已损坏的场景吗？删除后无法恢复。',
   newer: '有 {{number}} 个场景由更新的版本保存，升级应用后即可打开。',
   cannotOpen: '这个场景的数据有误，无法打开',
   listFailed: '无法读取已保存的场景。',

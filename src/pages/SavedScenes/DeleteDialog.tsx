@@ -3,7 +3,13 @@ import { Button } from '../../Components/Controls/Button';
 import { Dialog } from '../../Components/Controls/Dialog';
 import { Txt } from '../../Components/Text/Txt';
 
-export function DeleteDialog({ name, onDelete, onClose }: { name: string; onDelete(): void; onClose(): void }) {
+interface Props {
+  question: string;
+  onDelete(): void;
+  onClose(): void;
+}
+
+export function DeleteDialog({ question, onDelete, onClose }: Props) {
   const { t } = useTranslation();
   return (
     <Dialog
@@ -17,7 +23,7 @@ export function DeleteDialog({ name, onDelete, onClose }: { name: string; onDele
         </>
       }
     >
-      <Txt userText>{t('scenes.deleteQuestion', { name })}</Txt>
+      <Txt userText>{question}</Txt>
     </Dialog>
   );
 }

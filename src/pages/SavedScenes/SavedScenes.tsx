@@ -9,28 +9,15 @@ import { Txt } from '../../Components/Text/Txt';
 import type { ScreenProps } from '../../routes/types';
 import { useAppDispatch } from '../../state/hooks';
 import { announce } from '../../state/notices';
-import { deleteScene, renameScene, sceneOf } from '../../state/savedScenes';
-import type { SceneList } from '../../state/sceneList';
+import { deleteDamagedScenes, deleteScene, noteSeen, renameScene, sceneOf } from '../../state/savedScenes';
 import type { SavedScene } from '../../state/stored/sceneTables';
 import { persist } from '../../state/writes';
 import { colors, space } from '../../theme/theme';
 import { DeleteDialog } from './DeleteDialog';
+import { PassedOver } from './PassedOver';
 import { RenameDialog } from './RenameDialog';
 import { SceneRow, type SceneAction } from './SceneRow';
 import { useSceneList } from './useSceneList';
-
-function PassedOver({ list }: { list: SceneList }) {
-  const { t } = useTranslation();
-  return (['damaged', 'newer'] as const)
-    .filter((reason) => list[reason] > 0)
-    .map((reason) => (
-      <View key={reason} style={styles.note}>
-        <Txt variant="caption" color={colors.error}>
-          {t(`scenes.${reason}`, { number: list[reason] })}
-        </Txt>
-      </View>
-    ));
-}
 
 export function SavedScenes({ navigation }: ScreenProps<'saved'>) {
   const { t } = useTranslation();
@@ -43,20 +30,23 @@ export function SavedScenes({ navigation }: ScreenProps<'saved'>) {
     async (action: SceneAction, saved: SavedScene) => {
       if (action !== 'open') return setAsking({ action, saved });
       const scene = sceneOf(saved);
+      // The tools' geometry is loaded only now, so that the list opens without it.
+      const tools = await import('../../state/tools').catch(() => null);
+      if (!tools) return void dispatch(announce('home.notLoaded.notice'));
       try {
-        // The tools' geometry is loaded only now, so that the list opens without it.
-        (await import('../../state/tools')).presentScene(scene);
+        tools.presentScene(scene);
       } catch {
         return void dispatch(announce('scenes.cannotOpen'));
       }
+      noteSeen(saved);
       navigation.navigate(scene.tool, { scene, savedId: saved.id });
     },
     [dispatch, navigation],
   );
 
-  function change(saved: SavedScene, write: () => Promise<void>) {
+  function change(id: string, write: () => Promise<void>) {
     close();
-    void dispatch(persist(`change ${saved.id}`, () => write().then(refresh)));
+    void dispatch(persist(`change ${id}`, () => write().then(refresh)));
   }
 
   return (
@@ -77,7 +67,9 @@ export function SavedScenes({ navigation }: ScreenProps<'saved'>) {
           onEndReached={readMore}
           windowSize={7}
           contentContainerStyle={styles.list}
-          ListHeaderComponent={<PassedOver list={list} />}
+          ListHeaderComponent={
+            <PassedOver list={list} onDelete={(ids) => change('damaged', () => deleteDamagedScenes(ids))} />
+          }
           ListEmptyComponent={
             <View style={styles.blank}>
               <Txt color={colors.quiet}>{t('scenes.empty')}</Txt>
@@ -89,14 +81,14 @@ export function SavedScenes({ navigation }: ScreenProps<'saved'>) {
         <RenameDialog
           name={asking.saved.name}
           onClose={close}
-          onRename={(name) => change(asking.saved, () => renameScene(asking.saved.id, name))}
+          onRename={(name) => change(asking.saved.id, () => renameScene(asking.saved.id, name))}
         />
       )}
       {asking?.action === 'delete' && (
         <DeleteDialog
-          name={asking.saved.name}
+          question={t('scenes.deleteQuestion', { name: asking.saved.name })}
           onClose={close}
-          onDelete={() => change(asking.saved, () => deleteScene(asking.saved))}
+          onDelete={() => change(asking.saved.id, () => deleteScene(asking.saved))}
         />
       )}
     </Page>
@@ -105,6 +97,5 @@ export function SavedScenes({ navigation }: ScreenProps<'saved'>) {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1 },
-  note: { paddingHorizontal: space.l, paddingVertical: space.s },
   blank: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.l, padding: space.xl },
 });

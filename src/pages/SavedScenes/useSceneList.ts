@@ -1,5 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { onChangeInOtherTab } from '../../services/storage/otherTabs';
+import { deleteOrphanedInk } from '../../state/savedScenes';
 import { extendSceneList, readSceneList, type SceneList } from '../../state/sceneList';
 
 const BATCH = 40;
@@ -18,6 +20,9 @@ export function useSceneList() {
 
   const refresh = useCallback(() => queue(() => readSceneList(length.current)), [queue]);
   useFocusEffect(refresh);
+  useEffect(() => onChangeInOtherTab(refresh), [refresh]);
+  // This is where the user comes to make room. If it fails, the next visit tries again.
+  useEffect(() => void deleteOrphanedInk().catch(() => undefined), []);
 
   function readMore() {
     if (!list || list.unreadIds.length === 0) return;
