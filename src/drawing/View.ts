@@ -5,6 +5,21 @@ export interface CanvasSize {
   height: number;
 }
 
+/** A canvas, with what a stage asks of the figure on it. */
+export interface Viewport extends CanvasSize {
+  /** The side of the square in each corner that is kept free for a button. */
+  corner?: number;
+  /** Below 1, the figure is drawn this much smaller than its camera says, to leave room for notes around it. */
+  shrink?: number;
+}
+
+export interface Box {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
 /** A place on the canvas, in points from its top left corner. */
 export interface ScreenPoint {
   x: number;

@@ -2,7 +2,7 @@ import { MathUtils, Quaternion, Vector3 } from 'three';
 import { viewFrom } from '../figure/compose';
 import type { Frame, Pose, FigureAnimation } from '../figure/types';
 import { figureSize } from '../theme/theme';
-import { View, type CanvasSize, type ScreenPoint } from './View';
+import { View, type CanvasSize, type ScreenPoint, type Viewport } from './View';
 
 export type Projection = 'orthographic' | 'oblique';
 
@@ -27,6 +27,9 @@ const TURN_PER_SIDE = Math.PI;
 const PAN_LIMIT = 0.35;
 /** The shear draws some solids a little larger than their bounding sphere. */
 const OBLIQUE_ROOM = 1.13;
+const RIGHT_ANGLE = Math.PI / 2;
+const SNAP_ANGLE = MathUtils.degToRad(10);
+const ROUNDING = 1e-6;
 
 const X_AXIS = new Vector3(1, 0, 0);
 const Z_AXIS = new Vector3(0, 0, 1);
@@ -52,7 +55,7 @@ export function homeCamera(pose: Pose, wanted: Projection = 'orthographic'): Cam
 
 /** Whether the solid's vertical axis points down the canvas, where a sideways drag must spin it the other way. */
 export const isUpsideDown = (camera: Camera): boolean =>
-  Z_AXIS.clone().applyQuaternion(orientationOf(camera)).y < -1e-6;
+  Z_AXIS.clone().applyQuaternion(orientationOf(camera)).y < -ROUNDING;
 
 /** Spins the figure about its own vertical axis and tips it about the canvas's level one. Angles are in radians. */
 export function turned(camera: Camera, spin: number, tip: number): Camera {
@@ -62,7 +65,30 @@ export function turned(camera: Camera, spin: number, tip: number): Camera {
   return { ...camera, orientation: toTuple(orientation.normalize()) };
 }
 
+/**
+ * The camera squared up to the solid, whose front is seen from the azimuth `front` in degrees. Spin and tilt each snap
+ * to a right angle that is near. Undefined where that changes nothing.
+ */
+export function snapped(camera: Camera, front: number): Camera | undefined {
+  const orientation = orientationOf(camera);
+  const right = X_AXIS.clone().applyQuaternion(orientation.clone().invert());
+  const vertical = Z_AXIS.clone().applyQuaternion(orientation);
+  const excess = (angle: number) => {
+    const past = angle - Math.round(angle / RIGHT_ANGLE) * RIGHT_ANGLE;
+    return Math.abs(past) < SNAP_ANGLE && Math.abs(past) > ROUNDING ? past : 0;
+  };
+  const spin = excess(Math.atan2(right.y, right.x) - MathUtils.degToRad(front));
+  const tilt = excess(Math.atan2(vertical.z, vertical.y));
+  return spin === 0 && tilt === 0 ? undefined : turned(camera, spin, -tilt);
+}
+
 const shorterSide = ({ width, height }: CanvasSize): number => Math.max(1, Math.min(width, height));
+
+/** Where the figure's centre lies on the canvas. */
+export function originOf({ pan }: Camera, size: CanvasSize): ScreenPoint {
+  const side = shorterSide(size);
+  return { x: size.width / 2 + pan[0] * side, y: size.height / 2 + pan[1] * side };
+}
 
 /** The angle by which a drag of this many points turns the figure. */
 export const dragAngle = (distance: number, size: CanvasSize): number => (distance * TURN_PER_SIDE) / shorterSide(size);
@@ -113,7 +139,7 @@ export function cameraAt(animation: FigureAnimation, set: Camera | null, t: numb
 }
 
 /** Fits a frame into the canvas, with a margin for labels that grows with `emphasis`. */
-export function viewOf(frame: Frame, camera: Camera, size: CanvasSize, emphasis = 1): View {
+export function viewOf(frame: Frame, camera: Camera, size: Viewport, emphasis = 1): View {
   const side = shorterSide(size);
   const margin = Math.min(figureSize.margin * emphasis, side / 7);
   const orientation = orientationOf(camera);
@@ -127,6 +153,5 @@ export function viewOf(frame: Frame, camera: Camera, size: CanvasSize, emphasis 
       scale = Math.min(scale, roomX / Math.abs(unit.x(point)), roomY / Math.abs(unit.y(point)));
     }
   }
-  const origin = { x: size.width / 2 + camera.pan[0] * side, y: size.height / 2 + camera.pan[1] * side };
-  return new View(orientation, oblique, frame.center, origin, scale * camera.zoom);
+  return new View(orientation, oblique, frame.center, originOf(camera, size), scale * camera.zoom * (size.shrink ?? 1));
 }

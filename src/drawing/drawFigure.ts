@@ -6,13 +6,13 @@ import type { LabelMemory } from './labels/LabelMemory';
 import { placeLabels } from './labels/placeLabels';
 import { Strokes } from './strokes';
 import { seeSurfaces } from './surfaces/seeSurfaces';
-import type { CanvasSize, View } from './View';
+import type { View, Viewport } from './View';
 
 /** Works out all that a painter needs: shading, solid and dashed lines, and where each label goes. */
 export function drawFigure(
   figure: Figure,
   view: View,
-  size: CanvasSize,
+  size: Viewport,
   style: FigureStyle,
   memory?: LabelMemory,
 ): Drawing {
@@ -33,7 +33,8 @@ export function drawFigure(
     color: tones[tone].color,
   }));
   const letterings = placeLabels(figure, strokes, view, size, style, memory);
-  return { width: size.width, height: size.height, shading, strokes, spots, letterings, view, hiddenNames };
+  const { width, height, corner, shrink } = size;
+  return { width, height, corner, shrink, shading, strokes, spots, letterings, view, hiddenNames };
 }
 
 /** Draws an animation at time t. Without a camera, it is seen as in the textbook. */
@@ -41,7 +42,7 @@ export function drawAnimation(
   animation: FigureAnimation,
   camera: Camera | null,
   t: number,
-  size: CanvasSize,
+  size: Viewport,
   style: FigureStyle,
   memory?: LabelMemory,
 ): Drawing {

@@ -1,6 +1,7 @@
 import type { MathBox } from '../notation/box';
 import type { LabelStyle } from '../notation/expr';
-import type { CanvasSize, View } from './View';
+import type { Camera } from './camera';
+import type { View, Viewport } from './View';
 
 export type HiddenStyle = 'dashed' | 'dotted' | 'none';
 
@@ -56,7 +57,7 @@ export interface Lettering {
 }
 
 /** A figure seen by one camera, in points of the canvas. Painters paint the four lists in this order and decide nothing. */
-export interface Drawing extends CanvasSize {
+export interface Drawing extends Viewport {
   shading: Shading;
   strokes: Stroke[];
   spots: Spot[];
@@ -64,4 +65,6 @@ export interface Drawing extends CanvasSize {
   view: View;
   /** The names of the lines that have a hidden part. */
   hiddenNames: (readonly string[])[];
+  /** A camera close by, to which a drag that ends here snaps. */
+  snapTo?: Camera;
 }

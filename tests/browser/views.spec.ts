@@ -5,6 +5,7 @@ import { PRO_OWNED, seedStorage, storedData } from '../support/seedStorage';
 
 test('three views follow the sizes and the switch, and reopen as they were saved', async ({ page, touch }) => {
   const sheet = () => pictureOf(page.getByTestId('figure'));
+  const hideButtons = () => page.addStyleTag({ content: '[data-testid^="view-"] { visibility: hidden }' });
   /** The front view's width over its height. It is alone in the top left, above its caption. */
   async function frontShape() {
     const { width, height, data } = await sheet();
@@ -16,6 +17,7 @@ test('three views follow the sizes and the switch, and reopen as they were saved
   await seedStorage(page, PRO_OWNED);
   await page.goto('/');
   await page.getByTestId('tool-views').tap();
+  await hideButtons();
   await expect.poll(frontShape).toBeCloseTo(1, 1);
 
   await page.getByRole('radio', { name: '长方体' }).tap();
@@ -32,6 +34,7 @@ test('three views follow the sizes and the switch, and reopen as they were saved
   await page.getByTestId('save-scene').tap();
   await expect.poll(() => storedData(page, 'scene')).toHaveLength(1);
   await page.reload();
+  await hideButtons();
   await page.getByTestId('saved-scenes').tap();
   await page.getByTestId('saved-scene').tap();
   await expect.poll(async () => pixelsApart(await sheet(), saved, 0)).toBe(0);

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { contexts } from '../support/jest/expoGl';
-import { launch, PATIENTLY, tap } from '../support/launch';
+import { launch, PATIENTLY, relaunch, savedScene, tap } from '../support/launch';
 
 jest.mock('expo-gl', () => require('../support/jest/expoGl'));
 
@@ -49,4 +49,26 @@ test('a drag across the canvas is half a turn, and reset undoes it', async () =>
   await waitFor(() => expect(description()).toContain('AB、BB₁、BC'));
   await tap('view-reset');
   expect(description()).toContain('AD、CD、DD₁');
+});
+
+test('the oblique drawing outlasts a reset and a restart, and leaves a saved scene as it was saved', async () => {
+  const oblique = () => screen.findByTestId('view-oblique', {}, PATIENTLY);
+  await launch(savedScene(1, { camera: null }));
+  await tap('solid-cube');
+  await tap('view-oblique');
+  await tap('view-reset');
+  expect(await oblique()).toBeChecked();
+
+  await relaunch();
+  await tap('solid-prism');
+  expect(await oblique()).toBeChecked();
+  await tap('view-oblique');
+  await tap('view-reset');
+  expect(await oblique()).not.toBeChecked();
+  await tap('view-oblique');
+
+  await relaunch();
+  await tap('saved-scenes');
+  await tap('saved-scene');
+  expect(await oblique()).not.toBeChecked();
 });

@@ -1,15 +1,19 @@
 import { useCallback, useMemo, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cameraAt, homeCamera, type Camera } from '../../drawing/camera';
+import type { Camera } from '../../drawing/camera';
 import type { Scene } from '../../state/scene';
 import { useFigureStyle } from '../Notation/useFigureStyle';
 import { Stage } from '../Stage/Stage';
 import type { StageHandle, StageSettings } from '../Stage/types';
+import { useOblique } from './useOblique';
 import { ViewButtons } from './ViewButtons';
 
 export type ViewPatch = Partial<Pick<Scene, 'camera' | 'progress' | 'showLabels'>>;
 
-interface Props extends Pick<StageSettings, 'animation' | 'playhead' | 'onTap' | 'onGrab' | 'onDraw'> {
+interface Props extends Pick<
+  StageSettings,
+  'animation' | 'flat' | 'playhead' | 'room' | 'onTap' | 'onGrab' | 'onDraw'
+> {
   scene: Scene;
   name?: string;
   update(patch: ViewPatch): void;
@@ -26,14 +30,11 @@ export function SceneStage({ scene, name, update, stage, overlay, ...settings }:
     () => ({ labelStyle, hiddenStyle, showLabels, emphasis: 1 }),
     [labelStyle, hiddenStyle, showLabels],
   );
-  const { pose } = settings.animation;
 
   const reset = useCallback(() => stage.current?.reset(), [stage]);
   const setLabels = useCallback((shown: boolean) => update({ showLabels: shown }), [update]);
-  const setOblique = useCallback(
-    (on: boolean) => update({ camera: on ? homeCamera(pose, 'oblique') : null }),
-    [update, pose],
-  );
+  const setCamera = useCallback((moved: Camera | null) => update({ camera: moved }), [update]);
+  const [oblique, setOblique] = useOblique(settings.animation.pose, camera, setCamera);
 
   return (
     <>
@@ -41,16 +42,16 @@ export function SceneStage({ scene, name, update, stage, overlay, ...settings }:
         ref={stage}
         name={name ?? t(`solids.${solidType}`)}
         camera={camera}
-        onCameraChange={(moved: Camera | null) => update({ camera: moved })}
+        onCameraChange={setCamera}
         style={style}
         {...settings}
       />
       {overlay}
       <ViewButtons
         onReset={reset}
-        showLabels={showLabels}
+        showLabels={settings.flat ? null : showLabels}
         onShowLabels={setLabels}
-        oblique={pose.front === undefined ? null : cameraAt(settings.animation, camera, 0).projection === 'oblique'}
+        oblique={oblique}
         onOblique={setOblique}
       />
     </>

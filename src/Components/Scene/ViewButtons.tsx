@@ -40,27 +40,36 @@ function CornerButton({ name, corner, on, onPress }: CornerProps) {
 
 interface Props {
   onReset(): void;
-  showLabels: boolean;
-  onShowLabels(shown: boolean): void;
+  /** Null where the figure has no letters. */
+  showLabels?: boolean | null;
+  onShowLabels?(shown: boolean): void;
   /** Null where the figure has no oblique drawing. */
-  oblique: boolean | null;
-  onOblique(oblique: boolean): void;
+  oblique?: boolean | null;
+  onOblique?(oblique: boolean): void;
 }
 
-/** The figure's own buttons, in the corners of the canvas, which a turning solid never reaches. */
-export const ViewButtons = memo(function ViewButtons({ onReset, showLabels, onShowLabels, oblique, onOblique }: Props) {
+/** The figure's own buttons, in the corners of the canvas, which the stage keeps free. A switch that is not given is left out. */
+export const ViewButtons = memo(function ViewButtons({
+  onReset,
+  showLabels = null,
+  onShowLabels,
+  oblique = null,
+  onOblique,
+}: Props) {
   return (
     <ScaleProvider scale={CAPTION_SCALE}>
       {oblique !== null && (
-        <CornerButton name="oblique" corner={styles.topLeft} on={oblique} onPress={() => onOblique(!oblique)} />
+        <CornerButton name="oblique" corner={styles.topLeft} on={oblique} onPress={() => onOblique?.(!oblique)} />
       )}
       <CornerButton name="reset" corner={styles.topRight} onPress={onReset} />
-      <CornerButton
-        name="labels"
-        corner={styles.bottomRight}
-        on={showLabels}
-        onPress={() => onShowLabels(!showLabels)}
-      />
+      {showLabels !== null && (
+        <CornerButton
+          name="labels"
+          corner={styles.bottomRight}
+          on={showLabels}
+          onPress={() => onShowLabels?.(!showLabels)}
+        />
+      )}
     </ScaleProvider>
   );
 });

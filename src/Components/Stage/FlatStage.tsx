@@ -20,7 +20,7 @@ interface Props extends Pick<StageSettings, 'animation' | 'camera' | 'onCameraCh
   ref?: Ref<FlatStageHandle>;
 }
 
-/** A flat sheet that Skia paints, on which a drag turns the solid. It imports Skia, so only lazy pages may use it. */
+/** @deprecated Give `flat` to `Stage` or `SceneStage`, which also zoom, snap, reset and keep room for notes. */
 export function FlatStage({ flat, animation, camera, onCameraChange, style, name, onDraw, ref }: Props) {
   const [size, onLayout] = useCanvasSize();
   const view = useRef<SkiaViewHandle>(null);

@@ -12,7 +12,7 @@ import { useMouse } from './useMouse';
 export type { Drag, StageHandle } from './types';
 
 interface Props extends StageSettings {
-  /** What a screen reader calls the figure. */
+  /** What a screen reader calls the figure. Of a flat sheet, this is all that it says. */
   name: string;
   background?: string;
   /** Takes no gestures, while a pen has them. */

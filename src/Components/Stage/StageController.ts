@@ -1,32 +1,38 @@
-import { backInSight } from '../../drawing/backInSight';
-import { viewOf, type Camera } from '../../drawing/camera';
+import { backInSight, shrinkToShow } from '../../drawing/inSight';
+import { cameraAt, homeCamera, viewOf, type Camera } from '../../drawing/camera';
 import { CameraRig } from '../../drawing/CameraRig';
 import { drawFigure } from '../../drawing/drawFigure';
 import type { Drawing } from '../../drawing/drawing';
 import { LabelMemory } from '../../drawing/labels/LabelMemory';
-import type { CanvasSize, ScreenPoint } from '../../drawing/View';
+import type { CanvasSize, ScreenPoint, Viewport } from '../../drawing/View';
 import type { Figure, FigureAnimation } from '../../figure/types';
+import { space, TOUCH } from '../../theme/theme';
+import { spreadOf, type Spread } from './fingers';
 import { prefersReducedMotion } from './reduceMotion';
 import type { Drag, StageHandle, StageSettings } from './types';
 
 /** A frame after a pause counts as no longer than this, in seconds. */
 const LONGEST_FRAME = 0.1;
 const FIRST_FRAME = 1 / 60;
+/** Every stage keeps all four corners free for buttons, so that a scene is lettered alike on every page. */
+const CORNER = TOUCH + space.xs;
 
 /** All of a stage that changes from frame to frame. It lives outside React, which hears only when motion stops. */
 export class StageController implements StageHandle {
   /** Asks the canvas for a frame. */
   private requestFrame: (() => void) | null = null;
   private settings: StageSettings;
-  private size: CanvasSize | null = null;
+  private size: Viewport | null = null;
   private readonly rig = new CameraRig();
   private memory = new LabelMemory();
   private previewed: FigureAnimation | null = null;
   private sampled: { animation: FigureAnimation; t: number; figure: Figure } | null = null;
   private drawn: Drawing | null = null;
   private wasMoving = false;
+  private lastTime = 0;
   private held = false;
   private drag: Drag | null = null;
+  private pinching: { spread: Spread; moved: boolean } | null = null;
 
   constructor(settings: StageSettings) {
     this.settings = settings;
@@ -39,7 +45,7 @@ export class StageController implements StageHandle {
     if (settings.camera !== before.camera && settings.camera !== this.rig.camera) this.moveTo(settings.camera);
     this.settings = settings;
     if (settings.animation !== before.animation) this.previewed = null;
-    if (settings.animation !== before.animation || settings.style !== before.style) this.redraw();
+    if ((['animation', 'flat', 'style'] as const).some((key) => settings[key] !== before[key])) this.redraw();
   }
 
   /** Joins a canvas, and returns the function that leaves it. */
@@ -54,7 +60,7 @@ export class StageController implements StageHandle {
   resize(size: CanvasSize): void {
     // A screen that is covered by another has no size on the web.
     if (size.width < 1 || size.height < 1) return;
-    this.size = size;
+    if (size.width !== this.size?.width || size.height !== this.size.height) this.fit(size);
     this.redraw();
   }
 
@@ -74,26 +80,24 @@ export class StageController implements StageHandle {
       const rested = this.rig.advance(this.wasMoving ? Math.min(seconds, LONGEST_FRAME) : FIRST_FRAME);
       this.drawn = null;
       if (rested) this.settle();
-      else if (!this.rig.moving) this.memory.loosen();
     }
     this.wasMoving = this.rig.moving;
+    const playing = this.t !== this.lastTime;
+    this.lastTime = this.t;
+    const moving = this.held || this.rig.moving || playing;
+    if (moving !== this.memory.moving) this.drawn = null;
+    this.memory.moving = moving;
     const drawing = this.drawing();
     if (drawing) this.settings.onDraw?.(drawing);
     // A motion, new sizes or a turn of the device can also take a zoomed figure off the canvas.
     if (!this.held && !this.rig.moving && this.bringBack()) this.commit();
-    if (this.rig.moving || !this.memory.settled) this.redraw();
+    if (this.rig.moving || playing || !this.memory.settled) this.redraw();
     return drawing;
   }
 
   drawing(): Drawing | null {
-    const { size, t, animation } = this;
-    if (this.drawn || !size) return this.drawn;
-    if (this.sampled?.animation !== animation || this.sampled.t !== t)
-      this.sampled = { animation, t, figure: animation.at(t) };
-    const { figure } = this.sampled;
-    const { style } = this.settings;
-    const view = viewOf(figure.frame, this.rig.seeing(animation, t), size, style.emphasis);
-    return (this.drawn = drawFigure(figure, view, size, style, this.memory));
+    if (this.size) this.drawn ??= this.draw(this.rig.seeing(this.animation, this.t), this.size, this.memory);
+    return this.drawn;
   }
 
   preview(animation: FigureAnimation | null): void {
@@ -106,7 +110,9 @@ export class StageController implements StageHandle {
   }
 
   reset(): void {
-    this.moveTo(null);
+    const oblique = this.rig.seeing(this.animation, 0).projection === 'oblique';
+    this.moveTo(oblique ? homeCamera(this.animation.pose, 'oblique') : null);
+    if (this.size) this.fit(this.size);
     this.commit();
   }
 
@@ -145,15 +151,31 @@ export class StageController implements StageHandle {
     this.redraw();
   }
 
+  pinch(fingers: readonly ScreenPoint[]): void {
+    const before = this.pinching;
+    const spread = spreadOf(fingers);
+    if (!spread) {
+      this.pinching = null;
+      if (before?.moved) this.end();
+    } else if (before?.spread.count !== spread.count) {
+      this.pinching = { spread, moved: before?.moved ?? false };
+    } else {
+      this.pinching = { spread, moved: true };
+      if (!before.moved) this.begin();
+      const { x, y, radius } = before.spread;
+      this.zoom({ x, y }, spread.radius / radius, spread.x - x, spread.y - y);
+    }
+  }
+
   /** Ends a gesture at a velocity in points a second. */
   end(velocityX = 0, velocityY = 0): void {
     const { drag } = this;
     this.drag = null;
     this.held = false;
+    this.redraw();
     if (drag) return drag.end();
     if (this.size && !prefersReducedMotion()) this.rig.release(velocityX, velocityY, this.size);
-    if (this.rig.moving) this.redraw();
-    else this.settle();
+    if (!this.rig.moving) this.settle();
   }
 
   private get animation(): FigureAnimation {
@@ -162,6 +184,27 @@ export class StageController implements StageHandle {
 
   private get t(): number {
     return this.animation.motion ? (this.settings.playhead?.value ?? 0) : 0;
+  }
+
+  private draw(camera: Camera, size: Viewport, memory?: LabelMemory): Drawing {
+    const { animation, t } = this;
+    const { flat, style } = this.settings;
+    if (flat) return flat(camera, size, style);
+    if (this.sampled?.animation !== animation || this.sampled.t !== t)
+      this.sampled = { animation, t, figure: animation.at(t) };
+    const { figure } = this.sampled;
+    return drawFigure(figure, viewOf(figure.frame, camera, size, style.emphasis), size, style, memory);
+  }
+
+  /** Takes a canvas, and makes room on it for what the page wants in view. */
+  private fit({ width, height }: CanvasSize): void {
+    this.size = { width, height, corner: CORNER };
+    const room = this.settings.room?.();
+    if (!room) return;
+    const camera = cameraAt(this.animation, this.rig.camera, this.t);
+    // A user who has zoomed in has chosen to leave things out of sight.
+    const whole: Camera = camera.zoom > 1 ? { ...camera, zoom: 1, pan: [0, 0] } : camera;
+    this.size.shrink = shrinkToShow(room, this.draw(whole, this.size));
   }
 
   private moveTo(camera: Camera | null): void {
@@ -179,7 +222,8 @@ export class StageController implements StageHandle {
   }
 
   private settle(): void {
-    this.bringBack();
+    const snapTo = this.bringBack() ? null : this.drawing()?.snapTo;
+    if (snapTo) this.moveTo(snapTo);
     this.commit();
   }
 

@@ -8,10 +8,11 @@ import type { StageSettings } from './types';
 const NOMINAL_SIZE = { width: 400, height: 400 };
 
 /** What a screen reader says of the figure at rest: what it is, and which of its edges and rims are hidden. */
-export function useDescription(name: string, { animation, camera, playhead, style }: StageSettings): string {
+export function useDescription(name: string, { animation, flat, camera, playhead, style }: StageSettings): string {
   const { t } = useTranslation();
   const time = animation.motion ? (playhead?.value ?? 0) : 0;
   return useMemo(() => {
+    if (flat) return name;
     const { hiddenNames } = drawAnimation(animation, camera, time, NOMINAL_SIZE, { ...style, showLabels: false });
     const written = (ends: readonly string[]) => plainText(points(...ends), style.labelStyle);
     const listed = (length: number) =>
@@ -22,5 +23,5 @@ export function useDescription(name: string, { animation, camera, playhead, styl
     const how = t(`figure.drawn.${style.hiddenStyle}`);
     if (edges) return t('figure.withHiddenEdges', { name, edges, how });
     return circles ? t('figure.withHiddenArcs', { name, circles, how }) : t('figure.plain', { name });
-  }, [name, animation, camera, time, style, t]);
+  }, [name, animation, flat, camera, time, style, t]);
 }

@@ -12,17 +12,18 @@ export interface LabelSpot {
 /** Carries labels' places from one frame to the next, so that they hold still or slide instead of jumping. */
 export class LabelMemory {
   placements: ReadonlyMap<string, LabelSpot> = new Map();
+  /**
+   * While the figure moves, a label keeps its place as long as that will do. At rest it slides to the place that it
+   * has in a fresh drawing, so a scene that is opened again is lettered as it was left.
+   */
+  moving = true;
   /** False while a label is still sliding, so that another frame is needed. */
   settled = true;
   /** How far a label may slide in one frame, in points. */
   slide = 3.5;
 
-  /** Lets every label slide to the place that it would take in a fresh drawing. */
-  loosen(): void {
-    this.placements = new Map([...this.placements].map(([id, { dx, dy }]) => [id, { candidate: 0, dx, dy }]));
-  }
-
+  /** For drawing a motion that starts from here. */
   copy(): LabelMemory {
-    return Object.assign(new LabelMemory(), this);
+    return Object.assign(new LabelMemory(), this, { moving: true });
   }
 }

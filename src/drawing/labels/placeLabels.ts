@@ -109,13 +109,14 @@ export function placeLabels(
     const reach = 2 * (halfWidth + halfHeight) + (GAP + EXTRA_DISTANCES[EXTRA_DISTANCES.length - 1]) * emphasis;
     const pieces = piecesNear(strokes, x, y, reach);
     const before = memory?.placements.get(id);
+    const kept = memory?.moving ? before : undefined;
     // The nudge gives a point at the very centre a direction: down and to the left, as in the textbook.
     const ideal = freeDirection(
       pieces,
       Math.atan2(y - view.y(awayFrom) + 0.01, x - view.x(awayFrom) - 0.01),
-      before?.ideal,
+      kept?.ideal,
     );
-    const place = bestPlace({ x, y, halfWidth, halfHeight }, ideal, before?.candidate ?? 0, pieces, around);
+    const place = bestPlace({ x, y, halfWidth, halfHeight }, ideal, kept?.candidate ?? 0, pieces, around);
     around.taken.push(place.box);
 
     let dx = place.box.x - x;

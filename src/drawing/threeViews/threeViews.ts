@@ -4,15 +4,19 @@ import type { Solid } from '../../geometry/solids/registry';
 import { solidFigure } from '../../geometry/solids/solidFigure';
 import type { MathBox } from '../../notation/box';
 import { colors } from '../../theme/theme';
-import { homeCamera, orientationOf, type Camera } from '../camera';
+import { homeCamera, orientationOf, originOf, snapped, type Camera } from '../camera';
 import { drawFigure } from '../drawFigure';
 import type { Drawing, FigureStyle, Lettering } from '../drawing';
-import { View, type CanvasSize } from '../View';
+import { View, type Viewport } from '../View';
+import { frontArrow } from './frontArrow';
 import { untangle } from './untangle';
 
 export type Captions = Record<'front' | 'left' | 'top' | 'solid', MathBox>;
 
-/** Shares of a cell's side. All of the sheet grows together, so pen strokes keep their places on it. */
+/**
+ * As shares of a cell's side: how far a view reaches from its middle, how far down that middle and the caption's
+ * baseline are, and the caption's size. All of the sheet grows together, so pen strokes keep their places on it.
+ */
 const CELL = { reach: 0.35, middle: 0.44, baseline: 0.94, caption: 0.085 };
 const CELLS = { front: [0, 0], left: [1, 0], top: [0, 1], solid: [1, 1] } as const;
 
@@ -51,30 +55,39 @@ function fitOf({ lines, frame }: Figure, front: Quaternion): Frame {
   };
 }
 
+/** The side of a cell, such that the views stay on the canvas and clear of the buttons in its corners. */
+function cellSide({ width, height, corner = 0, shrink = 1 }: Viewport): number {
+  const betweenButtons = (width / 2 - corner) / (0.5 + CELL.reach);
+  const belowButtons = (height / 2 - corner) / CELL.baseline;
+  return Math.min(width / 2, height / 2, Math.max(betweenButtons, belowButtons, 1)) * shrink;
+}
+
 /**
  * The front view, the view from the left on its right and the top view below it, on one scale. The free corner shows
- * the solid as `camera` sees it. With `turned`, that direction is the front; otherwise the solid stands upright.
+ * the solid as `camera` sees it. With `turned`, that direction is the front; otherwise the solid stands upright,
+ * and an arrow points at a polyhedron's front.
  */
 export function drawThreeViews(
   solid: Solid,
   turned: boolean,
   captions: Captions,
   camera: Camera | null,
-  size: CanvasSize,
+  size: Viewport,
   wanted: FigureStyle,
 ): Drawing {
   // Views without their hidden edges would describe another solid.
   const style: FigureStyle = wanted.hiddenStyle === 'none' ? { ...wanted, hiddenStyle: 'dashed' } : wanted;
   const { pose } = solid.kind;
   const eye = camera ?? homeCamera(pose);
-  const front = orientationOf(turned ? eye : homeCamera({ azimuth: pose.front ?? pose.azimuth, elevation: 0 }));
+  const frontAzimuth = pose.front ?? pose.azimuth;
+  const front = orientationOf(turned ? eye : homeCamera({ azimuth: frontAzimuth, elevation: 0 }));
   const whole = { ...solidFigure(solid), labels: [] };
   const figure = outlineFigure(solid, whole);
   // A turning solid keeps one scale.
   const { center, radius } = turned ? figure.frame : fitOf(figure.lines.length > 0 ? whole : figure, front);
 
-  const cell = Math.min(size.width, size.height) / 2;
-  const middle = { x: size.width / 2, y: size.height / 2 };
+  const cell = cellSide(size) * eye.zoom;
+  const middle = originOf(eye, size);
   const placeIn = (name: keyof Captions, down: number) => ({
     x: middle.x + (CELLS[name][0] - 0.5) * cell,
     y: middle.y + (CELLS[name][1] - 1 + down) * cell,
@@ -93,12 +106,15 @@ export function drawThreeViews(
     placeIn('solid', CELL.middle),
     cornerScale,
   );
-  const pictorial = drawFigure(whole, corner, size, style);
+  const arrow = turned || pose.front === undefined ? [] : frontArrow(whole, pose.front, corner);
+  const pictorial = drawFigure({ ...whole, lines: [...whole.lines, ...arrow] }, corner, size, style);
 
   const letterings = [...SIDES, 'solid' as const].map((name): Lettering => {
     const { x, y } = placeIn(name, CELL.baseline);
-    const em = CELL.caption * cell;
-    return { id: name, box: captions[name], x: x - (captions[name].width * em) / 2, y, size: em, color: colors.ink };
+    // Like any label, a caption does not grow with the zoom.
+    const em = (CELL.caption * cell) / Math.max(1, eye.zoom);
+    const color = name === 'front' && arrow.length > 0 ? colors.helper : colors.ink;
+    return { id: name, box: captions[name], x: x - (captions[name].width * em) / 2, y, size: em, color };
   });
   return {
     ...pictorial,
@@ -106,5 +122,6 @@ export function drawThreeViews(
     spots: [...views, pictorial].flatMap(({ spots }) => spots),
     letterings,
     view: new View(front, false, center, middle, scale),
+    snapTo: turned ? snapped(eye, frontAzimuth) : undefined,
   };
 }

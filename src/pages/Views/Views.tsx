@@ -1,29 +1,24 @@
-import { useCallback, useMemo, useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Toggle } from '../../Components/Controls/Toggle';
 import { ReportCard } from '../../Components/Notation/ReportCard';
-import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
+import { SceneStage } from '../../Components/Scene/SceneStage';
 import { useScene } from '../../Components/Scene/useScene';
 import { useSolid } from '../../Components/Scene/useSolid';
 import { SizePanel } from '../../Components/Sizes/SizePanel';
 import { withSolid } from '../../Components/Sizes/SolidAndSizes';
 import { SolidPicker } from '../../Components/Sizes/SolidPicker';
-import { FlatStage, type FlatStageHandle } from '../../Components/Stage/FlatStage';
-import type { Camera } from '../../drawing/camera';
-import { DEFAULT_STYLE } from '../../drawing/drawing';
+import type { StageHandle } from '../../Components/Stage/types';
 import { viewsModel } from '../../state/tools/views';
 
 export function Views() {
   const { t } = useTranslation();
   const [scene, update] = useScene(viewsModel);
-  const { solidType, params, camera, toolState } = scene;
+  const { solidType, params, toolState } = scene;
   const solid = useSolid(scene);
   const { animation, flat, report } = useMemo(() => viewsModel.present(solid, toolState), [solid, toolState]);
-  const { hiddenStyle } = useFigureStyle();
-  const style = useMemo(() => ({ ...DEFAULT_STYLE, hiddenStyle }), [hiddenStyle]);
-  const sheet = useRef<FlatStageHandle>(null);
-  const onCameraChange = useCallback((moved: Camera | null) => update({ camera: moved }), [update]);
+  const stage = useRef<StageHandle>(null);
   const name = t('views.figure', { solid: t(solid.kind.name) });
 
   return (
@@ -32,8 +27,8 @@ export function Views() {
       scene={scene}
       update={update}
       animation={animation}
-      figure={<FlatStage ref={sheet} flat={flat!} {...{ animation, camera, onCameraChange, style, name }} />}
-      picture={() => sheet.current?.drawing() ?? null}
+      stageRef={stage}
+      figure={<SceneStage {...{ scene, update, animation, flat, name, stage }} />}
     >
       <SolidPicker value={solidType} onChange={(type) => update(withSolid(type, () => toolState))} />
       <SizePanel solidType={solidType} params={params} onChange={(sizes) => update({ params: sizes })} />

@@ -5,7 +5,12 @@ import { PRO_TOOLS } from '../scene';
 export const LABEL_STYLES = ['subscript', 'prime'] as const;
 export const HIDDEN_STYLES = ['dashed', 'dotted', 'none'] as const;
 
-const settings = z.object({ labelStyle: z.enum(LABEL_STYLES), hiddenStyle: z.enum(HIDDEN_STYLES) });
+const settings = z.object({
+  labelStyle: z.enum(LABEL_STYLES),
+  hiddenStyle: z.enum(HIDDEN_STYLES),
+  /** Whether polyhedra open in the oblique drawing. */
+  oblique: z.optional(z.boolean()),
+});
 
 export type Settings = z.infer<typeof settings>;
 

@@ -1,5 +1,5 @@
 import { Vector3 } from 'three';
-import { backInSight } from '../../../src/drawing/backInSight';
+import { backInSight } from '../../../src/drawing/inSight';
 import { cameraAt, homeCamera, orientationOf, turned, viewOf, zoomed } from '../../../src/drawing/camera';
 import { CameraRig } from '../../../src/drawing/CameraRig';
 import { drawAnimation } from '../../../src/drawing/drawFigure';

@@ -6,6 +6,7 @@ import { untangle } from '../../../src/drawing/threeViews/untangle';
 import { initialParams, solidOf, type Params } from '../../../src/geometry/solids/params';
 import { SOLID_TYPES, type SolidType } from '../../../src/geometry/solids/registry';
 import { viewsModel } from '../../../src/state/tools/views';
+import { colors } from '../../../src/theme/theme';
 
 const SIZE = { width: 400, height: 400 };
 const CORNERS = { front: [0, 0], left: [1, 0], top: [0, 1] };
@@ -150,4 +151,28 @@ describe('lines in one place', () => {
   test('crossing and parallel lines take nothing', () => {
     expect(dashesLeft(dashed(0, 0, 30, 0), solid(10, -5, 20, 5), solid(0, 2, 30, 2))).toEqual([[0, 0, 30, 0]]);
   });
+});
+
+test.each([
+  [320, 284],
+  [390, 422],
+  [450, 290],
+])('on a canvas of %i × %i the sheet keeps clear of the buttons in the corners', (width, height) => {
+  for (const type of SOLID_TYPES) {
+    const { flat } = viewsModel.present(solidOf(type, initialParams(type)), { turned: false });
+    const points = flat!(null, { width, height, corner: 48 }, DEFAULT_STYLE).strokes.flatMap(pointsOf);
+    expect(points.filter(({ x, y }) => Math.min(x, width - x) < 47 && Math.min(y, height - y) < 47)).toEqual([]);
+  }
+});
+
+test('an arrow points at the front of the upright solid, however that is turned', () => {
+  const { flat } = viewsModel.present(solidOf('cube', { a: '2' }), { turned: false });
+  const shaftFrom = (azimuth: number) => {
+    const { strokes } = flat!(homeCamera({ azimuth, elevation: 0 }), SIZE, DEFAULT_STYLE);
+    const [tail, tip] = pointsOf(strokes.find(({ color }) => color === colors.helper)!);
+    return [Math.sign(tail.x - 300), Math.sign(tip.x - tail.x)];
+  };
+  // The front faces −y, which is on the left as seen from +x.
+  expect(shaftFrom(0)).toEqual([-1, 1]);
+  expect(shaftFrom(180)).toEqual([1, -1]);
 });

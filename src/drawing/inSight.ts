@@ -1,9 +1,12 @@
 import { Line3, MathUtils, Vector3 } from 'three';
 import type { Camera } from './camera';
 import type { Drawing } from './drawing';
+import type { Box } from './View';
 
 /** Some line must lie this near the canvas's centre, as a share of its width and of its height. */
 const REACH = 0.42;
+/** Between notes that had to be fitted and the canvas's edge, in points. */
+const NOTE_MARGIN = 8;
 
 /** The camera that pans the nearest line back onto the canvas, or null if one is in sight. */
 export function backInSight(camera: Camera, { strokes, width, height }: Drawing): Camera | null {
@@ -27,4 +30,18 @@ export function backInSight(camera: Camera, { strokes, width, height }: Drawing)
   }
   const side = Math.min(width, height);
   return shortest && { ...camera, pan: [camera.pan[0] + shortest.x / side, camera.pan[1] + shortest.y / side] };
+}
+
+/**
+ * The factor by which a drawing must shrink about its figure's centre for `room` to be on the canvas: 1 if it already is.
+ * `room` is in the model's units, right and down from that centre.
+ */
+export function shrinkToShow(room: Box, { view: { origin, scale }, width, height }: Drawing): number {
+  const sides = [
+    [origin.x, -room.left],
+    [origin.y, -room.top],
+    [width - origin.x, room.right],
+    [height - origin.y, room.bottom],
+  ].filter(([space, needed]) => space > NOTE_MARGIN && needed * scale > space);
+  return Math.min(1, ...sides.map(([space, needed]) => (space - NOTE_MARGIN) / (needed * scale)));
 }
