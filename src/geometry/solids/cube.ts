@@ -7,7 +7,8 @@ export const cube: SolidKind = {
   name: 'solids.cube',
   title: 'ABCD-A_1B_1C_1D_1',
   fields: [{ key: 'a', name: 'solids.edge', initial: '2', between: ['A', 'B'] }],
-  pose: BOX_POSE,
+  // From here no plane through three vertices is edge-on, so no two lines between vertices lie on each other.
+  pose: { ...BOX_POSE, azimuth: -76, elevation: 25 },
   body: ({ a }) => prismOn(rectangle(a, a), a),
   measures: ({ a }, body) => [
     volume('a^3', a.square().mul(a)),
