@@ -34,13 +34,22 @@ export const recordQuizAttempt =
     );
   };
 
-/** A problem's status only moves forward. */
+const setProblemStatus =
+  (problemId: number, status: ProblemStatus): Thunk<Promise<boolean>> =>
+  (dispatch) => {
+    const progress = { problemId, status, updatedAt: now() };
+    dispatch(records.actions.problemAdvanced(progress));
+    return dispatch(persist(`problem ${problemId}`, () => problemProgresses.write(progress)));
+  };
+
+/** Covers the hint, the answer and the steps again. */
+export const resetProblem = (problemId: number) => setProblemStatus(problemId, 'new');
+
+/** Short of a reset, a problem's status only moves forward. */
 export const advanceProblem =
   (problemId: number, status: ProblemStatus): Thunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     const reached = problemStatusOf(getState(), problemId);
     if (PROBLEM_STATUSES.indexOf(status) <= PROBLEM_STATUSES.indexOf(reached)) return true;
-    const progress = { problemId, status, updatedAt: now() };
-    dispatch(records.actions.problemAdvanced(progress));
-    return dispatch(persist(`problem ${problemId}`, () => problemProgresses.write(progress)));
+    return dispatch(setProblemStatus(problemId, status));
   };
