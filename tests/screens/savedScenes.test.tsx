@@ -3,7 +3,18 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { TILES } from '../../src/Components/Sizes/tiles';
 import { fillDisk, stored, storedOfType } from '../support/disk';
-import { launch, PATIENTLY, press, record, savedScene, savedScenes, sceneId, tap, trial } from '../support/launch';
+import {
+  launch,
+  PATIENTLY,
+  press,
+  PRO_OWNED,
+  record,
+  savedScene,
+  savedScenes,
+  sceneId,
+  tap,
+  trial,
+} from '../support/launch';
 
 const FAILURE = /未能保存更改/;
 const see = (text: string | RegExp) => screen.findByText(text, {}, PATIENTLY);
@@ -43,6 +54,19 @@ test('a double tap saves one scene', async () => {
   await tap('save-scene');
   expect(screen.queryByText('另存一份')).toBeNull();
   expect(storedOfType('scene')).toMatchObject([{ name: '圆锥', solidType: 'cone', tool: 'viewer' }]);
+});
+
+test('a problem’s scene is named by its number, also in the classroom', async () => {
+  await openList(PRO_OWNED, savedScene(1, { tool: 'problems', toolState: { problemId: 7 } }));
+  await tap('saved-scene');
+  await tap('save-scene');
+  await press('另存一份');
+  await tap('open-tools');
+  await tap('menu-classroom');
+  await screen.findByTestId('export', {}, PATIENTLY);
+  await tap('save-scene');
+  const names = ['场景 1', '第 7 题 · 例题', '第 7 题 · 课堂模式'];
+  await waitFor(() => expect(storedOfType('scene').map(({ name }) => name)).toEqual(names));
 });
 
 test.each([

@@ -15,6 +15,7 @@ import { Button } from '../Controls/Button';
 import { Dialog } from '../Controls/Dialog';
 import { IconButton } from '../Controls/IconButton';
 import { Txt } from '../Text/Txt';
+import { defaultName } from './defaultName';
 import { useSceneRoute } from './useSceneRoute';
 
 interface Props {
@@ -40,24 +41,18 @@ export function SaveSceneButton({ scene, halt, picture, strokes, onSaved }: Prop
   const saving = useRef(false);
   const lastSaved = useRef<{ scene: Scene; strokes?: Ink['strokes'] }>(null);
 
-  function defaultName() {
-    const solid = t(`solids.${scene.solidType}`);
-    if (scene.tool === 'viewer') return solid;
-    const tool = t(`home.tools.${scene.tool}.name`);
-    return scene.tool === 'nets' ? tool : t('scenes.defaultName', { solid, tool });
-  }
-
   async function save(id: string) {
     setAsking(false);
     if (saving.current) return;
-    const wanted = { id, name: defaultName(), scene, picture: picture(), ink: strokes?.() };
+    const wanted = { id, name: defaultName(scene, t), scene, picture: picture(), ink: strokes?.() };
     async function write() {
       saving.current = true;
       try {
-        await saveScene(wanted);
+        const savedAs = await saveScene(wanted);
         lastSaved.current = { scene, strokes: wanted.ink?.strokes };
-        if (navigation.getState().routes.some(({ key }) => key === route.key)) navigation.setParams({ savedId: id });
-        dispatch(announce('scenes.saved'));
+        if (navigation.getState().routes.some(({ key }) => key === route.key))
+          navigation.setParams({ savedId: savedAs });
+        dispatch(announce(savedAs === id ? 'scenes.saved' : 'scenes.savedAsCopy'));
         onSaved?.(wanted.ink);
       } catch (error) {
         if (!(error instanceof RecordTooLarge)) throw error;

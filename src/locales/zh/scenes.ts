@@ -1,13 +1,14 @@
 export const scenes = {
   title: '已保存的场景',
   empty: '还没有保存的场景，可以在任意图形页面保存一个',
-  defaultName: '{{solid}} · {{tool}}',
+  defaultName: '{{subject}} · {{tool}}',
   usesTrial: '打开即开始试用',
   date: '{{year}}年{{month}}月{{day}}日 {{time}}',
   readOnly: '只读',
 
   save: '保存场景',
   saved: '场景已保存',
+  savedAsCopy: '原场景在别的窗口中改动过，已另存一份',
   alreadySaved: '这个场景已经保存过。要更新原场景，还是另存一份？',
   saveOver: '更新原场景',
   saveCopy: '另存一份',
