@@ -2,6 +2,8 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+const onHermes = require('./scripts/lib/hermesBuiltins.json');
+
 /** From the top down. A folder imports only from later rows, and from its own row. */
 const LAYERS = [
   ['routes'],
@@ -57,8 +59,8 @@ const boundaries = LAYERS.flatMap((row, index) =>
   ),
 );
 
-const NOT_ON_HERMES = 'Hermes, the engine on the phones, lacks this.';
-const missingOnHermes = [
+const NOT_EVERYWHERE = 'Hermes, the engine on the phones, or Node 20 lacks this.';
+const missingMethods = [
   ...['toSorted', 'toReversed', 'toSpliced', 'isSubsetOf', 'isSupersetOf', 'isDisjointFrom', 'symmetricDifference'].map(
     (property) => ({ property }),
   ),
@@ -66,20 +68,16 @@ const missingOnHermes = [
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
   { object: 'Promise', property: 'withResolvers' },
-  { object: 'Intl', property: 'Segmenter' },
-  { object: 'Intl', property: 'RelativeTimeFormat' },
-  { object: 'Intl', property: 'ListFormat' },
-  { object: 'Intl', property: 'PluralRules' },
-].map((entry) => ({ ...entry, message: NOT_ON_HERMES }));
+].map((entry) => ({ ...entry, message: NOT_EVERYWHERE }));
 
 /** The globals of a browser or of Node that React Native has too. */
 const ON_PHONES = new Set([
   ...['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'queueMicrotask'],
   ...['requestAnimationFrame', 'cancelAnimationFrame', 'requestIdleCallback', 'cancelIdleCallback'],
-  ...['AbortController', 'AbortSignal', 'TextEncoder', 'console', 'performance', 'process', 'require'],
-  ...Object.keys(globals.es2021),
+  ...['AbortController', 'AbortSignal', 'console', 'performance', 'process', 'require'],
+  ...onHermes.globalThis.split(' '),
 ]);
-const notOnPhones = Object.keys({ ...globals.browser, ...globals.node })
+const notOnPhones = Object.keys({ ...globals.builtin, ...globals.browser, ...globals.node })
   .filter((name) => !ON_PHONES.has(name))
   .map((name) => ({ name, message: 'Phones lack this. Use it only in a .web.ts twin.' }));
 
@@ -128,7 +126,7 @@ module.exports = defineConfig([
     ignores: ['**/*.web.*'],
     rules: {
       'no-restricted-globals': ['error', ...notOnPhones],
-      'no-restricted-properties': ['error', ...missingOnHermes],
+      'no-restricted-properties': ['error', ...missingMethods],
     },
   },
   {

@@ -31,7 +31,7 @@ const unit = {
   transformIgnorePatterns: ['/node_modules/(?!(three|uuid|pixelmatch)/)'],
 };
 
-const hermes = { ...unit, displayName: 'hermes', testMatch: ['<rootDir>/tests/hermes/*.test.ts'] };
+const phone = { ...unit, displayName: 'phone', testMatch: ['<rootDir>/tests/phone/*.test.ts'] };
 
 function screens(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -43,6 +43,7 @@ function screens(platform) {
     testEnvironment: '<rootDir>/tests/support/jest/environment.js',
     resolver: '<rootDir>/tests/support/jest/resolver.js',
     setupFiles: [
+      '<rootDir>/tests/support/jest/likeHermes.js',
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
       '@shopify/react-native-skia/jestSetup',
@@ -61,7 +62,7 @@ function screens(platform) {
 }
 
 module.exports = {
-  projects: [unit, hermes, screens('ios'), screens('android')],
+  projects: [unit, phone, screens('ios'), screens('android')],
   testTimeout: 240_000,
   watchman: false,
 };

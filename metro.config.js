@@ -10,7 +10,4 @@ const threeModule = path.join(path.dirname(require.resolve('three')), 'three.mod
 config.resolver.resolveRequest = (context, name, platform) =>
   name === 'three' ? { type: 'sourceFile', filePath: threeModule } : context.resolveRequest(context, name, platform);
 
-// See babel.config.js. Metro's cache does not know that the output differs.
-if (process.env.OLD_HERMES) config.cacheVersion = 'old-hermes';
-
 module.exports = config;

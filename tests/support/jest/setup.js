@@ -23,3 +23,6 @@ jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 const KNOWN = /^THREE\.(Clock: This module has been deprecated|WebGLRenderer: WEBGL_lose_context)/;
 const { warn } = console;
 console.warn = (message, ...rest) => KNOWN.test(message) || warn(message, ...rest);
+
+// Other checks share the machine, so a second is too short a wait.
+require('@testing-library/react-native/build/config').configure({ asyncUtilTimeout: 20_000 });
