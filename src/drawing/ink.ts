@@ -1,6 +1,6 @@
 import { MathUtils } from 'three';
 import type { Camera } from './camera';
-import type { CanvasSize, ScreenPoint, View } from './View';
+import type { Box, CanvasSize, ScreenPoint, View } from './View';
 
 type Point = [number, number];
 
@@ -20,13 +20,6 @@ export interface Ink {
 
 /** Where the figure's centre lies on the canvas, and how large it is drawn. */
 export type InkTransform = Pick<View, 'origin' | 'scale'>;
-
-export interface Box {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
 
 /** Points of a stroke that lie closer than this on the canvas add only to the size of the saved scene. */
 const LEAST_STEP = 2;
@@ -51,7 +44,7 @@ export function extend({ points }: PenStroke, to: ScreenPoint, placement: InkTra
   return true;
 }
 
-function boxAround(points: readonly Point[], reach: number): Box {
+export function boxAround(points: readonly Point[], reach: number): Box {
   const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
   for (const [x, y] of points) {
     box.left = Math.min(box.left, x - reach);
@@ -62,6 +55,17 @@ function boxAround(points: readonly Point[], reach: number): Box {
   return box;
 }
 
+export const unionOf = (all: readonly Box[]): Box =>
+  all.reduce(
+    (a, b) => ({
+      left: Math.min(a.left, b.left),
+      top: Math.min(a.top, b.top),
+      right: Math.max(a.right, b.right),
+      bottom: Math.max(a.bottom, b.bottom),
+    }),
+    boxAround([], 0),
+  );
+
 const boxes = new WeakMap<PenStroke, Box>();
 
 /** The box around a finished stroke, in its own units. */
@@ -70,16 +74,20 @@ export function boxOf(stroke: PenStroke): Box {
   return boxes.get(stroke)!;
 }
 
+/** The box around finished strokes, in their own units. */
+export const extentOf = (strokes: readonly PenStroke[]): Box => unionOf(strokes.map(boxOf));
+
 /** The whole points of the canvas that finished strokes can tint, their soft edges included. */
 export function areaOf(strokes: readonly PenStroke[], placement: InkTransform): Box {
-  const corners = strokes.map(boxOf).flatMap((box): Point[] => [
-    [box.left, box.top],
-    [box.right, box.bottom],
-  ]);
-  const { left, top, right, bottom } = boxAround(corners, 1 / placement.scale);
+  const { left, top, right, bottom } = extentOf(strokes);
   const from = onCanvas([left, top], placement);
   const to = onCanvas([right, bottom], placement);
-  return { left: Math.floor(from.x), top: Math.floor(from.y), right: Math.ceil(to.x), bottom: Math.ceil(to.y) };
+  return {
+    left: Math.floor(from.x - 1),
+    top: Math.floor(from.y - 1),
+    right: Math.ceil(to.x + 1),
+    bottom: Math.ceil(to.y + 1),
+  };
 }
 
 const overlap = (a: Box, b: Box) => a.left <= b.right && b.left <= a.right && a.top <= b.bottom && b.top <= a.bottom;

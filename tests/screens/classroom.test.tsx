@@ -1,21 +1,25 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import { Skia } from '@shopify/react-native-skia';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import i18next from 'i18next';
 import { DeviceEventEmitter, PermissionsAndroid, PixelRatio, Platform, StyleSheet } from 'react-native';
 import { writeFile } from 'react-native-fs';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 
+import outlines from '../../src/Components/Notation/card/words.generated.json';
 import { drawAnimation } from '../../src/drawing/drawFigure';
 import { DEFAULT_STYLE } from '../../src/drawing/drawing';
 import { solidOf } from '../../src/geometry/solids/params';
+import { GLYPHS } from '../../src/notation/glyphs';
 import { encodeDrawing, toPng } from '../../src/painters/skia/raster';
 import { viewerModel } from '../../src/state/tools/viewer';
 import { files, storedOfType } from '../support/disk';
 import { launch, PATIENTLY, press, PRO_OWNED, record, savedScene, sceneId, tap } from '../support/launch';
-import { edgeSoftness, findPixels, isRedPen, penError, pixelsApart, readGif, readPng } from '../support/pixels';
+import { edgeSoftness, findPixels, isInk, isRedPen, penError, pixelsApart, readGif, readPng } from '../support/pixels';
 import { sceneWithInk, wavyStrokes } from '../support/savedInk';
+import { renderSvg } from '../support/svg';
 
 // There is no GL here, so each frame that is asked for is worked out at once and not painted.
 jest.mock('../../src/Components/Stage/GlCanvas', () => ({
@@ -126,8 +130,21 @@ test('a double tap exports once, and the scene’s name has no say in the file',
   ]);
 });
 
-test('the card is laid out at the export’s scale and placed below the figure, pixel for pixel', async () => {
+test('the card is drawn below the figure, with no screenshot', async () => {
   await openClassroom();
+  await tap('export');
+  fireEvent.press(screen.getByRole('switch', { name: '图片附上公式或结果' }));
+  await tap('export-png-2x');
+  await finished();
+  const picture = readPng(written());
+  expect(picture.width).toBe(2 * RATIO * 200);
+  expect(findPixels(picture, isInk).bottom).toBeGreaterThan(2 * RATIO * (250 + 6 * 13));
+  expect(captureRef).not.toHaveBeenCalled();
+});
+
+test('a card with a character that the app’s font lacks is set by the system and captured at the export’s scale', async () => {
+  await openClassroom();
+  i18next.addResource('zh', 'translation', 'solids.cube', '堑堵');
   const cardPixels = { width: 2 * RATIO * 200, height: 60 * RATIO };
   jest.mocked(captureRef).mockResolvedValue(Buffer.from(toPng(cardPixels, '#E01010', () => {})).toString('base64'));
   await tap('export');
@@ -137,6 +154,7 @@ test('the card is laid out at the export’s scale and placed below the figure, 
   expect(StyleSheet.flatten(card.props.style).width).toBe(400);
   fireEvent(card, 'layout', { nativeEvent: { layout: { width: 400, height: 60 } } });
   await finished();
+  i18next.addResource('zh', 'translation', 'solids.cube', '正方体');
 
   expect(jest.mocked(captureRef).mock.calls[0][1]).toEqual({ result: 'base64', useRenderInContext: true });
   expect(findPixels(readPng(written()), isRedPen)).toMatchObject({
@@ -144,6 +162,43 @@ test('the card is laid out at the export’s scale and placed below the figure, 
     top: 500 * RATIO,
     count: cardPixels.width * cardPixels.height,
   });
+});
+
+test('a worksheet’s PNG and SVG are one black figure, tightly cropped, without the strokes', async () => {
+  await openClassroom();
+  await drawStroke();
+  await exportAs('worksheet-png');
+  const png = readPng(written());
+  jest.mocked(writeFile).mockClear();
+  await exportAs('svg');
+  const svg = renderSvg(written().toString(), 4);
+
+  const marks = findPixels(png, (red) => red < 128);
+  const margins = [marks.left, marks.top, png.width - marks.right, png.height - marks.bottom];
+  expect(Math.min(...margins)).toBeGreaterThan(0);
+  expect(Math.max(...margins)).toBeLessThan(0.02 * png.width);
+  expect(findPixels(png, (red, green, blue) => red !== green || green !== blue).count).toBe(0);
+  expect(findPixels(png, (red) => red < 255).count).toBeLessThan(0.08 * png.width * png.height);
+  expect([svg.width, svg.height]).toEqual([png.width, png.height]);
+  expect(pixelsApart(svg, png, 128)).toBeLessThan(marks.count / 200);
+  // A photo library takes no SVG.
+  expect(saveAsset).toHaveBeenCalledTimes(1);
+  expect(share.mock.calls).toEqual([[expect.objectContaining({ type: 'image/svg+xml' })]]);
+});
+
+test('a worksheet has lengths and results only when answers are asked for', async () => {
+  await openSaved(savedScene(1, { solidType: 'cube', params: { a: '7' }, progress: 1, tool: 'classroom' }));
+  const has = (svg: string, glyph: string) => svg.includes(GLYPHS[glyph].path);
+  await exportAs('svg');
+  const plain = written().toString();
+  expect([has(plain, 'A'), has(plain, '7'), has(plain, 'V')]).toEqual([true, false, false]);
+  await tap('export');
+  fireEvent.press(screen.getByRole('switch', { name: '带上答案' }));
+  await tap('export-svg');
+  await finished();
+  const answered = written().toString();
+  const [net, card] = answered.split(outlines['正'].path);
+  expect([has(net, '7'), has(card, 'V')]).toEqual([true, true]);
 });
 
 test.each(['refused', 'too many pixels'])(
@@ -201,6 +256,24 @@ test('a scene without a motion makes one full turn, with the strokes in every fr
   expect(toQuarter).toBeGreaterThan(toNext);
   expect(toQuarter).toBeGreaterThan(toLast);
   expect(saveAsset.mock.calls[0][0]).toMatch(/\.gif$/);
+});
+
+test.each(['png-4x', 'worksheet-png', 'svg'])('a cancelled export writes no file: %s', async (choice) => {
+  await openClassroom();
+  await tap('export');
+  fireEvent.press(screen.getByTestId(`export-${choice}`));
+  pressButton('取消');
+  expect(screen.queryByTestId('export-progress')).toBeNull();
+  await act(() => new Promise((resolve) => setTimeout(resolve, 200)));
+  expect(writeFile).not.toHaveBeenCalled();
+});
+
+test('the classroom from Home offers the solids, and saves the one that was chosen', async () => {
+  await openClassroom();
+  await tap('choose-solid');
+  fireEvent.press(screen.getByRole('radio', { name: '圆锥' }));
+  await tap('save-scene');
+  await waitFor(() => expect(storedOfType('scene')).toMatchObject([{ solidType: 'cone', tool: 'classroom' }]));
 });
 
 test('cancelling a GIF acts at once and writes no file', async () => {

@@ -2,15 +2,16 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-import { pictureOf } from './pictures';
+import { readPng } from './pixels';
 import { settle } from './settle';
 
 /** The pages below the classroom keep their figures. */
 export const onlyTop = (page: Page) => page.getByTestId('figure').filter({ visible: true });
 
+/** The figure and its strokes, without the buttons that lie over them. */
 export async function onScreen(page: Page) {
   await settle(page);
-  return pictureOf(onlyTop(page));
+  return readPng(await onlyTop(page).screenshot({ style: '[role=button], [role=switch] { opacity: 0 !important }' }));
 }
 
 export async function present(page: Page, opener: string) {

@@ -1,4 +1,5 @@
-import type { PenStroke } from '../../drawing/ink';
+import { extentOf, type PenStroke } from '../../drawing/ink';
+import type { Box } from '../../drawing/View';
 
 /** What one undo takes back: a new stroke, or erased ones with the places they had, in the order they went. */
 type Step = { added: PenStroke } | { erased: [number, PenStroke][] };
@@ -27,6 +28,9 @@ export class Board {
   snapshot(): readonly PenStroke[] {
     return (this.copy ??= [...this.list]);
   }
+
+  /** The room that a stage must keep in view for the strokes. */
+  extent = (): Box | null => (this.list.length > 0 ? extentOf(this.list) : null);
 
   get canUndo(): boolean {
     return this.steps.length > 0;

@@ -13,13 +13,6 @@ export interface Writing {
   cancel(): void;
 }
 
-/** What two pinching fingers do. */
-export interface Zooming {
-  begin(): void;
-  zoom(focus: ScreenPoint, factor: number, dx: number, dy: number): void;
-  end(): void;
-}
-
 /** A touch starts to write or pinch once it is this many points from where it landed. */
 const SLOP = 6;
 /** How far a hand that lies still may tremble, and how far it may slide as it settles, in points. */
@@ -53,7 +46,6 @@ interface Action {
 
 const distance = (a: ScreenPoint, b: ScreenPoint) => Math.hypot(a.x - b.x, a.y - b.y);
 const placeOf = ({ path }: Contact) => path[path.length - 1];
-const middle = ([a, b]: ScreenPoint[]): ScreenPoint => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 
 /** A hand slides along with the pen, and was there well before it. */
 function isPinch(a: Contact, b: Contact): boolean {
@@ -71,7 +63,8 @@ export class Fingers {
 
   constructor(
     private readonly writing: Writing,
-    private readonly zooming: Zooming,
+    /** Hears where two pinching fingers are, and of none when the pinch ends. */
+    private readonly pinch: (places: ScreenPoint[]) => void,
   ) {}
 
   /** Takes all the touches that are down, since Android drops a touch event when another follows in the same frame. */
@@ -104,13 +97,12 @@ export class Fingers {
 
   private move(contact: Contact, to: ScreenPoint, now: number): void {
     if (contact.resting) return;
-    const before = this.action?.fingers.map(placeOf) ?? [];
     contact.path.push(to);
     contact.reach = Math.max(contact.reach, distance(contact.path[0], to));
     if (!this.action?.fingers.includes(contact)) {
       if (contact.reach >= SLOP) this.join(contact, now);
-    } else if (before.length === 1) this.writing.move(to);
-    else this.pinch(before, this.action.fingers.map(placeOf));
+    } else if (this.action.fingers.length === 1) this.writing.move(to);
+    else this.pinch(this.action.fingers.map(placeOf));
   }
 
   /** A touch that has no part yet has moved. */
@@ -123,8 +115,8 @@ export class Fingers {
     if (unsure && (contact.partners.includes(first) || (!still && isPinch(first, contact)))) {
       this.writing.cancel();
       this.start([first, contact], now);
-      this.zooming.begin();
-      this.pinch([first.path[0], contact.path[0]], [first, contact].map(placeOf));
+      this.pinch([first.path[0], contact.path[0]]);
+      this.pinch([first, contact].map(placeOf));
     } else if (still && (unsure || contact.reach >= SURE.distance)) {
       // What moved first was the hand, which has come to rest.
       if (unsure) this.writing.cancel();
@@ -139,12 +131,6 @@ export class Fingers {
     const [start, ...rest] = contact.path;
     this.writing.down(start);
     for (const point of rest) this.writing.move(point);
-  }
-
-  private pinch(from: ScreenPoint[], to: ScreenPoint[]): void {
-    const [was, is] = [middle(from), middle(to)];
-    const gap = ([a, b]: ScreenPoint[]) => Math.max(SLOP, distance(a, b));
-    this.zooming.zoom(was, gap(to) / gap(from), is.x - was.x, is.y - was.y);
   }
 
   private lift(contact: Contact, now: number): void {
@@ -172,7 +158,7 @@ export class Fingers {
   private finish(): void {
     if (!this.action) return;
     if (this.action.fingers.length === 1) this.writing.up();
-    else this.zooming.end();
+    else this.pinch([]);
     this.action = null;
     for (const contact of this.contacts.values()) contact.resting = true;
   }

@@ -1,6 +1,6 @@
 import { PixelRatio } from 'react-native';
-import { areaOf, extend, strokesMet, toInk, type Box, type PenStroke, type InkTransform } from '../../drawing/ink';
-import type { CanvasSize, ScreenPoint } from '../../drawing/View';
+import { areaOf, extend, strokesMet, toInk, unionOf, type PenStroke, type InkTransform } from '../../drawing/ink';
+import type { Box, CanvasSize, ScreenPoint } from '../../drawing/View';
 import { InkSheet } from '../../painters/skia/InkSheet';
 import { paintInk } from '../../painters/skia/paintInk';
 import type { SkiaViewHandle } from '../SkiaView/types';
@@ -51,13 +51,7 @@ export class Pen {
     if (strokes.length === 0) return;
     this.bakeLater();
     if (!sameSize) return this.paint();
-    const [before, after] = [areaOf(strokes, old), areaOf(strokes, this.page)];
-    this.paint({
-      left: Math.min(before.left, after.left),
-      top: Math.min(before.top, after.top),
-      right: Math.max(before.right, after.right),
-      bottom: Math.max(before.bottom, after.bottom),
-    });
+    this.paint(unionOf([areaOf(strokes, old), areaOf(strokes, this.page)]));
   }
 
   down(at: ScreenPoint, tip: PenTip): void {

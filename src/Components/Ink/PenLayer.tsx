@@ -15,9 +15,10 @@ import type { Drawing } from '../../drawing/drawing';
 import type { ScreenPoint } from '../../drawing/View';
 import { SkiaView } from '../SkiaView/SkiaView';
 import type { SkiaViewHandle } from '../SkiaView/types';
+import type { StageHandle } from '../Stage/types';
 import { useCanvasSize } from '../Stage/useCanvasSize';
 import type { Board } from './Board';
-import { Fingers, type Zooming } from './Fingers';
+import { Fingers } from './Fingers';
 import { Pen, type PenTip } from './Pen';
 import { penGesture } from './penGesture';
 
@@ -26,7 +27,7 @@ interface Props {
   /** Null lets touches through to the figure. */
   tip: PenTip | null;
   /** What two fingers zoom while the layer has the touches. */
-  stage?: RefObject<Zooming | null>;
+  stage?: RefObject<StageHandle | null>;
   ref: Ref<Pick<Pen, 'place'>>;
 }
 
@@ -52,11 +53,7 @@ export function PenLayer({ board, tip, stage, ref }: Props) {
   const writing = useMemo(() => {
     const fingers = new Fingers(
       { down, move: (to) => pen.move(to), up: () => pen.up(), cancel: () => pen.cancel() },
-      {
-        begin: () => stage?.current?.begin(),
-        zoom: (...pinch) => stage?.current?.zoom(...pinch),
-        end: () => stage?.current?.end(),
-      },
+      (places) => stage?.current?.pinch(places),
     );
     return penGesture(fingers, enabled);
   }, [pen, down, enabled, stage]);

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Expr } from '../../notation/expr';
+import { readMath } from '../../notation/math';
 import type { Phrase } from '../../notation/phrase';
 import type { Runs } from './flow';
 
@@ -13,3 +14,6 @@ export function phraseRuns({ key, values }: Phrase, t: TFunction): Runs {
     return 'key' in value ? [...phraseRuns(value, t)] : [value];
   });
 }
+
+/** Bundled text, which has its notation in source form between dollar signs. */
+export const textRuns = (text: string): Runs => text.split('$').map((part, i) => (i % 2 ? readMath(part) : part));

@@ -1,6 +1,5 @@
 import type { Ref } from 'react';
-import type { Box } from '../../drawing/ink';
-import type { CanvasSize } from '../../drawing/View';
+import type { Box, CanvasSize } from '../../drawing/View';
 import type { Painting } from '../../painters/skia/raster';
 
 export interface SkiaViewHandle {

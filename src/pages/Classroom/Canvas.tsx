@@ -5,7 +5,7 @@ import type { PenTip } from '../../Components/Ink/Pen';
 import { PenLayer, usePenPlace } from '../../Components/Ink/PenLayer';
 import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
 import type { Playhead } from '../../Components/PlayerBar/Playhead';
-import { FlatStage, type FlatStageHandle } from '../../Components/Stage/FlatStage';
+import { ViewButtons } from '../../Components/Scene/ViewButtons';
 import { Stage, type StageHandle } from '../../Components/Stage/Stage';
 import type { Camera } from '../../drawing/camera';
 import type { Drawing } from '../../drawing/drawing';
@@ -14,16 +14,14 @@ import type { Scene } from '../../state/scene';
 import type { Presentation } from '../../state/tools/types';
 import { colors } from '../../theme/theme';
 import { gifSourceOf } from './gifSourceOf';
+import { worksheetOf } from './worksheetOf';
 
 /** Labels and lines are this much larger than on a page, for the back of the room. */
 const EMPHASIS = 1.4;
 
-export interface CanvasHandle {
-  /** What is on screen. */
-  drawing(): Drawing | null;
-  gifSource(shown: Drawing): GifSource;
-  /** Stops a glide, so that the scene's camera is what is on screen. */
-  rest(): void;
+export interface CanvasHandle extends Pick<StageHandle, 'drawing' | 'rest'> {
+  gifSource(): GifSource;
+  worksheet(withAnswers: boolean): Drawing;
 }
 
 interface Props {
@@ -47,32 +45,29 @@ export function Canvas({ scene, presentation, playhead, onCameraChange, board, t
     [labelStyle, hiddenStyle, showLabels],
   );
   const stage = useRef<StageHandle>(null);
-  const sheet = useRef<FlatStageHandle>(null);
   const [pen, onDraw] = usePenPlace();
 
   useImperativeHandle(ref, () => ({
-    drawing: () => (stage.current ?? sheet.current)?.drawing() ?? null,
-    gifSource: (shown) => gifSourceOf(presentation, camera, shown, style, stage.current?.labels()),
+    drawing: () => stage.current?.drawing() ?? null,
     rest: () => stage.current?.rest(),
+    gifSource: () => gifSourceOf(presentation, camera, stage.current!.drawing()!, style, stage.current!.labels()),
+    worksheet: (withAnswers) =>
+      worksheetOf(presentation, camera, animation.motion ? playhead.value : 0, style, withAnswers),
   }));
 
   const solid = t(`solids.${scene.solidType}`);
-  const shared = { animation, camera, onCameraChange, style, onDraw };
   return (
     <>
-      {flat ? (
-        <FlatStage ref={sheet} {...shared} flat={flat} name={t('views.figure', { solid })} />
-      ) : (
-        <Stage
-          ref={stage}
-          {...shared}
-          playhead={playhead}
-          name={solid}
-          background={colors.white}
-          locked={tip !== null}
-        />
-      )}
-      <PenLayer ref={pen} board={board} tip={tip} />
+      <Stage
+        ref={stage}
+        {...{ animation, flat, camera, onCameraChange, playhead, style, onDraw }}
+        room={board.extent}
+        name={flat ? t('views.figure', { solid }) : solid}
+        background={colors.white}
+        locked={tip !== null}
+      />
+      <PenLayer ref={pen} board={board} tip={tip} stage={stage} />
+      <ViewButtons onReset={() => stage.current?.reset()} />
     </>
   );
 }

@@ -4,8 +4,8 @@ import { captureRef } from 'react-native-view-shot';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { ScaleProvider } from '../../Components/Text/ScaleProvider';
 import type { CanvasSize } from '../../drawing/View';
-import type { Report } from '../../notation/phrase';
 import { pixelsOf, requireRoom } from '../../painters/skia/raster';
+import type { SceneReport } from '../../state/tools/types';
 import { colors, space } from '../../theme/theme';
 
 export interface CardShotHandle {
@@ -21,8 +21,11 @@ interface Order {
 
 const nextFrame = () => new Promise(requestAnimationFrame);
 
-/** Lays the formula or result card out beside the screen at an export's size: view-shot would only enlarge pixels. */
-export function CardShot({ report, ref }: { report: Report; ref: Ref<CardShotHandle> }) {
+/**
+ * The card of results in the system's own text, for words that the app has no outlines of. It is laid out beside the
+ * screen at the export's size, since view-shot would only enlarge pixels.
+ */
+export function CardShot({ report, ref }: { report: SceneReport; ref: Ref<CardShotHandle> }) {
   const card = useRef<View>(null);
   const [order, setOrder] = useState<Order | null>(null);
 

@@ -12,6 +12,7 @@ import { usePlayhead } from '../../Components/PlayerBar/usePlayhead';
 import { SaveSceneButton } from '../../Components/Scene/SaveSceneButton';
 import { useScene } from '../../Components/Scene/useScene';
 import { useSolid } from '../../Components/Scene/useSolid';
+import { withSolid } from '../../Components/Sizes/SolidAndSizes';
 import type { Camera } from '../../drawing/camera';
 import type { Ink } from '../../drawing/ink';
 import { classroomModel } from '../../state/tools';
@@ -20,10 +21,12 @@ import { Canvas, type CanvasHandle } from './Canvas';
 import { Exporter } from './Exporter';
 import { LeaveGuard } from './LeaveGuard';
 import { Palette, type PenChoice } from './Palette';
+import { SolidButton } from './SolidButton';
 import { Toolbar, type Mode } from './Toolbar';
 
 function Presenting({ board }: { board: Board }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [scene, update] = useScene(classroomModel);
   const solid = useSolid(scene);
   const presentation = useMemo(() => classroomModel.present(solid, scene.toolState), [solid, scene.toolState]);
@@ -68,6 +71,7 @@ function Presenting({ board }: { board: Board }) {
 
   const player = motion && (
     <PlayerBar
+      key={scene.solidType}
       playhead={playhead}
       seconds={motion.seconds}
       onRest={(progress) => update({ progress })}
@@ -80,7 +84,16 @@ function Presenting({ board }: { board: Board }) {
       <SafeAreaView style={styles.fill}>
         <View style={styles.fill}>
           <Canvas ref={canvas} {...{ scene, presentation, playhead, onCameraChange, board, tip }} />
+          <View style={styles.back}>
+            <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />
+          </View>
           <View style={styles.palette}>{mode === 'pen' && <Palette value={pen} onChange={setPen} />}</View>
+          {mode === 'turn' && scene.toolState.from === 'viewer' && (
+            <SolidButton
+              value={scene.solidType}
+              onChange={(type) => update({ ...withSolid(type, classroomModel.initial), progress: 0 })}
+            />
+          )}
         </View>
         <Toolbar board={board} mode={mode} onMode={choose} player={player}>
           <SaveSceneButton
@@ -115,5 +128,6 @@ export function Classroom() {
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: 'hidden', backgroundColor: colors.white },
   fill: { flex: 1 },
+  back: { position: 'absolute', left: space.xs, top: space.xs },
   palette: { position: 'absolute', left: 0, bottom: space.xs, pointerEvents: 'box-none' },
 });

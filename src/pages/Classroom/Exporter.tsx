@@ -1,23 +1,27 @@
 import { useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../Components/Controls/Button';
 import { Choice } from '../../Components/Controls/Choice';
 import { Dialog } from '../../Components/Controls/Dialog';
 import { Toggle } from '../../Components/Controls/Toggle';
 import type { Board } from '../../Components/Ink/Board';
+import { TitledGroup } from '../../Components/Layout/TitledGroup';
 import { Alert } from '../../Components/Text/Status';
 import { PictureTooLarge } from '../../painters/skia/PictureTooLarge';
 import { DESTINATIONS } from '../../services/exports/deliver';
-import { makeGif } from '../../services/exports/makeGif';
-import { exportPixels, makePng } from '../../services/exports/makePng';
+import type { Format } from '../../services/exports/file';
 import type { Presentation } from '../../state/tools/types';
+import { space } from '../../theme/theme';
 import type { CanvasHandle } from './Canvas';
 import { CardShot, type CardShotHandle } from './CardShot';
 import { Progress } from './Progress';
-import { useExport } from './useExport';
+import { useExport, type Maker } from './useExport';
+import { useMakers } from './useMakers';
 
 const FACTORS = [2, 4];
+
+type Fault = 'tooLarge' | 'cardTooLarge' | 'failed';
 
 interface Props {
   open: boolean;
@@ -32,8 +36,10 @@ export function Exporter({ open, onClose, presentation: { animation, report }, b
   const { t } = useTranslation();
   const [destination, setDestination] = useState(DESTINATIONS[0]);
   const [withCard, setWithCard] = useState(false);
-  const [fault, setFault] = useState<'tooLarge' | 'cardTooLarge' | 'failed' | null>(null);
-  const card = useRef<CardShotHandle>(null);
+  const [withAnswers, setWithAnswers] = useState(false);
+  const [fault, setFault] = useState<Fault | null>(null);
+  const cardShot = useRef<CardShotHandle>(null);
+  const make = useMakers({ report, board, canvas, cardShot });
   const { work, run } = useExport();
 
   function close() {
@@ -41,30 +47,17 @@ export function Exporter({ open, onClose, presentation: { animation, report }, b
     onClose();
   }
 
-  function exportPng(factor: number) {
-    const shown = canvas.current?.drawing();
-    if (!shown) return;
+  /** `tooLarge` is what to say if the device has no room for the picture. */
+  function start(format: Format, maker: Maker, tooLarge: Fault = 'failed') {
     close();
-    const pixels = exportPixels(shown, PixelRatio.get(), factor);
-    const tooLarge = factor > FACTORS[0] ? 'tooLarge' : withCard ? 'cardTooLarge' : 'failed';
-    run('png', destination, async () =>
-      makePng(shown, board.strokes, pixels, withCard ? await card.current!.capture(pixels, factor) : null),
-    ).catch((error: unknown) => setFault(error instanceof PictureTooLarge ? tooLarge : 'failed'));
-  }
-
-  function exportGif() {
-    const shown = canvas.current?.drawing();
-    const gifSource = shown && canvas.current?.gifSource(shown);
-    if (!gifSource) return;
-    close();
-    run('gif', destination, (signal, onProgress) => makeGif(gifSource, [...board.strokes], signal, onProgress)).catch(
-      () => setFault('failed'),
+    run(format, destination, maker).catch((error: unknown) =>
+      setFault(error instanceof PictureTooLarge ? tooLarge : 'failed'),
     );
   }
 
   return (
     <>
-      <CardShot ref={card} report={report} />
+      <CardShot ref={cardShot} report={report} />
       {work && <Progress work={work} />}
       <Dialog visible={open || fault !== null} title={t('classroom.export.title')} onClose={close}>
         {fault && <Alert text={t(`classroom.export.${fault}`)} />}
@@ -76,22 +69,46 @@ export function Exporter({ open, onClose, presentation: { animation, report }, b
             onChange={setDestination}
           />
         )}
-        <Toggle label={t('classroom.export.withCard')} value={withCard} onChange={setWithCard} />
-        {FACTORS.map((factor) => (
-          <Button
-            key={factor}
-            kind={fault === 'tooLarge' && factor === FACTORS[0] ? 'primary' : 'plain'}
-            label={t('classroom.export.png', { factor })}
-            onPress={() => exportPng(factor)}
-            testID={`export-png-${factor}x`}
-          />
-        ))}
-        <Button
-          label={t(animation.motion ? 'classroom.export.gifMotion' : 'classroom.export.gifTurn')}
-          onPress={exportGif}
-          testID="export-gif"
-        />
+        <TitledGroup title={t('classroom.export.screen')}>
+          <Toggle label={t('classroom.export.withCard')} value={withCard} onChange={setWithCard} />
+          <View style={styles.choices}>
+            {FACTORS.map((factor) => {
+              const tooLarge = factor > FACTORS[0] ? 'tooLarge' : withCard ? 'cardTooLarge' : 'failed';
+              return (
+                <Button
+                  key={factor}
+                  kind={fault === 'tooLarge' && factor === FACTORS[0] ? 'primary' : 'plain'}
+                  label={t('classroom.export.png', { factor })}
+                  onPress={() => start('png', make.png(factor, withCard), tooLarge)}
+                  testID={`export-png-${factor}x`}
+                />
+              );
+            })}
+            <Button
+              label={t(animation.motion ? 'classroom.export.gifMotion' : 'classroom.export.gifTurn')}
+              onPress={() => start('gif', make.gif())}
+              testID="export-gif"
+            />
+          </View>
+        </TitledGroup>
+        <TitledGroup title={t('classroom.export.worksheet')}>
+          <Toggle label={t('classroom.export.withAnswers')} value={withAnswers} onChange={setWithAnswers} />
+          <View style={styles.choices}>
+            <Button
+              label={t('classroom.export.worksheetPng')}
+              onPress={() => start('png', make.worksheetPng(withAnswers))}
+              testID="export-worksheet-png"
+            />
+            <Button
+              label={t('classroom.export.worksheetSvg')}
+              onPress={() => start('svg', make.worksheetSvg(withAnswers))}
+              testID="export-svg"
+            />
+          </View>
+        </TitledGroup>
       </Dialog>
     </>
   );
 }
+
+const styles = StyleSheet.create({ choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s } });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,14 +20,13 @@ interface Props {
   children: ReactNode;
 }
 
+/** Seven buttons, which make one row on the narrowest phone. */
 export function Toolbar({ board, mode, onMode, player, children }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const canUndo = useSyncExternalStore(board.subscribe, () => board.canUndo);
   const isEmpty = useSyncExternalStore(board.subscribe, () => board.strokes.length === 0);
   return (
     <View style={styles.bar}>
-      <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />
       <View style={styles.group}>
         {MODES.map((name) => (
           <IconButton
@@ -40,6 +38,8 @@ export function Toolbar({ board, mode, onMode, player, children }: Props) {
             testID={`mode-${name}`}
           />
         ))}
+      </View>
+      <View style={styles.group}>
         <IconButton icon="undo" label={t('classroom.undo')} disabled={!canUndo} onPress={() => board.undo()} />
         <IconButton icon="trash" label={t('classroom.clear')} disabled={isEmpty} onPress={() => board.clear()} />
       </View>

@@ -9,14 +9,14 @@ import { announce } from '../../state/notices';
 export type Maker = (signal: AbortSignal, onProgress: (share: number) => void) => Promise<Uint8Array | null>;
 
 export interface Work {
-  format: Format;
-  share: number;
-  /** Absent at first, so that a double tap on the choice cannot cancel it, and once the file is being handed over. */
+  /** How much is done, where the maker can tell. */
+  share?: number;
+  /** Absent once the file is being handed over. */
   cancel?(): void;
 }
 
-/** Time for the sign of work to appear before a large picture holds up the thread. */
-const SHOW_MS = 60;
+/** A large picture holds up the thread. This is time for the sign of work to appear, and for a cancel that waited. */
+const PAUSE_MS = 60;
 
 /** Runs one export at a time. Leaving the page cancels it. `run` rejects if the export fails. */
 export function useExport() {
@@ -34,13 +34,13 @@ export function useExport() {
       running.current = null;
       setWork(null);
     });
-    setWork({ format, share: 0 });
+    setWork({ cancel });
     try {
-      await breathe(SHOW_MS);
-      const bytes = signal.aborted ? null : await make(signal, (share) => setWork({ format, share, cancel }));
-      await breathe();
+      await breathe(PAUSE_MS);
+      const bytes = signal.aborted ? null : await make(signal, (share) => setWork({ share, cancel }));
+      await breathe(PAUSE_MS);
       if (!bytes || signal.aborted) return;
-      setWork({ format, share: 1 });
+      setWork((last) => ({ share: last?.share }));
       const delivery = await deliver(bytes, format, destination);
       // Android cannot tell whether a share went through.
       if (delivery !== 'share') dispatch(announce(`classroom.export.done.${delivery}`));

@@ -1,6 +1,6 @@
 import { ClipOp, Skia, type SkCanvas, type SkImage, type SkPicture, type SkSurface } from '@shopify/react-native-skia';
-import { strokesIn, type Box, type PenStroke, type InkTransform } from '../../drawing/ink';
-import type { CanvasSize } from '../../drawing/View';
+import { strokesIn, type PenStroke, type InkTransform } from '../../drawing/ink';
+import type { Box, CanvasSize } from '../../drawing/View';
 import { paintInk } from './paintInk';
 import { makeSurface, pixelsOf, toPicture } from './raster';
 

@@ -1,6 +1,6 @@
 import { BlendMode, Skia, VertexMode, type SkCanvas, type SkPaint, type SkPath } from '@shopify/react-native-skia';
-import type { Drawing, Lettering, Shading, Stroke } from '../../drawing/drawing';
-import { GLYPHS } from '../../notation/glyphs';
+import type { Shading, Stroke } from '../../drawing/drawing';
+import { outlineOf, type Picture, type Text } from '../../drawing/picture';
 import { fillPaint, linePaint } from './paints';
 import { scoped } from './scope';
 
@@ -40,22 +40,27 @@ function paintStroke(canvas: SkCanvas, { points, color, width, dash }: Stroke, p
   });
 }
 
-/** Kept for good: the glyph table is small. */
-const outlines = new Map<string, SkPath>();
+/** Kept for good: the app has only so many glyphs. */
+const paths = new Map<string, SkPath>();
 
-function outlineOf(id: string): SkPath {
-  if (!outlines.has(id)) outlines.set(id, Skia.Path.MakeFromSVGString(GLYPHS[id].path)!);
-  return outlines.get(id)!;
+function pathOf(outline: string): SkPath {
+  if (!paths.has(outline)) paths.set(outline, Skia.Path.MakeFromSVGString(outline)!);
+  return paths.get(outline)!;
 }
 
-function paintLettering(canvas: SkCanvas, { box, x, y, size, color }: Lettering, fill: SkPaint, line: SkPaint): void {
+function paintLettering(canvas: SkCanvas, text: Text, fill: SkPaint, line: SkPaint): void {
+  const { box, x, y, size, color } = text;
   fill.setColor(Skia.Color(color));
   line.setColor(Skia.Color(color));
   for (const glyph of box.glyphs) {
+    const outline = outlineOf(text, glyph.id);
+    if (outline === undefined) throw new RangeError(`No outline for ${glyph.id}`);
+    // A space has an empty one.
+    if (outline === '') continue;
     canvas.save();
     canvas.translate(x + glyph.x * size, y + glyph.y * size);
     canvas.scale(glyph.scaleX * size, glyph.scaleY * size);
-    canvas.drawPath(outlineOf(glyph.id), fill);
+    canvas.drawPath(pathOf(outline), fill);
     canvas.restore();
   }
   for (const rule of box.rules) {
@@ -65,7 +70,7 @@ function paintLettering(canvas: SkCanvas, { box, x, y, size, color }: Lettering,
 }
 
 /** Paints a drawing in its own points. The caller scales the canvas and paints the ground. */
-export function paintDrawing(canvas: SkCanvas, drawing: Drawing): void {
+export function paintDrawing(canvas: SkCanvas, drawing: Picture): void {
   scoped((own) => {
     const fill = own(fillPaint());
     const line = own(linePaint());

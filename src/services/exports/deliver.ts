@@ -3,7 +3,7 @@ import { fromByteArray } from 'base64-js';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { CachesDirectoryPath, mkdir, unlink, writeFile } from 'react-native-fs';
 import Share from 'react-native-share';
-import { fileName, mimeOf, type Destination, type Format } from './file';
+import { fileName, FORMATS, type Destination, type Format } from './file';
 
 export const DESTINATIONS: Destination[] = ['photos', 'share'];
 
@@ -32,12 +32,12 @@ async function addToPhotos(url: string): Promise<boolean> {
 }
 
 async function send(url: string, format: Format, destination: Destination): Promise<Destination> {
-  if (destination === 'photos' && (await addToPhotos(url))) return 'photos';
-  await Share.open({ url, type: mimeOf(format), failOnCancel: false });
+  if (destination === 'photos' && FORMATS[format].isPhoto && (await addToPhotos(url))) return 'photos';
+  await Share.open({ url, type: FORMATS[format].mime, failOnCancel: false });
   return 'share';
 }
 
-/** Hands a picture to the photo library, or to the share sheet if that is chosen or the library is refused. */
+/** Hands a picture to the photo library, or to the share sheet if that is chosen or the library cannot have it. */
 export async function deliver(bytes: Uint8Array, format: Format, destination: Destination): Promise<Destination> {
   const path = `${FOLDER}/${fileName(format)}`;
   let delivery: Destination | undefined;

@@ -1,7 +1,12 @@
-export type Format = 'png' | 'gif';
-export type Destination = 'photos' | 'share' | 'download';
+/** Each kind of file by its extension. A photo library takes only pixels. */
+export const FORMATS = {
+  png: { mime: 'image/png', isPhoto: true },
+  gif: { mime: 'image/gif', isPhoto: true },
+  svg: { mime: 'image/svg+xml', isPhoto: false },
+};
 
-export const mimeOf = (format: Format) => `image/${format}`;
+export type Format = keyof typeof FORMATS;
+export type Destination = 'photos' | 'share' | 'download';
 
 /** Such as solid-20270106-093005.png. No text of the user's goes into a file's name. */
 export function fileName(format: Format, now = new Date()): string {

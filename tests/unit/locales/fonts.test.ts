@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { bundledCharacters, sourcesIn } from '../../../scripts/lib/bundledText';
+import outlines from '../../../src/Components/Notation/card/words.generated.json';
 import { zh } from '../../../src/locales/zh';
 import { symbol } from '../../../src/notation/expr';
 import { GLYPHS } from '../../../src/notation/glyphs';
@@ -26,6 +27,10 @@ describe.each(Object.values(fonts))('%s', (name) => {
   });
 
   test('has the name by which both phones find it', () => expect(font.postscriptName).toBe(name));
+});
+
+test('exports have an outline of every bundled character (if not, run `npm run assets:fonts`)', () => {
+  expect(bundledCharacters().filter((character) => !(character in outlines))).toEqual([]);
 });
 
 test.each(['NotoSansSC', 'STIXTwo'])('%s ships with its licence', (family) => {

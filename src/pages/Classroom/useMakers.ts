@@ -1,0 +1,74 @@
+import type { RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PixelRatio } from 'react-native';
+import type { Board } from '../../Components/Ink/Board';
+import { COLUMN_WIDTH, drawCard } from '../../Components/Notation/card/drawCard';
+import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
+import { inBlackAndWhite } from '../../drawing/blackAndWhite';
+import { cropped, isOutlined, overCard, type Picture } from '../../drawing/picture';
+import type { CanvasSize } from '../../drawing/View';
+import { paintInk } from '../../painters/skia/paintInk';
+import { pixelsOf } from '../../painters/skia/raster';
+import { toSvg } from '../../painters/svg/toSvg';
+import { makeGif } from '../../services/exports/makeGif';
+import { exportPixels, makePng, type Card } from '../../services/exports/makePng';
+import type { SceneReport } from '../../state/tools/types';
+import { colors } from '../../theme/theme';
+import type { CanvasHandle } from './Canvas';
+import type { CardShotHandle } from './CardShot';
+import type { Maker } from './useExport';
+
+/** Around a worksheet's figure, in points. */
+const MARGIN = 3;
+/** Pixels to the point: about 600 to the inch for a figure that is printed 5 cm wide. */
+const WORKSHEET_SCALE = 4;
+
+interface Sources {
+  report: SceneReport;
+  board: Board;
+  canvas: RefObject<CanvasHandle | null>;
+  cardShot: RefObject<CardShotHandle | null>;
+}
+
+/** What makes each kind of file. */
+export function useMakers({ report, board, canvas, cardShot }: Sources) {
+  const { t } = useTranslation();
+  const { labelStyle } = useFigureStyle();
+  const cardFor = (figure: CanvasSize) => drawCard(report, figure.width, t, labelStyle);
+
+  /** Only the system has a font for a character that the app's lacks, so such a card is laid out by it and captured. */
+  const inPixels = async (card: Picture, pixels: CanvasSize): Promise<Card> =>
+    isOutlined(card) ? card : cardShot.current!.capture(pixels, pixels.width / card.width / PixelRatio.get());
+
+  function worksheet(withAnswers: boolean) {
+    const drawing = inBlackAndWhite(canvas.current!.worksheet(withAnswers));
+    const figure = cropped(drawing, MARGIN, withAnswers ? COLUMN_WIDTH : 0);
+    return { figure, card: withAnswers ? inBlackAndWhite(cardFor(figure)) : null };
+  }
+
+  return {
+    png:
+      (factor: number, withCard: boolean): Maker =>
+      async () => {
+        const shown = canvas.current!.drawing()!;
+        const pixels = exportPixels(shown, PixelRatio.get(), factor);
+        const card = withCard ? await inPixels(cardFor(shown), pixels) : null;
+        return makePng(shown, pixels, card, (page) => paintInk(page, board.strokes, shown.view));
+      },
+    gif: (): Maker => (signal, onProgress) =>
+      makeGif(canvas.current!.gifSource(), board.snapshot(), signal, onProgress),
+    worksheetPng:
+      (withAnswers: boolean): Maker =>
+      async () => {
+        const { figure, card } = worksheet(withAnswers);
+        const pixels = pixelsOf(figure, WORKSHEET_SCALE);
+        return makePng(figure, pixels, card && (await inPixels(card, pixels)));
+      },
+    worksheetSvg:
+      (withAnswers: boolean): Maker =>
+      async () => {
+        const { figure, card } = worksheet(withAnswers);
+        return new TextEncoder().encode(toSvg(card ? overCard(figure, card) : figure, colors.white));
+      },
+  };
+}
