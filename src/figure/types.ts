@@ -143,6 +143,8 @@ export interface FigureAnimation {
   pose: Pose;
   motion?: {
     seconds: number;
+    /** True where it starts flat and folds up. Other motions unfold. */
+    folds?: boolean;
     /** The orientation that the camera turns to by t = 1, unless the user has taken it over. */
     endView?: Quaternion;
     /** The times between which it turns. By default it waits until the figure has begun to open. */

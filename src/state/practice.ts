@@ -34,11 +34,16 @@ export const recordQuizAttempt =
     );
   };
 
+export const resetQuizScore = (): Thunk<Promise<boolean>> => (dispatch, getState) => {
+  dispatch(records.actions.quizScoreReset());
+  return dispatch(persist('quiz score', () => quizScores.write(quizScoreOf(getState()))));
+};
+
 const setProblemStatus =
   (problemId: number, status: ProblemStatus): Thunk<Promise<boolean>> =>
   (dispatch) => {
     const progress = { problemId, status, updatedAt: now() };
-    dispatch(records.actions.problemAdvanced(progress));
+    dispatch(records.actions.problemChanged(progress));
     return dispatch(persist(`problem ${problemId}`, () => problemProgresses.write(progress)));
   };
 

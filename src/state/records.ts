@@ -52,7 +52,10 @@ export const records = createSlice({
       quizScore.answered += 1;
       if (payload.correct) quizScore.correct += 1;
     },
-    problemAdvanced(state, { payload }: PayloadAction<ProblemProgress>) {
+    quizScoreReset(state) {
+      state.quizScore = FRESH_RECORDS.quizScore;
+    },
+    problemChanged(state, { payload }: PayloadAction<ProblemProgress>) {
       state.problems[payload.problemId] = payload.status;
     },
   },

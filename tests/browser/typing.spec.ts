@@ -35,7 +35,7 @@ test('a hardware keyboard and pasted text work beside the keypad', async ({ page
   await expect(page.getByTestId('measure-faceDiagonal')).toHaveAccessibleName('面对角线 = 1');
   await field.fill('1，5');
   await expect(page.getByTestId('size-message')).toHaveText('棱长：不能有逗号，小数请用小数点');
-  await expect(page.getByTestId('measure-faceDiagonal')).toHaveAccessibleName('面对角线 = 1');
+  await expect(page.getByTestId('measure-volume')).toHaveAccessibleName('体积 = 8');
 });
 
 for (const viewport of [

@@ -14,7 +14,8 @@ import { renderPart } from '../support/renderPart';
 
 function Card({ solid }: { solid: Solid }) {
   const [chosen, setChosen] = useState<string | null>(null);
-  return <FormulaCard solid={solid} chosen={chosen} onChoose={setChosen} />;
+  const [cover, setCover] = useState();
+  return <FormulaCard solid={solid} chosen={chosen} onChoose={setChosen} cover={cover} onCover={setCover} />;
 }
 
 const CONE = solidOf('cone', { r: '5', h: '12' });

@@ -47,10 +47,10 @@ it('plays at its pace, pauses, and reports each stop once', async () => {
   expect(playhead.value).toBeCloseTo(0.5);
   press('展开');
   pass(3000);
-  press('折回');
+  press('折叠');
   pass(3000);
   expect(onRest.mock.calls).toEqual([[expect.closeTo(0.5)], [1], [0]]);
-  expect(screen.getByRole('button', { name: '折回' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: '折叠' })).toBeDisabled();
 });
 
 it('stops when another screen opens', async () => {

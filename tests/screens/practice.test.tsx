@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { storedOfType } from '../support/disk';
-import { launch, PATIENTLY, PRO_OWNED, tap } from '../support/launch';
+import { launch, PATIENTLY, PRO_OWNED, savedScene, tap, trial } from '../support/launch';
 
 test('a double tap on an answer of the quiz counts once, and the next shape is another', async () => {
   await launch(PRO_OWNED);
@@ -41,4 +41,40 @@ test('a problem keeps its answer back until the hint has been seen', async () =>
   await tap('reveal-answered');
   expect(screen.getByTestId('answer')).toBeVisible();
   expect(storedOfType('problemProgress')).toMatchObject([{ problemId: 7, status: 'answered' }]);
+});
+
+test('each question of the quiz is saved as a scene of its own, and the score can be reset', async () => {
+  await launch(PRO_OWNED);
+  for (const id of ['tool-nets', 'open-quiz', 'quiz-folds', 'save-scene', 'quiz-next', 'save-scene']) await tap(id);
+  expect(storedOfType('scene').map(({ toolState }) => toolState.unanswered)).toEqual([undefined, true]);
+  await tap('reset-score');
+  await tap('confirm-reset');
+  expect(storedOfType('quizScore')).toEqual([{ answered: 0, correct: 0 }]);
+});
+
+test('a solved problem keeps its three views beside the solution’s figure, and can be done again', async () => {
+  await launch(PRO_OWNED);
+  for (const id of ['tool-problems', 'problem-5', 'reveal-hintSeen', 'reveal-answered', 'reveal-solved']) await tap(id);
+  expect(screen.getAllByRole('img', { name: /配图/ })).toHaveLength(2);
+  await tap('reset-problem');
+  expect(screen.queryByTestId('answer')).toBeNull();
+  expect(storedOfType('problemProgress')).toMatchObject([{ problemId: 5, status: 'new' }]);
+});
+
+async function openReadOnly(tool, toolState) {
+  await launch(trial(tool, 'used'), savedScene(1, { tool, toolState }));
+  await tap('saved-scenes');
+  await tap('saved-scene');
+  await screen.findByTestId('read-only', {}, PATIENTLY);
+}
+
+test('a read-only problem has its statement and not its answer', async () => {
+  await openReadOnly('problems', { problemId: 13 });
+  expect(screen.getByTestId('given')).toHaveAccessibleName(/所得截面的面积/);
+  expect(screen.queryByTestId('measure-area')).toBeNull();
+});
+
+test('a read-only net is folded by 折叠', async () => {
+  await openReadOnly('nets', { shapeId: 'net-1', symmetry: 0 });
+  expect(screen.getByTestId('unfold')).toHaveTextContent('折叠');
 });

@@ -67,7 +67,7 @@ test('the keypad follows the focus, whichever of focus and blur comes first', as
   fireEvent(field('h'), 'focus');
   fireEvent(field('r'), 'blur');
   press('7');
-  expect(onChange).toHaveBeenLastCalledWith({ r: '2', h: '7' });
+  expect(onChange).toHaveBeenLastCalledWith({ ...initialParams('cone'), h: '7' });
 });
 
 test.each([
@@ -103,4 +103,44 @@ test('sizes from outside, such as a preset, replace what was typed', async () =>
   screen.rerender(<Panel type="cube" given={{ a: '5' }} />);
   expect(field('a')).toHaveDisplayValue('5');
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a refused edit falls back on the size from before it, and the field follows when it is left', async () => {
+  await renderPart(<Panel type="cuboid" />);
+  fireEvent(field('a'), 'focus');
+  press('7');
+  fireEvent(field('a'), 'blur');
+  fireEvent(field('a'), 'focus');
+  press('1', '0', '1');
+  expect(onChange.mock.calls.map(([{ a }]) => a)).toEqual(['7', '1', '10', '7']);
+  expect(field('a')).toHaveDisplayValue('101');
+
+  fireEvent(field('a'), 'blur');
+  expect(field('a')).toHaveDisplayValue('7');
+  expect(screen.getByRole('alert')).toHaveTextContent('长：不能大于 100');
+  expect(screen.getByTestId('size-kept')).toHaveAccessibleName(/a = 7/);
+
+  fireEvent(field('b'), 'focus');
+  press('5');
+  expect(onChange).toHaveBeenLastCalledWith(expect.objectContaining({ a: '7', b: '5' }));
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test.each([
+  ['blur', 'focus'],
+  ['focus', 'blur'],
+])('a conflict goes on to the next field on %s then %s, and falls back when the fields are left', async (...events) => {
+  await renderPart(<Panel type="torus" />);
+  const moveOn = () => events.forEach((event) => fireEvent(field(event === 'blur' ? 'r' : 'R'), event));
+  const now = jest.spyOn(Date, 'now').mockReturnValue(1);
+  fireEvent(field('r'), 'focus');
+  press('9');
+  moveOn();
+  press('1', '2');
+  expect(onChange).toHaveBeenLastCalledWith({ R: '12', r: '9' });
+  press('0');
+  fireEvent(field('R'), 'blur');
+  expect(onChange).toHaveBeenLastCalledWith(initialParams('torus'));
+  expect(field('r')).toHaveDisplayValue(initialParams('torus').r);
+  now.mockRestore();
 });

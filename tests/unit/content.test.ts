@@ -26,7 +26,7 @@ function foldedDistance(seed) {
 /** The left view is drawn in the sheet's top right quarter. */
 function leftViewArea(seed) {
   const style = { labelStyle: 'subscript', hiddenStyle: 'dashed', showLabels: true, emphasis: 1 };
-  const { strokes, view } = figuresOf(seed).stated(null, { width: 400, height: 400 }, style);
+  const { strokes, view } = figuresOf(seed).views(null, { width: 400, height: 400 }, style);
   const corners = strokes.flatMap(({ points }) => [points.slice(0, 2), points.slice(-2)]);
   const inView = corners.filter(([x, y]) => x > 200 && y < 200).map(([x, y]) => new Vector3(x, y));
   const { x, y } = new Box3().setFromPoints(inView).getSize(new Vector3());
@@ -73,7 +73,7 @@ test('there are 24 problems in order, 8 of them for middle school', () => {
 
 describe.each(PROBLEMS)('problem $id', ({ id, statement, hint, answer, steps, sceneSeed }) => {
   const [recompute, letters] = WORKED[id - 1];
-  const { stated, solved } = figuresOf(sceneSeed);
+  const { views, stated, solved } = figuresOf(sceneSeed);
   const [written] = notationIn(answer);
   const value = new Reader(solved.at(0), {}).value(written);
   const variables = { S: value, V: value, ...letters };
@@ -92,7 +92,7 @@ describe.each(PROBLEMS)('problem $id', ({ id, statement, hint, answer, steps, sc
   test('every point that the text names is in the figure once', () => {
     const named = (texts) => texts.flatMap(notationIn).flatMap(pointsIn);
     const inStatement = named([statement]);
-    if (typeof stated === 'function') expect(inStatement).toEqual([]);
+    if (views) expect(inStatement).toEqual([]);
     else expect(new Reader(stated.at(0), {}).places(inStatement)).toHaveLength(inStatement.length);
     const inSolution = named([statement, hint, ...steps]);
     expect(new Reader(solved.at(0), {}).places(inSolution)).toHaveLength(inSolution.length);

@@ -1,9 +1,11 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { Expr } from '../../notation/expr';
 import { colors, radius, space, TOUCH } from '../../theme/theme';
 import { MathText } from '../Notation/MathText';
 import { Txt } from '../Text/Txt';
+import { Icon } from './Icon';
 import { memoControl } from './memoControl';
 import { Tappable } from './Tappable';
 
@@ -48,12 +50,17 @@ interface Props<Value> {
   options: readonly (Option & { value: Value })[];
   value: Value | null;
   onChange(value: NoInfer<Value>): void;
-  /** Scrolls sideways where wrapping would fill the panel. */
+  /** Scrolls sideways where wrapping would fill the panel. If not all fit, a button at the end lays them all out. */
   oneLine?: boolean;
 }
 
 /** One of a few, as chips that wrap. */
 export function Choice<Value extends string | number>({ label, options, value, onChange, oneLine }: Props<Value>) {
+  const { t } = useTranslation();
+  const [spread, setSpread] = useState(false);
+  const [room, setRoom] = useState(0);
+  const [length, setLength] = useState(0);
+  const scrolls = oneLine && !spread;
   const scroller = useRef<ScrollView>(null);
   const reveal = useCallback(
     ({ nativeEvent }: LayoutChangeEvent) =>
@@ -61,36 +68,60 @@ export function Choice<Value extends string | number>({ label, options, value, o
     [],
   );
   const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, !oneLine && styles.wrap]}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, !scrolls && styles.wrap]}>
       {options.map(({ value: own, ...option }) => (
         <Chip
           key={own}
           {...option}
           checked={own === value}
-          onPress={() => onChange(own)}
-          onLayout={own === value && oneLine ? reveal : undefined}
+          onPress={() => {
+            setSpread(false);
+            onChange(own);
+          }}
+          onLayout={own === value && scrolls ? reveal : undefined}
         />
       ))}
     </View>
   );
-  if (!oneLine) return chips;
+  if (!scrolls) return chips;
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.line}
-    >
-      {chips}
-    </ScrollView>
+    <View style={styles.line} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={setLength}
+      >
+        {chips}
+      </ScrollView>
+      {room > 0 && length > Math.ceil(room) && (
+        <Tappable
+          aria-label={t('common.showAll')}
+          aria-expanded={false}
+          onPress={() => setSpread(true)}
+          style={styles.more}
+          testID="show-all"
+        >
+          <Txt color={colors.accent}>{t('common.showAll')}</Txt>
+          <Icon name="down" size={16} color={colors.accent} />
+        </Tappable>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', gap: space.s },
   wrap: { flexWrap: 'wrap' },
-  line: { flexGrow: 0 },
+  line: { flexDirection: 'row' },
+  more: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.s,
+    borderLeftWidth: 1,
+    borderColor: colors.rule,
+  },
   chip: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -13,7 +13,7 @@ import { RichText } from './RichText';
 import { Sentence } from './Sentence';
 import { usePlainPhrase } from './usePlainPhrase';
 
-function FindingRow({ finding: { id, name, quantity } }: { finding: Finding }) {
+export function FindingRow({ finding: { id, name, quantity }, ruled = true }: { finding: Finding; ruled?: boolean }) {
   const scale = useLayoutScale();
   const plain = usePlainPhrase();
   const result = resultOf(quantity);
@@ -21,7 +21,7 @@ function FindingRow({ finding: { id, name, quantity } }: { finding: Finding }) {
     minHeight: TOUCH * scale,
     columnGap: space.xs * scale,
     paddingVertical: space.xs * scale,
-    borderBottomWidth: StyleSheet.hairlineWidth * scale,
+    borderBottomWidth: ruled ? StyleSheet.hairlineWidth * scale : 0,
   };
   return (
     <View
@@ -43,6 +43,7 @@ function FindingRow({ finding: { id, name, quantity } }: { finding: Finding }) {
 export function ReportCard({ report: { given, headline, findings, notes = [], steps = [] } }: { report: SceneReport }) {
   const { t } = useTranslation();
   const gap = space.s * useLayoutScale();
+  if (!given && !headline && findings.length + notes.length + steps.length === 0) return null;
   return (
     <View style={{ gap }}>
       {typeof given === 'string' ? (

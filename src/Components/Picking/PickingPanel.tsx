@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { dividableSegments } from '../../geometry/candidates';
 import { namePoints, type Letters } from '../../geometry/points';
 import { points, row, symbol } from '../../notation/expr';
-import { phrase } from '../../notation/phrase';
+import { phrase, type Phrase } from '../../notation/phrase';
 import { colors, radius, space } from '../../theme/theme';
 import { Button } from '../Controls/Button';
 import { Tappable } from '../Controls/Tappable';
@@ -32,20 +32,41 @@ function CandidateList({ picking }: { picking: Picking }) {
   );
 }
 
-/** The picks so far, the ways to take them back, and the points on offer as a list. */
-export function PickingPanel({ picking, letters }: { picking: Picking; letters?: Letters }) {
+interface Props {
+  picking: Picking;
+  letters?: Letters;
+}
+
+/** The picks so far. `advice` stands in their place until the first. */
+export function Picked({
+  picking: { solid, picks },
+  letters,
+  advice = phrase('picking.nonePicked'),
+}: Props & { advice?: Phrase }) {
+  const names = namePoints(solid, picks, letters).flatMap(({ name }) => [symbol(','), points(name)]);
+  return (
+    <View style={styles.picked}>
+      <Sentence
+        phrase={picks.length === 0 ? advice : phrase('picking.picked', { points: row(names.slice(1)) })}
+        testID="picked"
+      />
+    </View>
+  );
+}
+
+/**
+ * The ways to take picks back, and the points on offer as a list.
+ * The picks move here from the verdict once it has an answer.
+ */
+export function PickingPanel({ picking, letters }: Props) {
   const { t } = useTranslation();
   const [listed, setListed] = useState(false);
   const { solid, picks, candidates } = picking;
   const open = candidates.length > 0;
   const none = picks.length === 0;
-  const names = namePoints(solid, picks, letters).flatMap(({ name }) => [symbol(','), points(name)]);
   return (
     <View style={styles.panel}>
-      <Sentence
-        phrase={none ? phrase('picking.nonePicked') : phrase('picking.picked', { points: row(names.slice(1)) })}
-        testID="picked"
-      />
+      {!open && <Picked picking={picking} letters={letters} />}
       <View style={styles.wrap}>
         <Button label={t('picking.undo')} disabled={none} onPress={picking.undo} testID="pick-undo" />
         <Button label={t('picking.clear')} disabled={none} onPress={picking.clear} testID="pick-clear" />
@@ -64,6 +85,7 @@ export function PickingPanel({ picking, letters }: { picking: Picking; letters?:
 }
 
 const styles = StyleSheet.create({
+  picked: { paddingVertical: space.s },
   panel: { gap: space.s },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   chip: {

@@ -13,6 +13,8 @@ interface Props {
   seconds: number;
   /** Called once each time the motion stops, with the time that it stopped at. */
   onRest(t: number): void;
+  /** True where playing folds the figure up, and going back lays it flat. */
+  folds?: boolean;
   playLabel?: string;
   backLabel?: string;
   autoPlay?: boolean;
@@ -25,6 +27,7 @@ export function PlayerBar({
   playhead,
   seconds,
   onRest,
+  folds = false,
   playLabel,
   backLabel,
   autoPlay = false,
@@ -42,7 +45,7 @@ export function PlayerBar({
     <View style={styles.bar}>
       <Button
         kind="primary"
-        label={playing ? t('unfolding.pause') : (playLabel ?? t('unfolding.play'))}
+        label={playing ? t('unfolding.pause') : (playLabel ?? t(folds ? 'unfolding.fold' : 'unfolding.unfold'))}
         disabled={disabledReason !== undefined}
         onPress={() => toggle('forward')}
         testID="unfold"
@@ -51,7 +54,11 @@ export function PlayerBar({
         <>
           <Scrubber playhead={playhead} rested={atStart ? 0 : rested} onHold={hold} onRelease={rest} />
           <Button
-            label={running === 'back' ? t('unfolding.pause') : (backLabel ?? t('unfolding.back'))}
+            label={
+              running === 'back'
+                ? t('unfolding.pause')
+                : (backLabel ?? t(folds ? 'unfolding.unfold' : 'unfolding.fold'))
+            }
             disabled={atStart}
             onPress={() => toggle('back')}
             testID="fold-back"

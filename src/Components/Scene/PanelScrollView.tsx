@@ -25,10 +25,15 @@ export function PanelScrollView({ contentContainerStyle, children, ...rest }: Pr
       const least = top + height + space.xs - view.current.height;
       const now = view.current.top;
       const y = end === 'top' ? Math.min(Math.max(now, least), top) : Math.max(Math.min(now, top), least);
-      if (y !== now) scroller.current?.scrollTo({ y, animated: end === 'top' });
+      if (y === now) return;
+      view.current.top = y;
+      scroller.current?.scrollTo({ y, animated: end === 'top' });
     });
   }, []);
-  const revealFields = useCallback(() => reveal(target?.area(), 'bottom'), [reveal, target]);
+  const revealFields = useCallback(() => {
+    reveal(target?.area(), 'bottom');
+    reveal(target?.field(), 'bottom');
+  }, [reveal, target]);
   useEffect(revealFields, [revealFields]);
 
   return (

@@ -1,56 +1,55 @@
-import { useRef, type ReactNode, type RefObject } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { Drawing } from '../../drawing/drawing';
+import { useCallback, useRef, type ReactNode, type RefObject } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { typingEnded } from '../../state/history';
+import { useAppDispatch } from '../../state/hooks';
+import { changeHistory } from '../../state/openScenes';
 import type { Scene } from '../../state/scene';
 import { colors } from '../../theme/theme';
 import { Header, type HeaderProps } from '../Layout/Header';
 import { PlayerBar } from '../PlayerBar/PlayerBar';
 import { usePlayhead } from '../PlayerBar/usePlayhead';
 import type { StageHandle, StageSettings } from '../Stage/types';
+import { HistoryButtons } from './HistoryButtons';
 import { SaveSceneButton } from './SaveSceneButton';
 import { SceneStage, type ViewPatch } from './SceneStage';
 import { SplitLayout } from './SplitLayout';
 import { ToolMenu } from './ToolMenu';
+import { useSceneRoute } from './useSceneRoute';
 
 interface Props
-  extends Pick<StageSettings, 'animation' | 'onTap' | 'onGrab' | 'onDraw'>, Pick<HeaderProps, 'title' | 'subject'> {
+  extends
+    Pick<StageSettings, 'animation' | 'flat' | 'room' | 'onTap' | 'onGrab' | 'onDraw'>,
+    Pick<HeaderProps, 'title' | 'subject'> {
   /** What a screen reader calls the figure, where it is not the scene's solid. */
   name?: string;
   scene: Scene;
   update(patch: ViewPatch): void;
   stageRef?: RefObject<StageHandle | null>;
   /** The player shows when there is a motion, or a reason for there being none. */
-  player?: { playLabel?: string; backLabel?: string; autoPlay?: boolean; disabledReason?: string };
+  player?: { autoPlay?: boolean; disabledReason?: string };
   /** Tells one motion from another. When it changes, the player stops and goes back to the scene's progress. */
   motionKey?: string;
   /** Lies over the live figure, under its buttons. */
   overlay?: ReactNode;
-  /** Takes the place of the live figure. `picture` then gives the thumbnail. */
-  figure?: ReactNode;
-  picture?(): Drawing | null;
+  /** Stays in view above the panel. */
+  pinned?: ReactNode;
   /** The panel. */
   children: ReactNode;
 }
 
 /** The page of a scene: its header, its figure with the player, and a panel. */
-export function SceneScreen({
-  title,
-  subject,
-  stageRef,
-  player,
-  motionKey,
-  figure,
-  picture,
-  children,
-  ...staged
-}: Props) {
+export function SceneScreen({ title, subject, stageRef, player, motionKey, pinned, children, ...staged }: Props) {
   const { scene, update, animation } = staged;
   const ownStage = useRef<StageHandle>(null);
   const stage = stageRef ?? ownStage;
   const playhead = usePlayhead(scene.progress, animation, motionKey);
+  const dispatch = useAppDispatch();
+  const { key } = useSceneRoute();
+  const endTyping = useCallback(() => dispatch(changeHistory(key, typingEnded)), [dispatch, key]);
 
-  /** A finger on the header may save or present the scene, which must first catch up with what is moving. */
+  /** A finger on the header may save or present the scene, which must first catch up with what is moving or being typed. */
   function catchUp() {
+    Keyboard.dismiss();
     stage.current?.rest();
     if (playhead.value !== scene.progress) update({ progress: playhead.value });
     return false;
@@ -58,7 +57,7 @@ export function SceneScreen({
 
   const actions = (
     <>
-      <SaveSceneButton scene={scene} picture={picture ?? (() => stage.current?.drawing() ?? null)} />
+      <SaveSceneButton scene={scene} picture={() => stage.current?.drawing() ?? null} />
       <ToolMenu scene={scene} />
     </>
   );
@@ -69,6 +68,7 @@ export function SceneScreen({
       playhead={playhead}
       seconds={animation.motion?.seconds ?? 0}
       onRest={(progress) => update({ progress })}
+      folds={animation.motion?.folds}
       {...player}
     />
   );
@@ -78,7 +78,17 @@ export function SceneScreen({
       <View onStartShouldSetResponderCapture={catchUp}>
         <Header title={title} subject={subject} actions={actions} />
       </View>
-      <SplitLayout figure={figure ?? <SceneStage stage={stage} playhead={playhead} {...staged} />} bar={bar}>
+      <SplitLayout
+        figure={
+          <>
+            {<SceneStage stage={stage} playhead={playhead} {...staged} />}
+            <HistoryButtons />
+          </>
+        }
+        bar={bar}
+        pinned={pinned}
+        onFocusMoved={endTyping}
+      >
         {children}
       </SplitLayout>
     </View>

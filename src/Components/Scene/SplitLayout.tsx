@@ -17,11 +17,14 @@ interface Props {
   figure: ReactNode;
   /** A row of controls that belongs under the figure. */
   bar: ReactNode;
+  /** Stays at the top of the panel while the rest of it scrolls. */
+  pinned?: ReactNode;
+  onFocusMoved?(): void;
   children: ReactNode;
 }
 
 /** The figure over a scrolling panel, or beside it in landscape and on tablets. Both stay mounted when that changes. */
-export function SplitLayout({ figure, bar, children }: Props) {
+export function SplitLayout({ figure, bar, pinned, onFocusMoved, children }: Props) {
   const { width, height } = useWindowDimensions();
   const { left, right, bottom } = useSafeAreaInsets();
   const beside = width > height || width >= TABLET;
@@ -40,7 +43,8 @@ export function SplitLayout({ figure, bar, children }: Props) {
         )}
       </View>
       <View style={beside ? [styles.side, { width: panelWidth }] : styles.below}>
-        <KeypadProvider>
+        <KeypadProvider onFocusMoved={onFocusMoved}>
+          {pinned}
           <PanelScrollView style={[styles.panel, least]} contentContainerStyle={styles.content} testID="panel">
             {children}
           </PanelScrollView>

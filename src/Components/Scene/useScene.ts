@@ -1,8 +1,11 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { shallowEqual, useStore } from 'react-redux';
 import { initialParams, solidOf } from '../../geometry/solids/params';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { changed, historyOf, resumed, type History } from '../../state/history';
+import { useAppSelector } from '../../state/hooks';
 import { openScenes } from '../../state/openScenes';
 import { isProTool, type Scene, type SceneParams } from '../../state/scene';
+import type { AppState } from '../../state/store';
 import { stateOf, type ToolModel } from '../../state/tools/types';
 import { useSceneRoute } from './useSceneRoute';
 
@@ -25,21 +28,39 @@ function openingScene<State>(model: ToolModel<State>, routeName: string, params:
   };
 }
 
+/** The store holds every tool's scenes side by side. A route's and a tool's entries are written only by that tool. */
+const ownedBy = <State>(_model: ToolModel<State>, history?: History) => history as History<State> | undefined;
+
 /** The scene that the current screen opened with, as changed since. `update` keeps its identity. */
 export function useScene<State>(model: ToolModel<State>): [Scene<State>, (patch: Partial<Scene<State>>) => void] {
   const { key, name, params } = useSceneRoute();
-  const dispatch = useAppDispatch();
-  const [opened] = useState(() => openingScene(model, name, params));
-  const changed = useAppSelector((state) => state.openScenes[key]) as Scene<State> | undefined;
-  useEffect(() => () => void dispatch(openScenes.actions.closed(key)), [dispatch, key]);
+  const store = useStore<AppState>();
+  const [{ opened, afresh }] = useState(() => {
+    const scene = openingScene(model, name, params);
+    // Only a scene from the tool menu comes without a state, and only one from Home or the list begins new work.
+    const left = params?.scene?.toolState === null && ownedBy(model, store.getState().openScenes.byTool[scene.tool]);
+    const afresh = params?.savedId !== undefined || !params?.scene;
+    return { opened: left && !afresh ? resumed(left, scene) : historyOf(scene, model.stateIsView), afresh };
+  });
 
   const update = useCallback(
-    (patch: Partial<Scene<State>>) =>
-      dispatch((_, getState) => {
-        const scene = { ...(getState().openScenes[key] ?? opened), ...patch };
-        dispatch(openScenes.actions.changed({ key, scene }));
-      }),
-    [dispatch, key, opened],
+    (patch: Partial<Scene<State>>) => {
+      const history = changed(store.getState().openScenes.byRoute[key] ?? opened, patch);
+      store.dispatch(openScenes.actions.changed({ key, history }));
+    },
+    [store, key, opened],
   );
-  return [changed ?? opened, update];
+  useEffect(() => {
+    if (afresh) store.dispatch(openScenes.actions.startedAfresh());
+    const history = store.getState().openScenes.byRoute[key] ?? opened;
+    store.dispatch(openScenes.actions.changed({ key, history }));
+    return () => void store.dispatch(openScenes.actions.closed(key));
+  }, [store, key, opened, afresh]);
+
+  const scene = useAppSelector((state) => (ownedBy(model, state.openScenes.byRoute[key]) ?? opened).scene);
+  const toolState = useAppSelector(
+    ({ records }) => model.withRecords?.(scene.toolState, records) ?? scene.toolState,
+    shallowEqual,
+  );
+  return [useMemo(() => ({ ...scene, toolState }), [scene, toolState]), update];
 }

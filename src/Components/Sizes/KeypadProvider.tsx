@@ -1,4 +1,12 @@
-import { createContext, useContext, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import type { View } from 'react-native';
 import type { TextKeystroke } from './editing';
 
@@ -10,14 +18,23 @@ export interface KeypadTarget {
   done(): void;
   /** The fields and their messages, which must stay in view. */
   area(): View | null;
+  /** The field itself, which matters most where they do not all fit. */
+  field(): View | null;
 }
 
 const Target = createContext<KeypadTarget | null>(null);
 const SetTarget = createContext<Dispatch<SetStateAction<KeypadTarget | null>>>(() => {});
 
+interface Props {
+  /** Called when the focus enters or leaves a field. */
+  onFocusMoved?(): void;
+  children: ReactNode;
+}
+
 /** Joins the size fields below it to a `KeypadDock` below it. */
-export function KeypadProvider({ children }: { children: ReactNode }) {
+export function KeypadProvider({ onFocusMoved, children }: Props) {
   const [target, setTarget] = useState<KeypadTarget | null>(null);
+  useEffect(() => onFocusMoved?.(), [onFocusMoved, target]);
   return (
     <SetTarget value={setTarget}>
       <Target value={target}>{children}</Target>

@@ -1,23 +1,25 @@
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import type { Exact } from '../../exact/Exact';
-import { exactExpr } from '../../notation/exactExpr';
-import { number } from '../../notation/expr';
+import type { Phrase } from '../../notation/phrase';
 import { colors, radius, space, textSize, TOUCH } from '../../theme/theme';
 import { MathText } from '../Notation/MathText';
+import { Sentence } from '../Notation/Sentence';
+import { usePlainPhrase } from '../Notation/usePlainPhrase';
 import { useTextScale } from '../Text/ScaleProvider';
 import { systemFont } from '../Text/Txt';
 import { afterKey, type Selection } from './editing';
 import { useSetKeypadTarget, type KeypadTarget } from './KeypadProvider';
+import { isPlainDecimal, sizeExpr, widthOf } from './sizeExpr';
 
 const BORDER = 1;
-const PLAIN_DECIMAL = /^(0|[1-9]\d*)(\.\d+)?$/;
+/** What a field's width holds besides its text and its value, in points. */
+const FRAME = 2 * (BORDER + space.s + space.xs);
 
 interface Props {
-  label: string;
+  label: Phrase;
   text: string;
-  /** Null while the text cannot be read. */
-  value: Exact | null;
+  /** The width of the row of fields, once it is known. */
+  room: number;
   refused: boolean;
   focused: boolean;
   input: RefObject<TextInput | null>;
@@ -29,10 +31,12 @@ interface Props {
   testID: string;
 }
 
-/** A size's text input. Its value is typeset beside the text while it is edited, and over the text afterwards. */
+/** A size's label and text input. Its value is typeset beside the text while it is edited, and over the text afterwards. */
 export function SizeInput(props: Props) {
-  const { label, text, value, refused, focused, input, area, onChangeText, onFocus, onBlur, onNext, testID } = props;
+  const { label, text, room, refused, focused, input, area, onChangeText, onFocus, onBlur, onNext, testID } = props;
   const scale = useTextScale();
+  const plain = usePlainPhrase();
+  const field = useRef<View>(null);
   const setTarget = useSetKeypadTarget();
   const selection = useRef<Selection>({ start: 0, end: 0 });
   // The input keeps its own selection, except from the focus or a key of the keypad until the next touch.
@@ -53,68 +57,80 @@ export function SizeInput(props: Props) {
       next: hasNext ? () => latest.current.onNext?.() : undefined,
       done: () => input.current?.blur(),
       area: () => area.current,
+      field: () => field.current,
     };
     setTarget(target);
     return () => setTarget((current) => (current === target ? null : current));
   }, [focused, hasNext, input, area, setTarget]);
 
-  const plain = PLAIN_DECIMAL.test(text);
-  const typeset = value && !(focused && plain) && <MathText expr={plain ? number(text) : exactExpr(value)} />;
+  const value = useMemo(() => sizeExpr(text), [text]);
+  const typeset = focused && isPlainDecimal(text) ? null : value;
+  // Fields share their row equally, until one needs more than its share. Then it grows, or takes another row.
+  const needed = widthOf(focused || !typeset ? text : '', typeset) * textSize.math * scale + FRAME;
+  const width = { flexBasis: TOUCH * scale, minWidth: Math.min(needed, room) };
   return (
-    <View
-      style={[
-        styles.box,
-        { minHeight: TOUCH * Math.sqrt(scale) + 2 * BORDER },
-        focused && styles.focused,
-        refused && styles.refused,
-      ]}
-    >
-      <TextInput
-        ref={input}
-        aria-label={label}
-        aria-invalid={refused}
-        value={text}
-        selection={moved}
-        onChangeText={(typed) => {
-          setMoved(undefined);
-          onChangeText(typed);
-        }}
-        onSelectionChange={({ nativeEvent }) => {
-          // On a phone, the tap that gives the focus also places a caret, which must not undo selecting all.
-          if (moved && Platform.OS !== 'web') return;
-          selection.current = nativeEvent.selection;
-          setMoved(undefined);
-        }}
-        onPressIn={() => setMoved(undefined)}
-        onFocus={() => {
-          selection.current = { start: 0, end: text.length };
-          setMoved(selection.current);
-          onFocus();
-        }}
-        onBlur={() => {
-          setMoved(undefined);
-          onBlur();
-        }}
-        selectTextOnFocus
-        inputMode="none"
-        showSoftInputOnFocus={false}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        allowFontScaling={false}
-        style={[styles.input, { fontSize: textSize.math * scale }, typeset && !focused && StyleSheet.absoluteFill]}
-        testID={testID}
-      />
-      {typeset && (
-        <View aria-hidden style={focused ? styles.beside : styles.over} testID={`typeset-${testID}`}>
-          {typeset}
-        </View>
-      )}
+    <View style={[styles.field, width]}>
+      <View aria-hidden>
+        <Sentence phrase={label} variant="caption" color={colors.quiet} />
+      </View>
+      <View
+        ref={field}
+        collapsable={false}
+        style={[
+          styles.box,
+          { minHeight: TOUCH * Math.sqrt(scale) + 2 * BORDER },
+          focused && styles.focused,
+          refused && styles.refused,
+        ]}
+      >
+        <TextInput
+          ref={input}
+          aria-label={plain(label)}
+          aria-invalid={refused}
+          value={text}
+          selection={moved}
+          onChangeText={(typed) => {
+            setMoved(undefined);
+            onChangeText(typed);
+          }}
+          onSelectionChange={({ nativeEvent }) => {
+            // On a phone, the tap that gives the focus also places a caret, which must not undo selecting all.
+            if (moved && Platform.OS !== 'web') return;
+            selection.current = nativeEvent.selection;
+            setMoved(undefined);
+          }}
+          onPressIn={() => setMoved(undefined)}
+          onFocus={() => {
+            selection.current = { start: 0, end: text.length };
+            setMoved(selection.current);
+            onFocus();
+          }}
+          onBlur={() => {
+            setMoved(undefined);
+            onBlur();
+          }}
+          selectTextOnFocus
+          inputMode="none"
+          showSoftInputOnFocus={false}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          allowFontScaling={false}
+          style={[styles.input, { fontSize: textSize.math * scale }, typeset && !focused && StyleSheet.absoluteFill]}
+          testID={testID}
+        />
+        {typeset && (
+          <View aria-hidden style={focused ? styles.beside : styles.over} testID={`typeset-${testID}`}>
+            <MathText expr={typeset} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { flexGrow: 1, gap: space.xs / 2 },
   box: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -136,7 +152,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  beside: { justifyContent: 'center', maxWidth: '45%', paddingHorizontal: space.xs, backgroundColor: colors.tint },
+  beside: { justifyContent: 'center', maxWidth: '50%', paddingHorizontal: space.xs, backgroundColor: colors.tint },
   over: {
     flex: 1,
     justifyContent: 'center',

@@ -1,22 +1,13 @@
 import { createRef, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import type { Params } from '../../geometry/solids/params';
 import { SOLIDS, type SolidType } from '../../geometry/solids/registry';
 import { readMath } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
-import { LARGEST_SIZE, MAX_SIZE_LENGTH, SMALLEST_SIZE } from '../../reading/readSize';
-import { colors, space } from '../../theme/theme';
-import { Sentence } from '../Notation/Sentence';
-import { usePlainPhrase } from '../Notation/usePlainPhrase';
-import { useTextScale } from '../Text/ScaleProvider';
-import { Alert } from '../Text/Status';
+import { space } from '../../theme/theme';
 import { SizeInput } from './SizeInput';
+import { SizeRefusal } from './SizeRefusal';
 import { useSizeTexts } from './useSizeTexts';
-
-const LIMITS = { length: MAX_SIZE_LENGTH, smallest: SMALLEST_SIZE, largest: LARGEST_SIZE };
-/** Narrower than this, fields go on to a second row. */
-const FIELD_WIDTH = 44;
 
 interface Props {
   solidType: SolidType;
@@ -28,10 +19,8 @@ interface Props {
 
 /** The fields of a solid's sizes, with the reason under them for any that is refused. */
 export function SizePanel({ solidType, params, onChange, onFocusField }: Props) {
-  const { t } = useTranslation();
-  const plain = usePlainPhrase();
-  const flexBasis = FIELD_WIDTH * useTextScale();
-  const { texts, readings, conflict, edit } = useSizeTexts(solidType, params, onChange);
+  const [room, setRoom] = useState(0);
+  const { texts, typed, readings, conflict, change, enter, leave } = useSizeTexts(solidType, params, onChange);
   const area = useRef<View>(null);
   const fields = useMemo(
     () =>
@@ -45,51 +34,48 @@ export function SizePanel({ solidType, params, onChange, onFocusField }: Props) 
   );
 
   const [lastFocused, setFocused] = useState<string | null>(null);
+  const focusedNow = useRef<string>(null);
   const focused = fields.some(({ key }) => key === lastFocused) ? lastFocused : null;
   const reportFocus = useEffectEvent((key: string | null) => onFocusField?.(key));
   useEffect(() => reportFocus(focused), [focused]);
 
-  const messages = readings.flatMap((reading, i) => {
-    if (reading.ok) return [];
-    return t('sizes.problem', { name: t(fields[i].name), reason: t(`sizes.causes.${reading.cause}`, LIMITS) });
-  });
-  const message = conflict ? t(conflict) : messages.join('\n');
+  function focus(key: string) {
+    focusedNow.current = key;
+    setFocused(key);
+    enter();
+  }
+
+  function blur(key: string) {
+    // The next field may have taken the focus first.
+    if (focusedNow.current !== key) return;
+    setFocused(null);
+    leave();
+  }
 
   return (
-    <View ref={area} collapsable={false}>
+    <View ref={area} collapsable={false} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
       <View style={styles.fields}>
-        {fields.map(({ key, label, input }, i) => {
-          const reading = readings[i];
-          return (
-            <View key={key} style={[styles.field, { flexBasis }]}>
-              <View aria-hidden>
-                <Sentence phrase={label} variant="caption" color={colors.quiet} />
-              </View>
-              <SizeInput
-                label={plain(label)}
-                text={texts[key]}
-                value={reading.ok ? reading.value : null}
-                refused={!reading.ok || conflict !== null}
-                focused={key === focused}
-                input={input}
-                area={area}
-                onChangeText={(text) => edit(key, text)}
-                onFocus={() => setFocused(key)}
-                onBlur={() => setFocused((current) => (current === key ? null : current))}
-                onNext={fields.length > 1 ? () => fields[(i + 1) % fields.length].input.current?.focus() : undefined}
-                testID={`param-${key}`}
-              />
-            </View>
-          );
-        })}
+        {fields.map(({ key, label, input }, i) => (
+          <SizeInput
+            key={key}
+            label={label}
+            text={texts[key]}
+            room={room}
+            refused={texts === typed && (!readings[i].ok || conflict !== null)}
+            focused={key === focused}
+            input={input}
+            area={area}
+            onChangeText={(text) => change(key, text)}
+            onFocus={() => focus(key)}
+            onBlur={() => blur(key)}
+            onNext={fields.length > 1 ? () => fields[(i + 1) % fields.length].input.current?.focus() : undefined}
+            testID={`param-${key}`}
+          />
+        ))}
       </View>
-      {message !== '' && <Alert text={message} variant="caption" style={styles.message} testID="size-message" />}
+      <SizeRefusal {...{ fields, params, typed, readings, conflict }} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-  field: { flexGrow: 1, gap: space.xs / 2 },
-  message: { marginTop: space.xs },
-});
+const styles = StyleSheet.create({ fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s } });

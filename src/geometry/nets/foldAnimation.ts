@@ -128,5 +128,9 @@ export function foldAnimation(cells: Cells, { plain, marks, corners = {} }: Deco
     return t < 1 ? figure : gaps.reduce(overlay, figure);
   }
 
-  return { at, pose: FACING, motion: { seconds: SECONDS, endView: endViewOf(folding), turning: [0, 0.3] } };
+  return {
+    at,
+    pose: FACING,
+    motion: { seconds: SECONDS, folds: true, endView: endViewOf(folding), turning: [0, 0.3] },
+  };
 }

@@ -16,8 +16,6 @@ export const nets = {
   columnSeparator: '、',
   rowSeparator: '；',
 
-  fold: '折叠',
-  unfold: '展开',
   folds: '能折成正方体',
   doesNotFold: '不能折成正方体',
   inFamily: '它是{{family}}展开图。',
@@ -36,5 +34,9 @@ export const nets = {
   correct: '回答正确',
   incorrect: '回答错误',
   next: '下一题',
+  reveal: '看答案',
+  reset: '成绩清零',
+  resetQuestion: '已答 {{answered}} 题，答对 {{correct}} 题。要清零并重新计分吗？',
+  confirmReset: '清零',
   score: '已答 {{answered}} 题，答对 {{correct}} 题',
 } as const;

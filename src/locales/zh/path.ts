@@ -12,9 +12,14 @@ export const path = {
   from: '起点',
   to: '终点',
   tapCorner: '点击图中的顶点，或在下面选择。',
-  tapSide: '点击图中的侧面，或在下面调整。',
-  angle: '绕轴的角度',
-  height: '高度（占高的比例）',
+  tapSide: '点击图中的侧面，或在下面选择。',
+  generatrix: '在哪条母线上',
+  generatrices: { same: '同一条母线', opposite: '对侧母线' },
+  level: '在母线上的位置',
+  levels: { base: '底面圆周', middle: '母线中点', top: '上底面圆周', apex: '顶点' },
+  elsewhere: '其他位置',
+  angle: '转过的角度',
+  height: '高度占比',
 
   steps: {
     edge: '两点是同一条棱的端点，沿这条棱走最短：{{length}}。',

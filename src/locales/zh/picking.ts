@@ -8,6 +8,7 @@ export const picking = {
 
   picked: '已选：{{points}}',
   nonePicked: '还没有选点',
+  inOrder: '按 {{order}} 的顺序选四个点',
   ratio: '分点',
   halves: '中点',
   thirds: '三等分点',
@@ -17,7 +18,7 @@ export const picking = {
   secondPart: '比的后项',
   less: '减小{{name}}',
   more: '增大{{name}}',
-  undo: '撤销',
+  undo: '取消上一点',
   clear: '重新选点',
   showList: '从列表选点',
   hideList: '收起列表',

@@ -5,5 +5,7 @@ export const problems = {
   status: { new: '未做', hintSeen: '已看提示', answered: '已看答案', solved: '已看解析' },
   parts: { hintSeen: '提示', answered: '答案', solved: '解析' },
   figure: '第 {{number}} 题的配图',
+  solutionFigure: '解析的配图',
+  reset: '重新做这道题',
   open: '在三维场景中查看',
 } as const;

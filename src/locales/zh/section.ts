@@ -4,7 +4,7 @@ export const section = {
   byHandles: '拖动平面',
   presets: '{{solid}}的常见截面',
 
-  prompt: '在图上点选三个点，还差 {{missing}} 个',
+  prompt: '请选择三个点，还差 {{missing}} 个',
   collinear: '三点共线，请另选一点',
   noIntersection: '没有截面：平面未穿过几何体',
   lettered: '截面 {{corners}}：{{shape}}',

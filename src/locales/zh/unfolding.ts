@@ -1,7 +1,7 @@
 export const unfolding = {
-  play: '展开',
+  unfold: '展开',
+  fold: '折叠',
   pause: '暂停',
-  back: '折回',
   progress: '动画进度',
   increment: '前进',
   decrement: '后退',

@@ -3,20 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../Components/Controls/Button';
 import { Choice } from '../../Components/Controls/Choice';
 import { ReportCard } from '../../Components/Notation/ReportCard';
-import { PickingPanel } from '../../Components/Picking/PickingPanel';
+import { Picked, PickingPanel } from '../../Components/Picking/PickingPanel';
 import { usePicking } from '../../Components/Picking/usePicking';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useScene } from '../../Components/Scene/useScene';
 import { useSolid } from '../../Components/Scene/useSolid';
+import { Verdict } from '../../Components/Scene/Verdict';
 import { SolidAndSizes, withSolid } from '../../Components/Sizes/SolidAndSizes';
-import { Status } from '../../Components/Text/Status';
 import bundled from '../../content/measurePresets.json';
 import { MEASURE_KINDS, PICKS, type MeasureKind } from '../../geometry/measures/kinds';
 import type { PointRef } from '../../geometry/points';
 import type { SolidType } from '../../geometry/solids/registry';
+import { math } from '../../notation/math';
+import { phrase } from '../../notation/phrase';
 import { measureModel, presentMeasure } from '../../state/tools/measure';
 
 const PRESETS = bundled as Record<MeasureKind, { solidType: SolidType; picks: PointRef[] }>;
+const DIHEDRAL_ORDER = phrase('picking.inOrder', { order: math`P-AB-Q` });
 
 export function Measure() {
   const { t } = useTranslation();
@@ -24,9 +27,8 @@ export function Measure() {
   const state = scene.toolState;
   const { kind, picks, letters } = state;
   const solid = useSolid(scene);
-  const { animation, report, refused } = useMemo(() => presentMeasure(solid, state), [solid, state]);
-  // The steps are long, so they follow the buttons that change the picks.
-  const { steps, ...result } = report;
+  const { animation, report, refused, answer } = useMemo(() => presentMeasure(solid, state), [solid, state]);
+  const { headline, findings, notes, steps } = report;
   const { prompts } = PICKS[kind];
   const needed = prompts.length;
   const picked = picks.length;
@@ -50,6 +52,15 @@ export function Measure() {
     update(solidType === scene.solidType ? { toolState } : withSolid(solidType, () => toolState));
   }
 
+  const prompt =
+    picked < needed && !refused
+      ? t('measure.progress', { prompt: t(`measure.prompts.${prompts[picked]}`), picked, needed })
+      : undefined;
+  const verdict = (
+    <Verdict headline={prompt ?? headline} refused={refused} answer={answer} testID={prompt && 'prompt'}>
+      <Picked picking={picking} letters={letters} advice={kind === 'dihedralAngle' ? DIHEDRAL_ORDER : undefined} />
+    </Verdict>
+  );
   return (
     <SceneScreen
       title={t('home.tools.measure.name')}
@@ -57,6 +68,7 @@ export function Measure() {
       update={update}
       animation={picking.animation}
       onTap={picking.onTap}
+      pinned={verdict}
     >
       <Choice
         label={t('measure.choose')}
@@ -64,17 +76,11 @@ export function Measure() {
         value={kind}
         onChange={chooseKind}
       />
-      {picked < needed && !refused && (
-        <Status
-          variant="strong"
-          testID="prompt"
-          text={t('measure.progress', { prompt: t(`measure.prompts.${prompts[picked]}`), picked, needed })}
-        />
-      )}
-      <ReportCard report={result} />
+      {answer && <ReportCard report={{ findings: findings.filter((finding) => finding !== answer), notes }} />}
       <PickingPanel picking={picking} letters={letters} />
       <Button label={t('measure.example')} onPress={showExample} testID="example" />
-      {steps && <ReportCard report={{ findings: [], steps }} />}
+      {/* These grow from pick to pick, so they follow the controls. */}
+      <ReportCard report={{ findings: [], notes: answer ? [] : notes, steps }} />
       <SolidAndSizes scene={scene} update={update} stateFor={() => ({ kind, picks: [] })} />
     </SceneScreen>
   );

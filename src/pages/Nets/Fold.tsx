@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../Components/Controls/Button';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useScene } from '../../Components/Scene/useScene';
@@ -12,18 +13,22 @@ export function Fold() {
   const { t } = useTranslation();
   const [scene, update] = useScene(netsModel);
   const { animation, report } = useMemo(() => presentFold(scene.toolState), [scene.toolState]);
+  const { unanswered, ...shape } = scene.toolState;
   // A saved fold opens as it was saved, and one from the gallery plays.
   const [autoPlay] = useState(useSceneRoute().params?.savedId === undefined);
   return (
     <SceneScreen
       title={t('nets.title')}
-      name={t('nets.shape', { layout: useLayoutText(cellsOf(scene.toolState)) })}
+      name={t('nets.shape', { layout: useLayoutText(cellsOf(shape)) })}
       scene={scene}
       update={update}
       animation={animation}
-      player={{ playLabel: t('nets.fold'), backLabel: t('nets.unfold'), autoPlay }}
+      player={{ autoPlay }}
     >
       <ReportCard report={report} />
+      {unanswered && (
+        <Button label={t('nets.reveal')} onPress={() => update({ toolState: shape })} testID="reveal-fold" />
+      )}
     </SceneScreen>
   );
 }

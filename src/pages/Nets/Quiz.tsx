@@ -1,3 +1,4 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,44 +8,48 @@ import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { Status } from '../../Components/Text/Status';
 import { Txt } from '../../Components/Text/Txt';
 import { still } from '../../figure/compose';
-import { foldAnimation } from '../../geometry/nets/foldAnimation';
 import { foldsToCube } from '../../geometry/nets/folding';
 import { drawShape } from '../../geometry/nets/quiz';
 import { cellsOf } from '../../geometry/nets/shapes';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { quizScoreOf, recordQuizAttempt } from '../../state/practice';
+import { useAppDispatch } from '../../state/hooks';
+import { recordQuizAttempt } from '../../state/practice';
+import type { SceneParams } from '../../state/scene';
 import { foldScene, presentFold } from '../../state/tools/nets';
 import { colors, space } from '../../theme/theme';
 import { NetsTabs } from './NetsTabs';
+import { Score } from './Score';
 import { useLayoutText } from './useLayoutText';
+
+const ask = (previousId?: string) => foldScene({ ...drawShape(Math.random, previousId), unanswered: true });
 
 export function Quiz() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const score = useAppSelector(quizScoreOf);
-  const [scene, setScene] = useState(() => foldScene(drawShape(Math.random)));
+  const navigation = useNavigation<NavigationProp<Record<string, SceneParams>>>();
+  const [scene, setScene] = useState(() => ask());
   const [correct, setCorrect] = useState<boolean | null>(null);
   const shape = scene.toolState;
   /** Two taps can arrive before the buttons are gone, and must count once. */
   const answeredShape = useRef<typeof shape>(null);
   const cells = useMemo(() => cellsOf(shape), [shape]);
-  const folded = useMemo(() => presentFold(shape), [shape]);
-  const asked = useMemo(() => {
-    const plain = foldAnimation(cells, { plain: true });
-    return still(plain.at(0), plain.pose);
-  }, [cells]);
+  const { animation, report } = useMemo(() => presentFold(shape), [shape]);
+  const flat = useMemo(() => still(animation.at(0), animation.pose), [animation]);
 
   function answer(userAnswer: boolean) {
     if (answeredShape.current === shape) return;
     answeredShape.current = shape;
+    const { shapeId, symmetry } = shape;
     const right = userAnswer === foldsToCube(cells);
     setCorrect(right);
-    void dispatch(recordQuizAttempt({ shapeId: shape.shapeId, userAnswer, correct: right }));
+    setScene((before) => ({ ...before, toolState: { shapeId, symmetry } }));
+    void dispatch(recordQuizAttempt({ shapeId, userAnswer, correct: right }));
   }
 
   function next() {
-    setScene(foldScene(drawShape(Math.random, shape.shapeId)));
+    setScene(ask(shape.shapeId));
     setCorrect(null);
+    // Each question is a scene of its own, and is never saved over the one before.
+    navigation.setParams({ savedId: undefined });
   }
 
   return (
@@ -53,8 +58,8 @@ export function Quiz() {
       name={t('nets.shape', { layout: useLayoutText(cells) })}
       scene={scene}
       update={(patch) => setScene((before) => (before.toolState === shape ? { ...before, ...patch } : before))}
-      animation={correct === null ? asked : folded.animation}
-      player={{ playLabel: t('nets.fold'), backLabel: t('nets.unfold'), autoPlay: true }}
+      animation={correct === null ? flat : animation}
+      player={{ autoPlay: true }}
     >
       {correct === null ? (
         <>
@@ -75,12 +80,10 @@ export function Quiz() {
             />
             <Button kind="primary" label={t('nets.next')} onPress={next} testID="quiz-next" />
           </View>
-          <ReportCard report={folded.report} />
+          <ReportCard report={report} />
         </>
       )}
-      <Txt variant="caption" color={colors.quiet} testID="score">
-        {t('nets.score', { ...score })}
-      </Txt>
+      <Score />
     </SceneScreen>
   );
 }

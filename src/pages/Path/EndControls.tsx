@@ -1,19 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Choice } from '../../Components/Controls/Choice';
 import { Stepper } from '../../Components/Controls/Stepper';
 import { MathText } from '../../Components/Notation/MathText';
 import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
 import { useTextScale } from '../../Components/Text/ScaleProvider';
+import { Txt } from '../../Components/Text/Txt';
 import { ANGLE_STEP, HEIGHTS, shareOf, wrapped } from '../../geometry/paths/sidePoints';
 import type { SidePoint } from '../../geometry/paths/types';
 import type { Solid } from '../../geometry/solids/registry';
 import { number, points } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { plainText } from '../../notation/plainText';
+import { colors, space } from '../../theme/theme';
 
 /** A width that sets the base's four corners in one row and the top's in the next. */
 const FOUR_CORNERS = 236;
+
+/** The generatrices that problems name, by the degrees from the other end's. */
+const GENERATRICES = [
+  { turn: 0, name: 'same' },
+  { turn: 180, name: 'opposite' },
+] as const;
 
 interface Props<End> {
   value: End;
@@ -36,7 +44,7 @@ export function CornerChoice({ solid, label, value, onChange }: Props<string> & 
 }
 
 /** Steps a point around and up a round side. */
-export function SideSteppers({ value, onChange }: Props<SidePoint>) {
+function SideSteppers({ value, onChange }: Props<SidePoint>) {
   const { t } = useTranslation();
   const share = shareOf(value);
   const heightAfter = (direction: number) => {
@@ -66,3 +74,35 @@ export function SideSteppers({ value, onChange }: Props<SidePoint>) {
     </View>
   );
 }
+
+/** Places a point on a round side: first in the words that problems use, then by any angle and height. */
+export function SideControls({ solid, other, value, onChange }: Props<SidePoint> & { solid: Solid; other: SidePoint }) {
+  const { t } = useTranslation();
+  const levels = [
+    { value: '0', label: t('path.levels.base') },
+    { value: '1/2', label: t('path.levels.middle') },
+    { value: '1', label: t(solid.shape.kind === 'cone' ? 'path.levels.apex' : 'path.levels.top') },
+  ];
+  return (
+    <View style={styles.controls}>
+      <Choice
+        label={t('path.generatrix')}
+        options={GENERATRICES.map(({ turn, name }) => ({ value: turn, label: t(`path.generatrices.${name}`) }))}
+        value={wrapped(value.angleDeg - other.angleDeg)}
+        onChange={(turn: number) => onChange({ ...value, angleDeg: wrapped(other.angleDeg + turn) })}
+      />
+      <Choice
+        label={t('path.level')}
+        options={levels}
+        value={value.t}
+        onChange={(level) => onChange({ ...value, t: level })}
+      />
+      <Txt variant="caption" color={colors.quiet}>
+        {t('path.elsewhere')}
+      </Txt>
+      <SideSteppers value={value} onChange={onChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { gap: space.s } });

@@ -6,6 +6,7 @@ import { ReportCard } from '../../Components/Notation/ReportCard';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useScene } from '../../Components/Scene/useScene';
 import { useSolid } from '../../Components/Scene/useSolid';
+import { Verdict } from '../../Components/Scene/Verdict';
 import { SizePanel } from '../../Components/Sizes/SizePanel';
 import { SolidPicker } from '../../Components/Sizes/SolidPicker';
 import { Txt } from '../../Components/Text/Txt';
@@ -17,7 +18,7 @@ import type { SolidType } from '../../geometry/solids/registry';
 import { initialEnds, pathModel, presentPath } from '../../state/tools/path';
 import { colors } from '../../theme/theme';
 import { endAt } from './endAt';
-import { CornerChoice, SideSteppers } from './EndControls';
+import { CornerChoice, SideControls } from './EndControls';
 import { RouteCards } from './RouteCards';
 
 const ENDS = ['from', 'to'] as const;
@@ -33,7 +34,8 @@ export function Path() {
   const { animation, report, routes } = useMemo(() => presentPath(solid, ends), [solid, ends]);
   const [editing, setEditing] = useState<(typeof ENDS)[number]>('from');
   const supported = PATH_SOLIDS.includes(solidType);
-  const end = ends[editing];
+  const other = editing === 'from' ? 'to' : 'from';
+  const { [editing]: end, [other]: otherEnd } = ends;
 
   function choose(type: SolidType) {
     const sizes = type === 'cone' ? CONE : initialParams(type);
@@ -46,7 +48,7 @@ export function Path() {
     const tapped = endAt(solid, finger, view);
     if (tapped === null) return;
     place(tapped);
-    setEditing(editing === 'from' ? 'to' : 'from');
+    setEditing(other);
   }
 
   return (
@@ -57,11 +59,12 @@ export function Path() {
       animation={animation}
       motionKey={JSON.stringify([solidType, ends])}
       onTap={supported && scene.progress === 0 ? tap : undefined}
+      pinned={<Verdict headline={report.headline} refused answer={report.findings[0]} />}
     >
       <SolidPicker value={solidType} among={PATH_SOLIDS} onChange={choose} />
       {supported && <SizePanel solidType={solidType} params={params} onChange={(typed) => update({ params: typed })} />}
       {routes.length > 0 && <RouteCards routes={routes} />}
-      <ReportCard report={{ ...report, steps: [] }} />
+      <ReportCard report={{ findings: [], notes: report.notes }} />
       {supported && (
         <TitledGroup title={t('path.ends')}>
           <Txt variant="caption" color={colors.quiet}>
@@ -76,7 +79,7 @@ export function Path() {
           {typeof end === 'string' ? (
             <CornerChoice solid={solid} label={t(`path.${editing}`)} value={end} onChange={place} />
           ) : (
-            <SideSteppers value={end} onChange={place} />
+            typeof otherEnd !== 'string' && <SideControls solid={solid} other={otherEnd} value={end} onChange={place} />
           )}
         </TitledGroup>
       )}

@@ -5,26 +5,26 @@ import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useScene } from '../../Components/Scene/useScene';
 import { problemOf } from '../../state/tools/problems/catalogue';
 import { figuresOf } from '../../state/tools/problems/figures';
-import { problemsModel } from '../../state/tools/problems';
+import { presentProblem, problemsModel } from '../../state/tools/problems';
+import { ProblemPicture } from './ProblemPicture';
 import { Solution } from './Solution';
 
 export function ProblemScene() {
   const { t } = useTranslation();
   const [scene, update] = useScene(problemsModel);
   const problem = problemOf(scene.toolState.problemId);
-  const { solved } = useMemo(() => figuresOf(problem.sceneSeed), [problem]);
+  const { animation } = useMemo(() => presentProblem(scene.toolState), [scene.toolState]);
+  const { views } = useMemo(() => figuresOf(problem.sceneSeed), [problem]);
   return (
     <SceneScreen
       title={t('problems.numbered', { number: problem.id })}
       scene={scene}
       update={update}
-      animation={solved}
-      player={
-        problem.sceneSeed.tool === 'nets' ? { playLabel: t('nets.fold'), backLabel: t('nets.unfold') } : undefined
-      }
+      animation={animation}
     >
       <RichText text={problem.statement} />
-      <Solution problem={problem} />
+      {views && <ProblemPicture figure={views} name={t('problems.figure', { number: problem.id })} />}
+      <Solution problem={problem} onReset={() => update({ progress: 0 })} />
     </SceneScreen>
   );
 }

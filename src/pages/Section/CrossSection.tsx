@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choice } from '../../Components/Controls/Choice';
-import { PickingPanel } from '../../Components/Picking/PickingPanel';
+import { ReportCard } from '../../Components/Notation/ReportCard';
+import { Picked, PickingPanel } from '../../Components/Picking/PickingPanel';
 import { usePicking } from '../../Components/Picking/usePicking';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useScene } from '../../Components/Scene/useScene';
 import { useSolid } from '../../Components/Scene/useSolid';
+import { Verdict } from '../../Components/Scene/Verdict';
 import { SolidAndSizes, withSolid } from '../../Components/Sizes/SolidAndSizes';
 import { homeCamera } from '../../drawing/camera';
 import { namePoints } from '../../geometry/points';
@@ -17,7 +19,6 @@ import { LiveReadout } from './LiveReadout';
 import { MovablePlane } from './MovablePlane';
 import { PlaneControls } from './PlaneControls';
 import { Presets, type Preset } from './Presets';
-import { SplitReport } from './SplitReport';
 import { usePlaneDrag } from './usePlaneDrag';
 
 const METHODS = ['byPoints', 'byHandles'] as const;
@@ -60,6 +61,18 @@ export function CrossSection() {
     });
   }
 
+  const [area, ...others] = report.findings;
+  const details = <ReportCard report={{ findings: others, notes: report.notes }} />;
+  // What comes and goes from tap to tap stands under the controls, so that they stay in one place.
+  const settled = !placement && area !== undefined;
+  const pinned = (
+    <>
+      <Verdict headline={report.headline} refused={collinear} answer={area}>
+        {picking.candidates.length > 0 && <Picked picking={picking} letters={letters} />}
+      </Verdict>
+      <LiveReadout ref={readout} />
+    </>
+  );
   return (
     <SceneScreen
       title={t('home.tools.section.name')}
@@ -69,27 +82,23 @@ export function CrossSection() {
       onTap={picking.onTap}
       onGrab={onGrab}
       stageRef={stage}
+      pinned={pinned}
     >
-      <LiveReadout ref={readout}>
-        <SplitReport report={report} split={placement !== undefined}>
-          <Choice
-            label={t('section.method')}
-            options={METHODS.map((value) => ({ value, label: t(`section.${value}`), testID: `section-${value}` }))}
-            value={placement ? 'byHandles' : 'byPoints'}
-            onChange={chooseMethod}
-          />
-          {placement ? (
-            <PlaneControls
-              placement={placement}
-              onNudge={(control, by) => place(plane.nudge(placement, control, by))}
-            />
-          ) : (
-            <PickingPanel picking={picking} letters={letters} />
-          )}
-        </SplitReport>
-        <Presets solidType={solidType} picks={placement ? [] : picks} onChoose={choosePreset} />
-        <SolidAndSizes scene={scene} update={update} stateFor={sectionModel.initial} />
-      </LiveReadout>
+      {settled && details}
+      <Choice
+        label={t('section.method')}
+        options={METHODS.map((value) => ({ value, label: t(`section.${value}`), testID: `section-${value}` }))}
+        value={placement ? 'byHandles' : 'byPoints'}
+        onChange={chooseMethod}
+      />
+      {placement ? (
+        <PlaneControls placement={placement} onNudge={(control, by) => place(plane.nudge(placement, control, by))} />
+      ) : (
+        <PickingPanel picking={picking} letters={letters} />
+      )}
+      {!settled && details}
+      <Presets solidType={solidType} picks={placement ? [] : picks} onChoose={choosePreset} />
+      <SolidAndSizes scene={scene} update={update} stateFor={sectionModel.initial} />
     </SceneScreen>
   );
 }

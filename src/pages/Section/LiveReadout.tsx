@@ -1,10 +1,10 @@
-import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Txt } from '../../Components/Text/Txt';
 import { decimalOf } from '../../exact/decimal';
 import type { Cut } from '../../geometry/sections/types';
-import { space } from '../../theme/theme';
+import { colors, space } from '../../theme/theme';
 
 /** What a drag has reached, or null at rest. Its cut is null while the plane misses the solid. */
 type Live = { cut: Cut | null } | null;
@@ -12,27 +12,25 @@ type Live = { cut: Cut | null } | null;
 export type SetLive = (live: Live) => void;
 
 /**
- * Stands in for the whole panel during a drag, so that it is in view however far the panel was scrolled.
+ * Covers the whole panel during a drag, whose values are out of date until the finger lifts.
  * Its two plain lines are all that React renders then.
  */
-export function LiveReadout({ children, ref }: { children: ReactNode; ref: Ref<SetLive> }) {
+export function LiveReadout({ ref }: { ref: Ref<SetLive> }) {
   const { t } = useTranslation();
   const [live, setLive] = useState<Live>(null);
   useImperativeHandle(ref, () => setLive, []);
-  const cut = live?.cut;
+  if (!live) return null;
+  const { cut } = live;
   return (
-    <>
-      {live && (
-        <View style={styles.readout} testID="live-section">
-          <Txt variant="title">
-            {cut ? t('section.unlettered', { shape: t(`section.shapes.${cut.shape}`) }) : t('section.noIntersection')}
-          </Txt>
-          {cut && <Txt>{t('section.liveArea', { area: decimalOf(cut.area).text })}</Txt>}
-        </View>
-      )}
-      <View style={live ? styles.away : styles.panel}>{children}</View>
-    </>
+    <View style={[StyleSheet.absoluteFill, styles.readout]} testID="live-section">
+      <Txt variant="strong">
+        {cut ? t('section.unlettered', { shape: t(`section.shapes.${cut.shape}`) }) : t('section.noIntersection')}
+      </Txt>
+      {cut && <Txt>{t('section.liveArea', { area: decimalOf(cut.area).text })}</Txt>}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ readout: { gap: space.l }, panel: { gap: space.m }, away: { display: 'none' } });
+const styles = StyleSheet.create({
+  readout: { zIndex: 1, gap: space.s, paddingHorizontal: space.l, paddingTop: space.s, backgroundColor: colors.paper },
+});

@@ -17,6 +17,7 @@ import { withHandles, withPlane } from '../../geometry/sections/sectionFigure';
 import type { Cut } from '../../geometry/sections/types';
 import type { Solid } from '../../geometry/solids/registry';
 import { solidFigure } from '../../geometry/solids/solidFigure';
+import { pickingPose } from '../../state/tools/picks';
 
 /** The cutting plane of one solid as the user moves it. After the constructor, all is done in doubles. */
 export class MovablePlane {
@@ -27,7 +28,7 @@ export class MovablePlane {
   constructor(solid: Solid) {
     this.cutter = cutterOf(solid.shape);
     this.plain = solidFigure(solid);
-    this.pose = solid.kind.pose;
+    this.pose = pickingPose(solid);
   }
 
   /** The section, and its figure with the plane's handles. */

@@ -1,10 +1,11 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Toggle } from '../../Components/Controls/Toggle';
 import { Txt } from '../../Components/Text/Txt';
 import { formulaRows } from '../../geometry/solids/formulaRows';
 import type { Solid } from '../../geometry/solids/registry';
+import { coveredIn, coverOf, revealedOf, type Cover } from '../../state/tools/viewer/cover';
 import { colors, space } from '../../theme/theme';
 import { FormulaLine } from './FormulaLine';
 
@@ -13,19 +14,18 @@ interface Props {
   /** The key of the measure whose working is open, and which the figure marks. */
   chosen: string | null;
   onChoose(key: string | null): void;
+  cover?: Cover;
+  onCover(cover?: Cover): void;
 }
 
 /** Every measure of a solid. A teacher can cover the values, and reveal them one by one. */
-export const FormulaCard = memo(function FormulaCard({ solid, chosen, onChoose }: Props) {
+export const FormulaCard = memo(function FormulaCard({ solid, chosen, onChoose, cover, onCover }: Props) {
   const { t } = useTranslation();
   const rows = useMemo(() => formulaRows(solid), [solid]);
-  const [cover, setCover] = useState<{ solid: Solid; revealed: string[] } | null>(null);
-  // New sizes are a new question, so all their values start covered.
-  const revealed = cover?.solid === solid ? cover.revealed : [];
-  const isCovered = (key: string) => cover !== null && !revealed.includes(key);
+  const isCovered = coveredIn(solid, cover);
 
   function press(key: string) {
-    if (isCovered(key)) setCover({ solid, revealed: [...revealed, key] });
+    if (cover && isCovered(key)) onCover(coverOf(solid, [...revealedOf(solid, cover), key]));
     else onChoose(key === chosen ? null : key);
   }
 
@@ -38,8 +38,8 @@ export const FormulaCard = memo(function FormulaCard({ solid, chosen, onChoose }
         <Toggle
           label={t('formulas.cover')}
           variant="caption"
-          value={cover !== null}
-          onChange={(on) => setCover(on ? { solid, revealed: [] } : null)}
+          value={cover !== undefined}
+          onChange={(on) => onCover(on ? coverOf(solid) : undefined)}
           testID="cover-values"
         />
       </View>

@@ -2,22 +2,18 @@ import { StackActions, useIsFocused, useNavigation } from '@react-navigation/nat
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../Components/Controls/Button';
-import { lazily } from '../../Components/Layout/lazily';
 import { ReportCard } from '../../Components/Notation/ReportCard';
-import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useScene } from '../../Components/Scene/useScene';
 import { useSceneRoute } from '../../Components/Scene/useSceneRoute';
 import { useSolid } from '../../Components/Scene/useSolid';
 import { Txt } from '../../Components/Text/Txt';
-import { DEFAULT_STYLE, type Drawing } from '../../drawing/drawing';
+import type { Drawing } from '../../drawing/drawing';
 import { useAppSelector } from '../../state/hooks';
 import { hasPro } from '../../state/purchases';
 import type { ProTool, Scene } from '../../state/scene';
 import { modelOf } from '../../state/tools';
 import { colors } from '../../theme/theme';
-
-const FlatStage = lazily('FlatStage', () => import('../../Components/Stage/FlatStage'));
 
 /** Once Pro is owned and the page is on top, it gives way to the same saved scene in its own tool. */
 function useUnlocking(scene: Scene) {
@@ -47,26 +43,10 @@ export function LockedScene({ tool, overlay, onDraw }: Props) {
     () => modelOf(tool).present(solid, scene.toolState),
     [tool, solid, scene.toolState],
   );
-  const settings = useFigureStyle();
-  const style = useMemo(() => ({ ...DEFAULT_STYLE, ...settings }), [settings]);
   const title = t(`home.tools.${tool}.name`);
 
-  const figure = flat && (
-    <>
-      <FlatStage
-        flat={flat}
-        animation={animation}
-        camera={scene.camera}
-        onCameraChange={(camera) => update({ camera })}
-        style={style}
-        name={title}
-        onDraw={onDraw}
-      />
-      {overlay}
-    </>
-  );
   return (
-    <SceneScreen {...{ title, scene, update, animation, figure, overlay, onDraw }}>
+    <SceneScreen {...{ title, scene, update, animation, flat, overlay, onDraw }}>
       <Txt variant="caption" color={colors.quiet} testID="read-only">
         {t('viewer.readOnly')}
       </Txt>

@@ -7,6 +7,7 @@ import { SizePanel } from '../../Components/Sizes/SizePanel';
 import type { Params } from '../../geometry/solids/params';
 import { readMath } from '../../notation/math';
 import { viewerModel, viewerAnimation } from '../../state/tools/viewer';
+import type { Cover } from '../../state/tools/viewer/cover';
 import { FormulaCard } from './FormulaCard';
 import { GoreChoice } from './GoreChoice';
 
@@ -20,6 +21,7 @@ export function SolidViewer() {
   const subject = useMemo(() => readMath(solid.kind.title), [solid.kind]);
 
   const resize = useCallback((params: Params) => update({ params }), [update]);
+  const setCover = useCallback((cover?: Cover) => update({ toolState: { ...toolState, cover } }), [update, toolState]);
   const choose = useCallback(
     (chosen: string | null) => {
       setEditing(null);
@@ -41,7 +43,13 @@ export function SolidViewer() {
         <GoreChoice value={toolState.gores} onChange={(gores) => update({ toolState: { ...toolState, gores } })} />
       )}
       <SizePanel solidType={scene.solidType} params={scene.params} onChange={resize} onFocusField={setEditing} />
-      <FormulaCard solid={solid} chosen={toolState.chosen} onChoose={choose} />
+      <FormulaCard
+        solid={solid}
+        chosen={toolState.chosen}
+        onChoose={choose}
+        cover={toolState.cover}
+        onCover={setCover}
+      />
     </SceneScreen>
   );
 }

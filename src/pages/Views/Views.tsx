@@ -1,15 +1,13 @@
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Toggle } from '../../Components/Controls/Toggle';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
-import { SceneStage } from '../../Components/Scene/SceneStage';
 import { useScene } from '../../Components/Scene/useScene';
 import { useSolid } from '../../Components/Scene/useSolid';
 import { SizePanel } from '../../Components/Sizes/SizePanel';
 import { withSolid } from '../../Components/Sizes/SolidAndSizes';
 import { SolidPicker } from '../../Components/Sizes/SolidPicker';
-import type { StageHandle } from '../../Components/Stage/types';
 import { viewsModel } from '../../state/tools/views';
 
 export function Views() {
@@ -18,18 +16,10 @@ export function Views() {
   const { solidType, params, toolState } = scene;
   const solid = useSolid(scene);
   const { animation, flat, report } = useMemo(() => viewsModel.present(solid, toolState), [solid, toolState]);
-  const stage = useRef<StageHandle>(null);
   const name = t('views.figure', { solid: t(solid.kind.name) });
 
   return (
-    <SceneScreen
-      title={t('views.title')}
-      scene={scene}
-      update={update}
-      animation={animation}
-      stageRef={stage}
-      figure={<SceneStage {...{ scene, update, animation, flat, name, stage }} />}
-    >
+    <SceneScreen title={t('views.title')} scene={scene} update={update} animation={animation} flat={flat} name={name}>
       <SolidPicker value={solidType} onChange={(type) => update(withSolid(type, () => toolState))} />
       <SizePanel solidType={solidType} params={params} onChange={(sizes) => update({ params: sizes })} />
       <Toggle

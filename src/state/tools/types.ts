@@ -4,6 +4,7 @@ import type { CanvasSize } from '../../drawing/View';
 import type { FigureAnimation } from '../../figure/types';
 import type { Solid } from '../../geometry/solids/registry';
 import type { Phrase, Report } from '../../notation/phrase';
+import type { Records } from '../records';
 
 export type FlatFigure = (camera: Camera | null, size: CanvasSize, style: FigureStyle) => Drawing;
 
@@ -27,6 +28,10 @@ export interface ToolModel<State> {
   read(stored: unknown, solid: Solid): State;
   initial(solid: Solid): State;
   present(solid: Solid, state: State): Presentation;
+  /** True where the state only says how the solid is shown, so that undo leaves it alone. */
+  stateIsView?: boolean;
+  /** The state of an open scene, where part of it follows the user's records. */
+  withRecords?(state: State, records: Records): State;
 }
 
 /** A scene's `toolState` as its tool's own type. Null is the tool's beginning. Throws as `read` does. */

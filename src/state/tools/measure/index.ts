@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
 import { still } from '../../../figure/compose';
-import type { Pose } from '../../../figure/types';
-import { MEASURE_KINDS, PICKS } from '../../../geometry/measures/kinds';
+import { MEASURE_KINDS, PICKS, type MeasureKind } from '../../../geometry/measures/kinds';
 import { measure } from '../../../geometry/measures/measure';
 import { measureReport } from '../../../geometry/measures/measureReport';
 import type { Solid } from '../../../geometry/solids/registry';
-import { pointLetters, requirePoints } from '../picks';
+import type { Finding } from '../../../notation/phrase';
+import { pickingPose, pointLetters, requirePoints } from '../picks';
 import type { Presentation, ToolModel } from '../types';
 
 const schema = z.object({
@@ -19,17 +19,23 @@ export type MeasureState = z.infer<typeof schema>;
 export interface MeasurePresentation extends Presentation {
   /** True where the picks make no line or plane. */
   refused: boolean;
+  answer?: Finding;
 }
 
-/** Seen squarely, a round solid's front and back points would lie on its axis, and lines between them on each other. */
-const poseOf = ({ kind: { pose }, shape }: Solid): Pose =>
-  shape.kind === 'polyhedron' ? pose : { ...pose, azimuth: pose.azimuth - 22 };
+/** The finding that exams ask for: a special angle itself, or else its sine for a line and a plane, and its cosine. */
+function answerOf(kind: MeasureKind, findings: readonly Finding[]): Finding | undefined {
+  const [first] = findings;
+  if (first?.id !== 'degrees' || first.quantity.exact) return first;
+  return findings.find(({ id }) => id === (kind === 'linePlaneAngle' ? 'sin' : 'cos'));
+}
 
 export function presentMeasure(solid: Solid, { kind, picks, letters }: MeasureState): MeasurePresentation {
   const measurement = measure(solid, kind, picks, letters);
+  const report = measureReport(measurement);
   return {
-    animation: still(measurement.construction.figure(), poseOf(solid)),
-    report: measureReport(measurement),
+    animation: still(measurement.construction.figure(), pickingPose(solid)),
+    report,
+    answer: answerOf(kind, report.findings),
     refused: measurement.refusal !== undefined,
   };
 }

@@ -2,16 +2,21 @@ import * as z from 'zod/mini';
 import { SYMMETRIES } from '../../../geometry/nets/cells';
 import { foldAnimation } from '../../../geometry/nets/foldAnimation';
 import { foldReport } from '../../../geometry/nets/foldReport';
-import { cellsOf, NETS, SHAPES, type PlacedShape } from '../../../geometry/nets/shapes';
+import { cellsOf, NETS, SHAPES } from '../../../geometry/nets/shapes';
+import { phrase } from '../../../notation/phrase';
 import type { Scene } from '../../scene';
 import type { Presentation, ToolModel } from '../types';
 
 const schema = z.object({
   shapeId: z.enum(SHAPES.map(({ id }) => id)),
   symmetry: z.int().check(z.gte(0), z.lt(SYMMETRIES)),
+  /** A question of the quiz that has had no answer yet. */
+  unanswered: z.optional(z.boolean()),
 });
 
-export const foldScene = (shape: PlacedShape): Scene<PlacedShape> => ({
+export type FoldState = z.infer<typeof schema>;
+
+export const foldScene = (shape: FoldState): Scene<FoldState> => ({
   solidType: 'cube',
   params: { a: '1' },
   camera: null,
@@ -21,14 +26,21 @@ export const foldScene = (shape: PlacedShape): Scene<PlacedShape> => ({
   toolState: shape,
 });
 
-export function presentFold(shape: PlacedShape): Presentation {
+export function presentFold(shape: FoldState): Presentation {
   const cells = cellsOf(shape);
+  if (shape.unanswered) {
+    return {
+      animation: foldAnimation(cells, { plain: true }),
+      report: { headline: phrase('nets.question'), findings: [] },
+    };
+  }
   return { animation: foldAnimation(cells), report: foldReport(cells) };
 }
 
 /** A fold is of unit squares, whatever the scene's solid. */
-export const netsModel: ToolModel<PlacedShape> = {
+export const netsModel: ToolModel<FoldState> = {
   read: (stored) => schema.parse(stored),
   initial: () => ({ shapeId: NETS[0].id, symmetry: 0 }),
   present: (_solid, shape) => presentFold(shape),
+  stateIsView: true,
 };

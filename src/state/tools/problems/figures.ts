@@ -18,8 +18,10 @@ import { viewsModel } from '../views';
 import type { SceneSeed } from './catalogue';
 
 export interface ProblemFigures {
-  /** Stands beside the statement, and gives nothing away. */
-  stated: FigureAnimation | FlatFigure;
+  /** The three views, where the statement speaks of them. */
+  views?: FlatFigure;
+  /** What the statement describes, which gives nothing away. */
+  stated: FigureAnimation;
   /** The scene in 3D, with the solution's construction. */
   solved: FigureAnimation;
   findings: Report['findings'];
@@ -84,7 +86,8 @@ export function figuresOf(seed: SceneSeed): ProblemFigures {
     ...(azimuth !== undefined && { azimuth }),
   };
   return {
-    stated: flat ?? still(agreeingWith(closed, withGiven(plain)), pose),
+    views: flat,
+    stated: still(agreeingWith(closed, withGiven(plain)), pose),
     solved: { at: (t) => (t === 0 || !animation.motion ? closed : animation.at(t)), pose, motion: animation.motion },
     findings: report.findings,
   };

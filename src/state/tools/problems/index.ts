@@ -1,17 +1,31 @@
 import * as z from 'zod/mini';
-import type { ToolModel } from '../types';
+import { PROBLEM_STATUSES } from '../../stored/tables';
+import type { Presentation, ToolModel } from '../types';
 import { problemOf, PROBLEMS } from './catalogue';
 import { figuresOf } from './figures';
 
-const schema = z.object({ problemId: z.literal(PROBLEMS.map(({ id }) => id)) });
+const schema = z.object({
+  problemId: z.literal(PROBLEMS.map(({ id }) => id)),
+  /** How much is revealed. A scene that was saved without this showed everything. */
+  status: z.optional(z.enum(PROBLEM_STATUSES)),
+});
+
+export type ProblemState = z.infer<typeof schema>;
+
+export function presentProblem({ problemId, status = 'solved' }: ProblemState): Presentation {
+  const { statement, sceneSeed } = problemOf(problemId);
+  const { stated, solved, findings } = figuresOf(sceneSeed);
+  const answered = status === 'answered' || status === 'solved';
+  return {
+    animation: status === 'solved' ? solved : stated,
+    report: { given: statement, findings: answered ? findings : [] },
+  };
+}
 
 /** A problem brings its own solid, whatever the scene's. */
-export const problemsModel: ToolModel<z.infer<typeof schema>> = {
+export const problemsModel: ToolModel<ProblemState> = {
   read: (stored) => schema.parse(stored),
-  initial: () => ({ problemId: PROBLEMS[0].id }),
-  present(_solid, { problemId }) {
-    const { statement, sceneSeed } = problemOf(problemId);
-    const { solved, findings } = figuresOf(sceneSeed);
-    return { animation: solved, report: { given: statement, findings } };
-  },
+  initial: () => ({ problemId: PROBLEMS[0].id, status: 'new' }),
+  present: (_solid, state) => presentProblem(state),
+  withRecords: ({ problemId }, { problems }) => ({ problemId, status: problems[problemId] ?? 'new' }),
 };

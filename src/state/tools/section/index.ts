@@ -11,7 +11,7 @@ import type { Solid } from '../../../geometry/solids/registry';
 import { solidFigure } from '../../../geometry/solids/solidFigure';
 import { number } from '../../../notation/expr';
 import { paragraph, phrase } from '../../../notation/phrase';
-import { pointLetters, requirePoints } from '../picks';
+import { pickingPose, pointLetters, requirePoints } from '../picks';
 import type { Presentation, ToolModel } from '../types';
 
 export const PLANE_POINTS = 3;
@@ -41,7 +41,7 @@ function presentPlaced(solid: Solid, placement: PlaneSetting): SectionPresentati
   const section = sectionAt(solid, placement);
   const patch = patchOf(cutter, plain.frame, planeAt(cutter, placement));
   const figure = withPlane(plain, patch, typeof section === 'string' ? null : section);
-  return { animation: still(figure, solid.kind.pose), report: sectionReport(solid, section), collinear: false };
+  return { animation: still(figure, pickingPose(solid)), report: sectionReport(solid, section), collinear: false };
 }
 
 function presentPicked(solid: Solid, { picks, letters = {} }: SectionState): SectionPresentation {
@@ -57,7 +57,7 @@ function presentPicked(solid: Solid, { picks, letters = {} }: SectionState): Sec
   const definitions = definitionsOf(named);
   const figure = overlay(solidFigure(solid), pointParts(solid, named));
   return {
-    animation: still(section ? withSection(figure, section) : figure, solid.kind.pose),
+    animation: still(section ? withSection(figure, section) : figure, pickingPose(solid)),
     report: {
       ...report,
       notes: [...(report.notes ?? []), ...(definitions.length > 0 ? [paragraph(definitions)] : [])],
