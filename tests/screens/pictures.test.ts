@@ -56,7 +56,7 @@ test('a character without an outline is noticed, and stays text in an SVG', () =
 test.each([200, 320, 844])('every card keeps inside a width of %d, with nothing overprinted', (width) => {
   const reports = [
     ...SOLID_TYPES.flatMap((type) => [present(type), present(type, 'spheres')]),
-    present('cuboid', 'viewer', null, { a: '√2+√3', b: '1+√5', c: '97/89+√7' }),
+    present('cuboid', 'viewer', null, { a: '97√2/89', b: '83√5/79', c: '73√7/71' }),
   ].map(({ report }) => report);
   for (const report of [...reports, ...PROBLEMS.map(({ statement }) => ({ given: statement, findings: [] }))]) {
     const card = cardOf(report, width);
