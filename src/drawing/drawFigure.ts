@@ -32,7 +32,8 @@ export function drawFigure(
     radius: figureSize.dot * scale * style.emphasis,
     color: tones[tone].color,
   }));
-  const letterings = placeLabels(figure, strokes, view, size, style, memory);
+  const letterings = placeLabels(figure, { strokes, spots }, view, size, style, memory);
+  for (const { leader } of letterings) if (leader) strokes.push(leader);
   const { width, height, corner, shrink } = size;
   return { width, height, corner, shrink, shading, strokes, spots, letterings, view, hiddenNames };
 }

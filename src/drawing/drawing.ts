@@ -54,6 +54,8 @@ export interface Lettering {
   y: number;
   size: number;
   color: string;
+  /** The thin line to its point or line, where it cannot stand by that. It is among the drawing's strokes. */
+  leader?: Stroke;
 }
 
 /** A figure seen by one camera, in points of the canvas. Painters paint the four lists in this order and decide nothing. */

@@ -64,10 +64,11 @@ export const nameLabel = (name: string, at: Vector3, tone: Tone = 'edge'): Label
   role: 'name',
 });
 
-/** A value beside the middle of a segment. */
+/** A segment's length, which stands by its middle where there is room. */
 export const lengthLabel = (id: string, from: Vector3, to: Vector3, text: Expr, tone: Tone): Label => ({
   id,
   at: from.clone().lerp(to, 0.5),
+  along: [from, to],
   text,
   tone,
   role: 'value',

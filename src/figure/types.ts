@@ -95,11 +95,13 @@ export interface Dot {
   size?: number;
 }
 
-/** Notation that is placed in free space beside its point. */
+/** Notation that stands nearer to its own point or line than to any other, or else has a leader line to it. */
 export interface Label {
   /** Unique in the figure, and the same from one frame to the next. */
   id: string;
   at: Vector3;
+  /** The points of the line that it measures, which passes through `at`. The label may move along it. */
+  along?: readonly Vector3[];
   text: Expr;
   tone: Tone;
   /** The label switch hides the names of points, and leaves values. */

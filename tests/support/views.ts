@@ -1,4 +1,4 @@
-import { Quaternion } from 'three';
+import { Box2, Quaternion, Vector2 } from 'three';
 import { homeCamera } from '../../src/drawing/camera';
 import { initialParams, solidOf } from '../../src/geometry/solids/params';
 import { viewerAnimation } from '../../src/state/tools/viewer';
@@ -13,6 +13,10 @@ export function randomFrom(seed) {
 
 export const animationOf = (type, params = initialParams(type), chosen = null) =>
   viewerAnimation(solidOf(type, params), { chosen, gores: 12 });
+
+/** The outline of a label on the canvas. */
+export const boxOf = ({ x, y, size, box }) =>
+  new Box2(new Vector2(x, y - box.ascent * size), new Vector2(x + box.width * size, y + box.descent * size));
 
 export function randomCamera(animation, random) {
   const turn = new Quaternion(random() - 0.5, random() - 0.5, random() - 0.5, random() - 0.5).normalize();

@@ -1,17 +1,16 @@
+import type { Place } from './choosePlace';
+
 /** Where a label was in the last frame. */
-export interface LabelSpot {
-  /** The direction from its point that it would take if nothing were in the way. */
-  ideal?: number;
-  /** Which of the candidate places around that direction it took. */
-  candidate: number;
-  /** Where its centre was drawn, from its point. It trails the chosen place while it slides there. */
+export interface Remembered {
+  place: Place;
+  /** Where its centre was drawn, from its anchor. This trails `place` while the label slides there. */
   dx: number;
   dy: number;
 }
 
 /** Carries labels' places from one frame to the next, so that they hold still or slide instead of jumping. */
 export class LabelMemory {
-  placements: ReadonlyMap<string, LabelSpot> = new Map();
+  labels: ReadonlyMap<string, Remembered> = new Map();
   /**
    * While the figure moves, a label keeps its place as long as that will do. At rest it slides to the place that it
    * has in a fresh drawing, so a scene that is opened again is lettered as it was left.
@@ -21,6 +20,8 @@ export class LabelMemory {
   settled = true;
   /** How far a label may slide in one frame, in points. */
   slide = 3.5;
+  /** The number of frames drawn. */
+  frames = 0;
 
   /** For drawing a motion that starts from here. */
   copy(): LabelMemory {

@@ -1,14 +1,25 @@
-import type { Stroke } from '../drawing';
+import type { ScreenPoint } from '../View';
+
+/** Straight pieces of line, as x1, y1, x2, y2 of each. Flat lists keep Hermes from allocating in every frame. */
+export type Pieces = readonly number[];
+
+/** A label's outline, by its centre and half sizes. */
+export interface LabelBox extends ScreenPoint {
+  halfWidth: number;
+  halfHeight: number;
+}
 
 const TURN = 2 * Math.PI;
 /** A line that passes this close to a point runs through it. */
 const TOUCHING = 1.5;
+/** What a gap between lines gains, in radians of its width, by opening outward and by holding the label already. */
+const GAP_BONUS = { outward: 0.3, held: 1.5 };
 
-/** The straight pieces of the strokes within `reach` of a point, as x1, y1, x2, y2 measured from that point. */
-export function piecesNear(strokes: readonly Stroke[], x: number, y: number, reach: number): number[] {
+/** The pieces of polylines that come within `reach` of a point, measured from that point. */
+export function piecesNear(lines: readonly (readonly number[])[], x: number, y: number, reach: number): Pieces {
   const pieces: number[] = [];
-  for (let s = 0; s < strokes.length; s++) {
-    const { points } = strokes[s];
+  for (let s = 0; s < lines.length; s++) {
+    const points = lines[s];
     let x1 = points[0] - x;
     let y1 = points[1] - y;
     for (let i = 2; i < points.length; i += 2) {
@@ -27,14 +38,11 @@ export function piecesNear(strokes: readonly Stroke[], x: number, y: number, rea
   return pieces;
 }
 
-/** How many of the pieces enter the box with this centre and these half sizes. */
-export function crossings(
-  pieces: readonly number[],
-  x: number,
-  y: number,
-  halfWidth: number,
-  halfHeight: number,
-): number {
+/** How many of the pieces enter a box, or the room around it. */
+export function piecesIn(pieces: Pieces, box: LabelBox, room: number): number {
+  const { x, y } = box;
+  const halfWidth = box.halfWidth + room;
+  const halfHeight = box.halfHeight + room;
   let count = 0;
   for (let i = 0; i < pieces.length; i += 4) {
     const x1 = pieces[i] - x;
@@ -48,8 +56,24 @@ export function crossings(
   return count;
 }
 
+/** How many of the pieces cross the segment between two points. */
+export function piecesAcross(pieces: Pieces, from: ScreenPoint, to: ScreenPoint): number {
+  const dx = to.x - from.x;
+  const dy = to.y - from.y;
+  let count = 0;
+  for (let i = 0; i < pieces.length; i += 4) {
+    const x1 = pieces[i] - from.x;
+    const y1 = pieces[i + 1] - from.y;
+    const x2 = pieces[i + 2] - from.x;
+    const y2 = pieces[i + 3] - from.y;
+    if (dx * y1 > dy * x1 === dx * y2 > dy * x2) continue;
+    if (x1 * y2 > x2 * y1 !== (x1 - dx) * (y2 - dy) > (x2 - dx) * (y1 - dy)) count++;
+  }
+  return count;
+}
+
 /** The directions in which the pieces leave their point, in order. */
-function spokes(pieces: readonly number[]): number[] {
+function spokes(pieces: Pieces): number[] {
   const angles: number[] = [];
   const close = TOUCHING * TOUCHING;
   for (let i = 0; i < pieces.length; i += 4) {
@@ -67,10 +91,10 @@ function spokes(pieces: readonly number[]): number[] {
 }
 
 /**
- * The middle of the best gap between the lines that meet at a point: a wide one, that opens toward `outward`, and
- * where it is close the one that the label was in.
+ * The direction of the middle of the widest gap between the lines that meet at a point. Of gaps that are nearly as wide
+ * it prefers the one that holds the direction `before`, and then one that opens toward `outward`.
  */
-export function freeDirection(pieces: readonly number[], outward: number, before: number | undefined): number {
+export function freeDirection(pieces: Pieces, outward: number, before: number | undefined): number {
   const angles = spokes(pieces);
   let best = outward;
   let bestScore = -Infinity;
@@ -78,7 +102,7 @@ export function freeDirection(pieces: readonly number[], outward: number, before
     const width = (i + 1 < angles.length ? angles[i + 1] : angles[0] + TURN) - angles[i];
     const middle = angles[i] + width / 2;
     const held = before !== undefined && Math.cos(before - middle) > Math.cos(width / 2);
-    const score = width + 0.3 * Math.cos(middle - outward) + (held ? 1.5 : 0);
+    const score = width + GAP_BONUS.outward * Math.cos(middle - outward) + (held ? GAP_BONUS.held : 0);
     if (score <= bestScore) continue;
     best = middle;
     bestScore = score;

@@ -21,6 +21,12 @@ const ROWS = 12;
 const PEEL: Span = [0, 0.55];
 const UNROLL: Span = [0.4, 1];
 
+/** Points beyond the dimensions of the flat gores, as x and z in radii. */
+const ROOM = [
+  [0, -2],
+  [-1.08 * Math.PI, Math.PI / 2],
+];
+
 const LATITUDES = Array.from({ length: ROWS - 1 }, (_, row) => Math.PI * ((row + 1) / ROWS - 0.5));
 
 /** A gore's points are its south pole, its north pole, and then each of its meridians from south to north. */
@@ -82,12 +88,11 @@ function goreDimensions(radius: Exact): Partial<Parts> {
   ];
   const below = [at(-1, -0.58), at(1, -0.58)] as const;
   const beside = [at(-1.05, -0.5), at(-1.05, 0.5)] as const;
-  const top = beside[1];
   return {
     lines: [...measured(...below, new Vector3(0, 0, 0.07 * r)), ...measured(...beside, new Vector3(0.07 * r, 0, 0))],
     labels: [
       lengthLabel('circumference', ...below, circumference(radius), 'accent'),
-      { ...lengthLabel('meridian', top, top, math`πr = ${radius.mul(Exact.PI)}`, 'accent'), awayFrom: at(-1.3, 0) },
+      { ...lengthLabel('meridian', ...beside, math`πr = ${radius.mul(Exact.PI)}`, 'accent'), at: beside[1] },
     ],
   };
 }
@@ -124,8 +129,11 @@ export function goreNet(radius: Exact, gores: GoreCount, lit: readonly Region[])
         lines,
         dots: [],
         labels: [],
-        // The last point leaves room for the dimension under the flat gores.
-        hull: [...pick(spanning), new Vector3(0, -r, -2 * r * (1 - bend))],
+        // The last points leave room for the dimensions under and beside the flat gores.
+        hull: [
+          ...pick(spanning),
+          ...ROOM.map(([x, z]) => new Vector3(x * (1 - bend), -1, z * (1 - bend)).multiplyScalar(r)),
+        ],
       };
     },
     dimensions: () => goreDimensions(radius),

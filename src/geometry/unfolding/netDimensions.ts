@@ -8,6 +8,9 @@ import type { Polyhedron } from '../solids/types';
 import type { Hinged } from './hinges';
 import type { Branch } from './hingeTree';
 
+/** A triangle's height is written this share of the way down from its apex, where the triangle is wide. */
+const HEIGHT_LABEL = 0.65;
+
 const lengthText = (square: Exact) => shortForm(rootOf(square));
 
 /** The net's edges in sets of one length and one slope: level, upright or slanting. */
@@ -54,7 +57,11 @@ function triangleHeight({ vertices }: Polyhedron, tree: readonly Branch[], { pan
   return {
     lines: [segment(apex, foot, 'helper'), rightAngleMark(foot, apex, to, 'helper')],
     labels: [
-      { ...lengthLabel('height', apex.clone().lerp(foot, 0.3), foot, lengthText(square), 'helper'), awayFrom: to },
+      {
+        ...lengthLabel('height', apex, foot, lengthText(square), 'helper'),
+        at: apex.clone().lerp(foot, HEIGHT_LABEL),
+        awayFrom: to,
+      },
     ],
   };
 }

@@ -1,5 +1,5 @@
 import { MathUtils, Triangle, Vector3 } from 'three';
-import { viewFrom } from '../../figure/compose';
+import { meanOf, viewFrom } from '../../figure/compose';
 import { minBy } from '../../figure/minBy';
 import type { Label, Pose } from '../../figure/types';
 import { points } from '../../notation/expr';
@@ -45,10 +45,12 @@ export function polyhedronNet(shape: Polyhedron, pose: Pose, lit: readonly Regio
   return {
     at(t) {
       const { panels, lines } = move(t);
+      const middles = panels.map(({ corners }) => meanOf(corners));
       const labels: Label[] = [];
       for (const { id, text, flap, corner } of copies) {
         const at = panels[flap].corners[corner];
-        if (!labels.some((label) => together(label.at, at))) labels.push({ id, at, text, tone: 'edge', role: 'name' });
+        if (labels.some((label) => together(label.at, at))) continue;
+        labels.push({ id, at, text, tone: 'edge', role: 'name', awayFrom: middles[flap] });
       }
       return { surfaces: panels, lines, dots: [], labels, hull: labels.map(({ at }) => at) };
     },

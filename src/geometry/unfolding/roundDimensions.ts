@@ -1,13 +1,14 @@
 import type { Vector3 } from 'three';
 import { Exact } from '../../exact/Exact';
 import { joinParts } from '../../figure/compose';
-import { curve, lengthLabel, segment } from '../../figure/parts';
-import type { Label, Parts } from '../../figure/types';
+import { lengthLabel, segment } from '../../figure/parts';
+import type { Label, Line, Parts } from '../../figure/types';
 import type { Expr } from '../../notation/expr';
 import { math } from '../../notation/math';
-import { exactly, inDegrees, isBrief, shortForm } from '../../notation/quantity';
+import { approximately, exactly, inDegrees, resultOf, shortForm } from '../../notation/quantity';
 import { hypotenuse } from '../solids/measures';
 import { along, type BentSide, type Spine } from './bending';
+import { TURNS } from './rim';
 
 interface Sizes {
   r: Exact;
@@ -16,61 +17,56 @@ interface Sizes {
 
 /** The sector's angle is marked this share of the way from the rim to the apex. */
 const ANGLE_MARK = 0.86;
-/** In degrees. A narrower sector is too tight under its mark, and a wider one has the apex's letter there. */
-const ROOMY_SECTOR = { least: 90, most: 200 };
-
-const value = (id: string, text: Expr, at: Vector3, awayFrom: Vector3): Label => ({
-  id,
-  at,
-  text,
-  tone: 'accent',
-  role: 'value',
-  awayFrom,
-});
+/** A rim's length is written at this turn, away from the base that hangs at its middle. */
+const RIM_LABEL = -0.6 * Math.PI;
 
 export const circumference = (r: Exact): Expr => math`2πr = ${r.mul(2).mul(Exact.PI)}`;
+
+/** A value for the flat side's parallel at the height `share`, written at `turn`. */
+function parallelLabel(id: string, text: Expr, flat: BentSide, turn: number, share: number, awayFrom: Vector3): Label {
+  const line = TURNS.map((each) => flat.point(each, share));
+  return { id, at: flat.point(turn, share), along: line, text, tone: 'accent', role: 'value', awayFrom };
+}
+
+/** A value for the cut generatrix, outside the flat side. */
+const generatrixLabel = (id: string, text: Expr, flat: BentSide): Label => ({
+  ...lengthLabel(id, flat.point(Math.PI, 0), flat.point(Math.PI, 1), text, 'accent'),
+  awayFrom: flat.point(0.8 * Math.PI, 0.5),
+});
 
 function baseRadius(r: Exact, spine: Spine): Partial<Parts> {
   const center = along(spine, 0, -r.toNumber(), 0).add(spine.foot);
   const rim = along(spine, r.toNumber(), 0, 0).add(center);
   return {
     lines: [segment(center, rim, 'helper')],
-    labels: [{ ...lengthLabel('radius', rim, rim, math`r = ${r}`, 'helper'), awayFrom: center }],
+    labels: [{ ...lengthLabel('radius', center, rim, math`r = ${r}`, 'helper'), awayFrom: spine.foot }],
   };
 }
 
 /** The rectangle's sides and the base's radius. */
 export function cylinderDimensions({ r, h }: Sizes, spine: Spine, flat: BentSide): Parts {
   const labels = [
-    value('circumference', circumference(r), flat.point(-0.62 * Math.PI, 1), flat.point(-0.62 * Math.PI, 0)),
-    value('height', math`h = ${h}`, flat.point(Math.PI, 0.5), flat.point(2 * Math.PI, 0.5)),
+    parallelLabel('circumference', circumference(r), flat, RIM_LABEL, 1, flat.point(RIM_LABEL, 0)),
+    generatrixLabel('height', math`h = ${h}`, flat),
   ];
   return joinParts({ labels }, baseRadius(r, spine));
 }
 
-/** The angle's value stands under its mark. Where the sector lacks the room, only θ does, and the value goes outside. */
-function angleLabels(degrees: Exact, flat: BentSide): Label[] {
-  const angle = inDegrees(exactly(degrees));
-  const text = math`θ = ${shortForm(angle)}`;
-  const apex = flat.point(0, 1);
-  if (angle.value >= ROOMY_SECTOR.least && angle.value <= ROOMY_SECTOR.most && isBrief(angle)) {
-    return [value('angle', text, flat.point(0, ANGLE_MARK), apex)];
-  }
-  const outside =
-    angle.value <= 180
-      ? value('angle', text, flat.point(-Math.PI, 0.75), flat.point(-0.8 * Math.PI, 0.75))
-      : value('angle', text, flat.point(0.6 * Math.PI, 0), apex);
-  return [value('theta', math`θ`, flat.point(-0.45 * Math.PI, ANGLE_MARK), apex), outside];
+/** No textbook prints an irrational number of degrees. */
+function angleText(degrees: Exact): Expr {
+  if (degrees.isRational()) return math`θ = ${shortForm(inDegrees(exactly(degrees)))}`;
+  return math`θ ${resultOf(inDegrees(approximately(degrees.toNumber())))}`;
 }
 
 /** The sector's radius, arc and angle, and the base's radius. */
 export function coneDimensions({ r, h }: Sizes, spine: Spine, flat: BentSide): Parts {
   const generatrix = hypotenuse(r, h);
+  const apex = flat.point(0, 1);
   const labels = [
-    value('generatrix', math`l = ${generatrix}`, flat.point(Math.PI, 0.45), flat.point(0.8 * Math.PI, 0.45)),
-    value('circumference', circumference(r), flat.point(-0.6 * Math.PI, 0), flat.point(0, 1)),
-    ...angleLabels(r.mul(360).div(generatrix), flat),
+    generatrixLabel('generatrix', math`l = ${generatrix}`, flat),
+    parallelLabel('circumference', circumference(r), flat, RIM_LABEL, 0, apex),
+    parallelLabel('angle', angleText(r.mul(360).div(generatrix)), flat, 0, ANGLE_MARK, apex),
   ];
-  const mark = curve((u) => flat.point((2 * u - 1) * Math.PI, ANGLE_MARK), 24, 'accentFine');
+  const mark: Line = { points: TURNS.map((turn) => flat.point(turn, ANGLE_MARK)), tone: 'accentFine' };
   return joinParts({ lines: [mark], labels }, baseRadius(r, spine));
 }
