@@ -1,4 +1,5 @@
 import type { Line, Sheet } from '../../figure/types';
+import { indexesByValue } from '../indexesByValue';
 import type { Projected, View } from '../View';
 import { Facet } from './Facet';
 import type { Piece } from './paintOrder';
@@ -34,16 +35,6 @@ function sagOf({ points, normals, facets }: Sheet): number {
   return 1.5 * Math.max(...sags);
 }
 
-/** The facets' indices by depth. Each rides in the low digits of its key, since Hermes is slow to call a comparator. */
-function backToFront(facets: readonly Facet[]): Float64Array {
-  const count = facets.length;
-  const keys = new Float64Array(count);
-  for (let i = 0; i < count; i++) keys[i] = ((facets[i].meanDepth * 1e3 + 1e9) | 0) * count + i;
-  keys.sort();
-  for (let i = 0; i < count; i++) keys[i] %= count;
-  return keys;
-}
-
 /** A bent sheet's facets, its outline where it turns from the eye, and how to paint it. */
 export function seeSheet(
   sheet: Sheet,
@@ -71,7 +62,7 @@ export function seeSheet(
   }
 
   function paint(): void {
-    const order = backToFront(facets);
+    const order = indexesByValue(facets.map(({ meanDepth }) => meanDepth));
     // A point gets one corner for each side of the sheet that shows at it.
     const made = new Int32Array(2 * points.length).fill(-1);
     const triangles = shader.shading.indices;
