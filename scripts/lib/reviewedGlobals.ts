@@ -2,7 +2,7 @@
 
 /** Defined by React Native, Expo or a library's native half. The phone check sees that each is there after a launch. */
 export const SUPPLIED = [
-  ...['__d', '__r', 'global', 'self', 'window', 'navigator', 'console', 'performance', 'ErrorUtils', 'expo'],
+  ...['__d', '__r', 'self', 'window', 'navigator', 'console', 'performance', 'ErrorUtils', 'expo'],
   ...['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'setImmediate', 'clearImmediate', 'queueMicrotask'],
   ...['requestAnimationFrame', 'cancelAnimationFrame', 'requestIdleCallback', 'cancelIdleCallback'],
   ...['AbortController', 'AbortSignal', 'DOMException', 'structuredClone', 'TextDecoder', 'URL', 'URLSearchParams'],
@@ -21,6 +21,7 @@ const IMAGE_SOURCES = [
 
 /** Missing on a phone. A library tests for each before it uses it, unless the comment gives another reason. */
 export const HARMLESS: Record<string, string[] | undefined> = {
+  '@react-native/js-polyfills': ['global'],
   '@react-navigation/native': ['REACT_NAVIGATION_DEVTOOLS'], // It defines this itself.
   '@react-three/fiber': ['HTMLCanvasElement', 'OffscreenCanvas', 'reportError', '__REACT_DEVTOOLS_GLOBAL_HOOK__'],
   '@shopify/react-native-skia': [
@@ -30,12 +31,13 @@ export const HARMLESS: Record<string, string[] | undefined> = {
   ],
   'base-64': ['define'],
   buffer: ['SharedArrayBuffer'],
-  // Untested for where it loads a split bundle or a worker, and a release has neither.
-  expo: ['crossOriginIsolated', 'location', 'Worker'],
+  // The last two where it loads a split bundle or a worker, and a release has neither.
+  expo: ['crossOriginIsolated', 'global', 'location', 'Worker'],
   'expo-asset': ['Image'], // Only in a browser.
   // Inside `try` for plurals and language codes, and otherwise in formatters that no string uses.
   i18next: ['Intl'],
-  metro: ['require'], // Only where Expo is absent.
+  metro: ['global', 'require'], // The second only where Expo is absent.
+  'metro-runtime': ['global'],
   react: ['reportError'],
   'react-native': [
     ...['DebuggerInternal', 'reportError'],
