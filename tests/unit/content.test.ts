@@ -1,13 +1,19 @@
 import { Box3, Vector3 } from 'three';
+import sectionPresets from '../../src/content/sectionPresets.json';
 import { oppositePairs } from '../../src/geometry/nets/folding';
-import { solidOf } from '../../src/geometry/solids/params';
+import { initialParams, solidOf } from '../../src/geometry/solids/params';
 import { formulasOf } from '../../src/geometry/solids/registry';
 import { readMath } from '../../src/notation/math';
 import { plainText } from '../../src/notation/plainText';
 import { shortForm } from '../../src/notation/quantity';
 import { PROBLEMS } from '../../src/state/tools/problems/catalogue';
 import { figuresOf } from '../../src/state/tools/problems/figures';
+import { presentSection } from '../../src/state/tools/section';
 import { Reader } from '../support/claims';
+import { clearance } from '../support/clearance';
+
+/** In points: three times a dot's radius. */
+const CLEAR = 8;
 
 const notationIn = (text) => [...text.matchAll(/\$([^$]+)\$/g)].map(([, source]) => readMath(source));
 
@@ -98,6 +104,9 @@ describe.each(PROBLEMS)('problem $id', ({ id, statement, hint, answer, steps, sc
     expect(new Reader(solved.at(0), {}).places(inSolution)).toHaveLength(inSolution.length);
   });
 
+  test('the opening view keeps each lettered point off the lines that it is not on', () =>
+    expect(clearance(solved.at(0), solved.pose)).toBeGreaterThan(CLEAR));
+
   test('every equation holds in the figure, closed or laid out, and the last step reaches the answer', () => {
     const readers = [0, 1].map((t) => new Reader(solved.at(t), variables));
     const untrue = [statement, ...steps]
@@ -107,4 +116,9 @@ describe.each(PROBLEMS)('problem $id', ({ id, statement, hint, answer, steps, sc
     const reached = notationIn(steps.at(-1)).map((expr) => plainText(expr));
     expect(reached.some((text) => text.endsWith(plainText(written)))).toBe(true);
   });
+});
+
+test.each(sectionPresets)('the $shape preset keeps each lettered point off other lines', ({ solid, picks, pose }) => {
+  const { animation } = presentSection(solidOf(solid, initialParams(solid)), { picks });
+  expect(clearance(animation.at(0), { ...animation.pose, ...pose })).toBeGreaterThan(CLEAR);
 });

@@ -4,11 +4,11 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { redone, undone, type History } from '../../state/history';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { changeHistory } from '../../state/openScenes';
-import { space } from '../../theme/theme';
-import { IconButton } from '../Controls/IconButton';
+import { space, TOUCH } from '../../theme/theme';
+import { CornerButton } from './CornerButton';
 import { useSceneRoute } from './useSceneRoute';
 
-/** Undo and redo in a corner of the figure. A scene that has not been changed shows neither. */
+/** Undo and redo in a corner of the figure. Each shows only while it has a step to take. */
 export const HistoryButtons = memo(function HistoryButtons() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -21,13 +21,23 @@ export const HistoryButtons = memo(function HistoryButtons() {
     dispatch(changeHistory(key, change));
   }
 
-  if (!canUndo && !canRedo) return null;
+  const button = (name: 'undo' | 'redo', change: (history: History) => History) => (
+    <CornerButton
+      icon={name}
+      label={t(`common.${name}`)}
+      corner="bottomLeft"
+      onPress={() => step(change)}
+      testID={name}
+    />
+  );
   return (
-    <View style={styles.corner}>
-      {canRedo && <IconButton icon="redo" label={t('common.redo')} onPress={() => step(redone)} testID="redo" />}
-      <IconButton icon="undo" label={t('common.undo')} disabled={!canUndo} onPress={() => step(undone)} testID="undo" />
-    </View>
+    <>
+      {canUndo && button('undo', undone)}
+      {canRedo && <View style={styles.above}>{button('redo', redone)}</View>}
+    </>
   );
 });
 
-const styles = StyleSheet.create({ corner: { position: 'absolute', bottom: 0, left: space.xs } });
+const styles = StyleSheet.create({
+  above: { position: 'absolute', left: 0, bottom: TOUCH, width: space.xs + TOUCH, height: TOUCH },
+});

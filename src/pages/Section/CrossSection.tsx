@@ -53,11 +53,12 @@ export function CrossSection() {
     place(placement ?? (picks.length === PLANE_POINTS ? settingThrough(solid, picks) : null) ?? FIRST_SETTING);
   }
 
-  function choosePreset({ solid: type, picks: chosen, azimuth }: Preset): void {
+  function choosePreset({ solid: type, picks: chosen, pose }: Preset): void {
     const toolState = { picks: chosen };
+    const keepsOblique = type === solidType && scene.camera?.projection === 'oblique';
     update({
       ...(type === solidType ? { toolState } : withSolid(type, () => toolState)),
-      ...(azimuth !== undefined && { camera: homeCamera({ ...SOLIDS[type].pose, azimuth }) }),
+      ...(pose && !keepsOblique && { camera: homeCamera({ ...SOLIDS[type].pose, ...pose }) }),
     });
   }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Choice } from '../../Components/Controls/Choice';
 import { TitledGroup } from '../../Components/Layout/TitledGroup';
 import bundled from '../../content/sectionPresets.json';
+import type { Pose } from '../../figure/types';
 import type { PointRef } from '../../geometry/points';
 import type { SectionShape } from '../../geometry/sections/types';
 import { SOLIDS, type SolidType } from '../../geometry/solids/registry';
@@ -10,8 +11,8 @@ export interface Preset {
   solid: SolidType;
   shape: SectionShape;
   picks: PointRef[];
-  /** Where to look from, if the textbook's view would show the plane edge-on. */
-  azimuth?: number;
+  /** Where to look from, if the textbook's view would show the plane edge-on, or a point on a line that it is not on. */
+  pose?: Partial<Pose>;
 }
 
 const PRESETS = bundled as Preset[];

@@ -28,8 +28,8 @@ const problem = z.object({
     solidType: z.enum(SOLID_TYPES),
     params: z.record(z.string(), z.string()),
     toolState: z.unknown(),
-    /** Where to look from, if the textbook's view would lay one line on another. */
-    azimuth: z.optional(z.number()),
+    /** Where to look from, if the textbook's view would lay a point on a line that it is not on. */
+    pose: z.optional(z.partial(z.object({ azimuth: z.number(), elevation: z.number() }))),
     /** What the statement draws, and what the solution adds. */
     given: z.optional(additions),
     construction: z.optional(additions),

@@ -70,7 +70,7 @@ const agreeingWith = (solved: Figure, figure: Figure): Figure => ({
 });
 
 export function figuresOf(seed: SceneSeed): ProblemFigures {
-  const { tool, solidType, params, toolState, azimuth, given = {}, construction = {} } = seed;
+  const { tool, solidType, params, toolState, given = {}, construction = {} } = seed;
   if (tool === 'nets') return netFigures(toolState);
   const solid = solidOf(solidType, params);
   const { animation, report, flat } = SOLVERS[tool](solid, toolState);
@@ -83,7 +83,7 @@ export function figuresOf(seed: SceneSeed): ProblemFigures {
   const closed = withAdditions(withGiven(tool === 'measure' ? plain : animation.at(0)), places, construction, 'helper');
   const pose = {
     ...(tool === 'measure' ? solid.kind.pose : animation.pose),
-    ...(azimuth !== undefined && { azimuth }),
+    ...seed.pose,
   };
   return {
     views: flat,

@@ -14,10 +14,10 @@ export type ProblemState = z.infer<typeof schema>;
 
 export function presentProblem({ problemId, status = 'solved' }: ProblemState): Presentation {
   const { statement, sceneSeed } = problemOf(problemId);
-  const { stated, solved, findings } = figuresOf(sceneSeed);
+  const { views, stated, solved, findings } = figuresOf(sceneSeed);
   const answered = status === 'answered' || status === 'solved';
   return {
-    animation: status === 'solved' ? solved : stated,
+    ...(status === 'solved' ? { animation: solved } : { animation: stated, flat: views }),
     report: { given: statement, findings: answered ? findings : [] },
   };
 }
