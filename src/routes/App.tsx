@@ -4,7 +4,7 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { NoticeBar } from '../Components/Layout/NoticeBar';
+import { AboveWriteFailure } from '../Components/Layout/WriteFailure';
 import '../locales/i18n';
 import { followOtherTabs, openStore } from '../state/openStore';
 import { watchOwnership } from '../state/purchases';
@@ -26,10 +26,11 @@ export function App() {
       <SafeAreaProvider>
         {store && (
           <Provider store={store}>
-            <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-              <Routes />
-            </NavigationContainer>
-            <NoticeBar />
+            <AboveWriteFailure>
+              <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+                <Routes />
+              </NavigationContainer>
+            </AboveWriteFailure>
           </Provider>
         )}
       </SafeAreaProvider>

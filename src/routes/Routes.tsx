@@ -1,12 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, type ComponentType } from 'react';
 import { isProTool } from '../state/scene';
-import { ErrorBoundary } from './ErrorBoundary';
 import { Gate } from './Gate';
 import { Opening } from './Opening';
 import { guardedRouter } from './router';
+import { ScreenGuard } from './ScreenGuard';
 import { SCREENS } from './screens';
-import { TrialEnder } from './TrialEnder';
+import { StackLayout } from './StackLayout';
 import type { RootParams } from './types';
 
 const Stack = createNativeStackNavigator<RootParams>();
@@ -21,13 +21,17 @@ export function Routes() {
       initialRouteName="home"
       screenOptions={OPTIONS}
       UNSTABLE_router={guardedRouter}
-      layout={({ state, children }) => <TrialEnder routes={state.routes}>{children}</TrialEnder>}
+      layout={({ state, navigation, children }) => (
+        <StackLayout routes={state.routes} stack={navigation}>
+          {children}
+        </StackLayout>
+      )}
       screenLayout={({ route, children }) => (
-        <ErrorBoundary>
+        <ScreenGuard>
           <Suspense fallback={<Opening />}>
             {isProTool(route.name) ? <Gate tool={route.name}>{children}</Gate> : children}
           </Suspense>
-        </ErrorBoundary>
+        </ScreenGuard>
       )}
     >
       {Object.entries(SCREENS).map(([name, screen]) => (

@@ -8,7 +8,6 @@ export type RootParams = Record<Tool, SceneParams | undefined> & {
   settings: undefined;
   /** `wanted` is the tool of the read-only scene below, to which a purchase goes back. */
   paywall: { wanted: ProTool } | undefined;
-  /** These two open only above their tool, and so inside its trial. */
   quiz: undefined;
   problem: { problemId: number };
 };

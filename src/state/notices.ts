@@ -26,5 +26,5 @@ export const notices = createSlice({
   },
 });
 
-/** Shows a passing message at the foot of the screen. */
+/** Shows a passing message on whatever screen is on top. */
 export const announce = notices.actions.announced;

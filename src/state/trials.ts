@@ -1,4 +1,4 @@
-import { now } from '../services/storage/records';
+import { now, removeKeys } from '../services/storage/records';
 import { hasPro } from './purchases';
 import { records } from './records';
 import type { ProTool } from './scene';
@@ -11,22 +11,34 @@ export type Access = 'pro' | TrialUse['state'];
 export const accessTo = (state: AppState, tool: ProTool): Access =>
   hasPro(state) ? 'pro' : (state.records.trials[tool]?.state ?? 'unused');
 
-const startOf = (tool: ProTool) => `start ${tool}`;
+const writeName = (tool: ProTool) => `trial ${tool}`;
 
-/** The trial counts as started only once it is stored, so that killing the app cannot give it back. */
+/** Makes a trial unused again, because its tool did not open or did not work. */
+export const returnTrial =
+  (tool: ProTool): Thunk =>
+  (dispatch) => {
+    dispatch(records.actions.trialReturned(tool));
+    void dispatch(persist(writeName(tool), () => removeKeys([trialUses.key(tool)])));
+  };
+
+/**
+ * The trial counts as started only once it is stored, so that killing the app cannot give it back. Once the user has
+ * `left` the unopened tool, neither a write that is under way nor a later retry spends it.
+ */
 export const startTrial =
-  (toolId: ProTool): Thunk<Promise<boolean>> =>
-  (dispatch) =>
-    dispatch(
-      persist(startOf(toolId), async () => {
+  (toolId: ProTool, left: AbortSignal): Thunk<Promise<boolean>> =>
+  async (dispatch) => {
+    if (left.aborted) return false;
+    left.addEventListener('abort', () => dispatch(abandonWrites([writeName(toolId)])));
+    return dispatch(
+      persist(writeName(toolId), async () => {
         const trial: TrialUse = { toolId, state: 'inUse', startedAt: now() };
         await trialUses.write(trial);
-        dispatch(records.actions.trialChanged(trial));
+        if (left.aborted) dispatch(returnTrial(toolId));
+        else dispatch(records.actions.trialChanged(trial));
       }),
     );
-
-/** Keeps a later retry from spending the trial of a tool that the user has left unopened. */
-export const abandonTrialStart = (tool: ProTool): Thunk => abandonWrites([startOf(tool)]);
+  };
 
 /** Ends the running trial of every tool that is not open. At launch none is, which ends those that a kill cut short. */
 export const endTrialsOutside =

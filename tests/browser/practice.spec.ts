@@ -1,5 +1,6 @@
 import { countActivity } from '../support/activity';
 import { expect, test } from '../support/browser';
+import { endTrial } from '../support/endTrial';
 import { pictureOf } from '../support/pictures';
 import { findPixels } from '../support/pixels';
 import { seedStorage, storedData, PRO_OWNED } from '../support/seedStorage';
@@ -72,7 +73,7 @@ test('a problem reveals its parts in order, and its scene stays inside the trial
   await back(page);
   await expect(page.getByTestId('problem-13')).toContainText('已看答案');
   expect(await storedData(page, 'trialUse')).toMatchObject([{ toolId: 'problems', state: 'inUse' }]);
-  await back(page);
+  await endTrial(page);
   await page.getByTestId('tool-problems').tap();
   await expect(page.getByTestId('paywall')).toBeVisible();
 });

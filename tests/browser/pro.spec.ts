@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/browser';
 import { builtSite } from '../support/builds';
+import { endTrial } from '../support/endTrial';
 import { seedStorage, storedData, trial } from '../support/seedStorage';
 
 const UNAVAILABLE = '商店暂不可用，请稍后再试';
@@ -24,7 +25,7 @@ test('acceptance 4: Trial consumed', async ({ page }) => {
   await expect(row).toContainText('可试用');
   await row.tap();
   await expect(page.getByTestId('figure')).toBeVisible();
-  await page.getByRole('button', { name: '返回' }).tap();
+  await endTrial(page);
   await expect(row).toContainText('已试用');
   await row.tap();
   await expect(page.getByTestId('paywall')).toBeVisible();

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { purchaseService } from '../../src/services/purchase';
 import { LocalPurchase } from '../../src/services/purchase/LocalPurchase';
 import { fillDisk, interceptWrites, stored, storedOfType } from '../support/disk';
+import { endTrial } from '../support/endTrial';
 import { launch, PATIENTLY, press, PRO_OWNED, relaunch, savedScene, tap, trial } from '../support/launch';
 
 jest.mock('../../src/services/purchase', () => ({
@@ -42,16 +43,17 @@ describe('a trial', () => {
   test('is stored before the tool opens, and ends on going back', async () => {
     await launch();
     await seeBadge('可试用');
-    let letThrough = () => {};
+    let letThrough;
     const undo = interceptWrites(() => new Promise<void>((resolve) => (letThrough = resolve)));
     await tap('tool-spheres');
+    await waitFor(() => expect(letThrough).toBeDefined(), PATIENTLY);
     await settle();
     expect(screen.queryByTestId('figure')).toBeNull();
     undo();
     letThrough();
     await seeTool();
     expect(trials()).toEqual(['spheres inUse']);
-    await press('返回');
+    await endTrial(press);
     await seeBadge('已试用');
     await waitFor(() => expect(trials()).toEqual(['spheres used']));
   });
@@ -65,7 +67,7 @@ describe('a trial', () => {
     await tap('open-tools');
     await tap('menu-views');
     await screen.findByRole('heading', { name: '三视图' }, PATIENTLY);
-    await press('返回');
+    await endTrial(press);
     await seeTool();
     await waitFor(() => expect(trials()).toEqual(['spheres inUse', 'views used']));
   });
@@ -76,7 +78,7 @@ describe('a trial', () => {
     rows.forEach((row) => fireEvent.press(row));
     await seeTool();
     expect(trials()).toEqual(['spheres inUse']);
-    await press('返回');
+    await endTrial(press);
     await seeBadge('已试用');
   });
 

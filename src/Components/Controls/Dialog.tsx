@@ -6,11 +6,12 @@ import { colors, radius, space } from '../../theme/theme';
 import { Txt } from '../Text/Txt';
 import { isSecondTap, noteDialogChange } from './doubleTap';
 import { IconButton } from './IconButton';
+import { useDialogKeys } from './useDialogKeys';
 
 interface Props {
   visible: boolean;
   title: string;
-  /** Called by the close button, a tap outside, Android's back button and Escape. */
+  /** Called by the close button, a tap outside, Android's or the browser's Back, and Escape. */
   onClose(): void;
   children?: ReactNode;
   /** Buttons, the main one last. */
@@ -20,6 +21,7 @@ interface Props {
 export function Dialog({ visible, title, onClose, children, actions }: Props) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  useDialogKeys(visible, onClose);
   useLayoutEffect(() => {
     if (!visible) return;
     noteDialogChange();

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Expr } from '../../notation/expr';
 import { colors, space, textSize, TOUCH } from '../../theme/theme';
-import { IconButton } from '../Controls/IconButton';
 import { MathText } from '../Notation/MathText';
 import { BarText } from '../Text/ScaleProvider';
 import { Txt } from '../Text/Txt';
+import { BackButton } from './BackButton';
 
 export interface HeaderProps {
   /** Words, or tabs in their place. */
@@ -21,16 +20,13 @@ export interface HeaderProps {
 
 /** A page's top bar. It keeps itself clear of the status bar and of a notch at either side. */
 export function Header({ title, subject, actions }: HeaderProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
   const [hasBack] = useState(() => navigation.canGoBack());
-  // A second tap arrives while the page is leaving, and must not close the page below it too.
-  const back = () => navigation.isFocused() && navigation.goBack();
 
   return (
     <View style={[styles.bar, { paddingTop: top, paddingLeft: left + space.xs, paddingRight: right + space.xs }]}>
-      {hasBack && <IconButton icon="back" label={t('common.back')} onPress={back} />}
+      {hasBack && <BackButton />}
       <View style={[styles.title, !hasBack && styles.first]}>
         <BarText>
           {typeof title === 'string' ? (

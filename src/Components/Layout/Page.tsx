@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../theme/theme';
 import { Header, type HeaderProps } from './Header';
+import { Notice } from './Notice';
 
 /** Lines longer than this are hard to read on a tablet. */
 const COLUMN = 720;
@@ -27,6 +28,7 @@ export function Page({ title, actions, scroll = true, children }: Props) {
       ) : (
         <View style={[styles.page, insets]}>{children}</View>
       )}
+      <Notice at="foot" />
     </View>
   );
 }

@@ -1,12 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../theme/theme';
 import { Icon, type IconName } from '../Controls/Icon';
+import { CAPTION_SCALE } from '../Controls/IconButton';
 import { Tappable } from '../Controls/Tappable';
 import { ScaleProvider } from '../Text/ScaleProvider';
 import { Txt } from '../Text/Txt';
-
-/** The captions keep one size whatever the system's, since larger buttons would cover the figure. */
-const CAPTION_SCALE = 0.85;
 
 interface Props {
   icon: IconName;

@@ -16,13 +16,18 @@ export function ToolMenu({ scene }: { scene: Scene }) {
 
   function open(tool: ProTool) {
     close();
-    // A tool that is already open below is replaced, so going round the tools piles up no screens.
-    navigation.navigate(tool, { scene: carried(scene, tool) }, { pop: true });
+    navigation.navigate(tool, { scene: carried(scene, tool) });
   }
 
   return (
     <>
-      <IconButton icon="tools" label={t('home.toolMenu')} testID="open-tools" onPress={() => setVisible(true)} />
+      <IconButton
+        icon="tools"
+        label={t('home.toolMenu')}
+        captioned
+        testID="open-tools"
+        onPress={() => setVisible(true)}
+      />
       <Dialog visible={visible} title={t('home.toolMenu')} onClose={close}>
         <View>
           {PRO_TOOLS.filter((tool) => tool !== scene.tool).map((tool) => (

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../Layout/Notice';
 import { CornerButton } from './CornerButton';
 
 interface Props {
@@ -12,7 +13,7 @@ interface Props {
   onOblique?(oblique: boolean): void;
 }
 
-/** The figure's own buttons. A switch that is not given is left out. */
+/** The figure's own buttons, and passing messages between them. A switch that is not given is left out. */
 export const ViewButtons = memo(function ViewButtons({
   onReset,
   showLabels = null,
@@ -40,6 +41,7 @@ export const ViewButtons = memo(function ViewButtons({
           onPress={() => onShowLabels?.(!showLabels)}
         />
       )}
+      <Notice at="figure" />
     </>
   );
 });

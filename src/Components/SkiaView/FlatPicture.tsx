@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Drawing } from '../../drawing/drawing';
 import { lazily } from '../Layout/lazily';
 
-const PaintedDrawing = lazily('PaintedDrawing', () => import('./PaintedDrawing'));
+export const PaintedDrawing = lazily('PaintedDrawing', () => import('./PaintedDrawing'));
 
 /** A drawing at its own size, on a transparent ground. It keeps its place while a browser fetches Skia. */
 export function FlatPicture({ drawing }: { drawing: Drawing }) {

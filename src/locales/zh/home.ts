@@ -20,6 +20,9 @@ export const home = {
     classroom: { name: '课堂模式', about: '全屏演示、批注，导出图片和动画' },
   },
   notLoaded: {
+    title: '加载失败',
+    text: '这个页面未能加载，请检查网络后重试。如果仍然不行，请刷新网页。',
+    slow: '仍在加载，请保持网络连接',
     notice: '加载失败，请检查网络后重试',
   },
   crash: {

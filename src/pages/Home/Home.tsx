@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ListRow } from '../../Components/Controls/ListRow';
+import { Notice } from '../../Components/Layout/Notice';
 import { ToolRow } from '../../Components/Purchase/ToolRow';
 import { Txt } from '../../Components/Text/Txt';
 import type { ScreenProps } from '../../routes/types';
@@ -69,6 +70,7 @@ export function Home({ navigation }: ScreenProps<'home'>) {
           </View>
         </View>
       </ScrollView>
+      <Notice at="foot" />
     </SafeAreaView>
   );
 }
