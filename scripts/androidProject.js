@@ -81,6 +81,43 @@ android.sourceSets.main.assets.srcDir("$rootDir/../assets")
     return mod;
   });
 
+/** With singleTask, coming back from a bank's app through the launcher closes Play's purchase sheet. */
+const withSingleTop = (config) =>
+  withAndroidManifest(config, (mod) => {
+    AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults).$['android:launchMode'] = 'singleTop';
+    return mod;
+  });
+
+const DEBUG_KEY_IN_RELEASE = / *\/\/ Caution!.*\n.*\n *signingConfig signingConfigs\.debug\n/;
+
+const RELEASE_KEY = `
+// A release is signed with the key that these Gradle properties name, and never with the public debug key.
+def missingKeyProperties = ['RELEASE_STORE_FILE', 'RELEASE_STORE_PASSWORD', 'RELEASE_KEY_ALIAS', 'RELEASE_KEY_PASSWORD']
+    .findAll { !project.findProperty(it) }
+if (missingKeyProperties.isEmpty()) {
+    def releaseKey = android.signingConfigs.create('release')
+    releaseKey.storeFile = file(findProperty('RELEASE_STORE_FILE'))
+    releaseKey.storePassword = findProperty('RELEASE_STORE_PASSWORD')
+    releaseKey.keyAlias = findProperty('RELEASE_KEY_ALIAS')
+    releaseKey.keyPassword = findProperty('RELEASE_KEY_PASSWORD')
+    android.buildTypes.release.signingConfig = releaseKey
+} else {
+    gradle.taskGraph.whenReady { graph ->
+        if (['packageRelease', 'packageReleaseBundle'].any { graph.hasTask("\${project.path}:\${it}".toString()) }) {
+            throw new GradleException("A release needs your own signing key. Set \${missingKeyProperties.join(', ')} in ~/.gradle/gradle.properties. See docs/phones.md.")
+        }
+    }
+}
+`;
+
+const withReleaseKey = (config) =>
+  withAppBuildGradle(config, (mod) => {
+    const { contents } = mod.modResults;
+    if (!DEBUG_KEY_IN_RELEASE.test(contents)) throw new Error("Expo's template signs a release in a new way.");
+    mod.modResults.contents = contents.replace(DEBUG_KEY_IN_RELEASE, '') + RELEASE_KEY;
+    return mod;
+  });
+
 module.exports = (config) =>
   withPlugins(config, [
     withChineseName,
@@ -89,4 +126,6 @@ module.exports = (config) =>
     withCappedWritePermission,
     withReleaseManifest,
     withFontsInPlace,
+    withSingleTop,
+    withReleaseKey,
   ]);

@@ -11,6 +11,13 @@ import { fonts } from '../../../src/theme/theme';
 const read = (file: string) => readFileSync(path.join(ROOT, file), 'utf8');
 const fontFiles = Object.values(fonts).map((family) => `${family}.ttf`);
 
+test('the project’s own postinstall puts Skia’s libraries in place, since npm may skip Skia’s', () => {
+  expect(JSON.parse(read('package.json')).scripts.postinstall.split(' && ')).toContain('install-skia');
+  for (const platform of ['ios', 'android']) {
+    expect(existsSync(path.join(ROOT, 'node_modules/@shopify/react-native-skia/libs', platform))).toBe(true);
+  }
+});
+
 describe('the iOS project', () => {
   const info = plist.parse(read('ios/SolidGeometry/Info.plist'));
   const project = read('ios/SolidGeometry.xcodeproj/project.pbxproj');
@@ -99,6 +106,21 @@ describe('the Android project', () => {
     expect(read('android/app/src/main/res/values/strings.xml')).toContain('<string name="app_name">立体几何</string>');
     expect(application.$['android:allowBackup']).toBe('false');
     expect(application.activity![0].$['android:screenOrientation']).toBe('unspecified');
+  });
+
+  test('keeps a payment open while the user visits a bank’s app', async () => {
+    const [application] = (await manifestAt(MAIN)).application!;
+    expect(application.activity![0].$['android:launchMode']).toBe('singleTop');
+  });
+
+  test('signs a release with the key of the Gradle properties, or else stops', () => {
+    const gradle = read('android/app/build.gradle');
+    expect(gradle.match(/\w+ \{[^{}]*signingConfigs\.debug/g)).toEqual([expect.stringMatching(/^debug \{/)]);
+    for (const part of ['STORE_FILE', 'STORE_PASSWORD', 'KEY_ALIAS', 'KEY_PASSWORD']) {
+      expect(gradle).toContain(`findProperty('RELEASE_${part}')`);
+    }
+    expect(gradle).toContain('android.buildTypes.release.signingConfig = releaseKey');
+    expect(gradle).toMatch(/throw new GradleException\("A release needs your own signing key/);
   });
 
   test('has room for a thousand scenes with their strokes', () => {
