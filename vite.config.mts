@@ -3,6 +3,7 @@ import { defineConfig } from 'vite';
 
 import { offline } from './web/offline.mjs';
 import { awaitCanvasKit, canvasKitFile, worklets } from './web/plugins.mjs';
+import { privacyPage } from './web/privacy.mjs';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
@@ -17,7 +18,7 @@ export default defineConfig(({ mode }) => {
     base: './',
     publicDir: 'assets/icon/site',
     define,
-    plugins: [worklets(), react(), awaitCanvasKit(), canvasKitFile(), offline()],
+    plugins: [worklets(), react(), awaitCanvasKit(), canvasKitFile(), privacyPage(), offline()],
     resolve: {
       extensions,
       alias: [

@@ -7,6 +7,7 @@ import { measure } from './measure';
 import { nets } from './nets';
 import { path } from './path';
 import { picking } from './picking';
+import { privacy } from './privacy';
 import { pro } from './pro';
 import { problems } from './problems';
 import { scenes } from './scenes';
@@ -30,6 +31,7 @@ export const zh = {
   nets,
   path,
   picking,
+  privacy,
   pro,
   problems,
   scenes,

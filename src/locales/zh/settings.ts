@@ -5,7 +5,6 @@ export const settings = {
   labelExample: '例如正方体',
   hiddenStyle: '被遮挡的棱',
   hidden: { dashed: '虚线', dotted: '点线', none: '不画' },
-  privacy: '隐私',
-  privacyText:
-    '本应用不收集任何数据，也不需要账号。场景、练习记录和设置只保存在这台设备上。付款由应用商店处理，本应用不会接触你的支付信息。',
+  openPolicy: '在浏览器中查看隐私政策',
+  policyNotOpened: '无法打开浏览器。隐私政策的网址是：{{url}}',
 } as const;

@@ -17,6 +17,7 @@ import { hasPro } from '../../state/purchases';
 import { changeSettings } from '../../state/settings';
 import { HIDDEN_STYLES, LABEL_STYLES } from '../../state/stored/tables';
 import { colors, space } from '../../theme/theme';
+import { PrivacyPolicy } from './PrivacyPolicy';
 
 const EXAMPLE = math`ABCD-A_1B_1C_1D_1`;
 
@@ -55,9 +56,7 @@ export function Settings({ navigation }: ScreenProps<'settings'>) {
         <Button label={t('pro.restore')} busy={running !== null} onPress={() => ask('restore')} />
         {note && <Alert text={note} />}
       </TitledGroup>
-      <TitledGroup title={t('settings.privacy')}>
-        <Txt>{t('settings.privacyText')}</Txt>
-      </TitledGroup>
+      <PrivacyPolicy />
     </Page>
   );
 }
