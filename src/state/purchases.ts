@@ -1,33 +1,45 @@
 import { AppState as Lifecycle } from 'react-native';
-import { isOffline } from '../services/network';
 import { purchaseService } from '../services/purchase';
 import { entitlements, type Entitlement } from '../services/purchase/entitlement';
 import type { BuyOutcome, Ownership, RestoreOutcome } from '../services/purchase/types';
+import { now } from '../services/storage/records';
 import { records } from './records';
 import type { AppState, Thunk } from './store';
 import { persist } from './writes';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
 /** Well inside the three days in which Google Play wants a purchase acknowledged. */
-const ASK_AGAIN_AFTER_MS = 24 * 60 * 60 * 1000;
+const ASK_AGAIN_AFTER_MS = DAY_MS;
+/** Play's cache can omit a real purchase. One is taken as refunded when all answers for so long, and so many, lack it. */
+const REFUNDED_AFTER = { ms: 14 * DAY_MS, answers: 3 };
 
 export const hasPro = (state: AppState): boolean => state.records.entitlement?.proActive === true;
+
+const keep =
+  (entitlement: Entitlement): Thunk =>
+  (dispatch) => {
+    dispatch(records.actions.entitlementChanged(entitlement));
+    void dispatch(persist('entitlement', () => entitlements.write(entitlement)));
+  };
 
 const setPro =
   (proActive: boolean, source: Entitlement['source']): Thunk =>
   (dispatch) => {
     const time = Date.now();
-    const entitlement: Entitlement = {
-      proActive,
-      source,
-      lastVerifiedAt: new Date(time).toISOString(),
-      cachedUntil: new Date(time + ASK_AGAIN_AFTER_MS).toISOString(),
-    };
-    dispatch(records.actions.entitlementChanged(entitlement));
-    void dispatch(persist('entitlement', () => entitlements.write(entitlement)));
+    const lastVerifiedAt = new Date(time).toISOString();
+    const cachedUntil = new Date(time + ASK_AGAIN_AFTER_MS).toISOString();
+    dispatch(keep({ proActive, source, lastVerifiedAt, cachedUntil }));
   };
 
+function countMissing(entitlement: Entitlement): Thunk {
+  const since = entitlement.missing?.since ?? now();
+  const answers = (entitlement.missing?.answers ?? 0) + 1;
+  const refunded = answers >= REFUNDED_AFTER.answers && Date.now() - Date.parse(since) >= REFUNDED_AFTER.ms;
+  return refunded ? setPro(false, entitlement.source) : keep({ ...entitlement, missing: { since, answers } });
+}
+
 export const buyPro = (): Thunk<Promise<BuyOutcome>> => async (dispatch) => {
-  const outcome = (await isOffline()) ? 'unavailable' : await purchaseService.buy();
+  const outcome = await purchaseService.buy();
   if (outcome === 'purchased') dispatch(setPro(true, 'purchase'));
   return outcome;
 };
@@ -41,18 +53,20 @@ export const restorePro = (): Thunk<Promise<RestoreOutcome>> => async (dispatch)
 const applyOwnership =
   (ownership: Ownership, firstSource: Entitlement['source']): Thunk =>
   (dispatch, getState) => {
-    const source = getState().records.entitlement?.source ?? firstSource;
-    if (ownership === 'owned') dispatch(setPro(true, source));
-    if (ownership === 'revoked' && hasPro(getState())) dispatch(setPro(false, source));
+    const { entitlement } = getState().records;
+    if (ownership === 'owned') return dispatch(setPro(true, entitlement?.source ?? firstSource));
+    if (!entitlement?.proActive) return;
+    if (ownership === 'revoked') dispatch(setPro(false, entitlement.source));
+    if (ownership === 'missing') dispatch(countMissing(entitlement));
   };
 
 /** Follows the store from launch on. Returns the way to stop. */
 export const watchOwnership = (): Thunk<() => void> => (dispatch, getState) => {
   async function ask() {
-    const before = getState().records.entitlement;
+    const before = getState().records.entitlement?.lastVerifiedAt;
     const ownership = await purchaseService.ownership();
-    // A purchase that came through meanwhile is newer than this answer.
-    if (getState().records.entitlement === before) dispatch(applyOwnership(ownership, 'restore'));
+    // A purchase or a refund that came through meanwhile is newer than this answer.
+    if (getState().records.entitlement?.lastVerifiedAt === before) dispatch(applyOwnership(ownership, 'restore'));
   }
   function isDue() {
     const { entitlement } = getState().records;

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BuyOutcome, RestoreOutcome } from '../../services/purchase/types';
 import { useAppDispatch } from '../../state/hooks';
@@ -26,7 +26,11 @@ export function useStoreRequest() {
     // A success is said app-wide, since the Paywall gives way to the tool at once.
     if (answer === 'purchased' || answer === 'found') dispatch(announce(`pro.outcome.${answer}`));
     else if (answer !== 'cancelled') setOutcome(answer);
+    return answer;
   }
 
-  return { ask, running, note: outcome && t(`pro.outcome.${outcome}`) };
+  /** For when the store has answered something else since. */
+  const forgetUnavailable = useCallback(() => setOutcome((last) => (last === 'unavailable' ? null : last)), []);
+
+  return { ask, running, outcome, note: outcome && t(`pro.outcome.${outcome}`), forgetUnavailable };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../Components/Controls/Button';
@@ -14,30 +14,42 @@ import { hasPro } from '../../state/purchases';
 import { PRO_TOOLS, type ProTool } from '../../state/scene';
 import { colors, space } from '../../theme/theme';
 
-/** Undefined while the store is being asked, and null if it gave none. It is asked again when the network returns. */
-function usePrice(offline: boolean): string | null | undefined {
+/** The price is undefined while the store is being asked, and null if it gave none. */
+function usePrice(onPrice: () => void) {
   const [price, setPrice] = useState<string | null>();
+  const [attempt, askAgain] = useReducer((count: number) => count + 1, 0);
+  // A change of the connection is a hint that the answer may have changed too.
+  const offline = useIsOffline();
   useEffect(() => {
-    let wanted = !offline;
-    if (wanted) void purchaseService.getPrice().then((answer) => wanted && setPrice(answer));
+    let wanted = true;
+    void purchaseService.getPrice().then((answer) => {
+      if (!wanted) return;
+      setPrice(answer);
+      if (answer) onPrice();
+    });
     return () => {
       wanted = false;
       setPrice(undefined);
     };
-  }, [offline]);
-  return offline ? null : price;
+  }, [attempt, offline, onPrice]);
+  return { price, askAgain };
 }
 
+/** It shows a price or that the store is unavailable, whichever was heard last, and never both. */
 function Offer() {
   const { t } = useTranslation();
-  const price = usePrice(useIsOffline());
-  const { ask, running, note } = useStoreRequest();
+  const { ask, running, outcome, note, forgetUnavailable } = useStoreRequest();
+  const { price, askAgain } = usePrice(forgetUnavailable);
+  async function request(kind: 'buy' | 'restore') {
+    const answer = await ask(kind);
+    if (price === null && answer && answer !== 'unavailable') askAgain();
+  }
   const fault = note ?? (price === null && !running ? t('pro.outcome.unavailable') : null);
   return (
     <View style={styles.group}>
       {purchaseService.isDemonstration && <Txt color={colors.helper}>{t('pro.demonstration')}</Txt>}
       {price === undefined && <Txt color={colors.quiet}>{t('pro.askingPrice')}</Txt>}
-      {price && (
+      {price && outcome !== 'unavailable' && (
         <Txt variant="strong" userText>
           {t('pro.price', { price })}
         </Txt>
@@ -49,14 +61,14 @@ function Offer() {
         testID="buy"
         busy={running === 'buy'}
         disabled={running === 'restore'}
-        onPress={() => ask('buy')}
+        onPress={() => request('buy')}
       />
       <Button
         label={t('pro.restore')}
         testID="restore"
         busy={running === 'restore'}
         disabled={running === 'buy'}
-        onPress={() => ask('restore')}
+        onPress={() => request('restore')}
       />
     </View>
   );

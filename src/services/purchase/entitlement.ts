@@ -7,6 +7,8 @@ const entitlement = z.object({
   lastVerifiedAt: timestamp,
   /** When to ask the store again. Passing it never switches Pro off. */
   cachedUntil: timestamp,
+  /** Present while the store's answers lack the purchase: when the first of them came, and how many there have been. */
+  missing: z.optional(z.object({ since: timestamp, answers: z.int() })),
 });
 
 export type Entitlement = z.infer<typeof entitlement>;

@@ -39,7 +39,7 @@ export function googlePlayPurchase(billing: PlayBilling, isOffline: () => Promis
 
   async function holding(): Promise<Holding> {
     const found = holdingIn(await persistently(() => billing.purchases('inapp')));
-    // Offline, Play answers from a cache that may have lapsed.
+    // Offline, Play answers from a cache that may have lapsed, so finding nothing is a failure to find out.
     return found === 'nothing' && (await isOffline()) ? 'unavailable' : found;
   }
 
@@ -65,9 +65,9 @@ export function googlePlayPurchase(billing: PlayBilling, isOffline: () => Promis
     restore: () =>
       mapHolding<RestoreOutcome>({ purchased: 'found', pending: 'none', nothing: 'none', unavailable: 'unavailable' }),
     currentEntitlement: storedEntitlement,
-    // With no server to be told, a refund shows only as a purchase that is gone.
+    // With no server to be told, a refund shows only as a purchase that is gone. So does a gap in Play's cache.
     ownership: () =>
-      mapHolding<Ownership>({ purchased: 'owned', pending: 'unknown', nothing: 'revoked', unavailable: 'unknown' }),
+      mapHolding<Ownership>({ purchased: 'owned', pending: 'unknown', nothing: 'missing', unavailable: 'unknown' }),
     onOwnershipChange(listener) {
       const subscription = billing.addListener('onPurchases', (answer) => {
         if (holdingIn(answer) === 'purchased') listener('owned');

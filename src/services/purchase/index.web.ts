@@ -4,4 +4,6 @@ import type { PurchaseService } from './types';
 
 const DEMONSTRATION_DELAY_MS = 600;
 
-export const purchaseService: PurchaseService = __DEV__ ? new LocalPurchase(DEMONSTRATION_DELAY_MS) : noStore;
+export const purchaseService: PurchaseService = __DEV__
+  ? new LocalPurchase(DEMONSTRATION_DELAY_MS, () => navigator.onLine)
+  : noStore;

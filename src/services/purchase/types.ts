@@ -6,8 +6,8 @@ export const PRO_PRODUCT = 'app.solidgeometry.pro';
 export type BuyOutcome = 'purchased' | 'pending' | 'cancelled' | 'unavailable';
 export type RestoreOutcome = 'found' | 'none' | 'cancelled' | 'unavailable';
 
-/** What the store says of Pro. Only `revoked` takes it away. */
-export type Ownership = 'owned' | 'revoked' | 'unknown';
+/** What the store says of Pro. `revoked` is a refund, and `missing` may be a refund or a lapse of the store's. */
+export type Ownership = 'owned' | 'revoked' | 'missing' | 'unknown';
 
 /** The one-time purchase of Pro. No call rejects. */
 export interface PurchaseService {

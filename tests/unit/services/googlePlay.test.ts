@@ -43,9 +43,9 @@ test.each([
   ['paid and acknowledged', ok({ ...PAID, acknowledged: true }), 'purchased', 'found', 'owned', false],
   ['pending', ok(PENDING), 'pending', 'none', 'unknown', false],
   ['pending once and paid once', ok(PENDING, PAID), 'purchased', 'found', 'owned', true],
-  ['in no known state', ok({ ...PAID, state: 0 }), 'unavailable', 'none', 'revoked', false],
-  ['of another product', ok({ ...PAID, products: ['other'] }), 'unavailable', 'none', 'revoked', false],
-  ['absent', ok(), 'unavailable', 'none', 'revoked', false],
+  ['in no known state', ok({ ...PAID, state: 0 }), 'unavailable', 'none', 'missing', false],
+  ['of another product', ok({ ...PAID, products: ['other'] }), 'unavailable', 'none', 'missing', false],
+  ['absent', ok(), 'unavailable', 'none', 'missing', false],
 ])('OK with the purchase %s', async (_, answer, bought, restored, ownership, acknowledges) => {
   for (const [call, expected] of [
     ['buy', bought],
