@@ -5,8 +5,8 @@ import type { CanvasSize, ScreenPoint } from './View';
 
 /** A glide loses two thirds of its speed in this many seconds. */
 const GLIDE_SECONDS = 0.22;
-/** Radians a second: slower releases do not glide, a glide stops at the second speed, and none is faster than the third. */
-const GLIDE_SPEEDS = { least: 0.9, last: 0.05, most: 12 };
+/** In radians a second. */
+const GLIDE_SPEEDS = { leastToStart: 0.9, stopsBelow: 0.05, fastest: 12 };
 const RETURN_SECONDS = 0.28;
 
 /** The camera while it moves: under a finger, gliding after one, or returning to a camera that was set. */
@@ -28,7 +28,7 @@ export class CameraRig {
     return between(this.returning.from, target, MathUtils.smoothstep(this.returning.seconds, 0, RETURN_SECONDS));
   }
 
-  /** Goes to a camera, smoothly if the one that is left is given. */
+  /** Goes to a camera: smoothly from `from`, or at once if that is null or has another projection. */
   set(camera: Camera | null, from: Camera | null): void {
     this.camera = camera;
     this.glide = null;
@@ -62,8 +62,8 @@ export class CameraRig {
     const spin = this.spinSign * dragAngle(velocityX, size);
     const tip = dragAngle(velocityY, size);
     const speed = Math.hypot(spin, tip);
-    const kept = Math.min(1, GLIDE_SPEEDS.most / speed);
-    this.glide = speed > GLIDE_SPEEDS.least ? { spin: spin * kept, tip: tip * kept } : null;
+    const kept = Math.min(1, GLIDE_SPEEDS.fastest / speed);
+    this.glide = speed > GLIDE_SPEEDS.leastToStart ? { spin: spin * kept, tip: tip * kept } : null;
   }
 
   /** Moves on by some seconds, and tells whether a glide has just come to rest. */
@@ -76,6 +76,6 @@ export class CameraRig {
     this.camera = turned(camera, glide.spin * travel, glide.tip * travel);
     glide.spin *= kept;
     glide.tip *= kept;
-    return Math.hypot(glide.spin, glide.tip) < GLIDE_SPEEDS.last && this.stop();
+    return Math.hypot(glide.spin, glide.tip) < GLIDE_SPEEDS.stopsBelow && this.stop();
   }
 }

@@ -25,8 +25,13 @@ export const MAX_ZOOM = 8;
 const TURN_PER_SIDE = Math.PI;
 /** How far the figure's centre may leave the canvas's at zoom 1, as a share of the shorter side. */
 const PAN_LIMIT = 0.35;
-/** The shear draws some solids a little larger than their bounding sphere. */
+/** The oblique drawing is this much smaller, because its shear takes some solids outside their bounding sphere. */
 const OBLIQUE_ROOM = 1.13;
+/** The margin for labels, at most, as a share of the shorter side. */
+const WIDEST_MARGIN = 1 / 7;
+/** By this time of a motion the user's zoom and pan are undone, and between the next two the camera turns to the end view. */
+const ZOOM_FADES_BY = 0.1;
+const USUAL_TURNING = [0.35, 1];
 const RIGHT_ANGLE = Math.PI / 2;
 const SNAP_ANGLE = MathUtils.degToRad(10);
 const ROUNDING = 1e-6;
@@ -126,9 +131,9 @@ export function cameraAt(animation: FigureAnimation, set: Camera | null, t: numb
   const usable = set && (set.projection === 'orthographic' || animation.pose.front !== undefined);
   const camera = usable ? set : homeCamera(animation.pose);
   if (!animation.motion || camera.steered || t === 0) return camera;
-  const kept = 1 - MathUtils.smoothstep(t, 0, 0.1);
+  const kept = 1 - MathUtils.smoothstep(t, 0, ZOOM_FADES_BY);
   const orientation = orientationOf(camera);
-  const { endView, turning = [0.35, 1] } = animation.motion;
+  const { endView, turning = USUAL_TURNING } = animation.motion;
   if (endView) orientation.slerp(endView, MathUtils.smoothstep(t, turning[0], turning[1]));
   return {
     ...camera,
@@ -141,7 +146,7 @@ export function cameraAt(animation: FigureAnimation, set: Camera | null, t: numb
 /** Fits a frame into the canvas, with a margin for labels that grows with `emphasis`. */
 export function viewOf(frame: Frame, camera: Camera, size: Viewport, emphasis = 1): View {
   const side = shorterSide(size);
-  const margin = Math.min(figureSize.margin * emphasis, side / 7);
+  const margin = Math.min(figureSize.margin * emphasis, side * WIDEST_MARGIN);
   const orientation = orientationOf(camera);
   const oblique = camera.projection === 'oblique';
   let scale = (side / 2 - margin) / frame.radius / (oblique ? OBLIQUE_ROOM : 1);

@@ -4,8 +4,8 @@ import { cameraAt, viewOf, type Camera } from './camera';
 import type { Drawing, FigureStyle } from './drawing';
 import type { LabelMemory } from './labels/LabelMemory';
 import { placeLabels } from './labels/placeLabels';
-import { Strokes } from './strokes';
-import { seeSurfaces } from './surfaces/seeSurfaces';
+import { StrokeBuilder } from './strokes';
+import { projectSurfaces } from './surfaces/projectSurfaces';
 import type { View, Viewport } from './View';
 
 /** Works out all that a painter needs: shading, solid and dashed lines, and where each label goes. */
@@ -16,16 +16,16 @@ export function drawFigure(
   style: FigureStyle,
   memory?: LabelMemory,
 ): Drawing {
-  const { body, shading } = seeSurfaces(figure.surfaces, view);
-  const pen = new Strokes(style);
+  const { body, shading } = projectSurfaces(figure.surfaces, view);
+  const builder = new StrokeBuilder(style);
   const hiddenNames: Drawing['hiddenNames'] = [];
-  for (const line of body.clearOutlines) pen.add(line, view.projectAll(line.points), []);
+  for (const line of body.visibleOutlines) builder.add(line, view.projectAll(line.points), []);
   for (const line of body.outlines.concat(figure.lines)) {
     const points = view.projectAll(line.points);
-    if (pen.add(line, points, line.sign ? [] : body.hiddenSpans(line, points)) && line.name)
+    if (builder.add(line, points, line.sign ? [] : body.hiddenSpans(line, points)) && line.name)
       hiddenNames.push(line.name);
   }
-  const strokes = pen.all();
+  const strokes = builder.all();
   const spots = figure.dots.map(({ at, tone, size: scale = 1 }) => ({
     x: view.x(at),
     y: view.y(at),

@@ -1,7 +1,7 @@
 import { Vector3 } from 'three';
 import { viewFrom } from '../figure/compose';
 import type { Figure } from '../figure/types';
-import { seeSurfaces } from './surfaces/seeSurfaces';
+import { projectSurfaces } from './surfaces/projectSurfaces';
 import { View } from './View';
 
 /** The figure is seen at about a phone's size, for which the tolerances of hidden lines are set. */
@@ -14,7 +14,7 @@ export function hiddenShares({ surfaces, lines, frame }: Figure, towardEye: Vect
     towardEye.x === 0 && towardEye.y === 0 ? new Vector3(0, 1, 0) : new Vector3(0, 0, 1),
   );
   const view = new View(orientation, false, frame.center, { x: 0, y: 0 }, RADIUS / frame.radius);
-  const { body } = seeSurfaces(surfaces, view);
+  const { body } = projectSurfaces(surfaces, view);
   return lines.flatMap((line) => {
     if (!line.name) return [];
     const spans = body.hiddenSpans(line, view.projectAll(line.points));

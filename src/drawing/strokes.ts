@@ -5,9 +5,11 @@ import type { Spans } from './surfaces/types';
 import type { Projected } from './View';
 
 /** A stretch shorter than this on the canvas is not drawn. */
-const SPECK = 0.05;
+const SHORTEST = 0.05;
 /** Hidden lines are this much thinner, so that a visible line in the same place covers them whole. */
 const HIDDEN_WIDTH = 0.72;
+/** A dotted line's width as a share of the visible line's, and in points the length of a dot and its period. */
+const DOTTED = { width: 0.9, length: 0.1, period: figureSize.gap + 0.5 };
 
 /** The stretch of a line between two places, as x and y of each point. */
 function stretch(points: readonly Projected[], start: number, end: number): number[] {
@@ -39,13 +41,13 @@ function hiddenStretches(points: readonly Projected[], spans: Spans): number[][]
   if (stretches.length < 2) return stretches;
   const [first, ...rest] = stretches;
   const last = rest[rest.length - 1];
-  if (Math.hypot(first[0] - last[last.length - 2], first[1] - last[last.length - 1]) > SPECK) return stretches;
+  if (Math.hypot(first[0] - last[last.length - 2], first[1] - last[last.length - 1]) > SHORTEST) return stretches;
   last.push(...first.slice(2));
   return rest;
 }
 
 /** Turns lines into strokes: dashed where hidden, and solid over the dashes elsewhere. */
-export class Strokes {
+export class StrokeBuilder {
   private readonly hidden: Stroke[] = [];
   private readonly visible: Stroke[] = [];
   private readonly style: FigureStyle;
@@ -64,14 +66,16 @@ export class Strokes {
       const end = i === spans.length ? last : spans[i];
       if (end <= start) continue;
       const flat = stretch(points, start, end);
-      if (flat.length > 6 || lengthOf(flat) > SPECK) this.visible.push({ points: flat, color, width, dash: null });
+      // Measuring a long curve would be wasted work.
+      const manyPieces = end - start > 2;
+      if (manyPieces || lengthOf(flat) > SHORTEST) this.visible.push({ points: flat, color, width, dash: null });
     }
     if (spans.length === 0) return false;
 
     let anyHidden = false;
     for (const flat of hiddenStretches(points, spans)) {
       const length = lengthOf(flat);
-      if (length <= SPECK) continue;
+      if (length <= SHORTEST) continue;
       anyHidden = true;
       // The setting that leaves hidden edges out must not take away what is being measured.
       const leftOut = this.style.hiddenStyle === 'none' && (line.tone === 'edge' || line.tone === 'fold');
@@ -84,13 +88,13 @@ export class Strokes {
     return this.hidden.concat(this.visible);
   }
 
-  /** A dash is centred on the middle of the stretch, so the pattern holds still however the line is run or spun. */
+  /** A dash is centred on the middle of the stretch, so the pattern holds still whichever end the line starts from, and as the figure turns. */
   private dashed(points: number[], length: number, color: string, visibleWidth: number): Stroke {
     const { hiddenStyle, emphasis } = this.style;
     const dotted = hiddenStyle === 'dotted';
-    const width = visibleWidth * (dotted ? 0.9 : HIDDEN_WIDTH);
-    const period = (dotted ? figureSize.gap + 0.5 : figureSize.dash + figureSize.gap) * emphasis;
-    const on = dotted ? 0.1 : figureSize.dash * emphasis - width;
+    const width = visibleWidth * (dotted ? DOTTED.width : HIDDEN_WIDTH);
+    const period = (dotted ? DOTTED.period : figureSize.dash + figureSize.gap) * emphasis;
+    const on = dotted ? DOTTED.length : figureSize.dash * emphasis - width;
     const phase = period - ((length / 2 - on / 2 + period) % period);
     return { points, color, width, dash: { on, off: period - on, phase } };
   }

@@ -4,6 +4,10 @@ import { frameAround, overlay } from './compose';
 import { angleMark, nameLabel, rightAngleMark, segment } from './parts';
 import type { Figure } from './types';
 
+const SAME_POINT = 1e-9;
+/** A point on the frame's own sphere does not widen it. */
+const FRAME_SLACK = 1.001;
+
 type Corner = readonly [arm: string, corner: string, arm: string];
 
 /** What a problem draws on a figure, by the names of points. */
@@ -30,13 +34,13 @@ export function withNewPoints(known: Places, { points = {} }: Additions): Places
 export function withAdditions(figure: Figure, places: Places, additions: Additions, tone: Tone): Figure {
   const { points = {}, lines = [], rightAngles = [], angles = [] } = additions;
   const unlettered = [...new Set([...Object.keys(points), ...lines.flat()])].filter(
-    (name) => !figure.labels.some(({ role, at }) => role === 'name' && at.distanceTo(places[name]) < 1e-9),
+    (name) => !figure.labels.some(({ role, at }) => role === 'name' && at.distanceTo(places[name]) < SAME_POINT),
   );
   const marked = (mark: typeof angleMark) => (names: Corner) =>
     mark(places[names[1]], places[names[0]], places[names[2]], 'accentFine');
   const labels = unlettered.map((name) => nameLabel(name, places[name], tone));
   const { center, radius } = figure.frame;
-  const outside = labels.some(({ at }) => at.distanceTo(center) > radius * 1.001);
+  const outside = labels.some(({ at }) => at.distanceTo(center) > radius * FRAME_SLACK);
   return overlay(figure, {
     lines: [
       ...lines.map(([from, to]) => segment(places[from], places[to], tone)),

@@ -4,6 +4,9 @@ import type { Fill, Tone } from '../theme/theme';
 import type { TranslucentPolygons, Label, Line } from './types';
 
 const CIRCLE_STEPS = 72;
+const FEWEST_ARC_STEPS = 4;
+/** An angle's mark is a share of its longer arm, and at most a share of its shorter one. */
+const MARK_SIZE = { square: 0.08, arc: 0.16, most: 0.35 };
 
 export const segment = (from: Vector3, to: Vector3, tone: Tone): Line => ({ points: [from, to], tone });
 
@@ -24,7 +27,7 @@ export function arc(center: Vector3, first: Vector3, second: Vector3, angle: num
       .clone()
       .addScaledVector(first, Math.cos(u * angle))
       .addScaledVector(second, Math.sin(u * angle));
-  return curve(at, Math.max(4, Math.ceil((CIRCLE_STEPS * angle) / (2 * Math.PI))), tone);
+  return curve(at, Math.max(FEWEST_ARC_STEPS, Math.ceil((CIRCLE_STEPS * angle) / (2 * Math.PI))), tone);
 }
 
 export const levelCircle = (center: Vector3, radius: number, tone: Tone): Line =>
@@ -36,23 +39,23 @@ export const translucentPolygon = (corners: Vector3[], fill: Fill): TranslucentP
   fill,
 });
 
-/** Arms from a corner toward two points, of one length that suits the shorter and the longer distance. */
+/** Vectors from a corner toward two points, both as long as the angle's mark is large. */
 function arms(corner: Vector3, first: Vector3, second: Vector3, share: number): [Vector3, Vector3] {
   const a = first.clone().sub(corner);
   const b = second.clone().sub(corner);
-  const size = Math.min(share * Math.max(a.length(), b.length()), 0.35 * Math.min(a.length(), b.length()));
+  const size = Math.min(share * Math.max(a.length(), b.length()), MARK_SIZE.most * Math.min(a.length(), b.length()));
   return [a.setLength(size), b.setLength(size)];
 }
 
 /** The small square in a right angle. */
 export function rightAngleMark(corner: Vector3, first: Vector3, second: Vector3, tone: Tone): Line {
-  const [a, b] = arms(corner, first, second, 0.08);
+  const [a, b] = arms(corner, first, second, MARK_SIZE.square);
   return { points: [corner.clone().add(a), corner.clone().add(a).add(b), corner.clone().add(b)], tone, sign: true };
 }
 
 /** The small arc in an angle between 0° and 180°, both excluded. */
 export function angleMark(corner: Vector3, first: Vector3, second: Vector3, tone: Tone): Line {
-  const [a, b] = arms(corner, first, second, 0.16);
+  const [a, b] = arms(corner, first, second, MARK_SIZE.arc);
   return { ...arc(corner, a, b.clone().projectOnPlane(a).setLength(a.length()), a.angleTo(b), tone), sign: true };
 }
 

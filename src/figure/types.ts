@@ -84,7 +84,7 @@ export interface Line {
   name?: readonly string[];
   /** Leaves hidden parts out, for marks painted on a face. */
   omitHidden?: boolean;
-  /** A sign such as an angle's mark, which is no line of the figure and stays solid. */
+  /** True for a symbol such as an angle's mark, which is never dashed. */
   sign?: boolean;
 }
 

@@ -2,6 +2,8 @@ import type { Projected } from '../View';
 
 /** Lengths on the canvas below this are rounding errors. */
 export const EPSILON = 1e-7;
+/** A facet whose unit normal has less than this toward the eye covers nothing. */
+const EDGE_ON = 1e-9;
 
 /** A flat convex polygon as the view sees it. */
 export class Facet {
@@ -22,6 +24,7 @@ export class Facet {
   /** A line less than this far behind the plane lies on the surface. */
   private readonly thickness: number;
 
+  /** `sag` is how far the curved surface that the facet stands for may lie behind it. */
   constructor(corners: readonly Projected[], sag: number) {
     const count = corners.length;
     const first = corners[0];
@@ -74,7 +77,7 @@ export class Facet {
   }
 
   get edgeOn(): boolean {
-    return this.nz < 1e-9;
+    return this.nz < EDGE_ON;
   }
 
   /** How far a point lies on the eye's side of the plane. */
@@ -94,7 +97,7 @@ export class Facet {
     let end = 1;
     const turn = this.outward ? -1 : 1;
     let from = corners[corners.length - 1];
-    // Each pass keeps the part where one linear measure is positive: first depth, then each side's inner half.
+    // Liang-Barsky clipping: first to what lies behind the plane, then to the inner side of each edge.
     for (let i = 0; ; i++) {
       if (atA < 0) {
         if (atB < 0) return;

@@ -1,7 +1,7 @@
 import type { Projected } from '../View';
 import { EPSILON, type Facet } from './Facet';
 
-/** Something to paint: a flat polygon or part of one, which has a plane, or a whole bent sheet, which stands for its centre. */
+/** Something to paint. A flat polygon has its plane and corners. A bent sheet has no plane, and is sorted by its centre alone. */
 export interface Piece {
   plane: Facet | null;
   corners: readonly Projected[];
@@ -22,7 +22,10 @@ function positivePart(corners: readonly Projected[], heights: readonly number[])
   return part;
 }
 
-/** Paints back to front: what lies behind one piece's plane, then the piece, then the rest, cutting pieces that lie on both sides. */
+/**
+ * Paints back to front by binary space partition: what lies behind one piece's plane, then that piece, then the rest.
+ * A piece that crosses the plane is cut in two.
+ */
 export function paintInOrder(pieces: readonly Piece[]): void {
   const divider = pieces.find((piece) => piece.plane);
   const plane = divider?.plane;

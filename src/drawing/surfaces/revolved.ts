@@ -2,23 +2,23 @@ import { MathUtils, Vector3 } from 'three';
 import { segment } from '../../figure/parts';
 import type { Revolved } from '../../figure/types';
 import type { ScreenPoint, View } from '../View';
-import { sampledSpans, type Hides } from './sampledSpans';
-import type { Shader } from './Shader';
-import type { SeenBody } from './types';
+import { sampledSpans, SURFACE_TOLERANCE, type Hides } from './sampledSpans';
+import type { ShadingBuilder } from './ShadingBuilder';
+import type { ProjectedBody } from './types';
 
+/** The angle of one strip of the shading. */
 const STEP = Math.PI / 32;
-/** The solid is shrunk by this share, so that its own surface is not inside it. */
-const SKIN = 1e-10;
 
 function hiddenBy({ baseRadius, topRadius, height }: Revolved, { x: ex, y: ey, z: ez }: Vector3): Hides {
   const slope = (topRadius - baseRadius) / height;
-  const low = SKIN * height;
+  const low = SURFACE_TOLERANCE * height;
   const high = height - low;
-  const inside = -SKIN * baseRadius * baseRadius;
+  const inside = -SURFACE_TOLERANCE * baseRadius * baseRadius;
   const a = ex * ex + ey * ey - slope * slope * ez * ez;
   return ({ x, y, z }) => {
     // The stretch of the line of sight between the planes of the base and the top.
     let near = 0;
+    // Any distance that is surely past the solid.
     let far = 4 * baseRadius + height + Math.abs(x) + Math.abs(y) + Math.abs(z);
     if (ez !== 0) {
       near = Math.max(near, ((ez > 0 ? low : high) - z) / ez);
@@ -35,27 +35,28 @@ function hiddenBy({ baseRadius, topRadius, height }: Revolved, { x: ex, y: ey, z
 }
 
 /** A cylinder or cone, whose outlines are the generatrices at which its side turns from the eye. */
-export function seeRevolved(solid: Revolved, view: View, shader: Shader): SeenBody {
+export function projectRevolved(solid: Revolved, view: View, mesh: ShadingBuilder): ProjectedBody {
   const { baseRadius, topRadius, height } = solid;
   const { towardEye: eye } = view;
   const taper = baseRadius - topRadius;
   const facing = Math.atan2(eye.y, eye.x);
+  // The side faces the eye within the angle `halfSpan` of the azimuth `facing`, and `bound` is that angle's cosine.
   const bound = (-taper * eye.z) / (height * Math.hypot(eye.x, eye.y) || Number.MIN_VALUE);
-  const reach = Math.acos(MathUtils.clamp(bound, -1, 1));
+  const halfSpan = Math.acos(MathUtils.clamp(bound, -1, 1));
   const point = new Vector3();
   const onRim = (angle: number, radius: number, z: number) =>
     point.set(radius * Math.cos(angle), radius * Math.sin(angle), z);
 
-  const steps = Math.ceil((2 * reach) / STEP);
+  const steps = Math.ceil((2 * halfSpan) / STEP);
   const slant = Math.hypot(height, taper);
   let previous = 0;
   for (let i = 0; i <= steps && steps > 0; i++) {
-    const angle = facing + reach * ((2 * i) / steps - 1);
-    const lit = onRim(angle, height, taper).dot(shader.light) / slant;
-    const first = shader.next;
-    shader.corner(view.x(onRim(angle, baseRadius, 0)), view.y(point), solid.sideFill, lit);
-    shader.corner(view.x(onRim(angle, topRadius, height)), view.y(point), solid.sideFill, lit);
-    if (i > 0) shader.band(previous, first, 2);
+    const angle = facing + halfSpan * ((2 * i) / steps - 1);
+    const lit = onRim(angle, height, taper).dot(mesh.light) / slant;
+    const first = mesh.next;
+    mesh.corner(view.x(onRim(angle, baseRadius, 0)), view.y(point), solid.sideFill, lit);
+    mesh.corner(view.x(onRim(angle, topRadius, height)), view.y(point), solid.sideFill, lit);
+    if (i > 0) mesh.band(previous, first, 2);
     previous = first;
   }
 
@@ -65,12 +66,12 @@ export function seeRevolved(solid: Revolved, view: View, shader: Shader): SeenBo
   for (let angle = 0; angle < 2 * Math.PI && lidRadius > 0; angle += STEP) {
     lid.push(view.project(onRim(angle, lidRadius, fromAbove ? height : 0)));
   }
-  shader.polygon(lid, solid.baseFill, fromAbove ? shader.light.z : -shader.light.z);
+  mesh.polygon(lid, solid.baseFill, fromAbove ? mesh.light.z : -mesh.light.z);
 
-  const turning = Math.abs(bound) < 1 ? [facing - reach, facing + reach] : [];
+  const outlineAzimuths = Math.abs(bound) < 1 ? [facing - halfSpan, facing + halfSpan] : [];
   return {
     hiddenSpans: sampledSpans(hiddenBy(solid, eye)),
-    clearOutlines: turning.map((angle) =>
+    visibleOutlines: outlineAzimuths.map((angle) =>
       segment(onRim(angle, baseRadius, 0).clone(), onRim(angle, topRadius, height).clone(), 'edge'),
     ),
     outlines: [],

@@ -1,12 +1,15 @@
 import type { Vector3 } from 'three';
 import type { Line } from '../../figure/types';
 import type { Projected } from '../View';
-import type { SeenBody, Spans } from './types';
+import type { ProjectedBody, Spans } from './types';
 
 /** Whether the line of sight from a point passes through the inside of a solid. */
 export type Hides = (point: Vector3) => boolean;
 
-/** A straight line is probed at least this often along the canvas, in points, within the bounds on its probes. */
+/** A solid is shrunk by this share when it is probed, so that its own surface is not inside it. */
+export const SURFACE_TOLERANCE = 1e-10;
+
+/** The distance between a straight line's probes on the canvas, in points, and the fewest and most that it gets. */
 const PROBE_SPACING = 4;
 const MIN_PROBES = 4;
 const MAX_PROBES = 200;
@@ -20,9 +23,9 @@ function pointOn({ points, curve }: Line, place: number): Vector3 {
   return points[index].clone().lerp(points[index + 1], place - index);
 }
 
-/** Finds hidden stretches for a round solid by probing along the line, then halving each step in which it goes behind. */
+/** Finds hidden stretches for a round solid by probing along the line, then bisecting each step in which that changes. */
 export const sampledSpans =
-  (hides: Hides): SeenBody['hiddenSpans'] =>
+  (hides: Hides): ProjectedBody['hiddenSpans'] =>
   (line: Line, projected: readonly Projected[]): Spans => {
     const { points } = line;
     let hidden = hides(points[0]);

@@ -3,43 +3,47 @@ import { indexesByValue } from '../indexesByValue';
 import type { Projected, View } from '../View';
 import { Facet } from './Facet';
 import type { Piece } from './paintOrder';
-import type { Shader } from './Shader';
+import type { ShadingBuilder } from './ShadingBuilder';
 
 /** For each edge that two facets share: its two points, then its two facets. */
-const jointsByFacets = new WeakMap<Sheet['facets'], number[]>();
+const sharedEdgesByFacets = new WeakMap<Sheet['facets'], number[]>();
 
-function jointsOf(facets: Sheet['facets']): number[] {
-  const known = jointsByFacets.get(facets);
+function sharedEdgesOf(facets: Sheet['facets']): number[] {
+  const known = sharedEdgesByFacets.get(facets);
   if (known) return known;
-  const joints: number[] = [];
+  const sharedEdges: number[] = [];
   const owners = new Map<string, number>();
   facets.forEach((corners, facet) =>
     corners.forEach((from, i) => {
       const to = corners[(i + 1) % corners.length];
       const other = owners.get(`${to} ${from}`);
       if (other === undefined) owners.set(`${from} ${to}`, facet);
-      else joints.push(from, to, facet, other);
+      else sharedEdges.push(from, to, facet, other);
     }),
   );
-  jointsByFacets.set(facets, joints);
-  return joints;
+  sharedEdgesByFacets.set(facets, sharedEdges);
+  return sharedEdges;
 }
 
-/** How far the true surface stands off a typical facet, with room to spare. A line drawn on it is not behind the facets. */
+/** Allows for facets that are more curved than the one that is measured. */
+const SAG_MARGIN = 1.5;
+
+/** How far the curved surface stands off a typical facet. A line on the surface must not count as hidden by that much. */
 function sagOf({ points, normals, facets }: Sheet): number {
   const corners = facets[facets.length >> 1];
   const sags = corners.map((from, i) => {
     const to = corners[(i + 1) % corners.length];
+    // An arc stands off its chord by an eighth of the chord times the angle through which it turns.
     return Math.abs(normals[to].clone().sub(normals[from]).dot(points[to].clone().sub(points[from]))) / 8;
   });
-  return 1.5 * Math.max(...sags);
+  return SAG_MARGIN * Math.max(...sags);
 }
 
 /** A bent sheet's facets, its outline where it turns from the eye, and how to paint it. */
-export function seeSheet(
+export function projectSheet(
   sheet: Sheet,
   view: View,
-  shader: Shader,
+  mesh: ShadingBuilder,
 ): { facets: Facet[]; outlines: Line[]; piece: Piece } {
   const { points, normals } = sheet;
   const projected = view.projectAll(points);
@@ -53,19 +57,19 @@ export function seeSheet(
   }
 
   const outlines: Line[] = [];
-  const joints = jointsOf(sheet.facets);
-  for (let i = 0; i < joints.length; i += 4) {
-    const first = facets[joints[i + 2]];
-    const second = facets[joints[i + 3]];
+  const sharedEdges = sharedEdgesOf(sheet.facets);
+  for (let i = 0; i < sharedEdges.length; i += 4) {
+    const first = facets[sharedEdges[i + 2]];
+    const second = facets[sharedEdges[i + 3]];
     if (first.outward === second.outward || (first.edgeOn && second.edgeOn)) continue;
-    outlines.push({ points: [points[joints[i]], points[joints[i + 1]]], tone: 'edge' });
+    outlines.push({ points: [points[sharedEdges[i]], points[sharedEdges[i + 1]]], tone: 'edge' });
   }
 
   function paint(): void {
     const order = indexesByValue(facets.map(({ meanDepth }) => meanDepth));
     // A point gets one corner for each side of the sheet that shows at it.
     const made = new Int32Array(2 * points.length).fill(-1);
-    const triangles = shader.shading.indices;
+    const triangles = mesh.shading.indices;
     for (let i = 0; i < order.length; i++) {
       const indices = sheet.facets[order[i]];
       const { outward } = facets[order[i]];
@@ -76,8 +80,8 @@ export function seeSheet(
         const slot = 2 * point + (outward ? 0 : 1);
         if (made[slot] < 0) {
           const { x, y } = projected[point];
-          const lit = normals[point].dot(shader.light);
-          made[slot] = outward ? shader.corner(x, y, sheet.fill, lit) : shader.corner(x, y, sheet.insideFill, -lit);
+          const lit = normals[point].dot(mesh.light);
+          made[slot] = outward ? mesh.corner(x, y, sheet.fill, lit) : mesh.corner(x, y, sheet.insideFill, -lit);
         }
         const corner = made[slot];
         if (k === 0) first = corner;

@@ -3,20 +3,27 @@ import { curve } from '../../figure/parts';
 import type { TorusSurface } from '../../figure/types';
 import type { View } from '../View';
 import { sampledSpans, type Hides } from './sampledSpans';
-import type { Shader } from './Shader';
-import type { SeenBody } from './types';
+import type { ShadingBuilder } from './ShadingBuilder';
+import type { ProjectedBody } from './types';
 
 const OUTLINE_STEPS = 96;
+/** The tube is shrunk by this share when it is probed, so that its own outline is not inside it. */
+const TUBE_TOLERANCE = 1e-9;
+/** The shading is made of this many half circles round the tube, each of this many steps. */
 const RIBS = 48;
+const RIB_STEPS = 6;
 /** The cosine and sine of each corner's place on a rib's half circle. */
-const RIB = Array.from({ length: 7 }, (_, i) => [Math.cos((i * Math.PI) / 6), Math.sin((i * Math.PI) / 6)]);
+const RIB = Array.from({ length: RIB_STEPS + 1 }, (_, i) => [
+  Math.cos((i * Math.PI) / RIB_STEPS),
+  Math.sin((i * Math.PI) / RIB_STEPS),
+]);
 
-/** A line of sight enters the torus only if it is inside at its start, or at a least value of the torus's quartic. */
+/** The torus's quartic is negative inside it, so a line of sight need be tested only at its start and at the quartic's minima. */
 function hiddenBy({ ringRadius: R, tubeRadius: r }: TorusSurface, { x: ex, y: ey, z: ez }: Vector3): Hides {
-  const skin = r * r * (1 - 1e-9);
+  const tubeSquared = r * r * (1 - TUBE_TOLERANCE);
   const inside = (x: number, y: number, z: number) => {
     const off = Math.sqrt(x * x + y * y) - R;
-    return off * off + z * z < skin;
+    return off * off + z * z < tubeSquared;
   };
   return ({ x, y, z }) => {
     if (inside(x, y, z)) return true;
@@ -41,7 +48,7 @@ function hiddenBy({ ringRadius: R, tubeRadius: r }: TorusSurface, { x: ex, y: ey
  * A torus is swept by a ball whose centre runs round a circle. On the canvas that circle is an ellipse, and the two
  * outlines lie one tube radius from it along its normal.
  */
-export function seeTorus(torus: TorusSurface, view: View, shader: Shader): SeenBody {
+export function projectTorus(torus: TorusSurface, view: View, mesh: ShadingBuilder): ProjectedBody {
   const { ringRadius: R, tubeRadius: r, fill } = torus;
   const { towardEye: eye } = view;
   const side = eye.z < 0 ? -1 : 1;
@@ -53,7 +60,10 @@ export function seeTorus(torus: TorusSurface, view: View, shader: Shader): SeenB
 
   const outward = new Vector3();
   const normal = new Vector3();
-  /** Sets both directions from the mean of their two angles, which samples the flat and the sharp parts alike. */
+  /**
+   * Sets `outward`, toward the ball's centre, and `normal`, the ellipse's normal there, for u in 0..1. Stepping by the
+   * mean of their angles puts enough points on both the flat and the sharply curved parts of the ellipse.
+   */
   function moveTo(u: number): void {
     const mean = 2 * Math.PI * u;
     const lead = Math.asin(flatness * Math.sin(2 * mean)) / 2;
@@ -78,7 +88,7 @@ export function seeTorus(torus: TorusSurface, view: View, shader: Shader): SeenB
 
   // A rib is the half of the tube's circle that faces the eye, from one outline to the other.
   const crest = new Vector3();
-  const firstRib = shader.next;
+  const firstRib = mesh.next;
   const size = r * view.scale;
   for (let i = 0; i < RIBS; i++) {
     moveTo(i / RIBS);
@@ -88,12 +98,12 @@ export function seeTorus(torus: TorusSurface, view: View, shader: Shader): SeenB
     const normalY = normal.dot(view.up) * size;
     const crestX = crest.dot(view.right) * size;
     const crestY = crest.dot(view.up) * size;
-    const normalLit = normal.dot(shader.light);
-    const crestLit = crest.dot(shader.light);
+    const normalLit = normal.dot(mesh.light);
+    const crestLit = crest.dot(mesh.light);
     for (let k = 0; k < RIB.length; k++) {
       const cos = RIB[k][0];
       const sin = RIB[k][1];
-      shader.corner(
+      mesh.corner(
         x + cos * normalX + sin * crestX,
         y - cos * normalY - sin * crestY,
         fill,
@@ -101,13 +111,13 @@ export function seeTorus(torus: TorusSurface, view: View, shader: Shader): SeenB
       );
     }
   }
-  // Planes through the axis part the bands, so from the farthest rib round both sides to the nearest is back to front.
+  // Back to front: from the farthest rib round both sides to the nearest.
   const rib = (i: number) => firstRib + (i % RIBS) * RIB.length;
   const farthest = (3 * RIBS) / 4;
   for (let i = 0; i < RIBS / 2; i++) {
-    shader.band(rib(farthest + i), rib(farthest + i + 1), RIB.length);
-    shader.band(rib(farthest - i), rib(farthest - i - 1), RIB.length);
+    mesh.band(rib(farthest + i), rib(farthest + i + 1), RIB.length);
+    mesh.band(rib(farthest - i), rib(farthest - i - 1), RIB.length);
   }
 
-  return { hiddenSpans: sampledSpans(hiddenBy(torus, eye)), clearOutlines: [outline(r)], outlines: [outline(-r)] };
+  return { hiddenSpans: sampledSpans(hiddenBy(torus, eye)), visibleOutlines: [outline(r)], outlines: [outline(-r)] };
 }

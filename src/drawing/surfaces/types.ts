@@ -8,10 +8,10 @@ import type { Projected } from '../View';
 export type Spans = number[];
 
 /** The opaque surfaces of a figure, as one view sees them. */
-export interface SeenBody {
+export interface ProjectedBody {
   hiddenSpans(line: Line, projected: readonly Projected[]): Spans;
   /** Outlines for this view that nothing can hide. */
-  clearOutlines: Line[];
+  visibleOutlines: Line[];
   /** Outlines for this view that may pass behind the body. */
   outlines: Line[];
 }

@@ -9,7 +9,7 @@ import { drawFigure } from '../drawFigure';
 import type { Drawing, FigureStyle, Lettering } from '../drawing';
 import { View, type Viewport } from '../View';
 import { frontArrow } from './frontArrow';
-import { untangle } from './untangle';
+import { withoutOverlaps } from './withoutOverlaps';
 
 export type Captions = Record<'front' | 'left' | 'top' | 'solid', MathBox>;
 
@@ -118,7 +118,7 @@ export function drawThreeViews(
   });
   return {
     ...pictorial,
-    strokes: [...views.flatMap(({ strokes }) => untangle(strokes)), ...pictorial.strokes],
+    strokes: [...views.flatMap(({ strokes }) => withoutOverlaps(strokes)), ...pictorial.strokes],
     spots: [...views, pictorial].flatMap(({ spots }) => spots),
     letterings,
     view: new View(front, false, center, middle, scale),

@@ -4,8 +4,8 @@ import { rasterise } from './rasterise';
 
 const FIRST_SIDE = 512;
 const PADDING = 2;
-/** Glyphs are kept a little finer than the screen, so that they stay crisp between its pixels. */
-const FINENESS = 1.5;
+/** Glyphs are rasterised at this many times the screen's resolution, so that they stay crisp between its pixels. */
+const OVERSAMPLING = 1.5;
 /** Sizes are rounded to this many pixels to the em, so that near sizes share a picture. */
 const SIZE_STEP = 8;
 
@@ -27,7 +27,7 @@ export class GlyphAtlas {
   texture = makeTexture(this.pixels, this.side);
 
   pictureOf(id: string, pixelsPerEm: number): GlyphPicture {
-    const scale = Math.ceil((pixelsPerEm * FINENESS) / SIZE_STEP) * SIZE_STEP;
+    const scale = Math.ceil((pixelsPerEm * OVERSAMPLING) / SIZE_STEP) * SIZE_STEP;
     const key = `${scale} ${id}`;
     let picture = this.pictures.get(key);
     if (!picture) this.pictures.set(key, (picture = this.add(id, scale)));

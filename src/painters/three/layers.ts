@@ -10,8 +10,10 @@ import {
 } from 'three';
 import type { Shading } from '../../drawing/drawing';
 
-/** Numbers to a mark: its `ends`, `ink` and `detail`. */
+/** The numbers that describe one mark: four each for `ends`, `ink` and `detail`, as the marks' material explains. */
 const MARK_SIZE = 12;
+/** Added to each new buffer, so that a small figure does not outgrow it with every face that comes into view. */
+const SPARE_CORNERS = 16;
 
 /**
  * A mesh whose buffers are written anew for each frame. They start small and double when full, because expo-gl
@@ -55,9 +57,9 @@ export class ShadingLayer extends Layer<BufferGeometry> {
     let { buffers } = this;
     if (!buffers || buffers.points.array.length < points.length || buffers.indices.count < indices.length) {
       this.buffers = buffers = {
-        points: dynamic(new Float32Array(2 * points.length + 64), 2),
-        colors: dynamic(new Float32Array(2 * colors.length + 128), 4),
-        indices: dynamic(new Uint16Array(2 * indices.length + 96), 1),
+        points: dynamic(new Float32Array(2 * (points.length + 2 * SPARE_CORNERS)), 2),
+        colors: dynamic(new Float32Array(2 * (colors.length + 4 * SPARE_CORNERS)), 4),
+        indices: dynamic(new Uint16Array(2 * (indices.length + 3 * SPARE_CORNERS)), 1),
       };
       this.replaceGeometry(
         new BufferGeometry()

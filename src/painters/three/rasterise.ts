@@ -1,7 +1,9 @@
 import { ShapePath } from 'three';
 
-const ROWS_PER_PIXEL = 4;
+const SCAN_LINES_PER_PIXEL = 4;
+/** The straight pieces that stand for one curve of an outline. */
 const CURVE_STEPS = 5;
+const FULL = 255;
 
 function contoursOf(path: string) {
   const shape = new ShapePath();
@@ -39,12 +41,12 @@ export function rasterise(
   for (const contour of contoursOf(path)) {
     contour.forEach((from, i) => {
       const to = contour[(i + 1) % contour.length];
-      const start = (from.y * scale + originY) * ROWS_PER_PIXEL - 0.5;
-      const end = (to.y * scale + originY) * ROWS_PER_PIXEL - 0.5;
-      const weight = (end > start ? 255 : -255) / ROWS_PER_PIXEL;
+      const start = (from.y * scale + originY) * SCAN_LINES_PER_PIXEL - 0.5;
+      const end = (to.y * scale + originY) * SCAN_LINES_PER_PIXEL - 0.5;
+      const weight = (end > start ? FULL : -FULL) / SCAN_LINES_PER_PIXEL;
       for (let line = Math.ceil(Math.min(start, end)); line < Math.max(start, end); line++) {
         const x = (from.x + ((to.x - from.x) * (line - start)) / (end - start)) * scale + originX;
-        const cell = Math.floor(line / ROWS_PER_PIXEL) * width + Math.floor(x);
+        const cell = Math.floor(line / SCAN_LINES_PER_PIXEL) * width + Math.floor(x);
         changes[cell] += weight * (1 - (x % 1));
         changes[cell + 1] += weight * (x % 1);
       }
@@ -55,7 +57,7 @@ export function rasterise(
     for (let column = 0, cell = row * width, covered = 0; column < width; column++) {
       covered += changes[cell++];
       const size = covered < 0 ? -covered : covered;
-      pixels[target + column] = size > 255 ? 255 : size;
+      pixels[target + column] = size > FULL ? FULL : size;
     }
   }
 }

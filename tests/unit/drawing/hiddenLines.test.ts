@@ -2,7 +2,7 @@ import { Ray, Vector3 } from 'three';
 import { homeCamera, turned, viewOf } from '../../../src/drawing/camera';
 import { drawAnimation } from '../../../src/drawing/drawFigure';
 import { DEFAULT_STYLE } from '../../../src/drawing/drawing';
-import { seeSurfaces } from '../../../src/drawing/surfaces/seeSurfaces';
+import { projectSurfaces } from '../../../src/drawing/surfaces/projectSurfaces';
 import { segment } from '../../../src/figure/parts';
 import { PHONE_CANVAS, randomCamera, randomFrom, animationOf } from '../../support/views';
 
@@ -44,7 +44,7 @@ function probe(figure, view, random, truth) {
   const { center, radius } = figure.frame;
   const stray = () =>
     new Vector3(random() - 0.5, random() - 0.5, random() - 0.5).multiplyScalar(2 * radius).add(center);
-  const { body } = seeSurfaces(figure.surfaces, view);
+  const { body } = projectSurfaces(figure.surfaces, view);
   const lines = [
     ...figure.lines,
     ...body.outlines,
@@ -53,8 +53,8 @@ function probe(figure, view, random, truth) {
   ];
   const wrong = [];
   let hiddenCount = 0;
-  for (const line of [...lines, ...body.clearOutlines]) {
-    const spans = body.clearOutlines.includes(line) ? [] : body.hiddenSpans(line, view.projectAll(line.points));
+  for (const line of [...lines, ...body.visibleOutlines]) {
+    const spans = body.visibleOutlines.includes(line) ? [] : body.hiddenSpans(line, view.projectAll(line.points));
     const last = line.points.length - 1;
     for (let i = 0; i < 6; i++) {
       const place = random() * last;

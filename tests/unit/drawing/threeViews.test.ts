@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { Euler, Quaternion } from 'three';
 import { homeCamera, type Camera } from '../../../src/drawing/camera';
 import { DEFAULT_STYLE, type Drawing, type Stroke } from '../../../src/drawing/drawing';
-import { untangle } from '../../../src/drawing/threeViews/untangle';
+import { withoutOverlaps } from '../../../src/drawing/threeViews/withoutOverlaps';
 import { initialParams, solidOf, type Params } from '../../../src/geometry/solids/params';
 import { SOLID_TYPES, type SolidType } from '../../../src/geometry/solids/registry';
 import { viewsModel } from '../../../src/state/tools/views';
@@ -131,7 +131,8 @@ test('in any orientation the views line up, and only the captions are lettered',
 describe('lines in one place', () => {
   const solid = (...points: number[]): Stroke => ({ points, color: 'black', width: 1, dash: null });
   const dashed = (...points: number[]): Stroke => ({ ...solid(...points), dash: { on: 4, off: 4, phase: 0 } });
-  const dashesLeft = (...strokes: Stroke[]) => untangle(strokes).flatMap(({ dash, points }) => (dash ? [points] : []));
+  const dashesLeft = (...strokes: Stroke[]) =>
+    withoutOverlaps(strokes).flatMap(({ dash, points }) => (dash ? [points] : []));
 
   test('a visible line takes its stretch of a hidden one', () => {
     expect(dashesLeft(dashed(0, 0, 30, 0), solid(20, 0, 10, 0))).toEqual([

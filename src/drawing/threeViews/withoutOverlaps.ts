@@ -4,6 +4,7 @@ import type { Stroke } from '../drawing';
 const SAME_PLACE = 0.3;
 /** A piece shorter than this would show as a stray dot. */
 const SHORTEST = 1;
+const ROUNDING = 1e-6;
 
 type Segment = [x1: number, y1: number, x2: number, y2: number];
 
@@ -16,7 +17,7 @@ function segmentsOf({ points }: Stroke): Segment[] {
 const lengthOf = ([x1, y1, x2, y2]: Segment) => Math.hypot(x2 - x1, y2 - y1);
 
 /** The pieces of a segment that none of `covers` runs along. */
-function bare(segment: Segment, covers: readonly Segment[]): Segment[] {
+function uncoveredPieces(segment: Segment, covers: readonly Segment[]): Segment[] {
   const [x, y] = segment;
   const length = lengthOf(segment);
   const [dx, dy] = [(segment[2] - x) / length, (segment[3] - y) / length];
@@ -35,7 +36,7 @@ function bare(segment: Segment, covers: readonly Segment[]): Segment[] {
   const pieces: Segment[] = [];
   let reached = 0;
   for (const [from, to] of [...covered.sort((a, b) => a[0] - b[0]), [length, length]]) {
-    if (from - reached > 1e-6) pieces.push([x + dx * reached, y + dy * reached, x + dx * from, y + dy * from]);
+    if (from - reached > ROUNDING) pieces.push([x + dx * reached, y + dy * reached, x + dx * from, y + dy * from]);
     reached = Math.max(reached, to);
   }
   return pieces;
@@ -53,14 +54,14 @@ function runsOf(pieces: readonly Segment[]): Segment[][] {
 }
 
 /** Where lines fall on each other, a visible one wins, and of hidden ones only the first stays: two would look solid. */
-export function untangle(strokes: readonly Stroke[]): Stroke[] {
+export function withoutOverlaps(strokes: readonly Stroke[]): Stroke[] {
   const visible = strokes.filter(({ dash }) => !dash);
   const covers = visible.flatMap(segmentsOf);
   const hidden = strokes
     .filter(({ dash }) => dash)
     .flatMap((stroke) => {
       const pieces = segmentsOf(stroke).flatMap((segment) => {
-        const rest = bare(segment, covers);
+        const rest = uncoveredPieces(segment, covers);
         covers.push(...rest);
         return rest;
       });

@@ -9,13 +9,15 @@ export const LIGHT = new Vector3(-0.36, -0.52, 0.77).normalize();
 
 /** A surface that catches this much of the light has its fill's own colour. */
 const PLAIN = 0.78;
+/** How much of each channel is lost with the light. Blue loses least, so shadows are cool. */
+const [SHADOW_RED, SHADOW_GREEN, SHADOW_BLUE] = [0.13, 0.11, 0.08];
 
 const CHANNELS = Object.fromEntries(
   Object.entries(fills).map(([fill, { color, opacity }]) => [fill, [...channelsOf(color).toArray(), opacity]]),
 );
 
 /** Collects the shaded triangles of a drawing, in the order in which they are added. */
-export class Shader {
+export class ShadingBuilder {
   readonly shading: Shading = { points: [], colors: [], indices: [] };
   /** The direction toward the light in the model. */
   readonly light: Vector3;
@@ -32,9 +34,9 @@ export class Shader {
   corner(x: number, y: number, fill: Fill, lit = PLAIN): number {
     const plain = CHANNELS[fill];
     const shadow = PLAIN - lit;
-    const r = plain[0] - 0.13 * shadow;
-    const g = plain[1] - 0.11 * shadow;
-    const b = plain[2] - 0.08 * shadow;
+    const r = plain[0] - SHADOW_RED * shadow;
+    const g = plain[1] - SHADOW_GREEN * shadow;
+    const b = plain[2] - SHADOW_BLUE * shadow;
     this.shading.colors.push(r < 1 ? r : 1, g < 1 ? g : 1, b < 1 ? b : 1, plain[3]);
     return this.shading.points.push(x, y) / 2 - 1;
   }

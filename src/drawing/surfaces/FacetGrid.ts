@@ -4,6 +4,9 @@ import type { Spans } from './types';
 
 /** Gaps between hidden stretches shorter than this share of a segment are rounding errors. */
 const SEAM = 1e-5;
+/** Fewer facets than this share one cell. */
+const FEW_FACETS = 12;
+const FACETS_A_CELL = 2;
 
 /** Sorts pairs start, end by their starts, in place. There are seldom more than a few. */
 function sortPairs(pairs: number[]): void {
@@ -21,7 +24,7 @@ function sortPairs(pairs: number[]): void {
 }
 
 /** Opaque facets, filed in a grid over the canvas so that a segment meets only those near it. */
-export class FacetScreen {
+export class FacetGrid {
   private readonly facets: readonly Facet[];
   private readonly cells: number[][] = [];
   /** The last segment that each facet met, since a facet may lie in several of a segment's cells. */
@@ -43,7 +46,7 @@ export class FacetScreen {
       if (facet.top < top) top = facet.top;
       if (facet.bottom > bottom) bottom = facet.bottom;
     }
-    const side = facets.length < 12 ? 1 : Math.ceil(Math.sqrt(facets.length) * 0.7);
+    const side = facets.length < FEW_FACETS ? 1 : Math.ceil(Math.sqrt(facets.length / FACETS_A_CELL));
     const perX = side / (right - left + 1);
     const perY = side / (bottom - top + 1);
     const { cells, met } = this;
