@@ -161,3 +161,20 @@ test.each(['cuboid', 'pyramid', 'cone'])('at rest the %s is lettered as when it 
   }
   expectAsReopened();
 });
+
+test('a drag draws one frame a step, and labels finish sliding when the finger pauses', () => {
+  jest.useFakeTimers();
+  const onDraw = jest.fn();
+  const { controller, atRest } = stageOn({ animation: cube, onDraw });
+  atRest();
+  onDraw.mockClear();
+  controller.begin();
+  controller.turn(CENTRE, 150, 60);
+  atRest();
+  expect(onDraw).toHaveBeenCalledTimes(1);
+  jest.runOnlyPendingTimers();
+  atRest();
+  expect(onDraw.mock.calls.length).toBeGreaterThan(2);
+  expect(controller.labels().settled).toBe(true);
+  jest.useRealTimers();
+});

@@ -7,7 +7,7 @@ import { LabelMemory } from '../../drawing/labels/LabelMemory';
 import type { CanvasSize, ScreenPoint, Viewport } from '../../drawing/View';
 import type { Figure, FigureAnimation } from '../../figure/types';
 import { space, TOUCH } from '../../theme/theme';
-import { spreadOf, type Spread } from './fingers';
+import { PAUSE, spreadOf, type Spread } from './fingers';
 import { prefersReducedMotion } from './reduceMotion';
 import type { Drag, StageHandle, StageSettings } from './types';
 
@@ -31,6 +31,8 @@ export class StageController implements StageHandle {
   private wasMoving = false;
   private lastTime = 0;
   private held = false;
+  private fingerMoved = false;
+  private pauseTimer: ReturnType<typeof setTimeout> | undefined;
   private drag: Drag | null = null;
   private pinching: { spread: Spread; moved: boolean } | null = null;
 
@@ -91,7 +93,8 @@ export class StageController implements StageHandle {
     if (drawing) this.settings.onDraw?.(drawing);
     // A motion, new sizes or a turn of the device can also take a zoomed figure off the canvas.
     if (!this.held && !this.rig.moving && this.bringBack()) this.commit();
-    if (this.rig.moving || playing || !this.memory.settled) this.redraw();
+    if (this.rig.moving || playing) this.redraw();
+    else this.slideLabels();
     return drawing;
   }
 
@@ -142,12 +145,14 @@ export class StageController implements StageHandle {
         viewOf(animation.at(t).frame, this.rig.seeing(animation, t), this.size, this.settings.style.emphasis),
       );
     } else this.rig.turn(dx, dy, this.size);
+    this.fingerMoved = true;
     this.redraw();
   }
 
   zoom(focus: ScreenPoint, factor: number, dx = 0, dy = 0): void {
     if (!this.size || this.drag) return;
     this.rig.zoom(this.size, focus, factor, dx, dy);
+    this.fingerMoved = true;
     this.redraw();
   }
 
@@ -205,6 +210,16 @@ export class StageController implements StageHandle {
     // A user who has zoomed in has chosen to leave things out of sight.
     const whole: Camera = camera.zoom > 1 ? { ...camera, zoom: 1, pan: [0, 0] } : camera;
     this.size.shrink = shrinkToShow(room, this.draw(whole, this.size));
+  }
+
+  /** Asks for the frames that sliding labels need. A moving finger brings its own, so they wait until it pauses. */
+  private slideLabels(): void {
+    clearTimeout(this.pauseTimer);
+    const wait = this.held && this.fingerMoved;
+    this.fingerMoved = false;
+    if (this.memory.settled) return;
+    if (wait) this.pauseTimer = setTimeout(() => this.redraw(), PAUSE);
+    else this.redraw();
   }
 
   private moveTo(camera: Camera | null): void {

@@ -1,5 +1,8 @@
 import type { ScreenPoint } from '../../drawing/View';
 
+/** A finger that has not moved for this many milliseconds is at rest, whatever velocity it last had. */
+export const PAUSE = 100;
+
 /** Several fingers as one: their centre, and their mean distance from it. */
 export interface Spread extends ScreenPoint {
   count: number;

@@ -1,11 +1,10 @@
 import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
+import { PAUSE } from './fingers';
 import type { StageController } from './StageController';
 
 /** A finger that moves less than this, in points, taps. */
 const TAP_SLOP = 6;
 const LONGEST_TAP_MS = 1000;
-/** A finger that has not moved for this many milliseconds is at rest, whatever velocity it last had. */
-const PAUSE = 100;
 
 /** One finger taps or turns, and two pinch and pan. Callbacks run on the JavaScript thread, where the figure is. */
 export function stageGesture(controller: StageController, enabled: boolean) {
