@@ -5,7 +5,8 @@ import { PRO_OWNED, seedStorage, storedData } from '../support/seedStorage';
 
 test('three views follow the sizes and the switch, and reopen as they were saved', async ({ page, touch }) => {
   const sheet = () => pictureOf(page.getByTestId('figure'));
-  const hideButtons = () => page.addStyleTag({ content: '[data-testid^="view-"] { visibility: hidden }' });
+  const hideButtons = () =>
+    page.addStyleTag({ content: '[data-testid^="view-"], [data-testid="undo"] { visibility: hidden }' });
   /** The front view's width over its height. It is alone in the top left, above its caption. */
   async function frontShape() {
     const { width, height, data } = await sheet();
