@@ -1,9 +1,11 @@
+import { pens } from '../../src/theme/theme';
 import { countActivity } from '../support/activity';
 import { centreOf, expect, test } from '../support/browser';
 import { onlyTop, onScreen, present } from '../support/classroom';
 import { strokeOnSolid } from '../support/pictures';
 import { findPixels, isRedPen } from '../support/pixels';
-import { storedData } from '../support/seedStorage';
+import { sceneWithInk } from '../support/savedInk';
+import { seedStorage, storedData, trial } from '../support/seedStorage';
 import { settle } from '../support/settle';
 
 test.use({ build: 'development' });
@@ -50,4 +52,26 @@ test('locked three views keep their stroke, in the shape that it was drawn', asy
     return (bottom - top) / (right - left);
   }
   await expect.poll(slope).toBeCloseTo(90 / 100, 1);
+});
+
+test('notes far above and below the figure are in sight in a locked scene', async ({ page }) => {
+  const note = (y) => ({
+    color: pens.colors.red,
+    width: 0.06,
+    points: [
+      [-0.5, y],
+      [0.5, y],
+    ],
+  });
+  await countActivity(page);
+  await seedStorage(page, trial('classroom', 'used'), sceneWithInk([note(-3.5), note(3.5)]));
+  await page.goto('/');
+  await page.getByTestId('saved-scenes').tap();
+  await page.getByTestId('saved-scene').tap();
+  await page.getByTestId('read-only').waitFor();
+  async function tallness() {
+    const { left, top, right, bottom } = findPixels(await onScreen(page), isRedPen);
+    return (bottom - top) / (right - left);
+  }
+  await expect.poll(tallness).toBeCloseTo(7.06 / 1.06, 0);
 });

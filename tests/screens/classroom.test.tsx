@@ -15,8 +15,8 @@ import { solidOf } from '../../src/geometry/solids/params';
 import { GLYPHS } from '../../src/notation/glyphs';
 import { encodeDrawing, toPng } from '../../src/painters/skia/raster';
 import { viewerModel } from '../../src/state/tools/viewer';
-import { files, storedOfType } from '../support/disk';
-import { launch, PATIENTLY, press, PRO_OWNED, record, savedScene, sceneId, tap } from '../support/launch';
+import { files, stored, storedOfType } from '../support/disk';
+import { launch, PATIENTLY, press, PRO_OWNED, record, savedScene, sceneId, tap, trial } from '../support/launch';
 import { edgeSoftness, findPixels, isInk, isRedPen, penError, pixelsApart, readGif, readPng } from '../support/pixels';
 import { sceneWithInk, wavyStrokes } from '../support/savedInk';
 import { renderSvg } from '../support/svg';
@@ -289,6 +289,45 @@ test('cancelling a GIF acts at once and writes no file', async () => {
   expect([surfaces.mock.calls.length, jest.mocked(writeFile).mock.calls.length]).toEqual([0, 0]);
 });
 
+test('a lesson reveals results one by one, follows a new size, and is saved; read-only it is whole', async () => {
+  const rows = () => screen.queryAllByTestId(/^measure-/).map(({ props }) => props['aria-label']);
+  await openClassroom();
+  await tap('lesson');
+  expect(rows()).toEqual([]);
+  for (const step of ['next', 'next', 'next', 'previous']) await tap(`reveal-${step}`);
+  expect(rows()).toEqual([expect.stringMatching(/^体积.*= 8$/), expect.stringMatching(/^表面积.*= 24$/)]);
+  fireEvent.changeText(screen.getByTestId('param-a'), '3');
+  const changed = [expect.stringMatching(/= 27$/), expect.stringMatching(/= 54$/)];
+  expect(rows()).toEqual(changed);
+  await tap('save-scene');
+  await waitFor(() => expect(storedOfType('scene')).toHaveLength(1));
+
+  const disk = stored();
+  await openSaved(disk);
+  expect(rows()).toEqual(changed);
+  delete disk['entitlement/current'];
+  await launch(disk, trial('classroom', 'used'));
+  await tap('saved-scenes');
+  await tap('saved-scene');
+  await screen.findByTestId('read-only', {}, PATIENTLY);
+  expect(rows()).toHaveLength(5);
+});
+
+test('a problem’s lesson starts with its statement, and goes on to hint, answer and steps', async () => {
+  const toolState = { from: 'problems', state: { problemId: 7, status: 'new' } };
+  await openSaved(savedScene(1, { tool: 'classroom', toolState }));
+  await tap('lesson');
+  const headings = () => screen.queryAllByText(/^(提示|答案|步骤)$/).map(({ props }) => props.children);
+  expect([screen.getByTestId('given').props['aria-label'], headings()]).toEqual([expect.stringMatching(/蚂蚁/), []]);
+  expect(screen.queryByTestId('param-a')).toBeNull();
+  await tap('reveal-next');
+  expect(headings()).toEqual(['提示']);
+  await tap('reveal-all');
+  expect(headings()).toEqual(['提示', '答案', '步骤']);
+  expect(screen.getByTestId('reveal-next')).toBeDisabled();
+  expect(storedOfType('problemProgress')).toEqual([]);
+});
+
 test('leaving with unsaved strokes asks first', async () => {
   await openClassroom();
   await drawStroke();
@@ -301,6 +340,19 @@ test('leaving with unsaved strokes asks first', async () => {
   expect(storedOfType('annotation')).toEqual([]);
 });
 
+test('on trial the classroom says so, and one question covers the strokes and the trial', async () => {
+  await launch();
+  await tap('tool-classroom');
+  await layOut();
+  expect(screen.getByTestId('on-trial')).toBeVisible();
+  await drawStroke();
+  await press('返回');
+  expect([screen.getByText(/笔迹的改动会丢失/), screen.getByText(/只能试用一次/)]).toHaveLength(2);
+  await press('不保存，离开');
+  expect(await screen.findByTestId('solid-cube')).toBeVisible();
+  expect(screen.queryByTestId('leave')).toBeNull();
+});
+
 test('leaving after clearing saved strokes asks too', async () => {
   await openSaved(sceneWithInk(wavyStrokes(2)));
   pressButton('清除全部笔迹');
@@ -308,21 +360,24 @@ test('leaving after clearing saved strokes asks too', async () => {
   expect(screen.getByRole('button', { name: '不保存，离开' })).toBeVisible();
 });
 
-test.each(['tool-classroom'])('saving during playback pauses it and stores that moment: %s', async (opener) => {
-  await launch(PRO_OWNED);
-  await tap(opener);
-  for (const saves of [1, 2]) {
-    await tap('unfold');
-    await act(() => new Promise((resolve) => setTimeout(resolve, 150)));
-    await tap('save-scene');
-    if (saves === 2) await press('另存一份');
-    await waitFor(() => expect(storedOfType('scene')).toHaveLength(saves));
-    expect(screen.queryByRole('button', { name: '暂停' })).toBeNull();
-  }
-  const [first, second] = storedOfType('scene').map(({ progress }) => progress);
-  expect(first).toBeGreaterThan(0);
-  expect(second).toBeGreaterThan(first);
-});
+test.each(['tool-classroom', 'solid-cube'])(
+  'saving during playback pauses it and stores that moment: %s',
+  async (opener) => {
+    await launch(PRO_OWNED);
+    await tap(opener);
+    for (const saves of [1, 2]) {
+      await tap('unfold');
+      await act(() => new Promise((resolve) => setTimeout(resolve, 150)));
+      await tap('save-scene');
+      if (saves === 2) await press('另存一份');
+      await waitFor(() => expect(storedOfType('scene')).toHaveLength(saves));
+      expect(screen.queryByRole('button', { name: '暂停' })).toBeNull();
+    }
+    const [first, second] = storedOfType('scene').map(({ progress }) => progress);
+    expect(first).toBeGreaterThan(0);
+    expect(second).toBeGreaterThan(first);
+  },
+);
 
 test('a scene whose strokes are damaged opens without them, and says so', async () => {
   await openSaved(savedScene(1, { tool: 'classroom' }), record(`annotation/${sceneId(1)}`, { strokes: 7 }));

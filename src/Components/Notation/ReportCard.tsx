@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Finding } from '../../notation/phrase';
 import { plainText } from '../../notation/plainText';
 import { resultOf } from '../../notation/quantity';
-import type { SceneReport } from '../../state/tools/types';
+import type { SceneReport, Wording } from '../../state/tools/types';
 import { colors, space, TOUCH } from '../../theme/theme';
+import { TitledGroup } from '../Layout/TitledGroup';
 import { useLayoutScale } from '../Text/ScaleProvider';
 import { SpokenAsOne } from '../Text/speech';
 import { Txt } from '../Text/Txt';
 import { MathText } from './MathText';
+import type { ParagraphStyle } from './Paragraph';
 import { RichText } from './RichText';
 import { Sentence } from './Sentence';
 import { usePlainPhrase } from './usePlainPhrase';
@@ -39,19 +41,24 @@ export function FindingRow({ finding: { id, name, quantity }, ruled = true }: { 
   );
 }
 
+const Worded = ({ wording, ...style }: { wording: Wording } & ParagraphStyle) =>
+  typeof wording === 'string' ? <RichText text={wording} {...style} /> : <Sentence phrase={wording} {...style} />;
+
 /** What is given, and what a tool has found: its verdict, the values, any notes, and the numbered steps. */
-export function ReportCard({ report: { given, headline, findings, notes = [], steps = [] } }: { report: SceneReport }) {
+export function ReportCard({ report }: { report: SceneReport }) {
+  const { given, headline, remarks = [], findings, notes = [], steps = [] } = report;
   const { t } = useTranslation();
   const gap = space.s * useLayoutScale();
-  if (!given && !headline && findings.length + notes.length + steps.length === 0) return null;
+  if (!given && !headline && remarks.length + findings.length + notes.length + steps.length === 0) return null;
   return (
     <View style={{ gap }}>
-      {typeof given === 'string' ? (
-        <RichText text={given} testID="given" />
-      ) : (
-        given && <Sentence phrase={given} testID="given" />
-      )}
+      {given && <Worded wording={given} testID="given" />}
       {headline && <Sentence phrase={headline} variant="title" testID="headline" />}
+      {remarks.map(({ title, text }) => (
+        <TitledGroup key={title} title={t(title)}>
+          <RichText text={text} />
+        </TitledGroup>
+      ))}
       {findings.length > 0 && (
         <View>
           {findings.map((finding) => (
@@ -68,7 +75,7 @@ export function ReportCard({ report: { given, headline, findings, notes = [], st
         </Txt>
       )}
       {steps.map((step, i) => (
-        <Sentence key={i} phrase={step} step={i + 1} />
+        <Worded key={i} wording={step} step={i + 1} />
       ))}
     </View>
   );

@@ -21,7 +21,7 @@ import { useSceneRoute } from './useSceneRoute';
 interface Props {
   scene: Scene;
   /** Stops whatever moves, so that `scene` catches up with the screen. */
-  halt?(): void;
+  halt(): void;
   /** What is on screen, for the thumbnail. */
   picture(): Drawing | null;
   /** The classroom's pen strokes. */
@@ -76,7 +76,7 @@ export function SaveSceneButton({ scene, halt, picture, strokes, onSaved }: Prop
   useEffect(() => void (presses > 0 && saveOrAsk()), [presses]);
 
   function press() {
-    halt?.();
+    halt();
     setPresses(presses + 1);
   }
 

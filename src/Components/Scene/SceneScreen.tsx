@@ -1,5 +1,5 @@
 import { useCallback, useRef, type ReactNode, type RefObject } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { typingEnded } from '../../state/history';
 import { useAppDispatch } from '../../state/hooks';
 import { changeHistory } from '../../state/openScenes';
@@ -9,6 +9,7 @@ import { Header, type HeaderProps } from '../Layout/Header';
 import { PlayerBar } from '../PlayerBar/PlayerBar';
 import { usePlayhead } from '../PlayerBar/usePlayhead';
 import type { StageHandle, StageSettings } from '../Stage/types';
+import { halt } from './halt';
 import { HistoryButtons } from './HistoryButtons';
 import { SaveSceneButton } from './SaveSceneButton';
 import { SceneStage, type ViewPatch } from './SceneStage';
@@ -47,18 +48,11 @@ export function SceneScreen({ title, subject, stageRef, player, motionKey, pinne
   const { key } = useSceneRoute();
   const endTyping = useCallback(() => dispatch(changeHistory(key, typingEnded)), [dispatch, key]);
 
-  /** A finger on the header may save or present the scene, which must first catch up with what is moving or being typed. */
-  function catchUp() {
-    Keyboard.dismiss();
-    stage.current?.rest();
-    if (playhead.value !== scene.progress) update({ progress: playhead.value });
-    return false;
-  }
-
+  const stop = () => halt(stage.current, playhead);
   const actions = (
     <>
-      <SaveSceneButton scene={scene} picture={() => stage.current?.drawing() ?? null} />
-      <ToolMenu scene={scene} />
+      <SaveSceneButton scene={scene} halt={stop} picture={() => stage.current?.drawing() ?? null} />
+      <ToolMenu scene={scene} onOpen={stop} />
     </>
   );
   const hasPlayer = animation.motion !== undefined || player?.disabledReason !== undefined;
@@ -75,13 +69,11 @@ export function SceneScreen({ title, subject, stageRef, player, motionKey, pinne
 
   return (
     <View style={styles.page}>
-      <View onStartShouldSetResponderCapture={catchUp}>
-        <Header title={title} subject={subject} actions={actions} />
-      </View>
+      <Header title={title} subject={subject} actions={actions} />
       <SplitLayout
         figure={
           <>
-            {<SceneStage stage={stage} playhead={playhead} {...staged} />}
+            <SceneStage stage={stage} playhead={playhead} {...staged} />
             <HistoryButtons />
           </>
         }

@@ -16,41 +16,48 @@ const LEAST_PANEL = 92;
 interface Props {
   figure: ReactNode;
   /** A row of controls that belongs under the figure. */
-  bar: ReactNode;
+  bar?: ReactNode;
   /** Stays at the top of the panel while the rest of it scrolls. */
   pinned?: ReactNode;
   onFocusMoved?(): void;
+  /** Goes across the foot of both. */
+  footer?: ReactNode;
+  /** The panel. Without one, the figure has all the room. */
   children: ReactNode;
 }
 
 /** The figure over a scrolling panel, or beside it in landscape and on tablets. Both stay mounted when that changes. */
-export function SplitLayout({ figure, bar, pinned, onFocusMoved, children }: Props) {
+export function SplitLayout({ figure, bar, pinned, onFocusMoved, footer, children }: Props) {
   const { width, height } = useWindowDimensions();
   const { left, right, bottom } = useSafeAreaInsets();
   const beside = width > height || width >= TABLET;
   const panelWidth = Math.min(WIDEST_PANEL, Math.max(KEYPAD_WIDTH, (width - left - right) * 0.46));
   const least = { height: LEAST_PANEL * useTextScale() ** 0.75 };
+  const stacked = Boolean(children) && !beside;
   return (
-    <View
-      style={[styles.fill, beside && styles.row, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}
-    >
-      <View style={beside ? styles.fill : styles.above}>
-        <View style={beside ? styles.fill : [styles.above, { height: height / 2 }]}>{figure}</View>
-        {bar && (
-          <View style={styles.bar}>
-            <BarText>{bar}</BarText>
+    <View style={[styles.fill, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
+      <View style={[styles.fill, beside && styles.row]}>
+        <View style={stacked ? styles.above : styles.fill}>
+          <View style={stacked ? [styles.above, { height: height / 2 }] : styles.fill}>{figure}</View>
+          {bar && (
+            <View style={styles.bar}>
+              <BarText>{bar}</BarText>
+            </View>
+          )}
+        </View>
+        {children && (
+          <View style={beside ? [styles.side, { width: panelWidth }] : styles.below}>
+            <KeypadProvider onFocusMoved={onFocusMoved}>
+              {pinned}
+              <PanelScrollView style={[styles.panel, least]} contentContainerStyle={styles.content} testID="panel">
+                {children}
+              </PanelScrollView>
+              <KeypadDock />
+            </KeypadProvider>
           </View>
         )}
       </View>
-      <View style={beside ? [styles.side, { width: panelWidth }] : styles.below}>
-        <KeypadProvider onFocusMoved={onFocusMoved}>
-          {pinned}
-          <PanelScrollView style={[styles.panel, least]} contentContainerStyle={styles.content} testID="panel">
-            {children}
-          </PanelScrollView>
-          <KeypadDock />
-        </KeypadProvider>
-      </View>
+      {footer}
     </View>
   );
 }

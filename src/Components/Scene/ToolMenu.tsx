@@ -8,11 +8,16 @@ import { Dialog } from '../Controls/Dialog';
 import { IconButton } from '../Controls/IconButton';
 import { ToolRow } from '../Purchase/ToolRow';
 
-export function ToolMenu({ scene }: { scene: Scene }) {
+export function ToolMenu({ scene, onOpen }: { scene: Scene; onOpen(): void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [visible, setVisible] = useState(false);
   const close = () => setVisible(false);
+
+  function show() {
+    onOpen();
+    setVisible(true);
+  }
 
   function open(tool: ProTool) {
     close();
@@ -21,13 +26,7 @@ export function ToolMenu({ scene }: { scene: Scene }) {
 
   return (
     <>
-      <IconButton
-        icon="tools"
-        label={t('home.toolMenu')}
-        captioned
-        testID="open-tools"
-        onPress={() => setVisible(true)}
-      />
+      <IconButton icon="tools" label={t('home.toolMenu')} captioned testID="open-tools" onPress={show} />
       <Dialog visible={visible} title={t('home.toolMenu')} onClose={close}>
         <View>
           {PRO_TOOLS.filter((tool) => tool !== scene.tool).map((tool) => (

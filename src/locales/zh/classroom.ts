@@ -2,6 +2,7 @@ export const classroom = {
   title: '课堂模式',
   modes: { turn: '转动图形', pen: '画笔', eraser: '橡皮' },
   changeSolid: '换图形',
+  lesson: { title: '讲解', previous: '上一条', next: '下一条', all: '全部', none: '收起' },
   play: '播放',
   playBack: '倒放',
   undo: '撤销',
@@ -14,7 +15,6 @@ export const classroom = {
   leave: {
     title: '笔迹还没有保存',
     text: '现在离开，对笔迹的改动会丢失。要保留改动，请先保存场景。',
-    stay: '留下',
     go: '不保存，离开',
   },
   export: {
@@ -29,6 +29,7 @@ export const classroom = {
     gifMotion: 'GIF 动画（当前动画）',
     gifTurn: 'GIF 动画（旋转一周）',
     worksheet: '试卷插图（黑白，不含笔迹）',
+    remark: '{{title}}：',
     withAnswers: '带上答案',
     worksheetPng: 'PNG 图片',
     worksheetSvg: 'SVG 矢量图',

@@ -21,7 +21,8 @@ const EMPHASIS = 1.4;
 
 export interface CanvasHandle extends Pick<StageHandle, 'drawing' | 'rest'> {
   gifSource(): GifSource;
-  worksheet(withAnswers: boolean): Drawing;
+  /** With the figure of `answers`, values and all, or else with the one on screen and only its letters. */
+  worksheet(answers: Presentation | null): Drawing;
 }
 
 interface Props {
@@ -51,8 +52,7 @@ export function Canvas({ scene, presentation, playhead, onCameraChange, board, t
     drawing: () => stage.current?.drawing() ?? null,
     rest: () => stage.current?.rest(),
     gifSource: () => gifSourceOf(presentation, camera, stage.current!.drawing()!, style, stage.current!.labels()),
-    worksheet: (withAnswers) =>
-      worksheetOf(presentation, camera, animation.motion ? playhead.value : 0, style, withAnswers),
+    worksheet: (answers) => worksheetOf(answers ?? presentation, camera, playhead.value, style, answers !== null),
   }));
 
   const solid = t(`solids.${scene.solidType}`);

@@ -10,10 +10,11 @@ import { colors, space } from '../../theme/theme';
 
 export interface CardShotHandle {
   /** The card as a PNG in base64, to go below a picture of these pixels that is `factor` times the canvas. */
-  capture(picture: CanvasSize, factor: number): Promise<string>;
+  capture(report: SceneReport, picture: CanvasSize, factor: number): Promise<string>;
 }
 
 interface Order {
+  report: SceneReport;
   width: number;
   factor: number;
   onLayout(event: LayoutChangeEvent): void;
@@ -25,16 +26,17 @@ const nextFrame = () => new Promise(requestAnimationFrame);
  * The card of results in the system's own text, for words that the app has no outlines of. It is laid out beside the
  * screen at the export's size, since view-shot would only enlarge pixels.
  */
-export function CardShot({ report, ref }: { report: SceneReport; ref: Ref<CardShotHandle> }) {
+export function CardShot({ ref }: { ref: Ref<CardShotHandle> }) {
   const card = useRef<View>(null);
   const [order, setOrder] = useState<Order | null>(null);
 
   useImperativeHandle(ref, () => ({
-    async capture(picture, factor) {
+    async capture(report, picture, factor) {
       const ratio = PixelRatio.get();
       try {
         const laidOut = await new Promise<CanvasSize>((resolve) =>
           setOrder({
+            report,
             width: picture.width / ratio,
             factor,
             onLayout: ({ nativeEvent }) => resolve(nativeEvent.layout),
@@ -53,7 +55,7 @@ export function CardShot({ report, ref }: { report: SceneReport; ref: Ref<CardSh
   }));
 
   if (!order) return null;
-  const { width, factor, onLayout } = order;
+  const { report, width, factor, onLayout } = order;
   return (
     <View
       ref={card}

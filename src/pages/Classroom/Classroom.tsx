@@ -6,30 +6,33 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../../Components/Controls/IconButton';
 import type { Board } from '../../Components/Ink/Board';
 import { useBoard } from '../../Components/Ink/useBoard';
+import { BackButton } from '../../Components/Layout/BackButton';
 import { Loading } from '../../Components/Layout/Loading';
 import { PlayerBar } from '../../Components/PlayerBar/PlayerBar';
 import { usePlayhead } from '../../Components/PlayerBar/usePlayhead';
+import { CornerButton } from '../../Components/Scene/CornerButton';
+import { halt } from '../../Components/Scene/halt';
 import { SaveSceneButton } from '../../Components/Scene/SaveSceneButton';
+import { SplitLayout } from '../../Components/Scene/SplitLayout';
 import { useScene } from '../../Components/Scene/useScene';
-import { useSolid } from '../../Components/Scene/useSolid';
 import { withSolid } from '../../Components/Sizes/SolidAndSizes';
 import type { Camera } from '../../drawing/camera';
 import type { Ink } from '../../drawing/ink';
+import type { Solid, SolidType } from '../../geometry/solids/registry';
 import { classroomModel } from '../../state/tools';
 import { colors, pens, space } from '../../theme/theme';
 import { Canvas, type CanvasHandle } from './Canvas';
 import { Exporter } from './Exporter';
-import { LeaveGuard } from './LeaveGuard';
+import { LessonPanel, RevealButtons } from './LessonPanel';
 import { Palette, type PenChoice } from './Palette';
 import { SolidButton } from './SolidButton';
 import { Toolbar, type Mode } from './Toolbar';
+import { useLesson } from './useLesson';
 
 function Presenting({ board }: { board: Board }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [scene, update] = useScene(classroomModel);
-  const solid = useSolid(scene);
-  const presentation = useMemo(() => classroomModel.present(solid, scene.toolState), [solid, scene.toolState]);
+  const { presentation, whole, ...lesson } = useLesson(scene, update);
   const { motion } = presentation.animation;
   const playhead = usePlayhead(scene.progress, presentation.animation);
   const canvas = useRef<CanvasHandle>(null);
@@ -59,13 +62,19 @@ function Presenting({ board }: { board: Board }) {
     setMode(next);
   }
 
-  function halt() {
-    canvas.current?.rest();
-    playhead.pause?.();
+  const stop = () => halt(canvas.current, playhead);
+
+  /** A new solid is a new question, so its results start hidden. */
+  function changeSolid(type: SolidType) {
+    const stateFor = (solid: Solid) => ({
+      ...classroomModel.initial(solid),
+      lesson: { open: lesson.open, revealed: 0 },
+    });
+    update({ ...withSolid(type, stateFor), progress: 0 });
   }
 
   function openExport() {
-    halt();
+    stop();
     setExporting(true);
   }
 
@@ -79,33 +88,65 @@ function Presenting({ board }: { board: Board }) {
       backLabel={t('classroom.playBack')}
     />
   );
+  const figure = (
+    <>
+      <Canvas ref={canvas} {...{ scene, presentation, playhead, onCameraChange, board, tip }} />
+      <View style={styles.back}>
+        <BackButton />
+      </View>
+      <View style={styles.palette}>{mode === 'pen' && <Palette value={pen} onChange={setPen} />}</View>
+      {/* The lower corners are where a writing hand rests. */}
+      {mode === 'turn' && scene.toolState.from === 'viewer' && (
+        <SolidButton value={scene.solidType} onChange={changeSolid} />
+      )}
+      {mode === 'turn' && (
+        <CornerButton
+          icon="root"
+          label={t('classroom.lesson.title')}
+          corner="bottomRight"
+          on={lesson.open}
+          onPress={() => lesson.change({ open: !lesson.open })}
+          testID="lesson"
+        />
+      )}
+    </>
+  );
+  const toolbar = (
+    <Toolbar board={board} mode={mode} onMode={choose} player={player}>
+      <SaveSceneButton
+        {...{ scene, picture }}
+        halt={stop}
+        strokes={ink}
+        onSaved={(saved) => saved && board.markSaved(saved.strokes)}
+      />
+      <IconButton icon="export" label={t('classroom.export.title')} onPress={openExport} testID="export" />
+    </Toolbar>
+  );
   return (
     <View style={styles.page}>
-      <SafeAreaView style={styles.fill}>
-        <View style={styles.fill}>
-          <Canvas ref={canvas} {...{ scene, presentation, playhead, onCameraChange, board, tip }} />
-          <View style={styles.back}>
-            <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />
-          </View>
-          <View style={styles.palette}>{mode === 'pen' && <Palette value={pen} onChange={setPen} />}</View>
-          {mode === 'turn' && scene.toolState.from === 'viewer' && (
-            <SolidButton
-              value={scene.solidType}
-              onChange={(type) => update({ ...withSolid(type, classroomModel.initial), progress: 0 })}
+      <SafeAreaView edges={['top']} style={styles.fill}>
+        <SplitLayout
+          figure={figure}
+          footer={toolbar}
+          pinned={
+            <RevealButtons
+              revealed={lesson.revealed}
+              total={lesson.total}
+              onReveal={(revealed) => lesson.change({ revealed })}
+            />
+          }
+        >
+          {lesson.open && (
+            <LessonPanel
+              scene={scene}
+              report={whole.report}
+              revealed={lesson.revealed}
+              onSizes={(params) => update({ params })}
             />
           )}
-        </View>
-        <Toolbar board={board} mode={mode} onMode={choose} player={player}>
-          <SaveSceneButton
-            {...{ scene, halt, picture }}
-            strokes={ink}
-            onSaved={(saved) => saved && board.markSaved(saved.strokes)}
-          />
-          <IconButton icon="export" label={t('classroom.export.title')} onPress={openExport} testID="export" />
-        </Toolbar>
+        </SplitLayout>
       </SafeAreaView>
-      <Exporter open={exporting} onClose={() => setExporting(false)} {...{ presentation, board, canvas }} />
-      <LeaveGuard board={board} />
+      <Exporter open={exporting} onClose={() => setExporting(false)} {...{ presentation, whole, board, canvas }} />
     </View>
   );
 }

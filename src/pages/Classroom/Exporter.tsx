@@ -27,19 +27,20 @@ interface Props {
   open: boolean;
   onClose(): void;
   presentation: Presentation;
+  whole: Presentation;
   board: Board;
   canvas: RefObject<CanvasHandle | null>;
 }
 
 /** The export's choices, its progress and its failures. */
-export function Exporter({ open, onClose, presentation: { animation, report }, board, canvas }: Props) {
+export function Exporter({ open, onClose, presentation: { animation, report }, whole, board, canvas }: Props) {
   const { t } = useTranslation();
   const [destination, setDestination] = useState(DESTINATIONS[0]);
   const [withCard, setWithCard] = useState(false);
   const [withAnswers, setWithAnswers] = useState(false);
   const [fault, setFault] = useState<Fault | null>(null);
   const cardShot = useRef<CardShotHandle>(null);
-  const make = useMakers({ report, board, canvas, cardShot });
+  const make = useMakers({ report, whole, board, canvas, cardShot });
   const { work, run } = useExport();
 
   function close() {
@@ -57,7 +58,7 @@ export function Exporter({ open, onClose, presentation: { animation, report }, b
 
   return (
     <>
-      <CardShot ref={cardShot} report={report} />
+      <CardShot ref={cardShot} />
       {work && <Progress work={work} />}
       <Dialog visible={open || fault !== null} title={t('classroom.export.title')} onClose={close}>
         {fault && <Alert text={t(`classroom.export.${fault}`)} />}

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../Components/Controls/IconButton';
 import type { Board } from '../../Components/Ink/Board';
+import { useUnsavedWork, type Loss } from '../../Components/Layout/unsavedWork';
 import { BarText } from '../../Components/Text/ScaleProvider';
 import { colors, space } from '../../theme/theme';
 
 const MODES = ['turn', 'pen', 'eraser'] as const;
 
 export type Mode = (typeof MODES)[number];
+
+const UNSAVED: Loss = { title: 'classroom.leave.title', text: 'classroom.leave.text', go: 'classroom.leave.go' };
 
 interface Props {
   board: Board;
@@ -25,6 +28,8 @@ export function Toolbar({ board, mode, onMode, player, children }: Props) {
   const { t } = useTranslation();
   const canUndo = useSyncExternalStore(board.subscribe, () => board.canUndo);
   const isEmpty = useSyncExternalStore(board.subscribe, () => board.strokes.length === 0);
+  // Here, so that a stroke renders this bar and not the whole page.
+  useUnsavedWork(useSyncExternalStore(board.subscribe, () => board.hasUnsavedChanges) ? UNSAVED : null);
   return (
     <View style={styles.bar}>
       <View style={styles.group}>

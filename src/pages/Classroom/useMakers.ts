@@ -12,7 +12,7 @@ import { pixelsOf } from '../../painters/skia/raster';
 import { toSvg } from '../../painters/svg/toSvg';
 import { makeGif } from '../../services/exports/makeGif';
 import { exportPixels, makePng, type Card } from '../../services/exports/makePng';
-import type { SceneReport } from '../../state/tools/types';
+import type { Presentation, SceneReport } from '../../state/tools/types';
 import { colors } from '../../theme/theme';
 import type { CanvasHandle } from './Canvas';
 import type { CardShotHandle } from './CardShot';
@@ -24,26 +24,28 @@ const MARGIN = 3;
 const WORKSHEET_SCALE = 4;
 
 interface Sources {
+  /** What is said of the figure on screen. */
   report: SceneReport;
+  /** The scene with nothing held back. */
+  whole: Presentation;
   board: Board;
   canvas: RefObject<CanvasHandle | null>;
   cardShot: RefObject<CardShotHandle | null>;
 }
 
 /** What makes each kind of file. */
-export function useMakers({ report, board, canvas, cardShot }: Sources) {
+export function useMakers({ report, whole, board, canvas, cardShot }: Sources) {
   const { t } = useTranslation();
   const { labelStyle } = useFigureStyle();
-  const cardFor = (figure: CanvasSize) => drawCard(report, figure.width, t, labelStyle);
 
   /** Only the system has a font for a character that the app's lacks, so such a card is laid out by it and captured. */
-  const inPixels = async (card: Picture, pixels: CanvasSize): Promise<Card> =>
-    isOutlined(card) ? card : cardShot.current!.capture(pixels, pixels.width / card.width / PixelRatio.get());
+  const inPixels = async (card: Picture, of: SceneReport, pixels: CanvasSize): Promise<Card> =>
+    isOutlined(card) ? card : cardShot.current!.capture(of, pixels, pixels.width / card.width / PixelRatio.get());
 
   function worksheet(withAnswers: boolean) {
-    const drawing = inBlackAndWhite(canvas.current!.worksheet(withAnswers));
+    const drawing = inBlackAndWhite(canvas.current!.worksheet(withAnswers ? whole : null));
     const figure = cropped(drawing, MARGIN, withAnswers ? COLUMN_WIDTH : 0);
-    return { figure, card: withAnswers ? inBlackAndWhite(cardFor(figure)) : null };
+    return { figure, card: withAnswers ? inBlackAndWhite(drawCard(whole.report, figure.width, t, labelStyle)) : null };
   }
 
   return {
@@ -52,7 +54,7 @@ export function useMakers({ report, board, canvas, cardShot }: Sources) {
       async () => {
         const shown = canvas.current!.drawing()!;
         const pixels = exportPixels(shown, PixelRatio.get(), factor);
-        const card = withCard ? await inPixels(cardFor(shown), pixels) : null;
+        const card = withCard ? await inPixels(drawCard(report, shown.width, t, labelStyle), report, pixels) : null;
         return makePng(shown, pixels, card, (page) => paintInk(page, board.strokes, shown.view));
       },
     gif: (): Maker => (signal, onProgress) =>
@@ -62,7 +64,7 @@ export function useMakers({ report, board, canvas, cardShot }: Sources) {
       async () => {
         const { figure, card } = worksheet(withAnswers);
         const pixels = pixelsOf(figure, WORKSHEET_SCALE);
-        return makePng(figure, pixels, card && (await inPixels(card, pixels)));
+        return makePng(figure, pixels, card && (await inPixels(card, whole.report, pixels)));
       },
     worksheetSvg:
       (withAnswers: boolean): Maker =>

@@ -1,20 +1,11 @@
 import type { Camera } from '../../drawing/camera';
 import { drawAnimation } from '../../drawing/drawFigure';
 import type { Drawing, FigureStyle } from '../../drawing/drawing';
-import type { FigureAnimation } from '../../figure/types';
+import { withNamesOnly } from '../../state/tools/classroom/lesson';
 import type { Presentation } from '../../state/tools/types';
 
 /** A worksheet's figure is drawn on this canvas and then cropped, so it is the same from every device. */
 const CANVAS = { width: 360, height: 360 };
-
-/** Points keep their names, and lengths and angles are left to the reader. */
-const withoutValues = (animation: FigureAnimation): FigureAnimation => ({
-  ...animation,
-  at(t) {
-    const figure = animation.at(t);
-    return { ...figure, labels: figure.labels.filter(({ role }) => role === 'name') };
-  },
-});
 
 /** The whole figure at time t, turned as on screen, with a page's lines and letters. */
 export function worksheetOf(
@@ -27,5 +18,11 @@ export function worksheetOf(
   const whole: Camera | null = camera && { ...camera, zoom: 1, pan: [0, 0] };
   const style = { ...screenStyle, emphasis: 1 };
   if (flat) return flat(whole, CANVAS, style);
-  return drawAnimation(withAnswers ? animation : withoutValues(animation), whole, t, CANVAS, style);
+  return drawAnimation(
+    withAnswers ? animation : withNamesOnly(animation),
+    whole,
+    animation.motion ? t : 0,
+    CANVAS,
+    style,
+  );
 }

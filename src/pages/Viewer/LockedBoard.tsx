@@ -8,5 +8,12 @@ export function LockedBoard() {
   const board = useBoard();
   const [pen, onDraw] = usePenPlace();
   if (!board) return <Loading />;
-  return <LockedScene tool="classroom" onDraw={onDraw} overlay={<PenLayer ref={pen} board={board} tip={null} />} />;
+  return (
+    <LockedScene
+      tool="classroom"
+      onDraw={onDraw}
+      room={board.extent}
+      overlay={<PenLayer ref={pen} board={board} tip={null} />}
+    />
+  );
 }

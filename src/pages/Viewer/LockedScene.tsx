@@ -7,8 +7,8 @@ import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useScene } from '../../Components/Scene/useScene';
 import { useSceneRoute } from '../../Components/Scene/useSceneRoute';
 import { useSolid } from '../../Components/Scene/useSolid';
+import type { StageSettings } from '../../Components/Stage/types';
 import { Txt } from '../../Components/Text/Txt';
-import type { Drawing } from '../../drawing/drawing';
 import { useAppSelector } from '../../state/hooks';
 import { hasPro } from '../../state/purchases';
 import type { ProTool, Scene } from '../../state/scene';
@@ -26,14 +26,13 @@ function useUnlocking(scene: Scene) {
   }, [navigation, onTop, owned, savedId, scene]);
 }
 
-interface Props {
+interface Props extends Pick<StageSettings, 'onDraw' | 'room'> {
   tool: ProTool;
   overlay?: ReactNode;
-  onDraw?(drawing: Drawing): void;
 }
 
 /** A saved scene of a Pro tool that is locked. It can be turned and played, but not changed or saved. */
-export function LockedScene({ tool, overlay, onDraw }: Props) {
+export function LockedScene({ tool, overlay, onDraw, room }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [scene, update] = useScene(modelOf(tool));
@@ -46,7 +45,7 @@ export function LockedScene({ tool, overlay, onDraw }: Props) {
   const title = t(`home.tools.${tool}.name`);
 
   return (
-    <SceneScreen {...{ title, scene, update, animation, flat, overlay, onDraw }}>
+    <SceneScreen {...{ title, scene, update, animation, flat, overlay, onDraw, room }}>
       <Txt variant="caption" color={colors.quiet} testID="read-only">
         {t('viewer.readOnly')}
       </Txt>

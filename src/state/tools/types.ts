@@ -3,15 +3,22 @@ import type { Drawing, FigureStyle } from '../../drawing/drawing';
 import type { CanvasSize } from '../../drawing/View';
 import type { FigureAnimation } from '../../figure/types';
 import type { Solid } from '../../geometry/solids/registry';
+import type { TextKey } from '../../locales/keys';
 import type { Phrase, Report } from '../../notation/phrase';
 import type { Records } from '../records';
 
 export type FlatFigure = (camera: Camera | null, size: CanvasSize, style: FigureStyle) => Drawing;
 
+/** A phrase of the string table, or bundled text. */
+export type Wording = Phrase | string;
+
 /** A report that can stand away from its tool's page, because it begins with what is given. */
-export interface SceneReport extends Report {
-  /** The solid and its sizes, or a problem's statement as bundled text. */
-  given?: Phrase | string;
+export interface SceneReport extends Omit<Report, 'steps'> {
+  /** The solid and its sizes, or a problem's statement. */
+  given?: Wording;
+  /** A problem's hint and answer. */
+  remarks?: readonly { title: TextKey; text: string }[];
+  steps?: Wording[];
 }
 
 /** What a scene looks like and what is said of it, wherever it is shown. */
@@ -28,6 +35,8 @@ export interface ToolModel<State> {
   read(stored: unknown, solid: Solid): State;
   initial(solid: Solid): State;
   present(solid: Solid, state: State): Presentation;
+  /** Where the state can hold results back, the presentation with all of them. */
+  whole?(solid: Solid, state: State): Presentation;
   /** True where the state only says how the solid is shown, so that undo leaves it alone. */
   stateIsView?: boolean;
   /** The state of an open scene, where part of it follows the user's records. */
@@ -40,3 +49,6 @@ export const stateOf = <State>(model: ToolModel<State>, stored: unknown, solid: 
 
 export const presentStored = <State>(model: ToolModel<State>, stored: unknown, solid: Solid): Presentation =>
   model.present(solid, stateOf(model, stored, solid));
+
+export const presentWhole = <State>(model: ToolModel<State>, solid: Solid, state: State): Presentation =>
+  (model.whole ?? model.present)(solid, state);

@@ -14,10 +14,12 @@ function sizesOf({ kind, sizes }: Solid): Phrase {
 }
 
 /** A tool that works on the scene's solid, made to say the sizes with its results. */
-export const withSizes = <State>(model: ToolModel<State>): ToolModel<State> => ({
-  ...model,
-  present(solid, state) {
-    const presentation = model.present(solid, state);
-    return { ...presentation, report: { given: sizesOf(solid), ...presentation.report } };
-  },
-});
+export function withSizes<State>(model: ToolModel<State>): ToolModel<State> {
+  const sized =
+    (present: ToolModel<State>['present']): typeof present =>
+    (solid, state) => {
+      const presentation = present(solid, state);
+      return { ...presentation, report: { given: sizesOf(solid), ...presentation.report } };
+    };
+  return { ...model, present: sized(model.present), whole: model.whole && sized(model.whole) };
+}

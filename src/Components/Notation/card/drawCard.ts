@@ -18,7 +18,7 @@ const RULE_WIDTH = 0.5;
 
 /** What is given and what was found, without the steps, as a picture to go below a figure. */
 export function drawCard(report: SceneReport, width: number, t: TFunction, labelStyle: LabelStyle): Picture {
-  const { given, headline, findings, notes = [] } = report;
+  const { given, headline, remarks = [], findings, notes = [] } = report;
   const inner = width - 2 * space.l;
   const card: Picture = { ...BLANK, width, height: 0, strokes: [], letterings: [] };
   const set = (runs: Runs, room: number, size = SIZES.body, color: string = colors.ink) =>
@@ -43,6 +43,8 @@ export function drawCard(report: SceneReport, width: number, t: TFunction, label
   card.height += space.s;
   if (given) addRow([set(typeof given === 'string' ? textRuns(given) : phraseRuns(given, t), inner)]);
   if (headline) addRow([set(phraseRuns(headline, t), inner, SIZES.headline)]);
+  for (const { title, text } of remarks)
+    addRow([set([t('classroom.export.remark', { title: t(title) }), ...textRuns(text)], inner)]);
 
   const columns = Math.max(1, Math.floor(width / COLUMN_WIDTH));
   const pitch = (inner + space.l) / columns;

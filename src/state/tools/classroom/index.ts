@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
 import type { Solid } from '../../../geometry/solids/registry';
 import { PRO_TOOLS, type Tool } from '../../scene';
-import { stateOf, type ToolModel } from '../types';
+import { presentWhole, stateOf, type ToolModel } from '../types';
+import { lessonSchema, type Lesson } from './lesson';
 
 export type PresentedTool = Exclude<Tool, 'classroom'>;
 
@@ -9,15 +10,16 @@ type States = Record<PresentedTool, unknown>;
 
 /** One of the other tools, with a state of that tool's type. */
 export type Presented<Of extends States, From extends PresentedTool = PresentedTool> = {
-  [T in From]: { from: T; state: Of[T] };
+  [T in From]: { from: T; state: Of[T]; lesson?: Lesson };
 }[From];
 
 const schema = z.object({
   from: z.enum(['viewer', ...PRO_TOOLS.filter((tool) => tool !== 'classroom')]),
   state: z.unknown(),
+  lesson: z.optional(lessonSchema),
 });
 
-/** The classroom shows whatever one of these tools would. */
+/** The classroom shows whatever one of these tools would, and with an open lesson all that it could. */
 export function presenting<Of extends States>(models: { [T in PresentedTool]: ToolModel<Of[T]> }): ToolModel<
   Presented<Of>
 > {
@@ -25,13 +27,16 @@ export function presenting<Of extends States>(models: { [T in PresentedTool]: To
     from,
     state: stateOf(models[from], stored, solid),
   });
+  const whole = <T extends PresentedTool>(solid: Solid, { from, state }: Presented<Of, T>) =>
+    presentWhole(models[from], solid, state);
   return {
     read(stored, solid) {
-      const { from, state } = schema.parse(stored);
-      return open(from, state, solid);
+      const { from, state, lesson } = schema.parse(stored);
+      return { ...open(from, state, solid), ...(lesson && { lesson }) };
     },
     initial: (solid) => open('viewer', null, solid),
-    present: <T extends PresentedTool>(solid: Solid, { from, state }: Presented<Of, T>) =>
-      models[from].present(solid, state),
+    present: <T extends PresentedTool>(solid: Solid, shown: Presented<Of, T>) =>
+      shown.lesson?.open ? whole(solid, shown) : models[shown.from].present(solid, shown.state),
+    whole,
   };
 }

@@ -42,5 +42,6 @@ export const netsModel: ToolModel<FoldState> = {
   read: (stored) => schema.parse(stored),
   initial: () => ({ shapeId: NETS[0].id, symmetry: 0 }),
   present: (_solid, shape) => presentFold(shape),
+  whole: (_solid, shape) => presentFold({ ...shape, unanswered: false }),
   stateIsView: true,
 };

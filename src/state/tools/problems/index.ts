@@ -27,5 +27,13 @@ export const problemsModel: ToolModel<ProblemState> = {
   read: (stored) => schema.parse(stored),
   initial: () => ({ problemId: PROBLEMS[0].id, status: 'new' }),
   present: (_solid, state) => presentProblem(state),
+  whole(_solid, { problemId }) {
+    const { statement, hint, answer, steps } = problemOf(problemId);
+    const remarks = [
+      { title: 'problems.parts.hintSeen', text: hint },
+      { title: 'problems.parts.answered', text: answer },
+    ] as const;
+    return { ...presentProblem({ problemId }), report: { given: statement, remarks, findings: [], steps } };
+  },
   withRecords: ({ problemId }, { problems }) => ({ problemId, status: problems[problemId] ?? 'new' }),
 };

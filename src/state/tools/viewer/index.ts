@@ -51,5 +51,6 @@ export const viewerModel: ToolModel<ViewerState> = {
     const shown = formulasOf(solid).filter(({ key }) => !isCovered(key));
     return { animation: viewerAnimation(solid, state), report: { findings: shown.map(findingOf) } };
   },
+  whole: (solid, state) => viewerModel.present(solid, { ...state, cover: undefined }),
   stateIsView: true,
 };

@@ -1,0 +1,92 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../Components/Controls/Button';
+import { ReportCard } from '../../Components/Notation/ReportCard';
+import { useReveal } from '../../Components/Scene/PanelScrollView';
+import { useKeypadTarget } from '../../Components/Sizes/KeypadProvider';
+import { SizePanel } from '../../Components/Sizes/SizePanel';
+import { BarText } from '../../Components/Text/ScaleProvider';
+import type { Params } from '../../geometry/solids/params';
+import type { Scene } from '../../state/scene';
+import type { ClassroomState } from '../../state/tools';
+import { firstParts } from '../../state/tools/classroom/lesson';
+import type { SceneReport } from '../../state/tools/types';
+import { space } from '../../theme/theme';
+
+interface ButtonsProps {
+  revealed: number;
+  total: number;
+  onReveal(count: number): void;
+}
+
+/** They give their room to the keypad while a size is typed. */
+export function RevealButtons({ revealed, total, onReveal }: ButtonsProps) {
+  const { t } = useTranslation();
+  const done = revealed === total;
+  if (useKeypadTarget() || total === 0) return null;
+  return (
+    <View style={styles.buttons}>
+      <BarText>
+        <Button
+          kind="quiet"
+          label={t('classroom.lesson.previous')}
+          disabled={revealed === 0}
+          onPress={() => onReveal(revealed - 1)}
+          testID="reveal-previous"
+        />
+        <View style={styles.next}>
+          <Button
+            kind="primary"
+            label={t('classroom.lesson.next')}
+            disabled={done}
+            onPress={() => onReveal(revealed + 1)}
+            testID="reveal-next"
+          />
+        </View>
+        <Button
+          kind="quiet"
+          label={t(done ? 'classroom.lesson.none' : 'classroom.lesson.all')}
+          onPress={() => onReveal(done ? 0 : total)}
+          testID="reveal-all"
+        />
+      </BarText>
+    </View>
+  );
+}
+
+interface Props {
+  scene: Scene<ClassroomState>;
+  report: SceneReport;
+  revealed: number;
+  onSizes(params: Params): void;
+}
+
+/** The sizes or the problem, and as much of the report as is revealed, with its newest part in view. */
+export function LessonPanel({ scene: { solidType, params, toolState }, report, revealed, onSizes }: Props) {
+  const reveal = useReveal();
+  const card = useRef<View>(null);
+  const scrolledFor = useRef(revealed);
+  // Nets and problems bring their own figures.
+  const sized = toolState.from !== 'nets' && toolState.from !== 'problems';
+  const shown = firstParts(report, revealed);
+
+  function followNewest() {
+    if (revealed > scrolledFor.current) reveal(card.current, 'bottom');
+    scrolledFor.current = revealed;
+  }
+
+  return (
+    <>
+      {sized && <SizePanel solidType={solidType} params={params} onChange={onSizes} />}
+      <View ref={card} collapsable={false} onLayout={followNewest}>
+        <ReportCard report={sized ? { ...shown, given: undefined } : shown} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', paddingTop: space.xs },
+  next: { flex: 1 },
+});

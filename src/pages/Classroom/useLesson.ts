@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+import { useSolid } from '../../Components/Scene/useSolid';
+import type { Scene } from '../../state/scene';
+import { classroomModel, type ClassroomState } from '../../state/tools';
+import { partsIn, taught, type Lesson } from '../../state/tools/classroom/lesson';
+import { presentWhole } from '../../state/tools/types';
+
+const UNOPENED: Lesson = { open: false, revealed: 0 };
+
+/** What a classroom's scene shows, as far as its lesson has gone. `whole` holds nothing back. */
+export function useLesson(scene: Scene<ClassroomState>, update: (patch: Partial<Scene<ClassroomState>>) => void) {
+  const solid = useSolid(scene);
+  const { toolState } = scene;
+  const { presentation, whole } = useMemo(() => {
+    const own = classroomModel.present(solid, { ...toolState, lesson: undefined });
+    const all = presentWhole(classroomModel, solid, toolState);
+    return { presentation: taught(own, all, toolState.lesson), whole: all };
+  }, [solid, toolState]);
+  const lesson = toolState.lesson ?? UNOPENED;
+  const total = partsIn(whole.report);
+  return {
+    presentation,
+    whole,
+    open: lesson.open,
+    total,
+    // New sizes can shorten a report.
+    revealed: Math.min(lesson.revealed, total),
+    change: (patch: Partial<Lesson>) => update({ toolState: { ...toolState, lesson: { ...lesson, ...patch } } }),
+  };
+}
