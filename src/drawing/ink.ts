@@ -36,6 +36,15 @@ export const onCanvas = ([x, y]: Point, { origin, scale }: InkTransform): Screen
   y: origin.y + y * scale,
 });
 
+/** Enough for a tenth of a point at any zoom. More would only add to the size of the saved scene. */
+const DIGITS = 5;
+
+/** The same stroke on a figure whose lengths are `factor` times as great. */
+export function rescaled({ color, width, points }: PenStroke, factor: number): PenStroke {
+  const times = (value: number) => Number((value * factor).toPrecision(DIGITS));
+  return { color, width: times(width), points: points.map(([x, y]) => [times(x), times(y)]) };
+}
+
 /** Carries a stroke on to a place on the canvas. False if that is too near its end to count. */
 export function extend({ points }: PenStroke, to: ScreenPoint, placement: InkTransform): boolean {
   const end = onCanvas(points[points.length - 1], placement);

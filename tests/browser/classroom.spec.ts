@@ -202,3 +202,17 @@ test('notes above and below the figure stay in sight and in the export when the 
     expect(strokeOnSolid(picture)).toEqual(drawn.map((side) => expect.closeTo(side, 1)));
   }
 });
+
+test('strokes stay on the figure when its size is changed beside it', async ({ page, touch }) => {
+  await page.getByTestId('tool-classroom').tap();
+  await page.getByTestId('lesson').tap();
+  await page.getByTestId('mode-pen').tap();
+  await settle(page);
+  await touch.drag({ x: 120, y: 260 }, { x: 230, y: 150 });
+  const drawn = strokeOnSolid(await onScreen(page));
+  for (const size of ['100', '0.1']) {
+    await page.getByTestId('param-a').fill(size);
+    await page.getByTestId('key-done').tap();
+    expect(strokeOnSolid(await onScreen(page))).toEqual(drawn.map((side) => expect.closeTo(side, 1.5)));
+  }
+});

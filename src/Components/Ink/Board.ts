@@ -1,10 +1,10 @@
-import { extentOf, type PenStroke } from '../../drawing/ink';
+import { extentOf, rescaled, type PenStroke } from '../../drawing/ink';
 import type { Box } from '../../drawing/View';
 
 /** What one undo takes back: a new stroke, or erased ones with the places they had, in the order they went. */
-type Step = { added: PenStroke } | { erased: [number, PenStroke][] };
+type Step = { added: true } | { erased: [number, PenStroke][] };
 
-export type BoardChange = { added: PenStroke } | { altered: PenStroke[] };
+export type BoardChange = { added: PenStroke } | { altered: PenStroke[] } | { rescaled: true };
 
 /** The classroom's strokes and their history. It changes with the pen, so it lives outside React and Redux. */
 export class Board {
@@ -49,7 +49,7 @@ export class Board {
 
   add(stroke: PenStroke): void {
     this.list.push(stroke);
-    this.steps.push({ added: stroke });
+    this.steps.push({ added: true });
     this.tell({ added: stroke });
   }
 
@@ -77,6 +77,21 @@ export class Board {
     if ('added' in step) return this.tell({ altered: this.list.splice(-1) });
     for (const [place, stroke] of step.erased.reverse()) this.list.splice(place, 0, stroke);
     this.tell({ altered: step.erased.map(([, stroke]) => stroke) });
+  }
+
+  /** Follows the figure to new sizes, history and all. It is no step, and leaves saved strokes saved. */
+  rescale(factor: number): void {
+    const twins = new Map<PenStroke, PenStroke>();
+    function twinOf(stroke: PenStroke): PenStroke {
+      if (!twins.has(stroke)) twins.set(stroke, rescaled(stroke, factor));
+      return twins.get(stroke)!;
+    }
+    this.list.forEach((stroke, i) => (this.list[i] = twinOf(stroke)));
+    this.saved = this.saved.map(twinOf);
+    for (const step of this.steps) {
+      if ('erased' in step) step.erased = step.erased.map(([place, stroke]) => [place, twinOf(stroke)]);
+    }
+    this.tell({ rescaled: true });
   }
 
   /** A listener hears null after a save. Returns the function that ends the subscription. */

@@ -107,6 +107,11 @@ export class Pen {
   }
 
   private follow(change: BoardChange): void {
+    if ('rescaled' in change) {
+      // The figure's next frame brings its new scale, and paints everything afresh.
+      this.page = null;
+      return this.sheet.dispose();
+    }
     if (!this.page) return;
     const area = areaOf('added' in change ? [change.added] : change.altered, this.page);
     if ('added' in change) this.sheet.add();

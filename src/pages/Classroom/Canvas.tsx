@@ -1,4 +1,4 @@
-import { useImperativeHandle, useMemo, useRef, type Ref } from 'react';
+import { useCallback, useImperativeHandle, useLayoutEffect, useMemo, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Board } from '../../Components/Ink/Board';
 import type { PenTip } from '../../Components/Ink/Pen';
@@ -38,7 +38,7 @@ interface Props {
 /** The figure on white, and the strokes over it. */
 export function Canvas({ scene, presentation, playhead, onCameraChange, board, tip, ref }: Props) {
   const { t } = useTranslation();
-  const { camera, showLabels } = scene;
+  const { solidType, params, camera, showLabels } = scene;
   const { animation, flat } = presentation;
   const { labelStyle, hiddenStyle } = useFigureStyle();
   const style = useMemo(
@@ -46,7 +46,23 @@ export function Canvas({ scene, presentation, playhead, onCameraChange, board, t
     [labelStyle, hiddenStyle, showLabels],
   );
   const stage = useRef<StageHandle>(null);
-  const [pen, onDraw] = usePenPlace();
+  const [pen, placePen] = usePenPlace();
+  const drawnScale = useRef<number>(null);
+  const onDraw = useCallback(
+    (drawing: Drawing) => {
+      drawnScale.current = drawing.view.scale;
+      placePen(drawing);
+    },
+    [placePen],
+  );
+  // Strokes are in the model's units, and a cube of edge 20 looks just like one of edge 2.
+  useLayoutEffect(() => {
+    const before = drawnScale.current;
+    const after = before && stage.current?.drawing()?.view.scale;
+    if (!before || !after) return;
+    drawnScale.current = after;
+    board.rescale(before / after);
+  }, [board, solidType, params]);
 
   useImperativeHandle(ref, () => ({
     drawing: () => stage.current?.drawing() ?? null,
@@ -55,7 +71,7 @@ export function Canvas({ scene, presentation, playhead, onCameraChange, board, t
     worksheet: (answers) => worksheetOf(answers ?? presentation, camera, playhead.value, style, answers !== null),
   }));
 
-  const solid = t(`solids.${scene.solidType}`);
+  const solid = t(`solids.${solidType}`);
   return (
     <>
       <Stage

@@ -88,13 +88,15 @@ function Presenting({ board }: { board: Board }) {
       backLabel={t('classroom.playBack')}
     />
   );
+  // Beside a panel the canvas has no room to spare for it.
+  const palette = mode === 'pen' && <Palette value={pen} onChange={setPen} />;
   const figure = (
     <>
       <Canvas ref={canvas} {...{ scene, presentation, playhead, onCameraChange, board, tip }} />
       <View style={styles.back}>
         <BackButton />
       </View>
-      <View style={styles.palette}>{mode === 'pen' && <Palette value={pen} onChange={setPen} />}</View>
+      <View style={styles.palette}>{!lesson.open && palette}</View>
       {/* The lower corners are where a writing hand rests. */}
       {mode === 'turn' && scene.toolState.from === 'viewer' && (
         <SolidButton value={scene.solidType} onChange={changeSolid} />
@@ -129,11 +131,14 @@ function Presenting({ board }: { board: Board }) {
           figure={figure}
           footer={toolbar}
           pinned={
-            <RevealButtons
-              revealed={lesson.revealed}
-              total={lesson.total}
-              onReveal={(revealed) => lesson.change({ revealed })}
-            />
+            <>
+              {palette}
+              <RevealButtons
+                revealed={lesson.revealed}
+                total={lesson.total}
+                onReveal={(revealed) => lesson.change({ revealed })}
+              />
+            </>
           }
         >
           {lesson.open && (

@@ -87,6 +87,6 @@ export function LessonPanel({ scene: { solidType, params, toolState }, report, r
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', paddingTop: space.xs },
+  buttons: { flexDirection: 'row', paddingVertical: space.xs },
   next: { flex: 1 },
 });

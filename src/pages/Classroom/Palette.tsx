@@ -32,7 +32,7 @@ const Swatch = ({ label, checked, color, height, onPress }: SwatchProps) => (
   </Tappable>
 );
 
-/** The pen's colours and widths. It lies over the canvas, so that the figure keeps its size when it appears. */
+/** The pen's colours and widths. It lies over the canvas or in the panel, so that the figure keeps its size when it appears. */
 export function Palette({ value, onChange }: { value: PenChoice; onChange(value: PenChoice): void }) {
   const { t } = useTranslation();
   return (
@@ -66,7 +66,13 @@ export function Palette({ value, onChange }: { value: PenChoice; onChange(value:
 }
 
 const styles = StyleSheet.create({
-  palette: { flexDirection: 'row', gap: space.s, borderRadius: radius.control, backgroundColor: colors.paper },
+  palette: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.s,
+    borderRadius: radius.control,
+    backgroundColor: colors.paper,
+  },
   group: { flexDirection: 'row' },
   swatch: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
   checked: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.tint },

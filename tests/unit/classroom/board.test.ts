@@ -48,6 +48,20 @@ test('the board is unsaved just while its strokes differ from the saved ones', (
   expect(board.hasUnsavedChanges).toBe(false);
 });
 
+test('new sizes take the strokes along, also those that an undo brings back, and change nothing unsaved', () => {
+  const board = new Board([stroke([1, 2]), stroke([3, 4])]);
+  board.erase([board.strokes[0]]);
+  board.rescale(1.5);
+  board.undo();
+  expect(board.strokes).toEqual(
+    [
+      [1.5, 3],
+      [4.5, 6],
+    ].map((point) => ({ ...stroke(point), width: 0.3 })),
+  );
+  expect(board.hasUnsavedChanges).toBe(false);
+});
+
 test('a quick eraser meets what it crosses between two touches, and dots, and nothing else', () => {
   const [crossed, dot, beside] = [stroke([0, -9], [0, 9]), stroke([3, 0.5]), stroke([-9, 0.7], [9, 0.7])];
   expect(strokesMet([crossed, dot, beside], [-5, 0], [5, 0], 0.5)).toEqual([crossed, dot]);
