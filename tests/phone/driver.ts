@@ -1,6 +1,6 @@
 // What a journey can do and see. Each action returns when the app has answered it.
 import { advance } from './device/clock';
-import { canvasSize, refresh, shownContext, turnPhone } from './device/display';
+import { canvasSize, isStale, refresh, shownContext, turnPhone } from './device/display';
 import { fingerOn } from './device/gestures';
 import { faults, pictures, platform } from './device/phone';
 import { skia } from './device/skia';
@@ -15,7 +15,7 @@ const TICK_MS = 48;
 const CALM_MS = 600;
 const LONGEST_ANSWER_MS = 30_000;
 const DRAG_STEPS = 8;
-/** The share of dark pixels in a drawn figure lies between these. An empty buffer is all dark. */
+/** The share of dark pixels in a drawn figure lies between these. */
 const INK = { least: 0.001, most: 0.5 };
 
 export function check(holds, claim) {
@@ -139,6 +139,7 @@ export function rotate() {
 export function seeFigure(title = 'figure') {
   const context = shownContext();
   check(context, `${title} has a GL surface`);
+  check(!isStale(context), `${title} is drawn at its present size`);
   if (pictures) globalThis.__glSave(context, `${pictures}/${platform}-${title}.ppm`);
   const ink = globalThis.__glDarkShare(context);
   check(ink > INK.least && ink < INK.most, `${title} is drawn: ${ink} of its pixels are dark`);
