@@ -42,6 +42,25 @@ test('the browser’s Back closes a dialog, or else one screen, and leaves the a
   expect(page.url()).toBe('about:blank');
 });
 
+test('Back and a reload ask once about a trial and unsaved strokes together', async ({ page }) => {
+  await page.goto('/');
+  await page.getByTestId('tool-classroom').tap();
+  await expect(page.getByTestId('on-trial')).toBeVisible();
+  await scribble(page, 200);
+
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  expect((await asked).type()).toBe('beforeunload');
+  await (await asked).dismiss();
+
+  await back(page);
+  await expect(page.getByRole('dialog')).toContainText(/笔迹还没有保存.*只能试用一次/);
+  await expectDepth(page, 1);
+  await page.getByTestId('leave').tap();
+  await expect(page.getByTestId('tool-classroom')).toContainText('已试用');
+  await expectDepth(page, 0);
+});
+
 test('what fails to load spends no trial, is not called damaged, and loads on a retry', async ({
   page,
   context,
@@ -117,6 +136,7 @@ test.describe('two tabs', () => {
     await page.goto('/');
     const tabs = [page, await secondTab(context)];
     for (const tab of tabs) {
+      await tab.bringToFront();
       await tab.getByTestId('tool-nets').tap();
       await tab.getByTestId('open-quiz').tap();
       await tab.getByTestId('quiz-folds').tap();
@@ -128,8 +148,9 @@ test.describe('two tabs', () => {
     await seedStorage(page, PRO_OWNED, sceneWithInk(wavyStrokes(1)));
     await page.goto('/');
     const tabs = [page, await secondTab(context)];
-    for (const tab of tabs) await openSavedClassroom(tab);
+    for (const tab of tabs) await tab.bringToFront().then(() => openSavedClassroom(tab));
     for (const [index, tab] of tabs.entries()) {
+      await tab.bringToFront();
       await scribble(tab, 200 + 100 * index);
       await tab.getByTestId('save-scene').tap();
       await button(tab, '更新原场景').tap();
