@@ -28,14 +28,21 @@ function paintShading(canvas: SkCanvas, { points, colors, indices }: Shading, pa
   }
 }
 
+/** Native Skia truncates a dash's phase to an integer, so lines are drawn in units of which this many make a point. */
+const FINE = 256;
+
 function paintStroke(canvas: SkCanvas, { points, color, width, dash }: Stroke, paint: SkPaint): void {
   scoped((own) => {
-    const line = own(Skia.PathBuilder.Make()).moveTo(points[0], points[1]);
-    for (let i = 2; i < points.length; i += 2) line.lineTo(points[i], points[i + 1]);
+    const line = own(Skia.PathBuilder.Make()).moveTo(FINE * points[0], FINE * points[1]);
+    for (let i = 2; i < points.length; i += 2) line.lineTo(FINE * points[i], FINE * points[i + 1]);
     paint.setColor(Skia.Color(color));
-    paint.setStrokeWidth(width);
-    paint.setPathEffect(dash && own(Skia.PathEffect.MakeDash([dash.on, dash.off], dash.phase)));
+    paint.setStrokeWidth(FINE * width);
+    const pattern = dash && Skia.PathEffect.MakeDash([FINE * dash.on, FINE * dash.off], Math.round(FINE * dash.phase));
+    paint.setPathEffect(pattern && own(pattern));
+    canvas.save();
+    canvas.scale(1 / FINE, 1 / FINE);
     canvas.drawPath(own(line.build()), paint);
+    canvas.restore();
     paint.setPathEffect(null);
   });
 }
