@@ -15,7 +15,7 @@ const noto = fontIn('noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf');
 const EM = 1000;
 
 const LATIN = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
-const GREEK = { α: '𝛼', β: '𝛽', γ: '𝛾', θ: '𝜃', φ: '𝜑' };
+const GREEK = { α: '𝛼', β: '𝛽', γ: '𝛾', θ: '𝜃', φ: '𝜑', λ: '𝜆', μ: '𝜇' };
 const UPRIGHT = [...'0123456789π+−-×·÷=≈≠<>±()[]|,.:;/°′∠⊥∈∉⊂⊄∩∴∵⇒→…?', 'sin', 'cos', 'tan'];
 
 /** Chinese textbooks slant these three. */

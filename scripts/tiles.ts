@@ -1,13 +1,14 @@
 // Renders Home's nine tiles with the app's own figure code.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { homeCamera } from '../src/drawing/camera';
 import { drawAnimation } from '../src/drawing/drawFigure';
 import { DEFAULT_STYLE } from '../src/drawing/drawing';
 import { still } from '../src/figure/compose';
-import { initialParams, solidOf } from '../src/geometry/solids/params';
+import { modelFigure } from '../src/geometry/model/modelFigure';
 import { SOLID_TYPES } from '../src/geometry/solids/registry';
-import { solidFigure } from '../src/geometry/solids/solidFigure';
+import { initialParams, solidOf } from '../src/reading/readSolid';
 import { main } from './lib/main';
 import { ROOT } from './lib/paths';
 import { loadPainter } from './lib/skia';
@@ -25,7 +26,7 @@ main(async () => {
   mkdirSync(FOLDER, { recursive: true });
   for (const type of SOLID_TYPES) {
     const solid = solidOf(type, initialParams(type));
-    const animation = still(solidFigure(solid), solid.kind.pose);
+    const animation = still(modelFigure(solid), solid.pose);
     const flat = drawAnimation(animation, null, 0, SIZE, STYLE).strokes.flatMap(({ points }) => points);
     const [across, down] = [0, 1].map((axis) => {
       const places = flat.filter((_, i) => i % 2 === axis);

@@ -1,41 +1,52 @@
-import { abs, gcd, quotient, splitSquare } from './integers';
-import { addTerm, multiplyTerms, negateTerm, scaledSum, term, termToNumber, type Term } from './terms';
+import { abs, divides, gcd, type Integer, lcm, narrowed, quotient, times } from './integers';
+import { addTerm, multiplyTerms, negateTerm, scaledSum, type Term, term, termToNumber } from './terms';
 
 /** An exact value, or an integer standing for one. */
-export type Operand = Exact | number | bigint;
+export type Operand = Exact | Integer;
 
 /** Below this share of its terms' size, a sum has lost too many digits in doubles. */
 const CANCELLATION = 1e-3;
 
-/** An immutable sum of unlike terms q·√n·π^k. */
+/** Each conjugate can double a sum's length, so a longer sum than this is not inverted, and its root not denested. */
+export const LONGEST_CONJUGATED = 8;
+
+const canonical = (n: Integer): Integer => (typeof n === 'number' ? n : narrowed(n));
+
+/**
+ * An immutable sum of unlike terms q·√n·π^k, ordered by k and then by n. Sums and products stay exact. Quotients and
+ * roots may not, so the app computes with `Real`, which carries on where these end.
+ */
 export class Exact {
   static readonly ZERO = new Exact([]);
   static readonly ONE = Exact.of(1);
-  static readonly PI = new Exact([term(1n, 1n, 1n, 1)]);
+  static readonly PI = Exact.piTo(1);
 
   readonly terms: readonly Term[];
 
-  private constructor(terms: readonly Term[]) {
+  /** The terms must be unlike, and in order. */
+  constructor(terms: readonly Term[]) {
     this.terms = terms;
   }
 
   static of(value: Operand): Exact {
-    if (value instanceof Exact) return value;
-    const n = BigInt(value);
-    return new Exact(n === 0n ? [] : [term(n, 1n, 1n, 0)]);
+    return typeof value === 'object' ? value : Exact.fraction(value, 1);
   }
 
-  static ratio(top: Operand, bottom: Operand): Exact {
-    return Exact.of(top).div(bottom);
+  /** The denominator must not be zero. */
+  static fraction(n: Integer, d: Integer): Exact {
+    const top = canonical(n);
+    return new Exact(top === 0 ? [] : [term(top, canonical(d), 1, 0)]);
   }
 
-  static sum(values: readonly Exact[]): Exact {
-    return values.reduce((total, value) => total.add(value), Exact.ZERO);
+  static piTo(power: number): Exact {
+    return new Exact([term(1, 1, 1, power)]);
   }
 
   add(other: Operand): Exact {
+    const added = Exact.of(other).terms;
+    if (added.length === 0) return this;
     const terms = this.terms.slice();
-    for (const each of Exact.of(other).terms) addTerm(terms, each);
+    for (let i = 0; i < added.length; i++) addTerm(terms, added[i]);
     return new Exact(terms);
   }
 
@@ -47,15 +58,14 @@ export class Exact {
     return new Exact(this.terms.map(negateTerm));
   }
 
-  abs(): Exact {
-    return this.sign() < 0 ? this.neg() : this;
-  }
-
   mul(other: Operand): Exact {
+    const own = this.terms;
     const factors = Exact.of(other).terms;
-    if (this.terms.length === 1 && factors.length === 1) return new Exact([multiplyTerms(this.terms[0], factors[0])]);
+    if (own.length === 1 && factors.length === 1) return new Exact([multiplyTerms(own[0], factors[0])]);
     const terms: Term[] = [];
-    for (const a of this.terms) for (const b of factors) addTerm(terms, multiplyTerms(a, b));
+    for (let i = 0; i < own.length; i++) {
+      for (let k = 0; k < factors.length; k++) addTerm(terms, multiplyTerms(own[i], factors[k]));
+    }
     return new Exact(terms);
   }
 
@@ -63,37 +73,37 @@ export class Exact {
     return this.mul(this);
   }
 
-  /** Divides, clearing roots from the denominator through conjugates. Throws on zero, or on π left below the bar. */
-  div(other: Operand): Exact {
-    const divisor = Exact.of(other);
-    if (divisor.isZero()) throw new RangeError('Division by zero');
-    const { n, d, root, pi } = divisor.terms[0];
-    if (divisor.terms.some((each) => each.pi !== pi) || this.terms.some((each) => each.pi < pi)) {
-      throw new RangeError('The quotient is no sum of powers of π');
+  /** The quotient, with roots cleared from below the bar. Null for zero, and where a sum such as 1+π must stay there. */
+  tryDiv(divisor: Exact): Exact | null {
+    if (divisor.isZero()) return null;
+    const leading = divisor.leadingPart();
+    const inverse = leading.inverse();
+    if (!inverse) return null;
+    if (leading.terms.length === divisor.terms.length) return this.mul(inverse);
+    // Long division of polynomials in π.
+    const lowest = this.isZero() ? 0 : this.terms[0].pi - divisor.terms[0].pi;
+    let result = Exact.ZERO;
+    for (let rest: Exact = this; !rest.isZero();) {
+      const step = rest.leadingPart().mul(inverse);
+      if (step.terms[0].pi < lowest) return null;
+      result = result.add(step);
+      rest = rest.sub(step.mul(divisor));
     }
-    if (divisor.terms.length === 1) return this.mul(new Exact([term(d, n * root, root, -pi)]));
-    const { without, within } = divisor.splitAtRadical();
-    const conjugate = without.sub(within);
-    return this.mul(conjugate).div(divisor.mul(conjugate));
+    return result;
   }
 
-  /** The square root of a rational, or of any value whose root is known to be exact. Throws otherwise. */
-  sqrt(): Exact {
-    const root = this.trySqrt();
-    if (root === null) throw new RangeError('The square root is no sum of simple radicals');
-    return root;
+  /** The terms that have the highest power of π. */
+  leadingPart(): Exact {
+    const { terms } = this;
+    const highest = terms[terms.length - 1].pi;
+    return terms[0].pi === highest ? this : new Exact(terms.filter(({ pi }) => pi === highest));
   }
 
-  /** The square root, denested (√(3+2√2) is 1+√2), or null where it is no sum of terms q·√n·π^k. */
-  trySqrt(): Exact | null {
-    if (this.isZero()) return this;
-    const { n, d, root, pi } = this.terms[0];
-    if (pi % 2 !== 0 || this.terms.some((each) => each.pi !== pi) || this.sign() < 0) return null;
-    if (this.terms.length > 1) return this.denest();
-    if (root !== 1n) return null;
-    const [topOutside, topInside] = splitSquare(n);
-    const [bottomOutside, bottomInside] = splitSquare(d);
-    return new Exact([term(topOutside, bottomOutside * bottomInside, topInside * bottomInside, pi / 2)]);
+  /** The positive rational that, taken out, leaves whole coefficients with no common factor. Not for zero. */
+  content(): Exact {
+    const top = this.terms.reduce((common: Integer, { n }) => gcd(common, n), 0);
+    const bottom = this.terms.reduce((common: Integer, { d }) => lcm(common, d), 1);
+    return Exact.fraction(top, bottom);
   }
 
   isZero(): boolean {
@@ -101,42 +111,43 @@ export class Exact {
   }
 
   isRational(): boolean {
-    return this.terms.every((each) => each.root === 1n && each.pi === 0);
+    const { terms } = this;
+    return terms.length === 0 || (terms.length === 1 && terms[0].root === 1 && terms[0].pi === 0);
   }
 
   isInteger(): boolean {
-    return this.isRational() && this.terms.every((each) => each.d === 1n);
+    return this.isRational() && (this.isZero() || this.terms[0].d === 1);
   }
 
   sign(): number {
-    if (this.terms.length === 1) return this.terms[0].n < 0n ? -1 : 1;
+    if (this.terms.length === 1) return this.terms[0].n < 0 ? -1 : 1;
     return Math.sign(this.toNumber());
-  }
-
-  /** Negative, zero or positive as this value is below, at or above the other. */
-  compare(other: Operand): number {
-    return this.sub(other).sign();
   }
 
   equals(other: Operand): boolean {
     const { terms } = Exact.of(other);
     if (terms.length !== this.terms.length) return false;
-    // Over the same radicands, lowest terms can be compared as they stand.
-    const alike = terms.every(({ root, pi }, i) => root === this.terms[i].root && pi === this.terms[i].pi);
-    if (!alike) return this.sub(other).isZero();
-    return terms.every(({ n, d }, i) => n === this.terms[i].n && d === this.terms[i].d);
+    for (let i = 0; i < terms.length; i++) {
+      const a = terms[i];
+      const b = this.terms[i];
+      // Radicands too large to factor may differ, and still be alike.
+      if (typeof a.root === 'bigint' || typeof b.root === 'bigint') return this.sub(other).isZero();
+      if (a.root !== b.root || a.pi !== b.pi || a.n !== b.n || a.d !== b.d) return false;
+    }
+    return true;
   }
 
   /** The value as a double, to twelve digits or more even where the terms nearly cancel. */
   toNumber(): number {
     let sum = 0;
     let size = 0;
-    for (const each of this.terms) {
-      const value = termToNumber(each);
+    for (let i = 0; i < this.terms.length; i++) {
+      const value = termToNumber(this.terms[i]);
       sum += value;
       size += Math.abs(value);
     }
-    if (Math.abs(sum) >= size * CANCELLATION) return sum;
+    if (Math.abs(sum) >= size * CANCELLATION || !Number.isFinite(size)) return sum;
+    // The precision doubles until the sum stands 80 bits clear of its own rounding error.
     const margin = BigInt(Math.ceil(size)) << 80n;
     for (let bits = 192n; ; bits *= 2n) {
       const scaled = scaledSum(this.terms, 1n << bits);
@@ -145,27 +156,26 @@ export class Exact {
   }
 
   /** Parts a sum of unlike roots by a factor that each radicand either holds whole or shares nothing with. */
-  private splitAtRadical(): { radical: bigint; without: Exact; within: Exact } {
+  splitAtRadical(): { radical: Integer; without: Exact; within: Exact } {
     let radical = this.terms[this.terms.length - 1].root;
     for (const { root } of this.terms) {
       const shared = gcd(radical, root);
-      if (shared !== 1n) radical = shared;
+      if (shared !== 1) radical = shared;
     }
     return {
       radical,
-      without: new Exact(this.terms.filter(({ root }) => root % radical !== 0n)),
-      within: new Exact(this.terms.filter(({ root }) => root % radical === 0n)),
+      without: new Exact(this.terms.filter(({ root }) => !divides(radical, root))),
+      within: new Exact(this.terms.filter(({ root }) => divides(radical, root))),
     };
   }
 
-  /** √(A+B) = √((A+D)/2) ± √((A−D)/2) with D = √(A²−B²), which helps only if D brings in no new radical. */
-  private denest(): Exact | null {
-    const { radical, without, within } = this.splitAtRadical();
-    const gap = without.square().sub(within.square()).trySqrt();
-    const known = this.terms.reduce((product, { root }) => product * root, 1n);
-    if (!gap || gap.terms.some(({ root }) => known % root !== 0n || gcd(root, radical) !== 1n)) return null;
-    const larger = without.add(gap).div(2).trySqrt();
-    const smaller = larger && without.sub(gap).div(2).trySqrt();
-    return larger && smaller && larger.add(smaller.mul(within.sign()));
+  /** The reciprocal of a nonzero sum whose terms have one power of π, through its conjugates. */
+  private inverse(): Exact | null {
+    const { n, d, root, pi } = this.terms[0];
+    if (this.terms.length === 1) return new Exact([term(d, times(n, root), root, 0 - pi)]);
+    if (this.terms.length > LONGEST_CONJUGATED) return null;
+    const { without, within } = this.splitAtRadical();
+    const conjugate = without.sub(within);
+    return this.mul(conjugate).inverse()?.mul(conjugate) ?? null;
   }
 }

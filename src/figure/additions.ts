@@ -1,4 +1,5 @@
 import type { Vector3 } from 'three';
+
 import type { Tone } from '../theme/theme';
 import { frameAround, overlay } from './compose';
 import { angleMark, nameLabel, rightAngleMark, segment } from './parts';
@@ -12,23 +13,14 @@ type Corner = readonly [arm: string, corner: string, arm: string];
 
 /** What a problem draws on a figure, by the names of points. */
 export interface Additions {
-  /** Each new point lies a share of the way, such as `1/3` or `3/2`, from one known point to another. */
-  points?: Readonly<Record<string, readonly [from: string, to: string, share: string]>>;
+  /** The points that it adds, by their letters. */
+  points?: Readonly<Record<string, string>>;
   lines?: readonly (readonly [string, string])[];
   rightAngles?: readonly Corner[];
   angles?: readonly Corner[];
 }
 
-export type Places = Readonly<Record<string, Vector3>>;
-
-export function withNewPoints(known: Places, { points = {} }: Additions): Places {
-  const places = { ...known };
-  for (const [name, [from, to, share]] of Object.entries(points)) {
-    const [top, bottom = 1] = share.split('/').map(Number);
-    places[name] = places[from].clone().lerp(places[to], top / bottom);
-  }
-  return places;
-}
+type Places = Readonly<Record<string, Vector3>>;
 
 /** Draws additions, letters every point that they use and the figure lacks, and widens the frame to hold them. */
 export function withAdditions(figure: Figure, places: Places, additions: Additions, tone: Tone): Figure {

@@ -37,6 +37,7 @@ export interface Revolved {
   height: number;
   sideFill: Fill;
   baseFill: Fill;
+  topFill: Fill;
 }
 
 export interface SphereSurface {

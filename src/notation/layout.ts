@@ -1,6 +1,16 @@
 import type { MathBox } from './box';
 import { itemsOf, styled, type Expr, type LabelStyle } from './expr';
-import { emptyBox, fractionBox, glyphBox, groupBox, place, powerBox, rootBox, subscriptBox } from './layoutBoxes';
+import {
+  emptyBox,
+  fractionBox,
+  glyphBox,
+  groupBox,
+  place,
+  powerBox,
+  rootBox,
+  subscriptBox,
+  vectorBox,
+} from './layoutBoxes';
 import { breaksBetween, rolesOf, spaceBetween } from './layoutSpacing';
 
 const laidOut: Record<LabelStyle, WeakMap<Expr, MathBox>> = { subscript: new WeakMap(), prime: new WeakMap() };
@@ -44,7 +54,9 @@ function typeset(expr: Expr, style: LabelStyle): MathBox {
     case 'fraction':
       return fractionBox(layout(expr.top, style), layout(expr.bottom, style));
     case 'root':
-      return rootBox(layout(expr.body, style));
+      return rootBox(layout(expr.body, style), expr.cubic ? glyphBox('3') : undefined);
+    case 'vector':
+      return vectorBox(layout(expr.body, style));
     case 'power':
       return powerBox(layout(expr.base, style), layout(expr.exponent, style));
     case 'group':

@@ -7,6 +7,7 @@ const DIGIT_HEIGHT = 0.65;
 const HAIRLINE = 0.052;
 const DOWN_STROKE = 0.092;
 const SCRIPT_SCALE = 0.68;
+const INDEX_SCALE = 0.52;
 /** Chinese textbooks set a fraction's parts at nearly full size, even inside a sentence. */
 const FRACTION_SCALE = 0.9;
 
@@ -74,7 +75,7 @@ export function fractionBox(top: MathBox, bottom: MathBox): MathBox {
 }
 
 /** The root sign is four strokes, so that it fits any body: a tick, a thick down-stroke, the rise and the bar. */
-export function rootBox(body: MathBox): MathBox {
+export function rootBox(body: MathBox, index?: MathBox): MathBox {
   const top = -Math.max(body.ascent, DIGIT_HEIGHT) - 0.15;
   const foot = Math.max(body.descent, 0.02) + 0.04;
   const height = foot - top;
@@ -88,6 +89,20 @@ export function rootBox(body: MathBox): MathBox {
   stroke(box, { x1: knee, y1: foot, x2: corner, y2: top, thickness: HAIRLINE * 0.9 });
   stroke(box, { x1: corner, y1: top, x2: end, y2: top, thickness: HAIRLINE });
   box.width = end + 0.09;
+  return index ? place(box, index, 0.06, shoulder - 0.1, INDEX_SCALE) : box;
+}
+
+/** An arrow over its body, at one height for all capitals. */
+export function vectorBox(body: MathBox): MathBox {
+  const [gap, headLength, headSpread] = [0.17, 0.17, 0.085];
+  const box = place(emptyBox(), body, 0);
+  const y = -body.ascent - gap;
+  const tip = body.width + 0.02;
+  const thickness = HAIRLINE * 0.85;
+  stroke(box, { x1: 0.06, y1: y, x2: tip, y2: y, thickness });
+  for (const side of [-1, 1])
+    stroke(box, { x1: tip - headLength, y1: y + side * headSpread, x2: tip, y2: y, thickness });
+  box.width = tip + 0.05;
   return box;
 }
 

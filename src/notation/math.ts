@@ -1,15 +1,15 @@
-import { Exact } from '../exact/Exact';
-import { exactExpr } from './exactExpr';
-import { fraction, group, number, power, root, row, symbol, type Expr } from './expr';
+import { Real } from '../exact/Real';
+import { type Expr, fraction, group, number, power, root, row, symbol, vector } from './expr';
+import { markRounding, shortForm } from './quantity';
 
-export type Insert = Expr | Exact | number;
+export type Insert = Expr | Real | number;
 
-const TOKEN = /\\[a-z]+|\d+(?:\.\d+)?|[A-Za-zαβγθφ]′?(?:_\w)?|\S/g;
+const TOKEN = /\\[a-z]+|\d+(?:\.\d+)?|[A-Za-zαβγθφλμ]′?(?:_\w)?|\S/g;
 const HOLE = '□';
 const FUNCTIONS = ['sin', 'cos', 'tan'];
 
 const toExpr = (insert: Insert): Expr =>
-  typeof insert === 'object' && 'kind' in insert ? insert : exactExpr(Exact.of(insert));
+  typeof insert === 'object' && 'kind' in insert ? insert : shortForm(Real.of(insert));
 
 /** Whether a power may sit on the expression without brackets: on 3, π and AB, but not on 2√3 or 1/2. */
 function takesPower(expr: Expr): boolean {
@@ -22,7 +22,7 @@ export const raised = (base: Expr, exponent: Expr): Expr => power(takesPower(bas
 
 /**
  * Reads the source form of notation, a small part of TeX: `\frac{1}{3}πr^2h`, `\sqrt{a^2+b^2}`, `AC_1 ⊥ BD`,
- * `\cos θ`. Other signs stand for themselves, and spaces mean nothing. Throws on a malformed source.
+ * `\cos θ`, `\vec{AB}`. Other signs stand for themselves, and spaces mean nothing. Throws on a malformed source.
  */
 export function readMath(source: string, inserts: readonly Insert[] = []): Expr {
   const tokens = source.match(TOKEN) ?? [];
@@ -37,10 +37,11 @@ export function readMath(source: string, inserts: readonly Insert[] = []): Expr 
     if (token === '(') return group(sequence(')'));
     if (token === '\\frac') return fraction(atom(), atom());
     if (token === '\\sqrt') return root(atom());
+    if (token === '\\vec') return vector(atom());
     if (token[0] === '\\' && !FUNCTIONS.includes(token.slice(1))) throw new SyntaxError(`Unknown notation: ${token}`);
     if (token[0] === '\\') return symbol(token.slice(1));
     if (/^\d/.test(token)) return number(token);
-    if (!/^[A-Za-zαβγθφ]/.test(token)) return symbol(token);
+    if (!/^[A-Za-zαβγθφλμ]/.test(token)) return symbol(token);
     const [name, sub] = token.split('_');
     return { kind: 'letter', name, sub };
   }
@@ -57,11 +58,11 @@ export function readMath(source: string, inserts: readonly Insert[] = []): Expr 
     return row(items);
   }
 
-  return sequence();
+  return markRounding(sequence());
 }
 
 /**
- * `readMath` as a template, with expressions, exact values and integers inserted: math`V = \frac{${top}}{3}`.
+ * `readMath` as a template, with expressions, numbers and integers inserted: math`V = \frac{${top}}{3}`.
  * Write − for minus; a hyphen joins names, as in P-ABCD. An insert gets brackets only under a power.
  */
 export const math = (source: TemplateStringsArray, ...inserts: Insert[]): Expr =>

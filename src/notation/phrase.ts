@@ -14,6 +14,23 @@ export const phrase = (key: TextKey, values?: Phrase['values']): Phrase => ({ ke
 export const paragraph = (sentences: readonly Phrase[]): Phrase =>
   sentences.reduce((first, second) => phrase('common.both', { first, second }));
 
+/** Why something has no result: a code for programs, and the sentence for the user. */
+export interface Failure<Code extends string = string> {
+  ok: false;
+  error: Code;
+  reason: Phrase;
+}
+
+/** How the mathematics reports failure. It throws only on a programming error. */
+export type Result<Value, Code extends string = string> = { ok: true; value: Value } | Failure<Code>;
+
+export const ok = <Value>(value: Value): { ok: true; value: Value } => ({ ok: true, value });
+export const failure = <Code extends string>(error: Code, reason: Phrase): Failure<Code> => ({
+  ok: false,
+  error,
+  reason,
+});
+
 /** A named result, such as the area of a section. `id` makes its test id, `measure-<id>`. */
 export interface Finding {
   id: string;

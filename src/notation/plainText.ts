@@ -39,7 +39,9 @@ export function plainText(expr: Expr, style: LabelStyle = 'subscript'): string {
     case 'fraction':
       return `${isSum(expr.top) || expr.top.kind === 'fraction' ? enclosed(expr.top, style) : plainText(expr.top, style)}/${enclosed(expr.bottom, style)}`;
     case 'root':
-      return `√${enclosed(expr.body, style)}`;
+      return `${expr.cubic ? '∛' : '√'}${enclosed(expr.body, style)}`;
+    case 'vector':
+      return `${plainText(expr.body, style)}\u20d7`;
     case 'power':
       return plainText(expr.base, style) + shifted(plainText(expr.exponent, style), SUPERSCRIPTS);
     case 'group':

@@ -1,16 +1,11 @@
-import { decimalOf } from '../exact/decimal';
-import type { Exact } from '../exact/Exact';
-import { exactExpr } from './exactExpr';
-import { group, itemsOf, number, root, row, symbol, type Expr } from './expr';
+import type { Real } from '../exact/Real';
+import { type Expr, itemsOf, partsOf, row, symbol } from './expr';
 import { plainText } from './plainText';
+import { decimalExpr, degreesExpr, formExpr } from './realExpr';
 
-/** A result as it is shown. */
+/** A result: a number, and its unit if it is an angle. */
 export interface Quantity {
-  value: number;
-  /** Null where the value is no sum of terms q·√n·π^k. */
-  exact: Exact | null;
-  /** The exact value or another closed form, such as √(9+4π²). Null where only a decimal is known. */
-  form: Expr | null;
+  value: Real;
   unit?: 'degree';
 }
 
@@ -19,45 +14,66 @@ const READABLE_LENGTH = 40;
 /** One of more than this would run across the lines of a figure. */
 const BRIEF_LENGTH = 10;
 
-export const exactly = (exact: Exact): Quantity => ({ value: exact.toNumber(), exact, form: exactExpr(exact) });
+const EQUALS = symbol('=');
+const ABOUT = symbol('≈');
 
-export const closedForm = (form: Expr, value: number): Quantity => ({ value, exact: null, form });
+export const inDegrees = (value: Real): Quantity => ({ value, unit: 'degree' });
 
-export const approximately = (value: number): Quantity => ({ value, exact: null, form: null });
+const quantityOf = (given: Quantity | Real): Quantity => ('value' in given ? given : { value: given });
+const withUnit = (expr: Expr, { unit }: Quantity): Expr => (unit ? degreesExpr(expr) : expr);
 
-export const inDegrees = (quantity: Quantity): Quantity => ({ ...quantity, unit: 'degree' });
-
-/** The square root of an exact value: denested where possible, and else as it stands. */
-export function rootOf(square: Exact): Quantity {
-  const exact = square.trySqrt();
-  return exact ? exactly(exact) : closedForm(root(exactExpr(square)), Math.sqrt(square.toNumber()));
+/** No textbook prints (72√5)°, so an angle has a form only if it is rational. */
+function formOf(quantity: Quantity): Expr | null {
+  const form = quantity.unit && !quantity.value.isRational() ? null : formExpr(quantity.value);
+  return form && withUnit(form, quantity);
 }
 
-function withUnit(expr: Expr, { unit }: Quantity): Expr {
-  return unit ? row([expr.kind === 'number' ? expr : group(expr), symbol('°')]) : expr;
+const decimalOf = (quantity: Quantity): Expr => withUnit(decimalExpr(quantity.value), quantity);
+const isWithin = (length: number, form: Expr | null): form is Expr => form !== null && plainText(form).length <= length;
+
+const isRounded = (expr: Expr): boolean => (expr.kind === 'number' ? !!expr.rounded : partsOf(expr).some(isRounded));
+const isEquals = (expr: Expr): boolean => expr.kind === 'symbol' && expr.text === '=';
+
+/** Writes ≈ for each = that has a rounded decimal on either side. */
+export function markRounding(expr: Expr): Expr {
+  if (expr.kind !== 'row' || !isRounded(expr)) return expr;
+  const sides: Expr[][] = [[]];
+  for (const item of expr.items) {
+    if (isEquals(item)) sides.push([]);
+    else sides[sides.length - 1].push(item);
+  }
+  const sign = (i: number) => ([...sides[i - 1], ...sides[i]].some(isRounded) ? ABOUT : EQUALS);
+  return row(sides.flatMap((side, i) => (i === 0 ? side : [sign(i), ...side])));
 }
 
-const decimalExpr = (text: string): Expr =>
-  text[0] === '-' ? row([symbol('−'), number(text.slice(1))]) : number(text);
+/** The shortest way to write a quantity in a step: its form if that can be read, and else its rounded decimal. */
+export function shortForm(given: Quantity | Real): Expr {
+  const form = formOf(quantityOf(given));
+  return isWithin(READABLE_LENGTH, form) ? form : decimalOf(quantityOf(given));
+}
 
-/** The shortest way to write a quantity: its closed form, or else its decimal. */
-export const shortForm = (quantity: Quantity): Expr =>
-  withUnit(quantity.form ?? decimalExpr(decimalOf(quantity.value).text), quantity);
-
-export const isBrief = ({ form }: Quantity): boolean => form !== null && plainText(form).length <= BRIEF_LENGTH;
+export const isBrief = (given: Quantity | Real): boolean => isWithin(BRIEF_LENGTH, formOf(quantityOf(given)));
 
 /** For a label whose exact value is also given beside the figure: that value if it is brief, and else ≈ its decimal. */
-export const briefForm = (quantity: Quantity): Expr =>
-  isBrief(quantity) ? shortForm(quantity) : resultOf({ ...quantity, form: null });
+export const briefForm = (given: Quantity | Real): Expr =>
+  isBrief(given) ? shortForm(given) : row([ABOUT, decimalOf(quantityOf(given))]);
 
-/** What follows a quantity's name: `= 2√3 ≈ 3.464`, `= 1/2 = 0.500`, `= 8` or `≈ 5.196`. */
-export function resultOf(quantity: Quantity): Expr {
-  const { value, exact, form } = quantity;
-  const exactPart = form ? [symbol('='), withUnit(form, quantity)] : [];
-  if (exact?.isInteger()) return row(exactPart);
-  const { text, rounded } = decimalOf(exact ?? value);
-  const decimalPart = [symbol(rounded ? '≈' : '='), ...itemsOf(withUnit(decimalExpr(text), quantity))];
-  const long = form !== null && plainText(form).length > READABLE_LENGTH;
+/** What follows a quantity's name: `= 2√3 ≈ 3.464`, `= 1/2 = 0.5`, `= 8` or `≈ 5.196`. */
+export function resultOf(given: Quantity | Real): Expr {
+  const quantity = quantityOf(given);
+  const form = formOf(quantity);
+  const exactPart = form ? [EQUALS, form] : [];
+  const isPlainNumber =
+    form && quantity.value.isRational() && !itemsOf(form).some(({ kind }) => kind === 'fraction' || kind === 'group');
+  if (isPlainNumber) return row(exactPart);
+  const decimalPart = markRounding(row([EQUALS, decimalOf(quantity)]));
   // After a rounded decimal, = would claim that the decimal is exact, so a comma starts a second statement.
-  return row(long ? [...decimalPart, symbol(','), ...exactPart] : [...exactPart, ...decimalPart]);
+  const long = form !== null && !isWithin(READABLE_LENGTH, form);
+  return row(long ? [decimalPart, symbol(','), ...exactPart] : [...exactPart, decimalPart]);
+}
+
+/** Joins expressions with =, leaving out any that reads the same as the one before it. */
+export function equalities(...sides: Expr[]): Expr {
+  const distinct = sides.filter((side, i) => i === 0 || plainText(side) !== plainText(sides[i - 1]));
+  return markRounding(row(distinct.flatMap((side, i) => (i === 0 ? [side] : [EQUALS, side]))));
 }

@@ -39,7 +39,7 @@ export function substitute(expr: Expr, valueOf: ValueOf): Expr {
     case 'fraction':
       return rebuilt([expr.top, expr.bottom], fraction);
     case 'root':
-      return rebuilt([expr.body], root);
+      return rebuilt([expr.body], (body) => root(body, expr.cubic));
     case 'power':
       return rebuilt([expr.base, expr.exponent], raised);
     case 'group':

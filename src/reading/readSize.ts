@@ -1,10 +1,14 @@
-import { Exact } from '../exact/Exact';
-import { parseSize, Unreadable, type SyntaxCause } from './parseSize';
+import { Real } from '../exact/Real';
+import { number } from '../notation/expr';
+import { type Failure, failure, ok, phrase, type Result } from '../notation/phrase';
+import { parseNumber, type SyntaxCause } from './parseNumber';
 import { canonicalText, visibleText } from './typedText';
 
 export const MAX_SIZE_LENGTH = 32;
-export const SMALLEST_SIZE = 0.1;
-export const LARGEST_SIZE = 100;
+/** With the spaces and invisible characters that pasting brings along. */
+const MAX_PASTED_LENGTH = 128;
+/** Longer sums would make every later step slow. */
+const MAX_TERMS = 4;
 
 /** What the text alone gives away, most telling first. */
 const TELLTALES = [
@@ -15,52 +19,59 @@ const TELLTALES = [
   ['spaced', /[\d.]\s+[\d.]/],
   ['points', /\.\d*\./],
   ['raisedDot', /\d\s*·\s*\d/],
-  ['root', /√[\s(]*-/],
-  ['sum', /[\d.)]\s*[-+加减]/],
-  ['pi', /π|pi|派/i],
-  ['unit', /[\d)]\s*([cdkm]?m|[厘分毫]?米|[㎜㎝])$/i],
+  ['root', /√\s*-/],
+  ['unit', /[\d)π]\s*([cdkm]?m|[厘分毫千]?米|公[里分]|[㎜㎝㎞])$/i],
   ['numeral', /[零一二三四五六七八九十百千万]/],
-  ['character', /[^\d\s.√*·/()又分之+-]/],
+  ['character', /[^\d\s.√π*·/()又分之+-]/],
 ] as const;
-
 const ANY_TELLTALE = new RegExp(TELLTALES.map(([, { source }]) => source).join('|'), 'i');
 
 type RangeCause = 'zero' | 'negative' | 'tooSmall' | 'tooLarge';
-
 /** Why a text is refused. Each cause has its own message. */
-export type SizeCause = 'empty' | 'tooLong' | RangeCause | SyntaxCause | (typeof TELLTALES)[number][0];
+type Cause = 'empty' | 'tooLong' | 'inexact' | 'manyTerms' | RangeCause | SyntaxCause | (typeof TELLTALES)[number][0];
+export type SizeError = 'empty' | 'syntax' | 'range' | 'tooLong';
 
-export type SizeReading =
-  { ok: true; value: Exact } | { ok: false; error: 'empty' | 'syntax' | 'range' | 'tooLong'; cause: SizeCause };
+const LIMITS = {
+  length: number(MAX_SIZE_LENGTH),
+  terms: number(MAX_TERMS),
+  smallest: number('0.1'),
+  largest: number(100),
+};
+const SMALLEST = Real.ratio(1, 10);
+const LARGEST = Real.of(100);
 
-const SMALLEST_SQUARE = Exact.ratio(1, 1 / SMALLEST_SIZE).square();
-const LARGEST_SQUARE = Exact.of(LARGEST_SIZE).square();
+const refusal = (error: SizeError, cause: Cause): Failure<SizeError> =>
+  failure(error, phrase(`sizes.causes.${cause}`, LIMITS));
 
-/** Squares are rational, so the limits are compared exactly. */
-function outOfRange(size: Exact, negative: boolean): RangeCause | null {
-  if (size.isZero()) return 'zero';
-  if (negative) return 'negative';
-  const square = size.square();
-  if (square.compare(SMALLEST_SQUARE) < 0) return 'tooSmall';
-  return square.compare(LARGEST_SQUARE) > 0 ? 'tooLarge' : null;
-}
-
-/** Reads a size q√n as people type, say or paste it. What could mean two things is refused, never guessed. */
-export function readSize(typed: string): SizeReading {
+/** Reads a number as people type, say or paste it. What could mean two things is refused, never guessed. */
+export function readNumber(typed: string): Result<Real, SizeError> {
+  if (typed.length > MAX_PASTED_LENGTH) return refusal('tooLong', 'tooLong');
   const visible = visibleText(typed);
-  if (visible === '') return { ok: false, error: 'empty', cause: 'empty' };
-  if ([...visible].length > MAX_SIZE_LENGTH) return { ok: false, error: 'tooLong', cause: 'tooLong' };
-
+  if (visible === '') return refusal('empty', 'empty');
+  if (visible.length > MAX_SIZE_LENGTH && [...visible].length > MAX_SIZE_LENGTH) return refusal('tooLong', 'tooLong');
   const text = canonicalText(visible);
   const telltale = ANY_TELLTALE.test(text) && TELLTALES.find(([, pattern]) => pattern.test(text));
-  if (telltale) return { ok: false, error: 'syntax', cause: telltale[0] };
+  const value = telltale ? telltale[0] : parseNumber(text);
+  if (typeof value === 'string') return refusal('syntax', value);
+  if (!value.exact) return refusal('syntax', 'inexact');
+  return value.exact.terms.length > MAX_TERMS ? refusal('syntax', 'manyTerms') : ok(value);
+}
 
-  try {
-    const value = parseSize(text.replace(/^[-+]/, ''));
-    const cause = outOfRange(value, text[0] === '-');
-    return cause ? { ok: false, error: 'range', cause } : { ok: true, value };
-  } catch (error) {
-    if (error instanceof Unreadable) return { ok: false, error: 'syntax', cause: error.reason };
-    throw error;
-  }
+/** Reads an area, a volume or an angle: any positive number. */
+export function readPositive(typed: string): Result<Real, SizeError> {
+  const reading = readNumber(typed);
+  if (!reading.ok || reading.value.sign() > 0) return reading;
+  return refusal('range', reading.value.isZero() ? 'zero' : 'negative');
+}
+
+/** The length if it lies from 0.1 to 100. The limits are compared exactly. */
+export function withinLimits(length: Real): Result<Real, SizeError> {
+  if (length.compare(SMALLEST) < 0) return refusal('range', 'tooSmall');
+  return length.compare(LARGEST) > 0 ? refusal('range', 'tooLarge') : ok(length);
+}
+
+/** Reads a length. */
+export function readSize(typed: string): Result<Real, SizeError> {
+  const reading = readPositive(typed);
+  return reading.ok ? withinLimits(reading.value) : reading;
 }

@@ -7,15 +7,27 @@ const VARIANTS = /[\ufe50-\ufe6b\uff01-\uff64]|\ud835[\udc00-\udfff]/g;
 const VULGAR_FRACTION = /[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+[⁄/][₀-₉]+/g;
 
 /** What the app's keypad types, in which there is nothing to rewrite. */
-const CANONICAL = /^[\d.√/]*$/;
+const CANONICAL = /^[\d.√/π+()-]*$/;
+
+/** One argument of a TeX command: a group that holds at most two more levels of groups, or a single sign. */
+const ARGUMENT = String.raw`\s*(\{(?:[^{}]|\{(?:[^{}]|\{[^{}]*\})*\})*\}|\d|\\pi)`;
+const TEX_FRACTION = new RegExp(String.raw`\\[cdt]?frac${ARGUMENT}${ARGUMENT}`);
 
 const SPELLINGS: [RegExp, string][] = [
+  [/\$|\\[()[\]!]|\\(?:left|right|displaystyle)\b/g, ''],
+  [/\\[,;: ]|\\q?quad|~/g, ' '],
+  [/\\(?:text|mathrm|rm)\s*\{([^{}]*)\}/g, '$1'],
+  [/\\sqrt\s*\[\s*2\s*\]/g, '√'],
+  [/\\sqrt\s*\[[^\]]*\]|[三四]次根号?/g, '∛'],
+  [/\\?pi|派/gi, 'π'],
+  [/π\s*(?:\^\s*(?:2(?![\d.])|\{2\})|²)/g, '(ππ)'],
+  [/加上?/g, '+'],
   [/根号下?|根|\\?sqrt|[✓✔⎷]/gi, '√'],
-  [/倍的?|乘以?|[×✕✖∗]/g, '*'],
+  [/倍的?|乘以?|\\times|\\cdot|[×✕✖∗]/g, '*'],
   [/[⋅∙•・]/g, '·'],
-  [/除以|[÷⁄∕]/g, '/'],
+  [/除以|\\div|[÷⁄∕]/g, '/'],
   [/[。点]/g, '.'],
-  [/[−‐‑‒–—负]/g, '-'],
+  [/减去?|[−‐‑‒–—负]/g, '-'],
   [/[{[【]/g, '('],
   [/[}\]】]/g, ')'],
   [/〇/g, '零'],
@@ -24,7 +36,7 @@ const SPELLINGS: [RegExp, string][] = [
 
 const DIGITS = '零一二三四五六七八九';
 const UNITS: Record<string, number> = { 十: 10, 百: 100, 千: 1000, 万: 10_000 };
-const NUMERAL = /[零一二三四五六七八九十百千万]+/g;
+const NUMERAL = /(?:[零一二三四五六七八九十百万]|千(?!米))+/g;
 const PLACE = /(零?)([一二三四五六七八九]?)([十百千万]?)/g;
 
 /** A whole number in Chinese, such as 十二 or 一百零五. Null for 二三 and 一百五, which people read in two ways. */
@@ -54,10 +66,15 @@ function inFigures(numeral: string, at: number, text: string): string {
 /** The text as it looks: without invisible characters, or spaces at its ends. */
 export const visibleText = (text: string): string => text.replace(INVISIBLE, '').trim();
 
-/** Rewrites the many spellings of a size with figures and . √ * · / ( ) - 分之 又. Whatever it does not know stays. */
+function withoutTexFractions(text: string): string {
+  const rewritten = text.replace(TEX_FRACTION, '(($1)/($2))');
+  return rewritten === text ? text : withoutTexFractions(rewritten);
+}
+
+/** Rewrites the many spellings of a number with figures and . √ π * · / ( ) + - 分之 又. Whatever it does not know stays. */
 export function canonicalText(visible: string): string {
   if (CANONICAL.test(visible)) return visible;
-  const narrow = visible
+  const narrow = withoutTexFractions(visible)
     .replace(VARIANTS, (variant) => variant.normalize('NFKC'))
     .replace(VULGAR_FRACTION, (fraction) => `(${fraction.normalize('NFKC')})`);
   return SPELLINGS.reduce((text, [spelling, sign]) => text.replace(spelling, sign), narrow).replace(NUMERAL, inFigures);

@@ -1,15 +1,17 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Choice } from '../Components/Controls/Choice';
 import { Page } from '../Components/Layout/Page';
 import { Txt } from '../Components/Text/Txt';
-import { initialParams, solidOf } from '../geometry/solids/params';
 import { SOLID_TYPES, SOLIDS, type SolidType } from '../geometry/solids/registry';
+import { initialParams, solidOf } from '../reading/readSolid';
 import { useAppDispatch } from '../state/hooks';
 import type { ProTool } from '../state/scene';
-import { worksOn } from '../state/tools/worksOn';
+import { solidOfScene } from '../state/subject';
 import { startTrial } from '../state/trials';
+import { worksOn } from '../tools/worksOn';
 import { Opening } from './Opening';
 import type { ScreenProps } from './types';
 
@@ -27,7 +29,7 @@ const usualSolid = (type: SolidType) => solidOf(type, initialParams(type));
 export function TrialStart(props: Props) {
   const { scene, solid: type } = useRoute<Screen['route']>().params ?? {};
   const suits = useMemo(() => {
-    const solid = scene ? solidOf(scene.solidType, scene.params) : type && usualSolid(type);
+    const solid = scene ? solidOfScene(scene) : type && usualSolid(type);
     return !solid || worksOn(props.tool, solid);
   }, [props.tool, scene, type]);
   return suits ? <Starting {...props} /> : <OtherSolids tool={props.tool} />;

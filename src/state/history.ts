@@ -1,4 +1,5 @@
-import type { Scene } from './scene';
+import type { SolidType } from '../geometry/solids/registry';
+import { type Scene, subjectOf } from './scene';
 
 const STEPS_KEPT = 50;
 
@@ -27,8 +28,7 @@ export const historyOf = <State>(scene: Scene<State>, stateIsView = false): Hist
 export function changed<State>(history: History<State>, patch: Partial<Scene<State>>): History<State> {
   const { stateIsView, beforeTyping, ...steps } = history;
   const scene = { ...history.scene, ...patch };
-  const workOf = ({ solidType, params, toolState }: Scene<State>) =>
-    JSON.stringify([solidType, params, stateIsView || toolState]);
+  const workOf = (each: Scene<State>) => JSON.stringify([subjectOf(each), stateIsView || each.toolState]);
   if (workOf(scene) === workOf(history.scene)) return { ...history, scene };
 
   const typing = Object.keys(patch).every((key) => key === 'params');
@@ -60,8 +60,8 @@ export function redone<State>(history: History<State>): History<State> {
   return { ...typingEnded(history), past: [history.scene, ...history.past], scene: restored(history, step), future };
 }
 
-/** A tool's history when a solid is brought back to it. The tool's latest work on that kind of solid goes on. */
-export function resumed<State>(left: History<State>, brought: Scene<State>): History<State> {
-  const work = [left.scene, ...left.past, ...left.future].find(({ solidType }) => solidType === brought.solidType);
-  return changed(typingEnded(left), { ...brought, toolState: (work ?? brought).toolState });
-}
+/** A tool's latest work on a kind of solid. */
+export const latestOn = <State>(
+  { scene, past, future }: History<State>,
+  solidType: SolidType,
+): Scene<State> | undefined => [scene, ...past, ...future].find((step) => step.solidType === solidType);

@@ -1,9 +1,9 @@
 import type { Drawing } from '../drawing/drawing';
 import type { Ink } from '../drawing/ink';
 import { newId } from '../services/storage/newId';
-import { asideKey, now, removeKeys, valueOf, writeEntries, type Reading } from '../services/storage/records';
-import type { Scene } from './scene';
-import { annotations, sceneNames, scenes, type SavedScene } from './stored/sceneTables';
+import { asideKey, now, type Reading, removeKeys, valueOf, writeEntries } from '../services/storage/records';
+import { type Scene, subjectOf } from './scene';
+import { annotations, type SavedScene, sceneNames, scenes } from './stored/sceneTables';
 import { discardThumbnail, newThumbnailPath, paintThumbnail } from './stored/sceneThumbnails';
 
 export interface Saving {
@@ -52,8 +52,9 @@ export async function saveScene(saving: Saving): Promise<string> {
   return id;
 }
 
-export function sceneOf({ solidType, params, camera, progress, showLabels, tool, toolState }: SavedScene): Scene {
-  return { solidType, params, camera, progress, showLabels, tool, toolState };
+export function sceneOf(saved: SavedScene): Scene {
+  const { camera, progress, showLabels, tool, toolState } = saved;
+  return { ...subjectOf(saved), camera, progress, showLabels, tool, toolState };
 }
 
 /** The pen strokes saved with a scene. */

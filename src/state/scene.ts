@@ -1,6 +1,8 @@
 import type { Camera } from '../drawing/camera';
-import type { Params } from '../geometry/solids/params';
+import type { Marking } from '../geometry/model/marking';
+import type { PointId } from '../geometry/model/types';
 import type { SolidType } from '../geometry/solids/registry';
+import type { Params } from '../reading/readSolid';
 
 export const PRO_TOOLS = ['section', 'measure', 'spheres', 'path', 'nets', 'views', 'problems', 'classroom'] as const;
 
@@ -9,11 +11,15 @@ export type Tool = 'viewer' | ProTool;
 
 export const isProTool = (name: string): name is ProTool => PRO_TOOLS.some((tool) => tool === name);
 
-/** What is on a screen, as plain JSON. Saving adds a name, dates and a thumbnail. */
-export interface Scene<State = unknown> {
+/** What every tool works on: a solid, and the points that were added to it. */
+export interface Subject extends Marking {
   solidType: SolidType;
   /** Always legal: the size panel hands on only what it could read. */
   params: Params;
+}
+
+/** What is on a screen, as plain JSON. Saving adds a name, dates and a thumbnail. */
+export interface Scene<State = unknown> extends Subject {
   /** Null until the user moves it: the textbook's view of whatever is shown. */
   camera: Camera | null;
   /** The time t of the scene's motion. */
@@ -22,6 +28,23 @@ export interface Scene<State = unknown> {
   tool: Tool;
   /** The tool's own state. A classroom scene's names the tool that it came from, and holds that tool's state. */
   toolState: State;
+}
+
+export const subjectOf = ({ solidType, params, marks, names }: Subject): Subject => ({
+  solidType,
+  params,
+  marks,
+  names,
+});
+
+/** A scene of a solid with no added points, in the textbook's view. */
+export function plainScene<State>(solidType: SolidType, params: Params, tool: Tool, toolState: State): Scene<State> {
+  return { solidType, params, marks: [], names: {}, camera: null, progress: 0, showLabels: true, tool, toolState };
+}
+
+/** The points that a scene's tool has picked. Every tool that picks keeps them as `picks`. */
+export function picksOf({ toolState }: Scene): readonly PointId[] {
+  return (toolState as { picks?: PointId[] } | null)?.picks ?? [];
 }
 
 /** What a screen that shows a scene is opened with. */

@@ -61,12 +61,12 @@ test('points on a cylinder are tapped or stepped, and the scene reopens with the
   await tapPoint(page, touch, 'cylinder', sizes, 'C-C1@1/3');
   await expect(shortest(page)).toHaveAccessibleName(/√\(4\+π²\)/);
   await page.getByRole('button', { name: /减.*高度/ }).tap();
-  await expect(shortest(page)).toHaveAccessibleName(/√\(25\/16\+π²\)/);
+  await expect(shortest(page)).toHaveAccessibleName(/√\(25\+16π²\)\/4/);
 
   await page.getByTestId('save-scene').tap();
   await expect(page.getByText('场景已保存')).toBeVisible();
   await page.goto('/');
   await page.getByTestId('saved-scenes').tap();
   await page.getByTestId('saved-scene').tap();
-  await expect(shortest(page)).toHaveAccessibleName(/√\(25\/16\+π²\)/);
+  await expect(shortest(page)).toHaveAccessibleName(/√\(25\+16π²\)\/4/);
 });

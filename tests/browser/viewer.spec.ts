@@ -25,7 +25,7 @@ async function typeSize(page, key, keys) {
 
 const row = (page, key) => page.getByTestId(`measure-${key}`);
 
-test('acceptance 1: Exact diagonal', async ({ page }) => {
+test('acceptance 1: Real diagonal', async ({ page }) => {
   await open(page, 'cube');
   await typeSize(page, 'a', '5');
   await expect(row(page, 'volume')).toHaveAccessibleName('体积 = 125');

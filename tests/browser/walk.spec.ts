@@ -1,6 +1,6 @@
 import { zh } from '../../src/locales/zh';
 import { PRO_TOOLS } from '../../src/state/scene';
-import { presentScene } from '../../src/state/tools';
+import { presentScene } from '../../src/tools';
 import { expect, test } from '../support/browser';
 import { PRO_OWNED, savedScenes, seedStorage, storedData } from '../support/seedStorage';
 import { randomFrom } from '../support/views';

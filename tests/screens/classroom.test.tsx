@@ -8,18 +8,20 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 
-import outlines from '../../src/Components/Notation/card/words.generated.json';
 import { drawAnimation } from '../../src/drawing/drawFigure';
 import { DEFAULT_STYLE } from '../../src/drawing/drawing';
-import { solidOf } from '../../src/geometry/solids/params';
 import { GLYPHS } from '../../src/notation/glyphs';
 import { encodeDrawing, toPng } from '../../src/painters/skia/raster';
-import { viewerModel } from '../../src/state/tools/viewer';
+import { solidOf } from '../../src/reading/readSolid';
+import { viewerTool } from '../../src/tools/viewer';
 import { files, stored, storedOfType } from '../support/disk';
-import { launch, PATIENTLY, press, PRO_OWNED, record, savedScene, sceneId, tap, trial } from '../support/launch';
+import { launch, PATIENTLY, press, tap } from '../support/launch';
 import { edgeSoftness, findPixels, isInk, isRedPen, penError, pixelsApart, readGif, readPng } from '../support/pixels';
 import { sceneWithInk, wavyStrokes } from '../support/savedInk';
+import { PRO_OWNED, record, savedScene, sceneId, trial } from '../support/storedRecords';
 import { renderSvg } from '../support/svg';
+
+import outlines from '../../src/Components/Notation/card/words.generated.json';
 
 // There is no GL here, so each frame that is asked for is worked out at once and not painted.
 jest.mock('../../src/Components/Stage/GlCanvas', () => ({
@@ -107,7 +109,7 @@ test('acceptance 12: Classroom PNG export', async () => {
   const paleBlue = findPixels(picture, (red, _, blue) => red > 170 && blue > red + 10);
   expect(paleBlue.count / (picture.width * picture.height)).toBeGreaterThan(0.15);
   const cube = solidOf('cube', { a: '2' });
-  const drawing = drawAnimation(viewerModel.present(cube, viewerModel.initial(cube)).animation, null, 0, CANVAS, {
+  const drawing = drawAnimation(viewerTool.present(cube, viewerTool.initial(cube)).animation, null, 0, CANVAS, {
     ...DEFAULT_STYLE,
     emphasis: 1.4,
   });

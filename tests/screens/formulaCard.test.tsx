@@ -2,14 +2,15 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Dimensions } from 'react-native';
 import Svg from 'react-native-svg';
+
 import { MathText } from '../../src/Components/Notation/MathText';
 import { Sentence } from '../../src/Components/Notation/Sentence';
 import { ScaleProvider } from '../../src/Components/Text/ScaleProvider';
-import { solidOf } from '../../src/geometry/solids/params';
 import type { Solid } from '../../src/geometry/solids/registry';
 import { math } from '../../src/notation/math';
 import { phrase } from '../../src/notation/phrase';
 import { FormulaCard } from '../../src/pages/Viewer/FormulaCard';
+import { solidOf } from '../../src/reading/readSolid';
 import { renderPart } from '../support/renderPart';
 
 function Card({ solid }: { solid: Solid }) {

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { Board } from '../../src/Components/Ink/Board';
 import { Pen, type PenTip } from '../../src/Components/Ink/Pen';
 import { paintInk } from '../../src/painters/skia/paintInk';
-import { toRgba, type Painting } from '../../src/painters/skia/raster';
+import { type Painting, toRgba } from '../../src/painters/skia/raster';
 import { pixelsApart } from '../support/pixels';
 
 const SIZE = { width: 120, height: 120 };
@@ -43,10 +43,10 @@ test('whatever is written, erased, taken back or zoomed, the view shows just the
   fc.assert(
     fc.property(fc.array(fc.tuple(act, path), { minLength: 8, maxLength: 12 }), (steps) => {
       const { board, pen, screen, write } = setUp();
-      let placement = placed(30);
+      let setting = placed(30);
       for (const [name, points] of steps) {
         if (name === 'undo' || name === 'clear') board[name]();
-        else if (name === 'zoom') pen.place(SIZE, (placement = placed(25 + points[0].x / 4)));
+        else if (name === 'zoom') pen.place(SIZE, (setting = placed(25 + points[0].x / 4)));
         else if (name === 'pause') jest.advanceTimersByTime(100);
         else if (name === 'cancel') {
           const before = board.snapshot();
@@ -56,7 +56,7 @@ test('whatever is written, erased, taken back or zoomed, the view shows just the
         expect(
           pixelsApart(
             screen,
-            pictureOf((canvas) => paintInk(canvas, board.strokes, placement)),
+            pictureOf((canvas) => paintInk(canvas, board.strokes, setting)),
             128,
           ),
         ).toBe(0);

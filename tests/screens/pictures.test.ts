@@ -4,18 +4,20 @@ import { drawCard } from '../../src/Components/Notation/card/drawCard';
 import { drawAnimation } from '../../src/drawing/drawFigure';
 import { DEFAULT_STYLE } from '../../src/drawing/drawing';
 import { boundsOf, isOutlined, overCard } from '../../src/drawing/picture';
-import { initialParams } from '../../src/geometry/solids/params';
 import { SOLID_TYPES } from '../../src/geometry/solids/registry';
-import '../../src/locales/i18n';
 import { toSvg } from '../../src/painters/svg/toSvg';
+import { initialParams } from '../../src/reading/readSolid';
 import { makePng } from '../../src/services/exports/makePng';
-import { presentScene } from '../../src/state/tools';
-import { PROBLEMS } from '../../src/state/tools/problems/catalogue';
+import { plainScene } from '../../src/state/scene';
+import { presentScene } from '../../src/tools';
+import { PROBLEMS } from '../../src/tools/problems/catalogue';
 import { findPixels, isInk, pixelsApart, readPng } from '../support/pixels';
 import { renderSvg } from '../support/svg';
 
+import '../../src/locales/i18n';
+
 const present = (solidType, tool = 'viewer', toolState = null, params = initialParams(solidType)) =>
-  presentScene({ solidType, params, tool, toolState });
+  presentScene(plainScene(solidType, params, tool, toolState));
 const cardOf = (report, width = 320) => drawCard(report, width, i18next.t, 'subscript');
 
 test.each([

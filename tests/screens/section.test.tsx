@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { launch, PATIENTLY, PRO_OWNED, savedScene, tap } from '../support/launch';
+import { launch, PATIENTLY, tap } from '../support/launch';
+import { PRO_OWNED, savedScene } from '../support/storedRecords';
 
 const press = (...ids: string[]) => ids.forEach((id) => fireEvent.press(screen.getByTestId(id)));
 const choose = (name: string) => fireEvent.press(screen.getByRole('radio', { name }));
@@ -53,7 +54,7 @@ it('keeps a preset through a change of size, and hands its plane to the buttons'
 });
 
 it('reopens a saved plane', async () => {
-  const toolState = { picks: [], placement: { position: 80, tilt: 37, turn: 10 } };
+  const toolState = { picks: [], setting: { position: 80, tilt: 37, turn: 10 } };
   await launch(PRO_OWNED, savedScene(1, { solidType: 'sphere', params: { r: '5' }, tool: 'section', toolState }));
   await tap('saved-scenes');
   fireEvent.press(await screen.findByText('场景 1', {}, PATIENTLY));

@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+
 import { KeypadDock } from '../../src/Components/Sizes/KeypadDock';
 import { KeypadProvider } from '../../src/Components/Sizes/KeypadProvider';
 import { SizePanel } from '../../src/Components/Sizes/SizePanel';
-import { initialParams, type Params } from '../../src/geometry/solids/params';
 import type { SolidType } from '../../src/geometry/solids/registry';
+import { initialParams, type Params } from '../../src/reading/readSolid';
 import { renderPart } from '../support/renderPart';
 
 const onChange = jest.fn();
@@ -75,7 +76,7 @@ test.each([
   ['0', '棱长：不能为零'],
   ['101', '棱长：不能大于 100'],
   ['0.09', '棱长：不能小于 0.1'],
-  ['1+√2', '棱长：只能输入一个数，不能相加减'],
+  ['√(2+√2)', '棱长：这个数不能化成最简根式，请改用小数'],
 ])('%j is refused with a message, and is not handed on', async (text, message) => {
   await renderPart(<Panel type="cube" />);
   fireEvent.changeText(field('a'), text);

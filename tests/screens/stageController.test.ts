@@ -1,12 +1,13 @@
 import fc from 'fast-check';
+
 import { Playhead } from '../../src/Components/PlayerBar/Playhead';
 import { StageController } from '../../src/Components/Stage/StageController';
 import { homeCamera, turned } from '../../src/drawing/camera';
 import { DEFAULT_STYLE } from '../../src/drawing/drawing';
 import { foldAnimation } from '../../src/geometry/nets/foldAnimation';
 import { SHAPES } from '../../src/geometry/nets/shapes';
-import { initialParams, solidOf } from '../../src/geometry/solids/params';
-import { viewsModel } from '../../src/state/tools/views';
+import { initialParams, solidOf } from '../../src/reading/readSolid';
+import { viewsTool } from '../../src/tools/views';
 import { animationOf } from '../support/views';
 
 const SIZE = { width: 450, height: 290 };
@@ -90,7 +91,7 @@ test('a reset keeps the oblique drawing', () => {
   expect(settings.onCameraChange).toHaveBeenLastCalledWith(home);
 });
 
-const threeViews = (type, turned) => viewsModel.present(solidOf(type, initialParams(type)), { turned });
+const threeViews = (type, turned) => viewsTool.present(solidOf(type, initialParams(type)), { turned });
 
 test.each([
   ['a solid', { animation: cube }],

@@ -19,8 +19,8 @@ import { readSceneList } from '../../src/state/sceneList';
 import { changeSettings } from '../../src/state/settings';
 import { nameFault, type SavedScene } from '../../src/state/stored/sceneTables';
 import { findThumbnail } from '../../src/state/stored/sceneThumbnails';
-import { presentScene } from '../../src/state/tools';
 import { retryFailedWrites } from '../../src/state/writes';
+import { presentScene } from '../../src/tools';
 import { files, fillDisk, interceptWrites, stored, storedOfType } from '../support/disk';
 import { record, savedScene, savedScenes, sceneData, sceneId, type Stored } from '../support/storedRecords';
 
@@ -143,7 +143,7 @@ describe('the list of scenes', () => {
     ['cut short', { [key]: savedScene(2)[key].slice(0, 90) }],
     ['null', { [key]: 'null' }],
     ['without a format', { [key]: JSON.stringify(sceneData(2)) }],
-    ['of an unknown solid', savedScene(2, { solidType: 'frustum' })],
+    ['of an unknown solid', savedScene(2, { solidType: 'ellipsoid' })],
     ['of an illegal size', savedScene(2, { params: { a: '0', b: '1', c: '1' } })],
     ['of a torus with no hole', savedScene(2, { solidType: 'torus', params: { R: '1', r: '2' } })],
     ['with no orientation', savedScene(2, { camera: { ...scene.camera, orientation: [0, 0, 0, 0] } })],

@@ -1,6 +1,7 @@
 import { Line3, Plane, Vector3 } from 'three';
+
 import type { Figure } from '../../src/figure/types';
-import { itemsOf, type Expr } from '../../src/notation/expr';
+import { type Expr, itemsOf } from '../../src/notation/expr';
 import type { Phrase } from '../../src/notation/phrase';
 import { degreesBetween, isDrawn, notationOf, Reader } from './claims';
 
@@ -27,12 +28,16 @@ export function isTrue(sentence: Phrase, figure: Figure, variables: Record<strin
   const halves = () => degreesBetween(plane('first').normal, plane('second').normal);
 
   if (sentence.key === 'measure.normal') {
+    const arrow = (expr: Expr) => reader.vector((itemsOf(expr)[0] as { body: Expr }).body);
     const [n, m] = [tuple(values.normal), tuple(values.vector)];
     const length = Math.abs(m.dot(n)) / n.length();
     const [segment, result] = [itemsOf(values.equation).slice(0, 2), itemsOf(values.equation).slice(5)];
     return (
-      n.normalize().cross(common().normalize()).length() < 1e-7 &&
-      zero(m.distanceTo(reader.vector(values.across))) &&
+      [values.first, values.second, values.vector].every((each) => zero(tuple(each).distanceTo(arrow(each)))) &&
+      n
+        .normalize()
+        .cross(arrow(values.first).cross(arrow(values.second)).normalize())
+        .length() < 1e-7 &&
       zero(reader.vector(segment).length() - length) &&
       zero(reader.value({ kind: 'row', items: result }) - length)
     );
@@ -65,8 +70,9 @@ export function isTrue(sentence: Phrase, figure: Figure, variables: Record<strin
     commonPerpendicular: () => drawn(all('segment')),
     axes: () =>
       zero(at('origin').length()) &&
-      unit('alongX').x > 1 - 1e-9 &&
-      ('key' in values.alongZ || unit('alongZ').z > 1 - 1e-9),
+      [values.alongX, values.alongY, values.alongZ].every(
+        (along, axis) => !('body' in along) || reader.vector(along.body).normalize().getComponent(axis) > 1 - 1e-9,
+      ),
     skew: () => common().length() > 1e-9 && !zero(gap()),
     intersecting: () => common().length() > 1e-9 && zero(gap()),
     parallel: () => common().length() < 1e-9 && !on('first', at('second')),

@@ -5,11 +5,11 @@ export function termsOf(text) {
   return body
     .split(/(?=[+-])/)
     .map((term) => {
-      const parts = /^([+-]?)(\d*)(?:√(\d+))?(π²?)?(?:\/(\d+))?$/.exec(term);
+      const parts = /^([+-]?)(\d*)(?:√(\d+))?(π²?)?(?:\/\(?(\d*)(π²?)?\)?)?$/.exec(term);
       if (!parts) throw new Error(`Not a plain exact form: ${text}`);
-      const [, sign, top, root = '1', pi = '', bottom = '1'] = parts;
-      const [n, d] = [BigInt(top || 1), BigInt(bottom) * BigInt(shared)];
-      return `√${root}${pi} × ${sign === '-' ? '-' : ''}${n / gcd(n, d)}/${d / gcd(n, d)}`;
+      const [, sign, top, root = '1', pi = '', bottom = '1', piBelow = ''] = parts;
+      const [n, d] = [BigInt(top || 1), BigInt(bottom || 1) * BigInt(shared)];
+      return `√${root}${pi}/${piBelow} × ${sign === '-' ? '-' : ''}${n / gcd(n, d)}/${d / gcd(n, d)}`;
     })
     .sort();
 }

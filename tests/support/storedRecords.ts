@@ -23,6 +23,8 @@ export const sceneData = (number: number, changes: object = {}) => ({
   name: `场景 ${number}`,
   solidType: 'cuboid',
   params: { a: String(1 + (number % 90)), b: '2√3', c: '3/2' },
+  marks: [],
+  names: {},
   camera: {
     orientation: [-0.5, 0.1, 0.14, 0.8487637],
     zoom: 1,

@@ -1,7 +1,8 @@
 import { Box2, Quaternion, Vector2 } from 'three';
+
 import { homeCamera } from '../../src/drawing/camera';
-import { initialParams, solidOf } from '../../src/geometry/solids/params';
-import { viewerAnimation } from '../../src/state/tools/viewer';
+import { initialParams, solidOf } from '../../src/reading/readSolid';
+import { viewerAnimation } from '../../src/tools/viewer';
 
 export const PHONE_CANVAS = { width: 390, height: 422 };
 

@@ -1,16 +1,18 @@
 import { Box3, Vector3 } from 'three';
-import sectionPresets from '../../src/content/sectionPresets.json';
+
 import { oppositePairs } from '../../src/geometry/nets/folding';
-import { initialParams, solidOf } from '../../src/geometry/solids/params';
-import { formulasOf } from '../../src/geometry/solids/registry';
+import { formulaRows } from '../../src/geometry/solids/formulaRows';
 import { readMath } from '../../src/notation/math';
 import { plainText } from '../../src/notation/plainText';
 import { shortForm } from '../../src/notation/quantity';
-import { PROBLEMS } from '../../src/state/tools/problems/catalogue';
-import { figuresOf } from '../../src/state/tools/problems/figures';
-import { presentSection } from '../../src/state/tools/section';
+import { initialParams, solidOf } from '../../src/reading/readSolid';
+import { PROBLEMS } from '../../src/tools/problems/catalogue';
+import { figuresOf } from '../../src/tools/problems/figures';
+import { presentSection } from '../../src/tools/section';
 import { Reader } from '../support/claims';
 import { clearance } from '../support/clearance';
+
+import sectionPresets from '../../src/content/sectionPresets.json';
 
 /** In points: three times a dot's radius. */
 const CLEAR = 8;
@@ -19,9 +21,9 @@ const notationIn = (text) => [...text.matchAll(/\$([^$]+)\$/g)].map(([, source])
 
 const finding = (id) => (seed) => figuresOf(seed).findings.find((each) => each.id === id).quantity;
 const measure = (key) => (seed) =>
-  formulasOf(solidOf(seed.solidType, seed.params))
+  formulaRows(solidOf(seed.solidType, seed.params))
     .find((each) => each.key === key)
-    .value.toNumber();
+    .quantity.value.toNumber();
 const pipPairs = ({ toolState: { cells, pips } }) => oppositePairs(cells).map((pair) => pair.map((cell) => pips[cell]));
 
 function foldedDistance(seed) {
@@ -91,7 +93,7 @@ describe.each(PROBLEMS)('problem $id', ({ id, statement, hint, answer, steps, sc
 
   test("the app's geometry gives the stated answer", () => {
     const result = recompute(sceneSeed);
-    expect(result.value ?? result).toBeCloseTo(value, 9);
+    expect(result.value?.toNumber() ?? result).toBeCloseTo(value, 9);
     if (result.exact) expect(plainText(written)).toBe(plainText(shortForm(result)));
   });
 

@@ -1,12 +1,6 @@
-import { formulas } from './formulas';
-import { sections } from './sections';
-import { hidden } from './hidden';
-import { measures } from './measures';
-import { nets } from './nets';
-import { spheres } from './spheres';
-import { paths } from './paths';
-import { typed } from './typed';
-import { unfolding } from './unfolding';
+import { measures, sections, spheres } from './highSchool';
+import { nets, paths } from './middleSchool';
+import { formulas, hidden, typed, unfolding } from './viewer';
 
 const TOOLS: Record<string, (question: never) => object> = {
   formulas,

@@ -1,17 +1,47 @@
-import { solidOf, type Params } from '../../src/geometry/solids/params';
-import type { Solid, SolidType } from '../../src/geometry/solids/registry';
+import type { Real } from '../../src/exact/Real';
+import { choosePoints, NO_MARKING, type PointChoice } from '../../src/geometry/model/marking';
+import { pointOf } from '../../src/geometry/model/points';
+import { makeSolid, type Solid, SOLID_TYPES, SOLIDS, type SolidType } from '../../src/geometry/solids/registry';
+import type { Result } from '../../src/notation/phrase';
 import { plainText } from '../../src/notation/plainText';
-import type { Quantity } from '../../src/notation/quantity';
+import { expandedExpr, formExpr } from '../../src/notation/realExpr';
+import { type Params, readParams } from '../../src/reading/readSolid';
 
 export interface SolidQuestion {
-  solid: SolidType;
+  solid: SolidType | 'box';
   params: Params;
 }
 
-export const solidIn = ({ solid, params }: SolidQuestion): Solid => solidOf(solid, params);
-
-/** A quantity as `solve` prints it. `form` appears only where there is a closed form but no exact value. */
-export function valueOf({ value, exact, form }: Quantity): { value: number; exact: string | null; form?: string } {
-  const text = form ? plainText(form) : undefined;
-  return exact && text ? { value, exact: text } : { value, exact: null, form: text };
+/** Throws the failure's code, which becomes the answer's `error`. */
+export function valueIn<Value>(result: Result<Value>): Value {
+  if (!result.ok) throw new Error(result.error);
+  return result.value;
 }
+
+export function sizesIn({ solid, params }: SolidQuestion): Pick<Solid, 'kind' | 'sizes'> {
+  const type = solid === 'box' ? 'cuboid' : solid;
+  if (!SOLID_TYPES.includes(type)) throw new RangeError(`Unknown solid: ${solid}`);
+  return { kind: SOLIDS[type], sizes: valueIn(readParams(type, params)) };
+}
+
+export function solidIn(question: SolidQuestion): Solid {
+  const { kind, sizes } = sizesIn(question);
+  return makeSolid(kind, sizes);
+}
+
+/** The question's solid with the points that it names. */
+export function pointsIn(question: SolidQuestion, choices: readonly PointChoice[]) {
+  const chosen = choosePoints(solidIn(question), NO_MARKING, choices);
+  if (!chosen) throw new RangeError(`A ${question.solid} lacks one of these points`);
+  return { ...chosen, points: chosen.ids.map((id) => pointOf(chosen.model, id)) };
+}
+
+/** A number as `solve` prints it. `form` appears only where there is a closed form but no exact value. */
+export function printed(real: Real): { value: number; exact: string | null; form?: string } {
+  const value = real.toNumber();
+  if (real.exact) return { value, exact: plainText(expandedExpr(real.exact)) };
+  const form = formExpr(real);
+  return { value, exact: null, form: form ? plainText(form) : undefined };
+}
+
+export const printedIfAny = (real?: Real | null) => real && printed(real);

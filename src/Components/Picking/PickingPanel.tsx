@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { dividableSegments } from '../../geometry/candidates';
-import { namePoints, type Letters } from '../../geometry/points';
+
 import { points, row, symbol } from '../../notation/expr';
-import { phrase, type Phrase } from '../../notation/phrase';
+import { type Phrase, phrase } from '../../notation/phrase';
 import { colors, radius, space } from '../../theme/theme';
 import { Button } from '../Controls/Button';
 import { Tappable } from '../Controls/Tappable';
@@ -17,13 +16,13 @@ function CandidateList({ picking }: { picking: Picking }) {
   const plain = usePlainPhrase();
   return (
     <View style={styles.wrap}>
-      {picking.candidates.map(({ ref, title }) => (
+      {picking.candidates.map(({ key, choice, title }) => (
         <Tappable
-          key={ref}
+          key={key}
           aria-label={plain(title)}
-          onPress={() => picking.add(ref)}
+          onPress={() => picking.add(choice)}
           style={styles.chip}
-          testID={`pick-${ref}`}
+          testID={`pick-${key}`}
         >
           <Sentence phrase={title} />
         </Tappable>
@@ -34,20 +33,15 @@ function CandidateList({ picking }: { picking: Picking }) {
 
 interface Props {
   picking: Picking;
-  letters?: Letters;
 }
 
 /** The picks so far. `advice` stands in their place until the first. */
-export function Picked({
-  picking: { solid, picks },
-  letters,
-  advice = phrase('picking.nonePicked'),
-}: Props & { advice?: Phrase }) {
-  const names = namePoints(solid, picks, letters).flatMap(({ name }) => [symbol(','), points(name)]);
+export function Picked({ picking: { picked }, advice = phrase('picking.nonePicked') }: Props & { advice?: Phrase }) {
+  const names = picked.flatMap(({ name }) => [symbol(','), points(name)]);
   return (
     <View style={styles.picked}>
       <Sentence
-        phrase={picks.length === 0 ? advice : phrase('picking.picked', { points: row(names.slice(1)) })}
+        phrase={picked.length === 0 ? advice : phrase('picking.picked', { points: row(names.slice(1)) })}
         testID="picked"
       />
     </View>
@@ -58,15 +52,15 @@ export function Picked({
  * The ways to take picks back, and the points on offer as a list.
  * The picks move here from the verdict once it has an answer.
  */
-export function PickingPanel({ picking, letters }: Props) {
+export function PickingPanel({ picking }: Props) {
   const { t } = useTranslation();
   const [listed, setListed] = useState(false);
-  const { solid, picks, candidates } = picking;
+  const { model, picked, candidates } = picking;
   const open = candidates.length > 0;
-  const none = picks.length === 0;
+  const none = picked.length === 0;
   return (
     <View style={styles.panel}>
-      {!open && <Picked picking={picking} letters={letters} />}
+      {!open && <Picked picking={picking} />}
       <View style={styles.wrap}>
         <Button label={t('picking.undo')} disabled={none} onPress={picking.undo} testID="pick-undo" />
         <Button label={t('picking.clear')} disabled={none} onPress={picking.clear} testID="pick-clear" />
@@ -78,7 +72,7 @@ export function PickingPanel({ picking, letters }: Props) {
           />
         )}
       </View>
-      {open && dividableSegments(solid).length > 0 && <RatioChoice ratio={picking.ratio} onChange={picking.setRatio} />}
+      {open && model.segments.length > 0 && <RatioChoice ratio={picking.ratio} onChange={picking.setRatio} />}
       {open && listed && <CandidateList picking={picking} />}
     </View>
   );

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Ratio } from '../../geometry/candidates';
+
+import type { Ratio } from '../../geometry/model/candidates';
 import { math } from '../../notation/math';
 import { Choice } from '../Controls/Choice';
 import { Stepper } from '../Controls/Stepper';

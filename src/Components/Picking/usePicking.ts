@@ -1,46 +1,49 @@
 import { useMemo, useState } from 'react';
+
 import { pick } from '../../drawing/picking';
 import type { ScreenPoint, View } from '../../drawing/View';
 import { overlay } from '../../figure/compose';
 import type { FigureAnimation } from '../../figure/types';
-import { candidateParts, candidatesOf, type Candidate, type Ratio } from '../../geometry/candidates';
-import type { PointRef } from '../../geometry/points';
-import type { Solid } from '../../geometry/solids/registry';
+import { type Candidate, candidateParts, candidatesOf, type Ratio } from '../../geometry/model/candidates';
+import { pickedPoints, type PointChoice } from '../../geometry/model/marking';
+import type { Model, ModelPoint, PointId } from '../../geometry/model/types';
 
 interface Options {
-  solid: Solid;
+  model: Model;
   /** The tool's figure, without the points on offer. */
   animation: FigureAnimation;
-  picks: readonly PointRef[];
+  picks: readonly PointId[];
   /** How many picks the tool takes. */
   needed: number;
   /** True where the last pick cannot be used, so that the next one takes its place. */
   refused?: boolean;
-  onChange(picks: PointRef[]): void;
+  onChange(choices: PointChoice[]): void;
 }
 
 export interface Picking {
-  solid: Solid;
-  picks: readonly PointRef[];
+  model: Model;
+  picked: ModelPoint[];
   /** Empty once the tool has all its points. */
   candidates: Candidate[];
   /** The tool's figure, with a dot on each candidate. */
   animation: FigureAnimation;
   ratio: Ratio;
   setRatio(ratio: Ratio): void;
-  add(ref: PointRef): void;
+  add(choice: PointChoice): void;
   undo(): void;
   clear(): void;
   onTap(point: ScreenPoint, view: View): void;
 }
 
 /** Lets the user choose points of a solid, on the figure or from `PickingPanel`'s list. */
-export function usePicking({ solid, animation, picks, needed, refused = false, onChange }: Options): Picking {
+export function usePicking({ model, animation, picks: wanted, needed, refused = false, onChange }: Options): Picking {
   const [ratio, setRatio] = useState<Ratio>([1, 1]);
+  const picked = pickedPoints(model, wanted);
+  const picks = picked.map(({ id }) => id);
   const open = refused || picks.length < needed;
-  const candidates = useMemo(() => (open ? candidatesOf(solid, ratio) : []), [open, solid, ratio]);
+  const candidates = useMemo(() => (open ? candidatesOf(model, ratio) : []), [open, model, ratio]);
   const offering = useMemo((): FigureAnimation => {
-    const { dots, labels } = candidateParts(solid, candidates);
+    const { dots, labels } = candidateParts(model, candidates);
     return {
       ...animation,
       at(t) {
@@ -49,11 +52,11 @@ export function usePicking({ solid, animation, picks, needed, refused = false, o
         return overlay({ ...figure, dots, labels }, { dots: figure.dots, labels: figure.labels });
       },
     };
-  }, [animation, solid, candidates]);
-  const add = (ref: PointRef) => onChange([...(refused ? picks.slice(0, -1) : picks), ref]);
+  }, [animation, model, candidates]);
+  const add = (choice: PointChoice) => onChange([...(refused ? picks.slice(0, -1) : picks), choice]);
   return {
-    solid,
-    picks,
+    model,
+    picked,
     candidates,
     animation: offering,
     ratio,
@@ -63,7 +66,7 @@ export function usePicking({ solid, animation, picks, needed, refused = false, o
     clear: () => onChange([]),
     onTap(point, view) {
       const target = pick(candidates, point, view);
-      if (target) add(target.ref);
+      if (target) add(target.choice);
     },
   };
 }

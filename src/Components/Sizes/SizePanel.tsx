@@ -1,9 +1,11 @@
 import { createRef, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import type { Params } from '../../geometry/solids/params';
+
+import { letterOf } from '../../geometry/solids/formulas';
 import { SOLIDS, type SolidType } from '../../geometry/solids/registry';
 import { readMath } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
+import type { Params } from '../../reading/readSolid';
 import { space } from '../../theme/theme';
 import { SizeInput } from './SizeInput';
 import { SizeRefusal } from './SizeRefusal';
@@ -24,10 +26,9 @@ export function SizePanel({ solidType, params, onChange, onFocusField }: Props) 
   const area = useRef<View>(null);
   const fields = useMemo(
     () =>
-      SOLIDS[solidType].fields.map(({ key, name }) => ({
-        key,
-        name,
-        label: phrase('sizes.field', { name: phrase(name), letter: readMath(key) }),
+      SOLIDS[solidType].fields.map((field) => ({
+        ...field,
+        label: phrase('sizes.field', { name: phrase(field.name), letter: readMath(letterOf(field)) }),
         input: createRef<TextInput>(),
       })),
     [solidType],

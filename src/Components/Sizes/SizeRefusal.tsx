@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Params } from '../../geometry/solids/params';
+
+import { letterOf } from '../../geometry/solids/formulas';
 import type { SizeField } from '../../geometry/solids/types';
 import { math, readMath } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
-import { LARGEST_SIZE, MAX_SIZE_LENGTH, SMALLEST_SIZE } from '../../reading/readSize';
+import type { Params } from '../../reading/readSolid';
 import { colors, space } from '../../theme/theme';
 import { Sentence } from '../Notation/Sentence';
+import { usePlainPhrase } from '../Notation/usePlainPhrase';
 import { Alert } from '../Text/Status';
 import { sizeExpr } from './sizeExpr';
 import type { SizeTexts } from './useSizeTexts';
 
-const LIMITS = { length: MAX_SIZE_LENGTH, smallest: SMALLEST_SIZE, largest: LARGEST_SIZE };
-
 interface Props extends Pick<SizeTexts, 'typed' | 'readings' | 'conflict'> {
-  fields: readonly Pick<SizeField, 'key' | 'name'>[];
+  fields: readonly SizeField[];
   /** The sizes that hold. */
   params: Params;
 }
@@ -22,16 +22,16 @@ interface Props extends Pick<SizeTexts, 'typed' | 'readings' | 'conflict'> {
 /** Why what was typed is refused, if it is, and the sizes that the figure and results still have. */
 export function SizeRefusal({ fields, params, typed, readings, conflict }: Props) {
   const { t } = useTranslation();
+  const plain = usePlainPhrase();
   const reasons = readings.flatMap((reading, i) =>
-    reading.ok
-      ? []
-      : t('sizes.problem', { name: t(fields[i].name), reason: t(`sizes.causes.${reading.cause}`, LIMITS) }),
+    reading.ok ? [] : plain(phrase('sizes.problem', { name: phrase(fields[i].name), reason: reading.reason })),
   );
   const message = conflict ? t(conflict) : reasons.join('\n');
   if (message === '') return null;
-  const kept = fields.flatMap(({ key }) => {
+  const kept = fields.flatMap((field) => {
+    const { key } = field;
     const size = typed[key] !== params[key] && sizeExpr(params[key]);
-    return size ? phrase('common.keptSize', { size: math`${readMath(key)} = ${size}` }) : [];
+    return size ? phrase('common.keptSize', { size: math`${readMath(letterOf(field))} = ${size}` }) : [];
   });
   return (
     <View style={styles.refusal}>

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { initialParams, solidOf } from '../../geometry/solids/params';
+
+import { NO_MARKING } from '../../geometry/model/marking';
 import type { Solid, SolidType } from '../../geometry/solids/registry';
+import { initialParams, solidOf } from '../../reading/readSolid';
 import type { Scene } from '../../state/scene';
 import { TitledGroup } from '../Layout/TitledGroup';
 import { SizePanel } from './SizePanel';
 import { SolidPicker } from './SolidPicker';
 
 /** The change that gives a scene another solid, at its usual sizes and in the textbook's view. */
-export function withSolid<State>(solidType: SolidType, stateFor: (solid: Solid) => State): Partial<Scene<State>> {
+export function withSolid<State>(solidType: SolidType, stateFor: (solid: Solid) => State) {
   const params = initialParams(solidType);
-  return { solidType, params, camera: null, toolState: stateFor(solidOf(solidType, params)) };
+  return { solidType, params, ...NO_MARKING, camera: null, toolState: stateFor(solidOf(solidType, params)) };
 }
 
 interface Props<State> {

@@ -1,6 +1,6 @@
-import { exactExpr } from '../../notation/exactExpr';
-import { number, type Expr } from '../../notation/expr';
+import { type Expr, number } from '../../notation/expr';
 import { layout } from '../../notation/layout';
+import { realExpr } from '../../notation/realExpr';
 import { readSize } from '../../reading/readSize';
 
 const PLAIN_DECIMAL = /^(0|[1-9]\d*)(\.\d+)?$/;
@@ -13,7 +13,7 @@ export const isPlainDecimal = (text: string): boolean => PLAIN_DECIMAL.test(text
 export function sizeExpr(text: string): Expr | null {
   const reading = readSize(text);
   if (!reading.ok) return null;
-  return isPlainDecimal(text) ? number(text) : exactExpr(reading.value);
+  return isPlainDecimal(text) ? number(text) : realExpr(reading.value);
 }
 
 /** The ems that a field needs to show a text as typed and a value typeset, side by side. */

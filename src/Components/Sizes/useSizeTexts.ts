@@ -1,8 +1,11 @@
 import { useState } from 'react';
-import { readParams, type Params } from '../../geometry/solids/params';
+
+import type { Real } from '../../exact/Real';
 import { SOLIDS, type SolidType } from '../../geometry/solids/registry';
 import type { TextKey } from '../../locales/keys';
-import { readSize, type SizeReading } from '../../reading/readSize';
+import type { Result } from '../../notation/phrase';
+import { readSize } from '../../reading/readSize';
+import { type Params, readParams } from '../../reading/readSolid';
 
 /** The focus has moved straight from one field to the next if it was away for fewer milliseconds than this. */
 const FOCUS_GAP = 200;
@@ -19,7 +22,7 @@ interface Edit {
 
 export interface Judgement {
   /** In the order of the solid's fields. */
-  readings: SizeReading[];
+  readings: Result<Real>[];
   conflict: TextKey | null;
 }
 
@@ -63,7 +66,7 @@ export function useSizeTexts(type: SolidType, params: Params, onChange: (params:
     change(key, text) {
       const edited = { ...texts, [key]: text };
       const before = open?.key === key ? open.before : params;
-      const sizes = readParams(type, edited) ? edited : before;
+      const sizes = readParams(type, edited).ok ? edited : before;
       const outcome = identify(type, sizes);
       setEdit({ key, typed: edited, before, outcome });
       if (outcome !== identify(type, params)) onChange(sizes);

@@ -3,7 +3,7 @@ import type { Drawing, FigureStyle } from '../../drawing/drawing';
 import type { LabelMemory } from '../../drawing/labels/LabelMemory';
 import type { Box, ScreenPoint, View } from '../../drawing/View';
 import type { FigureAnimation } from '../../figure/types';
-import type { FlatFigure } from '../../state/tools/types';
+import type { FlatFigure } from '../../tools/types';
 import type { Playhead } from '../PlayerBar/Playhead';
 
 /** A finger that moves something in the figure instead of turning it. */

@@ -1,8 +1,9 @@
 import { MathUtils, Vector3 } from 'three';
+
 import { segment } from '../../figure/parts';
 import type { Revolved } from '../../figure/types';
 import type { ScreenPoint, View } from '../View';
-import { sampledSpans, SURFACE_TOLERANCE, type Hides } from './sampledSpans';
+import { type Hides, sampledSpans, SURFACE_TOLERANCE } from './sampledSpans';
 import type { ShadingBuilder } from './ShadingBuilder';
 import type { ProjectedBody } from './types';
 
@@ -66,7 +67,7 @@ export function projectRevolved(solid: Revolved, view: View, mesh: ShadingBuilde
   for (let angle = 0; angle < 2 * Math.PI && lidRadius > 0; angle += STEP) {
     lid.push(view.project(onRim(angle, lidRadius, fromAbove ? height : 0)));
   }
-  mesh.polygon(lid, solid.baseFill, fromAbove ? mesh.light.z : -mesh.light.z);
+  mesh.polygon(lid, fromAbove ? solid.topFill : solid.baseFill, fromAbove ? mesh.light.z : -mesh.light.z);
 
   const outlineAzimuths = Math.abs(bound) < 1 ? [facing - halfSpan, facing + halfSpan] : [];
   return {

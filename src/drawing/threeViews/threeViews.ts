@@ -1,10 +1,12 @@
 import { Box3, Quaternion, Vector3 } from 'three';
+
 import type { Figure, Frame } from '../../figure/types';
-import type { Solid } from '../../geometry/solids/registry';
-import { solidFigure } from '../../geometry/solids/solidFigure';
+import { modelFigure } from '../../geometry/model/modelFigure';
+import { withoutMarks } from '../../geometry/model/points';
+import type { Model } from '../../geometry/model/types';
 import type { MathBox } from '../../notation/box';
 import { colors } from '../../theme/theme';
-import { homeCamera, orientationOf, originOf, snapped, type Camera } from '../camera';
+import { type Camera, homeCamera, orientationOf, originOf, snapped } from '../camera';
 import { drawFigure } from '../drawFigure';
 import type { Drawing, FigureStyle, Lettering } from '../drawing';
 import { View, type Viewport } from '../View';
@@ -30,8 +32,8 @@ const TURNS = {
 const SIDES = ['front', 'left', 'top'] as const;
 
 /** Edges and rims only: no axis, equator, centres or letters. */
-function outlineFigure(solid: Solid, figure: Figure): Figure {
-  const lines = solid.shape.kind === 'sphere' ? [] : figure.lines.filter(({ tone }) => tone === 'edge');
+function outlineFigure({ body }: Model, figure: Figure): Figure {
+  const lines = body.kind === 'sphere' ? [] : figure.lines.filter(({ tone }) => tone === 'edge');
   return { ...figure, lines, dots: [], labels: [] };
 }
 
@@ -68,7 +70,7 @@ function cellSide({ width, height, corner = 0, shrink = 1 }: Viewport): number {
  * and an arrow points at a polyhedron's front.
  */
 export function drawThreeViews(
-  solid: Solid,
+  model: Model,
   turned: boolean,
   captions: Captions,
   camera: Camera | null,
@@ -77,12 +79,12 @@ export function drawThreeViews(
 ): Drawing {
   // Views without their hidden edges would describe another solid.
   const style: FigureStyle = wanted.hiddenStyle === 'none' ? { ...wanted, hiddenStyle: 'dashed' } : wanted;
-  const { pose } = solid.kind;
+  const { pose } = model;
   const eye = camera ?? homeCamera(pose);
   const frontAzimuth = pose.front ?? pose.azimuth;
   const front = orientationOf(turned ? eye : homeCamera({ azimuth: frontAzimuth, elevation: 0 }));
-  const whole = { ...solidFigure(solid), labels: [] };
-  const figure = outlineFigure(solid, whole);
+  const whole = { ...modelFigure(withoutMarks(model)), labels: [] };
+  const figure = outlineFigure(model, whole);
   // A turning solid keeps one scale.
   const { center, radius } = turned ? figure.frame : fitOf(figure.lines.length > 0 ? whole : figure, front);
 

@@ -1,40 +1,46 @@
-import type { Exact } from '../../exact/Exact';
+import type { Real } from '../../exact/Real';
 import { minBy } from '../../figure/minBy';
 import type { Expr } from '../../notation/expr';
 import { math } from '../../notation/math';
-import { phrase, type Phrase } from '../../notation/phrase';
+import { type Phrase, phrase } from '../../notation/phrase';
 import { plainText } from '../../notation/plainText';
-import { ExactVector } from '../ExactVector';
-import type { Construction } from './Construction';
-import { direction, type Line, type Point } from './space';
-import { lengthIs, lengthOf, listOf, names } from './wording';
+import type { Construction } from '../construction/Construction';
+import { lengthIs, listOf, names } from '../construction/wording';
+import type { Point } from '../model/types';
+import { Vector } from '../space/Vector';
+import { direction, type NamedLine } from './named';
 
-const tuple = ({ x, y, z }: ExactVector): Expr => math`(${x},${y},${z})`;
+const tuple = ({ x, y, z }: Vector): Expr => math`(${x},${y},${z})`;
 
-const nonzeroParts = ({ x, y, z }: ExactVector): Exact[] => [x, y, z].filter((part) => !part.isZero());
+const nonzeroParts = (vector: Vector): Real[] => vector.coordinates.filter((part) => !part.isZero());
 
 /** The multiple of a vector that is shortest to write without fractions. */
-function simplest(vector: ExactVector): ExactVector {
+function simplest(vector: Vector): Vector {
   const multiples = nonzeroParts(vector).map((unit) => {
-    let scaled = new ExactVector(vector.x.div(unit), vector.y.div(unit), vector.z.div(unit));
-    for (const axis of ['x', 'y', 'z'] as const) scaled = scaled.scale(scaled[axis].terms[0]?.d ?? 1n);
+    let scaled = vector.scale(unit.pow(-1));
+    for (const axis of ['x', 'y', 'z'] as const) scaled = scaled.scale(scaled[axis].exact?.terms[0]?.d ?? 1);
     return scaled;
   });
   return minBy(multiples, (multiple) => plainText(tuple(multiple)).length);
 }
 
-/** The axes in which the solid's points are given, described by points on them. */
+const AXES = [new Vector(1, 0, 0), new Vector(0, 1, 0), new Vector(0, 0, 1)];
+
+/** The axes in which the model's points are given, each named by a line of the figure along it if there is one. */
 function axes(construction: Construction, located: Expr | Phrase): Phrase {
-  const all = Object.values(construction.solid.points);
-  const onAxis = (axis: 'x' | 'z') => all.filter((at) => at[axis].sign() > 0 && nonzeroParts(at).length === 1);
-  const origin = construction.point(new ExactVector(0, 0, 0), 'O');
-  const toward = (at: ExactVector) => names(origin, construction.point(at, 'Q'));
-  const [above] = onAxis('z');
+  const origin = construction.point(Vector.ZERO, 'O');
+  const all = [...construction.model.points.values()];
+  const [alongX, alongY, alongZ] = AXES.map((axis) => {
+    const end = all.find(({ at }) => at.dot(axis).sign() > 0 && at.isParallelTo(axis));
+    return end && math`\vec{${names(origin, construction.point(end.at, 'Q'))}}`;
+  });
   return phrase('measure.axes', {
     origin: names(origin),
-    alongX: toward(onAxis('x')[0]),
-    alongZ: above ? toward(above) : phrase('measure.upward'),
+    alongX: alongX ?? phrase('measure.rightward'),
+    alongY: alongY ?? phrase('measure.inBase', { x: math`x` }),
+    alongZ: alongZ ?? phrase('measure.upward'),
     x: math`x`,
+    y: math`y`,
     z: math`z`,
     located,
   });
@@ -46,9 +52,9 @@ function axes(construction: Construction, located: Expr | Phrase): Phrase {
  */
 export function findPerpendicular(
   construction: Construction,
-  perpendicular: Line,
-  lines: [Line, Line],
-  across: Line,
+  perpendicular: NamedLine,
+  lines: [NamedLine, NamedLine],
+  across: NamedLine,
 ): void {
   const normal = direction(lines[0]).cross(direction(lines[1]));
   if (nonzeroParts(normal).length === 1) {
@@ -56,15 +62,19 @@ export function findPerpendicular(
     return;
   }
   const used = new Set<Point>([...lines[0], ...lines[1], ...across]);
+  const arrow = (line: NamedLine) => math`\vec{${names(...line)}}`;
+  const [first, second, vector] = [...lines, across].map((line) => math`${arrow(line)} = ${tuple(direction(line))}`);
   construction.say(axes(construction, listOf([...used].map((point) => math`${names(point)}${tuple(point.at)}`))));
   construction.say(
     phrase('measure.normal', {
-      first: names(...lines[0]),
-      second: names(...lines[1]),
-      normal: math`n = ${tuple(simplest(normal))}`,
-      across: names(...across),
-      vector: math`m = ${tuple(direction(across))}`,
-      equation: math`${names(...perpendicular)} = \frac{|m·n|}{|n|} = ${lengthOf(...perpendicular)}`,
+      first,
+      second,
+      unknown: math`\vec{n} = (x,y,z)`,
+      toFirst: math`\vec{n}·${arrow(lines[0])} = 0`,
+      toSecond: math`\vec{n}·${arrow(lines[1])} = 0`,
+      normal: math`\vec{n} = ${tuple(simplest(normal))}`,
+      vector,
+      equation: math`${names(...perpendicular)} = \frac{|${arrow(across)}·\vec{n}|}{|\vec{n}|} = ${direction(perpendicular).length()}`,
     }),
   );
 }

@@ -1,21 +1,21 @@
 import { minBy } from '../../figure/minBy';
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
-import { shortForm } from '../../notation/quantity';
-import { acuteAngle, supplement } from './angle';
-import type { Construction } from './Construction';
+import type { Construction } from '../construction/Construction';
+import { names } from '../construction/wording';
+import type { Point } from '../model/types';
+import { acuteAngle, supplement, thetaIs } from './angle';
 import { dropOnLine, farthest, footSentence } from './feet';
+import type { Outcome } from './kinds';
 import { clutterIn, placeBetween, placeOnLine } from './locating';
-import type { Outcome } from './outcome';
+import { lineOf, type NamedLine, planeOf } from './named';
 import { drawHalfPlane } from './planes';
-import { footOnLine, normalOf, squaredCosine, type Line, type Point } from './space';
 import { solveTriangle } from './triangle';
-import { names, thetaIs } from './wording';
 
 /** Drops both points on the edge, and slides one perpendicular along it to the other's foot. */
-function planeAngle(construction: Construction, edge: Line, p: Point, q: Point): [Point, Point, Point] {
+function planeAngle(construction: Construction, edge: NamedLine, p: Point, q: Point): [Point, Point, Point] {
   const clutter = clutterIn(construction);
-  const [first, second] = [p, q].map((point) => ({ point, foot: footOnLine(edge, point.at) }));
+  const [first, second] = [p, q].map((point) => ({ point, foot: lineOf(edge).project(point.at) }));
   const options = [
     { kept: first, moved: second },
     { kept: second, moved: first },
@@ -53,9 +53,9 @@ export function dihedralAngle(construction: Construction, [p, a, b, q]: readonly
   const dihedral = math`${names(p)}-${names(a, b)}-${names(q)}`;
   const headline = phrase('measure.dihedralAngleOf', { dihedral });
   // Both normals are the perpendiculars to the edge turned a quarter about it, so they make the same angle.
-  const [first, second] = [normalOf([a, b, p]), normalOf([a, b, q])];
+  const [first, second] = [planeOf([a, b, p]).normal, planeOf([a, b, q]).normal];
   const obtuse = first.dot(second).sign() < 0;
-  const planesAngle = acuteAngle(squaredCosine(first, second));
+  const planesAngle = acuteAngle(first.squaredCosineTo(second));
   const angle = obtuse ? supplement(planesAngle) : planesAngle;
   if (first.cross(second).isZero()) {
     const values = { first: names(a, b, p), second: names(a, b, q), edge: names(a, b), theta: thetaIs(angle) };
@@ -73,6 +73,6 @@ export function dihedralAngle(construction: Construction, [p, a, b, q]: readonly
     phrase('measure.isPlaneAngle', { angle: math`∠${names(from, corner, to)}`, dihedral, theta: math`θ` }),
   );
   solveTriangle(construction, from, corner, to, angle);
-  construction.say(phrase('measure.soAngle', { cos: math`\cos θ = ${shortForm(angle.cos)}`, theta: thetaIs(angle) }));
+  construction.say(phrase('measure.soAngle', { cos: math`\cos θ = ${angle.cos}`, theta: thetaIs(angle) }));
   return { headline, note: obtuse ? phrase('measure.obtuseDihedral') : undefined, angle, planesAngle };
 }

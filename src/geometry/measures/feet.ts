@@ -1,16 +1,17 @@
-import { phrase, type Phrase } from '../../notation/phrase';
-import type { Construction } from './Construction';
+import { type Phrase, phrase } from '../../notation/phrase';
+import type { Construction } from '../construction/Construction';
+import { names } from '../construction/wording';
+import type { Point } from '../model/types';
 import { findPerpendicular } from './coordinates';
 import { placeBetween, placeOnLine } from './locating';
-import { footOnLine, footOnPlane, nearestTo, squaredLength, type Line, type Plane, type Point } from './space';
-import { names } from './wording';
+import { lineOf, type NamedLine, type NamedPlane, planeOf, squaredLength } from './named';
 
 export const farthest = (among: readonly Point[], from: Point): Point =>
   among.reduce((far, each) => (squaredLength(from, each).compare(squaredLength(from, far)) > 0 ? each : far));
 
 /** Names the point where two lines meet, and extends them to it. */
-export function meetingPoint(construction: Construction, first: Line, second: Line): Point {
-  const point = construction.point(nearestTo(first, second), 'Q');
+export function meetingPoint(construction: Construction, first: NamedLine, second: NamedLine): Point {
+  const point = construction.point(lineOf(first).nearestTo(lineOf(second)), 'Q');
   construction.join('helper', ...first, point);
   construction.join('helper', ...second, point);
   construction.say(
@@ -21,20 +22,20 @@ export function meetingPoint(construction: Construction, first: Line, second: Li
 }
 
 /** Draws the perpendicular from a point to a line, which is extended to the foot if need be. */
-export function dropOnLine(construction: Construction, point: Point, line: Line, letter: string): Point {
-  const foot = construction.point(footOnLine(line, point.at), letter);
+export function dropOnLine(construction: Construction, point: Point, line: NamedLine, letter: string): Point {
+  const foot = construction.point(lineOf(line).project(point.at), letter);
   construction.join('helper', ...line, foot);
   construction.join('helper', point, foot);
   construction.markRightAngle(point, foot, farthest(line, foot));
   return foot;
 }
 
-export const footSentence = (point: Point, line: Line, foot: Point): Phrase =>
+export const footSentence = (point: Point, line: NamedLine, foot: Point): Phrase =>
   phrase('measure.footOnLine', { point: names(point), line: names(...line), foot: names(foot) });
 
 /** Draws the perpendicular from a point off a plane, and says where its foot is. */
-export function dropOnPlane(construction: Construction, point: Point, plane: Plane, letter: string): Point {
-  const foot = construction.point(footOnPlane(plane, point.at), letter);
+export function dropOnPlane(construction: Construction, point: Point, plane: NamedPlane, letter: string): Point {
+  const foot = construction.point(planeOf(plane).project(point.at), letter);
   construction.join('helper', point, foot);
   construction.say(
     phrase('measure.footOnPlane', { point: names(point), plane: names(...plane), foot: names(foot) }),
@@ -44,8 +45,8 @@ export function dropOnPlane(construction: Construction, point: Point, plane: Pla
 }
 
 /** Works out the length of the perpendicular from a point to a plane. */
-export function findHeight(construction: Construction, point: Point, foot: Point, [a, b, c]: Plane): void {
-  const sides: [Line, Line] = [
+export function findHeight(construction: Construction, point: Point, foot: Point, [a, b, c]: NamedPlane): void {
+  const sides: [NamedLine, NamedLine] = [
     [a, b],
     [a, c],
   ];

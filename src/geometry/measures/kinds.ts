@@ -1,3 +1,8 @@
+import type { Real } from '../../exact/Real';
+import type { Phrase } from '../../notation/phrase';
+import type { LineRelation } from '../space/Line';
+import type { Angle } from './angle';
+
 export const MEASURE_KINDS = [
   'lineLineAngle',
   'linePlaneAngle',
@@ -44,3 +49,16 @@ export const PICKS: Record<MeasureKind, Picks> = {
   pointPlaneDistance: { prompts: ['point', 'plane', 'plane', 'plane'], groups: [[1, 2, 3]] },
   lineLineDistance: TWO_LINES,
 };
+
+/** What a measure found. */
+export interface Outcome {
+  /** What was measured, by its letters. */
+  headline: Phrase;
+  note?: Phrase;
+  angle?: Angle;
+  /** The angle, up to 90°, at which a dihedral angle's two planes meet. */
+  planesAngle?: Angle;
+  distance?: Real;
+  /** How two lines lie to each other. */
+  relation?: LineRelation;
+}

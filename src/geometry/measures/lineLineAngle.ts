@@ -1,21 +1,28 @@
-import { Exact } from '../../exact/Exact';
+import { Real } from '../../exact/Real';
 import { minBy } from '../../figure/minBy';
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
-import { shortForm } from '../../notation/quantity';
-import { acuteAngle, supplement } from './angle';
-import type { Construction } from './Construction';
+import type { Construction } from '../construction/Construction';
+import { names } from '../construction/wording';
+import type { Point } from '../model/types';
+import { acuteAngle, supplement, thetaIs } from './angle';
 import { meetingPoint } from './feet';
+import type { Outcome } from './kinds';
 import { clutterIn, OUTSIDE, placeBetween } from './locating';
-import type { Outcome } from './outcome';
-import { direction, relationOf, squaredCosine, type Line, type Point } from './space';
+import { direction, lineOf, type NamedLine } from './named';
 import { solveTriangle } from './triangle';
-import { names, thetaIs } from './wording';
 
 /** An angle with its corner in the middle. */
 type Corner = [Point, Point, Point];
 
-const halves = (count: number): Exact => Exact.ratio(count, 2);
+/** Where the moved line may start on the kept one, in halves of it: at either end, or else at its middle. */
+const STARTS = [0, 2, 1];
+/** The moved line's length and sense, in halves of the original. */
+const LENGTHS = [2, -2, 1, -1];
+/** What an obtuse angle and a halved line count as, beside the clutter of new points. */
+const PENALTY = { obtuse: 0.6, halved: 0.3 };
+
+const halves = (count: number): Real => Real.ratio(count, 2);
 
 const isObtuse = ([first, corner, last]: Corner): boolean =>
   direction([corner, first])
@@ -23,14 +30,14 @@ const isObtuse = ([first, corner, last]: Corner): boolean =>
     .sign() < 0;
 
 /** Moves both lines, as midlines of two triangles. Midpoints never leave a convex solid. */
-function midlines(construction: Construction, [first, [c, d]]: [Line, Line]): Corner {
+function midlines(construction: Construction, [first, [c, d]]: [NamedLine, NamedLine]): Corner {
   const [a, b] =
     direction(first)
       .dot(direction([c, d]))
       .sign() < 0
       ? [first[1], first[0]]
       : first;
-  const middle = (line: Line, letter: string) => {
+  const middle = (line: NamedLine, letter: string) => {
     const point = construction.point(line[0].at.lerp(line[1].at, halves(1)), letter);
     construction.join('helper', ...line);
     return { point, sentence: phrase('measure.takeMidpoint', { line: names(...line), point: names(point) }) };
@@ -49,18 +56,25 @@ function midlines(construction: Construction, [first, [c, d]]: [Line, Line]): Co
 }
 
 /** Moves one line, whole or halved, to an end or the middle of the other: wherever that adds least to the figure. */
-function translate(construction: Construction, lines: [Line, Line]): Corner {
+function translate(construction: Construction, lines: [NamedLine, NamedLine]): Corner {
   const clutter = clutterIn(construction);
   const options = [lines, [lines[1], lines[0]]].flatMap(([kept, moved]) => {
     const [start, along, shift] = [kept[0].at, direction(kept), direction(moved)].map((each) => each.toVector3());
-    return [0, 2, 1].flatMap((from) =>
-      [2, -2, 1, -1].map((by) => {
+    return STARTS.flatMap((from) =>
+      LENGTHS.map((by) => {
         const corner = start.clone().addScaledVector(along, from / 2);
         const forward = along.dot(shift) * by >= 0;
         const arm = from === 0 || (from === 1 && forward) ? kept[1] : kept[0];
         const obtuse = forward !== (arm === kept[1]);
         const cost = clutter(corner) + clutter(corner.clone().addScaledVector(shift, by / 2));
-        return { kept, moved, from, by, arm, cost: cost + (obtuse ? 0.6 : 0) + (by % 2 ? 0.3 : 0) };
+        return {
+          kept,
+          moved,
+          from,
+          by,
+          arm,
+          cost: cost + (obtuse ? PENALTY.obtuse : 0) + (by % 2 ? PENALTY.halved : 0),
+        };
       }),
     );
   });
@@ -84,19 +98,19 @@ function translate(construction: Construction, lines: [Line, Line]): Corner {
   return [arm, corner, end];
 }
 
-function atMeetingPoint(construction: Construction, first: Line, second: Line): Corner {
+function atMeetingPoint(construction: Construction, first: NamedLine, second: NamedLine): Corner {
   const corner = meetingPoint(construction, first, second);
-  const ends = (line: Line) => line.filter((end) => end !== corner);
+  const ends = (line: NamedLine) => line.filter((end) => end !== corner);
   const options = ends(first).flatMap((a) => ends(second).map((b): Corner => [a, corner, b]));
   return minBy(options, (option) => Number(isObtuse(option)));
 }
 
 export function lineLineAngle(construction: Construction, [a, b, c, d]: readonly Point[]): Outcome {
-  const first: Line = [a, b];
-  const second: Line = [c, d];
+  const first: NamedLine = [a, b];
+  const second: NamedLine = [c, d];
   const lines = { first: names(a, b), second: names(c, d) };
-  const relation = relationOf(first, second);
-  const angle = acuteAngle(squaredCosine(direction(first), direction(second)));
+  const relation = lineOf(first).relationTo(lineOf(second));
+  const angle = acuteAngle(direction(first).squaredCosineTo(direction(second)));
   const outcome = { headline: phrase('measure.lineLineAngleOf', lines), note: phrase(`measure.${relation}`, lines) };
   construction.join('accent', a, b);
   construction.join('accent', c, d);
@@ -112,9 +126,9 @@ export function lineLineAngle(construction: Construction, [a, b, c, d]: readonly
     phrase('measure.angleOrSupplement', { ...lines, angle: math`∠${names(...triangle)}`, theta: math`θ` }),
   );
   solveTriangle(construction, arm, corner, end, obtuse ? supplement(angle) : angle);
-  const result = { cos: math`\cos θ = ${shortForm(angle.cos)}`, theta: thetaIs(angle) };
+  const result = { cos: math`\cos θ = ${angle.cos}`, theta: thetaIs(angle) };
   construction.say(phrase(obtuse ? 'measure.takeSupplement' : 'measure.soAngle', result));
-  const side = obtuse ? { name: '', at: corner.at.lerp(arm.at, Exact.ratio(-1, 3)) } : arm;
+  const side = obtuse ? { name: '', at: corner.at.lerp(arm.at, Real.ratio(-1, 3)) } : arm;
   construction.join('helper', side, corner);
   construction.markTheta(side.at, corner, end.at);
   return { ...outcome, relation, angle };

@@ -1,19 +1,19 @@
-import { Exact } from '../../exact/Exact';
+import { Real } from '../../exact/Real';
 import { minBy } from '../../figure/minBy';
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
-import { exactly, rootOf, shortForm } from '../../notation/quantity';
-import type { Construction } from './Construction';
+import type { Construction } from '../construction/Construction';
+import { lengthIs, names } from '../construction/wording';
+import type { Point } from '../model/types';
 import { findPerpendicular } from './coordinates';
 import { dropOnLine, farthest, footSentence, meetingPoint } from './feet';
+import type { Outcome } from './kinds';
 import { clutterIn, placeOnLine } from './locating';
-import type { Outcome } from './outcome';
-import { footOnLine, nearestTo, relationOf, squaredLength, type Line, type Point } from './space';
-import { lengthIs, names } from './wording';
+import { direction, lineOf, type NamedLine } from './named';
 
-function commonPerpendicular(construction: Construction, first: Line, second: Line): Line {
-  const from = construction.point(nearestTo(first, second), 'M');
-  const to = construction.point(nearestTo(second, first), 'N');
+function commonPerpendicular(construction: Construction, first: NamedLine, second: NamedLine): NamedLine {
+  const from = construction.point(lineOf(first).nearestTo(lineOf(second)), 'M');
+  const to = construction.point(lineOf(second).nearestTo(lineOf(first)), 'N');
   const segment = names(from, to);
   construction.join('helper', ...first, from);
   construction.join('helper', ...second, to);
@@ -34,13 +34,13 @@ function commonPerpendicular(construction: Construction, first: Line, second: Li
   return [from, to];
 }
 
-function betweenParallels(construction: Construction, first: Line, second: Line): Line {
+function betweenParallels(construction: Construction, first: NamedLine, second: NamedLine): NamedLine {
   const clutter = clutterIn(construction);
   const options = [
     ...first.map((point) => ({ point, line: second })),
     ...second.map((point) => ({ point, line: first })),
   ];
-  const { point, line } = minBy(options, (option) => clutter(footOnLine(option.line, option.point.at).toVector3()));
+  const { point, line } = minBy(options, (option) => clutter(lineOf(option.line).project(option.point.at).toVector3()));
   const foot = dropOnLine(construction, point, line, 'H');
   construction.say(
     phrase('measure.parallelsKeepDistance'),
@@ -52,21 +52,23 @@ function betweenParallels(construction: Construction, first: Line, second: Line)
 }
 
 export function lineLineDistance(construction: Construction, [a, b, c, d]: readonly Point[]): Outcome {
-  const first: Line = [a, b];
-  const second: Line = [c, d];
+  const first: NamedLine = [a, b];
+  const second: NamedLine = [c, d];
   const lines = { first: names(a, b), second: names(c, d) };
-  const relation = relationOf(first, second);
+  const relation = lineOf(first).relationTo(lineOf(second));
   const outcome = { headline: phrase('measure.lineLineDistanceOf', lines), note: phrase(`measure.${relation}`, lines) };
   construction.join('helper', a, b);
   construction.join('helper', c, d);
   if (relation === 'intersecting' || relation === 'coincident') {
     if (relation === 'intersecting') meetingPoint(construction, first, second);
     construction.say(phrase('measure.sharedPoint', { equation: math`d = 0` }));
-    return { ...outcome, relation, distance: exactly(Exact.ZERO) };
+    return { ...outcome, relation, distance: Real.ZERO };
   }
   const segment = (relation === 'skew' ? commonPerpendicular : betweenParallels)(construction, first, second);
-  const distance = rootOf(squaredLength(...segment));
+  const distance = direction(segment).length();
   construction.markDistance(...segment);
-  construction.say(phrase('measure.soDistance', { equation: math`d = ${names(...segment)} = ${shortForm(distance)}` }));
+  construction.say(
+    phrase('measure.soDistance', { what: outcome.headline, equation: math`d = ${names(...segment)} = ${distance}` }),
+  );
   return { ...outcome, relation, distance };
 }

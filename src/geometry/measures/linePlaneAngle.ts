@@ -1,23 +1,22 @@
-import { Exact } from '../../exact/Exact';
+import { Real } from '../../exact/Real';
 import { minBy } from '../../figure/minBy';
 import { math } from '../../notation/math';
-import { phrase, type Phrase } from '../../notation/phrase';
-import { shortForm } from '../../notation/quantity';
-import { acuteAngle, type Angle } from './angle';
-import type { Construction } from './Construction';
+import { type Phrase, phrase } from '../../notation/phrase';
+import type { Construction } from '../construction/Construction';
+import { lengthIs, names, triangleName } from '../construction/wording';
+import type { Point } from '../model/types';
+import { acuteAngle, type Angle, thetaIs } from './angle';
 import { dropOnPlane, farthest, findHeight } from './feet';
+import type { Outcome } from './kinds';
 import { clutterIn, OUTSIDE, placeOnLine } from './locating';
-import type { Outcome } from './outcome';
+import { direction, lineOf, type NamedLine, type NamedPlane, planeOf } from './named';
 import { drawPlane } from './planes';
-import { direction, footOnPlane, liesIn, meetPlane, normalOf, squaredCosine } from './space';
-import type { Line, Plane, Point } from './space';
-import { lengthIs, names, thetaIs } from './wording';
 
-const namesOf = (line: Line, plane: Plane) => ({ line: names(...line), plane: names(...plane) });
+const namesOf = (line: NamedLine, plane: NamedPlane) => ({ line: names(...line), plane: names(...plane) });
 
-function level(construction: Construction, line: Line, plane: Plane, angle: Angle): Phrase {
+function level(construction: Construction, line: NamedLine, plane: NamedPlane, angle: Angle): Phrase {
   const zero = phrase('measure.zeroByRule', { theta: thetaIs(angle) });
-  if (liesIn(plane, line[0])) {
+  if (planeOf(plane).contains(line[0].at)) {
     const note = phrase('measure.lineInPlane', namesOf(line, plane));
     drawPlane(construction, plane, line);
     construction.say(note, zero);
@@ -35,8 +34,8 @@ function level(construction: Construction, line: Line, plane: Plane, angle: Angl
 }
 
 /** Names the point where a line meets a plane, and extends the line to it. */
-function intersectPlane(construction: Construction, line: Line, plane: Plane): Point {
-  const point = construction.point(meetPlane(plane, line[0].at, direction(line)), 'Q');
+function intersectPlane(construction: Construction, line: NamedLine, plane: NamedPlane): Point {
+  const point = construction.point(planeOf(plane).intersect(lineOf(line)), 'Q');
   construction.join('helper', ...line, point);
   construction.say(
     phrase('measure.lineMeetsPlane', { ...namesOf(line, plane), point: names(point) }),
@@ -45,7 +44,7 @@ function intersectPlane(construction: Construction, line: Line, plane: Plane): P
   return point;
 }
 
-function upright(construction: Construction, line: Line, plane: Plane, angle: Angle): Phrase {
+function upright(construction: Construction, line: NamedLine, plane: NamedPlane, angle: Angle): Phrase {
   const foot = intersectPlane(construction, line, plane);
   const [a, b, c] = plane;
   const inPlane = farthest(plane, foot);
@@ -67,13 +66,13 @@ function upright(construction: Construction, line: Line, plane: Plane, angle: An
   return phrase('measure.linePerpendicularToPlane', namesOf(line, plane));
 }
 
-function slanted(construction: Construction, line: Line, plane: Plane, angle: Angle): undefined {
+function slanted(construction: Construction, line: NamedLine, plane: NamedPlane, angle: Angle): undefined {
   const corner = intersectPlane(construction, line, plane);
   const clutter = clutterIn(construction);
   const far = farthest(line, corner);
   const ends = [far, ...line.filter((end) => end !== corner && end !== far)];
   // The farther end gives the larger triangle, unless only the other's foot lies within the solid.
-  const top = minBy(ends, ({ at }) => Number(clutter(footOnPlane(plane, at).toVector3()) >= OUTSIDE));
+  const top = minBy(ends, ({ at }) => Number(clutter(planeOf(plane).project(at).toVector3()) >= OUTSIDE));
   const foot = dropOnPlane(construction, top, plane, 'H');
   drawPlane(construction, plane, [corner, foot]);
   construction.join('helper', corner, foot);
@@ -90,19 +89,19 @@ function slanted(construction: Construction, line: Line, plane: Plane, angle: An
   findHeight(construction, top, foot, plane);
   construction.say(
     phrase('measure.sineInTriangle', {
-      triangle: names(top, foot, corner),
+      triangle: triangleName(top, foot, corner),
       hypotenuse: lengthIs(top, corner),
-      sin: math`\sin θ = \frac{${names(top, foot)}}{${names(top, corner)}} = ${shortForm(angle.sin)}`,
+      sin: math`\sin θ = \frac{${names(top, foot)}}{${names(top, corner)}} = ${angle.sin}`,
       theta: thetaIs(angle),
     }),
   );
 }
 
 export function linePlaneAngle(construction: Construction, [a, b, c, d, e]: readonly Point[]): Outcome {
-  const line: Line = [a, b];
-  const plane: Plane = [c, d, e];
-  const squaredSin = squaredCosine(direction(line), normalOf(plane));
-  const angle = acuteAngle(Exact.ONE.sub(squaredSin));
+  const line: NamedLine = [a, b];
+  const plane: NamedPlane = [c, d, e];
+  const squaredSin = direction(line).squaredCosineTo(planeOf(plane).normal);
+  const angle = acuteAngle(Real.ONE.sub(squaredSin));
   const construct = squaredSin.isZero() ? level : squaredSin.equals(1) ? upright : slanted;
   construction.join('accent', a, b);
   const note = construct(construction, line, plane, angle);

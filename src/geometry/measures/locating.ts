@@ -1,10 +1,12 @@
 import { Plane, type Vector3 } from 'three';
+
 import { minBy } from '../../figure/minBy';
-import { phrase, type Phrase } from '../../notation/phrase';
-import { solidFigure } from '../solids/solidFigure';
-import type { Construction } from './Construction';
-import { shareAlong, type Line, type Point } from './space';
-import { lengthIs, names } from './wording';
+import { type Phrase, phrase } from '../../notation/phrase';
+import type { Construction } from '../construction/Construction';
+import { lengthIs, names } from '../construction/wording';
+import { modelFigure } from '../model/modelFigure';
+import type { Point } from '../model/types';
+import { lineOf, type NamedLine } from './named';
 
 const TOLERANCE = 1e-9;
 
@@ -15,10 +17,10 @@ export const OUTSIDE = 4;
  * How much a point at a place would clutter the figure: least where there is one already, most outside the solid.
  * It only chooses among constructions that are all right, so doubles will do.
  */
-export function clutterIn({ solid, shown }: Construction): (at: Vector3) => number {
-  const { frame, surfaces } = solidFigure(solid);
+export function clutterIn({ model, shown }: Construction): (at: Vector3) => number {
+  const { frame, surfaces } = modelFigure(model);
   const slack = frame.radius * TOLERANCE;
-  const known = [...shown.map(({ at }) => at), ...Object.values(solid.points)].map((at) => at.toVector3());
+  const known = [...shown, ...model.points.values()].map(({ at }) => at.toVector3());
   const walls = surfaces
     .flatMap((surface) => (surface.kind === 'polyhedron' ? surface.faces : []))
     .map(({ corners: [a, b, c] }) => new Plane().setFromCoplanarPoints(a, b, c));
@@ -30,13 +32,13 @@ export function clutterIn({ solid, shown }: Construction): (at: Vector3) => numb
   };
 }
 
-const isMidpoint = (point: Point, line: Line): Phrase =>
+const isMidpoint = (point: Point, line: NamedLine): Phrase =>
   phrase('picking.isMidpoint', { point: names(point), line: names(...line) });
 
 /** Says where on a line a new point lies. */
-export function placeOnLine(construction: Construction, point: Point, line: Line): Phrase | null {
+export function placeOnLine(construction: Construction, point: Point, line: NamedLine): Phrase | null {
   if (!construction.isNew(point)) return null;
-  const share = shareAlong(line, point.at);
+  const share = lineOf(line).shareOf(point.at);
   if (share.mul(2).equals(1)) return isMidpoint(point, line);
   const [from, to] = share.sign() < 0 ? [line[1], line[0]] : line;
   const beyond = share.sign() < 0 || share.compare(1) > 0;
@@ -47,18 +49,21 @@ export function placeOnLine(construction: Construction, point: Point, line: Line
   });
 }
 
-/** The apex first, then by the alphabet, as edges are written. */
-const rank = ({ name }: Point): string => (name === 'P' ? '' : name);
-
 /** Says of which two points a new point is the midpoint, if of any. Picked points are preferred. */
 export function placeBetween(construction: Construction, point: Point): Phrase | null {
   if (!construction.isNew(point)) return null;
-  const others = construction.shown.filter((other) => !construction.isNew(other));
+  // The model's points come in the order in which their letters are read.
+  const others = [...construction.model.points.values()].flatMap(({ name }) =>
+    construction.shown.filter((other) => other.name === name),
+  );
   const doubled = point.at.scale(2);
-  const lines = others.flatMap((from): Line[] => {
+  const lines = others.flatMap((from, i): NamedLine[] => {
     const mirrored = doubled.sub(from.at);
-    return others.filter((to) => rank(from) < rank(to) && to.at.equals(mirrored)).map((to) => [from, to]);
+    return others
+      .slice(i + 1)
+      .filter((to) => to.at.equals(mirrored))
+      .map((to) => [from, to]);
   });
-  const unpicked = (line: Line) => line.filter((end) => !construction.picked.some((pick) => pick === end)).length;
+  const unpicked = (line: NamedLine) => line.filter((end) => !construction.picked.some((pick) => pick === end)).length;
   return lines.length > 0 ? isMidpoint(point, minBy(lines, unpicked)) : null;
 }

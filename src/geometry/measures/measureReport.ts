@@ -1,14 +1,15 @@
+import type { Real } from '../../exact/Real';
 import type { Expr } from '../../notation/expr';
 import { math } from '../../notation/math';
-import { phrase, type Finding, type Phrase, type Report } from '../../notation/phrase';
-import type { Quantity } from '../../notation/quantity';
+import { type Finding, type Phrase, phrase, type Report } from '../../notation/phrase';
+import { inDegrees } from '../../notation/quantity';
+import type { Outcome } from './kinds';
 import type { Measurement } from './measure';
-import type { Outcome } from './outcome';
 
 type Name = 'degrees' | 'cos' | 'sin' | 'tan' | 'planesDegrees' | 'planesCos' | 'distance';
 
 function findingsOf({ angle, planesAngle, distance }: Outcome): Finding[] {
-  const rows: [Name, Expr, Quantity | null | undefined][] = [
+  const rows: [Name, Expr, Real | null | undefined][] = [
     ['degrees', math`θ`, angle?.degrees],
     ['cos', math`\cos θ`, angle?.cos],
     ['sin', math`\sin θ`, angle?.sin],
@@ -17,13 +18,16 @@ function findingsOf({ angle, planesAngle, distance }: Outcome): Finding[] {
     ['planesCos', math`\cos φ`, planesAngle?.cos],
     ['distance', math`d`, distance],
   ];
-  return rows.flatMap(([id, symbol, quantity]) =>
-    quantity ? [{ id, name: phrase(`measure.findings.${id}`, { symbol }), quantity }] : [],
-  );
+  return rows.flatMap(([id, symbol, value]) => {
+    if (!value) return [];
+    const quantity = id === 'degrees' || id === 'planesDegrees' ? inDegrees(value) : { value };
+    return { id, name: phrase(`measure.findings.${id}`, { symbol }), quantity };
+  });
 }
 
-export function measureReport({ construction, outcome, refusal }: Measurement): Report {
-  if (!outcome) return { headline: refusal?.reason, findings: [], notes: construction.steps };
+export function measureReport({ construction, result }: Measurement): Report {
+  if (!result?.ok) return { headline: result?.reason, findings: [], notes: construction.steps };
+  const outcome = result.value;
   const notes: Phrase[] = outcome.note ? [outcome.note] : [];
   if (outcome.angle?.tan === null) notes.push(phrase('measure.noTangent'));
   return { headline: outcome.headline, findings: findingsOf(outcome), notes, steps: construction.steps };

@@ -1,16 +1,18 @@
 import { Box2, ShapeUtils, Vector2, type Vector3 } from 'three';
-import { translucentPolygon, sides } from '../../figure/parts';
-import type { Construction } from './Construction';
-import { direction, normalOf, type Plane, type Point } from './space';
+
+import { sides, translucentPolygon } from '../../figure/parts';
+import type { Construction } from '../construction/Construction';
+import type { Point } from '../model/types';
+import { direction, type NamedPlane, planeOf } from './named';
 
 /** An extended plane reaches past its points by this share of its size. */
 const MARGIN = 0.1;
 
 /** Coordinates within a plane, with x along its first side. */
-function chartOf(plane: Plane) {
+function chartOf(plane: NamedPlane) {
   const origin = plane[0].at.toVector3();
   const x = direction([plane[0], plane[1]]).toVector3().normalize();
-  const y = normalOf(plane).toVector3().cross(x).normalize();
+  const y = planeOf(plane).normal.toVector3().cross(x).normalize();
   return {
     flatten({ at }: Point): Vector2 {
       const offset = at.toVector3().sub(origin);
@@ -37,15 +39,14 @@ function hullOf(points: readonly Vector2[]): Vector2[] {
 }
 
 /** The plane's own points, and the solid's lettered points that lie in it: plane ABC of a cube is the whole face. */
-function pointsIn({ solid }: Construction, plane: Plane): Point[] {
-  const normal = normalOf(plane);
-  const level = plane[0].at.dot(normal);
-  const lettered = solid.lettered.map((name) => ({ name, at: solid.points[name] }));
-  return [...plane, ...lettered.filter(({ at }) => at.dot(normal).equals(level))];
+function pointsIn({ model }: Construction, named: NamedPlane): Point[] {
+  const plane = planeOf(named);
+  const own = [...model.points.values()].filter(({ lettered, definition }) => lettered && !definition);
+  return [...named, ...own.filter(({ at }) => plane.contains(at))];
 }
 
 /** Draws a plane. If it does not hold the given points of it, it is extended to a rectangle that does. */
-export function drawPlane(construction: Construction, plane: Plane, held: readonly Point[] = []): void {
+export function drawPlane(construction: Construction, plane: NamedPlane, held: readonly Point[] = []): void {
   const { flatten, lift } = chartOf(plane);
   const own = hullOf(pointsIn(construction, plane).map(flatten));
   const all = [...own, ...held.map(flatten)];
@@ -61,7 +62,7 @@ export function drawPlane(construction: Construction, plane: Plane, held: readon
 }
 
 /** Draws the half-plane that runs from the edge through the third point, large enough for the given points of it. */
-export function drawHalfPlane(construction: Construction, half: Plane, held: readonly Point[] = []): void {
+export function drawHalfPlane(construction: Construction, half: NamedPlane, held: readonly Point[] = []): void {
   const { flatten, lift } = chartOf(half);
   const least = -1e-9 * flatten(half[2]).y;
   const flat = [...pointsIn(construction, half), ...held].map(flatten);

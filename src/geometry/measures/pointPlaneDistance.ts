@@ -1,26 +1,26 @@
-import { Exact } from '../../exact/Exact';
+import { Real } from '../../exact/Real';
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
-import { exactly, rootOf, shortForm } from '../../notation/quantity';
-import type { Construction } from './Construction';
+import type { Construction } from '../construction/Construction';
+import { names } from '../construction/wording';
+import type { Point } from '../model/types';
 import { dropOnPlane, farthest, findHeight } from './feet';
-import type { Outcome } from './outcome';
+import type { Outcome } from './kinds';
+import { type NamedPlane, planeOf } from './named';
 import { drawPlane } from './planes';
-import { liesIn, squaredLength, type Plane, type Point } from './space';
-import { names } from './wording';
 
 export function pointPlaneDistance(construction: Construction, [point, a, b, c]: readonly Point[]): Outcome {
-  const plane: Plane = [a, b, c];
+  const plane: NamedPlane = [a, b, c];
   const given = { point: names(point), plane: names(...plane) };
   const headline = phrase('measure.pointPlaneDistanceOf', given);
-  if (liesIn(plane, point)) {
+  if (planeOf(plane).contains(point.at)) {
     const note = phrase('measure.pointInPlane', given);
     drawPlane(construction, plane, [point]);
-    construction.say(note, phrase('measure.soDistance', { equation: math`d = 0` }));
-    return { headline, note, distance: exactly(Exact.ZERO) };
+    construction.say(note, phrase('measure.soDistance', { what: headline, equation: math`d = 0` }));
+    return { headline, note, distance: Real.ZERO };
   }
   const foot = dropOnPlane(construction, point, plane, 'H');
-  const distance = rootOf(squaredLength(point, foot));
+  const distance = point.at.distanceTo(foot.at);
   const inPlane = farthest(plane, foot);
   drawPlane(construction, plane, [foot]);
   construction.join('helper', foot, inPlane);
@@ -28,7 +28,7 @@ export function pointPlaneDistance(construction: Construction, [point, a, b, c]:
   construction.markDistance(point, foot);
   findHeight(construction, point, foot, plane);
   construction.say(
-    phrase('measure.soDistance', { equation: math`d = ${names(point, foot)} = ${shortForm(distance)}` }),
+    phrase('measure.soDistance', { what: headline, equation: math`d = ${names(point, foot)} = ${distance}` }),
   );
   return { headline, distance };
 }

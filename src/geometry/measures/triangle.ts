@@ -1,10 +1,10 @@
 import { math } from '../../notation/math';
-import { phrase, type Phrase } from '../../notation/phrase';
-import { shortForm } from '../../notation/quantity';
+import { type Phrase, phrase } from '../../notation/phrase';
+import type { Construction } from '../construction/Construction';
+import { lengthIs, listOf, names, triangleName } from '../construction/wording';
+import type { Point } from '../model/types';
 import type { Angle } from './angle';
-import type { Construction } from './Construction';
-import { squaredLength, type Point } from './space';
-import { lengthIs, listOf, names } from './wording';
+import { squaredLength } from './named';
 
 function reasoning(first: Point, corner: Point, last: Point, { cos }: Angle): Phrase {
   const angle = math`∠${names(first, corner, last)}`;
@@ -24,12 +24,12 @@ function reasoning(first: Point, corner: Point, last: Point, { cos }: Angle): Ph
       cause: math`${leg}^2+${opposite}^2 = ${hypotenuse}^2`,
       effect: listOf([
         math`∠${names(corner, near, far)} = 90°`,
-        math`\cos ${angle} = \frac{${leg}}{${hypotenuse}} = ${shortForm(cos)}`,
+        math`\cos ${angle} = \frac{${leg}}{${hypotenuse}} = ${cos}`,
       ]),
     });
   }
   return phrase('measure.cosineRule', {
-    equation: math`\cos ${angle} = \frac{${armA}^2+${armB}^2−${opposite}^2}{2${armA}·${armB}} = ${shortForm(cos)}`,
+    equation: math`\cos ${angle} = \frac{${armA}^2+${armB}^2−${opposite}^2}{2${armA}·${armB}} = ${cos}`,
   });
 }
 
@@ -44,7 +44,7 @@ export function solveTriangle(
   construction.join('helper', first, last);
   construction.say(
     phrase('measure.sides', {
-      triangle: names(first, corner, last),
+      triangle: triangleName(first, corner, last),
       sides: listOf([lengthIs(corner, first), lengthIs(corner, last), lengthIs(first, last)]),
     }),
   );

@@ -1,7 +1,12 @@
-import { MathUtils, Vector3 } from 'three';
-import type { Exact } from '../../exact/Exact';
-import type { Solid } from '../solids/registry';
-import type { Ends } from './types';
+import { Vector3 } from 'three';
+
+import { toRadians } from '../../exact/angles';
+import type { Real } from '../../exact/Real';
+import { pointAt } from '../model/points';
+import type { Polyhedron } from '../model/Polyhedron';
+import type { Body, Model, ModelPoint, Point } from '../model/types';
+import { Vector } from '../space/Vector';
+import type { Ends } from './ends';
 
 /** A way between opposite corners of a box, over two faces that are laid out as one rectangle. */
 export interface BoxRoute {
@@ -9,36 +14,41 @@ export interface BoxRoute {
    * That rectangle's vertices: along its lower side from the start, and along its upper side to the finish.
    * The middle two are the ends of the edge that the way crosses.
    */
-  lower: string[];
-  upper: string[];
+  lower: ModelPoint[];
+  upper: ModelPoint[];
   /** The widths of the two faces, and their common height. */
-  widths: [Exact, Exact];
-  height: Exact;
-  square: Exact;
+  widths: [Real, Real];
+  height: Real;
+  square: Real;
   shortest: boolean;
 }
 
 const AXES = ['x', 'y', 'z'] as const;
 type Axis = (typeof AXES)[number];
 
+/** A cuboid whose edges run along the axes. */
+export const isBox = (body: Body): body is Polyhedron =>
+  body.kind === 'polyhedron' &&
+  body.faces.length === 6 &&
+  body.edges.every(({ ends: [from, to] }) => stepsBetween(body.vertices[from], body.vertices[to]).length === 1);
+
 /** The lengths of the steps along the box's edges that lead from one corner to the other. */
-export function stepsBetween({ points }: Solid, { from, to }: Ends<string>): Exact[] {
-  return AXES.map((axis) => points[to][axis].sub(points[from][axis]).abs()).filter((step) => !step.isZero());
+export function stepsBetween(from: Vector, to: Vector): Real[] {
+  return AXES.map((axis) => to[axis].sub(from[axis]).abs()).filter((step) => !step.isZero());
 }
 
 /** The three unfoldings between opposite corners. Each has two routes of one length: this is the one more in view. */
-export function boxRoutes(solid: Solid, ends: Ends<string>): BoxRoute[] {
-  const { points, kind } = solid;
-  const [from, to] = [points[ends.from], points[ends.to]];
-  const [x, y, z] = stepsBetween(solid, ends);
+export function boxRoutes(model: Model, ends: Ends<Point>): BoxRoute[] {
+  const [from, to] = [ends.from.at, ends.to.at];
+  const [x, y, z] = stepsBetween(from, to);
   const size = { x, y, z };
-  const corner = (...crossed: Axis[]) =>
-    Object.keys(points).filter((name) =>
-      AXES.every((axis) => points[name][axis].equals((crossed.includes(axis) ? to : from)[axis])),
-    )[0];
+  const corner = (...crossed: Axis[]) => {
+    const [x, y, z] = AXES.map((axis) => (crossed.includes(axis) ? to : from)[axis]);
+    return pointAt(model, new Vector(x, y, z))!;
+  };
 
-  const azimuth = MathUtils.degToRad(kind.pose.azimuth);
-  const eye = new Vector3(Math.cos(azimuth), Math.sin(azimuth), kind.pose.elevation);
+  const azimuth = toRadians(model.pose.azimuth);
+  const eye = new Vector3(Math.cos(azimuth), Math.sin(azimuth), model.pose.elevation);
   const onward = to.sub(from).toVector3();
   // The first face is square to the second step and holds the start, so it faces the eye if that step leads away.
   const inView = (first: Axis, second: Axis) =>
@@ -51,7 +61,7 @@ export function boxRoutes(solid: Solid, ends: Ends<string>): BoxRoute[] {
     return {
       lower: stages.map((crossed) => corner(...crossed)),
       upper: stages.map((crossed) => corner(...crossed, axis)),
-      widths: [size[first], size[second]] as [Exact, Exact],
+      widths: [size[first], size[second]] as [Real, Real],
       height: size[axis],
       square: size[p].add(size[q]).square().add(size[axis].square()),
     };
@@ -63,7 +73,7 @@ export function boxRoutes(solid: Solid, ends: Ends<string>): BoxRoute[] {
 }
 
 /** The corners of the route's first or second face, in order around it. */
-export const faceOf = ({ lower, upper }: BoxRoute, i: 0 | 1): string[] => [
+export const faceOf = ({ lower, upper }: BoxRoute, i: 0 | 1): ModelPoint[] => [
   lower[i],
   lower[i + 1],
   upper[i + 1],

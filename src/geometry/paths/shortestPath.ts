@@ -1,20 +1,24 @@
-import type { Solid, SolidType } from '../solids/registry';
-import { boxPath, type BoxPath } from './boxPath';
+import { failure, ok, phrase, type Result } from '../../notation/phrase';
+import type { Body, Model, ModelPoint } from '../model/types';
+import { type BoxPath, boxPath } from './boxPath';
+import { isBox } from './boxRoutes';
+import type { Ends, ShortestPath } from './ends';
 import { sidePath } from './sidePath';
-import type { Ends, ShortestPath, SidePoint } from './types';
+import { sidePointOf } from './sidePoints';
 
-export const PATH_SOLIDS: SolidType[] = ['cube', 'cuboid', 'cylinder', 'cone'];
+export const UNSUPPORTED = failure('unsupported', phrase('path.unsupported'));
 
-export const onBox = (ends: Ends): ends is Ends<string> => typeof ends.from === 'string' && typeof ends.to === 'string';
+/** Whether paths can be found on this body. */
+export const takesPaths = (body: Body): boolean => body.kind === 'revolved' || isBox(body);
 
-const onSide = (ends: Ends): ends is Ends<SidePoint> => typeof ends.from === 'object' && typeof ends.to === 'object';
-
-/** The shortest path over a box, or along the side of a cylinder or cone. Throws if the ends do not suit the solid. */
-export function shortestPath(solid: Solid, ends: Ends): ShortestPath & Partial<BoxPath> {
-  const { shape, type, lettered } = solid;
-  if (shape.kind === 'polyhedron' && PATH_SOLIDS.includes(type) && onBox(ends)) {
-    if (lettered.includes(ends.from) && lettered.includes(ends.to)) return boxPath(solid, shape, ends);
-  }
-  if ((shape.kind === 'cylinder' || shape.kind === 'cone') && onSide(ends)) return sidePath(solid, shape, ends);
-  throw new RangeError(`No path on a ${type} has these ends`);
+/** The shortest path between two corners of a box, or along the side of a round body. */
+export function shortestPath(
+  model: Model,
+  { from, to }: Ends<ModelPoint>,
+): Result<ShortestPath & Partial<BoxPath>, 'unsupported'> {
+  const { body } = model;
+  if (isBox(body) && from.id in body.vertices && to.id in body.vertices) return ok(boxPath(model, body, { from, to }));
+  const [start, finish] = [from, to].map((end) => body.kind === 'revolved' && sidePointOf(body, end));
+  if (body.kind === 'revolved' && start && finish) return ok(sidePath(model, body, { from: start, to: finish }));
+  return UNSUPPORTED;
 }

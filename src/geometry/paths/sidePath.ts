@@ -1,34 +1,37 @@
-import { Exact } from '../../exact/Exact';
-import { points, type Expr } from '../../notation/expr';
+import { cosDegrees } from '../../exact/angles';
+import { Real } from '../../exact/Real';
+import { type Expr, points } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
-import { closedForm, exactly, inDegrees, rootOf, shortForm } from '../../notation/quantity';
-import { parseSize } from '../../reading/parseSize';
-import { hypotenuse } from '../solids/measures';
-import type { Solid } from '../solids/registry';
-import type { RoundShape } from '../unfolding/roundNet';
-import { exactCosine } from './cosine';
+import { equalities, inDegrees, shortForm } from '../../notation/quantity';
+import { pointAt, shareValue } from '../model/points';
+import type { Model, Revolved } from '../model/types';
+import { Vector } from '../space/Vector';
+import type { Ends, ShortestPath } from './ends';
 import { sideAnimation } from './sideFigures';
-import { isApex, shareOf, turnBetween } from './sidePoints';
-import type { Ends, ShortestPath, SidePoint } from './types';
-import { equalities } from './working';
+import { isApex, type SidePoint, turnBetween } from './sidePoints';
 
 type Working = Pick<ShortestPath, 'length' | 'steps'>;
 
-const degreesExpr = (degrees: Exact): Expr => shortForm(inDegrees(exactly(degrees)));
+const degreesExpr = (degrees: Real): Expr => shortForm(inDegrees(degrees));
 
 /** The path along one generatrix, of which it takes the given length. */
-function alongGeneratrix(name: Expr, length: Exact): Working {
+function alongGeneratrix(name: Expr, length: Real): Working {
   const steps = length.isZero() ? [] : [phrase('path.steps.generatrix', { length: math`${name} = ${length}` })];
-  return { length: exactly(length), steps };
+  return { length, steps };
 }
 
-function onCylinder({ r, h }: RoundShape, [from, to]: Exact[], turn: Exact, names: string[]): Working {
-  const name = points(...names);
+function onCylinder(
+  { baseRadius: r, height: h }: Revolved,
+  [from, to]: Real[],
+  turn: Real,
+  [start, finish]: string[],
+): Working {
+  const name = points(start, finish);
   const rise = from.sub(to).abs().mul(h);
   if (turn.isZero()) return alongGeneratrix(name, rise);
-  const arc = r.mul(Exact.PI).mul(turn).div(180);
-  const length = rootOf(rise.square().add(arc.square()));
+  const arc = r.mul(Real.PI).mul(turn).div(180);
+  const length = rise.square().add(arc.square()).sqrt();
   const across = math`\frac{${turn}}{360}×2π×${r} = ${arc}`;
   const last = rise.isZero()
     ? phrase('path.steps.level', { length: math`${name} = ${arc}` })
@@ -40,25 +43,26 @@ function onCylinder({ r, h }: RoundShape, [from, to]: Exact[], turn: Exact, name
 }
 
 /** The third side of a triangle, from two sides and the angle between them in degrees. */
-function thirdSide(a: Exact, b: Exact, degrees: Exact) {
-  const [squares, product] = [a.square().add(b.square()), a.mul(b).mul(2)];
-  const cosine = exactCosine(degrees);
-  if (cosine) return rootOf(squares.sub(product.mul(cosine)));
-  const radians = degrees.mul(Exact.PI).div(180);
-  const term = product.equals(1) ? math`\cos(${radians})` : math`${product}·\cos(${radians})`;
-  // The law of cosines in a form that loses no digits at small angles.
-  const value = Math.hypot(a.sub(b).toNumber(), Math.sqrt(2 * product.toNumber()) * Math.sin(radians.toNumber() / 2));
-  return closedForm(math`\sqrt{${squares}−${term}}`, value);
-}
+const thirdSide = (a: Real, b: Real, degrees: Real): Real =>
+  a
+    .square()
+    .add(b.square())
+    .sub(a.mul(b).mul(2).mul(cosDegrees(degrees)))
+    .sqrt();
 
-function onCone({ r, h }: RoundShape, shares: Exact[], turn: Exact, [from, to]: string[]): Working {
+function onCone(
+  { baseRadius: r, height: h }: Revolved,
+  shares: Real[],
+  turn: Real,
+  [from, to, apex]: string[],
+): Working {
   const name = points(from, to);
-  const generatrix = hypotenuse(r, h);
-  const [a, b] = shares.map((share) => generatrix.mul(Exact.ONE.sub(share)));
+  const generatrix = r.square().add(h.square()).sqrt();
+  const [a, b] = shares.map((share) => generatrix.mul(Real.ONE.sub(share)));
   if (turn.isZero()) return alongGeneratrix(name, a.sub(b).abs());
   const degrees = turn.mul(r).div(generatrix);
   const length = thirdSide(a, b, degrees);
-  const [first, second, angle] = [points('P', from), points('P', to), math`∠${points(from, 'P', to)}`];
+  const [first, second, angle] = [points(apex, from), points(apex, to), math`∠${points(from, apex, to)}`];
   const square = degrees.equals(90);
   const squares = math`${first}^2+${second}^2`;
   const rule = square ? math`\sqrt{${squares}}` : math`\sqrt{${squares}−2${first}·${second}·\cos${angle}}`;
@@ -81,16 +85,15 @@ function onCone({ r, h }: RoundShape, shares: Exact[], turn: Exact, [from, to]: 
   };
 }
 
-const sideNames = ({ from, to }: Ends<SidePoint>): string[] => [from.name ?? 'M', to.name ?? 'N'];
-
 /** The shortest way between two places that keeps to the side of a cylinder or cone. */
-export function sidePath(solid: Solid, shape: RoundShape, ends: Ends<SidePoint>): ShortestPath {
-  const names = sideNames(ends);
-  const turn = turnBetween(shape, ends);
-  const shares = [ends.from, ends.to].map(shareOf);
-  const exactTurn = parseSize(Math.abs(turn).toFixed(9));
-  const { length, steps } = (shape.kind === 'cone' ? onCone : onCylinder)(shape, shares, exactTurn, names);
-  const middle = (isApex(shape, ends.from) ? ends.to : ends.from).angleDeg + turn / 2;
-  const course = { middle, turn, shares: shares.map((share) => share.toNumber()), names, length };
-  return { length, steps, name: points(...names), animation: sideAnimation(solid, shape, course) };
+export function sidePath(model: Model, body: Revolved, ends: Ends<SidePoint>): ShortestPath {
+  const { from, to } = ends;
+  const turn = turnBetween(body, ends);
+  const shares = [from.share, to.share];
+  const letters = [from, to, pointAt(model, new Vector(0, 0, body.height))!].map(({ name }) => name);
+  const work = body.topRadius.isZero() ? onCone : onCylinder;
+  const { length, steps } = work(body, shares, shareValue(Math.abs(turn).toFixed(9)), letters);
+  const middle = (isApex(body, from) ? to : from).angle + turn / 2;
+  const course = { middle, turn, shares: shares.map((share) => share.toNumber()), ends: [from, to], length };
+  return { length, steps, animation: sideAnimation(model, body, course) };
 }

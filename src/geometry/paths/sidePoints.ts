@@ -1,34 +1,48 @@
 import { MathUtils, type Vector3 } from 'three';
-import type { Exact } from '../../exact/Exact';
+
+import { type Degrees, toDegrees } from '../../exact/angles';
+import type { Real } from '../../exact/Real';
 import { minBy } from '../../figure/minBy';
-import { parseSize } from '../../reading/parseSize';
-import type { RoundShape } from '../unfolding/roundNet';
-import type { Ends, SidePoint } from './types';
+import { plainText } from '../../notation/plainText';
+import { expandedExpr } from '../../notation/realExpr';
+import { onSide, shareValue } from '../model/points';
+import type { ModelPoint, Point, PointDefinition, Revolved } from '../model/types';
+import type { Ends } from './ends';
 
-/** The grid on which the user picks points. */
-export const ANGLE_STEP = 15;
-export const HEIGHTS = ['0', '1/4', '1/3', '1/2', '2/3', '3/4', '1'];
-
-/** The front of a round solid in the textbook's view. */
-const FRONT = 270;
-
-export const wrapped = (angleDeg: number): number => MathUtils.euclideanModulo(angleDeg, 360);
-
-/** Throws unless the point's share of the height is a number in 0..1. */
-export function shareOf({ t }: Pick<SidePoint, 't'>): Exact {
-  const share = parseSize(t);
-  if (share.compare(1) > 0) throw new RangeError(`${t} of the height is above the solid`);
-  return share;
+/** A point on the side of a revolved body. */
+export interface SidePoint extends Point {
+  /** Anticlockwise from +x, as seen from above. */
+  angle: Degrees;
+  /** Of the height. */
+  share: Real;
 }
 
-export const isApex = (shape: RoundShape, point: SidePoint): boolean =>
-  shape.kind === 'cone' && shareOf(point).equals(1);
+export type SideDefinition = Extract<PointDefinition, { kind: 'side' }>;
 
-/** The turn from one end to the other the short way round, in degrees. Of two half turns, the one by the front. */
-export function turnBetween(shape: RoundShape, { from, to }: Ends<SidePoint>): number {
-  if (isApex(shape, from) || isApex(shape, to)) return 0;
-  const turn = wrapped(to.angleDeg - from.angleDeg);
-  if (turn === 180) return wrapped(FRONT - from.angleDeg) <= 180 ? 180 : -180;
+/** The grid on which the user picks points. */
+export const ANGLE_STEP: Degrees = 15;
+export const HEIGHTS = ['0', '1/4', '1/3', '1/2', '2/3', '3/4', '1'];
+/** The front of a round solid in the textbook's view. */
+const FRONT: Degrees = 270;
+
+export const wrapped = (angle: Degrees): Degrees => MathUtils.euclideanModulo(angle, 360);
+
+/** Where on the side a point lies, if it lies there at a known angle. */
+export function sidePointOf(body: Revolved, { name, at, definition }: ModelPoint): SidePoint | null {
+  const share = at.z.div(body.height);
+  const { x, y } = at.toVector3();
+  const angle = definition?.kind === 'side' ? definition.angleDeg : wrapped(Math.round(toDegrees(Math.atan2(y, x))));
+  const isOnSide = share.sign() >= 0 && share.compare(1) <= 0 && onSide(body, angle, share).equals(at);
+  return isOnSide ? { name, at, angle, share } : null;
+}
+
+export const isApex = (body: Revolved, { share }: SidePoint): boolean => body.topRadius.isZero() && share.equals(1);
+
+/** The turn from one end to the other the short way round. Of two half turns, the one by the front. */
+export function turnBetween(body: Revolved, { from, to }: Ends<SidePoint>): Degrees {
+  if (isApex(body, from) || isApex(body, to)) return 0;
+  const turn = wrapped(to.angle - from.angle);
+  if (turn === 180) return wrapped(FRONT - from.angle) <= 180 ? 180 : -180;
   return turn < 180 ? turn : turn - 360;
 }
 
@@ -36,9 +50,14 @@ export function turnBetween(shape: RoundShape, { from, to }: Ends<SidePoint>): n
  * The grid point nearest to where a line of sight meets the side, first as seen from the eye, or null if it misses.
  * The side is taken a little wider and taller than it is, so that its outline and rims are easy to hit.
  */
-export function sidePointAt(shape: RoundShape, through: Vector3, towardEye: Vector3, slack: number): SidePoint | null {
-  const [r, h] = [shape.r.toNumber(), shape.h.toNumber()];
-  const slope = shape.kind === 'cone' ? -r / h : 0;
+export function sidePointAt(
+  body: Revolved,
+  through: Vector3,
+  towardEye: Vector3,
+  slack: number,
+): SideDefinition | null {
+  const [r, h] = [body.baseRadius.toNumber(), body.height.toNumber()];
+  const slope = (body.topRadius.toNumber() - r) / h;
   const hitWith = (extra: number) => {
     // Along the line, (distance from the axis)² − radius² is as² + 2bs + c.
     const radius = r + extra + slope * through.z;
@@ -46,7 +65,7 @@ export function sidePointAt(shape: RoundShape, through: Vector3, towardEye: Vect
     const b = through.x * towardEye.x + through.y * towardEye.y - radius * slope * towardEye.z;
     const c = through.x ** 2 + through.y ** 2 - radius ** 2;
     const spread = Math.sqrt(b * b - a * c);
-    const top = slope === 0 ? h + slack : h - extra / slope;
+    const top = body.topRadius.isZero() ? h - extra / slope : h + slack;
     return [(-b + spread) / a, (-b - spread) / a]
       .sort((near, far) => far - near)
       .map((s) => through.clone().addScaledVector(towardEye, s))
@@ -54,9 +73,17 @@ export function sidePointAt(shape: RoundShape, through: Vector3, towardEye: Vect
   };
   const hit = hitWith(0) ?? hitWith(slack);
   if (!hit) return null;
-  const gap = (t: string) => Math.abs(parseSize(t).toNumber() - hit.z / h);
+  const gap = (t: string) => Math.abs(shareValue(t).toNumber() - hit.z / h);
   return {
-    angleDeg: wrapped(Math.round(MathUtils.radToDeg(Math.atan2(hit.y, hit.x)) / ANGLE_STEP) * ANGLE_STEP),
-    t: minBy(HEIGHTS, gap),
+    kind: 'side',
+    angleDeg: wrapped(Math.round(toDegrees(Math.atan2(hit.y, hit.x)) / ANGLE_STEP) * ANGLE_STEP),
+    share: minBy(HEIGHTS, gap),
   };
+}
+
+/** A point of the side as a definition, so that it can be moved round and up. */
+export function sideDefinitionOf(body: Revolved, point: ModelPoint): SideDefinition | null {
+  const place = sidePointOf(body, point);
+  if (!place?.share.isRational()) return null;
+  return { kind: 'side', angleDeg: place.angle, share: plainText(expandedExpr(place.share.exact!)) };
 }

@@ -1,4 +1,6 @@
-import { MathUtils, Vector3 } from 'three';
+import { Vector3 } from 'three';
+
+import { type Degrees, toRadians } from '../../exact/angles';
 import { TOLERANCE } from './types';
 
 const cleaned = (value: number): number => (Math.abs(value) < TOLERANCE ? 0 : value);
@@ -12,12 +14,12 @@ export class Slope {
   readonly across: Vector3;
   readonly uphill: Vector3;
 
-  /** In degrees. At turn 0 the plane faces the front, −y. */
-  constructor(tilt: number, turn: number) {
-    const sin = (this.sin = cleaned(Math.sin(MathUtils.degToRad(tilt))));
-    const cos = (this.cos = cleaned(Math.cos(MathUtils.degToRad(tilt))));
-    const x = Math.sin(MathUtils.degToRad(turn));
-    const y = -Math.cos(MathUtils.degToRad(turn));
+  /** At turn 0 the plane faces the front, −y. */
+  constructor(tilt: Degrees, turn: Degrees) {
+    const sin = (this.sin = cleaned(Math.sin(toRadians(tilt))));
+    const cos = (this.cos = cleaned(Math.cos(toRadians(tilt))));
+    const x = Math.sin(toRadians(turn));
+    const y = -Math.cos(toRadians(turn));
     this.normal = new Vector3(x * sin, y * sin, cos);
     this.across = new Vector3(-y, x, 0);
     this.uphill = new Vector3(-x * cos, -y * cos, sin);

@@ -1,63 +1,54 @@
-import { Exact } from '../../exact/Exact';
-import { ExactVector } from '../ExactVector';
-import type { PointRef } from '../points';
-import type { Polyhedron } from '../solids/types';
-import { polygonShape, type Chord } from './polygonShape';
+import { Real } from '../../exact/Real';
+import type { Polyhedron } from '../model/Polyhedron';
+import type { Segment } from '../model/types';
+import type { Plane } from '../space/Plane';
+import { around, polygonArea } from '../space/polygon';
+import type { Vector } from '../space/Vector';
+import { type Chord, polygonShape } from './polygonShape';
 import { trace } from './trace';
 import type { PolygonShape } from './types';
 
-/** The points x with normal · x = offset. */
-export interface ExactPlane {
-  normal: ExactVector;
-  offset: Exact;
+export interface ExactSizes {
+  area: Real;
+  perimeter: Real;
 }
 
-export interface ExactSizes {
-  area: Exact;
-  perimeter: Exact;
+/** A corner of a section: a vertex, or a point that divides an edge. */
+export interface Corner {
+  at: Vector;
+  divides?: { edge: Segment; share: Real };
 }
 
 export interface ExactPolygon extends ExactSizes {
   shape: PolygonShape;
   /** In order round the section. */
-  corners: PointRef[];
+  corners: Corner[];
   isFace: boolean;
 }
 
-/** Takes a coordinate out of the root first: factoring is bounded, and could miss a large square that all three share. */
-function lengthOf(vector: ExactVector): Exact {
-  const [unit] = [vector.x, vector.y, vector.z].filter((part) => !part.isZero());
-  return vector.lengthSquared().div(unit.square()).sqrt().mul(unit.abs());
-}
-
-/**
- * The section by a plane through three points of the solid. Along each axis all coordinates are rational multiples of
- * one size, so the plane divides edges rationally and every length and area is the root of a rational.
- */
-export function exactPolygon(polyhedron: Polyhedron, { normal, offset }: ExactPlane): ExactPolygon | null {
+/** The section of a convex polyhedron. Null where the plane misses it or only touches it. */
+export function exactPolygon(polyhedron: Polyhedron, plane: Plane): ExactPolygon | null {
   const { vertices } = polyhedron;
-  const heights = Object.fromEntries(Object.entries(vertices).map(([name, at]) => [name, normal.dot(at).sub(offset)]));
-  const sides = Object.entries(heights).map(([name, height]) => [name, height.sign()] as const);
+  const heights = Object.fromEntries(Object.entries(vertices).map(([id, at]) => [id, plane.heightOf(at)]));
+  const sides = Object.entries(heights).map(([id, height]) => [id, height.sign()] as const);
   const traced = trace(polyhedron, Object.fromEntries(sides));
   if (!traced) return null;
-  const corners = traced.crossings.map(([from, to]) => {
-    if (from === to) return { ref: from, at: vertices[from] };
+
+  const corners = traced.crossings.map(([from, to]): Corner => {
+    if (from === to) return { at: vertices[from] };
     const share = heights[from].div(heights[from].sub(heights[to]));
-    const { n, d } = share.terms[0];
-    return { ref: `${from}-${to}@${n}/${d}`, at: vertices[from].lerp(vertices[to], share) };
+    return { at: vertices[from].lerp(vertices[to], share), divides: { edge: [from, to], share } };
   });
-  const count = corners.length;
-  const along = ([from, to]: Chord) => corners[to % count].at.sub(corners[from % count].at);
-  let twiceArea = new ExactVector(0, 0, 0);
-  for (let i = 2; i < count; i++) twiceArea = twiceArea.add(along([0, i - 1]).cross(along([0, i])));
+  const places = corners.map(({ at }) => at);
+  const along = ([from, to]: Chord) => places[to % places.length].sub(places[from % places.length]);
   return {
-    shape: polygonShape(count, {
+    shape: polygonShape(places.length, {
       equal: (a, b) => along(a).lengthSquared().equals(along(b).lengthSquared()),
-      parallel: (a, b) => along(a).cross(along(b)).isZero(),
+      parallel: (a, b) => along(a).isParallelTo(along(b)),
     }),
-    corners: corners.map(({ ref }) => ref),
+    corners,
     isFace: traced.isFace,
-    area: lengthOf(twiceArea).div(2),
-    perimeter: Exact.sum(corners.map((_, i) => lengthOf(along([i, i + 1])))),
+    area: polygonArea(places),
+    perimeter: Real.sum(around(places).map(([from, to]) => from.distanceTo(to))),
   };
 }

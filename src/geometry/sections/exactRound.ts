@@ -1,54 +1,62 @@
-import { Exact } from '../../exact/Exact';
-import { ExactVector } from '../ExactVector';
-import type { Polyhedron, Shape } from '../solids/types';
-import type { ExactPlane, ExactSizes } from './exactPolygon';
+import { Real } from '../../exact/Real';
+import type { Polyhedron } from '../model/Polyhedron';
+import type { Body, Revolved } from '../model/types';
+import { Plane } from '../space/Plane';
+import { Vector } from '../space/Vector';
+import type { ExactSizes } from './exactPolygon';
 import type { PlaneSetting } from './planeSetting';
 
-type Round = Exclude<Shape, Polyhedron>;
+type Round = Exclude<Body, Polyhedron>;
 
-const disc = (radiusSquared: Exact): ExactSizes => ({
-  area: radiusSquared.mul(Exact.PI),
-  perimeter: radiusSquared.sqrt().mul(2).mul(Exact.PI),
+const disc = (radiusSquared: Real): ExactSizes => ({
+  area: radiusSquared.mul(Real.PI),
+  perimeter: radiusSquared.sqrt().mul(2).mul(Real.PI),
 });
 
-/** The exact sizes of a section that is bounded by circles or by straight lines, else null. The plane must cut the solid. */
-export function exactRound(shape: Round, { normal, offset }: ExactPlane): ExactSizes | null {
-  const { r } = shape;
-  if (shape.kind === 'sphere') return disc(r.square().sub(offset.square().div(normal.lengthSquared())));
+/** A level circle, or the triangle, rectangle or trapezoid between two generatrices. */
+function revolvedSizes({ baseRadius, topRadius, height }: Revolved, { normal, offset }: Plane): ExactSizes | null {
+  const taper = baseRadius.sub(topRadius).div(height);
   const lean = normal.x.square().add(normal.y.square());
-  if (lean.isZero()) {
-    const z = offset.div(normal.z);
-    if (shape.kind === 'cylinder') return disc(r.square());
-    if (shape.kind === 'cone') return disc(r.sub(r.mul(z).div(shape.h)).square());
-    const perimeter = shape.R.mul(4).mul(Exact.PI);
-    return { area: perimeter.mul(r.square().sub(z.square()).sqrt()), perimeter };
-  }
-  if (shape.kind === 'torus') {
-    const { area, perimeter } = disc(r.square());
-    return normal.z.isZero() && offset.isZero() ? { area: area.mul(2), perimeter: perimeter.mul(2) } : null;
-  }
-  const { h } = shape;
-  if (!(shape.kind === 'cylinder' ? normal.z.isZero() : normal.z.mul(h).equals(offset))) return null;
+  if (lean.isZero()) return disc(baseRadius.sub(taper.mul(offset).div(normal.z)).square());
+  // The plane holds generatrices if it passes through the point where they all meet, or is parallel to a cylinder's.
+  if (!normal.z.mul(baseRadius).equals(taper.mul(offset))) return null;
+  const scale = topRadius.div(baseRadius);
   const gapSquared = offset.square().div(lean);
-  const halfChord = r.square().sub(gapSquared).sqrt();
-  if (shape.kind === 'cylinder') return { area: halfChord.mul(h).mul(2), perimeter: halfChord.mul(2).add(h).mul(2) };
-  return {
-    area: halfChord.mul(h.square().add(gapSquared).sqrt()),
-    perimeter: halfChord.add(r.square().add(h.square()).sqrt()).mul(2),
-  };
+  const halfChords = baseRadius.square().sub(gapSquared).sqrt().mul(scale.add(1));
+  const betweenChords = height.square().add(gapSquared.mul(scale.sub(1).square()));
+  const generatrix = height.square().add(baseRadius.sub(topRadius).square()).sqrt();
+  return { area: halfChords.mul(betweenChords.sqrt()), perimeter: halfChords.add(generatrix).mul(2) };
+}
+
+/** The sizes of a section that is bounded by circles or by straight lines, else null. The plane must cut the body. */
+export function exactRound(body: Round, plane: Plane): ExactSizes | null {
+  if (body.kind === 'sphere') return disc(body.radius.square().sub(plane.distanceSquaredTo(Vector.ZERO)));
+  if (body.kind === 'revolved') return revolvedSizes(body, plane);
+  const { normal, offset } = plane;
+  const tubeSquared = body.tubeRadius.square();
+  if (normal.x.isZero() && normal.y.isZero()) {
+    const perimeter = body.ringRadius.mul(4).mul(Real.PI);
+    return { area: perimeter.mul(tubeSquared.sub(offset.div(normal.z).square()).sqrt()), perimeter };
+  }
+  const { area, perimeter } = disc(tubeSquared);
+  return normal.z.isZero() && offset.isZero() ? { area: area.mul(2), perimeter: perimeter.mul(2) } : null;
+}
+
+/** The least height of a body, its greatest, and its greatest distance from the axis. */
+function extentOf(body: Round): [Real, Real, Real] {
+  if (body.kind === 'sphere') return [body.radius.neg(), body.radius, body.radius];
+  if (body.kind === 'torus') return [body.tubeRadius.neg(), body.tubeRadius, body.ringRadius.add(body.tubeRadius)];
+  return [Real.ZERO, body.height, body.baseRadius.compare(body.topRadius) > 0 ? body.baseRadius : body.topRadius];
 }
 
 /**
- * An exact plane whose section is congruent to that of a placed plane. There is one where the position is a whole
- * number and the plane is level or upright, or cuts a sphere.
+ * An exact plane whose section is congruent to that of a plane that the user has set. There is one where the position
+ * is a whole number and the plane is level or upright, or cuts a sphere.
  */
-export function congruentPlane(shape: Round, { position, tilt }: PlaneSetting): ExactPlane | null {
+export function congruentPlane(body: Round, { position, tilt }: PlaneSetting): Plane | null {
   if (!Number.isInteger(position)) return null;
-  const share = Exact.ratio(position, 100);
-  const within = (radius: Exact) => radius.mul(share.mul(2).sub(1));
-  if (tilt === 0 || shape.kind === 'sphere') {
-    return { normal: new ExactVector(0, 0, 1), offset: 'h' in shape ? shape.h.mul(share) : within(shape.r) };
-  }
-  if (tilt !== 90) return null;
-  return { normal: new ExactVector(1, 0, 0), offset: within(shape.kind === 'torus' ? shape.R.add(shape.r) : shape.r) };
+  const [bottom, top, reach] = extentOf(body);
+  const between = (from: Real, to: Real) => from.add(to.sub(from).mul(position).div(100));
+  if (tilt === 0 || body.kind === 'sphere') return new Plane(new Vector(0, 0, 1), between(bottom, top));
+  return tilt === 90 ? new Plane(new Vector(1, 0, 0), between(reach.neg(), reach)) : null;
 }

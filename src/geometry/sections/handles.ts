@@ -1,7 +1,8 @@
 import { MathUtils, Vector3 } from 'three';
+
 import type { Frame } from '../../figure/types';
 import type { Cutter } from './cutter';
-import { pointOn, type CuttingPlane } from './CuttingPlane';
+import { type CuttingPlane, pointOn } from './CuttingPlane';
 import type { Control } from './planeSetting';
 
 /** A knob that sets one control. */

@@ -1,17 +1,19 @@
 import { MathUtils, type Vector3 } from 'three';
+
+import { type Degrees, toDegrees } from '../../exact/angles';
 import { minBy } from '../../figure/minBy';
 import type { Cutter } from './cutter';
-import { Slope, type CuttingPlane } from './CuttingPlane';
+import { type CuttingPlane, Slope } from './CuttingPlane';
 import { TOLERANCE } from './types';
 
 /** A plane that the user moves, in terms that suit any sizes. */
 export interface PlaneSetting {
   /** Along the normal: 0 where the plane first touches the solid, and 100 where it leaves it. */
   position: number;
-  /** The angle with the base, in degrees. */
-  tilt: number;
-  /** About the vertical axis, in degrees. */
-  turn: number;
+  /** The angle with the base. */
+  tilt: Degrees;
+  /** About the vertical axis. */
+  turn: Degrees;
 }
 
 export type Control = keyof PlaneSetting;
@@ -35,12 +37,12 @@ const tidy = (value: number): number => (Math.abs(value - Math.round(value)) < T
 const positionOf = (cutter: Cutter, normal: Vector3, point: Vector3): number =>
   tidy(100 * MathUtils.inverseLerp(...cutter.span(normal), point.dot(normal)));
 
-/** The placement of the plane through a point. */
+/** The setting of the plane through a point. */
 export function settingOf(cutter: Cutter, anyNormal: Vector3, point: Vector3): PlaneSetting {
   const { x, y, z } = anyNormal;
   const normal = anyNormal.clone().setLength((z || -y || x) > 0 ? 1 : -1);
-  const tilt = tidy(MathUtils.radToDeg(Math.atan2(Math.hypot(x, y), Math.abs(z))));
-  const turn = tilt === 0 ? 0 : tidy(MathUtils.radToDeg(Math.atan2(normal.x, -normal.y)));
+  const tilt = tidy(toDegrees(Math.atan2(Math.hypot(x, y), Math.abs(z))));
+  const turn = tilt === 0 ? 0 : tidy(toDegrees(Math.atan2(normal.x, -normal.y)));
   return { position: positionOf(cutter, normal, point), tilt, turn: MathUtils.euclideanModulo(turn, 360) };
 }
 
@@ -60,17 +62,17 @@ function limited(control: Control, value: number): number {
 const nearest = (values: number[], to: number): number => minBy(values, (value) => Math.abs(value - to));
 
 /** Sets a control to a dragged value, or to a stop that is near it. */
-export function dragged(cutter: Cutter, placement: PlaneSetting, control: Control, wanted: number): PlaneSetting {
+export function dragged(cutter: Cutter, setting: PlaneSetting, control: Control, wanted: number): PlaneSetting {
   const value = limited(control, wanted);
-  const stop = nearest(stopsOf(cutter, placement, control), value);
-  return { ...placement, [control]: limited(control, Math.abs(stop - value) < RANGES[control].pull ? stop : value) };
+  const stop = nearest(stopsOf(cutter, setting, control), value);
+  return { ...setting, [control]: limited(control, Math.abs(stop - value) < RANGES[control].pull ? stop : value) };
 }
 
 /** Moves a control up (1) or down (−1) to the next whole step, or to a stop that comes before it. */
-export function nudged(cutter: Cutter, placement: PlaneSetting, control: Control, direction: number): PlaneSetting {
-  const value = placement[control];
+export function nudged(cutter: Cutter, setting: PlaneSetting, control: Control, direction: number): PlaneSetting {
+  const value = setting[control];
   const { step } = RANGES[control];
   const whole = direction * step * (Math.floor((direction * value) / step) + 1);
-  const ahead = stopsOf(cutter, placement, control).filter((stop) => (stop - value) * direction > TOLERANCE);
-  return { ...placement, [control]: limited(control, nearest([whole, ...ahead], value)) };
+  const ahead = stopsOf(cutter, setting, control).filter((stop) => (stop - value) * direction > TOLERANCE);
+  return { ...setting, [control]: limited(control, nearest([whole, ...ahead], value)) };
 }

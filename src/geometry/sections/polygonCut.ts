@@ -1,10 +1,11 @@
 import { Vector3 } from 'three';
+
 import { sides } from '../../figure/parts';
-import type { Polyhedron } from '../solids/types';
+import type { Polyhedron } from '../model/Polyhedron';
 import type { CuttingPlane } from './CuttingPlane';
-import { polygonShape, type Chord } from './polygonShape';
+import { type Chord, polygonShape } from './polygonShape';
 import { trace } from './trace';
-import { TOLERANCE, type Cut } from './types';
+import { type Cut, TOLERANCE } from './types';
 
 /** The section that is this convex polygon. */
 export function polygonCut(corners: Vector3[], remark?: Cut['remark']): Cut {

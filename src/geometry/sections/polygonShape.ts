@@ -32,10 +32,13 @@ function isRegular(count: number, { equal }: Ruler): boolean {
   return true;
 }
 
-/** The most specific name of a convex polygon with three to six corners. */
+const BY_COUNT: Record<number, PolygonShape | undefined> = { 7: 'heptagon', 8: 'octagon', 9: 'nonagon', 10: 'decagon' };
+
+/** The most specific name of a convex polygon. */
 export function polygonShape(count: number, ruler: Ruler): PolygonShape {
   if (count === 3) return triangleShape(ruler);
   if (count === 4) return quadrilateralShape(ruler);
   if (count === 5) return isRegular(count, ruler) ? 'regularPentagon' : 'pentagon';
-  return isRegular(count, ruler) ? 'regularHexagon' : 'hexagon';
+  if (count === 6) return isRegular(count, ruler) ? 'regularHexagon' : 'hexagon';
+  return BY_COUNT[count] ?? 'polygon';
 }

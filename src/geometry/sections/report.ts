@@ -1,13 +1,14 @@
-import { Exact } from '../../exact/Exact';
-import { points, type Expr } from '../../notation/expr';
+import type { Degrees } from '../../exact/angles';
+import { Real } from '../../exact/Real';
+import { type Expr, points } from '../../notation/expr';
 import { math, readMath } from '../../notation/math';
-import { phrase, type Finding, type Phrase, type Report } from '../../notation/phrase';
-import { approximately, exactly, inDegrees, resultOf } from '../../notation/quantity';
-import type { Solid } from '../solids/registry';
+import { type Finding, type Phrase, phrase, type Report } from '../../notation/phrase';
+import { inDegrees, resultOf } from '../../notation/quantity';
+import type { Body } from '../model/types';
 import { cutterOf } from './cutter';
 import type { Control, PlaneSetting } from './planeSetting';
-import type { Refusal, Section } from './section';
-import { TOLERANCE, type SectionShape } from './types';
+import type { Section, SectionResult } from './section';
+import { type SectionShape, TOLERANCE } from './types';
 
 const SLOPE_RULES: Partial<Record<SectionShape, Phrase['values']>> = {
   ellipse: { rule: math`α < β` },
@@ -21,35 +22,36 @@ const CLIPPED: readonly SectionShape[] = ['partOfEllipse', 'parabola', 'hyperbol
 /** What the figure and the panel call each control. */
 export const CONTROL_LETTERS = { position: math`t`, tilt: math`α`, turn: math`φ` };
 
-function degrees(value: number): Expr {
+function degrees(value: Degrees): Expr {
   const whole = Math.abs(value - Math.round(value)) < TOLERANCE;
-  return resultOf(inDegrees(whole ? exactly(Exact.of(Math.round(value))) : approximately(value)));
+  return resultOf(inDegrees(whole ? Real.of(Math.round(value)) : Real.approximate(value)));
 }
 
 /** A control's letter and value: α = 30°. The position is written as a share of the way through the solid. */
-export function readingOf(placement: PlaneSetting, control: Control): Expr {
-  const value = placement[control];
+export function readingOf(setting: PlaneSetting, control: Control): Expr {
+  const value = setting[control];
   if (control !== 'position') return math`${CONTROL_LETTERS[control]} ${degrees(value)}`;
   const share = `${Number.isInteger(value) ? '=' : '≈'} ${(value / 100).toFixed(2).replace('-', '−')}`;
   return math`${CONTROL_LETTERS.position} ${readMath(share)}`;
 }
 
-/** Why a cone's section is the conic that it is. */
-function coneNotes(solid: Solid, { shape, placement }: Section): Phrase[] {
+/** Why a section of a tapering body is the conic that it is. */
+function conicNotes(body: Body, { shape, setting }: Section): Phrase[] {
   const rule = SLOPE_RULES[shape];
-  if (solid.shape.kind !== 'cone' || !rule) return [];
-  const plane = readingOf(placement, 'tilt');
-  const generatrix = math`β ${degrees(cutterOf(solid.shape).criticalTilt!)}`;
-  return [phrase('section.coneRule', { ...rule, plane, generatrix })];
+  const { criticalTilt } = cutterOf(body);
+  if (!rule || criticalTilt === undefined) return [];
+  const generatrix = math`β ${degrees(criticalTilt)}`;
+  return [phrase('section.coneRule', { ...rule, plane: readingOf(setting, 'tilt'), generatrix })];
 }
 
 /** `corners` are the letters of a polygon's corners, where it has them. */
-export function sectionReport(solid: Solid, section: Section | Refusal, corners: string[] = []): Report {
-  if (typeof section === 'string') return { headline: phrase(`section.${section}`), findings: [] };
+export function sectionReport(body: Body, result: SectionResult, corners: string[] = []): Report {
+  if (!result.ok) return { headline: result.reason, findings: [] };
+  const section = result.value;
   const { area, perimeter, remark } = section;
   const shape = phrase(`section.shapes.${section.shape}`);
-  const findings: Finding[] = [{ id: 'area', name: phrase('section.area'), quantity: area }];
-  if (perimeter) findings.push({ id: 'perimeter', name: phrase('section.perimeter'), quantity: perimeter });
+  const findings: Finding[] = [{ id: 'area', name: phrase('section.area'), quantity: { value: area } }];
+  if (perimeter) findings.push({ id: 'perimeter', name: phrase('section.perimeter'), quantity: { value: perimeter } });
   return {
     headline:
       corners.length > 0
@@ -58,7 +60,7 @@ export function sectionReport(solid: Solid, section: Section | Refusal, corners:
     findings,
     notes: [
       ...(remark ? [phrase(`section.remarks.${remark}`)] : []),
-      ...coneNotes(solid, section),
+      ...conicNotes(body, section),
       ...(CLIPPED.includes(section.shape) ? [phrase('section.clipped')] : []),
     ],
   };

@@ -1,8 +1,8 @@
 import { arc, curve, segment } from '../../figure/parts';
 import type { Line } from '../../figure/types';
-import { pointOn, type CuttingPlane } from './CuttingPlane';
+import { type CuttingPlane, pointOn } from './CuttingPlane';
 import { polygonCut } from './polygonCut';
-import { TOLERANCE, type ConicShape, type Cut } from './types';
+import { type ConicShape, type Cut, TOLERANCE } from './types';
 
 const HALF_STEPS = 24;
 

@@ -1,55 +1,55 @@
 import { Triangle, type Vector3 } from 'three';
-import { approximately, exactly, type Quantity } from '../../notation/quantity';
-import { locate, type PointRef } from '../points';
-import type { Solid } from '../solids/registry';
+
+import { Real } from '../../exact/Real';
+import { failure, ok, phrase, type Result } from '../../notation/phrase';
+import type { Body } from '../model/types';
+import { Plane } from '../space/Plane';
+import type { Vector } from '../space/Vector';
 import { cutterOf } from './cutter';
-import { exactPolygon, type ExactPlane, type ExactSizes } from './exactPolygon';
+import { type Corner, exactPolygon, type ExactSizes } from './exactPolygon';
 import { congruentPlane, exactRound } from './exactRound';
-import { settingOf, planeAt, type PlaneSetting } from './planeSetting';
+import { planeAt, type PlaneSetting, settingOf } from './planeSetting';
 import { polygonCut } from './polygonCut';
 import type { Cut } from './types';
 
 /** A cut with its sizes as they are shown: exact where they can be. */
 export interface Section extends Omit<Cut, 'area' | 'perimeter'> {
-  area: Quantity;
-  perimeter?: Quantity;
-  placement: PlaneSetting;
+  area: Real;
+  perimeter?: Real;
+  setting: PlaneSetting;
   /** The corners in order, where three points cut a polyhedron. */
-  corners?: PointRef[];
+  corners?: Corner[];
 }
 
-export type Refusal = 'collinear' | 'noIntersection';
+export type SectionResult = Result<Section, 'collinear' | 'noIntersection'>;
 
-function measured(cut: Cut, placement: PlaneSetting, exact: ExactSizes | null): Section {
-  if (exact) return { ...cut, placement, area: exactly(exact.area), perimeter: exactly(exact.perimeter) };
-  const perimeter = cut.perimeter === undefined ? undefined : approximately(cut.perimeter);
-  return { ...cut, placement, area: approximately(cut.area), perimeter };
+const COLLINEAR = failure('collinear', phrase('section.collinear'));
+const NO_INTERSECTION = failure('noIntersection', phrase('section.noIntersection'));
+
+function measured(cut: Cut, setting: PlaneSetting, exact: ExactSizes | null): Section {
+  if (exact) return { ...cut, setting, area: exact.area, perimeter: exact.perimeter };
+  const perimeter = cut.perimeter === undefined ? undefined : Real.approximate(cut.perimeter);
+  return { ...cut, setting, area: Real.approximate(cut.area), perimeter };
 }
 
-/** The section by a plane that the user has moved into place. */
-export function sectionAt({ shape }: Solid, placement: PlaneSetting): Section | Refusal {
-  const cutter = cutterOf(shape);
-  const cut = cutter.cut(planeAt(cutter, placement));
-  if (!cut) return 'noIntersection';
-  if (shape.kind === 'polyhedron') return measured(cut, placement, null);
-  const plane = congruentPlane(shape, placement);
-  return measured(cut, placement, plane && exactRound(shape, plane));
+/** The section by a plane that the user has moved into place. `plane` is the same one exactly, if that is known. */
+export function sectionAt(body: Body, setting: PlaneSetting, plane?: Plane): SectionResult {
+  const cutter = cutterOf(body);
+  const cut = cutter.cut(planeAt(cutter, setting));
+  if (!cut) return NO_INTERSECTION;
+  if (body.kind === 'polyhedron') return ok(measured(cut, setting, null));
+  const exact = plane ?? congruentPlane(body, setting);
+  return ok(measured(cut, setting, exact && exactRound(body, exact)));
 }
 
-function planeThrough(solid: Solid, refs: readonly PointRef[]): (ExactPlane & { placement: PlaneSetting }) | null {
-  const [first, second, third] = refs.map((ref) => locate(solid, ref));
-  const normal = second.sub(first).cross(third.sub(first));
-  if (normal.isZero()) return null;
-  const placement = settingOf(cutterOf(solid.shape), normal.toVector3(), first.toVector3());
-  return { normal, offset: normal.dot(first), placement };
+/** The setting of the plane through three points, or null if they lie on one line. */
+export function settingThrough(body: Body, [a, b, c]: readonly Vector[]): PlaneSetting | null {
+  const { normal } = Plane.through(a, b, c);
+  return normal.isZero() ? null : settingOf(cutterOf(body), normal.toVector3(), a.toVector3());
 }
-
-/** The placement of the plane through three points, or null if they lie on one line. */
-export const settingThrough = (solid: Solid, refs: readonly PointRef[]): PlaneSetting | null =>
-  planeThrough(solid, refs)?.placement ?? null;
 
 /** Starts at the corner nearest to the first pick, and runs the way that the picks do about their normal. */
-function inReadingOrder(corners: PointRef[], places: Vector3[], first: Vector3, normal: Vector3): PointRef[] {
+function inReadingOrder(corners: Corner[], places: Vector3[], first: Vector3, normal: Vector3): Corner[] {
   const gaps = places.map((place) => place.distanceTo(first));
   const start = gaps.indexOf(Math.min(...gaps));
   const step = new Triangle(places[0], places[1], places[2]).isFrontFacing(normal) ? corners.length - 1 : 1;
@@ -57,20 +57,15 @@ function inReadingOrder(corners: PointRef[], places: Vector3[], first: Vector3, 
 }
 
 /** The section by the plane through three points. */
-export function sectionThrough(solid: Solid, refs: readonly PointRef[]): Section | Refusal {
-  const plane = planeThrough(solid, refs);
-  if (!plane) return 'collinear';
-  const { shape } = solid;
-  if (shape.kind !== 'polyhedron') {
-    const cutter = cutterOf(shape);
-    const cut = cutter.cut(planeAt(cutter, plane.placement));
-    return cut ? measured(cut, plane.placement, exactRound(shape, plane)) : 'noIntersection';
-  }
-  const polygon = exactPolygon(shape, plane);
-  if (!polygon) return 'noIntersection';
-  const placeOf = (ref: PointRef) => locate(solid, ref).toVector3();
-  const places = polygon.corners.map(placeOf);
+export function sectionThrough(body: Body, points: readonly Vector[]): SectionResult {
+  const setting = settingThrough(body, points);
+  if (!setting) return COLLINEAR;
+  const plane = Plane.through(points[0], points[1], points[2]);
+  if (body.kind !== 'polyhedron') return sectionAt(body, setting, plane);
+  const polygon = exactPolygon(body, plane);
+  if (!polygon) return NO_INTERSECTION;
+  const places = polygon.corners.map(({ at }) => at.toVector3());
   const cut = polygonCut(places, polygon.isFace ? 'face' : undefined);
-  const corners = inReadingOrder(polygon.corners, places, placeOf(refs[0]), plane.normal.toVector3());
-  return { ...measured(cut, plane.placement, polygon), shape: polygon.shape, corners };
+  const corners = inReadingOrder(polygon.corners, places, points[0].toVector3(), plane.normal.toVector3());
+  return ok({ ...measured(cut, setting, polygon), shape: polygon.shape, corners });
 }

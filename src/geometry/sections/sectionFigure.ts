@@ -1,5 +1,5 @@
 import { joinParts, overlay } from '../../figure/compose';
-import { translucentPolygon, sides } from '../../figure/parts';
+import { sides, translucentPolygon } from '../../figure/parts';
 import type { Figure, Parts } from '../../figure/types';
 import type { Patch } from './handles';
 import { CONTROL_LETTERS } from './report';

@@ -1,9 +1,10 @@
 import type { Vector3 } from 'three';
+
 import { curve } from '../../figure/parts';
 import type { Line } from '../../figure/types';
-import { pointOn, type CuttingPlane } from './CuttingPlane';
+import { type CuttingPlane, pointOn } from './CuttingPlane';
 import { integrate } from './integrate';
-import { TOLERANCE, type Cut, type TorusShape } from './types';
+import { type Cut, TOLERANCE, type TorusShape } from './types';
 
 const BAND_STEPS = 20;
 

@@ -1,4 +1,4 @@
-import type { Polyhedron } from '../solids/types';
+import type { Polyhedron } from '../model/Polyhedron';
 
 /** A corner of a section: the ends of the edge that it lies inside, or one vertex twice. */
 export type Crossing = readonly [string, string];
@@ -14,13 +14,13 @@ export interface Trace {
  * Null if it misses, or touches only a vertex or an edge.
  */
 export function trace({ faces, edges }: Polyhedron, sideOf: Readonly<Record<string, number>>): Trace | null {
-  const face = faces.find(({ corners }) => corners.every((name) => sideOf[name] === 0));
-  if (face) return { crossings: face.corners.map((name) => [name, name]), isFace: true };
+  const face = faces.find(({ corners }) => corners.every((id) => sideOf[id] === 0));
+  if (face) return { crossings: face.corners.map((id) => [id, id]), isFace: true };
   const left: Crossing[] = [
     ...Object.keys(sideOf)
-      .filter((name) => sideOf[name] === 0)
-      .map((name) => [name, name] as const),
-    ...edges.filter(([from, to]) => sideOf[from] * sideOf[to] < 0),
+      .filter((id) => sideOf[id] === 0)
+      .map((id) => [id, id] as const),
+    ...edges.map(({ ends }) => ends).filter(([from, to]) => sideOf[from] * sideOf[to] < 0),
   ];
   if (left.length < 3) return null;
   const holds = (corners: string[], [from, to]: Crossing) => corners.includes(from) && corners.includes(to);

@@ -1,4 +1,5 @@
 import type { Vector3 } from 'three';
+
 import type { Line } from '../../figure/types';
 
 export type PolygonShape =
@@ -15,7 +16,12 @@ export type PolygonShape =
   | 'regularPentagon'
   | 'pentagon'
   | 'regularHexagon'
-  | 'hexagon';
+  | 'hexagon'
+  | 'heptagon'
+  | 'octagon'
+  | 'nonagon'
+  | 'decagon'
+  | 'polygon';
 
 export type ConicShape = 'circle' | 'ellipse' | 'partOfEllipse' | 'parabola' | 'hyperbola';
 

@@ -1,54 +1,60 @@
 import type { TextKey } from '../../locales/keys';
-import { exactExpr } from '../../notation/exactExpr';
-import { itemsOf, row, type Expr } from '../../notation/expr';
+import { type Expr, points, row, symbol } from '../../notation/expr';
 import { readMath } from '../../notation/math';
-import { exactly, inDegrees, resultOf } from '../../notation/quantity';
+import { markRounding, type Quantity, resultOf, shortForm } from '../../notation/quantity';
 import { substitute } from '../../notation/substitute';
-import { formulasOf, type Solid } from './registry';
+import { meaningOf, rightSideOf, valuesOf } from './formulas';
+import type { Solid } from './registry';
+import type { Formula } from './types';
 
-/** A measure as the formula card shows it. Each line that follows the symbol starts with its = or ≈. */
+/** A formula as the card shows it. Each line that follows the symbol starts with its = or ≈. */
 export interface FormulaRow {
   key: string;
   name: TextKey;
+  quantity: Quantity;
   symbol: Expr;
   /** The general formula: `= πrl`. */
   formula: Expr;
   /** `= 2√3 ≈ 3.464`. */
   result: Expr;
-  /** The formula with values in place of letters. The letters of covered measures stay, so as not to give them away. */
+  /** The formula with values in place of letters. The letters of covered rows stay, so as not to give them away. */
   substituted(isCovered?: (key: string) => boolean): Expr;
 }
 
-const formulas = new Map<string, Pick<FormulaRow, 'symbol' | 'formula'>>();
+const written = new WeakMap<Formula, { symbol: Expr | null; formula: Expr }>();
 
 /** The same objects every time, so that a general formula is typeset only once. */
-function sidesOf(source: string) {
-  let sides = formulas.get(source);
+function sidesOf(formula: Formula) {
+  let sides = written.get(formula);
   if (!sides) {
-    const [symbol, ...rest] = itemsOf(readMath(source));
-    formulas.set(source, (sides = { symbol, formula: row(rest) }));
+    const own = formula.symbol ? readMath(formula.symbol) : null;
+    written.set(formula, (sides = { symbol: own, formula: row([symbol('='), rightSideOf(formula).expr]) }));
   }
   return sides;
 }
 
-/** Everything that the formula card says about a solid. */
-export function formulaRows(solid: Pick<Solid, 'type' | 'sizes'>): FormulaRow[] {
-  const measures = formulasOf(solid);
-  return measures.map(({ key, name, formula: source, value, unit }) => {
-    const { symbol, formula } = sidesOf(source);
-    const quantity = exactly(value);
+/** Everything that the formula card says about a solid. Without its points, they have their usual letters. */
+export function formulaRows(solid: Pick<Solid, 'kind' | 'sizes'> & Partial<Solid>): FormulaRow[] {
+  const { kind, sizes } = solid;
+  const values = valuesOf(kind, sizes);
+  return kind.formulas.map((each) => {
+    const { key, name, unit, length } = each;
+    const sides = sidesOf(each);
+    const quantity = { value: values[key], unit };
     return {
       key,
       name,
-      symbol,
-      formula,
-      result: resultOf(unit ? inDegrees(quantity) : quantity),
+      quantity,
+      symbol: sides.symbol ?? points(...length!.between.map((id) => solid.points?.get(id)?.name ?? id)),
+      formula: sides.formula,
+      result: resultOf(quantity),
       substituted: (isCovered) =>
-        substitute(formula, (letter) => {
-          if (letter in solid.sizes) return exactExpr(solid.sizes[letter]);
-          const other = measures.find((measure) => measure.formula.startsWith(`${letter} =`));
-          return other && !isCovered?.(other.key) ? exactExpr(other.value) : undefined;
-        }),
+        markRounding(
+          substitute(sides.formula, (letter) => {
+            const meaning = meaningOf(kind, letter)!.key;
+            return meaning in sizes || !isCovered?.(meaning) ? shortForm(values[meaning]) : undefined;
+          }),
+        ),
     };
   });
 }

@@ -1,13 +1,9 @@
-import { cone } from './cone';
-import { cube } from './cube';
-import { cuboid } from './cuboid';
-import { cylinder } from './cylinder';
-import { prism } from './prism';
-import { pyramid } from './pyramid';
-import { sphere } from './sphere';
-import { tetrahedron } from './tetrahedron';
-import { torus } from './torus';
-import type { Formula, Sizes, SolidBody, SolidKind } from './types';
+import { type Expr, row, symbol } from '../../notation/expr';
+import { lettersOf } from '../model/points';
+import type { Model } from '../model/types';
+import { cube, cuboid, prism, pyramid, tetrahedron } from './polyhedra';
+import { cone, cylinder, sphere, torus } from './round';
+import type { Sizes, SolidKind } from './types';
 
 export const SOLIDS = { cube, cuboid, tetrahedron, pyramid, prism, cylinder, cone, sphere, torus };
 
@@ -15,20 +11,14 @@ export type SolidType = keyof typeof SOLIDS;
 
 export const SOLID_TYPES = Object.keys(SOLIDS) as SolidType[];
 
-/** A solid of one kind at exact sizes. */
-export interface Solid extends SolidBody {
-  type: SolidType;
+/** The model of one kind of solid at given sizes. Only the viewer's formulas need more of it than the model. */
+export interface Solid extends Model {
   kind: SolidKind;
   sizes: Sizes;
 }
 
-export function makeSolid(type: SolidType, sizes: Sizes): Solid {
-  const kind = SOLIDS[type];
-  return { type, kind, sizes, ...kind.body(sizes) };
-}
+export const makeSolid = (kind: SolidKind, sizes: Sizes): Solid => ({ kind, sizes, ...kind.model(sizes) });
 
-/** The rows of the formula card. */
-export function formulasOf({ type, sizes }: Pick<Solid, 'type' | 'sizes'>): Formula[] {
-  const kind = SOLIDS[type];
-  return kind.measures(sizes, () => kind.body(sizes));
-}
+/** The solid's name in letters, such as P-ABCD. */
+export const titleOf = (solid: Solid): Expr =>
+  row(solid.kind.title.flatMap((ids) => [symbol('-'), lettersOf(solid, ...ids)]).slice(1));

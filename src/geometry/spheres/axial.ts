@@ -1,88 +1,92 @@
-import type { Exact } from '../../exact/Exact';
-import { points, type Expr } from '../../notation/expr';
+import type { Real } from '../../exact/Real';
+import { row } from '../../notation/expr';
 import { math } from '../../notation/math';
-import { phrase, type Phrase } from '../../notation/phrase';
-import { ExactVector } from '../ExactVector';
-import type { Solid } from '../solids/registry';
-import type { Polyhedron } from '../solids/types';
+import { phrase } from '../../notation/phrase';
+import { equalities } from '../../notation/quantity';
+import type { Construction } from '../construction/Construction';
+import { lengthIs, names } from '../construction/wording';
+import type { Polyhedron } from '../model/Polyhedron';
+import type { Body } from '../model/types';
+import { around, circumcentre } from '../space/polygon';
+import { Vector } from '../space/Vector';
 
-/** A point of the base, with its distance from the base's centre O₁ and the step that gives it. */
-export interface Spoke {
-  name: string;
-  at: ExactVector;
-  length: Exact;
-  step: Phrase;
-}
-
-/** A right prism, regular pyramid, cylinder or cone, reduced to what its spheres depend on. */
+/** A body that stands upright round an axis, reduced to what the textbook's arguments for its spheres need. */
 export interface Axial {
-  baseCenter: ExactVector;
-  height: Exact;
-  /** Null where the solid ends in a second base. */
-  apex: string | null;
-  round: boolean;
-  /** To a point of the circle around the base. */
-  outer: Spoke;
-  /** To where the circle inside the base touches its edge. Null where there is no such circle. */
-  inner: Spoke | null;
+  /** The centre of the circle round the base. */
+  baseCentre: Vector;
+  height: Real;
+  /** False where the body ends in a second base like the first. */
+  pointed: boolean;
+  base: 'round' | 'regular' | 'cyclic';
+  /** A point of that circle. */
+  outer: Vector;
+  /** Where a circle about the same centre touches the base's edge. Null if none touches every edge. */
+  inner: Vector | null;
+  /** The base's vertices in order, if it has any. */
+  corners: Vector[];
 }
 
-export const above = ({ baseCenter }: Axial, height: Exact): ExactVector =>
-  baseCenter.add(new ExactVector(0, 0, height));
+export const above = ({ baseCentre }: Axial, height: Real): Vector => baseCentre.add(new Vector(0, 0, height));
 
-export const baseOf = ({ faces }: Polyhedron): string[] => [...faces[0].corners].reverse();
-
-function polyhedronAxial(shape: Polyhedron): Axial {
-  const { vertices } = shape;
-  const base = baseOf(shape);
-  const baseCenter = ExactVector.mean(base.map((name) => vertices[name]));
-  const raised = Object.keys(vertices).filter((name) => !base.includes(name));
-  const [first, second, third] = base;
-  const edge = vertices[second].distanceTo(vertices[third]);
-  const spoke = (name: string, at: ExactVector, key: Phrase['key'], side: Expr): Spoke => {
-    const length = baseCenter.distanceTo(at);
-    const equation = math`O_1${points(name)} = ${length.div(edge)}${side} = ${length}`;
-    return { name, at, length, step: phrase(key, { point: points(name), side, equation }) };
-  };
-  const middles = base.map((name, i) => ExactVector.mean([vertices[name], vertices[base[(i + 1) % base.length]]]));
-  const inner = spoke('M', middles[1], 'spheres.baseApothem', points(second, third));
-  // The base has a circle around it, so its centre's nearest point on each edge is that edge's middle.
-  const touchesAll = middles.every((middle) => middle.sub(baseCenter).lengthSquared().equals(inner.length.square()));
-  return {
-    baseCenter,
-    height: vertices[raised[0]].z,
-    apex: raised.length === 1 ? raised[0] : null,
-    round: false,
-    outer: spoke(first, vertices[first], 'spheres.baseCircumradius', points(first, second)),
-    inner: touchesAll ? inner : null,
-  };
+function polyhedronAxial(body: Polyhedron): Axial | null {
+  const [base] = body.faces;
+  const corners = body.cornersOf(base).reverse();
+  const raised = Object.entries(body.vertices).flatMap(([id, at]) => (base.corners.includes(id) ? [] : at));
+  const baseCentre = circumcentre(corners[0], corners[1], corners[2]);
+  const height = raised[0].z;
+  const pointed = raised.length === 1;
+  const upright = (pointed ? [baseCentre] : corners).map((foot) => foot.add(new Vector(0, 0, height)));
+  const allEqual = (values: Real[]) => values.every((value) => value.equals(values[0]));
+  const isAxial =
+    corners.every(({ z }) => z.isZero()) &&
+    allEqual(corners.map((corner) => corner.distanceSquaredTo(baseCentre))) &&
+    raised.length === upright.length &&
+    upright.every((at) => raised.some((vertex) => vertex.equals(at)));
+  if (!isAxial) return null;
+  const regular = allEqual(around(corners).map(([from, to]) => from.distanceSquaredTo(to)));
+  const inner = regular ? Vector.mean(corners.slice(1, 3)) : null;
+  return { baseCentre, height, pointed, base: regular ? 'regular' : 'cyclic', outer: corners[0], inner, corners };
 }
 
-/** Null for the sphere and the torus, which stand on no base. */
-export function axialOf({ shape, points: named }: Solid): Axial | null {
-  if (shape.kind === 'polyhedron') return polyhedronAxial(shape);
-  if (shape.kind === 'sphere' || shape.kind === 'torus') return null;
-  const step = phrase('spheres.baseRadius', { point: points('B'), equation: math`O_1B = ${shape.r}` });
-  const rim = { name: 'B', at: named.B, length: shape.r, step };
-  const apex = shape.kind === 'cone' ? 'P' : null;
-  return { baseCenter: named.O, height: shape.h, apex, round: true, outer: rim, inner: rim };
+/** Null for any other body. */
+export function axialOf(body: Body): Axial | null {
+  if (body.kind === 'polyhedron') return polyhedronAxial(body);
+  if (body.kind !== 'revolved') return null;
+  const pointed = body.topRadius.isZero();
+  if (!pointed && !body.topRadius.equals(body.baseRadius)) return null;
+  const rim = new Vector(body.baseRadius, 0, 0);
+  return { baseCentre: Vector.ZERO, height: body.height, pointed, base: 'round', outer: rim, inner: rim, corners: [] };
 }
 
-/** Name the axis and give its length, the height, then a spoke. A pyramid given by its edge alone derives its height. */
-export function openingSteps({ apex, height, round, outer }: Axial, { sizes }: Solid, spoke: Spoke): Phrase[] {
-  const center = points('O1');
-  if (!apex) {
-    const values = { bottom: center, top: points('O2'), equation: math`O_1O_2 = ${height}` };
-    return [phrase(round ? 'spheres.roundBases' : 'spheres.bases', values), spoke.step];
+/** Names the axis and gives its length, then the radius from the base's centre to `outer` or `inner`. */
+export function openAxial(construction: Construction, axial: Axial, spoke: 'outer' | 'inner') {
+  const { pointed, base, corners } = axial;
+  const bottom = construction.point(axial.baseCentre, 'O1');
+  const top = construction.point(above(axial, axial.height), 'O2');
+  const end = construction.point(axial[spoke]!, 'M');
+  construction.join('helper', bottom, top);
+  const centre = phrase(`spheres.centreOf.${base}`);
+  construction.say(
+    pointed
+      ? phrase('spheres.base', { centre, point: names(bottom), equation: lengthIs(top, bottom) })
+      : phrase('spheres.bases', { centre, bottom: names(bottom), top: names(top), equation: lengthIs(bottom, top) }),
+  );
+  if (base === 'round') {
+    construction.say(phrase('spheres.baseRadius', { point: names(end), equation: lengthIs(bottom, end) }));
+    return { bottom, top, end };
   }
-  const axis = points(apex, 'O1');
-  if ('h' in sizes) {
-    return [
-      phrase(round ? 'spheres.roundBase' : 'spheres.base', { center, equation: math`${axis} = ${height}` }),
-      spoke.step,
-    ];
-  }
-  const equation = math`${axis} = \sqrt{${points(apex, outer.name)}^2−${points('O1', outer.name)}^2} = ${height}`;
-  const steps = [phrase('spheres.baseCenter', { center }), outer.step, phrase('spheres.height', { equation })];
-  return spoke === outer ? steps : [...steps, spoke.step];
+  const [from, to] = (spoke === 'outer' ? corners : corners.slice(1)).map((at) => construction.point(at, 'Q'));
+  const radius = bottom.at.distanceTo(end.at);
+  const share = radius.div(from.at.distanceTo(to.at));
+  const inEdges =
+    base === 'regular' && share.exact?.terms.length === 1
+      ? [math`${share.equals(1) ? row([]) : share}${names(from, to)}`]
+      : [];
+  const values = {
+    point: names(end),
+    side: names(from, to),
+    equation: equalities(names(bottom, end), ...inEdges, math`${radius}`),
+  };
+  construction.say(phrase(spoke === 'outer' ? 'spheres.baseCircumradius' : 'spheres.baseApothem', values));
+  return { bottom, top, end };
 }

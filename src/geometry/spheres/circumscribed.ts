@@ -1,120 +1,106 @@
-import { points } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
-import type { Solid } from '../solids/registry';
-import { above, baseOf, openingSteps, type Axial } from './axial';
-import type { Sphere } from './types';
+import { shortForm } from '../../notation/quantity';
+import { asFactor } from '../../notation/realExpr';
+import type { Construction } from '../construction/Construction';
+import { lengthIs, names, triangleName } from '../construction/wording';
+import { pointAt } from '../model/points';
+import type { Point } from '../model/types';
+import { Vector } from '../space/Vector';
+import { type Axial, axialOf, openAxial } from './axial';
+import { type Derivation, drawRightAngled } from './derivation';
+import type { Sphere } from './findSphere';
 
-const O = points('O');
-
-/** A box's space diagonal is a diameter. Null for a solid in which no vertex lies opposite another. */
-function throughDiagonal({ shape }: Solid, axial: Axial): Sphere | null {
-  if (shape.kind !== 'polyhedron') return null;
-  const center = above(axial, axial.height.div(2));
-  const { vertices } = shape;
-  const [first, second, third] = baseOf(shape);
-  const mirrored = center.scale(2).sub(vertices[third]);
-  const far = Object.keys(vertices).find((name) => vertices[name].equals(mirrored));
-  if (!far) return null;
-  const length = (from: string, to: string) => vertices[from].distanceTo(vertices[to]);
-  const hypotenuse = (from: string, corner: string, to: string) =>
+/** A box's space diagonal is a diameter. Null for any other body. */
+function throughDiagonal(construction: Construction, sphere: Sphere, { pointed, corners }: Axial): Derivation | null {
+  if (pointed || corners.length !== 4 || !corners[0].sub(corners[1]).isPerpendicularTo(corners[2].sub(corners[1])))
+    return null;
+  const [first, second, third] = corners.map((at) => construction.point(at, 'Q'));
+  const farEnd = pointAt(construction.model, sphere.centre.scale(2).sub(third.at));
+  if (!farEnd?.at.sub(first.at).isParallelTo(new Vector(0, 0, 1))) return null;
+  const far = construction.point(farEnd.at, 'Q');
+  const centre = construction.point(sphere.centre, 'O');
+  const length = (from: Point, to: Point) => from.at.distanceTo(to.at);
+  const hypotenuse = (from: Point, corner: Point, to: Point) =>
     phrase('spheres.inRightTriangle', {
-      triangle: points(from, corner, to),
-      equation: math`${points(from, to)} = \sqrt{${length(from, corner)}^2+${length(corner, to)}^2} = ${length(from, to)}`,
+      triangle: triangleName(from, corner, to),
+      equation: math`${names(from, to)} = \sqrt{${length(from, corner)}^2+${length(corner, to)}^2} = ${length(from, to)}`,
     });
-  const diagonal = points(far, third);
-  const radius = length(far, third).div(2);
-  return {
-    radius,
-    steps: [
-      phrase('spheres.diagonalIsDiameter', { diagonal, center: O }),
-      hypotenuse(first, second, third),
-      hypotenuse(far, first, third),
-      phrase('spheres.so', { equation: math`R = \frac{1}{2}${diagonal} = ${radius}` }),
-    ],
-    points: { O: center },
-    polygon: [far, first, third],
-    rightAngles: [[far, first, third]],
-    segments: [],
-    radiusTo: third,
-  };
+  const diagonal = names(far, third);
+  construction.say(phrase('spheres.diagonalIsDiameter', { diagonal, center: names(centre) }));
+  construction.say(hypotenuse(first, second, third));
+  construction.say(hypotenuse(far, first, third));
+  construction.say(phrase('spheres.so', { equation: math`R = \frac{1}{2}${diagonal} = ${sphere.radius}` }));
+  return { centre, radiusTo: third, polygon: drawRightAngled(construction, [far, first, third]) };
 }
 
-function betweenBases(solid: Solid, axial: Axial): Sphere {
-  const { outer, height } = axial;
-  const half = height.div(2);
-  const radius = half.square().add(outer.length.square()).sqrt();
-  const polygon: [string, string, string] = ['O', 'O1', outer.name];
-  return {
-    radius,
-    steps: [
-      ...openingSteps(axial, solid, outer),
-      phrase('spheres.centerHalfway', { center: O, axis: points('O1', 'O2'), equation: math`OO_1 = ${half}` }),
-      phrase('spheres.inRightTriangle', {
-        triangle: points(...polygon),
-        equation: math`R = ${points('O', outer.name)} = \sqrt{${half}^2+${outer.length}^2} = ${radius}`,
-      }),
-    ],
-    points: { O: above(axial, half), O1: axial.baseCenter, O2: above(axial, height), [outer.name]: outer.at },
-    polygon,
-    rightAngles: [polygon],
-    segments: [['O', 'O2']],
-    radiusTo: outer.name,
-  };
+function betweenBases(construction: Construction, sphere: Sphere, axial: Axial): Derivation {
+  const centre = construction.point(sphere.centre, 'O');
+  const { bottom, top, end } = openAxial(construction, axial, 'outer');
+  const [half, spoke] = [axial.height.div(2), bottom.at.distanceTo(end.at)];
+  construction.say(
+    phrase('spheres.centerHalfway', {
+      center: names(centre),
+      axis: names(bottom, top),
+      equation: lengthIs(centre, bottom),
+    }),
+  );
+  construction.say(
+    phrase('spheres.inRightTriangle', {
+      triangle: triangleName(centre, bottom, end),
+      equation: math`R = ${names(centre, end)} = \sqrt{${half}^2+${spoke}^2} = ${sphere.radius}`,
+    }),
+  );
+  return { centre, radiusTo: end, polygon: drawRightAngled(construction, [centre, bottom, end]) };
 }
 
-/** The base's own centre is as far from the apex as from the rim, so it takes the letter O. */
-function centeredOnBase({ outer, baseCenter, height, round }: Axial, apex: string): Sphere {
-  const polygon: [string, string, string] = [apex, 'O', outer.name];
-  const equation = math`${points('O', apex)} = ${points('O', outer.name)} = ${height}`;
-  return {
-    radius: height,
-    steps: [
-      phrase(round ? 'spheres.roundBaseIsCenter' : 'spheres.baseIsCenter', { center: O, equation }),
-      phrase('spheres.centerOnBase', { center: O, equation: math`R = ${height}` }),
-    ],
-    points: { O: baseCenter, [outer.name]: outer.at },
-    polygon,
-    rightAngles: [polygon],
-    segments: [],
-    radiusTo: outer.name,
-  };
+function underApex(construction: Construction, sphere: Sphere, axial: Axial): Derivation {
+  const { height } = axial;
+  const centre = construction.point(sphere.centre, 'O');
+  const { bottom, top, end } = openAxial(construction, axial, 'outer');
+  const radii = math`${names(centre, top)} = ${names(centre, end)}`;
+  if (centre === bottom) {
+    construction.say(phrase('spheres.centerOnBase', { radii, center: names(centre), equation: math`R = ${height}` }));
+    return { centre, radiusTo: end, polygon: drawRightAngled(construction, [top, centre, end]) };
+  }
+  const inside = sphere.centre.z.sign() > 0;
+  const [axis, spoke] = [names(top, bottom), names(bottom, end)];
+  const gap = inside ? math`${height}−R` : math`R−${asFactor(shortForm(height))}`;
+  construction.join('helper', top, bottom, centre);
+  construction.say(
+    phrase(inside ? 'spheres.centerInside' : 'spheres.centerOutside', {
+      comparison: inside ? math`${axis} > ${spoke}` : math`${axis} < ${spoke}`,
+      center: names(centre),
+      axis,
+      radii: math`${radii} = R`,
+      gap: math`${names(centre, bottom)} = ${gap}`,
+    }),
+  );
+  construction.say(
+    phrase('spheres.solveInRightTriangle', {
+      triangle: triangleName(centre, bottom, end),
+      equation: math`R^2 = (${gap})^2+${bottom.at.distanceTo(end.at)}^2`,
+      result: math`R = ${sphere.radius}`,
+    }),
+  );
+  return { centre, radiusTo: end, polygon: drawRightAngled(construction, [centre, bottom, end]) };
 }
 
-function underApex(solid: Solid, axial: Axial, apex: string): Sphere {
-  const { outer, height } = axial;
-  const steepness = height.compare(outer.length);
-  if (steepness === 0) return centeredOnBase(axial, apex);
-  const inside = steepness > 0;
-  const radius = height.square().add(outer.length.square()).div(height.mul(2));
-  const axis = points(apex, 'O1');
-  const spoke = points('O1', outer.name);
-  const gap = inside ? math`${height}−R` : math`R−${height}`;
-  const polygon: [string, string, string] = ['O', 'O1', outer.name];
-  return {
-    radius,
-    steps: [
-      ...openingSteps(axial, solid, outer),
-      phrase(inside ? 'spheres.centerInside' : 'spheres.centerOutside', {
-        comparison: inside ? math`${axis} > ${spoke}` : math`${axis} < ${spoke}`,
-        center: O,
-        axis,
-        radii: math`${points('O', apex)} = ${points('O', outer.name)} = R`,
-        gap: math`OO_1 = ${gap}`,
-      }),
-      phrase('spheres.solveInRightTriangle', {
-        triangle: points(...polygon),
-        equation: math`R^2 = (${gap})^2+${outer.length}^2`,
-        result: math`R = ${radius}`,
-      }),
-    ],
-    points: { O: above(axial, height.sub(radius)), O1: axial.baseCenter, [outer.name]: outer.at },
-    polygon,
-    rightAngles: [polygon],
-    segments: [[apex, inside ? 'O' : 'O1']],
-    radiusTo: outer.name,
-  };
+function byEqualDistances(construction: Construction, sphere: Sphere): Derivation {
+  const centre = construction.point(sphere.centre, 'O');
+  const all = [...construction.model.points.values()];
+  const onSphere = all.find(({ at }) => at.distanceSquaredTo(centre.at).equals(sphere.radius.square()))!;
+  const end = construction.point(onSphere.at, 'Q');
+  construction.say(
+    phrase('spheres.equalDistances', { center: names(centre), equation: math`R = ${lengthIs(centre, end)}` }),
+  );
+  return { centre, radiusTo: end, polygon: [] };
 }
 
-export const circumscribed = (solid: Solid, axial: Axial): Sphere =>
-  axial.apex ? underApex(solid, axial, axial.apex) : (throughDiagonal(solid, axial) ?? betweenBases(solid, axial));
+/** Writes and draws the textbook's argument for a sphere that has been found, where one fits. */
+export function deriveCircumscribed(construction: Construction, sphere: Sphere): Derivation {
+  const axial = axialOf(construction.model.body);
+  if (!axial) return byEqualDistances(construction, sphere);
+  if (axial.pointed) return underApex(construction, sphere, axial);
+  return throughDiagonal(construction, sphere, axial) ?? betweenBases(construction, sphere, axial);
+}

@@ -1,14 +1,14 @@
 import { Vector3 } from 'three';
-import { Exact } from '../../exact/Exact';
+
+import { Real } from '../../exact/Real';
 import { viewFrom } from '../../figure/compose';
 import { lengthLabel, segment } from '../../figure/parts';
 import type { Line, Parts } from '../../figure/types';
 import { math } from '../../notation/math';
-import type { Region } from '../solids/types';
+import type { Region } from '../model/Polyhedron';
 import { drop, reach } from './bending';
 import { progress, type Span } from './hinges';
 import { fillsOf, type Unfolding } from './opening';
-import { circumference } from './roundDimensions';
 
 export const GORE_COUNTS = [6, 12, 24] as const;
 export type GoreCount = (typeof GORE_COUNTS)[number];
@@ -79,7 +79,7 @@ function goreShape(r: number, width: number, columns: number, curl: number, bend
 }
 
 /** Lines with end ticks below and beside the flat gores, for the equator's length and a meridian's. */
-function goreDimensions(radius: Exact): Partial<Parts> {
+function goreDimensions(radius: Real): Partial<Parts> {
   const r = radius.toNumber();
   const at = (x: number, z: number) => new Vector3(x * Math.PI * r, -r, z * Math.PI * r);
   const measured = (from: Vector3, to: Vector3, tick: Vector3) => [
@@ -91,14 +91,14 @@ function goreDimensions(radius: Exact): Partial<Parts> {
   return {
     lines: [...measured(...below, new Vector3(0, 0, 0.07 * r)), ...measured(...beside, new Vector3(0.07 * r, 0, 0))],
     labels: [
-      lengthLabel('circumference', ...below, circumference(radius), 'accent'),
-      { ...lengthLabel('meridian', ...beside, math`πr = ${radius.mul(Exact.PI)}`, 'accent'), at: beside[1] },
+      lengthLabel('circumference', ...below, math`2πR = ${radius.mul(2).mul(Real.PI)}`, 'accent'),
+      { ...lengthLabel('meridian', ...beside, math`πR = ${radius.mul(Real.PI)}`, 'accent'), at: beside[1] },
     ],
   };
 }
 
 /** Peels a sphere from its poles into gores, then unrolls the equator that joins them. The cut is at the back. */
-export function goreNet(radius: Exact, gores: GoreCount, lit: readonly Region[]): Unfolding {
+export function goreNet(radius: Real, gores: GoreCount, lit: readonly Region[]): Unfolding {
   const r = radius.toNumber();
   const width = (2 * Math.PI) / gores;
   const { columns, facets, edges, equator } = goreMesh(gores);

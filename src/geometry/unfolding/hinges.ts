@@ -1,4 +1,5 @@
-import { MathUtils, Matrix4, Vector3 } from 'three';
+import { MathUtils, Matrix4, type Vector3 } from 'three';
+
 import { segment } from '../../figure/parts';
 import type { Line, Panel } from '../../figure/types';
 import type { Fill } from '../../theme/theme';

@@ -1,6 +1,7 @@
 import type { Vector3 } from 'three';
+
 import type { Label, Line } from '../../figure/types';
-import type { Region } from '../solids/types';
+import type { Region } from '../model/Polyhedron';
 import { along, type Spine } from './bending';
 import { fillsOf, type Opened } from './opening';
 import { spanning, TURNS } from './rim';
@@ -9,7 +10,9 @@ const CIRCLE = TURNS.map((turn) => [Math.sin(turn), 1 - Math.cos(turn)]);
 
 /** A round base that hangs from one point of the side's rim. */
 export interface Lid {
-  name: Pick<Label, 'id' | 'text'>;
+  /** The letter of its centre. */
+  label: Label;
+  region: Region;
   hinge: Vector3;
   radius: number;
   /** 1 for a top, which opens upward, and −1 for a bottom. */
@@ -20,7 +23,7 @@ export interface Lid {
 
 /** The lid when it has opened by the share `open` of its swing. */
 export function lidAt(spine: Spine, lid: Lid, open: number, lit: readonly Region[]): Opened {
-  const { name, hinge, radius, way, swing } = lid;
+  const { label, region, hinge, radius, way, swing } = lid;
   const left = swing * (1 - open);
   const toCenter = along(spine, 0, way * radius * Math.cos(left), -radius * Math.sin(left));
   const place = (x: number, y: number) =>
@@ -33,10 +36,10 @@ export function lidAt(spine: Spine, lid: Lid, open: number, lit: readonly Region
   const rim: Line = { points, tone: 'edge' };
   const center = place(0, 1);
   return {
-    surfaces: [{ kind: 'panel', corners, ...fillsOf('base', lit) }],
+    surfaces: [{ kind: 'panel', corners, ...fillsOf(region, lit) }],
     lines: [rim],
     dots: [{ at: center, tone: 'edge' }],
-    labels: [{ ...name, at: center, tone: 'edge', role: 'name' }],
+    labels: [{ ...label, at: center }],
     hull: spanning(corners),
   };
 }

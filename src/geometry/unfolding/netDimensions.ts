@@ -1,17 +1,15 @@
 import { Line3, Vector3 } from 'three';
-import type { Exact } from '../../exact/Exact';
+
 import { joinParts, meanOf } from '../../figure/compose';
 import { lengthLabel, rightAngleMark, segment } from '../../figure/parts';
 import type { Label, Line, Parts } from '../../figure/types';
-import { rootOf, shortForm } from '../../notation/quantity';
-import type { Polyhedron } from '../solids/types';
+import { shortForm } from '../../notation/quantity';
+import type { Polyhedron } from '../model/Polyhedron';
 import type { Hinged } from './hinges';
 import type { Branch } from './hingeTree';
 
 /** A triangle's height is written this share of the way down from its apex, where the triangle is wide. */
 const HEIGHT_LABEL = 0.65;
-
-const lengthText = (square: Exact) => shortForm(rootOf(square));
 
 /** The net's edges in sets of one length and one slope: level, upright or slanting. */
 function alikeEdges(lines: readonly Line[], up: Vector3): Line[][] {
@@ -38,7 +36,7 @@ function edgeLengths({ vertices }: Polyhedron, tree: readonly Branch[], flat: Hi
     const flap = flat.panels.findIndex(({ corners }) => corners.includes(points[0]));
     const { corners } = flat.panels[flap];
     const [from, to] = points.map((end) => vertices[tree[flap].face.corners[corners.indexOf(end)]]);
-    const text = lengthText(from.sub(to).lengthSquared());
+    const text = shortForm(from.distanceTo(to));
     return { ...lengthLabel(`edge ${i}`, points[0], points[1], text, 'accent'), awayFrom: meanOf(corners) };
   });
 }
@@ -48,7 +46,7 @@ function triangleHeight({ vertices }: Polyhedron, tree: readonly Branch[], { pan
   const flap = tree.findIndex(({ face, parent }) => parent !== null && face.corners.length === 3);
   if (flap < 0) return {};
   const { face, parent } = tree[flap];
-  const tip = face.corners.findIndex((name) => !tree[parent ?? 0].face.corners.includes(name));
+  const tip = face.corners.findIndex((id) => !tree[parent ?? 0].face.corners.includes(id));
   const order = [tip, (tip + 1) % 3, (tip + 2) % 3];
   const [apex, from, to] = order.map((i) => panels[flap].corners[i]);
   const [p, a, b] = order.map((i) => vertices[face.corners[i]]);
@@ -58,7 +56,7 @@ function triangleHeight({ vertices }: Polyhedron, tree: readonly Branch[], { pan
     lines: [segment(apex, foot, 'helper'), rightAngleMark(foot, apex, to, 'helper')],
     labels: [
       {
-        ...lengthLabel('height', apex, foot, lengthText(square), 'helper'),
+        ...lengthLabel('height', apex, foot, shortForm(square.sqrt()), 'helper'),
         at: apex.clone().lerp(foot, HEIGHT_LABEL),
         awayFrom: to,
       },
@@ -67,5 +65,5 @@ function triangleHeight({ vertices }: Polyhedron, tree: readonly Branch[], { pan
 }
 
 /** The exact lengths that give a flat net's area. */
-export const netDimensions = (shape: Polyhedron, tree: readonly Branch[], flat: Hinged, up: Vector3): Parts =>
-  joinParts({ labels: edgeLengths(shape, tree, flat, up) }, triangleHeight(shape, tree, flat));
+export const netDimensions = (body: Polyhedron, tree: readonly Branch[], flat: Hinged, up: Vector3): Parts =>
+  joinParts({ labels: edgeLengths(body, tree, flat, up) }, triangleHeight(body, tree, flat));

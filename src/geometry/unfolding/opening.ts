@@ -1,8 +1,9 @@
 import { MathUtils, type Quaternion, type Vector3 } from 'three';
+
 import { frameAround, joinParts } from '../../figure/compose';
-import type { Figure, Frame, Parts, Pose, FigureAnimation } from '../../figure/types';
+import type { Figure, FigureAnimation, Frame, Parts, Pose } from '../../figure/types';
 import type { Fill } from '../../theme/theme';
-import type { Region } from '../solids/types';
+import type { Region } from '../model/Polyhedron';
 
 /** An opened surface, with a few points that span it. */
 export interface Opened extends Parts {

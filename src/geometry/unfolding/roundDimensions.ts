@@ -1,26 +1,24 @@
 import type { Vector3 } from 'three';
-import { Exact } from '../../exact/Exact';
+
+import { Real } from '../../exact/Real';
 import { joinParts } from '../../figure/compose';
 import { lengthLabel, segment } from '../../figure/parts';
 import type { Label, Line, Parts } from '../../figure/types';
 import type { Expr } from '../../notation/expr';
 import { math } from '../../notation/math';
-import { approximately, exactly, inDegrees, resultOf, shortForm } from '../../notation/quantity';
-import { hypotenuse } from '../solids/measures';
+import { inDegrees, shortForm } from '../../notation/quantity';
+import type { Revolved } from '../model/types';
+import { valuesOf } from '../solids/formulas';
+import { SOLIDS } from '../solids/registry';
 import { along, type BentSide, type Spine } from './bending';
 import { TURNS } from './rim';
-
-interface Sizes {
-  r: Exact;
-  h: Exact;
-}
 
 /** The sector's angle is marked this share of the way from the rim to the apex. */
 const ANGLE_MARK = 0.86;
 /** A rim's length is written at this turn, away from the base that hangs at its middle. */
 const RIM_LABEL = -0.6 * Math.PI;
 
-export const circumference = (r: Exact): Expr => math`2πr = ${r.mul(2).mul(Exact.PI)}`;
+const circumference = (r: Real): Expr => math`2πr = ${r.mul(2).mul(Real.PI)}`;
 
 /** A value for the flat side's parallel at the height `share`, written at `turn`. */
 function parallelLabel(id: string, text: Expr, flat: BentSide, turn: number, share: number, awayFrom: Vector3): Label {
@@ -34,7 +32,7 @@ const generatrixLabel = (id: string, text: Expr, flat: BentSide): Label => ({
   awayFrom: flat.point(0.8 * Math.PI, 0.5),
 });
 
-function baseRadius(r: Exact, spine: Spine): Partial<Parts> {
+function radiusParts(r: Real, spine: Spine): Partial<Parts> {
   const center = along(spine, 0, -r.toNumber(), 0).add(spine.foot);
   const rim = along(spine, r.toNumber(), 0, 0).add(center);
   return {
@@ -44,29 +42,23 @@ function baseRadius(r: Exact, spine: Spine): Partial<Parts> {
 }
 
 /** The rectangle's sides and the base's radius. */
-export function cylinderDimensions({ r, h }: Sizes, spine: Spine, flat: BentSide): Parts {
+export function cylinderDimensions({ baseRadius: r, height: h }: Revolved, spine: Spine, flat: BentSide): Parts {
   const labels = [
     parallelLabel('circumference', circumference(r), flat, RIM_LABEL, 1, flat.point(RIM_LABEL, 0)),
     generatrixLabel('height', math`h = ${h}`, flat),
   ];
-  return joinParts({ labels }, baseRadius(r, spine));
-}
-
-/** No textbook prints an irrational number of degrees. */
-function angleText(degrees: Exact): Expr {
-  if (degrees.isRational()) return math`θ = ${shortForm(inDegrees(exactly(degrees)))}`;
-  return math`θ ${resultOf(inDegrees(approximately(degrees.toNumber())))}`;
+  return joinParts({ labels }, radiusParts(r, spine));
 }
 
 /** The sector's radius, arc and angle, and the base's radius. */
-export function coneDimensions({ r, h }: Sizes, spine: Spine, flat: BentSide): Parts {
-  const generatrix = hypotenuse(r, h);
+export function coneDimensions({ baseRadius: r, height: h }: Revolved, spine: Spine, flat: BentSide): Parts {
+  const { slantHeight: generatrix, sectorAngleDeg } = valuesOf(SOLIDS.cone, { r, h });
   const apex = flat.point(0, 1);
   const labels = [
     generatrixLabel('generatrix', math`l = ${generatrix}`, flat),
     parallelLabel('circumference', circumference(r), flat, RIM_LABEL, 0, apex),
-    parallelLabel('angle', angleText(r.mul(360).div(generatrix)), flat, 0, ANGLE_MARK, apex),
+    parallelLabel('angle', math`θ = ${shortForm(inDegrees(sectorAngleDeg))}`, flat, 0, ANGLE_MARK, apex),
   ];
   const mark: Line = { points: TURNS.map((turn) => flat.point(turn, ANGLE_MARK)), tone: 'accentFine' };
-  return joinParts({ lines: [mark], labels }, baseRadius(r, spine));
+  return joinParts({ lines: [mark], labels }, radiusParts(r, spine));
 }

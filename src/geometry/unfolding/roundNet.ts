@@ -1,16 +1,19 @@
+import type { Radians } from '../../exact/angles';
+import { Real } from '../../exact/Real';
 import { joinParts, viewFrom } from '../../figure/compose';
 import { segment } from '../../figure/parts';
 import type { Label, Line, Sheet } from '../../figure/types';
-import { points as named } from '../../notation/expr';
-import type { Region, Shape } from '../solids/types';
-import { bentCone, bentCylinder, spineAt, type BentSide } from './bending';
+import { labelOf } from '../model/modelFigure';
+import { pointAt } from '../model/points';
+import type { Region } from '../model/Polyhedron';
+import type { Model, Revolved } from '../model/types';
+import { Vector } from '../space/Vector';
+import { bentCone, bentCylinder, type BentSide, spineAt } from './bending';
 import { progress, type Span } from './hinges';
-import { lidAt, type Lid } from './lid';
+import { type Lid, lidAt } from './lid';
 import { fillsOf, type Unfolding } from './opening';
 import { spanning, STRIPS, TURNS } from './rim';
 import { coneDimensions, cylinderDimensions } from './roundDimensions';
-
-export type RoundShape = Extract<Shape, { kind: 'cylinder' | 'cone' }>;
 
 export interface RoundNet extends Unfolding {
   /** Where each place on the side is at time t. */
@@ -25,20 +28,21 @@ const strips = (facet: (i: number) => number[]) => Array.from({ length: STRIPS }
 const QUADS = strips((i) => [i, i + 1, TOP + i + 1, TOP + i]);
 const WEDGES = strips((i) => [i, i + 1, TOP]);
 
-const nameOf = (id: string) => ({ id, text: named(id) });
-
-/** Unrolls a cylinder or cone about its generatrix at the azimuth `facing`, in radians. The cut is opposite that. */
-export function roundNet(shape: RoundShape, facing: number, lit: readonly Region[]): RoundNet {
-  const [r, h] = [shape.r.toNumber(), shape.h.toNumber()];
-  const pointed = shape.kind === 'cone';
+/** Unrolls a cylinder or cone about its generatrix at the azimuth `facing`. The cut is opposite that. */
+export function roundNet(model: Model, body: Revolved, facing: Radians, lit: readonly Region[]): RoundNet {
+  const [r, h] = [body.baseRadius.toNumber(), body.height.toNumber()];
+  const [baseLabel, topLabel] = [Real.ZERO, body.height].map((z) => labelOf(pointAt(model, new Vector(0, 0, z))!));
+  const pointed = body.topRadius.isZero();
   const lean = pointed ? Math.atan2(r, h) : 0;
   const spine = spineAt(facing, r, lean);
   const sideAt = (t: number) => (pointed ? bentCone : bentCylinder)(spine, r, h, 1 - progress(t, SIDE));
 
   const head = sideAt(0).point(0, 1);
-  const lids: Lid[] = [{ name: nameOf('O'), hinge: spine.foot, radius: r, way: -1, swing: Math.PI / 2 + lean }];
-  if (!pointed) lids.push({ name: nameOf('O1'), hinge: head, radius: r, way: 1, swing: Math.PI / 2 });
-  const apex: Label[] = pointed ? [{ ...nameOf('P'), at: head, tone: 'edge', role: 'name' }] : [];
+  const lids: Lid[] = [
+    { label: baseLabel, region: 'base', hinge: spine.foot, radius: r, way: -1, swing: Math.PI / 2 + lean },
+  ];
+  if (!pointed) lids.push({ label: topLabel, region: 'top', hinge: head, radius: r, way: 1, swing: Math.PI / 2 });
+  const apex: Label[] = pointed ? [{ ...topLabel, at: head }] : [];
 
   return {
     sideAt,
@@ -63,7 +67,7 @@ export function roundNet(shape: RoundShape, facing: number, lit: readonly Region
         hull: spanning(bottom).concat(spanning(top), ...opened.map(({ hull }) => hull)),
       };
     },
-    dimensions: () => (pointed ? coneDimensions : cylinderDimensions)(shape, spine, sideAt(1)),
+    dimensions: () => (pointed ? coneDimensions : cylinderDimensions)(body, spine, sideAt(1)),
     endView: viewFrom(spine.out, spine.up),
   };
 }

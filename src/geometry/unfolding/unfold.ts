@@ -1,9 +1,9 @@
-import { MathUtils } from 'three';
+import { toRadians } from '../../exact/angles';
 import { still } from '../../figure/compose';
 import type { Figure, FigureAnimation } from '../../figure/types';
-import type { Solid } from '../solids/registry';
-import type { Region } from '../solids/types';
-import { goreNet, type GoreCount } from './gores';
+import type { Region } from '../model/Polyhedron';
+import type { Model } from '../model/types';
+import { type GoreCount, goreNet } from './gores';
 import { opening, type Unfolding } from './opening';
 import { polyhedronNet } from './polyhedronNet';
 import { roundNet } from './roundNet';
@@ -18,15 +18,15 @@ export interface UnfoldingOptions {
 }
 
 /** What makes the solid's unfolding, or null for the torus, which cannot be laid flat. */
-export function unfolderOf({ shape, kind }: Solid, { lit, gores }: UnfoldingOptions): (() => Unfolding) | null {
-  switch (shape.kind) {
+export function unfolderOf(model: Model, { lit, gores }: UnfoldingOptions): (() => Unfolding) | null {
+  const { body } = model;
+  switch (body.kind) {
     case 'polyhedron':
-      return () => polyhedronNet(shape, kind.pose, lit);
-    case 'cylinder':
-    case 'cone':
-      return () => roundNet(shape, MathUtils.degToRad(kind.pose.azimuth), lit);
+      return () => polyhedronNet(model, body, lit);
+    case 'revolved':
+      return () => roundNet(model, body, toRadians(model.pose.azimuth), lit);
     case 'sphere':
-      return () => goreNet(shape.r, gores, lit);
+      return () => goreNet(body.radius, gores, lit);
     case 'torus':
       return null;
   }
@@ -34,9 +34,9 @@ export function unfolderOf({ shape, kind }: Solid, { lit, gores }: UnfoldingOpti
 
 /** The solid opening from `closed`, its figure at t = 0, to its net. The torus's animation has no motion. */
 export function unfoldingAnimation(
-  solid: Solid,
+  model: Model,
   { closed, ...options }: UnfoldingOptions & { closed: Figure },
 ): FigureAnimation {
-  const make = unfolderOf(solid, options);
-  return make ? opening(closed, solid.kind.pose, UNFOLDING_SECONDS, make) : still(closed, solid.kind.pose);
+  const make = unfolderOf(model, options);
+  return make ? opening(closed, model.pose, UNFOLDING_SECONDS, make) : still(closed, model.pose);
 }

@@ -1,5 +1,6 @@
 import { useCallback, useImperativeHandle, useLayoutEffect, useMemo, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { Board } from '../../Components/Ink/Board';
 import type { PenTip } from '../../Components/Ink/Pen';
 import { PenLayer, usePenPlace } from '../../Components/Ink/PenLayer';
@@ -11,8 +12,8 @@ import type { Camera } from '../../drawing/camera';
 import type { Drawing } from '../../drawing/drawing';
 import type { GifSource } from '../../services/exports/makeGif';
 import type { Scene } from '../../state/scene';
-import type { Presentation } from '../../state/tools/types';
 import { colors } from '../../theme/theme';
+import type { Presentation } from '../../tools/types';
 import { gifSourceOf } from './gifSourceOf';
 import { worksheetOf } from './worksheetOf';
 

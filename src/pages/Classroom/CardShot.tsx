@@ -1,12 +1,13 @@
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { PixelRatio, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
+
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { ScaleProvider } from '../../Components/Text/ScaleProvider';
 import type { CanvasSize } from '../../drawing/View';
 import { pixelsOf, requireRoom } from '../../painters/skia/raster';
-import type { SceneReport } from '../../state/tools/types';
 import { colors, space } from '../../theme/theme';
+import type { SceneReport } from '../../tools/types';
 
 export interface CardShotHandle {
   /** The card as a PNG in base64, to go below a picture of these pixels that is `factor` times the canvas. */

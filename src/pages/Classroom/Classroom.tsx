@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+
 import { IconButton } from '../../Components/Controls/IconButton';
 import type { Board } from '../../Components/Ink/Board';
 import { useBoard } from '../../Components/Ink/useBoard';
@@ -19,19 +20,19 @@ import { withSolid } from '../../Components/Sizes/SolidAndSizes';
 import type { Camera } from '../../drawing/camera';
 import type { Ink } from '../../drawing/ink';
 import type { Solid, SolidType } from '../../geometry/solids/registry';
-import { classroomModel } from '../../state/tools';
 import { colors, pens, space } from '../../theme/theme';
+import { classroomTool } from '../../tools';
 import { Canvas, type CanvasHandle } from './Canvas';
 import { Exporter } from './Exporter';
 import { LessonPanel, RevealButtons } from './LessonPanel';
 import { Palette, type PenChoice } from './Palette';
 import { SolidButton } from './SolidButton';
-import { Toolbar, type Mode } from './Toolbar';
+import { type Mode, Toolbar } from './Toolbar';
 import { useLesson } from './useLesson';
 
 function Presenting({ board }: { board: Board }) {
   const { t } = useTranslation();
-  const [scene, update] = useScene(classroomModel);
+  const [scene, update] = useScene(classroomTool);
   const { presentation, whole, ...lesson } = useLesson(scene, update);
   const { motion } = presentation.animation;
   const playhead = usePlayhead(scene.progress, presentation.animation);
@@ -67,7 +68,7 @@ function Presenting({ board }: { board: Board }) {
   /** A new solid is a new question, so its results start hidden. */
   function changeSolid(type: SolidType) {
     const stateFor = (solid: Solid) => ({
-      ...classroomModel.initial(solid),
+      ...classroomTool.initial(solid),
       lesson: { open: lesson.open, revealed: 0 },
     });
     update({ ...withSolid(type, stateFor), progress: 0 });

@@ -1,6 +1,7 @@
 import { useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Button } from '../../Components/Controls/Button';
 import { Choice } from '../../Components/Controls/Choice';
 import { Dialog } from '../../Components/Controls/Dialog';
@@ -11,12 +12,12 @@ import { Alert } from '../../Components/Text/Status';
 import { PictureTooLarge } from '../../painters/skia/PictureTooLarge';
 import { DESTINATIONS } from '../../services/exports/deliver';
 import type { Format } from '../../services/exports/file';
-import type { Presentation } from '../../state/tools/types';
 import { space } from '../../theme/theme';
+import type { Presentation } from '../../tools/types';
 import type { CanvasHandle } from './Canvas';
 import { CardShot, type CardShotHandle } from './CardShot';
 import { Progress } from './Progress';
-import { useExport, type Maker } from './useExport';
+import { type Maker, useExport } from './useExport';
 import { useMakers } from './useMakers';
 
 const FACTORS = [2, 4];

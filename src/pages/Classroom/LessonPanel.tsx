@@ -1,18 +1,19 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Button } from '../../Components/Controls/Button';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { useReveal } from '../../Components/Scene/PanelScrollView';
 import { useKeypadTarget } from '../../Components/Sizes/KeypadProvider';
 import { SizePanel } from '../../Components/Sizes/SizePanel';
 import { BarText } from '../../Components/Text/ScaleProvider';
-import type { Params } from '../../geometry/solids/params';
+import type { Params } from '../../reading/readSolid';
 import type { Scene } from '../../state/scene';
-import type { ClassroomState } from '../../state/tools';
-import { firstParts } from '../../state/tools/classroom/lesson';
-import type { SceneReport } from '../../state/tools/types';
 import { space } from '../../theme/theme';
+import type { ClassroomState } from '../../tools';
+import { firstParts } from '../../tools/classroom/lesson';
+import type { SceneReport } from '../../tools/types';
 
 interface ButtonsProps {
   revealed: number;

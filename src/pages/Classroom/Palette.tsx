@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Tappable } from '../../Components/Controls/Tappable';
 import { colors, pens, radius, space } from '../../theme/theme';
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+
 import { Button } from '../../Components/Controls/Button';
 import { Status } from '../../Components/Text/Status';
 import { colors, radius, space } from '../../theme/theme';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Choice } from '../../Components/Controls/Choice';
 import { Dialog } from '../../Components/Controls/Dialog';
 import { CornerButton } from '../../Components/Scene/CornerButton';

@@ -1,9 +1,10 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { IconButton } from '../../Components/Controls/IconButton';
 import type { Board } from '../../Components/Ink/Board';
-import { useUnsavedWork, type Loss } from '../../Components/Layout/unsavedWork';
+import { type Loss, useUnsavedWork } from '../../Components/Layout/unsavedWork';
 import { BarText } from '../../Components/Text/ScaleProvider';
 import { colors, space } from '../../theme/theme';
 

@@ -1,11 +1,11 @@
-import { homeCamera, turned, type Camera } from '../../drawing/camera';
+import { type Camera, homeCamera, turned } from '../../drawing/camera';
 import { drawAnimation } from '../../drawing/drawFigure';
 import type { FigureStyle } from '../../drawing/drawing';
 import type { LabelMemory } from '../../drawing/labels/LabelMemory';
 import type { CanvasSize } from '../../drawing/View';
 import type { GifSource } from '../../services/exports/makeGif';
 import { motionTimeline, turnTimeline } from '../../services/exports/timeline';
-import type { Presentation } from '../../state/tools/types';
+import type { Presentation } from '../../tools/types';
 
 /** The scene's own motion, or else one full turn about its vertical axis. `labels` are where the screen has them. */
 export function gifSourceOf(

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+
 import { deliver } from '../../services/exports/deliver';
 import type { Destination, Format } from '../../services/exports/file';
 import { breathe } from '../../services/exports/makeGif';

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
-import { useSolid } from '../../Components/Scene/useSolid';
+
+import { useSolid } from '../../Components/Scene/useScene';
 import type { Scene } from '../../state/scene';
-import { classroomModel, type ClassroomState } from '../../state/tools';
-import { partsIn, taught, type Lesson } from '../../state/tools/classroom/lesson';
-import { presentWhole } from '../../state/tools/types';
+import { classroomTool, type ClassroomState } from '../../tools';
+import { type Lesson, partsIn, taught } from '../../tools/classroom/lesson';
+import { presentWhole } from '../../tools/types';
 
 const UNOPENED: Lesson = { open: false, revealed: 0 };
 
@@ -12,8 +13,8 @@ export function useLesson(scene: Scene<ClassroomState>, update: (patch: Partial<
   const solid = useSolid(scene);
   const { toolState } = scene;
   const { presentation, whole } = useMemo(() => {
-    const own = classroomModel.present(solid, { ...toolState, lesson: undefined });
-    const all = presentWhole(classroomModel, solid, toolState);
+    const own = classroomTool.present(solid, { ...toolState, lesson: undefined });
+    const all = presentWhole(classroomTool, solid, toolState);
     return { presentation: taught(own, all, toolState.lesson), whole: all };
   }, [solid, toolState]);
   const lesson = toolState.lesson ?? UNOPENED;

@@ -1,6 +1,7 @@
 import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio } from 'react-native';
+
 import type { Board } from '../../Components/Ink/Board';
 import { COLUMN_WIDTH, drawCard } from '../../Components/Notation/card/drawCard';
 import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
@@ -11,9 +12,9 @@ import { paintInk } from '../../painters/skia/paintInk';
 import { pixelsOf } from '../../painters/skia/raster';
 import { toSvg } from '../../painters/svg/toSvg';
 import { makeGif } from '../../services/exports/makeGif';
-import { exportPixels, makePng, type Card } from '../../services/exports/makePng';
-import type { Presentation, SceneReport } from '../../state/tools/types';
+import { type Card, exportPixels, makePng } from '../../services/exports/makePng';
 import { colors } from '../../theme/theme';
+import type { Presentation, SceneReport } from '../../tools/types';
 import type { CanvasHandle } from './Canvas';
 import type { CardShotHandle } from './CardShot';
 import type { Maker } from './useExport';

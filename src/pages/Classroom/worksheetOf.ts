@@ -1,8 +1,8 @@
 import type { Camera } from '../../drawing/camera';
 import { drawAnimation } from '../../drawing/drawFigure';
 import type { Drawing, FigureStyle } from '../../drawing/drawing';
-import { withNamesOnly } from '../../state/tools/classroom/lesson';
-import type { Presentation } from '../../state/tools/types';
+import { withNamesOnly } from '../../tools/classroom/lesson';
+import type { Presentation } from '../../tools/types';
 
 /** A worksheet's figure is drawn on this canvas and then cropped, so it is the same from every device. */
 const CANVAS = { width: 360, height: 360 };

@@ -6,12 +6,12 @@ import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useScene } from '../../Components/Scene/useScene';
 import { useSceneRoute } from '../../Components/Scene/useSceneRoute';
 import { cellsOf } from '../../geometry/nets/shapes';
-import { netsModel, presentFold } from '../../state/tools/nets';
+import { netsTool, presentFold } from '../../tools/nets';
 import { useLayoutText } from './useLayoutText';
 
 export function Fold() {
   const { t } = useTranslation();
-  const [scene, update] = useScene(netsModel);
+  const [scene, update] = useScene(netsTool);
   const { animation, report } = useMemo(() => presentFold(scene.toolState), [scene.toolState]);
   const { unanswered, ...shape } = scene.toolState;
   // A saved fold opens as it was saved, and one from the gallery plays.

@@ -1,7 +1,7 @@
 import { Page } from '../../Components/Layout/Page';
 import type { PlacedShape } from '../../geometry/nets/shapes';
 import type { ScreenProps } from '../../routes/types';
-import { foldScene } from '../../state/tools/nets';
+import { foldScene } from '../../tools/nets';
 import { Fold } from './Fold';
 import { Gallery } from './Gallery';
 import { NetsTabs } from './NetsTabs';

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Choice } from '../../Components/Controls/Choice';
 import { Stepper } from '../../Components/Controls/Stepper';
 import { MathText } from '../../Components/Notation/MathText';
 import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
 import { useTextScale } from '../../Components/Text/ScaleProvider';
 import { Txt } from '../../Components/Text/Txt';
-import { ANGLE_STEP, HEIGHTS, shareOf, wrapped } from '../../geometry/paths/sidePoints';
-import type { SidePoint } from '../../geometry/paths/types';
-import type { Solid } from '../../geometry/solids/registry';
+import { shareValue, withoutMarks } from '../../geometry/model/points';
+import type { Model, PointId, Revolved } from '../../geometry/model/types';
+import { ANGLE_STEP, HEIGHTS, type SideDefinition, wrapped } from '../../geometry/paths/sidePoints';
 import { number, points } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { plainText } from '../../notation/plainText';
@@ -28,13 +29,13 @@ interface Props<End> {
   onChange(end: End): void;
 }
 
-export function CornerChoice({ solid, label, value, onChange }: Props<string> & { solid: Solid; label: string }) {
+export function CornerChoice({ model, label, value, onChange }: Props<PointId> & { model: Model; label: string }) {
   const { labelStyle } = useFigureStyle();
-  const options = solid.lettered.map((name) => ({
-    value: name,
+  const options = [...withoutMarks(model).points.values()].map(({ id, name }) => ({
+    value: id,
     label: plainText(points(name), labelStyle),
     expr: points(name),
-    testID: `corner-${name}`,
+    testID: `corner-${id}`,
   }));
   return (
     <View style={{ maxWidth: FOUR_CORNERS * useTextScale() }}>
@@ -44,11 +45,11 @@ export function CornerChoice({ solid, label, value, onChange }: Props<string> & 
 }
 
 /** Steps a point around and up a round side. */
-function SideSteppers({ value, onChange }: Props<SidePoint>) {
+function SideSteppers({ value, onChange }: Props<SideDefinition>) {
   const { t } = useTranslation();
-  const share = shareOf(value);
+  const share = shareValue(value.share);
   const heightAfter = (direction: number) => {
-    const beyond = HEIGHTS.filter((height) => shareOf({ t: height }).compare(share) === direction);
+    const beyond = HEIGHTS.filter((height) => shareValue(height).compare(share) === direction);
     return direction > 0 ? beyond[0] : beyond[beyond.length - 1];
   };
   return (
@@ -67,7 +68,7 @@ function SideSteppers({ value, onChange }: Props<SidePoint>) {
         value={share.toNumber()}
         min={0}
         max={1}
-        onStep={(direction) => onChange({ ...value, t: heightAfter(direction) })}
+        onStep={(direction) => onChange({ ...value, share: heightAfter(direction) })}
       >
         <MathText expr={math`${share}`} />
       </Stepper>
@@ -76,26 +77,31 @@ function SideSteppers({ value, onChange }: Props<SidePoint>) {
 }
 
 /** Places a point on a round side: first in the words that problems use, then by any angle and height. */
-export function SideControls({ solid, other, value, onChange }: Props<SidePoint> & { solid: Solid; other: SidePoint }) {
+export function SideControls({
+  body,
+  other,
+  value,
+  onChange,
+}: Props<SideDefinition> & { body: Revolved; other: SideDefinition }) {
   const { t } = useTranslation();
   const levels = [
     { value: '0', label: t('path.levels.base') },
     { value: '1/2', label: t('path.levels.middle') },
-    { value: '1', label: t(solid.shape.kind === 'cone' ? 'path.levels.apex' : 'path.levels.top') },
+    { value: '1', label: t(body.topRadius.isZero() ? 'path.levels.apex' : 'path.levels.top') },
   ];
   return (
     <View style={styles.controls}>
       <Choice
         label={t('path.generatrix')}
         options={GENERATRICES.map(({ turn, name }) => ({ value: turn, label: t(`path.generatrices.${name}`) }))}
-        value={wrapped(value.angleDeg - other.angleDeg)}
+        value={wrapped(value.angleDeg - other.angleDeg) as number}
         onChange={(turn: number) => onChange({ ...value, angleDeg: wrapped(other.angleDeg + turn) })}
       />
       <Choice
         label={t('path.level')}
         options={levels}
-        value={value.t}
-        onChange={(level) => onChange({ ...value, t: level })}
+        value={value.share}
+        onChange={(level) => onChange({ ...value, share: level })}
       />
       <Txt variant="caption" color={colors.quiet}>
         {t('path.elsewhere')}

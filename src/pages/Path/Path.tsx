@@ -1,54 +1,65 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Choice } from '../../Components/Controls/Choice';
 import { TitledGroup } from '../../Components/Layout/TitledGroup';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
-import { useScene } from '../../Components/Scene/useScene';
-import { useSolid } from '../../Components/Scene/useSolid';
+import { useRepick, useScene, useSolid } from '../../Components/Scene/useScene';
 import { Verdict } from '../../Components/Scene/Verdict';
 import { SizePanel } from '../../Components/Sizes/SizePanel';
+import { withSolid } from '../../Components/Sizes/SolidAndSizes';
 import { SolidPicker } from '../../Components/Sizes/SolidPicker';
 import { Txt } from '../../Components/Text/Txt';
 import type { ScreenPoint, View } from '../../drawing/View';
-import { PATH_SOLIDS } from '../../geometry/paths/shortestPath';
-import type { SidePoint } from '../../geometry/paths/types';
-import { initialParams } from '../../geometry/solids/params';
-import type { SolidType } from '../../geometry/solids/registry';
-import { initialEnds, pathModel, presentPath } from '../../state/tools/path';
+import type { PointChoice } from '../../geometry/model/marking';
+import { takesPaths } from '../../geometry/paths/shortestPath';
+import { sideDefinitionOf } from '../../geometry/paths/sidePoints';
+import { SOLID_TYPES, type SolidType } from '../../geometry/solids/registry';
+import { initialParams, solidOf } from '../../reading/readSolid';
 import { colors } from '../../theme/theme';
+import { endsOf, pathTool, presentPath } from '../../tools/path';
 import { endAt } from './endAt';
 import { CornerChoice, SideControls } from './EndControls';
 import { RouteCards } from './RouteCards';
 
 const ENDS = ['from', 'to'] as const;
-
 /** This cone's sector is a third of a circle, as in the textbook's problem. */
 const CONE = { r: '2', h: '4√2' };
+const PATH_SOLIDS = SOLID_TYPES.filter((type) => takesPaths(solidOf(type, initialParams(type)).body));
 
 export function Path() {
   const { t } = useTranslation();
-  const [scene, update] = useScene(pathModel);
-  const { solidType, params, toolState: ends } = scene;
+  const [scene, update] = useScene(pathTool);
+  const { solidType, params, toolState: state } = scene;
   const solid = useSolid(scene);
-  const { animation, report, routes } = useMemo(() => presentPath(solid, ends), [solid, ends]);
-  const [editing, setEditing] = useState<(typeof ENDS)[number]>('from');
-  const supported = PATH_SOLIDS.includes(solidType);
-  const other = editing === 'from' ? 'to' : 'from';
-  const { [editing]: end, [other]: otherEnd } = ends;
+  const { body } = solid;
+  const { animation, report, routes } = useMemo(() => presentPath(solid, state), [solid, state]);
+  const { choices, points } = useMemo(() => endsOf(solid, state), [solid, state]);
+  const repick = useRepick();
+  const [editing, setEditing] = useState(0);
+  const supported = takesPaths(body);
+  const sides = body.kind === 'revolved' ? points.flatMap((point) => sideDefinitionOf(body, point) ?? []) : [];
 
   function choose(type: SolidType) {
-    const sizes = type === 'cone' ? CONE : initialParams(type);
-    update({ solidType: type, params: sizes, toolState: initialEnds(type), camera: null, progress: 0 });
+    update({ ...withSolid(type, pathTool.initial), ...(type === 'cone' && { params: CONE }), progress: 0 });
   }
 
-  const place = (value: string | SidePoint) => update({ toolState: { ...ends, [editing]: value }, progress: 0 });
+  function place(end: PointChoice) {
+    update({
+      ...repick(
+        scene,
+        choices.map((choice, i) => (i === editing ? end : choice)),
+      ),
+      progress: 0,
+    });
+  }
 
   function tap(finger: ScreenPoint, view: View) {
     const tapped = endAt(solid, finger, view);
     if (tapped === null) return;
     place(tapped);
-    setEditing(other);
+    setEditing(1 - editing);
   }
 
   return (
@@ -57,7 +68,7 @@ export function Path() {
       scene={scene}
       update={update}
       animation={animation}
-      motionKey={JSON.stringify([solidType, ends])}
+      motionKey={JSON.stringify([solidType, state])}
       onTap={supported && scene.progress === 0 ? tap : undefined}
       pinned={<Verdict headline={report.headline} refused answer={report.findings[0]} />}
     >
@@ -68,18 +79,24 @@ export function Path() {
       {supported && (
         <TitledGroup title={t('path.ends')}>
           <Txt variant="caption" color={colors.quiet}>
-            {t(typeof end === 'string' ? 'path.tapCorner' : 'path.tapSide')}
+            {t(body.kind === 'polyhedron' ? 'path.tapCorner' : 'path.tapSide')}
           </Txt>
           <Choice
             label={t('path.ends')}
-            options={ENDS.map((value) => ({ value, label: t(`path.${value}`) }))}
+            options={ENDS.map((end, value) => ({ value, label: t(`path.${end}`) }))}
             value={editing}
             onChange={setEditing}
           />
-          {typeof end === 'string' ? (
-            <CornerChoice solid={solid} label={t(`path.${editing}`)} value={end} onChange={place} />
-          ) : (
-            typeof otherEnd !== 'string' && <SideControls solid={solid} other={otherEnd} value={end} onChange={place} />
+          {body.kind === 'polyhedron' && (
+            <CornerChoice
+              model={solid}
+              label={t(`path.${ENDS[editing]}`)}
+              value={points[editing].id}
+              onChange={place}
+            />
+          )}
+          {body.kind === 'revolved' && sides.length === 2 && (
+            <SideControls body={body} other={sides[1 - editing]} value={sides[editing]} onChange={place} />
           )}
         </TitledGroup>
       )}

@@ -1,17 +1,19 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { MathText } from '../../Components/Notation/MathText';
 import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
 import { usePlainPhrase } from '../../Components/Notation/usePlainPhrase';
 import { FlatPicture } from '../../Components/SkiaView/FlatPicture';
 import { useTextScale } from '../../Components/Text/ScaleProvider';
 import { Txt } from '../../Components/Text/Txt';
+import { names } from '../../geometry/construction/wording';
+import { rootForms } from '../../geometry/paths/boxPath';
 import type { BoxRoute } from '../../geometry/paths/boxRoutes';
-import { equalities, rootForms } from '../../geometry/paths/working';
-import { points } from '../../notation/expr';
 import { phrase } from '../../notation/phrase';
 import { plainText } from '../../notation/plainText';
+import { equalities } from '../../notation/quantity';
 import { colors, radius, space, textSize } from '../../theme/theme';
 import { drawRoutes } from './drawRoutes';
 
@@ -34,7 +36,7 @@ export const RouteCards = memo(function RouteCards({ routes }: { routes: readonl
       {drawings.map((drawing, i) => {
         const { lower, upper, square, shortest } = routes[i];
         const length = equalities(...rootForms(square));
-        const name = plain(phrase('path.unfolding', { edge: points(lower[1], upper[1]) }));
+        const name = plain(phrase('path.unfolding', { edge: names(lower[1], upper[1]) }));
         const color = shortest ? colors.accent : colors.ink;
         return (
           <View

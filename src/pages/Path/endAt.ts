@@ -1,17 +1,22 @@
 import { pick } from '../../drawing/picking';
 import type { ScreenPoint, View } from '../../drawing/View';
+import type { PointChoice } from '../../geometry/model/marking';
+import type { Model } from '../../geometry/model/types';
 import { sidePointAt } from '../../geometry/paths/sidePoints';
-import type { SidePoint } from '../../geometry/paths/types';
-import type { Solid } from '../../geometry/solids/registry';
 
 /** How far off a round side a finger may land, in points. */
 const SLACK = 12;
 
 /** The corner, or the place on a round side, under a finger. */
-export function endAt({ shape, points, lettered }: Solid, finger: ScreenPoint, view: View): string | SidePoint | null {
-  if (shape.kind === 'cylinder' || shape.kind === 'cone') {
-    return sidePointAt(shape, view.unproject(finger), view.towardEye, SLACK / view.scale);
-  }
-  const corners = lettered.map((name) => ({ name, at: points[name].toVector3() }));
-  return pick(corners, finger, view)?.name ?? null;
+export function endAt(model: Model, finger: ScreenPoint, view: View): PointChoice | null {
+  const { body } = model;
+  if (body.kind === 'revolved') return sidePointAt(body, view.unproject(finger), view.towardEye, SLACK / view.scale);
+  const corners = body.kind === 'polyhedron' ? Object.entries(body.vertices) : [];
+  return (
+    pick(
+      corners.map(([id, at]) => ({ id, at: at.toVector3() })),
+      finger,
+      view,
+    )?.id ?? null
+  );
 }

@@ -7,9 +7,9 @@ import { RichText } from '../../Components/Notation/RichText';
 import type { ScreenProps } from '../../routes/types';
 import { useAppSelector } from '../../state/hooks';
 import { problemStatusOf } from '../../state/practice';
-import { problemOf, sceneOfProblem } from '../../state/tools/problems/catalogue';
-import { figuresOf } from '../../state/tools/problems/figures';
 import { space } from '../../theme/theme';
+import { problemOf, sceneOfProblem } from '../../tools/problems/catalogue';
+import { figuresOf } from '../../tools/problems/figures';
 import { ProblemPicture } from './ProblemPicture';
 import { Solution } from './Solution';
 

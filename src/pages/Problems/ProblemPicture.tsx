@@ -5,7 +5,7 @@ import { FlatPicture } from '../../Components/SkiaView/FlatPicture';
 import { drawAnimation } from '../../drawing/drawFigure';
 import { DEFAULT_STYLE } from '../../drawing/drawing';
 import type { FigureAnimation } from '../../figure/types';
-import type { FlatFigure } from '../../state/tools/types';
+import type { FlatFigure } from '../../tools/types';
 
 const SIZE = { width: 288, height: 288 };
 const EMPHASIS = 0.85;

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { RichText } from '../../Components/Notation/RichText';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useScene } from '../../Components/Scene/useScene';
-import { problemOf } from '../../state/tools/problems/catalogue';
-import { figuresOf } from '../../state/tools/problems/figures';
-import { presentProblem, problemsModel } from '../../state/tools/problems';
+import { presentProblem, problemsTool } from '../../tools/problems';
+import { problemOf } from '../../tools/problems/catalogue';
+import { figuresOf } from '../../tools/problems/figures';
 import { ProblemPicture } from './ProblemPicture';
 import { Solution } from './Solution';
 
 export function ProblemScene() {
   const { t } = useTranslation();
-  const [scene, update] = useScene(problemsModel);
+  const [scene, update] = useScene(problemsTool);
   const problem = problemOf(scene.toolState.problemId);
   const { animation } = useMemo(() => presentProblem(scene.toolState), [scene.toolState]);
   const { views } = useMemo(() => figuresOf(problem.sceneSeed), [problem]);

@@ -6,7 +6,7 @@ import { TitledGroup } from '../../Components/Layout/TitledGroup';
 import type { ScreenProps } from '../../routes/types';
 import { useAppSelector } from '../../state/hooks';
 import { problemStatusOf } from '../../state/practice';
-import { LEVELS, PROBLEMS, type Problem } from '../../state/tools/problems/catalogue';
+import { LEVELS, PROBLEMS, type Problem } from '../../tools/problems/catalogue';
 import { ProblemScene } from './ProblemScene';
 
 function ProblemRow({ problem: { id, title }, onPress }: { problem: Problem; onPress(): void }) {

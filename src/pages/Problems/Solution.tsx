@@ -6,7 +6,7 @@ import { RichText } from '../../Components/Notation/RichText';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { advanceProblem, problemStatusOf, resetProblem } from '../../state/practice';
 import { PROBLEM_STATUSES } from '../../state/stored/tables';
-import type { Problem } from '../../state/tools/problems/catalogue';
+import type { Problem } from '../../tools/problems/catalogue';
 
 const PARTS = ['hintSeen', 'answered', 'solved'] as const;
 

@@ -31,7 +31,7 @@ export function SavedScenes({ navigation }: ScreenProps<'saved'>) {
       if (action !== 'open') return setAsking({ action, saved });
       const scene = sceneOf(saved);
       // The tools' geometry is loaded only now, so that the list opens without it.
-      const tools = await import('../../state/tools').catch(() => null);
+      const tools = await import('../../tools').catch(() => null);
       if (!tools) return void dispatch(announce('home.notLoaded.notice'));
       try {
         tools.presentScene(scene);

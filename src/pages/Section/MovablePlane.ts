@@ -1,23 +1,24 @@
 import { MathUtils } from 'three';
+
 import { pick } from '../../drawing/picking';
 import type { ScreenPoint, View } from '../../drawing/View';
 import { still } from '../../figure/compose';
-import type { Figure, Pose, FigureAnimation } from '../../figure/types';
-import { cutterOf, type Cutter } from '../../geometry/sections/cutter';
+import type { Figure, FigureAnimation, Pose } from '../../figure/types';
+import { modelFigure } from '../../geometry/model/modelFigure';
+import type { Model } from '../../geometry/model/types';
+import { type Cutter, cutterOf } from '../../geometry/sections/cutter';
 import { patchOf } from '../../geometry/sections/handles';
 import {
+  type Control,
   dragged,
   nudged,
   planeAt,
-  RANGES,
-  type Control,
   type PlaneSetting,
+  RANGES,
 } from '../../geometry/sections/planeSetting';
 import { withHandles, withPlane } from '../../geometry/sections/sectionFigure';
 import type { Cut } from '../../geometry/sections/types';
-import type { Solid } from '../../geometry/solids/registry';
-import { solidFigure } from '../../geometry/solids/solidFigure';
-import { pickingPose } from '../../state/tools/picks';
+import { pickingPose } from '../../tools/picks';
 
 /** The cutting plane of one solid as the user moves it. After the constructor, all is done in doubles. */
 export class MovablePlane {
@@ -25,25 +26,25 @@ export class MovablePlane {
   private readonly plain: Figure;
   private readonly pose: Pose;
 
-  constructor(solid: Solid) {
-    this.cutter = cutterOf(solid.shape);
-    this.plain = solidFigure(solid);
-    this.pose = pickingPose(solid);
+  constructor(model: Model) {
+    this.cutter = cutterOf(model.body);
+    this.plain = modelFigure(model);
+    this.pose = pickingPose(model);
   }
 
   /** The section, and its figure with the plane's handles. */
-  at(placement: PlaneSetting): { cut: Cut | null; animation: FigureAnimation } {
-    const plane = planeAt(this.cutter, placement);
+  at(setting: PlaneSetting): { cut: Cut | null; animation: FigureAnimation } {
+    const plane = planeAt(this.cutter, setting);
     const patch = patchOf(this.cutter, this.plain.frame, plane);
     const cut = this.cutter.cut(plane);
     return { cut, animation: still(withHandles(withPlane(this.plain, patch, cut), patch), this.pose) };
   }
 
-  nudge(placement: PlaneSetting, control: Control, direction: number): PlaneSetting {
-    return nudged(this.cutter, placement, control, direction);
+  nudge(setting: PlaneSetting, control: Control, direction: number): PlaneSetting {
+    return nudged(this.cutter, setting, control, direction);
   }
 
-  /** If a handle is under the finger, the function that gives the placement for each place that the finger moves to. */
+  /** If a handle is under the finger, the function that gives the setting for each place that the finger moves to. */
   grab(start: PlaneSetting, grabbed: ScreenPoint, view: View): ((finger: ScreenPoint) => PlaneSetting) | null {
     const { handles } = patchOf(this.cutter, this.plain.frame, planeAt(this.cutter, start));
     const handle = pick(handles, grabbed, view);

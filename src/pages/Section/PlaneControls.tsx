@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { Stepper } from '../../Components/Controls/Stepper';
 import { MathText } from '../../Components/Notation/MathText';
 import { Txt } from '../../Components/Text/Txt';
-import { CONTROLS, RANGES, type Control, type PlaneSetting } from '../../geometry/sections/planeSetting';
+import { type Control, CONTROLS, type PlaneSetting, RANGES } from '../../geometry/sections/planeSetting';
 import { readingOf } from '../../geometry/sections/report';
 import { colors } from '../../theme/theme';
 
 interface Props {
-  placement: PlaneSetting;
+  setting: PlaneSetting;
   onNudge(control: Control, direction: number): void;
 }
 
 /** Buttons that do what the three handles do. */
-export function PlaneControls({ placement, onNudge }: Props) {
+export function PlaneControls({ setting, onNudge }: Props) {
   const { t } = useTranslation();
   return (
     <View>
@@ -24,12 +25,12 @@ export function PlaneControls({ placement, onNudge }: Props) {
         <Stepper
           key={control}
           name={t(`section.controls.${control}`)}
-          value={placement[control]}
+          value={setting[control]}
           min={RANGES[control].min}
           max={RANGES[control].max}
           onStep={(direction) => onNudge(control, direction)}
         >
-          <MathText expr={readingOf(placement, control)} />
+          <MathText expr={readingOf(setting, control)} />
         </Stepper>
       ))}
     </View>

@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
+
 import { Choice } from '../../Components/Controls/Choice';
 import { TitledGroup } from '../../Components/Layout/TitledGroup';
 import bundled from '../../content/sectionPresets.json';
 import type { Pose } from '../../figure/types';
-import type { PointRef } from '../../geometry/points';
+import type { PointId } from '../../geometry/model/types';
 import type { SectionShape } from '../../geometry/sections/types';
 import { SOLIDS, type SolidType } from '../../geometry/solids/registry';
 
 export interface Preset {
   solid: SolidType;
   shape: SectionShape;
-  picks: PointRef[];
+  /** In the shorthand `A-B@1/2`, which is also the id of a point that was picked so. */
+  picks: string[];
   /** Where to look from, if the textbook's view would show the plane edge-on, or a point on a line that it is not on. */
   pose?: Partial<Pose>;
 }
@@ -21,7 +23,7 @@ const SOLIDS_WITH_PRESETS = [...new Set(PRESETS.map(({ solid }) => solid))];
 interface Props {
   solidType: SolidType;
   /** The points that set the plane now. */
-  picks: readonly PointRef[];
+  picks: readonly PointId[];
   onChoose(preset: Preset): void;
 }
 

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+
 import type { Drag, StageHandle } from '../../Components/Stage/Stage';
 import type { ScreenPoint, View } from '../../drawing/View';
 import type { PlaneSetting } from '../../geometry/sections/planeSetting';
@@ -9,7 +10,7 @@ import type { MovablePlane } from './MovablePlane';
 export function usePlaneDrag(
   plane: MovablePlane,
   start: PlaneSetting | undefined,
-  onRest: (placement: PlaneSetting) => void,
+  onRest: (setting: PlaneSetting) => void,
 ) {
   const stage = useRef<StageHandle>(null);
   const readout = useRef<SetLive>(null);

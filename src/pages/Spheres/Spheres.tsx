@@ -1,19 +1,19 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Choice } from '../../Components/Controls/Choice';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { Sentence } from '../../Components/Notation/Sentence';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
-import { useScene } from '../../Components/Scene/useScene';
-import { useSolid } from '../../Components/Scene/useSolid';
+import { useScene, useSolid } from '../../Components/Scene/useScene';
 import { SolidAndSizes } from '../../Components/Sizes/SolidAndSizes';
-import { SPHERE_KINDS } from '../../geometry/spheres/types';
-import { presentSpheres, spheresModel } from '../../state/tools/spheres';
+import { SPHERE_KINDS } from '../../geometry/spheres/findSphere';
 import { colors } from '../../theme/theme';
+import { presentSpheres, spheresTool } from '../../tools/spheres';
 
 export function Spheres() {
   const { t } = useTranslation();
-  const [scene, update] = useScene(spheresModel);
+  const [scene, update] = useScene(spheresTool);
   const state = scene.toolState;
   const solid = useSolid(scene);
   const { animation, report, available, shown } = useMemo(() => presentSpheres(solid, state), [solid, state]);

@@ -1,12 +1,13 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Toggle } from '../../Components/Controls/Toggle';
 import { Txt } from '../../Components/Text/Txt';
 import { formulaRows } from '../../geometry/solids/formulaRows';
 import type { Solid } from '../../geometry/solids/registry';
-import { coveredIn, coverOf, revealedOf, type Cover } from '../../state/tools/viewer/cover';
 import { colors, space } from '../../theme/theme';
+import { type Cover, coveredIn, coverOf, revealedOf } from '../../tools/viewer/cover';
 import { FormulaLine } from './FormulaLine';
 
 interface Props {

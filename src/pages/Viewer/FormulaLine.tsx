@@ -1,6 +1,7 @@
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+
 import { Icon } from '../../Components/Controls/Icon';
 import { Tappable } from '../../Components/Controls/Tappable';
 import { MathText } from '../../Components/Notation/MathText';
@@ -8,7 +9,7 @@ import { useReveal } from '../../Components/Scene/PanelScrollView';
 import { useTextScale } from '../../Components/Text/ScaleProvider';
 import { Txt } from '../../Components/Text/Txt';
 import type { FormulaRow } from '../../geometry/solids/formulaRows';
-import { row as sideBySide, type Expr } from '../../notation/expr';
+import { type Expr, row as sideBySide } from '../../notation/expr';
 import { layoutTerms } from '../../notation/layout';
 import { plainText } from '../../notation/plainText';
 import { colors, radius, space, textSize } from '../../theme/theme';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Choice } from '../../Components/Controls/Choice';
 import { Txt } from '../../Components/Text/Txt';
 import { GORE_COUNTS, type GoreCount } from '../../geometry/unfolding/unfold';

@@ -1,19 +1,19 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Button } from '../../Components/Controls/Button';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
-import { useScene } from '../../Components/Scene/useScene';
+import { useScene, useSolid } from '../../Components/Scene/useScene';
 import { useSceneRoute } from '../../Components/Scene/useSceneRoute';
-import { useSolid } from '../../Components/Scene/useSolid';
 import type { StageSettings } from '../../Components/Stage/types';
 import { Txt } from '../../Components/Text/Txt';
 import { useAppSelector } from '../../state/hooks';
 import { hasPro } from '../../state/purchases';
 import type { ProTool, Scene } from '../../state/scene';
-import { modelOf } from '../../state/tools';
 import { colors } from '../../theme/theme';
+import { definitionOf } from '../../tools';
 
 /** Once Pro is owned and the page is on top, it gives way to the same saved scene in its own tool. */
 function useUnlocking(scene: Scene) {
@@ -35,11 +35,11 @@ interface Props extends Pick<StageSettings, 'onDraw' | 'room'> {
 export function LockedScene({ tool, overlay, onDraw, room }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [scene, update] = useScene(modelOf(tool));
+  const [scene, update] = useScene(definitionOf(tool));
   useUnlocking(scene);
   const solid = useSolid(scene);
   const { animation, report, flat } = useMemo(
-    () => modelOf(tool).present(solid, scene.toolState),
+    () => definitionOf(tool).present(solid, scene.toolState),
     [tool, solid, scene.toolState],
   );
   const title = t(`home.tools.${tool}.name`);

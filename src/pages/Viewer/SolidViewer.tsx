@@ -1,24 +1,24 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
-import { useScene } from '../../Components/Scene/useScene';
-import { useSolid } from '../../Components/Scene/useSolid';
+import { useScene, useSolid } from '../../Components/Scene/useScene';
 import { SizePanel } from '../../Components/Sizes/SizePanel';
-import type { Params } from '../../geometry/solids/params';
-import { readMath } from '../../notation/math';
-import { viewerModel, viewerAnimation } from '../../state/tools/viewer';
-import type { Cover } from '../../state/tools/viewer/cover';
+import { titleOf } from '../../geometry/solids/registry';
+import type { Params } from '../../reading/readSolid';
+import { viewerAnimation, viewerTool } from '../../tools/viewer';
+import type { Cover } from '../../tools/viewer/cover';
 import { FormulaCard } from './FormulaCard';
 import { GoreChoice } from './GoreChoice';
 
 export function SolidViewer() {
   const { t } = useTranslation();
-  const [scene, update] = useScene(viewerModel);
+  const [scene, update] = useScene(viewerTool);
   const { toolState } = scene;
   const solid = useSolid(scene);
   const [editing, setEditing] = useState<string | null>(null);
   const animation = useMemo(() => viewerAnimation(solid, toolState, editing), [solid, toolState, editing]);
-  const subject = useMemo(() => readMath(solid.kind.title), [solid.kind]);
+  const subject = useMemo(() => titleOf(solid), [solid]);
 
   const resize = useCallback((params: Params) => update({ params }), [update]);
   const setCover = useCallback((cover?: Cover) => update({ toolState: { ...toolState, cover } }), [update, toolState]);
@@ -39,7 +39,7 @@ export function SolidViewer() {
       animation={animation}
       player={animation.motion ? undefined : { disabledReason: t('unfolding.torusReason') }}
     >
-      {solid.shape.kind === 'sphere' && (
+      {solid.body.kind === 'sphere' && (
         <GoreChoice value={toolState.gores} onChange={(gores) => update({ toolState: { ...toolState, gores } })} />
       )}
       <SizePanel solidType={scene.solidType} params={scene.params} onChange={resize} onFocusField={setEditing} />

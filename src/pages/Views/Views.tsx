@@ -1,21 +1,21 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Toggle } from '../../Components/Controls/Toggle';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
-import { useScene } from '../../Components/Scene/useScene';
-import { useSolid } from '../../Components/Scene/useSolid';
+import { useScene, useSolid } from '../../Components/Scene/useScene';
 import { SizePanel } from '../../Components/Sizes/SizePanel';
 import { withSolid } from '../../Components/Sizes/SolidAndSizes';
 import { SolidPicker } from '../../Components/Sizes/SolidPicker';
-import { viewsModel } from '../../state/tools/views';
+import { viewsTool } from '../../tools/views';
 
 export function Views() {
   const { t } = useTranslation();
-  const [scene, update] = useScene(viewsModel);
+  const [scene, update] = useScene(viewsTool);
   const { solidType, params, toolState } = scene;
   const solid = useSolid(scene);
-  const { animation, flat, report } = useMemo(() => viewsModel.present(solid, toolState), [solid, toolState]);
+  const { animation, flat, report } = useMemo(() => viewsTool.present(solid, toolState), [solid, toolState]);
   const name = t('views.figure', { solid: t(solid.kind.name) });
 
   return (

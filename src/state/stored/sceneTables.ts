@@ -1,9 +1,12 @@
 import * as z from 'zod/mini';
+
 import { MAX_ZOOM, MIN_ZOOM } from '../../drawing/camera';
-import { readParams } from '../../geometry/solids/params';
+import { letterSchema, markSchema } from '../../geometry/model/schema';
 import { SOLID_TYPES } from '../../geometry/solids/registry';
-import { Table, timestamp, type Migration } from '../../services/storage/records';
+import { readParams } from '../../reading/readSolid';
+import { type Migration, Table, timestamp } from '../../services/storage/records';
 import { PRO_TOOLS } from '../scene';
+import { fromFormat1 } from './format1';
 
 export const NAME_LIMIT = 60;
 
@@ -34,21 +37,23 @@ const savedScene = z
     name: z.string().check(z.refine((name) => nameFault(name) === null)),
     solidType: z.enum(SOLID_TYPES),
     params: z.record(z.string(), z.string()),
+    marks: z.array(markSchema),
+    names: z.record(z.string(), letterSchema),
     camera: z.nullable(camera),
     progress: z.number().check(z.gte(0), z.lte(1)),
     showLabels: z.boolean(),
     tool: z.enum(['viewer', ...PRO_TOOLS]),
-    /** The tool's own model validates this when the scene is opened. */
+    /** The tool's own schema checks this when the scene is opened. */
     toolState: z.unknown(),
     thumbnailPath: z.string().check(z.regex(/^thumbnails\/[\w-]+\.png$/)),
     createdAt: timestamp,
     updatedAt: timestamp,
   })
-  .check(z.refine(({ solidType, params }) => readParams(solidType, params) !== null));
+  .check(z.refine(({ solidType, params }) => readParams(solidType, params).ok));
 
 export type SavedScene = z.infer<typeof savedScene>;
 
-const SCENE_MIGRATIONS: Migration[] = [];
+const SCENE_MIGRATIONS: Migration[] = [fromFormat1];
 
 export const scenes = new Table('scene', savedScene, ({ id }) => id, SCENE_MIGRATIONS);
 
@@ -59,7 +64,8 @@ export const sceneNames: Pick<Table<z.infer<typeof sceneName>>, 'readMany'> = ne
   'scene',
   sceneName,
   ({ id }) => id,
-  SCENE_MIGRATIONS,
+  // No migration changes a name.
+  SCENE_MIGRATIONS.map(() => (data) => data),
 );
 
 const annotation = z.object({

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+
 import { Board } from '../../../src/Components/Ink/Board';
-import { onCanvas, strokesMet, toInk, type PenStroke } from '../../../src/drawing/ink';
+import { onCanvas, type PenStroke, strokesMet, toInk } from '../../../src/drawing/ink';
 
 const stroke = (...points: [number, number][]): PenStroke => ({ color: '#000000', width: 0.2, points });
 
@@ -68,7 +69,7 @@ test('a quick eraser meets what it crosses between two touches, and dots, and no
 });
 
 test.each([0.4, 70, 25_000])('a point is kept to a tenth of a point at scale %d', (scale) => {
-  const placement = { origin: { x: 195, y: 333.3 }, scale };
-  const back = onCanvas(toInk({ x: 12.345, y: 678.912 }, placement), placement);
+  const setting = { origin: { x: 195, y: 333.3 }, scale };
+  const back = onCanvas(toInk({ x: 12.345, y: 678.912 }, setting), setting);
   expect(Math.hypot(back.x - 12.345, back.y - 678.912)).toBeLessThan(0.1);
 });

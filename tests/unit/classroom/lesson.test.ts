@@ -1,7 +1,7 @@
-import { solidOf } from '../../../src/geometry/solids/params';
-import { classroomModel } from '../../../src/state/tools';
-import { firstParts, partsIn, taught } from '../../../src/state/tools/classroom/lesson';
-import { coverOf } from '../../../src/state/tools/viewer/cover';
+import { solidOf } from '../../../src/reading/readSolid';
+import { classroomTool } from '../../../src/tools';
+import { firstParts, partsIn, taught } from '../../../src/tools/classroom/lesson';
+import { coverOf } from '../../../src/tools/viewer/cover';
 
 const cube = solidOf('cube', { a: '2' });
 
@@ -28,8 +28,8 @@ test('each part reveals one more thing, in the card’s order, and the last leav
 });
 
 test('the figure has no values until every result is revealed, also those that the viewer had covered', () => {
-  const state = classroomModel.read({ from: 'viewer', state: { chosen: null, gores: 12, cover: coverOf(cube) } }, cube);
-  const [own, whole] = [classroomModel.present(cube, state), classroomModel.whole(cube, state)];
+  const state = classroomTool.read({ from: 'viewer', state: { chosen: null, gores: 12, cover: coverOf(cube) } }, cube);
+  const [own, whole] = [classroomTool.present(cube, state), classroomTool.whole(cube, state)];
   expect([own.report.findings.length, whole.report.findings.length]).toEqual([0, 5]);
   const hasValues = (from, lesson) =>
     taught(from, whole, lesson)

@@ -1,10 +1,11 @@
 import { Ray, Vector3 } from 'three';
+
 import { homeCamera, turned, viewOf } from '../../../src/drawing/camera';
 import { drawAnimation } from '../../../src/drawing/drawFigure';
 import { DEFAULT_STYLE } from '../../../src/drawing/drawing';
 import { projectSurfaces } from '../../../src/drawing/surfaces/projectSurfaces';
 import { segment } from '../../../src/figure/parts';
-import { PHONE_CANVAS, randomCamera, randomFrom, animationOf } from '../../support/views';
+import { animationOf, PHONE_CANVAS, randomCamera, randomFrom } from '../../support/views';
 
 const hiddenEdges = (animation, camera) =>
   drawAnimation(animation, camera, 0, PHONE_CANVAS, DEFAULT_STYLE)
@@ -77,7 +78,7 @@ test('the textbook view dashes the edges at D, and half a turn those at B', () =
   expect(hiddenEdges(cube, null)).toEqual(['AD', 'CD', 'DD1']);
   expect(hiddenEdges(cube, homeCamera(cube.pose, 'oblique'))).toEqual(['AD', 'CD', 'DD1']);
   expect(hiddenEdges(cube, turned(homeCamera(cube.pose), Math.PI, 0))).toEqual(['AB', 'BB1', 'BC']);
-  expect(hiddenEdges(animationOf('pyramid'), null)).toEqual(['AD', 'CD', 'DP']);
+  expect(hiddenEdges(animationOf('pyramid'), null)).toEqual(['AD', 'CD', 'PD']);
   expect(hiddenEdges(animationOf('prism'), null)).toEqual(['AC']);
 });
 
@@ -188,6 +189,6 @@ test('leaving hidden edges out keeps what is being measured', () => {
     drawAnimation(animation, null, 0, PHONE_CANVAS, { ...DEFAULT_STYLE, hiddenStyle }).strokes.filter(
       ({ dash }) => dash,
     ).length;
-  // AD and CD are edges. BD, DD₁ and BD₁ make the diagonal's triangle.
-  expect([dashes('dashed'), dashes('dotted'), dashes('none')]).toEqual([5, 5, 3]);
+  // AD, CD and DD₁ are edges. AC and AC₁ belong to the diagonal's triangle.
+  expect([dashes('dashed'), dashes('dotted'), dashes('none')]).toEqual([5, 5, 2]);
 });

@@ -1,14 +1,19 @@
 import { Line3, Vector3 } from 'three';
+
 import { drawAnimation } from '../../../src/drawing/drawFigure';
 import { DEFAULT_STYLE } from '../../../src/drawing/drawing';
-import { initialParams } from '../../../src/geometry/solids/params';
 import { plainText } from '../../../src/notation/plainText';
-import { presentScene } from '../../../src/state/tools';
-import { PROBLEMS, sceneOfProblem } from '../../../src/state/tools/problems/catalogue';
+import { initialParams } from '../../../src/reading/readSolid';
+import { plainScene } from '../../../src/state/scene';
+import { repick } from '../../../src/state/subject';
+import { presentScene } from '../../../src/tools';
+import { PROBLEMS, sceneOfProblem } from '../../../src/tools/problems/catalogue';
+import { choiceFor } from '../../../tools/solve/middleSchool';
+import { animationOf, boxOf, randomCamera, randomFrom } from '../../support/views';
+
 import measures from '../../fixtures/cases/measures.json';
 import paths from '../../fixtures/cases/paths.json';
 import sections from '../../fixtures/cases/sections.json';
-import { animationOf, boxOf, randomCamera, randomFrom } from '../../support/views';
 
 const CORNER = 48;
 const SMALLEST = { width: 320, height: 284, corner: CORNER };
@@ -94,19 +99,18 @@ describe('over random sizes and canvases, each label is by its own point or line
     }
   });
 
-  const sceneOf = (tool, solid, params, toolState) => ({
-    tool,
-    solidType: solid === 'box' ? 'cuboid' : solid,
-    params,
-    toolState,
-  });
+  const sceneOf = (tool, solid, params, { picks = [], ...state }) => {
+    const scene = plainScene(solid === 'box' ? 'cuboid' : solid, params, tool, {});
+    const { picks: ids, ...marking } = repick(scene, picks.map(choiceFor));
+    return { ...scene, ...marking, toolState: { ...state, picks: ids } };
+  };
   test.each([
     [
       'measures',
       measures.map((each) => sceneOf('measure', each.solid, each.params, { kind: each.kind, picks: each.points })),
     ],
     ['sections', sections.map(({ solid, params, points }) => sceneOf('section', solid, params, { picks: points }))],
-    ['paths', paths.map(({ solid, params, from, to }) => sceneOf('path', solid, params, { from, to }))],
+    ['paths', paths.map(({ solid, params, from, to }) => sceneOf('path', solid, params, { picks: [from, to] }))],
     [
       'spheres',
       TYPES.flatMap((type) =>
@@ -125,7 +129,7 @@ describe('over random sizes and canvases, each label is by its own point or line
 });
 
 function valueOf(text) {
-  const [, whole, root = 1, bottom = 1] = /^(\d*)(?:√(\d+))?(?:\/(\d+))?$/.exec(text);
+  const [, whole, root = 1, bottom = 1] = /^([\d.]*)(?:√(\d+))?(?:\/(\d+))?$/.exec(text);
   return ((whole || 1) * Math.sqrt(root)) / bottom;
 }
 

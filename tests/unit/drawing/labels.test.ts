@@ -1,10 +1,11 @@
 import { Box2, Vector2, Vector3 } from 'three';
+
 import { homeCamera, turned } from '../../../src/drawing/camera';
 import { drawAnimation } from '../../../src/drawing/drawFigure';
 import { DEFAULT_STYLE } from '../../../src/drawing/drawing';
 import { LabelMemory } from '../../../src/drawing/labels/LabelMemory';
 import { viewFrom } from '../../../src/figure/compose';
-import { boxOf, PHONE_CANVAS, randomCamera, randomFrom, animationOf } from '../../support/views';
+import { animationOf, boxOf, PHONE_CANVAS, randomCamera, randomFrom } from '../../support/views';
 
 const POLYHEDRA = ['cube', 'cuboid', 'tetrahedron', 'pyramid', 'prism'];
 
@@ -82,7 +83,7 @@ test.each(POLYHEDRA)('during a turn of the %s labels slide beside their vertices
 });
 
 test('the switch hides the names of points and leaves values', () => {
-  const animation = animationOf('cube', { a: '2' }, 'spaceDiagonal');
+  const animation = animationOf('pyramid', { a: '2', h: '2' }, 'lateralEdge');
   const { letterings } = drawAnimation(animation, null, 0, PHONE_CANVAS, { ...DEFAULT_STYLE, showLabels: false });
-  expect(letterings.map(({ box }) => box.glyphs[0].id)).toEqual(['d']);
+  expect(letterings.map(({ box }) => box.glyphs[0].id)).toEqual(['l']);
 });

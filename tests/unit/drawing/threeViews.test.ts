@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { Euler, Quaternion } from 'three';
-import { homeCamera, type Camera } from '../../../src/drawing/camera';
+
+import { type Camera, homeCamera } from '../../../src/drawing/camera';
 import { DEFAULT_STYLE, type Drawing, type Stroke } from '../../../src/drawing/drawing';
 import { withoutOverlaps } from '../../../src/drawing/threeViews/withoutOverlaps';
-import { initialParams, solidOf, type Params } from '../../../src/geometry/solids/params';
 import { SOLID_TYPES, type SolidType } from '../../../src/geometry/solids/registry';
-import { viewsModel } from '../../../src/state/tools/views';
+import { initialParams, type Params, solidOf } from '../../../src/reading/readSolid';
 import { colors } from '../../../src/theme/theme';
+import { viewsTool } from '../../../src/tools/views';
 
 const SIZE = { width: 400, height: 400 };
 const CORNERS = { front: [0, 0], left: [1, 0], top: [0, 1] };
@@ -21,7 +22,7 @@ const draw = (
   params: Params = initialParams(type),
   camera: Camera | null = null,
   style = DEFAULT_STYLE,
-) => viewsModel.present(solidOf(type, params), { turned: camera !== null }).flat!(camera, SIZE, style);
+) => viewsTool.present(solidOf(type, params), { turned: camera !== null }).flat!(camera, SIZE, style);
 
 const pointsOf = ({ points }: Stroke) => points.flatMap((x, i) => (i % 2 ? [] : [{ x, y: points[i + 1] }]));
 const lengthOf = (stroke: Stroke) =>
@@ -97,7 +98,7 @@ test('the tetrahedron’s front vertex is at the right of the left view and the 
 });
 
 test('a prism with a face to the front has one dashed edge, even if the settings hide such edges', () => {
-  const { pose } = solidOf('prism', initialParams('prism')).kind;
+  const { pose } = solidOf('prism', initialParams('prism'));
   const behind = homeCamera({ azimuth: pose.front! + 180, elevation: 0 });
   const drawing = draw('prism', { a: '2', h: '3' }, behind, { ...DEFAULT_STYLE, hiddenStyle: 'none' });
   expect(viewsIn(drawing).map(({ dashed }) => dashed)).toEqual([expect.closeTo(3), 0, 0]);
@@ -160,14 +161,14 @@ test.each([
   [450, 290],
 ])('on a canvas of %i × %i the sheet keeps clear of the buttons in the corners', (width, height) => {
   for (const type of SOLID_TYPES) {
-    const { flat } = viewsModel.present(solidOf(type, initialParams(type)), { turned: false });
+    const { flat } = viewsTool.present(solidOf(type, initialParams(type)), { turned: false });
     const points = flat!(null, { width, height, corner: 48 }, DEFAULT_STYLE).strokes.flatMap(pointsOf);
     expect(points.filter(({ x, y }) => Math.min(x, width - x) < 47 && Math.min(y, height - y) < 47)).toEqual([]);
   }
 });
 
 test('an arrow points at the front of the upright solid, however that is turned', () => {
-  const { flat } = viewsModel.present(solidOf('cube', { a: '2' }), { turned: false });
+  const { flat } = viewsTool.present(solidOf('cube', { a: '2' }), { turned: false });
   const shaftFrom = (azimuth: number) => {
     const { strokes } = flat!(homeCamera({ azimuth, elevation: 0 }), SIZE, DEFAULT_STYLE);
     const [tail, tip] = pointsOf(strokes.find(({ color }) => color === colors.helper)!);

@@ -1,21 +1,25 @@
 import fc from 'fast-check';
 import { Line3, Plane, Vector3 } from 'three';
-import presets from '../../../src/content/measurePresets.json';
-import { candidatesOf } from '../../../src/geometry/candidates';
-import { MEASURE_KINDS, PICKS, type MeasureKind } from '../../../src/geometry/measures/kinds';
-import { locate } from '../../../src/geometry/points';
-import { solidOf } from '../../../src/geometry/solids/params';
+
+import { MEASURE_KINDS, type MeasureKind, PICKS } from '../../../src/geometry/measures/kinds';
+import { candidatesOf } from '../../../src/geometry/model/candidates';
+import { withMarks } from '../../../src/geometry/model/points';
 import { SOLID_TYPES, SOLIDS } from '../../../src/geometry/solids/registry';
 import type { Report } from '../../../src/notation/phrase';
 import { plainText } from '../../../src/notation/plainText';
 import { shortForm } from '../../../src/notation/quantity';
-import { measureModel, presentMeasure } from '../../../src/state/tools/measure';
+import { solidOf } from '../../../src/reading/readSolid';
+import { measureTool, presentMeasure } from '../../../src/tools/measure';
 import { degreesBetween, phrasesIn, placesIn } from '../../support/claims';
 import { isTrue } from '../../support/measureClaims';
+import { picking, presentPicks } from '../../support/models';
+
+import presets from '../../../src/content/measurePresets.json';
 
 const cube = solidOf('cube', { a: '2' });
 
-const onCube = (kind: MeasureKind, picks: string) => presentMeasure(cube, { kind, picks: picks.split(' ') });
+const onCube = (kind: MeasureKind, picks: string) =>
+  presentPicks(presentMeasure, cube, { kind, picks: picks.split(' ') });
 
 const textsOf = ({ findings }: Report) =>
   Object.fromEntries(findings.map(({ id, quantity }) => [id, plainText(shortForm(quantity))]));
@@ -58,7 +62,7 @@ const scenes = fc
   .map(({ type, sizes, ratio, indexes }) => {
     const params = Object.fromEntries(SOLIDS[type].fields.map(({ key }, i) => [key, key === 'R' ? '9√2' : sizes[i]]));
     const solid = solidOf(type, params);
-    const refs = ratio ? candidatesOf(solid, ratio).map(({ ref }) => ref) : Object.keys(solid.points);
+    const refs = ratio ? candidatesOf(solid, ratio).map(({ key }) => key) : [...solid.points.keys()];
     return { type, params, refs: indexes.map((index) => refs[index % refs.length]) };
   });
 
@@ -67,8 +71,8 @@ test.each(MEASURE_KINDS)('%s is right for any picks, in any order, and its steps
     fc.property(scenes, ({ type, params, refs }) => {
       const solid = solidOf(type, params);
       const picks = refs.slice(0, PICKS[kind].prompts.length);
-      const places = picks.map((ref) => locate(solid, ref).toVector3());
-      const { animation, report, refused } = presentMeasure(solid, { kind, picks });
+      const places = picking(solid, picks).places.map((at) => at.toVector3());
+      const { animation, report, refused } = presentPicks(presentMeasure, solid, { kind, picks });
       const figure = animation.at(0);
       const { center, radius } = figure.frame;
       expect(placesIn(figure).every((at) => at.distanceTo(center) <= radius * (1 + 1e-9))).toBe(true);
@@ -93,12 +97,15 @@ test.each(MEASURE_KINDS)('%s is right for any picks, in any order, and its steps
         planesCos: Math.abs(Math.cos(radians)),
       };
       expect(report.findings.length).toBeGreaterThan(0);
-      for (const { id, quantity } of report.findings) expect(quantity.value).toBeCloseTo(wanted[id], 6);
+      for (const { id, quantity } of report.findings) expect(quantity.value.toNumber()).toBeCloseTo(wanted[id], 6);
       const sentences = [...report.steps!, ...report.notes!].flatMap(phrasesIn);
       const untrue = sentences.filter((sentence) => !isTrue(sentence, figure, { θ: expected, d: expected }));
       expect(untrue.map(({ key }) => key)).toEqual([]);
       for (const order of SAME_PICKS[kind]) {
-        const reordered = presentMeasure(solid, { kind, picks: [...order].map((index) => picks[Number(index)]) });
+        const reordered = presentPicks(presentMeasure, solid, {
+          kind,
+          picks: [...order].map((index) => picks[Number(index)]),
+        });
         expect(textsOf(reordered.report)).toEqual(textsOf(report));
       }
     }),
@@ -113,7 +120,7 @@ test.each([
   ['pointPlaneDistance', { distance: '2√3/3' }],
   ['lineLineDistance', { distance: '2√3/3' }],
 ] as const)('the example of %s', (kind, expected) => {
-  expect(textsOf(presentMeasure(cube, { kind, picks: presets[kind].picks }).report)).toEqual(expected);
+  expect(textsOf(presentPicks(presentMeasure, cube, { kind, picks: presets[kind].picks }).report)).toEqual(expected);
 });
 
 test.each([
@@ -145,7 +152,8 @@ test.each([
 
 test('a foot takes the letter of the point that is there, also one that a problem names', () => {
   const picks = ['B', 'A1', 'B1', 'C'];
-  const { report } = presentMeasure(cube, { kind: 'pointPlaneDistance', picks, letters: { 'B-C1@1/2': 'O' } });
+  const marked = withMarks(cube, [{ id: 'O', kind: 'division', from: 'B', to: 'C1', share: '1/2' }]);
+  const { report } = presentMeasure(marked, { kind: 'pointPlaneDistance', picks });
   const footOf = ({ steps }: Report) => steps!.flatMap(phrasesIn).find(({ values }) => values?.foot)!.values!.foot;
   expect(footOf(report)).toMatchObject({ name: 'O' });
   expect(footOf(onCube('linePlaneAngle', 'A C1 A B D').report)).toMatchObject({ name: 'C' });
@@ -160,7 +168,7 @@ test('a plane is extended only when the foot falls outside its polygon', () => {
   expect(planes('C A1 B D')).toHaveLength(2);
 });
 
-test('a state that does not suit the solid is refused', () => {
-  expect(() => measureModel.read({ kind: 'lineLineAngle', picks: ['P'] }, cube)).toThrow();
-  expect(() => measureModel.read({ kind: 'lineLineAngle', picks: ['A', 'B', 'C', 'D', 'A1'] }, cube)).toThrow();
+test('picks end at a point that the model lacks, and too many are refused', () => {
+  expect(presentMeasure(cube, { kind: 'lineLineAngle', picks: ['A', 'B', 'P', 'C'] }).report.findings).toEqual([]);
+  expect(() => measureTool.read({ kind: 'lineLineAngle', picks: ['A', 'B', 'C', 'D', 'A1'] }, cube)).toThrow();
 });

@@ -1,19 +1,20 @@
 import { homeCamera, viewOf } from '../../../src/drawing/camera';
-import { CONTROLS, type Control, type PlaneSetting } from '../../../src/geometry/sections/planeSetting';
+import { type Control, CONTROLS, type PlaneSetting } from '../../../src/geometry/sections/planeSetting';
 import { settingThrough } from '../../../src/geometry/sections/section';
-import { initialParams, solidOf } from '../../../src/geometry/solids/params';
-import { SOLID_TYPES, type Solid } from '../../../src/geometry/solids/registry';
+import { type Solid, SOLID_TYPES } from '../../../src/geometry/solids/registry';
 import { MovablePlane } from '../../../src/pages/Section/MovablePlane';
-import { FIRST_SETTING } from '../../../src/state/tools/section';
+import { initialParams, solidOf } from '../../../src/reading/readSolid';
+import { FIRST_SETTING } from '../../../src/tools/section';
+import { picking } from '../../support/models';
 
 const SIZE = { width: 390, height: 400 };
 const cone = solidOf('cone', { r: '3', h: '4' });
 
-/** Grabs a control's knob in the textbook's view, and gives the placement at each point of a straight drag. */
+/** Grabs a control's knob in the textbook's view, and gives the setting at each point of a straight drag. */
 function drag(solid: Solid, start: PlaneSetting, control: Control, dx: number, dy: number): PlaneSetting[] {
   const plane = new MovablePlane(solid);
   const figure = plane.at(start).animation.at(0);
-  const view = viewOf(figure.frame, homeCamera(solid.kind.pose), SIZE);
+  const view = viewOf(figure.frame, homeCamera(solid.pose), SIZE);
   const knob = view.project(figure.labels.find(({ id }) => id === control)!.at);
   const follow = plane.grab(start, knob, view)!;
   return Array.from({ length: 201 }, (_, i) => follow({ x: knob.x + (dx * i) / 200, y: knob.y + (dy * i) / 200 }));
@@ -21,7 +22,7 @@ function drag(solid: Solid, start: PlaneSetting, control: Control, dx: number, d
 
 const shapesAlong = (solid: Solid, placements: PlaneSetting[]) => {
   const plane = new MovablePlane(solid);
-  const shapes = placements.map((placement) => plane.at(placement).cut?.shape ?? 'none');
+  const shapes = placements.map((setting) => plane.at(setting).cut?.shape ?? 'none');
   return shapes.filter((shape, i) => shape !== shapes[i - 1]);
 };
 
@@ -35,7 +36,7 @@ it.each(SOLID_TYPES)('each knob on the %s changes its own control, once the fing
 
 it('leaves a finger that is on no knob to turn the figure', () => {
   const plane = new MovablePlane(cone);
-  const view = viewOf(plane.at(FIRST_SETTING).animation.at(0).frame, homeCamera(cone.kind.pose), SIZE);
+  const view = viewOf(plane.at(FIRST_SETTING).animation.at(0).frame, homeCamera(cone.pose), SIZE);
   expect(plane.grab(FIRST_SETTING, { x: 195, y: 200 }, view)).toBeNull();
 });
 
@@ -59,7 +60,7 @@ function nudges(solid: Solid, start: PlaneSetting, control: Control, direction: 
 
 it('the buttons slide the regular hexagon through every kind of section and out of the cube', () => {
   const cube = solidOf('cube', { a: '2' });
-  const start = settingThrough(cube, ['A-B@1/2', 'C-C1@1/2', 'A1-D1@1/2'])!;
+  const start = settingThrough(cube.body, picking(cube, ['A-B@1/2', 'C-C1@1/2', 'A1-D1@1/2']).places)!;
   const path = nudges(cube, start, 'position', 1, 15);
   expect(shapesAlong(cube, path)).toEqual(['regularHexagon', 'hexagon', 'equilateralTriangle', 'none']);
   expect(path.map(({ position }) => position.toFixed(1)).slice(3, 6)).toEqual(['65.0', '66.7', '70.0']);

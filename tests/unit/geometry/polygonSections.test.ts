@@ -1,16 +1,19 @@
 import fc from 'fast-check';
 import { Vector3 } from 'three';
-import presets from '../../../src/content/sectionPresets.json';
-import { candidatesOf } from '../../../src/geometry/candidates';
-import { locate } from '../../../src/geometry/points';
+
+import { candidatesOf } from '../../../src/geometry/model/candidates';
 import { cutterOf } from '../../../src/geometry/sections/cutter';
 import { settingOf } from '../../../src/geometry/sections/planeSetting';
-import { sectionAt, sectionThrough, type Section } from '../../../src/geometry/sections/section';
-import { solidOf } from '../../../src/geometry/solids/params';
+import { type Section, sectionAt } from '../../../src/geometry/sections/section';
 import type { SolidType } from '../../../src/geometry/solids/registry';
 import type { Expr } from '../../../src/notation/expr';
 import { plainText } from '../../../src/notation/plainText';
-import { presentSection, sectionModel } from '../../../src/state/tools/section';
+import { realExpr } from '../../../src/notation/realExpr';
+import { solidOf } from '../../../src/reading/readSolid';
+import { presentSection, sectionTool } from '../../../src/tools/section';
+import { cutThrough, picking, presentPicks, unwrapped } from '../../support/models';
+
+import presets from '../../../src/content/sectionPresets.json';
 
 const size = fc.constantFrom('0.1', '1', '2', '3/2', '√2', '2√3', '√6/2', '12.3', '77.7', '100');
 const sizes = fc.record({ a: size, b: size, c: size, r: size, h: size });
@@ -26,7 +29,7 @@ const threePicks = fc
         [1, 2],
         [2, 9],
       ] as const
-    ).flatMap((ratio) => candidatesOf(solid, ratio).map(({ ref }) => ref));
+    ).flatMap((ratio) => candidatesOf(solid, ratio).map(({ key }) => key));
     return fc.record({
       type: fc.constant(type),
       params: fc.constant(params),
@@ -37,14 +40,18 @@ const threePicks = fc
 function forSections(check: (solid: typeof cube, picks: string[], section: Section) => void) {
   const property = fc.property(threePicks, ({ type, params, picks }) => {
     const solid = solidOf(type, params);
-    const section = sectionThrough(solid, picks);
+    const section = cutThrough(solid, picks);
     fc.pre(section !== 'collinear');
     check(solid, picks, section as Section);
   });
   fc.assert(property, { seed: 6, numRuns: 250 });
 }
 
-const summary = ({ shape, area, perimeter }: Section) => [shape, plainText(area.form!), plainText(perimeter!.form!)];
+const summary = ({ shape, area, perimeter }: Section) => [
+  shape,
+  plainText(realExpr(area)),
+  plainText(realExpr(perimeter!)),
+];
 
 describe('three points of a polyhedron', () => {
   it('give one exact section in any order', () =>
@@ -53,14 +60,14 @@ describe('three points of a polyhedron', () => {
         [b, a, c],
         [c, a, b],
       ])
-        expect(summary(sectionThrough(solid, picks) as Section)).toEqual(summary(section));
+        expect(summary(cutThrough(solid, picks) as Section)).toEqual(summary(section));
     }));
 
   it('give corners that lie in their plane and run round a convex polygon', () =>
     forSections((solid, picks, { corners }) => {
-      const [a, b, c] = picks.map((ref) => locate(solid, ref));
+      const [a, b, c] = picking(solid, picks).places;
       const normal = b.sub(a).cross(c.sub(a));
-      const at = corners!.map((ref) => locate(solid, ref));
+      const at = corners!.map((corner) => corner.at);
       at.forEach((corner, i) => {
         expect(normal.dot(corner.sub(a)).isZero()).toBe(true);
         const side = at[(i + 1) % at.length].sub(corner);
@@ -71,10 +78,10 @@ describe('three points of a polyhedron', () => {
 
   it('give the section that the same plane gives in doubles', () =>
     forSections((solid, _, section) => {
-      const moved = sectionAt(solid, section.placement) as Section;
+      const moved = unwrapped(sectionAt(solid.body, section.setting)) as Section;
       expect([moved.shape, moved.remark, moved.area.exact]).toEqual([section.shape, section.remark, null]);
-      expect(moved.area.value / section.area.value).toBeCloseTo(1, 8);
-      expect(moved.perimeter!.value / section.perimeter!.value).toBeCloseTo(1, 8);
+      expect(moved.area.toNumber() / section.area.toNumber()).toBeCloseTo(1, 8);
+      expect(moved.perimeter!.toNumber() / section.perimeter!.toNumber()).toBeCloseTo(1, 8);
     }));
 
   it.each([
@@ -83,20 +90,20 @@ describe('three points of a polyhedron', () => {
     ['along two edges', ['A', 'A1', 'C'], ['rectangle', '4√2', '4+4√2']],
     ['in a face', ['A-B@1/2', 'B-B1@1/3', 'A1'], ['square', '4', '8']],
   ])('cut the cube %s', (where, picks, expected) => {
-    const section = sectionThrough(cube, picks) as Section;
+    const section = cutThrough(cube, picks) as Section;
     expect(summary(section)).toEqual(expected);
     expect(section.remark).toBe(where === 'in a face' ? 'face' : undefined);
   });
 
   it('tell a square from a rectangle that doubles would take for one', () => {
     const nearly = solidOf('cuboid', { a: '1', b: '1.00000000000000000001', c: '1' });
-    expect((sectionThrough(nearly, ['A', 'B', 'C']) as Section).shape).toBe('rectangle');
+    expect((cutThrough(nearly, ['A', 'B', 'C']) as Section).shape).toBe('rectangle');
   });
 
   // A trapezoid with parallel sides 2√2 and 3√2 and a triangle on the longer one, each √33/4 high.
   it('cut the pyramid through the midpoints of AB, AD and PC in a pentagon', () => {
     const pyramid = solidOf('pyramid', { a: '4', h: '1' });
-    expect(summary(sectionThrough(pyramid, ['A-B@1/2', 'A-D@1/2', 'P-C@1/2']) as Section).slice(0, 2)).toEqual([
+    expect(summary(cutThrough(pyramid, ['A-B@1/2', 'A-D@1/2', 'P-C@1/2']) as Section).slice(0, 2)).toEqual([
       'pentagon',
       '√66',
     ]);
@@ -108,30 +115,26 @@ it.each([
   ['touches an edge', [1, 1, 0], [2, 2, 0]],
   ['misses', [0, 0, 1], [0, 0, 2.1]],
 ])('a moved plane that %s has no section', (_, normal, point) => {
-  const placement = settingOf(cutterOf(cube.shape), new Vector3(...normal), new Vector3(...point));
-  expect(sectionAt(cube, placement)).toBe('noIntersection');
+  const setting = settingOf(cutterOf(cube.body), new Vector3(...normal), new Vector3(...point));
+  expect(unwrapped(sectionAt(cube.body, setting))).toBe('noIntersection');
 });
 
 it.each(presets)('the preset $shape is one at any sizes', ({ solid, shape, picks }) =>
   fc.assert(
-    fc.property(
-      sizes,
-      (params) => (sectionThrough(solidOf(solid as SolidType, params), picks) as Section).shape === shape,
-    ),
+    fc.property(sizes, (params) => (cutThrough(solidOf(solid as SolidType, params), picks) as Section).shape === shape),
     { seed: 6, numRuns: 40 },
   ),
 );
 
 describe("the tool's state", () => {
   it('letters the corners in order, starting from the first pick', () => {
-    const { headline } = presentSection(cube, { picks: ['A-B@1/2', 'B-C@1/2', 'D1'] }).report;
+    const { headline } = presentPicks(presentSection, cube, { picks: ['A-B@1/2', 'B-C@1/2', 'D1'] }).report;
     expect(plainText(headline!.values!.corners as Expr)).toBe('EFGD₁H');
   });
 
   it.each([
     { picks: ['A', 'B', 'C', 'D'] },
-    { picks: ['P'] },
-    { picks: [], letters: { 'P-A@1/2': 'M' } },
-    { picks: [], placement: { position: 50, tilt: 91, turn: 0 } },
-  ])('refuses the stored %j', (stored) => expect(() => sectionModel.read(stored, cube)).toThrow());
+    { picks: [7] },
+    { picks: [], setting: { position: 50, tilt: 91, turn: 0 } },
+  ])('refuses the stored %j', (stored) => expect(() => sectionTool.read(stored, cube)).toThrow());
 });

@@ -1,13 +1,16 @@
 import fc from 'fast-check';
 import { Triangle, type Vector3 } from 'three';
-import { candidatesOf } from '../../../src/geometry/candidates';
+
+import { candidatesOf } from '../../../src/geometry/model/candidates';
 import { cutterOf } from '../../../src/geometry/sections/cutter';
 import { pointOn, Slope } from '../../../src/geometry/sections/CuttingPlane';
 import { planeAt, type PlaneSetting } from '../../../src/geometry/sections/planeSetting';
-import { sectionAt, sectionThrough, type Section } from '../../../src/geometry/sections/section';
-import { solidOf, type Params } from '../../../src/geometry/solids/params';
+import { type Section, sectionAt } from '../../../src/geometry/sections/section';
 import type { Solid, SolidType } from '../../../src/geometry/solids/registry';
 import { plainText } from '../../../src/notation/plainText';
+import { realExpr } from '../../../src/notation/realExpr';
+import { type Params, solidOf } from '../../../src/reading/readSolid';
+import { cutThrough, unwrapped } from '../../support/models';
 
 const cone = solidOf('cone', { r: '3', h: '4' });
 const cylinder = solidOf('cylinder', { r: '1', h: '2' });
@@ -30,9 +33,9 @@ const placements = fc.record({
 });
 
 /** Adds up the chords of the solid along many lines of the plane. It knows only what is inside. */
-function scannedArea(solid: Solid, depth: (point: Vector3) => number, placement: PlaneSetting): number {
-  const cutter = cutterOf(solid.shape);
-  const plane = planeAt(cutter, placement);
+function scannedArea(solid: Solid, depth: (point: Vector3) => number, setting: PlaneSetting): number {
+  const cutter = cutterOf(solid.body);
+  const plane = planeAt(cutter, setting);
   const [left, right] = cutter.span(plane.across);
   const [low, high] = cutter.span(plane.uphill);
   const [lines, steps] = [500, 160];
@@ -58,13 +61,15 @@ const tileArea = (tile: Vector3[]) =>
 describe.each(BODIES)('a moved plane on the %s', (_, solid, depth) => {
   const forSections = (numRuns: number, check: (section: Section) => void) =>
     fc.assert(
-      fc.property(placements, (placement) => check(sectionAt(solid, placement) as Section)),
+      fc.property(placements, (setting) => check(unwrapped(sectionAt(solid.body, setting)) as Section)),
       { seed: 6, numRuns },
     );
 
   it('has the area that numerical integration gives', () =>
-    forSections(25, ({ area, placement }) => {
-      expect(Math.abs(area.value - scannedArea(solid, depth, placement))).toBeLessThan(0.004 + area.value * 0.002);
+    forSections(25, ({ area, setting }) => {
+      expect(Math.abs(area.toNumber() - scannedArea(solid, depth, setting))).toBeLessThan(
+        0.004 + area.toNumber() * 0.002,
+      );
     }));
 
   it('has a closed outline on the surface, and a tint that fills it', () =>
@@ -73,32 +78,33 @@ describe.each(BODIES)('a moved plane on the %s', (_, solid, depth) => {
       expect(Math.max(...samples.map((point) => Math.abs(depth(point))))).toBeLessThan(1e-7);
       const ends = outline.flatMap(({ points }) => [points[0], points[points.length - 1]]);
       expect(ends.filter((end) => ends.filter((other) => other.distanceTo(end) < 1e-3).length % 2)).toEqual([]);
-      expect(tiles.reduce((sum, tile) => sum + tileArea(tile), 0) / area.value).toBeCloseTo(1, 1);
+      expect(tiles.reduce((sum, tile) => sum + tileArea(tile), 0) / area.toNumber()).toBeCloseTo(1, 1);
     }));
 
   it('agrees with the exact sizes wherever three points give them', () => {
-    const refs = candidatesOf(solid, [1, 2]).map(({ ref }) => ref);
+    const refs = candidatesOf(solid, [1, 2]).map(({ key }) => key);
     const property = fc.property(fc.shuffledSubarray(refs, { minLength: 3, maxLength: 3 }), ([a, b, c]) => {
-      const section = sectionThrough(solid, [a, b, c]);
+      const section = cutThrough(solid, [a, b, c]);
       fc.pre(section !== 'collinear');
-      const { shape, area, placement } = section as Section;
-      const cutter = cutterOf(solid.shape);
-      expect(cutter.cut(planeAt(cutter, placement))!.area / area.value).toBeCloseTo(1, 8);
+      const { shape, area, setting } = section as Section;
+      const cutter = cutterOf(solid.body);
+      expect(cutter.cut(planeAt(cutter, setting))!.area / area.toNumber()).toBeCloseTo(1, 8);
       expect(area.exact === null).toBe(/llipse|bola/.test(shape));
-      expect((sectionThrough(solid, [c, b, a]) as Section).shape).toBe(shape);
+      expect((cutThrough(solid, [c, b, a]) as Section).shape).toBe(shape);
     });
     fc.assert(property, { seed: 6, numRuns: 200 });
   });
 
   it.each([-5, 0, 100, 105])('has no section when it leans at position %d', (position) => {
-    for (const tilt of [20, BETA, 90]) expect(sectionAt(solid, { position, tilt, turn: 10 })).toBe('noIntersection');
+    for (const tilt of [20, BETA, 90])
+      expect(unwrapped(sectionAt(solid.body, { position, tilt, turn: 10 }))).toBe('noIntersection');
   });
 });
 
 const cut = (solid: Solid, by: string[] | [number, number]) =>
   (by.length === 3
-    ? sectionThrough(solid, by as string[])
-    : sectionAt(solid, { position: +by[0], tilt: +by[1], turn: 70 })) as Section;
+    ? cutThrough(solid, by as string[])
+    : unwrapped(sectionAt(solid.body, { position: +by[0], tilt: +by[1], turn: 70 }))) as Section;
 
 it.each<[Solid, string[] | [number, number], string, string, string, string?]>([
   [cone, ['P-A@1/2', 'P-B@1/2', 'P-C@1/2'], 'circle', '9π/4', '3π'],
@@ -119,7 +125,7 @@ it.each<[Solid, string[] | [number, number], string, string, string, string?]>([
 ])('exact section %#', (solid, by, ...[shape, area, perimeter, remark]) => {
   const section = cut(solid, by);
   expect([section.shape, section.remark]).toEqual([shape, remark]);
-  expect([plainText(section.area.form!), plainText(section.perimeter!.form!)]).toEqual([area, perimeter]);
+  expect([plainText(realExpr(section.area)), plainText(realExpr(section.perimeter!))]).toEqual([area, perimeter]);
 });
 
 it.each<[string, Solid, string[] | [number, number], number]>([
@@ -135,8 +141,8 @@ it.each<[string, Solid, string[] | [number, number], number]>([
   ['crossingCircles', torus, [50, 30], 4 * Math.sqrt(3) + (8 * Math.PI) / 3],
 ])('the %s has the area of its formula', (shape, solid, by, area) => {
   const section = cut(solid, by);
-  expect([section.shape, section.area.form]).toEqual([shape, null]);
-  expect(section.area.value).toBeCloseTo(area, 8);
+  expect([section.shape, section.area.exact]).toEqual([shape, null]);
+  expect(section.area.toNumber()).toBeCloseTo(area, 8);
 });
 
 it.each<[string, Solid, [number, number]]>([
@@ -158,7 +164,7 @@ it.each<[SolidType, Params, number]>([
   ['torus', { R: '100', r: '60' }, 720_000 * Math.PI ** 2],
   ['torus', { R: '100', r: '99.999' }, 200 * (99.999 * Math.PI) ** 2],
 ])('parallel sections of the extreme %s %j add up to its volume', (type, params, volume) => {
-  const cutter = cutterOf(solidOf(type, params).shape);
+  const cutter = cutterOf(solidOf(type, params).body);
   const slices = 300;
   for (const tilt of [0, 1, 45, 90, cutter.criticalTilt ?? 89]) {
     const [low, high] = cutter.span(new Slope(tilt, 0).normal);

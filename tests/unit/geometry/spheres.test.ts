@@ -1,30 +1,32 @@
 import fc from 'fast-check';
-import { Plane, Vector3 } from 'three';
-import { solidOf } from '../../../src/geometry/solids/params';
-import { SOLID_TYPES, SOLIDS, type Solid, type SolidType } from '../../../src/geometry/solids/registry';
-import { SPHERE_KINDS, type SphereKind } from '../../../src/geometry/spheres/types';
+import { Plane, type Vector3 } from 'three';
+
+import { type Solid, SOLID_TYPES, SOLIDS, type SolidType } from '../../../src/geometry/solids/registry';
+import { SPHERE_KINDS, type SphereKind } from '../../../src/geometry/spheres/findSphere';
 import { plainText } from '../../../src/notation/plainText';
-import { presentSpheres, spheresModel } from '../../../src/state/tools/spheres';
+import { realExpr } from '../../../src/notation/realExpr';
+import { solidOf } from '../../../src/reading/readSolid';
+import { presentSpheres, spheresTool } from '../../../src/tools/spheres';
 import { isDrawn, notationOf, placesIn, Reader } from '../../support/claims';
 
 const present = (type: SolidType, params: Record<string, string>, kind: SphereKind) =>
   presentSpheres(solidOf(type, params), { kind });
 
 /** In doubles: the distances from a centre to the solid's corners, and to the surfaces that bound it. */
-function distances({ shape, points }: Solid, center: Vector3) {
-  const corners = Object.entries(points).filter(([name]) => name[0] !== 'O');
-  const toCorners = corners.map(([, at]) => at.toVector3().distanceTo(center));
-  if (shape.kind === 'polyhedron') {
-    const planes = shape.faces.map(({ corners: [a, b, c] }) =>
-      new Plane().setFromCoplanarPoints(points[a].toVector3(), points[b].toVector3(), points[c].toVector3()),
+function distances({ body, points }: Solid, center: Vector3) {
+  const corners = [...points.values()].filter(({ name }) => name[0] !== 'O');
+  const toCorners = corners.map(({ at }) => at.toVector3().distanceTo(center));
+  if (body.kind === 'polyhedron') {
+    const planes = body.faces.map((face) =>
+      new Plane().setFromCoplanarPoints(...body.cornersOf(face).map((at) => at.toVector3())),
     );
     return { circumscribed: toCorners, inscribed: planes.map((plane) => -plane.distanceToPoint(center)) };
   }
-  if (!('h' in shape)) return { circumscribed: toCorners, inscribed: toCorners };
-  const [r, h, z] = [shape.r.toNumber(), shape.h.toNumber(), center.z];
+  if (body.kind !== 'revolved') return { circumscribed: toCorners, inscribed: toCorners };
+  const [r, h, z] = [body.baseRadius.toNumber(), body.height.toNumber(), center.z];
   return {
     circumscribed: toCorners,
-    inscribed: shape.kind === 'cone' ? [z, ((h - z) * r) / Math.hypot(r, h)] : [z, h - z, r],
+    inscribed: body.topRadius.isZero() ? [z, ((h - z) * r) / Math.hypot(r, h)] : [z, h - z, r],
   };
 }
 
@@ -36,7 +38,7 @@ test('every sphere touches its solid, and every step is true of the figure', () 
       const solid = solidOf(type, Object.fromEntries(SOLIDS[type].fields.map(({ key }, i) => [key, sizes[i]])));
       const { animation, report, shown } = presentSpheres(solid, { kind: wanted });
       const figure = animation.at(0);
-      const [R, S, V] = report.findings.map(({ quantity }) => quantity.value);
+      const [R, S, V] = report.findings.map(({ quantity }) => quantity.value.toNumber());
       const reader = new Reader(figure, { R, S, V });
       const center = figure.labels.find(({ id }) => id === 'O')!.at;
 
@@ -67,20 +69,20 @@ test.each([
   const { report } = present('cone', { r: '4', h }, 'circumscribed');
   const step = report.steps!.find((each) => each.key === key)!;
   expect(notationOf(step).map((expr) => plainText(expr))).toContain(equation);
-  expect(report.findings.map(({ quantity }) => plainText(quantity.form!))).toEqual(values);
+  expect(report.findings.map(({ quantity }) => plainText(realExpr(quantity.value)))).toEqual(values);
 });
 
 test.each([
   ['prism', { a: '√3', h: '1' }, undefined],
   ['prism', { a: '√3', h: '1.00000000000000000001' }, 'spheres.heightNotInnerDiameter'],
   ['cuboid', { a: '√8', b: '2√2', c: '4/√2' }, undefined],
-  ['cuboid', { a: '2', b: '3', c: '2' }, 'spheres.noCircleInBase'],
+  ['cuboid', { a: '2', b: '3', c: '2' }, 'spheres.noneInscribed'],
   ['cuboid', { a: '2', b: '2', c: '3' }, 'spheres.heightNotInnerDiameter'],
   ['cylinder', { r: '1', h: '1' }, 'spheres.heightNotDiameter'],
 ] as const)('whether the %s %j has an inscribed sphere is decided exactly', (type, params, reason) => {
   const { shown, report } = present(type, params, 'inscribed');
   expect(shown).toBe(reason ? 'circumscribed' : 'inscribed');
-  expect(report.notes?.[0].key).toBe(reason);
+  expect(report.notes[0]?.key).toBe(reason);
 });
 
 test('the torus has neither sphere', () => {
@@ -90,5 +92,5 @@ test('the torus has neither sphere', () => {
 });
 
 test('a damaged state is refused', () => {
-  expect(() => spheresModel.read({ kind: 'tangent' }, solidOf('cube', { a: '1' }))).toThrow();
+  expect(() => spheresTool.read({ kind: 'tangent' }, solidOf('cube', { a: '1' }))).toThrow();
 });

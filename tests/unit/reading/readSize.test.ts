@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import { exactExpr } from '../../../src/notation/exactExpr';
+import { expandedExpr } from '../../../src/notation/realExpr';
 import { plainText } from '../../../src/notation/plainText';
 import { readSize } from '../../../src/reading/readSize';
 
 /** The exact value in plain text, or the cause of the refusal. */
 function read(text: string): string {
   const reading = readSize(text);
-  return reading.ok ? plainText(exactExpr(reading.value)) : reading.cause;
+  return reading.ok ? plainText(expandedExpr(reading.value.exact)) : reading.reason.key.split('.').pop();
 }
 
 const cases = (table: Record<string, string[]>) =>
@@ -28,34 +28,42 @@ test.each(
     '3√2/2': ['3√2/2', '二分之三倍根号二', '二分之三根号二', '(3/2)√2', '3/2*√2', '1.5√2'],
     '2√3/3': ['2/√3', '(2√3)/3', '√(4/3)', '(根号3)分之2'],
     '√3/6': ['1/(2√3)'],
-    '√3/2': ['½√3'],
+    '√3/2': ['½√3', '\\dfrac{\\sqrt{3}}{2}', '$\\frac{\\sqrt3}2$', '\\frac{1}{2}\\sqrt{3}'],
+    '3/2': ['\\frac{3}{2}', '\\frac32', '$\\tfrac 3 2$', '\\(3\\div 2\\)', '\\left(\\frac{3}{2}\\right)'],
+    '2√5': ['$2\\sqrt{5}$', '2\\times\\sqrt{5}', '2\\cdot\\sqrt5', '2\\,\\sqrt{5}', '\\sqrt[2]{20}', '√(√400)'],
+    '1+√2': ['1+√2', '√2＋1', '一加根号二', '√(3+2√2)', '1/(√2-1)', '(2+√8)/2'],
+    '√3-1': ['√3-1', '-1+√3', '根号3减1'],
+    '12π': ['12π', '12\\pi', '12pi', '十二派', '12*π', 'π×12'],
+    '3/π': ['3/π', '6/(2π)', '\\frac{3}{\\pi}', 'π分之3'],
+    '4π+4√2π': ['(4+4√2)π', '4π(1+√2)', '4π+4√2π'],
+    '2π²': ['2π²', '2π^2', '2\\pi^{2}'],
   }),
 )('reads %j as %s', (text, exact) => expect(read(text)).toBe(exact));
 
 test.each(
   cases({
     empty: ['\u200b', '\u3000', ' '.repeat(40)],
-    tooLong: ['1'.repeat(33), '😀'.repeat(33)],
+    tooLong: ['1'.repeat(33), '😀'.repeat(33), `${' '.repeat(1e6)}3`],
     zero: ['零', '0.0', '√0', '0/5', '-0'],
-    negative: ['－1', '−1', '负一', '-√2', '—2'],
+    negative: ['－1', '−1', '负一', '-√2', '—2', '1-√2'],
     tooSmall: ['0.099999999999999999999999999', '√0.00999999999999999999999', '1/11'],
     tooLarge: ['100.0000000000000000000000001', '√10000.00000000000000000001', '一百零一', '9'.repeat(32)],
     incomplete: ['√', '2/', '2√', '.', '-', '二分之'],
     brackets: ['√(3', '3)'],
     zeroDenominator: ['1/0', '0分之1', '1/√0', '1/0.0'],
-    root: ['√-1', '√(−4)', '√√4', '√(√2)'],
-    higherRoot: ['³√8', '∛8', '⁴√16'],
+    root: ['√-1', '√(−4)', '√√4', '√(1-√2)'],
+    inexact: ['√(√2)', '√(2+√2)', '1/(1+π)'],
+    manyTerms: ['1+√2+√3+√5+√7'],
+    higherRoot: ['³√8', '∛8', '⁴√16', '\\sqrt[3]{2\\sqrt{2}}', '\\sqrt [3]{8}', '三次根号8'],
     power: ['2²', '2^2', '10⁻¹', '2**2', '2的平方'],
-    reach: ['1/2√3', '1/2根号3', '1/2(3)', '根号3分之2', '2根号3分之1'],
+    reach: ['1/2√3', '1/2根号3', '1/2(3)', '根号3分之2', '2根号3分之1', '1/2π', '2分之1+√5'],
     slashes: ['1/2/3', '2分之3分之1'],
-    mixed: ['1 1/2', '1½', '1 ½', '1(1/2)', '1又3/2'],
+    mixed: ['1 1/2', '1½', '1 ½', '1(1/2)', '1又3/2', '1\\frac12'],
     comma: ['1，5', '1,5', '1、5'],
     spaced: ['1 2', '1\u30002', '1. 5', '1 .5', '一 二', '√2 3'],
     points: ['1.2.3', '1..2', '1。2。3'],
     raisedDot: ['2·5'],
-    sum: ['1+√2', '3-1', '1＋1', '一加一'],
-    pi: ['2π', 'pi'],
-    unit: ['2cm', '2 厘米', '２ｍ'],
+    unit: ['2cm', '2 厘米', '２ｍ', '3\\text{cm}', '3\\,\\mathrm{m}', '2千米', '2公里'],
     numeral: ['二三', '一百五', '三点十四', '2十', '十十'],
     character: ['abc', '1e2', '0x10', '①', '1₂', '50%', 'Infinity', '1:2', '😀'],
     malformed: ['/2', '2//3', '()', '--1', '2(3)', '(2)3'],
@@ -91,11 +99,14 @@ test('every spelling of p√n/q has its value, or is out of range', () => {
 
 test('any text gives a legal size or a cause, and never throws', () => {
   const pieces = [
-    ...'00123456789..√√//()*-+ ·½²。，又十百零二点负',
+    ...'00123456789..√√//()*-+π ·½²。，又十百零二点负',
     '根号',
     '分之',
     '倍',
     'sqrt',
+    '\\frac',
+    '{',
+    '}',
     '99999989',
     '\ud835',
   ];
@@ -107,7 +118,7 @@ test('any text gives a legal size or a cause, and never throws', () => {
       if (!reading.ok) return true;
       accepted++;
       const size = reading.value.toNumber();
-      return reading.value.terms.length === 1 && size >= 0.1 && size <= 100;
+      return reading.value.exact !== null && size >= 0.1 && size <= 100;
     }),
     { seed: 2, numRuns: 30_000 },
   );

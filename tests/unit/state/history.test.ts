@@ -1,8 +1,10 @@
 import fc from 'fast-check';
-import { homeCamera } from '../../../src/drawing/camera';
-import { changed, historyOf, redone, resumed, typingEnded, undone } from '../../../src/state/history';
 
-const VIEW = { camera: null, progress: 0, showLabels: true };
+import { homeCamera } from '../../../src/drawing/camera';
+import { changed, historyOf, redone, typingEnded, undone } from '../../../src/state/history';
+import { resumed } from '../../../src/state/subject';
+
+const VIEW = { marks: [], names: {}, camera: null, progress: 0, showLabels: true };
 const CUBE = { ...VIEW, solidType: 'cube', params: { a: '2' }, tool: 'section', toolState: { picks: [] } };
 const CONE = { solidType: 'cone', params: { r: '3', h: '4' }, camera: null, toolState: { picks: [] } };
 const TURNED = homeCamera({ azimuth: 10, elevation: 20 });

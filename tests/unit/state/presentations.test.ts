@@ -1,15 +1,20 @@
-import { solidOf } from '../../../src/geometry/solids/params';
-import { formulasOf } from '../../../src/geometry/solids/registry';
 import { plainText } from '../../../src/notation/plainText';
-import { presentScene } from '../../../src/state/tools';
-import { PROBLEMS } from '../../../src/state/tools/problems/catalogue';
-import { coverOf } from '../../../src/state/tools/viewer/cover';
+import { solidOf } from '../../../src/reading/readSolid';
+import { presentScene } from '../../../src/tools';
+import { PROBLEMS } from '../../../src/tools/problems/catalogue';
+import { coverOf } from '../../../src/tools/viewer/cover';
 
 const CONE = { solidType: 'cone', params: { r: '3', h: '4' } };
 
 /** A scene as the classroom presents it, having been through storage. */
 const presented = (from, state, solid = CONE) =>
-  presentScene({ ...solid, tool: 'classroom', toolState: JSON.parse(JSON.stringify({ from, state })) });
+  presentScene({
+    ...solid,
+    marks: [],
+    names: {},
+    tool: 'classroom',
+    toolState: JSON.parse(JSON.stringify({ from, state })),
+  });
 
 const notationIn = ({ values = {} }) =>
   Object.values(values).flatMap((value) => ('key' in value ? notationIn(value) : plainText(value)));
@@ -25,7 +30,7 @@ test('covered results are in neither the report nor the net, and new sizes cover
   const values = ({ animation }) => animation.at(1).labels.filter(({ role }) => role === 'value');
   expect(covered(['volume']).report.findings.map(({ id }) => id)).toEqual(['volume']);
   expect(values(covered(['volume']))).toEqual([]);
-  expect(values(covered(formulasOf(solid).map(({ key }) => key))).map(({ text }) => plainText(text))).toContain(
+  expect(values(covered(solid.kind.formulas.map(({ key }) => key))).map(({ text }) => plainText(text))).toContain(
     'l = 5',
   );
   expect(covered(['volume'], { ...CONE, params: { r: '3', h: '5' } }).report.findings).toEqual([]);

@@ -1,0 +1,99 @@
+/** Adding points to a scene, and taking them away again. */
+import type { Real } from '../../exact/Real';
+import { points as letters } from '../../notation/expr';
+import { math } from '../../notation/math';
+import { type Phrase, phrase } from '../../notation/phrase';
+import { shortForm } from '../../notation/quantity';
+import { asFactor } from '../../notation/realExpr';
+import { freeLetters, locate, parentsOf, pointAt, pointOf, shareValue, withMarks } from './points';
+import type { Mark, Model, ModelPoint, Names, Point, PointDefinition, PointId } from './types';
+
+/** The part of a scene that says which points were added, and how points are lettered. */
+export interface Marking {
+  marks: Mark[];
+  names: Names;
+}
+
+export const NO_MARKING: Marking = { marks: [], names: {} };
+
+/** A point that is there, or one that is to be added. */
+export type PointChoice = PointId | PointDefinition;
+
+const SHORTHAND = /^(\w+)-(\w+)@(-?\d+(?:\/\d+)?)$/;
+
+/** Reads the shorthand of bundled content and of `solve`: `C1`, or `A-B@1/3`, a third of the way from A to B. */
+export function choiceOf(text: string): PointChoice {
+  const [, from, to, share] = SHORTHAND.exec(text) ?? [];
+  return share ? { kind: 'division', from, to, share } : text;
+}
+
+/** An id that says what the point is, so that it never comes back as another point's after an undo. */
+export function idFor(definition: PointDefinition): PointId {
+  if (definition.kind === 'division') return `${definition.from}-${definition.to}@${definition.share}`;
+  if (definition.kind === 'side') return `${definition.angleDeg}°@${definition.share}`;
+  return `${definition.kind}(${parentsOf(definition).join()})`;
+}
+
+/**
+ * The ids of chosen points, with the marking that has them all. `model` already holds `marking`. A choice at the place
+ * of a point that is there gives that point, and a new one gets the next free letter. Null if one cannot be placed.
+ */
+export function choosePoints(
+  model: Model,
+  marking: Marking,
+  choices: readonly PointChoice[],
+): { ids: PointId[]; marking: Marking; model: Model } | null {
+  const ids: PointId[] = [];
+  let grown = { model, marking };
+  for (const choice of choices) {
+    const at = typeof choice === 'string' ? grown.model.points.get(choice)?.at : locate(grown.model, choice);
+    if (!at) return null;
+    const id = typeof choice === 'string' ? choice : (pointAt(grown.model, at)?.id ?? idFor(choice));
+    ids.push(id);
+    if (typeof choice === 'string' || grown.model.points.has(id)) continue;
+    const mark: Mark = { ...choice, id, picked: true };
+    const name = { [id]: freeLetters(grown.model)[0] };
+    grown = {
+      model: withMarks(grown.model, [mark], name),
+      marking: { marks: [...grown.marking.marks, mark], names: { ...grown.marking.names, ...name } },
+    };
+  }
+  return { ids, ...grown };
+}
+
+/** The marking without those of the `dropped` points that were added only to be picked, and that no other is made from. */
+export function withoutPicked(marking: Marking, dropped: readonly PointId[]): Marking {
+  const parents = marking.marks.flatMap(parentsOf);
+  const gone = marking.marks.flatMap(({ id, picked }) =>
+    picked && dropped.includes(id) && !parents.includes(id) ? id : [],
+  );
+  return {
+    marks: marking.marks.filter(({ id }) => !gone.includes(id)),
+    names: Object.fromEntries(Object.entries(marking.names).filter(([id]) => !gone.includes(id))),
+  };
+}
+
+/** The picks up to the first that the model lacks, as it does an intersection that new sizes have taken away. */
+export function pickedPoints(model: Model, picks: readonly PointId[]): ModelPoint[] {
+  const missing = picks.findIndex((id) => !model.points.has(id));
+  return picks.slice(0, missing < 0 ? undefined : missing).map((id) => pointOf(model, id));
+}
+
+/** "E is the midpoint of AB", or "E is on AB, and AE = ⅓AB". */
+export function divisionPhrase(point: Point, from: Point, to: Point, share: Real): Phrase {
+  const values = { point: letters(point.name), line: letters(from.name, to.name) };
+  if (share.mul(2).equals(1)) return phrase('picking.isMidpoint', values);
+  const factor = asFactor(shortForm(share));
+  return phrase('picking.divides', {
+    ...values,
+    ratio: math`${letters(from.name, point.name)} = ${factor}${values.line}`,
+  });
+}
+
+/** What each of these points is, where it divides a segment. */
+export const definitionsOf = (model: Model, points: readonly ModelPoint[]): Phrase[] =>
+  [...new Set(points)].flatMap((point) => {
+    if (point.definition?.kind !== 'division') return [];
+    const { from, to, share } = point.definition;
+    return divisionPhrase(point, pointOf(model, from), pointOf(model, to), shareValue(share));
+  });

@@ -1,0 +1,138 @@
+import { Vector3 } from 'three';
+
+import { frameAround, meanOf, overlay } from '../../figure/compose';
+import { levelCircle, nameLabel, segment } from '../../figure/parts';
+import type { Figure, Frame, Label, Line, Parts } from '../../figure/types';
+import type { Fill, Tone } from '../../theme/theme';
+import { Vector } from '../space/Vector';
+import { parentsOf, pointAt, pointOf } from './points';
+import type { Polyhedron, Region } from './Polyhedron';
+import type { Model, ModelPoint, Point, Revolved } from './types';
+
+type Drawn = Pick<Figure, 'surfaces' | 'lines' | 'frame'>;
+type FillOf = (region: Region) => Fill;
+
+/** A sphere fills its frame from every side, so it is given a margin. */
+const SPHERE_ROOM = 1.1;
+const DOT_SIZE = { apex: 0.6, picked: 1.4 };
+
+/** Centres a solid on its own axis, so that it spins in place, and a little below half its height if it tapers. */
+function uprightFrame(points: readonly Vector3[]): Frame {
+  const center = meanOf(points);
+  center.z = (center.z + Math.max(...points.map(({ z }) => z)) / 2) / 2;
+  return { center, radius: Math.max(...points.map((point) => point.distanceTo(center))) };
+}
+
+function drawPolyhedron(model: Model, { vertices, faces, edges }: Polyhedron, fillOf: FillOf): Drawn {
+  const at = Object.fromEntries(Object.entries(vertices).map(([id, vertex]) => [id, vertex.toVector3()]));
+  return {
+    surfaces: [
+      {
+        kind: 'polyhedron',
+        faces: faces.map(({ corners, region }) => ({ corners: corners.map((id) => at[id]), fill: fillOf(region) })),
+      },
+    ],
+    lines: edges.map(({ ends }) => ({
+      ...segment(at[ends[0]], at[ends[1]], 'edge'),
+      name: ends.map((id) => pointOf(model, id).name),
+    })),
+    frame: uprightFrame(Object.values(at)),
+  };
+}
+
+/** A level circle, which the figure's description calls by its centre. */
+function rim(model: Model, centre: Vector, radius: number): Line {
+  const name = pointAt(model, centre)?.name;
+  return { ...levelCircle(centre.toVector3(), radius, 'edge'), name: name ? [name] : undefined };
+}
+
+function drawRevolved(model: Model, body: Revolved, fillOf: FillOf): Drawn {
+  const [baseRadius, topRadius, height] = [body.baseRadius, body.topRadius, body.height].map((each) => each.toNumber());
+  const top = new Vector(0, 0, body.height);
+  const fills = { sideFill: fillOf('side'), baseFill: fillOf('base'), topFill: fillOf('top') };
+  return {
+    surfaces: [{ kind: 'revolved', baseRadius, topRadius, height, ...fills }],
+    lines: [
+      segment(new Vector3(), top.toVector3(), 'fine'),
+      rim(model, Vector.ZERO, baseRadius),
+      ...(topRadius ? [rim(model, top, topRadius)] : []),
+    ],
+    frame: uprightFrame(
+      [-1, 1].flatMap((side) => [new Vector3(side * baseRadius, 0, 0), new Vector3(side * topRadius, 0, height)]),
+    ),
+  };
+}
+
+function drawBody(model: Model, fillOf: FillOf): Drawn {
+  const { body } = model;
+  const center = new Vector3();
+  switch (body.kind) {
+    case 'polyhedron':
+      return drawPolyhedron(model, body, fillOf);
+    case 'revolved':
+      return drawRevolved(model, body, fillOf);
+    case 'sphere': {
+      const radius = body.radius.toNumber();
+      return {
+        surfaces: [{ kind: 'sphere', center, radius, fill: fillOf('side') }],
+        lines: [rim(model, Vector.ZERO, radius)],
+        frame: { center, radius: radius * SPHERE_ROOM },
+      };
+    }
+    case 'torus': {
+      const [ringRadius, tubeRadius] = [body.ringRadius.toNumber(), body.tubeRadius.toNumber()];
+      return {
+        surfaces: [{ kind: 'torus', ringRadius, tubeRadius, fill: fillOf('side') }],
+        lines: [],
+        frame: { center, radius: ringRadius + tubeRadius },
+      };
+    }
+  }
+}
+
+export const labelOf = ({ name, at }: Point, tone?: Tone): Label => nameLabel(name, at.toVector3(), tone);
+
+/** The points that the plain figure letters: the lettered ones, and those that added points are made from. */
+export function shownPoints(model: Model): ModelPoint[] {
+  const all = [...model.points.values()];
+  const parents = all.flatMap(({ definition }) => (definition ? parentsOf(definition) : []));
+  return all.filter(({ id, lettered }) => lettered || parents.includes(id));
+}
+
+/** The segment that a point divides, where that is no edge, extended to the point if need be. */
+function carrierOf(model: Model, { definition, at }: ModelPoint): Line[] {
+  if (definition?.kind !== 'division') return [];
+  const [from, to] = [definition.from, definition.to].map((id) => pointOf(model, id).at.toVector3());
+  const place = at.toVector3();
+  const nearer = place.distanceTo(from) < place.distanceTo(to) ? from : to;
+  const isBeyond = place.clone().sub(from).dot(place.clone().sub(to)) > 0;
+  return [segment(from, to, 'fine'), ...(isBeyond ? [segment(nearer, place, 'fine')] : [])];
+}
+
+/** Edges show where a vertex is. Any other point needs a dot, and so does a cone's apex when it is seen from above. */
+function dotSizeOf({ body }: Model, { id, at }: ModelPoint): number {
+  if (body.kind === 'polyhedron') return id in body.vertices ? 0 : 1;
+  const isApex = body.kind === 'revolved' && body.topRadius.isZero() && at.z.equals(body.height);
+  return isApex ? DOT_SIZE.apex : 1;
+}
+
+/** The closed body and its points as the textbook draws them, with the faces of the given regions lit. */
+export function modelFigure(model: Model, lit: readonly Region[] = []): Figure {
+  const shown = shownPoints(model);
+  const { surfaces, lines, frame } = drawBody(model, (region) => (lit.includes(region) ? 'lit' : 'face'));
+  const labels = shown.map((point) => labelOf(point));
+  const dots = shown
+    .map((point, i) => ({ at: labels[i].at, tone: 'edge' as const, size: dotSizeOf(model, point) }))
+    .filter(({ size }) => size > 0);
+  const carriers = shown.flatMap((point) => carrierOf(model, point));
+  const outside = labels.some(({ at }) => at.distanceTo(frame.center) > frame.radius * 1.001);
+  const figure = { surfaces, lines, dots, labels, frame: outside ? frameAround(labels.map(({ at }) => at)) : frame };
+  // The body's own lines go on top, so that an edge which a point divides stays an edge.
+  return carriers.length > 0 ? overlay({ ...figure, lines: [] }, { lines: [...carriers, ...lines] }) : figure;
+}
+
+/** The dots and letters of picked points. */
+export const pickedParts = (picked: readonly Point[]): Pick<Parts, 'dots' | 'labels'> => ({
+  dots: picked.map(({ at }) => ({ at: at.toVector3(), tone: 'accent', size: DOT_SIZE.picked })),
+  labels: [...new Set(picked)].map((point) => labelOf(point, 'accent')),
+});

@@ -1,0 +1,112 @@
+import type { Vector3 } from 'three';
+
+import { toDegrees } from '../../exact/angles';
+import { Real } from '../../exact/Real';
+import { meanOf } from '../../figure/compose';
+import { lengthLabel, levelCircle, segment } from '../../figure/parts';
+import type { Figure, Line, Pose } from '../../figure/types';
+import { math } from '../../notation/math';
+import { failure, ok, type Phrase, phrase, type Report, type Result } from '../../notation/phrase';
+import { Construction } from '../construction/Construction';
+import { lengthIs, names } from '../construction/wording';
+import { pointAt, withMarks } from '../model/points';
+import type { Body, Model } from '../model/types';
+import { rightSideOf, valuesOf } from '../solids/formulas';
+import { SOLIDS } from '../solids/registry';
+import { Vector } from '../space/Vector';
+import { deriveCircumscribed } from './circumscribed';
+import type { Derivation } from './derivation';
+import { findSphere, type Sphere, type SphereKind } from './findSphere';
+import { deriveInscribed, whyNoneInscribed } from './inscribed';
+
+export interface ExplainedSphere extends Sphere {
+  figure: Figure;
+  report: Report;
+}
+
+/**
+ * The model's pose without its oblique drawing, which would shear a sphere into an ellipse. A flat cone is seen from
+ * lower down, so that its apex stands clear of its base.
+ */
+export function spherePose({ pose, body }: Model): Pose {
+  const taper = body.kind === 'revolved' ? body.baseRadius.sub(body.topRadius).div(body.height).toNumber() : 0;
+  return { azimuth: pose.azimuth, elevation: Math.min(pose.elevation, toDegrees(Math.atan2(1, taper)) / 2) };
+}
+
+/** Frees the letter O for the sphere's centre: the centres of a round body's bases become O₁ and O₂. */
+function relettered(model: Model, { centre }: Sphere): Model {
+  if (model.body.kind !== 'revolved') return model;
+  const [bottom, top] = [Real.ZERO, model.body.height].map((z) => pointAt(model, new Vector(0, 0, z)));
+  const used = [...model.points.values()].filter((point) => point !== top).map(({ name }) => name);
+  if (bottom?.name !== 'O' || centre.isZero() || used.includes('O1') || used.includes('O2')) return model;
+  return withMarks(model, [], { [bottom.id]: 'O1', ...(top?.name === 'O1' && { [top.id]: 'O2' }) });
+}
+
+function itself(construction: Construction, { centre: at, radius }: Sphere): Derivation {
+  const [centre, end] = [construction.point(at, 'O'), construction.point(new Vector(radius, 0, 0), 'Q')];
+  construction.say(phrase('spheres.itself', { center: names(centre), equation: math`R = ${lengthIs(centre, end)}` }));
+  return { centre, radiusTo: end, polygon: [] };
+}
+
+/** The sphere's circle through the base's vertices, which shows that they lie on it. A round body's rim is one. */
+function baseCircle(body: Body, centre: Vector3): Line[] {
+  if (body.kind !== 'polyhedron') return [];
+  const corners = body.cornersOf(body.faces[0]).map((corner) => corner.toVector3());
+  const foot = centre.clone().setZ(corners[0].z);
+  const isLevel = corners.every(({ z }) => z === foot.z);
+  return isLevel ? [levelCircle(foot, foot.distanceTo(corners[0]), 'accentFine')] : [];
+}
+
+function figureOf(construction: Construction, sphere: Sphere, kind: SphereKind, derivation: Derivation): Figure {
+  const { body } = construction.model;
+  const [center, end] = [derivation.centre, derivation.radiusTo].map(({ at }) => at.toVector3());
+  const radius = sphere.radius.toNumber();
+  const awayFrom = meanOf(derivation.polygon.map(({ at }) => at.toVector3()));
+  construction.draw({
+    surfaces:
+      body.kind === 'sphere'
+        ? []
+        : [{ kind: 'translucentSphere', center, radius, fill: 'helperTint', tone: 'accentFine' }],
+    lines: [...(kind === 'circumscribed' ? baseCircle(body, center) : []), segment(center, end, 'accent')],
+    // Outside the polygon, the letter cannot be taken for another side's.
+    labels: [{ ...lengthLabel('radius', center, end, math`R`, 'accent'), awayFrom }],
+  });
+  const figure = construction.figure([derivation.centre]);
+  return kind === 'circumscribed' ? { ...figure, frame: { center, radius } } : figure;
+}
+
+function reportOf({ radius }: Sphere, kind: SphereKind, steps: readonly Phrase[]): Report {
+  const { surfaceArea, volume } = valuesOf(SOLIDS.sphere, { r: radius });
+  const rightSide = (key: string) => rightSideOf(SOLIDS.sphere.formulas.find((formula) => formula.key === key)!).expr;
+  return {
+    headline: phrase(`spheres.${kind}`),
+    findings: [
+      { id: 'radius', name: phrase('spheres.radius', { symbol: math`R` }), quantity: { value: radius } },
+      { id: 'area', name: phrase('spheres.area', { symbol: math`S` }), quantity: { value: surfaceArea } },
+      { id: 'volume', name: phrase('spheres.volume', { symbol: math`V` }), quantity: { value: volume } },
+    ],
+    steps: [
+      ...steps,
+      phrase('spheres.areaAndVolume', {
+        area: math`S = ${rightSide('surfaceArea')} = ${surfaceArea}`,
+        volume: math`V = ${rightSide('volume')} = ${volume}`,
+      }),
+    ],
+  };
+}
+
+export function whyNoSphere(body: Body, kind: SphereKind): Phrase {
+  if (body.kind === 'torus') return phrase('spheres.torusHasNone');
+  return kind === 'inscribed' ? whyNoneInscribed(body) : phrase('spheres.noneCircumscribed');
+}
+
+/** A model's sphere with its figure and the derivation of its radius, or why it has none. */
+export function explainSphere(model: Model, kind: SphereKind): Result<ExplainedSphere, 'none'> {
+  const sphere = findSphere(model.body, kind);
+  if (!sphere) return failure('none', whyNoSphere(model.body, kind));
+  const construction = new Construction(relettered(model, sphere));
+  const derive =
+    model.body.kind === 'sphere' ? itself : kind === 'circumscribed' ? deriveCircumscribed : deriveInscribed;
+  const figure = figureOf(construction, sphere, kind, derive(construction, sphere));
+  return ok({ ...sphere, figure, report: reportOf(sphere, kind, construction.steps) });
+}

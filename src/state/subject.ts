@@ -1,0 +1,42 @@
+import { choosePoints, type Marking, type PointChoice, withoutPicked } from '../geometry/model/marking';
+import { withMarks } from '../geometry/model/points';
+import type { PointId } from '../geometry/model/types';
+import type { Solid } from '../geometry/solids/registry';
+import { solidOf } from '../reading/readSolid';
+import { changed, type History, latestOn, typingEnded } from './history';
+import { picksOf, type Scene, type Subject } from './scene';
+
+/** The model of a scene's solid with its added points. */
+export const solidOfScene = ({ solidType, params, marks, names }: Subject): Solid =>
+  withMarks(solidOf(solidType, params), marks, names);
+
+/**
+ * What a scene becomes when its tool's picks are replaced. New points are added to it, and those that were added only
+ * for the old picks go, unless they are among the `kept`. If a choice cannot be placed, nothing is picked.
+ */
+export function repick(
+  scene: Scene,
+  choices: readonly PointChoice[],
+  kept: readonly PointId[] = [],
+): Marking & { picks: PointId[] } {
+  const dropped = picksOf(scene).filter((id) => !choices.includes(id) && !kept.includes(id));
+  const marking = withoutPicked(scene, dropped);
+  const chosen = choosePoints(solidOfScene({ ...scene, ...marking }), marking, choices);
+  return { ...(chosen?.marking ?? marking), picks: chosen?.ids ?? [] };
+}
+
+/** The scene that a tool was left with, on a subject that has come back from other tools. Its picks come back too. */
+export function withWorkOf<State>(work: Scene<State>, brought: Scene<State>): Scene<State> {
+  const scene = { ...brought, toolState: work.toolState };
+  const lost = work.marks.filter(
+    ({ id, picked }) => picked && picksOf(work).includes(id) && !brought.marks.some((mark) => mark.id === id),
+  );
+  const { marks, names } = repick(scene, lost, picksOf(work));
+  return { ...scene, marks, names };
+}
+
+/** A tool's history when a solid is brought back to it. The tool's latest work on that kind of solid goes on. */
+export function resumed<State>(left: History<State>, brought: Scene<State>): History<State> {
+  const work = latestOn(left, brought.solidType);
+  return changed(typingEnded(left), work ? withWorkOf(work, brought) : brought);
+}
