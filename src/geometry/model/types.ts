@@ -1,6 +1,7 @@
 import type { Real } from '../../exact/Real';
 import type { Pose } from '../../figure/types';
 import type { Vector } from '../space/Vector';
+import type { Freedom } from './freedom';
 import type { Polyhedron } from './Polyhedron';
 
 /** A point's identity, which never changes. Its letter is only a label. */
@@ -62,4 +63,6 @@ export interface Model {
   /** The segments whose dividing points are offered: edges, or a round body's axis and generatrices. */
   segments: readonly Segment[];
   pose: Pose;
+  /** Only on a figure made from conditions. */
+  freedom?: Freedom;
 }

@@ -1,0 +1,32 @@
+/** Which values of a figure its conditions fix. */
+import type { Phrase } from '../../notation/phrase';
+import { withMarks } from './points';
+import type { Model } from './types';
+
+/** What the conditions that made a figure leave open. */
+export interface Freedom {
+  /** Figures near this one that meet the same conditions, in decimals. There are none if it is rigid. */
+  others(): readonly Model[];
+  /** What is still free, for a tool that has to refuse a value. */
+  missing: Phrase;
+  /** The length that was chosen because the conditions give no scale. */
+  assumed?: Phrase;
+}
+
+/** A value that changes by less than this share between two figures is the same in both. */
+const SAME = 1e-7;
+
+/** Whether a value is the same in every figure that meets the model's conditions. `valueIn` gives null where there is none. */
+export function isFixed(model: Model, valueIn: (model: Model) => number | null): boolean {
+  const others = model.freedom?.others() ?? [];
+  if (others.length === 0) return true;
+  const value = valueIn(model);
+  return others.every((other) => {
+    const marks = [...model.points.values()].flatMap(({ id, definition }) =>
+      definition && !other.points.has(id) ? { ...definition, id } : [],
+    );
+    const moved = valueIn(withMarks(other, marks, {}));
+    if (value === null || moved === null) return value === moved;
+    return Math.abs(moved - value) <= SAME * Math.max(1, Math.abs(value));
+  });
+}
