@@ -1,13 +1,14 @@
 import { Vector3 } from 'three';
 
-import { frameAround, meanOf, overlay } from '../../figure/compose';
+import { frameAround, joinParts, meanOf, overlay } from '../../figure/compose';
 import { levelCircle, nameLabel, segment } from '../../figure/parts';
 import type { Figure, Frame, Label, Line, Parts } from '../../figure/types';
 import type { Fill, Tone } from '../../theme/theme';
 import { Vector } from '../space/Vector';
+import { carriersOf, joinedParts } from './ownParts';
 import { parentsOf, pointAt, pointOf } from './points';
 import type { Polyhedron, Region } from './Polyhedron';
-import type { Model, ModelPoint, Point, Revolved } from './types';
+import type { Model, ModelPoint, Point, PointId, Revolved } from './types';
 
 type Drawn = Pick<Figure, 'surfaces' | 'lines' | 'frame'>;
 type FillOf = (region: Region) => Fill;
@@ -92,21 +93,24 @@ function drawBody(model: Model, fillOf: FillOf): Drawn {
 
 export const labelOf = ({ name, at }: Point, tone?: Tone): Label => nameLabel(name, at.toVector3(), tone);
 
-/** The points that the plain figure letters: the lettered ones, and those that added points are made from. */
+/** The points that the plain figure letters: the lettered ones, and those that added things are made from. */
 export function shownPoints(model: Model): ModelPoint[] {
   const all = [...model.points.values()];
-  const parents = all.flatMap(({ definition }) => (definition ? parentsOf(definition) : []));
+  const parents = [...all.flatMap(({ definition }) => definition ?? []), ...(model.joins ?? [])].flatMap(parentsOf);
   return all.filter(({ id, lettered }) => lettered || parents.includes(id));
 }
 
-/** The segment that a point divides, where that is no edge, extended to the point if need be. */
-function carrierOf(model: Model, { definition, at }: ModelPoint): Line[] {
-  if (definition?.kind !== 'division') return [];
-  const [from, to] = [definition.from, definition.to].map((id) => pointOf(model, id).at.toVector3());
-  const place = at.toVector3();
-  const nearer = place.distanceTo(from) < place.distanceTo(to) ? from : to;
-  const isBeyond = place.clone().sub(from).dot(place.clone().sub(to)) > 0;
-  return [segment(from, to, 'fine'), ...(isBeyond ? [segment(nearer, place, 'fine')] : [])];
+export const verticesOf = ({ body }: Model): Vector3[] =>
+  body.kind === 'polyhedron' ? Object.values(body.vertices).map((vertex) => vertex.toVector3()) : [];
+
+/** The added segments and planes, and the lines that added points were made with. */
+function addedParts(model: Model, shown: readonly ModelPoint[]): Parts {
+  const placeOf = (id: PointId) => pointOf(model, id).at.toVector3();
+  const vertices = model.joins?.length ? verticesOf(model) : [];
+  return joinParts(
+    ...shown.map(({ id, definition }) => ({ lines: definition && carriersOf(definition, placeOf(id), placeOf) })),
+    ...(model.joins ?? []).map((join) => joinedParts(join, placeOf, vertices)),
+  );
 }
 
 /** Edges show where a vertex is. Any other point needs a dot, and so does a cone's apex when it is seen from above. */
@@ -124,11 +128,12 @@ export function modelFigure(model: Model, lit: readonly Region[] = []): Figure {
   const dots = shown
     .map((point, i) => ({ at: labels[i].at, tone: 'edge' as const, size: dotSizeOf(model, point) }))
     .filter(({ size }) => size > 0);
-  const carriers = shown.flatMap((point) => carrierOf(model, point));
+  const added = addedParts(model, shown);
   const outside = labels.some(({ at }) => at.distanceTo(frame.center) > frame.radius * 1.001);
   const figure = { surfaces, lines, dots, labels, frame: outside ? frameAround(labels.map(({ at }) => at)) : frame };
+  if (added.lines.length === 0) return figure;
   // The body's own lines go on top, so that an edge which a point divides stays an edge.
-  return carriers.length > 0 ? overlay({ ...figure, lines: [] }, { lines: [...carriers, ...lines] }) : figure;
+  return overlay({ ...figure, lines: [] }, { surfaces: added.surfaces, lines: [...added.lines, ...lines] });
 }
 
 /** The dots and letters of picked points. */

@@ -4,7 +4,7 @@ import { type Expr, points as letters } from '../../notation/expr';
 import { Line } from '../space/Line';
 import { Plane } from '../space/Plane';
 import { Vector } from '../space/Vector';
-import type { Mark, Model, ModelPoint, Names, PointDefinition, PointId, Revolved } from './types';
+import type { Join, Mark, Model, ModelPoint, Names, PointDefinition, PointId, Revolved } from './types';
 
 /** O, P, R, S and V are left out: they stand for centres, the apex, radii, areas and volumes. */
 const NEW_LETTERS = [...'EFGHMNQKLTIJUWXYZ'];
@@ -48,9 +48,20 @@ export function letterFor(model: Model, at: Vector, wanted: string, taken: reado
   return pointAt(model, at)?.name ?? (isFree ? wanted : freeLetters(model, taken)[0]);
 }
 
+export const isJoin = (made: PointDefinition | Join): made is Join => made.kind === 'segment' || made.kind === 'plane';
+
+/** The segment through two points, or the plane through more. Its id is the same in any order of the points. */
+export function joinOf(through: readonly PointId[]): Join {
+  const kind = through.length === 2 ? 'segment' : 'plane';
+  return { kind, id: `${kind}(${[...through].sort().join()})`, through: [...through] };
+}
+
 /** The points that a definition is made from. */
-export function parentsOf(definition: PointDefinition): readonly PointId[] {
+export function parentsOf(definition: PointDefinition | Join): readonly PointId[] {
   switch (definition.kind) {
+    case 'segment':
+    case 'plane':
+      return definition.through;
     case 'division':
       return [definition.from, definition.to];
     case 'side':
@@ -90,7 +101,8 @@ function placeOf({ body }: Pick<Model, 'body'>, definition: PointDefinition, par
 }
 
 /** Where a definition puts its point. Null if a parent is missing, or if at these sizes there is no such point. */
-export function locate(model: Pick<Model, 'body' | 'points'>, definition: PointDefinition): Vector | null {
+export function locate(model: Pick<Model, 'body' | 'points'>, definition: PointDefinition | Join): Vector | null {
+  if (isJoin(definition)) return null;
   const ids = parentsOf(definition);
   const parents = ids.flatMap((id) => model.points.get(id)?.at ?? []);
   const at = parents.length === ids.length ? placeOf(model, definition, parents) : null;
@@ -102,14 +114,17 @@ export function withMarks<M extends Model>(model: M, marks: readonly Mark[], nam
   const points = new Map<PointId, ModelPoint>();
   for (const [id, point] of model.points) points.set(id, id in names ? { ...point, name: names[id] } : point);
   for (const definition of marks) {
+    if (isJoin(definition)) continue;
     const { id } = definition;
     const at = locate({ body: model.body, points }, definition);
     if (at) points.set(id, { id, name: names[id] ?? id, at, lettered: true, definition });
   }
-  return { ...model, points };
+  const joins = marks.filter(isJoin).filter(({ through }) => through.every((id) => points.has(id)));
+  return { ...model, points, joins: [...(model.joins ?? []), ...joins] };
 }
 
 export const withoutMarks = (model: Model): Model => ({
   ...model,
   points: new Map([...model.points].filter(([, { definition }]) => !definition)),
+  joins: [],
 });

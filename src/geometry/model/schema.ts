@@ -15,10 +15,13 @@ export const pointDefinitionSchema: z.ZodMiniType<PointDefinition> = z.discrimin
   z.object({ kind: z.literal('foot'), from: id, on: lineOrPlane }),
 ]);
 
-export const markSchema: z.ZodMiniType<Mark> = z.intersection(
-  pointDefinitionSchema,
-  z.object({ id, picked: z.optional(z.literal(true)) }),
-);
+const flag = z.optional(z.literal(true));
+
+export const markSchema: z.ZodMiniType<Mark> = z.union([
+  z.intersection(pointDefinitionSchema, z.object({ id, picked: flag, free: flag })),
+  z.object({ kind: z.literal('segment'), id, through: z.array(id).check(z.length(2)) }),
+  z.object({ kind: z.literal('plane'), id, through: z.array(id).check(z.minLength(3)) }),
+]);
 
 /** A capital, perhaps with a subscript or primes: `S`, `A2`, `B′`. */
 export const letterSchema = z.string().check(z.regex(/^[A-Z]\d?′{0,2}$/));

@@ -34,11 +34,25 @@ export type PointDefinition =
   | { kind: 'foot'; from: PointId; on: PointId[] };
 
 /** A point that was added to a solid, by the user or by a problem. */
-export type Mark = PointDefinition & {
+export type PointMark = PointDefinition & {
   id: PointId;
   /** Set where it was added only by being picked in a tool. It then goes when the last tool drops it. */
   picked?: true;
+  /** Set where the user may drag it along its segment or rim. Its definition says where it was left. */
+  free?: true;
 };
+
+/** A segment that joins two points, or a shaded plane through three or more. */
+export interface Join {
+  kind: 'segment' | 'plane';
+  id: string;
+  through: PointId[];
+  /** No tool adds one by picking. */
+  picked?: never;
+}
+
+/** Anything that was added to a solid. Each comes after the points that it is made from. */
+export type Mark = PointMark | Join;
 
 /** Letters by id, such as `S`, `A1` or `B′`. A point that has none here is lettered as its id. */
 export type Names = Readonly<Record<PointId, string>>;
@@ -62,6 +76,8 @@ export interface Model {
   points: ReadonlyMap<PointId, ModelPoint>;
   /** The segments whose dividing points are offered: edges, or a round body's axis and generatrices. */
   segments: readonly Segment[];
+  /** The segments and planes that were added. */
+  joins?: readonly Join[];
   pose: Pose;
   /** Only on a figure made from conditions. */
   freedom?: Freedom;
