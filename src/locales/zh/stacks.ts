@@ -1,1 +1,1 @@
-export const stacks = {} as const;
+export const stacks = { name: '小正方体组合' } as const;
