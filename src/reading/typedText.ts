@@ -1,10 +1,10 @@
 /** Zero-width marks, direction marks and the selectors that turn ✔ into an emoji. */
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]|[\ufe00-\ufe0f]/g;
+export const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]|[\ufe00-\ufe0f]/g;
 
 /** Full-width, small and mathematical forms. NFKC is kept from the rest, since it would turn 2² into 22. */
-const VARIANTS = /[\ufe50-\ufe6b\uff01-\uff64]|\ud835[\udc00-\udfff]/g;
+export const VARIANTS = /[\ufe50-\ufe6b\uff01-\uff64]|\ud835[\udc00-\udfff]/g;
 
-const VULGAR_FRACTION = /[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+[⁄/][₀-₉]+/g;
+export const VULGAR_FRACTION = /[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+[⁄/][₀-₉]+/g;
 
 /** What the app's keypad types, in which there is nothing to rewrite. */
 const CANONICAL = /^[\d.√/π+()-]*$/;

@@ -1,0 +1,162 @@
+/** Plain text, TeX, HTML and scanned text into the one spelling that the grammar reads. */
+import { INVISIBLE, VARIANTS, VULGAR_FRACTION } from '../../typedText';
+import { type Replacement, Traced } from './Traced';
+
+type Rule = readonly [RegExp, Replacement];
+
+/** Each sign with its spellings, which spaces part. */
+const spellings = (table: Record<string, string>): Map<string, string> =>
+  new Map(Object.entries(table).flatMap(([sign, words]) => words.split(' ').map((word) => [word, sign])));
+
+const COMMANDS = spellings({
+  '': 'left right displaystyle rm it bf LARGE Large large small big Big quad qquad limits hfill noindent',
+  '⊥': 'perp bot',
+  '∥': 'parallel',
+  '∠': 'angle',
+  '△': 'triangle bigtriangleup vartriangle Delta',
+  '°': 'circ degree',
+  '√': 'sqrt',
+  '*': 'times',
+  '/': 'div',
+  '·': 'cdot bullet',
+  '∩': 'cap bigcap',
+  '∈': 'in',
+  '∉': 'notin',
+  '⊂': 'subset subseteq',
+  '<': 'lt',
+  '>': 'gt',
+  '≤': 'le leq leqslant',
+  '≥': 'ge geq geqslant',
+  '≠': 'ne neq',
+  '|': 'vert lvert rvert mid',
+  ':': 'colon',
+  '′': 'prime',
+  '→': 'overrightarrow vec',
+  '⊙': 'odot',
+  '⌒': 'frown overparen wideparen widehat overarc',
+  '§': 'item',
+  π: 'pi',
+  α: 'alpha',
+  β: 'beta',
+  γ: 'gamma',
+  θ: 'theta',
+  φ: 'phi varphi',
+  λ: 'lambda',
+  μ: 'mu',
+  ...Object.fromEntries(['sin', 'cos', 'tan', 'arcsin', 'arccos', 'arctan'].map((name) => [name, name])),
+});
+
+const SIGNS = spellings({
+  锥: '雉 椎',
+  '∥': '// ‖ ⫽',
+  '⊥': '丄 ⟂ ┴',
+  '△': 'Δ ∆ ▵ ⊿',
+  '′': "' ’ ‘",
+  '′′': '″',
+  '°': 'º ˚ ∘',
+  '-': '− ‐ ‑ ‒ – — ―',
+  '·': '⋅ ∙ • ・',
+  '*': '× ✕',
+  '/': '÷ ⁄ ∕',
+  ':': '∶ ︰',
+  '√': '根号下 根号 sqrt ✓ ✔',
+  '≤': '⩽ <=',
+  '≥': '⩾ >=',
+  '<': '〈 ⟨',
+  '>': '〉 ⟩',
+  '^2': '²',
+  '^3': '³',
+  圆: '⊙',
+  弧: '⌒',
+  平行四边形: '▱',
+});
+
+const SCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
+
+const MARKUP: Rule[] = [
+  [INVISIBLE, ''],
+  [VARIANTS, ([variant]) => variant.normalize('NFKC')],
+  [VULGAR_FRACTION, ([fraction]) => `(${fraction.normalize('NFKC')})`],
+  [/[₀-₉]/g, ([digit]) => String(SCRIPT_DIGITS.indexOf(digit))],
+  [/<sup>/g, '^'],
+  [/<br ?\/?>|<\/?p>|\\\\(?![a-z])|\\(?:begin|end)\{[a-z]+\}|\\par\b/g, '\n'],
+  [/\$|\\[()[\],;:! ]|<\/?(?:sub|sup|i|em)>|<image\d*>|&nbsp;|~|\\hspace\{[^{}]*\}/g, ''],
+  [/\\(?:math[a-z]{2,4}|text(?:bf|it|rm)?|boldsymbol|bm|operatorname|overset|stackrel|mbox)\b/g, ''],
+  [/\\\|/g, '∥'],
+  [/\\underline|\\_/g, '__'],
+  [/\\([A-Z]+\b|[A-Za-z][a-z]*)/g, ([command, name]) => COMMANDS.get(name) ?? command],
+];
+
+/** Stands between two numbers that only space parts, so that they are not read as one. */
+const GAP = '␣';
+
+const SPACING: Rule[] = [
+  [/\\[cdt]?frac ?(\d) ?(\d)/g, ([, top, bottom]) => `(${top}/${bottom})`],
+  [
+    /\s+/g,
+    ({ 0: space, index, input }) => {
+      const [before, after] = [input.charAt(index - 1), input.slice(index + space.length, index + space.length + 3)];
+      if (!space.includes('\n')) return /\d/.test(before) && /^\d/.test(after) ? GAP : '';
+      // A scanned line may break anywhere, so a break counts only where a sentence plainly starts.
+      const partsFormulas = /[\d°]/.test(before) && /^[A-Z∠△]/.test(after);
+      return partsFormulas || /^(?:[求若设当注]|已知|证明|条件|A[.、])/.test(after) ? '。' : '';
+    },
+  ],
+  [new RegExp([...SIGNS.keys()].join('|'), 'g'), ([spelling]) => SIGNS.get(spelling) ?? spelling],
+];
+
+/** A pair of braces with none inside, and the sign before it. It waits for a fraction's other half. */
+const INNERMOST = /\\[cdt]?frac(?:\{([^{}]*)\}|([\dπ]))(?:\{([^{}]*)\}|([\dπ]))?|([√_^]?)\{([^{}]*)\}/g;
+const DEEPEST_GROUP = 6;
+const bracketed = (text: string) => (/^(?:[\d.]+|π)$/.test(text) ? text : `(${text})`);
+
+function withoutBraces([whole, top, shortTop, bottom, shortBottom, sign, body]: RegExpExecArray): string {
+  if (body === undefined) {
+    const below = bottom ?? shortBottom;
+    return below === undefined ? whole : `(${bracketed(top ?? shortTop)}/${bracketed(below)})`;
+  }
+  if (sign === '√') return sign + bracketed(body);
+  return sign === '_' && body.length > 1 ? `_‹${body}›` : sign + body;
+}
+
+const OPTIONS = /(?:\(A\)|A[.:])(?=.*?B[).:])(?=.*?C[).:]).*|□。?A、.*/g;
+const HEADING =
+  /^(?:。|(?:例|第|变式|练习)\d+题?[.、:]?|\d+(?:\.(?!\d)|、)|[([【][^()[\]【】]*(?:\d分|(?:19|20)\d\d|[卷题]|模拟|期[中末]|月考)[^()[\]【】]*[)\]】]|\([文理]科?\))+/g;
+const PICTURE = /\((?:如[下右左]?)?图[\d①-⑳甲乙丙一二]?(?:所示)?\)|图\(\d\)/g;
+
+const LAYOUT: Rule[] = [
+  [/_{2,}|\(。?\)|▲/g, '□'],
+  [/_(?=\d)|\^(?=[°′])|弧(?=弧)/g, ''],
+  [HEADING, ''],
+  [
+    OPTIONS,
+    ({ 0: options, index, input }) => {
+      if (options[0] === '□') return '□';
+      return /(?:[□为是=?。.]|等于)$/.test(input.slice(0, index)) ? '' : options;
+    },
+  ],
+  [PICTURE, ([picture]) => (picture[0] === '图' ? '图' : '')],
+  [/\.(?!\d)|[?!]/g, '。'],
+];
+
+/** Brackets round a remark, such as (不含端点) or (0<λ<1), make it a clause of its own. */
+function withRemarksApart(traced: Traced): Traced {
+  const open: number[] = [];
+  const apart = new Set<number>();
+  for (const { 0: bracket, index } of traced.text.matchAll(/[()]/g)) {
+    const start = bracket === '(' ? void open.push(index) : open.pop();
+    if (start === undefined || open.length > 0) continue;
+    if (/[\u4e00-\u9fff<>≤≥∈∉≠]/.test(traced.text.slice(start, index))) apart.add(start).add(index);
+  }
+  return apart.size === 0 ? traced : traced.replace(/[()]/g, (match) => (apart.has(match.index) ? ',' : match[0]));
+}
+
+const apply = (traced: Traced, rules: readonly Rule[]) => rules.reduce((text, rule) => text.replace(...rule), traced);
+
+export function normalise(pasted: string): Traced {
+  let traced = apply(Traced.of(pasted), [...MARKUP, ...SPACING]);
+  for (let depth = 0; depth < DEEPEST_GROUP && traced.text.includes('{'); depth++) {
+    traced = traced.replace(INNERMOST, withoutBraces);
+  }
+  return withRemarksApart(apply(traced, LAYOUT));
+}
