@@ -1,4 +1,4 @@
-// Renders Home's nine tiles with the app's own figure code.
+// Renders Home's tiles with the app's own figure code.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -16,7 +16,7 @@ import { loadPainter } from './lib/skia';
 const FOLDER = path.join(ROOT, 'assets/tiles');
 const SIDE = 120;
 const PIXEL_RATIO = 3;
-/** The longer side of every solid's picture, so that the nine look alike in size. */
+/** The longer side of every solid's picture, so that they look alike in size. */
 const EXTENT = 100;
 const SIZE = { width: SIDE, height: SIDE };
 const STYLE = { ...DEFAULT_STYLE, showLabels: false, emphasis: 0.8 };

@@ -33,6 +33,10 @@ function product([first, ...rest]: readonly Expr[]): Evaluator {
 }
 
 function sum(items: readonly Expr[]): Evaluator {
+  if (signOf(items[0]) === '|') {
+    const between = sum(items.slice(1, -1));
+    return (scope) => between(scope).abs();
+  }
   const at = items.findLastIndex((item) => signOf(item) === '+' || signOf(item) === '−');
   const last = product(items.slice(at + 1).filter((item) => !SILENT.includes(signOf(item))));
   if (at < 0) return last;

@@ -9,13 +9,15 @@ export type ValueOf = (letter: string) => Expr | undefined;
 
 const isSigned = (value: Expr): boolean => rolesOf(itemsOf(value)).some((role) => role !== 'operand');
 
+const isBar = (item: Expr): boolean => item.kind === 'symbol' && item.text === '|';
+
 function substituteInRow(items: readonly Expr[], valueOf: ValueOf): Expr[] {
   const roles = rolesOf(items);
   const filled = items.map((item) => substitute(item, valueOf));
   return filled.flatMap((item, i) => {
     const changed = item !== items[i];
     const factor = changed && items[i].kind === 'letter' && isSigned(item) ? group(item) : item;
-    const multiplies = roles[i] === 'operand' && roles[i - 1] === 'operand';
+    const multiplies = roles[i] === 'operand' && roles[i - 1] === 'operand' && !isBar(item) && !isBar(items[i - 1]);
     return multiplies && (changed || filled[i - 1] !== items[i - 1]) ? [TIMES, factor] : [factor];
   });
 }

@@ -1,10 +1,10 @@
 import type { Real } from '../exact/Real';
-import { makeSolid, type Solid, SOLIDS, type SolidType } from '../geometry/solids/registry';
+import { kindOf, makeSolid, type Solid, SOLIDS, type SolidType } from '../geometry/solids/registry';
 import type { Sizes } from '../geometry/solids/types';
 import { failure, ok, phrase, type Result } from '../notation/phrase';
 import { readSize, type SizeError } from './readSize';
 
-/** A solid's sizes as they were typed. */
+/** A solid's sizes as they were typed, and `n`, its number of sides, where that was chosen. */
 export type Params = Readonly<Record<string, string>>;
 
 export const initialParams = (type: SolidType): Params =>
@@ -12,7 +12,8 @@ export const initialParams = (type: SolidType): Params =>
 
 /** The sizes, if every one is legal and they fit together. */
 export function readParams(type: SolidType, params: Params): Result<Sizes, SizeError | 'impossible'> {
-  const kind = SOLIDS[type];
+  const kind = kindOf(type, params.n);
+  if (!kind) return failure('range', phrase('solids.noSuchSides'));
   const sizes: Record<string, Real> = {};
   for (const { key, name } of kind.fields) {
     const reading = readSize(params[key] ?? '');
@@ -28,5 +29,8 @@ export function readParams(type: SolidType, params: Params): Result<Sizes, SizeE
 export function solidOf(type: SolidType, params: Params): Solid {
   const sizes = readParams(type, params);
   if (!sizes.ok) throw new RangeError(`Illegal sizes for a ${type}: ${JSON.stringify(params)}`);
-  return makeSolid(SOLIDS[type], sizes.value);
+  return makeSolid(kindOf(type, params.n)!, sizes.value);
 }
+
+/** The same sizes on a base with another number of sides. */
+export const withSides = (_type: SolidType, params: Params, sides: number): Params => ({ ...params, n: String(sides) });

@@ -1,5 +1,5 @@
 import { letterOf } from '../geometry/solids/formulas';
-import type { Solid } from '../geometry/solids/registry';
+import { nameOf, type Solid } from '../geometry/solids/registry';
 import { math, readMath } from '../notation/math';
 import { type Phrase, phrase } from '../notation/phrase';
 import type { ToolDefinition } from './types';
@@ -14,7 +14,7 @@ function sizesOf({ kind, sizes }: Solid): Phrase {
       }),
     )
     .reduce((first, second) => phrase('common.listed', { first, second }));
-  return phrase('viewer.sizes', { solid: phrase(kind.name), list });
+  return phrase('viewer.sizes', { solid: phrase(nameOf({ kind, sizes })), list });
 }
 
 /** A tool that works on the scene's solid, made to say the sizes with its results. */

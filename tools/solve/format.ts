@@ -1,7 +1,7 @@
 import type { Real } from '../../src/exact/Real';
 import { choosePoints, NO_MARKING, type PointChoice } from '../../src/geometry/model/marking';
 import { pointOf } from '../../src/geometry/model/points';
-import { makeSolid, type Solid, SOLID_TYPES, SOLIDS, type SolidType } from '../../src/geometry/solids/registry';
+import { kindOf, makeSolid, type Solid, SOLID_TYPES, type SolidType } from '../../src/geometry/solids/registry';
 import type { Result } from '../../src/notation/phrase';
 import { plainText } from '../../src/notation/plainText';
 import { expandedExpr, formExpr } from '../../src/notation/realExpr';
@@ -21,7 +21,7 @@ export function valueIn<Value>(result: Result<Value>): Value {
 export function sizesIn({ solid, params }: SolidQuestion): Pick<Solid, 'kind' | 'sizes'> {
   const type = solid === 'box' ? 'cuboid' : solid;
   if (!SOLID_TYPES.includes(type)) throw new RangeError(`Unknown solid: ${solid}`);
-  return { kind: SOLIDS[type], sizes: valueIn(readParams(type, params)) };
+  return { sizes: valueIn(readParams(type, params)), kind: kindOf(type, params.n)! };
 }
 
 export function solidIn(question: SolidQuestion): Solid {

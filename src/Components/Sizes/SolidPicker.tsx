@@ -3,7 +3,8 @@ import { SOLID_TYPES, SOLIDS, type SolidType } from '../../geometry/solids/regis
 import { Choice } from '../Controls/Choice';
 
 interface Props {
-  value: SolidType;
+  /** Null where the figure is none of them. */
+  value: SolidType | null;
   among?: readonly SolidType[];
   /** Called only when the solid changes, so that tapping the chosen one loses no sizes or picks. */
   onChange(type: SolidType): void;

@@ -1,8 +1,10 @@
 import type { ImageSourcePropType } from 'react-native';
 import cone from '../../../assets/tiles/cone.png';
+import coneFrustum from '../../../assets/tiles/coneFrustum.png';
 import cube from '../../../assets/tiles/cube.png';
 import cuboid from '../../../assets/tiles/cuboid.png';
 import cylinder from '../../../assets/tiles/cylinder.png';
+import frustum from '../../../assets/tiles/frustum.png';
 import prism from '../../../assets/tiles/prism.png';
 import pyramid from '../../../assets/tiles/pyramid.png';
 import sphere from '../../../assets/tiles/sphere.png';
@@ -21,4 +23,6 @@ export const TILES: Record<SolidType, ImageSourcePropType> = {
   cone,
   sphere,
   torus,
+  frustum,
+  coneFrustum,
 };

@@ -4,16 +4,6 @@ import type { Expr } from '../../notation/expr';
 import { readMath } from '../../notation/math';
 import type { Formula, SizeField, Sizes, SolidKind } from './types';
 
-export const volume = (source: string): Formula => ({ key: 'volume', name: 'solids.volume', symbol: 'V', source });
-
-const area =
-  (key: 'surfaceArea' | 'lateralArea' | 'baseArea', lit: Formula['lit']) =>
-  (source: string): Formula => ({ key, name: `solids.${key}`, symbol: 'S', source, lit });
-
-export const surfaceArea = area('surfaceArea', ['base', 'top', 'side']);
-export const lateralArea = area('lateralArea', ['side']);
-export const baseArea = area('baseArea', ['base']);
-
 const parsed = new WeakMap<Formula, { expr: Expr; evaluate: Evaluator }>();
 
 /** A formula's right side as notation and as a function. The same objects every time, so that it is typeset only once. */

@@ -1,8 +1,37 @@
 import { Real } from '../../exact/Real';
 import { revolvedModel, sphereModel, torusModel } from '../model/bodies';
 import { Vector } from '../space/Vector';
-import { baseArea, lateralArea, surfaceArea, volume } from './formulas';
-import type { SolidKind } from './types';
+import {
+  baseArea,
+  circumference,
+  FRUSTUM,
+  hypotenuse,
+  lateralArea,
+  PRISM,
+  PYRAMID,
+  surfaceArea,
+  topArea,
+  volume,
+} from './measures';
+import { footInLarger } from './regular';
+import type { Formula, SolidKind } from './types';
+
+const diameter = (source: string): Formula => ({
+  key: 'diameter',
+  name: 'solids.diameter',
+  symbol: 'd',
+  source,
+  length: { between: ['A', 'B'] },
+});
+
+const sectorAngle = (source: string): Formula => ({
+  key: 'sectorAngleDeg',
+  name: 'solids.sectorAngle',
+  symbol: 'θ',
+  source,
+  unit: 'degree',
+  lit: ['side'],
+});
 
 export const cylinder: SolidKind = {
   name: 'solids.cylinder',
@@ -12,7 +41,8 @@ export const cylinder: SolidKind = {
     { key: 'h', name: 'solids.height', initial: '2', between: ['O', 'O1'] },
   ],
   model: ({ r, h }) => revolvedModel(r, r, h),
-  formulas: [volume('πr^2h'), surfaceArea('2πr^2+2πrh'), lateralArea('2πrh'), baseArea('πr^2')],
+  formulas: [PRISM.volume('πr^2h'), PRISM.surfaceArea('2πrh+2πr^2'), lateralArea('2πrh'), baseArea('πr^2')],
+  otherGivens: [diameter('2r'), circumference('2πr')],
 };
 
 export const cone: SolidKind = {
@@ -24,25 +54,40 @@ export const cone: SolidKind = {
   ],
   model: ({ r, h }) => revolvedModel(r, Real.ZERO, h),
   formulas: [
-    volume('\\frac{1}{3}πr^2h'),
-    surfaceArea('πr^2+πrl'),
-    {
-      key: 'slantHeight',
-      name: 'solids.generatrix',
-      symbol: 'l',
-      source: '\\sqrt{r^2+h^2}',
-      length: { between: ['P', 'B'], triangle: ['P', 'O', 'B'] },
-    },
-    lateralArea('πrl'),
+    PYRAMID.volume('\\frac{1}{3}πr^2h'),
+    PYRAMID.surfaceArea('πrl+πr^2'),
+    { ...hypotenuse('generatrix', '\\sqrt{r^2+h^2}', ['P', 'O', 'B']), exceeds: ['r', 'h'] },
+    { ...lateralArea('πrl'), exceeds: ['baseArea'] },
     baseArea('πr^2'),
-    {
-      key: 'sectorAngleDeg',
-      name: 'solids.sectorAngle',
-      symbol: 'θ',
-      source: '\\frac{r}{l}×360°',
-      unit: 'degree',
-      lit: ['side'],
-    },
+    sectorAngle('\\frac{r}{l}×360°'),
+  ],
+  otherGivens: cylinder.otherGivens,
+};
+
+export const coneFrustum: SolidKind = {
+  name: 'solids.coneFrustum',
+  title: [['O', 'O1']],
+  fields: [
+    { key: 'R', name: 'solids.lowerRadius', initial: '5', between: ['O', 'B'] },
+    { key: 'r', name: 'solids.upperRadius', initial: '2', between: ['O1', 'B1'], vanishes: true },
+    { key: 'h', name: 'solids.height', initial: '4', between: ['O1', 'O'] },
+  ],
+  becomes: ({ R, r }) => (R.equals(r) ? 'solids.cylinder' : null),
+  model: ({ R, r, h }) => revolvedModel(R, r, h),
+  guides: ({ R, r, h }) => ({ H: footInLarger(new Vector(R, 0, 0), new Vector(r, 0, h), r.compare(R) > 0) }),
+  formulas: [
+    FRUSTUM.volume('\\frac{1}{3}π(R^2+Rr+r^2)h'),
+    FRUSTUM.surfaceArea('π(R+r)l+πR^2+πr^2'),
+    { ...hypotenuse('generatrix', '\\sqrt{h^2+(R−r)^2}', ['B1', 'H', 'B']), leg: 'solids.legs.radii' },
+    lateralArea('π(R+r)l'),
+    { ...baseArea('πR^2'), name: 'solids.lowerArea' },
+    topArea('πr^2'),
+    sectorAngle('\\frac{|R−r|}{l}×360°'),
+  ],
+  otherGivens: [
+    { ...diameter('2R'), name: 'solids.lowerDiameter' },
+    { key: 'topDiameter', name: 'solids.upperDiameter', symbol: 'd′', source: '2r', length: { between: ['A1', 'B1'] } },
+    ...FRUSTUM.circumferences('2πR', '2πr'),
   ],
 };
 
@@ -52,6 +97,7 @@ export const sphere: SolidKind = {
   fields: [{ key: 'r', letter: 'R', name: 'solids.radius', initial: '2', between: ['O', 'B'] }],
   model: ({ r }) => sphereModel(r),
   formulas: [volume('\\frac{4}{3}πR^3'), surfaceArea('4πR^2')],
+  otherGivens: [diameter('2R'), { ...circumference('2πR'), name: 'solids.greatCircle' }],
 };
 
 export const torus: SolidKind = {

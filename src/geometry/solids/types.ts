@@ -22,7 +22,15 @@ export interface Formula {
   symbol?: string;
   /** The right side in notation's source form, which is both shown and worked out. Its letters are sizes, or symbols. */
   source: string;
+  /** The right side of the lesson's general formula, from which the working starts: Sh. */
+  general?: string;
+  /** The same where the lesson says it in words. */
+  inWords?: TextKey;
   unit?: 'degree';
+  /** The keys of the quantities that it is larger than in every solid of the kind. */
+  exceeds?: readonly string[];
+  /** For a hypotenuse over the height, what the other leg is called. */
+  leg?: TextKey;
   /** The faces that light up when the row is chosen. */
   lit?: readonly Region[];
   length?: MarkedLength;
@@ -35,15 +43,23 @@ export interface SizeField extends MarkedLength {
   name: TextKey;
   /** The text that the field starts with. */
   initial: string;
+  /** True where the model can also be made with none of it: a frustum without a top is a pyramid. */
+  vanishes?: boolean;
 }
 
 /** One kind of solid. */
 export interface SolidKind {
   name: TextKey;
+  /** The number of the base's sides, where that can be chosen. */
+  sides?: number;
   /** How the textbook names it: groups of points with hyphens between them, as in P-ABCD. */
   title: readonly (readonly PointId[])[];
   fields: readonly SizeField[];
   formulas: readonly Formula[];
+  /** What a problem may state besides sizes and the card's rows. */
+  otherGivens?: readonly Formula[];
+  /** The other solid that it is at these sizes: a frustum with equal bases is a prism. */
+  becomes?(sizes: Sizes): TextKey | null;
   /** Why sizes that are each legal do not fit together. */
   conflict?(sizes: Sizes): TextKey | null;
   model(sizes: Sizes): Model;

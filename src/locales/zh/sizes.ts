@@ -1,6 +1,7 @@
 export const sizes = {
   solid: '几何体',
   solidAndSizes: '几何体与尺寸',
+  sides: '底面边数',
   field: '{{name}} {{letter}}',
   problem: '{{name}}：{{reason}}',
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Tappable } from '../../Components/Controls/Tappable';
@@ -8,24 +9,37 @@ import { colors, space } from '../../theme/theme';
 
 const COLUMNS = 3;
 
-/** The solids, ruled like a table in a book. */
-export function SolidGrid({ onOpen }: { onOpen(solid: SolidType): void }) {
+interface Tile {
+  label: string;
+  testID: string;
+  picture: ReactNode;
+  onPress(): void;
+}
+
+/** The solids and perhaps one more tile, ruled like a table in a book. */
+export function SolidGrid({ onOpen, last }: { onOpen(solid: SolidType): void; last?: Tile }) {
   const { t } = useTranslation();
+  const solids = (Object.keys(TILES) as SolidType[]).map((solid): Tile => ({
+    label: t(`solids.${solid}`),
+    testID: `solid-${solid}`,
+    picture: <Image source={TILES[solid]} resizeMode="contain" fadeDuration={0} style={styles.picture} />,
+    onPress: () => onOpen(solid),
+  }));
   return (
     <View style={styles.grid}>
-      {(Object.keys(TILES) as SolidType[]).map((solid, place) => (
+      {solids.concat(last ?? []).map(({ label, testID, picture, onPress }, place) => (
         <Tappable
-          key={solid}
-          aria-label={t(`solids.${solid}`)}
-          testID={`solid-${solid}`}
-          onPress={() => onOpen(solid)}
+          key={testID}
+          aria-label={label}
+          testID={testID}
+          onPress={onPress}
           pressedColor={colors.tint}
           style={[styles.tile, place % COLUMNS > 0 && styles.ruled]}
         >
           <View aria-hidden style={styles.frame}>
-            <Image source={TILES[solid]} resizeMode="contain" fadeDuration={0} style={styles.picture} />
+            {picture}
           </View>
-          <Txt style={styles.name}>{t(`solids.${solid}`)}</Txt>
+          <Txt style={styles.name}>{label}</Txt>
         </Tappable>
       ))}
     </View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useScene, useSolid } from '../../Components/Scene/useScene';
 import { SizePanel } from '../../Components/Sizes/SizePanel';
-import { titleOf } from '../../geometry/solids/registry';
+import { nameOf, titleOf } from '../../geometry/solids/registry';
 import type { Params } from '../../reading/readSolid';
 import { viewerAnimation, viewerTool } from '../../tools/viewer';
 import type { Cover } from '../../tools/viewer/cover';
@@ -32,7 +32,7 @@ export function SolidViewer() {
 
   return (
     <SceneScreen
-      title={t(solid.kind.name)}
+      title={t(nameOf(solid))}
       subject={subject}
       scene={scene}
       update={update}
