@@ -9,6 +9,8 @@ export interface CanvasSize {
 export interface Viewport extends CanvasSize {
   /** The side of the square in each corner that is kept free for a button. */
   corner?: number;
+  /** True while a second button stands above the one in the bottom left corner. */
+  stacked?: boolean;
   /** Below 1, the figure is drawn this much smaller than its camera says, to leave room for notes around it. */
   shrink?: number;
 }

@@ -37,6 +37,15 @@ export const tones = {
   fine: { color: colors.ink, width: 1 },
   /** The hinges of a net: thin and grey-blue, never dashed unless hidden. */
   fold: { color: '#5F7F9E', width: 1 },
+  /** Where scissors have been. */
+  cut: { color: colors.helper, width: 3 },
+  /** The rim of a round base, and the edge of the unrolled side that it meets. */
+  baseRim: { color: '#17703F', width: 2.4 },
+  topRim: { color: '#7A3FA0', width: 2.4 },
+  /** An edge that is followed through an unfolding. */
+  followed: { color: colors.accent, width: 4 },
+  /** Characters on the faces of a cube's net. */
+  writing: { color: colors.ink, width: 2.4 },
   accent: { color: colors.accent, width: 2.2 },
   accentFine: { color: colors.accent, width: 1.2 },
   helper: { color: colors.helper, width: 1.3 },

@@ -5,7 +5,7 @@ import { drawFigure } from '../../drawing/drawFigure';
 import type { Drawing } from '../../drawing/drawing';
 import { LabelMemory } from '../../drawing/labels/LabelMemory';
 import type { CanvasSize, ScreenPoint, Viewport } from '../../drawing/View';
-import type { Figure, FigureAnimation } from '../../figure/types';
+import type { Figure, FigureAnimation, Pose } from '../../figure/types';
 import { space, TOUCH } from '../../theme/theme';
 import { PAUSE, spreadOf, type Spread } from './fingers';
 import { prefersReducedMotion } from './reduceMotion';
@@ -16,6 +16,8 @@ const LONGEST_FRAME = 0.1;
 const FIRST_FRAME = 1 / 60;
 /** Every stage keeps all four corners free for buttons, so that a scene is lettered alike on every page. */
 const CORNER = TOUCH + space.xs;
+
+const samePose = (a: Pose, b: Pose) => a.azimuth === b.azimuth && a.elevation === b.elevation;
 
 /** All of a stage that changes from frame to frame. It lives outside React, which hears only when motion stops. */
 export class StageController implements StageHandle {
@@ -45,9 +47,12 @@ export class StageController implements StageHandle {
   update(settings: StageSettings): void {
     const before = this.settings;
     if (settings.camera !== before.camera && settings.camera !== this.rig.camera) this.moveTo(settings.camera);
+    else if (!this.rig.camera && !samePose(settings.animation.pose, before.animation.pose)) this.moveTo(null);
     this.settings = settings;
+    if (this.size) this.size.stacked = settings.stacked;
     if (settings.animation !== before.animation) this.previewed = null;
-    if ((['animation', 'flat', 'style'] as const).some((key) => settings[key] !== before[key])) this.redraw();
+    if ((['animation', 'flat', 'style', 'stacked'] as const).some((key) => settings[key] !== before[key]))
+      this.redraw();
   }
 
   /** Joins a canvas, and returns the function that leaves it. */
@@ -125,7 +130,7 @@ export class StageController implements StageHandle {
 
   tap(point: ScreenPoint): void {
     const drawing = this.drawing();
-    if (drawing) this.settings.onTap?.(point, drawing.view);
+    if (drawing) this.settings.onTap?.(point, drawing.view, this.figure);
   }
 
   /** Starts moving the camera, or whatever the page has at `grabbed`. */
@@ -191,19 +196,23 @@ export class StageController implements StageHandle {
     return this.animation.motion ? (this.settings.playhead?.value ?? 0) : 0;
   }
 
-  private draw(camera: Camera, size: Viewport, memory?: LabelMemory): Drawing {
+  private get figure(): Figure {
     const { animation, t } = this;
-    const { flat, style } = this.settings;
-    if (flat) return flat(camera, size, style);
     if (this.sampled?.animation !== animation || this.sampled.t !== t)
       this.sampled = { animation, t, figure: animation.at(t) };
-    const { figure } = this.sampled;
+    return this.sampled.figure;
+  }
+
+  private draw(camera: Camera, size: Viewport, memory?: LabelMemory): Drawing {
+    const { flat, style } = this.settings;
+    if (flat) return flat(camera, size, style);
+    const { figure } = this;
     return drawFigure(figure, viewOf(figure.frame, camera, size, style.emphasis), size, style, memory);
   }
 
   /** Takes a canvas, and makes room on it for what the page wants in view. */
   private fit({ width, height }: CanvasSize): void {
-    this.size = { width, height, corner: CORNER };
+    this.size = { width, height, corner: CORNER, stacked: this.settings.stacked };
     const room = this.settings.room?.();
     if (!room) return;
     const camera = cameraAt(this.animation, this.rig.camera, this.t);

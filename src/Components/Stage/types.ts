@@ -2,7 +2,7 @@ import type { Camera } from '../../drawing/camera';
 import type { Drawing, FigureStyle } from '../../drawing/drawing';
 import type { LabelMemory } from '../../drawing/labels/LabelMemory';
 import type { Box, ScreenPoint, View } from '../../drawing/View';
-import type { FigureAnimation } from '../../figure/types';
+import type { Figure, FigureAnimation } from '../../figure/types';
 import type { FlatFigure } from '../../tools/types';
 import type { Playhead } from '../PlayerBar/Playhead';
 
@@ -27,7 +27,10 @@ export interface StageSettings {
    * figure's centre. It is asked for when the canvas gets a new size and on a reset, so the figure holds still in between.
    */
   room?(): Box | null;
-  onTap?(point: ScreenPoint, view: View): void;
+  /** Keeps labels clear of a second button, above the one in the bottom left corner. */
+  stacked?: boolean;
+  /** `figure` is the animation's at the moment of the tap. */
+  onTap?(point: ScreenPoint, view: View, figure: Figure): void;
   /** Asked where a drag began. A `Drag` takes the finger, and null leaves it to turn the figure. */
   onGrab?(point: ScreenPoint, view: View): Drag | null;
   onDraw?(drawing: Drawing): void;

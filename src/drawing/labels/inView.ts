@@ -15,7 +15,8 @@ export function inView(label: LabelBox, dx: number, dy: number, canvas: Viewport
   let x = Math.max(halfWidth + margin, Math.min(width - halfWidth - margin, label.x + dx));
   let y = Math.max(halfHeight + margin, Math.min(height - halfHeight - margin, label.y + dy));
   const intoCornerX = corner + halfWidth - Math.min(x, width - x);
-  const intoCornerY = corner + halfHeight - Math.min(y, height - y);
+  const buttons = canvas.stacked && x < width / 2 && y > height / 2 ? 2 : 1;
+  const intoCornerY = buttons * corner + halfHeight - Math.min(y, height - y);
   if (intoCornerX > 0 && intoCornerY > 0) {
     const fitsBetween = corner + halfWidth <= width / 2;
     if (fitsBetween && intoCornerX < intoCornerY) x += x < width / 2 ? intoCornerX : -intoCornerX;
