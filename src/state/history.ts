@@ -1,5 +1,4 @@
-import type { SolidType } from '../geometry/solids/registry';
-import { type Scene, subjectOf } from './scene';
+import { isSameSolid, type Scene, type Subject, subjectOf } from './scene';
 
 const STEPS_KEPT = 50;
 
@@ -43,7 +42,7 @@ export const typingEnded = <State>(history: History<State>): History<State> =>
 
 /** A step as it comes back. The view stays as it is now, unless it was a view of another solid. */
 function restored<State>({ scene, stateIsView }: History<State>, step: Scene<State>): Scene<State> {
-  const { camera, progress } = step.solidType === scene.solidType ? scene : step;
+  const { camera, progress } = isSameSolid(step, scene) ? scene : step;
   const { toolState } = stateIsView ? scene : step;
   return { ...step, camera, progress, toolState, showLabels: scene.showLabels };
 }
@@ -60,8 +59,6 @@ export function redone<State>(history: History<State>): History<State> {
   return { ...typingEnded(history), past: [history.scene, ...history.past], scene: restored(history, step), future };
 }
 
-/** A tool's latest work on a kind of solid. */
-export const latestOn = <State>(
-  { scene, past, future }: History<State>,
-  solidType: SolidType,
-): Scene<State> | undefined => [scene, ...past, ...future].find((step) => step.solidType === solidType);
+/** A tool's latest work on a subject's solid. */
+export const latestOn = <State>({ scene, past, future }: History<State>, subject: Subject): Scene<State> | undefined =>
+  [scene, ...past, ...future].find((step) => isSameSolid(step, subject));

@@ -41,7 +41,16 @@ export async function saveScene(saving: Saving): Promise<string> {
   const name = earlier?.name ?? (await unusedName(saving.name));
   const updatedAt = now();
   const thumbnailPath = (!picture && earlier?.thumbnailPath) || newThumbnailPath();
-  const record = { name, createdAt: updatedAt, ...earlier, ...scene, id, thumbnailPath, updatedAt };
+  const record = {
+    name,
+    createdAt: updatedAt,
+    ...earlier,
+    ...scene,
+    ...subjectOf(scene),
+    id,
+    thumbnailPath,
+    updatedAt,
+  };
   const annotation = ink
     ? [annotations.entry({ ...ink, strokes: [...ink.strokes], id: newId(), sceneId: id, updatedAt })]
     : [];

@@ -1,8 +1,11 @@
 import type { Camera } from '../drawing/camera';
+import type { Condition, Seed } from '../geometry/conditions/types';
 import type { Marking } from '../geometry/model/marking';
 import type { PointId } from '../geometry/model/types';
 import type { SolidType } from '../geometry/solids/registry';
+import type { TextKey } from '../locales/keys';
 import type { Params } from '../reading/readSolid';
+import { figureName, figureTitle } from './figureName';
 
 export const PRO_TOOLS = ['section', 'measure', 'spheres', 'path', 'nets', 'views', 'problems', 'classroom'] as const;
 
@@ -11,11 +14,29 @@ export type Tool = 'viewer' | ProTool;
 
 export const isProTool = (name: string): name is ProTool => PRO_TOOLS.some((tool) => tool === name);
 
+/** Conditions that can all be met, and which of their figures is shown. */
+export interface Built {
+  conditions: Condition[];
+  seed: Seed;
+}
+
+/** The text that a figure was read from. */
+export interface PastedProblem {
+  text: string;
+  /** The words of the clauses that the user has chosen to do without. */
+  setAside: string[];
+  /** The part of the problem whose figure is shown. */
+  part?: number;
+}
+
 /** What every tool works on: a solid, and the points that were added to it. */
 export interface Subject extends Marking {
   solidType: SolidType;
   /** Always legal: the size panel hands on only what it could read. */
   params: Params;
+  /** Given, the solid is made from these conditions, and its type and sizes mean nothing. */
+  built?: Built;
+  problem?: PastedProblem;
 }
 
 /** What is on a screen, as plain JSON. Saving adds a name, dates and a thumbnail. */
@@ -30,12 +51,27 @@ export interface Scene<State = unknown> extends Subject {
   toolState: State;
 }
 
-export const subjectOf = ({ solidType, params, marks, names }: Subject): Subject => ({
+export const subjectOf = ({ solidType, params, built, problem, marks, names }: Subject): Subject => ({
   solidType,
   params,
+  built,
+  problem,
   marks,
   names,
 });
+
+/** The type of a solid that is given by its sizes. Null for one that is made from conditions. */
+export const sizedType = ({ solidType, built }: Subject): SolidType | null => (built ? null : solidType);
+
+/** What a subject's solid is called. */
+export const solidName = ({ solidType, built }: Subject): TextKey =>
+  built ? figureName(built.conditions) : `solids.${solidType}`;
+
+/** Whether two subjects are the same solid, perhaps with other sizes, conditions or points. */
+export function isSameSolid(first: Subject, second: Subject): boolean {
+  const keyOf = ({ solidType, built }: Subject) => (built ? JSON.stringify(figureTitle(built.conditions)) : solidType);
+  return keyOf(first) === keyOf(second);
+}
 
 /** A scene of a solid with no added points, in the textbook's view. */
 export function plainScene<State>(solidType: SolidType, params: Params, tool: Tool, toolState: State): Scene<State> {
@@ -53,6 +89,8 @@ export interface SceneParams {
   scene?: Scene;
   /** With no scene: the solid to start with, at its usual sizes. The cube by default. */
   solid?: SolidType;
+  /** With no scene: what the new one has besides, or in place of, that solid. */
+  start?: Partial<Subject>;
   /** The saved scene that this one was opened from, or last saved as. */
   savedId?: string;
   /** On the viewer: `scene` belongs to a Pro tool that is locked. */

@@ -1,6 +1,6 @@
 import { choosePoints, type Marking, type PointChoice, withoutPicked } from '../geometry/model/marking';
-import { withMarks } from '../geometry/model/points';
-import type { PointId } from '../geometry/model/types';
+import { isJoin, withMarks } from '../geometry/model/points';
+import type { PointId, PointMark } from '../geometry/model/types';
 import type { Solid } from '../geometry/solids/registry';
 import { solidOf } from '../reading/readSolid';
 import { changed, type History, latestOn, typingEnded } from './history';
@@ -29,7 +29,11 @@ export function repick(
 export function withWorkOf<State>(work: Scene<State>, brought: Scene<State>): Scene<State> {
   const scene = { ...brought, toolState: work.toolState };
   const lost = work.marks.filter(
-    ({ id, picked }) => picked && picksOf(work).includes(id) && !brought.marks.some((mark) => mark.id === id),
+    (mark): mark is PointMark =>
+      !isJoin(mark) &&
+      mark.picked === true &&
+      picksOf(work).includes(mark.id) &&
+      !brought.marks.some(({ id }) => id === mark.id),
   );
   const { marks, names } = repick(scene, lost, picksOf(work));
   return { ...scene, marks, names };
@@ -37,6 +41,6 @@ export function withWorkOf<State>(work: Scene<State>, brought: Scene<State>): Sc
 
 /** A tool's history when a solid is brought back to it. The tool's latest work on that kind of solid goes on. */
 export function resumed<State>(left: History<State>, brought: Scene<State>): History<State> {
-  const work = latestOn(left, brought.solidType);
+  const work = latestOn(left, brought);
   return changed(typingEnded(left), work ? withWorkOf(work, brought) : brought);
 }

@@ -27,6 +27,10 @@ export interface Presentation {
   report: SceneReport;
   /** A flat sheet that is presented in place of `animation`. */
   flat?: FlatFigure;
+  /** The sheet without what it gives away, where `flat` shows an answer. */
+  flatUnanswered?: FlatFigure;
+  /** True where the figure is not the scene's solid, whose sizes then mean nothing. */
+  ownFigure?: boolean;
 }
 
 /** How one tool keeps its state in a scene, and what that state shows. */

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Camera } from '../../drawing/camera';
-import type { Scene } from '../../state/scene';
+import { type Scene, solidName } from '../../state/scene';
 import { useFigureStyle } from '../Notation/useFigureStyle';
 import { Stage } from '../Stage/Stage';
 import type { StageHandle, StageSettings } from '../Stage/types';
@@ -24,7 +24,7 @@ interface Props extends Pick<
 /** A scene's live figure, with the buttons that change how it is seen. */
 export function SceneStage({ scene, name, update, stage, overlay, ...settings }: Props) {
   const { t } = useTranslation();
-  const { solidType, camera, showLabels } = scene;
+  const { camera, showLabels } = scene;
   const { labelStyle, hiddenStyle } = useFigureStyle();
   const style = useMemo(
     () => ({ labelStyle, hiddenStyle, showLabels, emphasis: 1 }),
@@ -40,7 +40,7 @@ export function SceneStage({ scene, name, update, stage, overlay, ...settings }:
     <>
       <Stage
         ref={stage}
-        name={name ?? t(`solids.${solidType}`)}
+        name={name ?? t(solidName(scene))}
         camera={camera}
         onCameraChange={setCamera}
         style={style}

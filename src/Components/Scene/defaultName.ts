@@ -1,20 +1,23 @@
 import type { TFunction } from 'i18next';
 import * as z from 'zod/mini';
-import type { Scene } from '../../state/scene';
+import { type Scene, solidName } from '../../state/scene';
 
 const problemState = z.object({ problemId: z.int() });
+const stackState = z.object({ cubes: z.string() });
 const presentedState = z.object({ state: z.unknown() });
 
-/** The number of the problem that a scene shows, in its own tool or in the classroom. */
-function problemNumber({ tool, toolState }: Scene): number | undefined {
+/** What a scene shows, in its own tool or in the classroom. */
+function subjectName(scene: Scene, t: TFunction): string {
+  const { tool, toolState } = scene;
   const state = tool === 'classroom' ? presentedState.safeParse(toolState).data?.state : toolState;
-  return problemState.safeParse(state).data?.problemId;
+  const number = problemState.safeParse(state).data?.problemId;
+  if (number !== undefined) return t('problems.numbered', { number });
+  return t(stackState.safeParse(state).success ? 'stacks.name' : solidName(scene));
 }
 
 /** What a new saved scene is called: what it shows, and in which tool. */
 export function defaultName(scene: Scene, t: TFunction): string {
-  const number = problemNumber(scene);
-  const subject = number === undefined ? t(`solids.${scene.solidType}`) : t('problems.numbered', { number });
+  const subject = subjectName(scene, t);
   if (scene.tool === 'viewer') return subject;
   const tool = t(`home.tools.${scene.tool}.name`);
   return scene.tool === 'nets' ? tool : t('scenes.defaultName', { subject, tool });

@@ -14,13 +14,16 @@ import { repick, resumed, solidOfScene } from '../../state/subject';
 import { stateOf, type ToolDefinition } from '../../tools/types';
 import { useSceneRoute } from './useSceneRoute';
 
+/** The solid whose tile stands for a figure from conditions, where its thumbnail is missing. */
+const BUILT_TILE = 'pyramid';
+
 function openingScene<State>(
   definition: ToolDefinition<State>,
   routeName: string,
   params: SceneParams = {},
 ): Scene<State> {
-  const solidType = params.solid ?? 'cube';
-  const scene = params.scene ?? plainScene(solidType, initialParams(solidType), 'viewer', null);
+  const solidType = params.solid ?? (params.start?.built ? BUILT_TILE : 'cube');
+  const scene = params.scene ?? { ...plainScene(solidType, initialParams(solidType), 'viewer', null), ...params.start };
   const solid = solidOfScene(scene);
   return {
     ...scene,
@@ -69,8 +72,8 @@ export function useScene<State>(
   return [useMemo(() => ({ ...scene, toolState }), [scene, toolState]), update];
 }
 
-export const useSolid = ({ solidType, params, marks, names }: Subject): Solid =>
-  useMemo(() => solidOfScene({ solidType, params, marks, names }), [solidType, params, marks, names]);
+export const useSolid = ({ solidType, params, built, marks, names }: Subject): Solid =>
+  useMemo(() => solidOfScene({ solidType, params, built, marks, names }), [solidType, params, built, marks, names]);
 
 /** Returns the change of a scene that gives its tool other picks. Points that other tools have picked stay. */
 export function useRepick() {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NO_MARKING } from '../../geometry/model/marking';
 import type { Solid, SolidType } from '../../geometry/solids/registry';
 import { initialParams, solidOf } from '../../reading/readSolid';
-import type { Scene } from '../../state/scene';
+import { type Scene, subjectOf } from '../../state/scene';
 import { TitledGroup } from '../Layout/TitledGroup';
 import { SizePanel } from './SizePanel';
 import { SolidPicker } from './SolidPicker';
@@ -11,7 +11,11 @@ import { SolidPicker } from './SolidPicker';
 /** The change that gives a scene another solid, at its usual sizes and in the textbook's view. */
 export function withSolid<State>(solidType: SolidType, stateFor: (solid: Solid) => State) {
   const params = initialParams(solidType);
-  return { solidType, params, ...NO_MARKING, camera: null, toolState: stateFor(solidOf(solidType, params)) };
+  return {
+    ...subjectOf({ solidType, params, ...NO_MARKING }),
+    camera: null,
+    toolState: stateFor(solidOf(solidType, params)),
+  };
 }
 
 interface Props<State> {

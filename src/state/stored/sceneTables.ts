@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { MAX_ZOOM, MIN_ZOOM } from '../../drawing/camera';
+import { conditionsSchema, seedSchema } from '../../geometry/conditions/schema';
 import { letterSchema, markSchema } from '../../geometry/model/schema';
 import { SOLID_TYPES } from '../../geometry/solids/registry';
 import { readParams } from '../../reading/readSolid';
@@ -37,6 +38,8 @@ const savedScene = z
     name: z.string().check(z.refine((name) => nameFault(name) === null)),
     solidType: z.enum(SOLID_TYPES),
     params: z.record(z.string(), z.string()),
+    built: z.optional(z.object({ conditions: conditionsSchema, seed: seedSchema })),
+    problem: z.optional(z.object({ text: z.string(), setAside: z.array(z.string()), part: z.optional(z.int()) })),
     marks: z.array(markSchema),
     names: z.record(z.string(), letterSchema),
     camera: z.nullable(camera),
