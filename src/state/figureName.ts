@@ -1,6 +1,7 @@
 /** What a figure made from conditions is called. This needs no solver. */
 import type { Condition, Fold, SolidSpec } from '../geometry/conditions/types';
 import type { PointId } from '../geometry/model/types';
+import { SIDE_COUNTS } from '../geometry/solids/regularPolygon';
 import type { TextKey } from '../locales/keys';
 
 const BODIES: readonly Condition['kind'][] = [
@@ -14,9 +15,6 @@ const BODIES: readonly Condition['kind'][] = [
   'sphere',
 ];
 
-/** The numbers of sides that have a name of their own. */
-export const NAMED_SIDES = [3, 4, 5, 6, 7, 8] as const;
-
 /** The condition that the figure's body comes from: the first solid, or else the first fold. */
 export const bodyOf = (conditions: readonly Condition[]): SolidSpec | Fold | undefined =>
   conditions.find((each): each is SolidSpec => BODIES.includes(each.kind)) ??
@@ -25,7 +23,8 @@ export const bodyOf = (conditions: readonly Condition[]): SolidSpec | Fold | und
 export function figureName(conditions: readonly Condition[]): TextKey {
   const body = bodyOf(conditions);
   if (!body || !('base' in body)) return `builder.names.${body?.kind ?? 'polyhedron'}`;
-  return `builder.names.${body.kind}.${NAMED_SIDES.find((sides) => sides === body.base.length) ?? 'any'}`;
+  const sides = SIDE_COUNTS.find((count) => count === body.base.length);
+  return sides ? `builder.names.${body.kind}.of${sides}` : `builder.names.${body.kind}.any`;
 }
 
 /** The groups of points that name it, as in P-ABCD. */

@@ -2,9 +2,9 @@ import type { Camera } from '../drawing/camera';
 import type { Condition, Seed } from '../geometry/conditions/types';
 import type { Marking } from '../geometry/model/marking';
 import type { PointId } from '../geometry/model/types';
-import type { SolidType } from '../geometry/solids/registry';
+import { kindOf, nameOf, type SolidType } from '../geometry/solids/registry';
 import type { TextKey } from '../locales/keys';
-import type { Params } from '../reading/readSolid';
+import { type Params, solidOf } from '../reading/readSolid';
 import { figureName, figureTitle } from './figureName';
 
 export const PRO_TOOLS = ['section', 'measure', 'spheres', 'path', 'nets', 'views', 'problems', 'classroom'] as const;
@@ -64,12 +64,16 @@ export const subjectOf = ({ solidType, params, built, problem, marks, names }: S
 export const sizedType = ({ solidType, built }: Subject): SolidType | null => (built ? null : solidType);
 
 /** What a subject's solid is called. */
-export const solidName = ({ solidType, built }: Subject): TextKey =>
-  built ? figureName(built.conditions) : `solids.${solidType}`;
+export function solidName({ solidType, params, built }: Subject): TextKey {
+  if (built) return figureName(built.conditions);
+  const kind = kindOf(solidType, params.n)!;
+  return kind.becomes ? nameOf(solidOf(solidType, params)) : kind.name;
+}
 
 /** Whether two subjects are the same solid, perhaps with other sizes, conditions or points. */
 export function isSameSolid(first: Subject, second: Subject): boolean {
-  const keyOf = ({ solidType, built }: Subject) => (built ? JSON.stringify(figureTitle(built.conditions)) : solidType);
+  const keyOf = ({ solidType, params, built }: Subject) =>
+    built ? JSON.stringify(figureTitle(built.conditions)) : kindOf(solidType, params.n);
   return keyOf(first) === keyOf(second);
 }
 

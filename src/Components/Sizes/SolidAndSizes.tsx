@@ -3,14 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { NO_MARKING } from '../../geometry/model/marking';
 import type { Solid, SolidType } from '../../geometry/solids/registry';
 import { initialParams, solidOf } from '../../reading/readSolid';
-import { type Scene, subjectOf } from '../../state/scene';
+import { type Scene, sizedType, subjectOf } from '../../state/scene';
 import { TitledGroup } from '../Layout/TitledGroup';
+import { SidesChoice } from './SidesChoice';
 import { SizePanel } from './SizePanel';
 import { SolidPicker } from './SolidPicker';
 
-/** The change that gives a scene another solid, at its usual sizes and in the textbook's view. */
-export function withSolid<State>(solidType: SolidType, stateFor: (solid: Solid) => State) {
-  const params = initialParams(solidType);
+/** The change that gives a scene another solid, by default at its usual sizes, in the textbook's view. */
+export function withSolid<State>(
+  solidType: SolidType,
+  stateFor: (solid: Solid) => State,
+  params = initialParams(solidType),
+) {
   return {
     ...subjectOf({ solidType, params, ...NO_MARKING }),
     camera: null,
@@ -26,12 +30,23 @@ interface Props<State> {
 }
 
 /** The part of a tool's panel that chooses its solid and takes the sizes. */
-export function SolidAndSizes<State>({ scene: { solidType, params }, update, stateFor }: Props<State>) {
+export function SolidAndSizes<State>({ scene, update, stateFor }: Props<State>) {
+  const { params } = scene;
+  const solidType = sizedType(scene);
   const { t } = useTranslation();
   return (
     <TitledGroup title={t('sizes.solidAndSizes')}>
       <SolidPicker value={solidType} onChange={(type) => update(withSolid(type, stateFor))} />
-      <SizePanel solidType={solidType} params={params} onChange={(typed) => update({ params: typed })} />
+      {solidType && (
+        <>
+          <SidesChoice
+            solidType={solidType}
+            params={params}
+            onChange={(sided) => update(withSolid(solidType, stateFor, sided))}
+          />
+          <SizePanel solidType={solidType} params={params} onChange={(typed) => update({ params: typed })} />
+        </>
+      )}
     </TitledGroup>
   );
 }
