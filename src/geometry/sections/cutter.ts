@@ -37,13 +37,13 @@ function polyhedronCutter(body: Polyhedron): Cutter {
 
 function revolvedCutter(r: number, topRadius: number, h: number): Cutter {
   return {
-    cut: (plane) => revolvedCut(r, h, (r - topRadius) / h, plane),
+    cut: (plane) => revolvedCut(r, topRadius, h, plane),
     span: (direction) =>
       range([
         ...either(r * levelPart(direction)),
         ...either(topRadius * levelPart(direction)).map((height) => height + h * direction.z),
       ]),
-    tips: topRadius === 0 ? [new Vector3(0, 0, h)] : [],
+    tips: topRadius === r ? [] : [new Vector3(0, 0, (h * r) / (r - topRadius))],
     criticalTilt: topRadius === r ? undefined : toDegrees(Math.atan2(h, Math.abs(r - topRadius))),
   };
 }

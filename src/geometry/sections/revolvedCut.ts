@@ -1,3 +1,5 @@
+import type { Vector3 } from 'three';
+
 import { arc, curve, segment } from '../../figure/parts';
 import type { Line } from '../../figure/types';
 import { type CuttingPlane, pointOn } from './CuttingPlane';
@@ -32,7 +34,10 @@ interface Conic {
   end: number;
 }
 
-function conicCut(plane: CuttingPlane, { vertex, p, q, start, end }: Conic): Cut {
+/** The point of the cutting plane that lies u across and v uphill. */
+type Chart = (u: number, v: number) => Vector3;
+
+function conicCut(place: Chart, { vertex, p, q, start, end }: Conic): Cut {
   const openAbove = start > 0;
   const openBelow = q <= 0 || end < p / q;
   const halves = [1, -1].map((side) =>
@@ -40,7 +45,7 @@ function conicCut(plane: CuttingPlane, { vertex, p, q, start, end }: Conic): Cut
       (t) => {
         // Samples crowd toward the ends, where the curve bends most.
         const s = start + ((end - start) * (1 - side * Math.cos(Math.PI * t))) / 2;
-        return pointOn(plane, side * Math.sqrt(Math.max(0, s * (p - q * s))), vertex - s);
+        return place(side * Math.sqrt(Math.max(0, s * (p - q * s))), vertex - s);
       },
       HALF_STEPS,
       'accent',
@@ -56,16 +61,11 @@ function conicCut(plane: CuttingPlane, { vertex, p, q, start, end }: Conic): Cut
   return { shape, area: conicArea(p, q, end) - conicArea(p, q, start), outline, tiles: [corners] };
 }
 
-/** Cuts a cylinder or cone of base radius r and height h, whose radius shrinks by `taper` for each unit of height. */
-export function revolvedCut(r: number, h: number, taper: number, plane: CuttingPlane): Cut | null {
+/** Cuts a body that does not widen upward by a plane that is not level. */
+function leaningCut(r: number, topRadius: number, h: number, plane: CuttingPlane, place: Chart): Cut | null {
   const { sin, cos, offset } = plane;
   const slack = TOLERANCE * r;
-  if (sin === 0) {
-    const radius = r - taper * offset;
-    const outside = Math.max(-offset, offset - h) / h;
-    if (outside > TOLERANCE || radius < slack) return null;
-    return circleCut(plane, radius, outside > -TOLERANCE ? 'face' : undefined);
-  }
+  const taper = (r - topRadius) / h;
 
   // The half width at v is √(back · front), where each factor is the level distance to one of two opposite generatrices.
   const radiusAt = (v: number) => r - taper * (offset * cos + v * sin);
@@ -76,12 +76,13 @@ export function revolvedCut(r: number, h: number, taper: number, plane: CuttingP
   const bottom = (-offset * cos) / sin;
   const top = bottom + h / sin;
 
-  const throughApex = taper > 0 && Math.abs(front(top)) < slack;
+  // A frustum's apex is that of the cone which it is cut from.
+  const throughApex = taper > 0 && Math.abs((r / taper) * cos - offset) < slack * sin;
   if (throughApex || backFall === 0) {
     if (Math.min(back(bottom), front(bottom)) < slack) return null;
     const half = Math.sqrt(back(bottom) * front(bottom));
-    const above = (throughApex ? [0] : [half, -half]).map((u) => pointOn(plane, u, top));
-    const corners = [pointOn(plane, -half, bottom), pointOn(plane, half, bottom), ...above];
+    const above = (topRadius === 0 ? [0] : [half, -half]).map((u) => place((u * topRadius) / r, top));
+    const corners = [place(-half, bottom), place(half, bottom), ...above];
     return polygonCut(corners, cos === 0 && Math.abs(offset) < slack ? 'axial' : undefined);
   }
 
@@ -94,5 +95,20 @@ export function revolvedCut(r: number, h: number, taper: number, plane: CuttingP
   const gap = TOLERANCE * Math.min(r / cos, h / sin);
   const start = vertex - top > gap ? vertex - top : 0;
   const end = vertex - bottom < reach - gap ? vertex - bottom : reach;
-  return p > 0 && end - start > gap ? conicCut(plane, { vertex, p, q, start, end }) : null;
+  return p > 0 && end - start > gap ? conicCut(place, { vertex, p, q, start, end }) : null;
+}
+
+/** Cuts a cylinder, cone or conical frustum of base radius r and height h. */
+export function revolvedCut(r: number, topRadius: number, h: number, plane: CuttingPlane): Cut | null {
+  const { sin, cos, offset } = plane;
+  if (sin === 0) {
+    const radius = r + ((topRadius - r) * offset) / h;
+    const outside = Math.max(-offset, offset - h) / h;
+    if (outside > TOLERANCE || radius < TOLERANCE * r) return null;
+    return circleCut(plane, radius, outside > -TOLERANCE ? 'face' : undefined);
+  }
+  if (topRadius <= r) return leaningCut(r, topRadius, h, plane, (u, v) => pointOn(plane, u, v));
+  // Reflected in the middle of its axis, the body narrows upward, and the plane keeps its slope.
+  const reflected = { ...plane, offset: h * cos - offset };
+  return leaningCut(topRadius, r, h, reflected, (u, v) => pointOn(plane, -u, h * sin - v));
 }

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { Triangle, type Vector3 } from 'three';
 
+import { Real } from '../../../src/exact/Real';
+import { revolvedModel } from '../../../src/geometry/model/bodies';
 import { candidatesOf } from '../../../src/geometry/model/candidates';
 import { cutterOf } from '../../../src/geometry/sections/cutter';
 import { pointOn, Slope } from '../../../src/geometry/sections/CuttingPlane';
@@ -16,12 +18,16 @@ const cone = solidOf('cone', { r: '3', h: '4' });
 const cylinder = solidOf('cylinder', { r: '1', h: '2' });
 const sphere = solidOf('sphere', { r: '5' });
 const torus = solidOf('torus', { R: '2', r: '1' });
+const frustum = revolvedModel(Real.of(4), Real.ONE, Real.of(4));
+const bucket = revolvedModel(Real.ONE, Real.of(4), Real.of(4));
 const BETA = (Math.atan2(4, 3) * 180) / Math.PI;
 
 /** Each solid, with a function that is negative inside it and zero on its surface. */
 const BODIES: [string, Solid, (point: Vector3) => number][] = [
   ['cone', cone, ({ x, y, z }) => Math.max(-z, Math.hypot(x, y) - 3 + 0.75 * z)],
   ['cylinder', cylinder, ({ x, y, z }) => Math.max(-z, z - 2, Math.hypot(x, y) - 1)],
+  ['frustum', frustum, ({ x, y, z }) => Math.max(-z, z - 4, Math.hypot(x, y) - 4 + 0.75 * z)],
+  ['frustum that widens', bucket, ({ x, y, z }) => Math.max(-z, z - 4, Math.hypot(x, y) - 1 - 0.75 * z)],
   ['sphere', sphere, (point) => point.length() - 5],
   ['torus', torus, ({ x, y, z }) => Math.hypot(Math.hypot(x, y) - 2, z) - 1],
 ];
@@ -116,6 +122,9 @@ it.each<[Solid, string[] | [number, number], string, string, string, string?]>([
   [cylinder, ['A', 'B', 'O1'], 'square', '4', '8', 'axial'],
   [cylinder, [80, 90], 'rectangle', '16/5', '36/5'],
   [cylinder, [100, 0], 'circle', 'π', '2π', 'face'],
+  [frustum, ['A', 'B', 'O1'], 'isoscelesTrapezoid', '20', '20', 'axial'],
+  [bucket, ['A', 'C', 'C1'], 'isoscelesTrapezoid', '5√41/2', '10+5√2'],
+  [bucket, [50, 0], 'circle', '25π/4', '5π'],
   [sphere, [80, 37], 'circle', '16π', '8π'],
   [sphere, ['A', 'C', 'N'], 'circle', '50π/3', '10√6π/3'],
   [sphere, ['A', 'B', 'N'], 'circle', '25π', '10π', 'greatCircle'],
