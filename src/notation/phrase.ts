@@ -5,7 +5,8 @@ import type { Quantity } from './quantity';
 /** A sentence without its words: a key of the string table, and what fills each of its {{placeholders}}. */
 export interface Phrase {
   key: TextKey;
-  values?: Record<string, Expr | Phrase>;
+  /** A string is the user's own text. */
+  values?: Record<string, Expr | Phrase | string>;
 }
 
 export const phrase = (key: TextKey, values?: Phrase['values']): Phrase => ({ key, values });

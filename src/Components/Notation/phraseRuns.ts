@@ -10,8 +10,8 @@ export function phraseRuns({ key, values }: Phrase, t: TFunction): Runs {
   return parts.flatMap((part, i): (string | Expr)[] => {
     if (i % 2 === 0) return part ? [part] : [];
     const value = values?.[part];
-    if (!value) throw new RangeError(`${key} needs a value for ${part}`);
-    return 'key' in value ? [...phraseRuns(value, t)] : [value];
+    if (value === undefined) throw new RangeError(`${key} needs a value for ${part}`);
+    return typeof value !== 'string' && 'key' in value ? [...phraseRuns(value, t)] : [value];
   });
 }
 

@@ -1,17 +1,34 @@
 import type { Vector3 } from 'three';
 
 import type { Real } from '../../exact/Real';
-import type { FigureAnimation, Parts } from '../../figure/types';
+import type { Figure, FigureAnimation, Parts } from '../../figure/types';
 import type { Phrase } from '../../notation/phrase';
 import { labelOf } from '../model/modelFigure';
 import type { Point } from '../model/types';
 
 export type Ends<End> = { from: End; to: End };
 
+export interface PathFigures {
+  animation: FigureAnimation;
+  /** Where a place of the closed surface lies once that is flat: nowhere, once or several times. */
+  onNet(at: Vector3): Vector3[];
+}
+
+/** One of the unfoldings that are set side by side. */
+export interface ComparedRoute {
+  name: Phrase;
+  /** Of its length. */
+  square: Real;
+  shortest: boolean;
+  /** Flat, and facing +z. */
+  figure(): Figure;
+}
+
 export interface ShortestPath {
   length: Real;
   steps: Phrase[];
-  animation: FigureAnimation;
+  figures(): PathFigures;
+  compared?: ComparedRoute[];
 }
 
 const END_DOT_SIZE = 1.5;

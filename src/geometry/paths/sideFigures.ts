@@ -1,80 +1,170 @@
-import { MathUtils, Vector2 } from 'three';
+import { MathUtils, Vector2, type Vector3 } from 'three';
 
 import { type Degrees, type Radians, toRadians } from '../../exact/angles';
 import type { Real } from '../../exact/Real';
 import { joinParts, overlay } from '../../figure/compose';
-import { curve, lengthLabel, rightAngleMark, segment } from '../../figure/parts';
-import type { FigureAnimation, Parts } from '../../figure/types';
+import { curve, lengthLabel, nameLabel, rightAngleMark, segment } from '../../figure/parts';
+import type { Figure, Line, Parts } from '../../figure/types';
 import { briefForm } from '../../notation/quantity';
 import { modelFigure } from '../model/modelFigure';
-import type { Model, Point, Revolved } from '../model/types';
+import type { Model, Revolved } from '../model/types';
 import type { BentSide } from '../unfolding/bending';
-import { opening } from '../unfolding/opening';
+import { together } from '../unfolding/hinges';
+import { fillsOf, opening, type Opened } from '../unfolding/opening';
+import { spanning, STRIPS } from '../unfolding/rim';
 import { roundNet } from '../unfolding/roundNet';
-import { endMarks } from './ends';
+import { endMarks, type Ends, type PathFigures } from './ends';
+import type { SidePoint } from './sidePoints';
 
 const SECONDS = 3.5;
-const STEPS = 48;
+const WHOLE_TURN = 2 * Math.PI;
+/** The inner wall is drawn this share of the radius inside the outer one, which is just behind the wall's strips. */
+const WALL = 0.006;
 
 /** A path on a round side. */
-export interface Course {
+export interface Course extends Ends<SidePoint> {
+  body: Revolved;
   /** The azimuth halfway along it and the turn from start to finish. */
   middle: Degrees;
   turn: Degrees;
-  /** For the start and the finish. */
-  shares: number[];
-  ends: Point[];
-  length: Real;
+  /** True where the finish is on a cup's inner wall. */
+  inside: boolean;
+  /** The letters of the sector's apex, and of the straight line's far end: the finish, its copy or its mirror image. */
+  apex: string;
+  far: string;
 }
 
 type Place = [turn: Radians, share: number];
 
-/** The places of the line that is straight once the side is flat, for u in 0..1. */
-function straightLine(body: Revolved, { turn, shares: [from, to] }: Course): (u: number) => Place {
+/** The places of the line that is straight once the side is flat, for u in 0..1. In a cup it runs on above the rim. */
+function straightLine({ body, turn, from, to, inside }: Course): (u: number) => Place {
   const half = toRadians(turn) / 2;
-  if (!body.topRadius.isZero() || turn === 0) return (u) => [(2 * u - 1) * half, MathUtils.lerp(from, to, u)];
-  const narrowing = Math.sin(Math.atan2(body.baseRadius.toNumber(), body.height.toNumber()));
+  const shares = [from.share.toNumber(), inside ? 2 - to.share.toNumber() : to.share.toNumber()];
+  const [radius, narrowing] = [body.baseRadius, body.baseRadius.sub(body.topRadius)].map((each) => each.toNumber());
+  if (narrowing === 0 || turn === 0) return (u) => [(2 * u - 1) * half, MathUtils.lerp(shares[0], shares[1], u)];
+  const spread = Math.abs(narrowing) / Math.hypot(narrowing, body.height.toNumber());
   const onSector = (angle: number, share: number) =>
-    new Vector2(Math.cos(angle), Math.sin(angle)).multiplyScalar(1 - share);
-  const [start, finish] = [onSector(-half * narrowing, from), onSector(half * narrowing, to)];
+    new Vector2(Math.cos(angle), Math.sin(angle)).multiplyScalar(radius - narrowing * share);
+  const [start, finish] = [onSector(-half * spread, shares[0]), onSector(half * spread, shares[1])];
   return (u) => {
     const { x, y } = start.clone().lerp(finish, u);
-    return [Math.atan2(y, x) / narrowing, 1 - Math.hypot(x, y)];
+    return [Math.atan2(y, x) / spread, (radius - Math.hypot(x, y)) / narrowing];
+  };
+}
+
+/** The side alone, over a whole turn or as many as the path takes. A fold marks each whole turn from the start. */
+function wall({ body, turn }: Course): (side: BentSide, closed?: boolean) => Opened {
+  const width = Math.max(WHOLE_TURN, toRadians(turn));
+  const count = Math.round((STRIPS * width) / WHOLE_TURN);
+  const turns = Array.from({ length: count + 1 }, (_, i) => width * (i / count - 0.5));
+  const seams = Array.from({ length: Math.ceil(count / STRIPS) - 1 }, (_, i) => (i + 1) * WHOLE_TURN - width / 2);
+  const upper = (i: number) => (body.topRadius.isZero() ? [count + 1 + i] : [count + 2 + i, count + 1 + i]);
+  const facets = turns.slice(1).map((_, i) => [i, i + 1, ...upper(i)]);
+  return (side, closed) => {
+    const rims = [0, 1].map((share) => turns.map((each) => side.point(each, share)));
+    const normals = turns.map(side.normal);
+    const generatrix = (each: Radians, tone: Line['tone']) => segment(side.point(each, 0), side.point(each, 1), tone);
+    const cuts = [turns[0], turns[count]].map((each) => generatrix(each, 'edge'));
+    return {
+      surfaces: [
+        { kind: 'sheet', points: rims.flat(), normals: [...normals, ...normals], facets, ...fillsOf('side', []) },
+      ],
+      lines: [
+        ...rims.slice(0, body.topRadius.isZero() ? 1 : 2).map((points): Line => ({ points, tone: 'edge' })),
+        ...(closed ? [] : [...cuts, ...seams.map((each) => generatrix(each, 'fold'))]),
+      ],
+      dots: [],
+      labels: [],
+      hull: [...rims.flatMap(spanning), ...cuts[1].points],
+    };
+  };
+}
+
+/** The path and its ends on the side, at any moment of its unrolling. */
+function pathOn(course: Course): (side: BentSide) => Parts {
+  const { body, from, to, turn, inside, far } = course;
+  const place = straightLine(course);
+  const steps = STRIPS * Math.ceil(Math.abs(turn) / 360 || 1);
+  const marks = endMarks([from, inside ? to : { ...to, name: far }]);
+  const depth = WALL * body.baseRadius.toNumber();
+  const atRim = inside ? MathUtils.inverseLerp(place(0)[1], place(1)[1], 1) : 1;
+  return (side) => {
+    const onInnerWall = ([angle, share]: Place) =>
+      side.point(angle, 2 - share).addScaledVector(side.normal(angle), -depth);
+    const lines = [curve((u) => side.point(...place(u * atRim)), steps, 'accent')];
+    if (inside) lines.push(curve((u) => onInnerWall(place(MathUtils.lerp(atRim, 1, u))), steps, 'accent'));
+    const ends = [lines[0].points[0], lines[lines.length - 1].points[steps]];
+    const { dots, labels } = marks(ends);
+    const areOne = together(ends[0], ends[1]) || labels[0].id === labels[1].id;
+    return { surfaces: [], lines, dots, labels: labels.slice(0, areOne ? 1 : 2) };
   };
 }
 
 /** The triangle on the flat side that gives the path's length. */
-function triangle(body: Revolved, flat: BentSide, start: Place, finish: Place): Partial<Parts> {
-  const [from, to] = [flat.point(...start), flat.point(...finish)];
-  const pointed = body.topRadius.isZero();
-  if (start[0] === finish[0] || (!pointed && start[1] === finish[1])) return {};
-  const corner = pointed ? flat.point(0, 1) : flat.point(finish[0], start[1]);
-  const legs = [segment(from, corner, 'helper'), segment(corner, to, 'helper')];
-  return { lines: pointed ? legs : [...legs, rightAngleMark(corner, from, to, 'helper')] };
+function triangle(course: Course, flat: BentSide, length: Real): Parts {
+  const { body, to, inside } = course;
+  const [start, finish] = [0, 1].map(straightLine(course));
+  const [near, far] = [flat.point(...start), flat.point(...finish)];
+  const tapers = !body.topRadius.equals(body.baseRadius);
+  const corner = tapers
+    ? flat.point(0, body.baseRadius.div(body.baseRadius.sub(body.topRadius)).toNumber())
+    : flat.point(finish[0], start[1]);
+  const isTriangle = course.turn !== 0 && !together(corner, far);
+  const legs = [segment(near, corner, 'helper'), segment(corner, far, 'helper')];
+  const atRim = near.clone().lerp(far, MathUtils.inverseLerp(start[1], finish[1], 1));
+  return joinParts(
+    { labels: [{ ...lengthLabel('length', near, far, briefForm(length), 'accent'), awayFrom: corner }] },
+    isTriangle && !tapers ? { lines: [...legs, rightAngleMark(corner, near, far, 'helper')] } : {},
+    isTriangle && tapers ? { lines: legs, labels: [nameLabel(course.apex, corner)] } : {},
+    inside && !to.share.equals(1)
+      ? {
+          lines: [segment(atRim, far, 'helper')],
+          dots: [{ at: far, tone: 'helper' }],
+          labels: [nameLabel(course.far, far, 'helper')],
+        }
+      : {},
+  );
+}
+
+/** A cylinder without its top. */
+function cup(model: Model, course: Course, side: BentSide): Figure {
+  const { surfaces, lines } = wall({ ...course, turn: 0 })(side, true);
+  const corners = lines[0].points.slice(1).reverse();
+  return {
+    ...joinParts({ surfaces: [...surfaces, { kind: 'panel', corners, ...fillsOf('base', []) }], lines }),
+    frame: modelFigure(model).frame,
+  };
 }
 
 /** The path on the solid, which straightens as the side unrolls. The side is cut opposite the path's middle. */
-export function sideAnimation(model: Model, body: Revolved, course: Course): FigureAnimation {
-  const net = roundNet(model, body, toRadians(course.middle), []);
-  const place = straightLine(body, course);
-  const marks = endMarks(course.ends);
-  const pathOn = (side: BentSide): Parts => {
-    const line = curve((u) => side.point(...place(u)), STEPS, 'accent');
-    return joinParts({ lines: [line] }, marks([line.points[0], line.points[STEPS]]));
-  };
-  return opening(overlay(modelFigure(model), pathOn(net.sideAt(0))), model.pose, SECONDS, () => ({
-    endView: net.endView,
-    at(t) {
-      const opened = net.at(t);
-      return { ...joinParts(opened, pathOn(net.sideAt(t))), hull: opened.hull };
-    },
-    dimensions() {
-      const flat = net.sideAt(1);
-      const [from, to] = [0, 1].map((u) => flat.point(...place(u)));
-      const label = lengthLabel('length', from, to, briefForm(course.length), 'accent');
-      return joinParts(triangle(body, flat, place(0), place(1)), {
-        labels: [{ ...label, awayFrom: flat.point(0, body.topRadius.isZero() ? 1 : 0) }],
-      });
-    },
-  }));
+export function sideFigures(model: Model, course: Course, length: Real): PathFigures {
+  const facing = toRadians(course.middle);
+  const { sideAt, endView } = roundNet(model, course.body, facing, []);
+  const path = pathOn(course);
+  const closed = overlay(course.inside ? cup(model, course, sideAt(0)) : modelFigure(model), path(sideAt(0)));
+  const animation = opening(closed, model.pose, SECONDS, () => {
+    const wallOn = wall(course);
+    const working = triangle(course, sideAt(1), length);
+    return {
+      endView,
+      at(t) {
+        const opened = wallOn(sideAt(t));
+        // The frame makes room for the triangle by degrees, since that may reach beyond the side.
+        const room = working.labels.map(({ at }) => closed.frame.center.clone().lerp(at, t));
+        return { ...joinParts(opened, path(sideAt(t))), hull: [...opened.hull, ...room] };
+      },
+      dimensions: () => working,
+    };
+  });
+
+  function onNet({ x, y, z }: Vector3): Vector3[] {
+    const half = Math.max(Math.PI, toRadians(course.turn) / 2) + 1e-9;
+    const places: Vector3[] = [];
+    const first = MathUtils.euclideanModulo(Math.atan2(y, x) - facing + half, WHOLE_TURN) - half;
+    for (let turn = first; turn <= half; turn += WHOLE_TURN) {
+      places.push(sideAt(1).point(turn, z / course.body.height.toNumber()));
+    }
+    return places;
+  }
+  return { animation, onNet };
 }

@@ -1,99 +1,83 @@
-import { cosDegrees } from '../../exact/angles';
 import { Real } from '../../exact/Real';
-import { type Expr, points } from '../../notation/expr';
+import { points } from '../../notation/expr';
 import { math } from '../../notation/math';
-import { phrase } from '../../notation/phrase';
+import { failure, ok, phrase, type Result } from '../../notation/phrase';
 import { equalities, inDegrees, shortForm } from '../../notation/quantity';
-import { pointAt, shareValue } from '../model/points';
+import { freeLetters, letterFor, shareValue } from '../model/points';
 import type { Model, Revolved } from '../model/types';
 import { Vector } from '../space/Vector';
 import type { Ends, ShortestPath } from './ends';
-import { sideAnimation } from './sideFigures';
-import { isApex, type SidePoint, turnBetween } from './sidePoints';
+import { onSector, type Working } from './sectorWorking';
+import { type Course, sideFigures } from './sideFigures';
+import { generatrixOf, isApex, type SidePoint, turnBetween, wrapped } from './sidePoints';
 
-type Working = Pick<ShortestPath, 'length' | 'steps'>;
-
-const degreesExpr = (degrees: Real): Expr => shortForm(inDegrees(degrees));
-
-/** The path along one generatrix, of which it takes the given length. */
-function alongGeneratrix(name: Expr, length: Real): Working {
-  const steps = length.isZero() ? [] : [phrase('path.steps.generatrix', { length: math`${name} = ${length}` })];
-  return { length, steps };
+/** How a path on a round side goes, where not simply the short way round. */
+export interface Way {
+  /** It goes anticlockwise to the finish, and this many whole turns further. */
+  turns?: number;
+  /** The finish is on the inner wall of a cylinder that has no top. */
+  inside?: boolean;
 }
 
-function onCylinder(
-  { baseRadius: r, height: h }: Revolved,
-  [from, to]: Real[],
-  turn: Real,
-  [start, finish]: string[],
-): Working {
-  const name = points(start, finish);
-  const rise = from.sub(to).abs().mul(h);
-  if (turn.isZero()) return alongGeneratrix(name, rise);
-  const arc = r.mul(Real.PI).mul(turn).div(180);
+export const isCylinder = ({ baseRadius, topRadius }: Revolved): boolean => baseRadius.equals(topRadius);
+
+function onRectangle({ body, from, far }: Course, turn: Real, rise: Real): Working {
+  const name = points(from.name, far);
+  const circumference = body.baseRadius.mul(2).mul(Real.PI);
+  const arc = circumference.mul(turn).div(360);
   const length = rise.square().add(arc.square()).sqrt();
-  const across = math`\frac{${turn}}{360}×2π×${r} = ${arc}`;
+  const layout = phrase('path.steps.rectangle', {
+    circumference: shortForm(circumference),
+    turn: shortForm(inDegrees(turn)),
+    across: math`\frac{${turn}}{360}×${circumference} = ${arc}`,
+  });
   const last = rise.isZero()
     ? phrase('path.steps.level', { length: math`${name} = ${arc}` })
     : phrase('path.steps.pythagoras', {
         rise: math`${rise}`,
         length: equalities(name, math`\sqrt{${rise}^2+${arc}^2}`, shortForm(length)),
       });
-  return { length, steps: [phrase('path.steps.rectangle', { turn: degreesExpr(turn), across }), last] };
+  return { length, steps: [layout, last] };
 }
 
-/** The third side of a triangle, from two sides and the angle between them in degrees. */
-const thirdSide = (a: Real, b: Real, degrees: Real): Real =>
-  a
-    .square()
-    .add(b.square())
-    .sub(a.mul(b).mul(2).mul(cosDegrees(degrees)))
-    .sqrt();
-
-function onCone(
-  { baseRadius: r, height: h }: Revolved,
-  shares: Real[],
-  turn: Real,
-  [from, to, apex]: string[],
-): Working {
-  const name = points(from, to);
-  const generatrix = r.square().add(h.square()).sqrt();
-  const [a, b] = shares.map((share) => generatrix.mul(Real.ONE.sub(share)));
-  if (turn.isZero()) return alongGeneratrix(name, a.sub(b).abs());
-  const degrees = turn.mul(r).div(generatrix);
-  const length = thirdSide(a, b, degrees);
-  const [first, second, angle] = [points(apex, from), points(apex, to), math`∠${points(from, apex, to)}`];
-  const square = degrees.equals(90);
-  const squares = math`${first}^2+${second}^2`;
-  const rule = square ? math`\sqrt{${squares}}` : math`\sqrt{${squares}−2${first}·${second}·\cos${angle}}`;
-  return {
-    length,
-    steps: [
-      phrase('path.steps.sector', {
-        generatrix: math`l = ${generatrix}`,
-        first: math`${first} = ${a}`,
-        second: math`${second} = ${b}`,
-      }),
-      phrase('path.steps.sectorAngle', {
-        turn: degreesExpr(turn),
-        angle: math`${angle} = \frac{r}{l}×${degreesExpr(turn)} = ${degreesExpr(degrees)}`,
-      }),
-      phrase(square ? 'path.steps.rightAngle' : 'path.steps.cosines', {
-        length: equalities(name, rule, shortForm(length)),
-      }),
-    ],
-  };
+function work(model: Model, course: Course): Result<Working, 'noStraightLine'> {
+  const { body, from, to, inside, far } = course;
+  const generatrix = generatrixOf(body);
+  const rise = (inside ? Real.of(2).sub(to.share) : to.share).sub(from.share).abs().mul(generatrix);
+  if (course.turn === 0) {
+    const length = math`${points(from.name, far)} = ${rise}`;
+    return ok({ length: rise, steps: [phrase('path.steps.generatrix', { length })] });
+  }
+  const turn = shareValue(Math.abs(course.turn).toFixed(9));
+  if (isCylinder(body)) return ok(onRectangle(course, turn, rise));
+  const free = freeLetters(model, [course.apex]);
+  return onSector(course, turn, generatrix, free.includes('H') ? 'H' : free[0]);
 }
 
-/** The shortest way between two places that keeps to the side of a cylinder or cone. */
-export function sidePath(model: Model, body: Revolved, ends: Ends<SidePoint>): ShortestPath {
+/** The shortest way between two places that keeps to the side of a cylinder, a cone or a conical frustum. */
+export function sidePath(
+  model: Model,
+  body: Revolved,
+  ends: Ends<SidePoint>,
+  { turns, inside = false }: Way,
+): Result<ShortestPath, 'noStraightLine' | 'unsupported'> {
   const { from, to } = ends;
-  const turn = turnBetween(body, ends);
-  const shares = [from.share, to.share];
-  const letters = [from, to, pointAt(model, new Vector(0, 0, body.height))!].map(({ name }) => name);
-  const work = body.topRadius.isZero() ? onCone : onCylinder;
-  const { length, steps } = work(body, shares, shareValue(Math.abs(turn).toFixed(9)), letters);
+  if (inside && !isCylinder(body)) return failure('unsupported', phrase('path.noCup'));
+  const endsAtApex = isApex(body, from) || isApex(body, to);
+  if (turns && endsAtApex) return failure('noStraightLine', phrase('path.noTurnAtApex'));
+  const turn =
+    turns === undefined || endsAtApex ? turnBetween(body, ends) : wrapped(to.angle - from.angle) + 360 * turns;
+  const isMirrored = inside && !to.share.equals(1);
+  const isCopy = turn !== 0 && from.name === to.name;
+  const far = isMirrored || isCopy ? `${to.name}′` : to.name;
+  const apexAt = new Vector(0, 0, body.height.mul(body.baseRadius).div(body.baseRadius.sub(body.topRadius)));
   const middle = (isApex(body, from) ? to : from).angle + turn / 2;
-  const course = { middle, turn, shares: shares.map((share) => share.toNumber()), ends: [from, to], length };
-  return { length, steps, animation: sideAnimation(model, body, course) };
+  const course = { body, from, to, middle, turn, inside, far, apex: letterFor(model, apexAt, 'P') };
+
+  const working = work(model, course);
+  if (!working.ok) return working;
+  const { length, steps } = working.value;
+  const values = { point: points(to.name), image: points(far) };
+  const first = far === to.name ? [] : [phrase(isMirrored ? 'path.steps.mirror' : 'path.steps.copy', values)];
+  return ok({ length, steps: [...first, ...steps], figures: () => sideFigures(model, course, length) });
 }

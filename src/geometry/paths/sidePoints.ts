@@ -7,6 +7,7 @@ import { plainText } from '../../notation/plainText';
 import { expandedExpr } from '../../notation/realExpr';
 import { onSide, shareValue } from '../model/points';
 import type { ModelPoint, Point, PointDefinition, Revolved } from '../model/types';
+import { Vector } from '../space/Vector';
 import type { Ends } from './ends';
 
 /** A point on the side of a revolved body. */
@@ -35,6 +36,9 @@ export function sidePointOf(body: Revolved, { name, at, definition }: ModelPoint
   const isOnSide = share.sign() >= 0 && share.compare(1) <= 0 && onSide(body, angle, share).equals(at);
   return isOnSide ? { name, at, angle, share } : null;
 }
+
+export const generatrixOf = ({ baseRadius, topRadius, height }: Revolved): Real =>
+  new Vector(baseRadius.sub(topRadius), 0, height).length();
 
 export const isApex = (body: Revolved, { share }: SidePoint): boolean => body.topRadius.isZero() && share.equals(1);
 
@@ -81,9 +85,12 @@ export function sidePointAt(
   };
 }
 
+/** A rational share as it is stored. */
+export const shareText = (share: Real): string => plainText(expandedExpr(share.exact!));
+
 /** A point of the side as a definition, so that it can be moved round and up. */
 export function sideDefinitionOf(body: Revolved, point: ModelPoint): SideDefinition | null {
   const place = sidePointOf(body, point);
   if (!place?.share.isRational()) return null;
-  return { kind: 'side', angleDeg: place.angle, share: plainText(expandedExpr(place.share.exact!)) };
+  return { kind: 'side', angleDeg: place.angle, share: shareText(place.share) };
 }

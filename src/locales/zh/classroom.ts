@@ -3,8 +3,6 @@ export const classroom = {
   modes: { turn: '转动图形', pen: '画笔', eraser: '橡皮' },
   changeSolid: '换图形',
   lesson: { title: '讲解', previous: '上一条', next: '下一条', all: '全部', none: '收起' },
-  play: '播放',
-  playBack: '倒放',
   undo: '撤销',
   clear: '清除全部笔迹',
   color: '画笔颜色',

@@ -85,8 +85,7 @@ function Presenting({ board }: { board: Board }) {
       playhead={playhead}
       seconds={motion.seconds}
       onRest={(progress) => update({ progress })}
-      playLabel={t('classroom.play')}
-      backLabel={t('classroom.playBack')}
+      folds={motion.folds}
     />
   );
   // Beside a panel the canvas has no room to spare for it.

@@ -7,9 +7,17 @@ import { MathText } from '../../Components/Notation/MathText';
 import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
 import { useTextScale } from '../../Components/Text/ScaleProvider';
 import { Txt } from '../../Components/Text/Txt';
-import { shareValue, withoutMarks } from '../../geometry/model/points';
+import { Real } from '../../exact/Real';
+import { shareValue } from '../../geometry/model/points';
 import type { Model, PointId, Revolved } from '../../geometry/model/types';
-import { ANGLE_STEP, HEIGHTS, type SideDefinition, wrapped } from '../../geometry/paths/sidePoints';
+import {
+  ANGLE_STEP,
+  generatrixOf,
+  HEIGHTS,
+  shareText,
+  type SideDefinition,
+  wrapped,
+} from '../../geometry/paths/sidePoints';
 import { number, points } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { plainText } from '../../notation/plainText';
@@ -31,7 +39,7 @@ interface Props<End> {
 
 export function CornerChoice({ model, label, value, onChange }: Props<PointId> & { model: Model; label: string }) {
   const { labelStyle } = useFigureStyle();
-  const options = [...withoutMarks(model).points.values()].map(({ id, name }) => ({
+  const options = [...model.points.values()].map(({ id, name }) => ({
     value: id,
     label: plainText(points(name), labelStyle),
     expr: points(name),
@@ -45,12 +53,19 @@ export function CornerChoice({ model, label, value, onChange }: Props<PointId> &
 }
 
 /** Steps a point around and up a round side. */
-function SideSteppers({ value, onChange }: Props<SideDefinition>) {
+function SideSteppers({ body, value, onChange }: Props<SideDefinition> & { body: Revolved }) {
   const { t } = useTranslation();
   const share = shareValue(value.share);
   const heightAfter = (direction: number) => {
     const beyond = HEIGHTS.filter((height) => shareValue(height).compare(share) === direction);
     return direction > 0 ? beyond[0] : beyond[beyond.length - 1];
+  };
+  // Problems give a place by whole distances too, and those are a share that can be stored if the generatrix is rational.
+  const generatrix = generatrixOf(body);
+  const distance = share.mul(generatrix);
+  const shareAfter = (direction: number) => {
+    const whole = (direction > 0 ? Math.floor : Math.ceil)(distance.toNumber()) + direction;
+    return generatrix.compare(whole) <= 0 ? '1' : shareText(Real.ratio(whole, generatrix));
   };
   return (
     <View>
@@ -72,6 +87,17 @@ function SideSteppers({ value, onChange }: Props<SideDefinition>) {
       >
         <MathText expr={math`${share}`} />
       </Stepper>
+      {generatrix.isRational() && (
+        <Stepper
+          name={t('path.distance')}
+          value={share.toNumber()}
+          min={0}
+          max={1}
+          onStep={(direction) => onChange({ ...value, share: shareAfter(direction) })}
+        >
+          <MathText expr={math`${distance}`} />
+        </Stepper>
+      )}
     </View>
   );
 }
@@ -106,7 +132,7 @@ export function SideControls({
       <Txt variant="caption" color={colors.quiet}>
         {t('path.elsewhere')}
       </Txt>
-      <SideSteppers value={value} onChange={onChange} />
+      <SideSteppers body={body} value={value} onChange={onChange} />
     </View>
   );
 }

@@ -2,8 +2,10 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Choice } from '../../Components/Controls/Choice';
+import { Toggle } from '../../Components/Controls/Toggle';
 import { TitledGroup } from '../../Components/Layout/TitledGroup';
 import { ReportCard } from '../../Components/Notation/ReportCard';
+import { RatioChoice } from '../../Components/Picking/RatioChoice';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useRepick, useScene, useSolid } from '../../Components/Scene/useScene';
 import { Verdict } from '../../Components/Scene/Verdict';
@@ -12,16 +14,19 @@ import { withSolid } from '../../Components/Sizes/SolidAndSizes';
 import { SolidPicker } from '../../Components/Sizes/SolidPicker';
 import { Txt } from '../../Components/Text/Txt';
 import type { ScreenPoint, View } from '../../drawing/View';
+import type { Ratio } from '../../geometry/model/candidates';
 import type { PointChoice } from '../../geometry/model/marking';
 import { takesPaths } from '../../geometry/paths/shortestPath';
+import type { Way } from '../../geometry/paths/sidePath';
 import { sideDefinitionOf } from '../../geometry/paths/sidePoints';
 import { SOLID_TYPES, type SolidType } from '../../geometry/solids/registry';
 import { initialParams, solidOf } from '../../reading/readSolid';
 import { colors } from '../../theme/theme';
-import { endsOf, pathTool, presentPath } from '../../tools/path';
-import { endAt } from './endAt';
+import { endsOf, pathTool, presentPath, wayOf } from '../../tools/path';
 import { CornerChoice, SideControls } from './EndControls';
 import { RouteCards } from './RouteCards';
+import { useEndTaps } from './useEndTaps';
+import { WayControls } from './WayControls';
 
 const ENDS = ['from', 'to'] as const;
 /** This cone's sector is a third of a circle, as in the textbook's problem. */
@@ -34,7 +39,10 @@ export function Path() {
   const { solidType, params, toolState: state } = scene;
   const solid = useSolid(scene);
   const { body } = solid;
-  const { animation, report, routes } = useMemo(() => presentPath(solid, state), [solid, state]);
+  const presentation = useMemo(() => presentPath(solid, state), [solid, state]);
+  const { report, routes } = presentation;
+  const [ratio, setRatio] = useState<Ratio | null>(null);
+  const { animation, endAt } = useEndTaps(solid, presentation, body.kind === 'polyhedron' ? ratio : null);
   const { choices, points } = useMemo(() => endsOf(solid, state), [solid, state]);
   const repick = useRepick();
   const [editing, setEditing] = useState(0);
@@ -45,20 +53,19 @@ export function Path() {
     update({ ...withSolid(type, pathTool.initial), ...(type === 'cone' && { params: CONE }), progress: 0 });
   }
 
-  function place(end: PointChoice) {
-    update({
-      ...repick(
-        scene,
-        choices.map((choice, i) => (i === editing ? end : choice)),
-      ),
-      progress: 0,
-    });
+  function go(way: Way, ends: readonly PointChoice[] = choices) {
+    update({ ...repick({ ...scene, toolState: { picks: state.picks, ...way } }, ends), progress: 0 });
+  }
+
+  function place(end: PointChoice, progress = 0) {
+    const ends = choices.map((choice, i) => (i === editing ? end : choice));
+    update({ ...repick(scene, ends), progress });
   }
 
   function tap(finger: ScreenPoint, view: View) {
-    const tapped = endAt(solid, finger, view);
+    const tapped = endAt(scene.progress, finger, view);
     if (tapped === null) return;
-    place(tapped);
+    place(tapped, animation.motion ? scene.progress : 0);
     setEditing(1 - editing);
   }
 
@@ -69,11 +76,12 @@ export function Path() {
       update={update}
       animation={animation}
       motionKey={JSON.stringify([solidType, state])}
-      onTap={supported && scene.progress === 0 ? tap : undefined}
+      onTap={supported ? tap : undefined}
       pinned={<Verdict headline={report.headline} refused answer={report.findings[0]} />}
     >
       <SolidPicker value={solidType} among={PATH_SOLIDS} onChange={choose} />
       {supported && <SizePanel solidType={solidType} params={params} onChange={(typed) => update({ params: typed })} />}
+      {body.kind === 'revolved' && <WayControls body={body} way={wayOf(solid, state)} onChange={go} />}
       {routes.length > 0 && <RouteCards routes={routes} />}
       <ReportCard report={{ findings: [], notes: report.notes }} />
       {supported && (
@@ -88,12 +96,20 @@ export function Path() {
             onChange={setEditing}
           />
           {body.kind === 'polyhedron' && (
-            <CornerChoice
-              model={solid}
-              label={t(`path.${ENDS[editing]}`)}
-              value={points[editing].id}
-              onChange={place}
-            />
+            <>
+              <CornerChoice
+                model={solid}
+                label={t(`path.${ENDS[editing]}`)}
+                value={points[editing].id}
+                onChange={place}
+              />
+              <Toggle
+                label={t('path.onEdges')}
+                value={ratio !== null}
+                onChange={(on) => setRatio(on ? [1, 1] : null)}
+              />
+              {ratio && <RatioChoice ratio={ratio} onChange={setRatio} />}
+            </>
           )}
           {body.kind === 'revolved' && sides.length === 2 && (
             <SideControls body={body} other={sides[1 - editing]} value={sides[editing]} onChange={place} />

@@ -8,12 +8,10 @@ import { usePlainPhrase } from '../../Components/Notation/usePlainPhrase';
 import { FlatPicture } from '../../Components/SkiaView/FlatPicture';
 import { useTextScale } from '../../Components/Text/ScaleProvider';
 import { Txt } from '../../Components/Text/Txt';
-import { names } from '../../geometry/construction/wording';
-import { rootForms } from '../../geometry/paths/boxPath';
-import type { BoxRoute } from '../../geometry/paths/boxRoutes';
-import { phrase } from '../../notation/phrase';
+import type { ComparedRoute } from '../../geometry/paths/ends';
+import { rootForms } from '../../geometry/paths/surfacePath';
 import { plainText } from '../../notation/plainText';
-import { equalities } from '../../notation/quantity';
+import { briefForm, equalities, isBrief } from '../../notation/quantity';
 import { colors, radius, space, textSize } from '../../theme/theme';
 import { drawRoutes } from './drawRoutes';
 
@@ -21,8 +19,8 @@ import { drawRoutes } from './drawRoutes';
 const LARGEST_IN_A_ROW = 1.4;
 const BORDER = 1;
 
-/** The three unfoldings side by side on one scale, with every shortest one marked. */
-export const RouteCards = memo(function RouteCards({ routes }: { routes: readonly BoxRoute[] }) {
+/** The unfoldings side by side on one scale, with every shortest one marked. */
+export const RouteCards = memo(function RouteCards({ routes }: { routes: readonly ComparedRoute[] }) {
   const { t } = useTranslation();
   const plain = usePlainPhrase();
   const style = useFigureStyle();
@@ -34,9 +32,10 @@ export const RouteCards = memo(function RouteCards({ routes }: { routes: readonl
   return (
     <View style={styles.row} onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}>
       {drawings.map((drawing, i) => {
-        const { lower, upper, square, shortest } = routes[i];
-        const length = equalities(...rootForms(square));
-        const name = plain(phrase('path.unfolding', { edge: names(lower[1], upper[1]) }));
+        const { square, shortest } = routes[i];
+        const length =
+          square.isInteger() && isBrief(square) ? equalities(...rootForms(square)) : briefForm(square.sqrt());
+        const name = plain(routes[i].name);
         const color = shortest ? colors.accent : colors.ink;
         return (
           <View

@@ -1,26 +1,27 @@
-import { Quaternion } from 'three';
+import { Box3, Quaternion, Vector3 } from 'three';
 import { drawFigure } from '../../drawing/drawFigure';
 import type { Drawing, FigureStyle } from '../../drawing/drawing';
 import { View } from '../../drawing/View';
-import { routeFigure } from '../../geometry/paths/boxFigures';
-import type { BoxRoute } from '../../geometry/paths/boxRoutes';
+import type { ComparedRoute } from '../../geometry/paths/ends';
 
 const EMPHASIS = 0.68;
-/** Room for letters, and the greatest height of a rectangle, in points. */
+/** Room for letters, and the greatest height of an unfolding, in points. */
 const MARGIN = { across: 13, down: 20 };
 const TALLEST = 90;
 
 /** The unfoldings as pictures of one size and one scale, so that their diagonals can be compared by eye. */
 export function drawRoutes(
-  routes: readonly BoxRoute[],
+  routes: readonly ComparedRoute[],
   width: number,
   style: Pick<FigureStyle, 'labelStyle' | 'hiddenStyle'>,
 ): Drawing[] {
-  const widest = Math.max(...routes.map(({ widths }) => widths[0].toNumber() + widths[1].toNumber()));
-  const tallest = Math.max(...routes.map(({ height }) => height.toNumber()));
+  const figures = routes.map(({ figure }) => figure());
+  const extents = figures.map(({ frame }) => new Box3().setFromPoints([...frame.hull!]).getSize(new Vector3()));
+  const widest = Math.max(...extents.map(({ x }) => x));
+  const tallest = Math.max(...extents.map(({ y }) => y));
   const scale = Math.min((width - 2 * MARGIN.across) / widest, TALLEST / tallest);
   const size = { width, height: Math.ceil(tallest * scale) + 2 * MARGIN.down };
-  return routes.map(routeFigure).map((figure) => {
+  return figures.map((figure) => {
     const view = new View(new Quaternion(), false, figure.frame.center, { x: width / 2, y: size.height / 2 }, scale);
     return drawFigure(figure, view, size, { ...style, showLabels: true, emphasis: EMPHASIS });
   });

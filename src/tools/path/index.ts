@@ -1,65 +1,107 @@
 import * as z from 'zod/mini';
 
-import { still } from '../../figure/compose';
+import { overlay, still } from '../../figure/compose';
 import { minBy } from '../../figure/minBy';
+import { candidatesOf } from '../../geometry/model/candidates';
+import { isFixed } from '../../geometry/model/freedom';
 import { choosePoints, NO_MARKING, pickedPoints, type PointChoice } from '../../geometry/model/marking';
-import { modelFigure } from '../../geometry/model/modelFigure';
-import type { Model } from '../../geometry/model/types';
-import type { BoxRoute } from '../../geometry/paths/boxRoutes';
-import { shortestPath, UNSUPPORTED } from '../../geometry/paths/shortestPath';
-import { phrase } from '../../notation/phrase';
+import { modelFigure, pickedParts } from '../../geometry/model/modelFigure';
+import { withoutMarks } from '../../geometry/model/points';
+import type { Model, Revolved } from '../../geometry/model/types';
+import type { ComparedRoute, PathFigures } from '../../geometry/paths/ends';
+import { facesAt } from '../../geometry/paths/searchStrips';
+import { shortestPath, takesPaths, UNSUPPORTED } from '../../geometry/paths/shortestPath';
+import type { Way } from '../../geometry/paths/sidePath';
+import type { SideDefinition } from '../../geometry/paths/sidePoints';
+import { type Phrase, phrase } from '../../notation/phrase';
 import { picksSchema } from '../picks';
 import type { Presentation, ToolDefinition } from '../types';
 
-/** The start and the finish. Without them, the ends are those of the textbook's problem. */
-const schema = z.object({ picks: picksSchema(2) });
+export const MOST_TURNS = 8;
+
+const schema = z.object({
+  /** The start and the finish. Without them, the ends are those of the textbook's problem. */
+  picks: picksSchema(2),
+  turns: z.optional(z.int().check(z.gte(1), z.lte(MOST_TURNS))),
+  inside: z.optional(z.boolean()),
+});
 
 export type PathState = z.infer<typeof schema>;
 
-export interface PathPresentation extends Presentation {
-  routes: BoxRoute[];
+export interface PathPresentation extends Presentation, PathFigures {
+  routes: ComparedRoute[];
 }
 
-/** From a corner to the opposite one, or from the left of the base's rim to the far side. */
-function usualEnds({ body }: Model): PointChoice[] {
-  if (body.kind === 'revolved') {
-    const share = body.topRadius.isZero() ? '1/2' : '1';
-    return [
-      { kind: 'side', angleDeg: 180, share: '0' },
-      { kind: 'side', angleDeg: 0, share },
-    ];
+/** From the left of the solid to the far side, or back to the start's generatrix. */
+export function usualSideEnds(body: Revolved, { turns, inside }: Way): SideDefinition[] {
+  const at = (angleDeg: number, share: string): SideDefinition => ({ kind: 'side', angleDeg, share });
+  const isCone = body.topRadius.isZero();
+  if (inside) return [at(180, '3/4'), at(0, '1/4')];
+  return [at(180, '0'), turns ? at(180, isCone ? '0' : '1') : at(0, isCone ? '1/2' : '1')];
+}
+
+/** The textbook's ends. On a polyhedron they are corners or midpoints that are far apart and share no face. */
+function usualEnds(model: Model, way: Way): PointChoice[] {
+  const { body } = model;
+  if (body.kind === 'revolved') return usualSideEnds(body, way);
+  if (body.kind !== 'polyhedron' || !takesPaths(body)) return [];
+  const places = candidatesOf(withoutMarks(model), [1, 1])
+    .map((candidate) => ({ ...candidate, faces: facesAt(body, candidate.at) }))
+    .filter(({ faces }) => faces.length > 0);
+  for (const start of places) {
+    const beyond = places.filter(({ faces }) => faces.every((face) => !start.faces.includes(face)));
+    if (beyond.length > 0) return [start.choice, minBy(beyond, ({ at }) => -at.distanceTo(start.at)).choice];
   }
-  if (body.kind !== 'polyhedron') return [];
-  const [[first, at], ...others] = Object.entries(body.vertices);
-  return [first, minBy(others, ([, other]) => -other.distanceSquaredTo(at).toNumber())[0]];
+  return [];
 }
 
 /** The path's ends as they would be chosen again, and as points of a model that has them. */
-export function endsOf(base: Model, { picks }: PathState) {
-  const choices = pickedPoints(base, picks).length === 2 ? picks : usualEnds(base);
+export function endsOf(base: Model, { picks, ...way }: PathState) {
+  const choices = pickedPoints(base, picks).length === 2 ? picks : usualEnds(base, way);
   const { model, ids } = choosePoints(base, NO_MARKING, choices)!;
   return { choices, model, points: pickedPoints(model, ids) };
 }
 
+/** A path on a round side that ends where it starts goes once round. */
+export function wayOf(base: Model, state: PathState): Way {
+  const { turns, inside } = state;
+  const [from, to] = endsOf(base, state).points;
+  return base.body.kind === 'revolved' && !turns && !inside && from.at.equals(to.at) ? { turns: 1 } : { turns, inside };
+}
+
+function nameOf({ body }: Model, { turns, inside }: Way): Phrase {
+  if (body.kind !== 'revolved') return phrase('path.overSurface');
+  return phrase(inside ? 'path.intoCup' : turns ? 'path.roundSide' : 'path.alongSide');
+}
+
 export function presentPath(base: Model, state: PathState): PathPresentation {
   const { model, points } = endsOf(base, state);
-  const path = points.length === 2 ? shortestPath(model, { from: points[0], to: points[1] }) : UNSUPPORTED;
-  if (!path.ok) {
-    return {
-      animation: still(modelFigure(base), base.pose),
-      report: { headline: path.reason, findings: [] },
-      routes: [],
-    };
-  }
-  const { length, steps, animation, routes = [] } = path.value;
-  if (length.isZero()) return { animation, report: { headline: phrase('path.samePoint'), findings: [] }, routes };
-  const isRound = model.body.kind === 'revolved';
-  const finding = {
-    id: 'shortest',
-    name: phrase(isRound ? 'path.alongSide' : 'path.overSurface'),
-    quantity: { value: length },
+  const way = wayOf(base, state);
+  const pathOn = (figure: Model) => {
+    const [from, to] = points.map(({ id }) => figure.points.get(id));
+    return from && to ? shortestPath(figure, { from, to }, way) : UNSUPPORTED;
   };
-  return { animation, report: { findings: [finding], notes: isRound ? [phrase('path.sideOnly')] : [], steps }, routes };
+  const refusal = (headline: Phrase): PathPresentation => ({
+    animation: still(overlay(modelFigure(model), pickedParts(points)), model.pose),
+    onNet: () => [],
+    report: { headline, findings: [] },
+    routes: [],
+  });
+
+  const path = pathOn(model);
+  if (!path.ok) return refusal(path.reason);
+  const { length, steps, figures, compared = [] } = path.value;
+  if (length.isZero()) return refusal(phrase('path.samePoint'));
+  const lengthOn = (figure: Model) => {
+    const found = pathOn(figure);
+    return found.ok ? found.value.length.toNumber() : null;
+  };
+  if (model.freedom && !isFixed(model, lengthOn)) return refusal(model.freedom.missing);
+
+  const name = nameOf(model, way);
+  const notes = [model.freedom?.assumed ?? [], name.key === 'path.alongSide' ? phrase('path.sideOnly') : []].flat();
+  const findings = [{ id: 'shortest', name, quantity: { value: length } }];
+  return { ...figures(), report: { findings, notes, steps }, routes: compared };
 }
 
 export const pathTool: ToolDefinition<PathState> = {

@@ -5,7 +5,6 @@ import { Real } from '../../../src/exact/Real';
 import { measure } from '../../../src/geometry/measures/measure';
 import { polyhedronModel, prismOn, pyramidOn } from '../../../src/geometry/model/bodies';
 import { candidatesOf } from '../../../src/geometry/model/candidates';
-import { Polyhedron } from '../../../src/geometry/model/Polyhedron';
 import { sectionThrough } from '../../../src/geometry/sections/section';
 import { around } from '../../../src/geometry/space/polygon';
 import { Vector } from '../../../src/geometry/space/Vector';
@@ -17,23 +16,11 @@ import { realExpr } from '../../../src/notation/realExpr';
 import { trianglesOf } from '../../../tools/solve/triangles';
 import { notationOf, Reader } from '../../support/claims';
 import { cutThrough, picking, unwrapped } from '../../support/models';
+import { anyModel, baseOf, BASES, POSE, root } from '../../support/polyhedra';
 
-const POSE = { azimuth: -68, elevation: 19 };
-const root = (n) => Real.of(n).sqrt();
 const text = (value) => value && plainText(realExpr(value));
-const baseOf = (corners) => Object.fromEntries(corners.map(([x, y], i) => ['ABCDEFGH'[i], new Vector(x, y, 0)]));
 const prism = (corners, h) => polyhedronModel(prismOn(baseOf(corners), Real.of(h)), POSE);
 const radii = ({ body }) => SPHERE_KINDS.map((kind) => text(findSphere(body, kind)?.radius ?? null));
-
-// prettier-ignore
-const BASES = {
-  rightTriangle: [[0, 0], [4, 0], [0, 3]],
-  square: [[0, 0], [2, 0], [2, 2], [0, 2]],
-  rhombus60: [[0, 0], [2, 0], [3, root(3)], [1, root(3)]],
-  rhombus45: [[0, 0], [2, 0], [root(2).add(2), root(2)], [root(2), root(2)]],
-  rightTrapezoid: [[0, 0], [2, 0], [root(2), 1], [0, 1]],
-  hexagon: [[0, 0], [2, 0], [3, root(3)], [2, root(12)], [0, root(12)], [-1, root(3)]],
-};
 
 test('spheres are found by equal distances, whatever the base', () => {
   expect(radii(prism(BASES.rightTriangle, 2))).toEqual(['√29/2', '1']);
@@ -46,37 +33,6 @@ test('a section with eight sides is an octagon', () => {
   const section = cutThrough(prism(BASES.hexagon, 2), ['A-B@1/2', 'A-F@1/2', 'C1-D1@1/2']);
   expect([section.shape, section.corners.length]).toEqual(['octagon', 8]);
 });
-
-/** Corners of a convex polygon: whole points of a parabola, stretched by roots. */
-const convexBase = fc
-  .tuple(
-    fc.subarray([-3, -2, -1, 0, 1, 2, 3], { minLength: 3, maxLength: 6 }),
-    fc.constantFrom(1, 2, 3),
-    fc.constantFrom(1, 3),
-  )
-  .map(([xs, across, deep]) =>
-    xs.map((x) => [
-      root(across).mul(x),
-      root(deep)
-        .mul(x * x)
-        .div(2),
-    ]),
-  );
-
-/** Pyramids, prisms and frustums, upright or leaning. */
-const anyModel = fc
-  .record({
-    corners: fc.oneof(convexBase, fc.constantFrom(...Object.values(BASES))),
-    shift: fc.constantFrom([0, 0], [0, 0], [1, 0], [-1, 2]),
-    height: fc.constantFrom(1, 2, 4, 6).map(root),
-    scale: fc.constantFrom([0, 1], [1, 1], [1, 2]),
-  })
-  .map(({ corners, shift, height, scale }) => {
-    const base = baseOf(corners);
-    const up = new Vector(...shift, height);
-    const top = Object.entries(base).map(([id, at]) => [`${id}1`, at.scale(Real.ratio(...scale)).add(up)]);
-    return polyhedronModel(scale[0] ? Polyhedron.between(base, Object.fromEntries(top)) : pyramidOn(base, up), POSE);
-  });
 
 const withPicks = (count) =>
   fc

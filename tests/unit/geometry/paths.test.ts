@@ -1,8 +1,12 @@
 import fc from 'fast-check';
-import { Vector3 } from 'three';
+import { Plane, Vector3 } from 'three';
 
+import { Real } from '../../../src/exact/Real';
+import { minBy } from '../../../src/figure/minBy';
 import type { Figure } from '../../../src/figure/types';
+import { revolvedModel } from '../../../src/geometry/model/bodies';
 import { shareValue } from '../../../src/geometry/model/points';
+import { routesBetween } from '../../../src/geometry/paths/routes';
 import { shortestPath } from '../../../src/geometry/paths/shortestPath';
 import { HEIGHTS, sidePointAt } from '../../../src/geometry/paths/sidePoints';
 import type { SolidType } from '../../../src/geometry/solids/registry';
@@ -12,6 +16,7 @@ import { type Params, solidOf } from '../../../src/reading/readSolid';
 import { pathTool, presentPath } from '../../../src/tools/path';
 import { choiceFor } from '../../../tools/solve/middleSchool';
 import { picking, presentPicks } from '../../support/models';
+import { anyModel } from '../../support/polyhedra';
 
 const CORNERS = ['A', 'B', 'C', 'D', 'A1', 'B1', 'C1', 'D1'];
 const RUNS = { seed: 7, numRuns: 100 };
@@ -19,10 +24,15 @@ const RUNS = { seed: 7, numRuns: 100 };
 const size = fc.integer({ min: 1, max: 12 }).map(String);
 const sidePoint = fc.record({ angleDeg: fc.nat(23).map((n) => 15 * n), t: fc.constantFrom(...HEIGHTS) });
 
-function pathOn(type: SolidType, params: Params, { from, to }) {
+function resultOn(type: SolidType, params: Params, { from, to, ...way }) {
   const { model, points } = picking(solidOf(type, params), [from, to].map(choiceFor));
-  return shortestPath(model, { from: points[0], to: points[1] }).value;
+  return shortestPath(model, { from: points[0], to: points[1] }, way);
 }
+function pathOn(type: SolidType, params: Params, question) {
+  const { figures, compared, ...path } = resultOn(type, params, question).value;
+  return { ...path, ...figures(), routes: compared };
+}
+const rim = (angleDeg: number, t = '0') => ({ angleDeg, t });
 const drawn = ({ lines }: Figure) => lines.filter(({ tone }) => tone === 'accent').map(({ points }) => points);
 const lengthOf = (lines: Vector3[][]) =>
   lines.reduce((sum, line) => sum + line.slice(1).reduce((part, at, i) => part + at.distanceTo(line[i]), 0), 0);
@@ -101,6 +111,113 @@ it('finds the side of a regular decagon on a cone whose points unroll 36° apart
   expect(plainText(shortForm(length))).toBe('5√5-5');
 });
 
+describe('round and round', () => {
+  it.each([
+    ['cylinder', { r: '1', h: '3' }, rim(0, '1'), 1, '√(9+4π²)', 'pythagoras'],
+    ['cylinder', { r: '3/(2π)', h: '20' }, rim(0, '1'), 7, '29', 'pythagoras'],
+    ['cone', { r: '1', h: '2√2' }, rim(0), 1, '3√3', 'isosceles'],
+    ['cone', { r: '1', h: '√35' }, rim(0), 1, '6', 'equilateral'],
+    ['cone', { r: '1', h: '√15' }, rim(0), 1, '4√2', 'rightAngle'],
+    ['cone', { r: '1', h: '√35' }, rim(0, '1/2'), 1, '3√3', 'rightAtEnd'],
+    ['cone', { r: '1', h: '√35' }, rim(0, '1/2'), 2, '3√7', 'byHeight'],
+  ])('on the %s %j to %j after %i turns is %s, by %s', (type, params, to, turns, expected, rule) => {
+    const { length, steps, animation } = pathOn(type, params, { from: rim(0), to, turns });
+    expect(plainText(shortForm(length))).toBe(expected);
+    expect(steps.at(-1).key).toBe(`path.steps.${rule}`);
+    for (const t of [0, 0.6, 1]) expect(lengthOf(drawn(animation.at(t))) / length.toNumber()).toBeCloseTo(1, 2);
+  });
+
+  it.each(['√3', '1'])('finds no straight line on a sector of half a circle or more (h = %s)', (h) => {
+    expect(resultOn('cone', { r: '1', h }, { from: rim(0), to: rim(0), turns: 1 }).error).toBe('noStraightLine');
+  });
+
+  it("keeps to a frustum's ring, or says that no straight line does", () => {
+    const onFrustum = (share: string) => {
+      const frustum = revolvedModel(Real.of(10), Real.of(5), Real.of(375).sqrt());
+      const { model, points } = picking(frustum, [rim(0), rim(0, share)].map(choiceFor));
+      return shortestPath(model, { from: points[0], to: points[1] }, { turns: 1 });
+    };
+    // The ring is a quarter of a circle, between the radii 20 and 40.
+    expect(onFrustum('1/2').value.length.toNumber()).toBe(50);
+    expect(onFrustum('1').error).toBe('noStraightLine');
+  });
+});
+
+it('crosses the rim of a cup where the way down the inner wall is shortest', () => {
+  const property = fc.property(fc.record({ r: size, h: size }), sidePoint, sidePoint, (params, from, to) => {
+    fc.pre(from.t !== '1' || to.t !== '1');
+    const { length, animation } = pathOn('cylinder', params, { from, to, inside: true });
+    const leg = ({ angleDeg, t }, crossing: number) => {
+      const turn = Math.acos(Math.cos(((angleDeg - crossing) * Math.PI) / 180));
+      return Math.hypot(turn * Number(params.r), (1 - shareValue(t).toNumber()) * Number(params.h));
+    };
+    const least = Math.min(...Array.from({ length: 3600 }, (_, i) => leg(from, i / 10) + leg(to, i / 10)));
+    expect(length.toNumber()).toBeCloseTo(least, 3);
+    expect(Math.abs(lengthOf(drawn(animation.at(0))) / least - 1)).toBeLessThan(0.01);
+  });
+  fc.assert(property, { ...RUNS, numRuns: 40 });
+});
+
+describe('on any convex polyhedron', () => {
+  const CUTS = 40;
+  /** Dijkstra's search over points spaced along the edges, which is never shorter than the true path. */
+  function overSamples(body, from: Vector3, to: Vector3): number {
+    const planes = body.faces.map((face) =>
+      new Plane().setFromCoplanarPoints(...body.cornersOf(face).map((at) => at.toVector3())),
+    );
+    const samples = body.edges.flatMap(({ ends: [a, b] }) =>
+      Array.from({ length: CUTS + 1 }, (_, i) =>
+        body.vertices[a].toVector3().lerp(body.vertices[b].toVector3(), i / CUTS),
+      ),
+    );
+    let open = [from, to, ...samples].map((at) => ({
+      at,
+      faces: planes.reduce((bits, plane, i) => bits | (Number(Math.abs(plane.distanceToPoint(at)) < 1e-9) << i), 0),
+      distance: at === from ? 0 : Infinity,
+    }));
+    for (;;) {
+      const nearest = minBy(open, ({ distance }) => distance);
+      if (nearest.at === to) return nearest.distance;
+      open = open.filter((node) => node !== nearest);
+      for (const node of open) {
+        if (node.faces & nearest.faces)
+          node.distance = Math.min(node.distance, nearest.distance + node.at.distanceTo(nearest.at));
+      }
+    }
+  }
+
+  it('finds the path that a search over sampled edges comes close to, and draws it at that length', () => {
+    const end = fc.tuple(fc.nat(), fc.constantFrom('0', '1/3', '1/2', '4/5'));
+    const property = fc.property(anyModel, end, end, (solid, ...chosen) => {
+      const choices = chosen.map(([edge, share]) => {
+        const [from, to] = solid.segments[edge % solid.segments.length];
+        return { kind: 'division', from, to, share };
+      });
+      const { model, points } = picking(solid, choices);
+      fc.pre(points[0] !== points[1]);
+      const { length, figures, compared = [] } = shortestPath(model, { from: points[0], to: points[1] }).value;
+      const [from, to] = points.map(({ at }) => at.toVector3());
+      const excess = overSamples(model.body, from, to) / length.toNumber() - 1;
+      expect(excess).toBeGreaterThan(-1e-9);
+      expect(excess).toBeLessThan(0.01);
+      const { animation, onNet } = figures();
+      expect(lengthOf(drawn(animation.at(0.5)))).toBeCloseTo(length.toNumber(), 7);
+      const flat = ends(animation.at(1));
+      expect(flat[0].distanceTo(flat[1])).toBeCloseTo(length.toNumber(), 7);
+      for (const { square, figure } of compared) {
+        expect(onNet(to)[0].distanceTo(flat[1])).toBeCloseTo(0, 7);
+        expect(lengthOf([figure().lines.at(-1).points]) ** 2).toBeCloseTo(square.toNumber(), 6);
+      }
+      for (const { widths, height, square } of compared.length
+        ? routesBetween(model.body, { from: points[0].at, to: points[1].at }, model.pose)
+        : []) {
+        expect(Math.hypot(Real.sum(widths).toNumber(), height.toNumber()) ** 2).toBeCloseTo(square.toNumber(), 6);
+      }
+    });
+    fc.assert(property, { ...RUNS, numRuns: 60 });
+  });
+});
+
 describe('a stored path', () => {
   const cube = solidOf('cube', { a: '2' });
   const cone = solidOf('cone', { r: '2', h: '3' });
@@ -115,7 +232,14 @@ describe('a stored path', () => {
 
   it('says so when its ends are one point', () => {
     expect(presentPath(cube, { picks: ['A', 'A'] }).report.headline?.key).toBe('path.samePoint');
-    expect(presentPicks(presentPath, cone, { picks: [apex(0), apex(90)] }).report.headline?.key).toBe('path.samePoint');
+    expect(presentPicks(presentPath, cone, { picks: [apex(0), apex(90)] }).report.headline?.key).toBe(
+      'path.noTurnAtApex',
+    );
+  });
+
+  it('goes once round a side when it ends where it starts', () => {
+    const { report } = presentPath(solidOf('cone', { r: '1', h: '2√2' }), { picks: ['A', 'A'] });
+    expect(plainText(shortForm(report.findings[0].quantity))).toBe('3√3');
   });
 });
 
