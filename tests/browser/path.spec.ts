@@ -9,6 +9,7 @@ const BOX = { a: '1', b: '2', c: '3' };
 
 const shortest = (page: Page) => page.getByTestId('measure-shortest');
 const isAccent = (red: number, green: number, blue: number) => red > 160 && green < 90 && blue < 70;
+const isDot = (red: number, _green: number, blue: number) => red < 70 && blue > 130;
 
 async function openWith(page: Page, solid: string, sizes: Record<string, string>) {
   await countActivity(page);
@@ -69,4 +70,33 @@ test('points on a cylinder are tapped or stepped, and the scene reopens with the
   await page.getByTestId('saved-scenes').tap();
   await page.getByTestId('saved-scene').tap();
   await expect(shortest(page)).toHaveAccessibleName(/√\(25\+16π²\)\/4/);
+});
+
+test('a string goes round a cone, and an ant climbs into a cup', async ({ page }) => {
+  await openWith(page, '圆锥', { r: '1', h: '2√2' });
+  await page.getByTestId('way-round').tap();
+  await expect(shortest(page)).toHaveAccessibleName(/绕侧面.*= 3√3 ≈/);
+  await page.getByRole('button', { name: /增.*圈/ }).tap();
+  await expect(page.getByLabel(/240°.*不小于平角/)).toBeVisible();
+  await expect(shortest(page)).toHaveCount(0);
+
+  await page.getByRole('radio', { name: '圆柱' }).tap();
+  await page.getByTestId('way-inside').tap();
+  await expect(shortest(page)).toHaveAccessibleName(/内壁.*√\(4\+π²\)/);
+});
+
+test('an end is tapped on the flat net', async ({ page, touch }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openWith(page, '长方体', BOX);
+  await page.getByRole('switch', { name: '取棱上的点' }).tap();
+  await page.getByRole('radio', { name: '终点' }).tap();
+  await page.getByTestId('unfold').tap();
+  await settle(page);
+  // The net is the square ACC₁A₁ with the path as its diagonal, so the midpoint of CC₁ is level with its centre.
+  const figure = page.getByTestId('figure');
+  const box = (await figure.boundingBox())!;
+  const net = findPixels(readPng(await figure.screenshot({ scale: 'css' })), isDot);
+  await touch.tap({ x: box.x + net.right, y: box.y + box.height / 2 });
+  // The way there over the base, √((1 + 1.5)² + 2²), is the shortest.
+  await expect(shortest(page)).toHaveAccessibleName(/= √41\/2 ≈/);
 });

@@ -3,7 +3,7 @@ import { Triangle, Vector3 } from 'three';
 import { frameAround, joinParts, overlay, viewFrom } from '../../figure/compose';
 import { lengthLabel, nameLabel, segment } from '../../figure/parts';
 import type { Figure, Label, Line, Parts } from '../../figure/types';
-import { briefForm } from '../../notation/quantity';
+import { briefForm, isBrief } from '../../notation/quantity';
 import type { Tone } from '../../theme/theme';
 import { modelFigure } from '../model/modelFigure';
 import { pointOf } from '../model/points';
@@ -132,15 +132,17 @@ export function routeFigure(walk: Walk, route: Route): Figure {
   const turned = (at: Vector3) => at.clone().applyQuaternion(facing);
   const [start, finish] = strip.straight.map(turned);
   const surfaces = strip.flat.panels.map((panel) => ({ ...panel, corners: panel.corners.map(turned) }));
-  const hull = surfaces.flatMap(({ corners }) => corners);
 
+  const legLengths = [...route.widths, route.height];
+  // A small picture has room for the right triangle only where its legs are as plain as 3, 1/2 or √2.
+  const isPlain = legLengths.every((leg) => isBrief(leg) && (leg.isRational() || leg.square().isInteger()));
   const feet = [start];
   for (const width of route.widths) feet.push(feet[feet.length - 1].clone().add(new Vector3(width.toNumber(), 0, 0)));
-  const sides = legs([...feet, finish], 'fine');
-  const lengths = [...route.widths, route.height].flatMap((length, i) => {
-    const [from, to] = sides[i].points;
-    return together(from, to) ? [] : lengthLabel(`leg ${i}`, from, to, briefForm(length), 'helper');
-  });
+  const sides = isPlain ? legs([...feet, finish], 'fine') : [];
+  const hull = [...surfaces.flatMap(({ corners }) => corners), ...sides.flatMap(({ points }) => points)];
+  const lengths = sides.flatMap(({ points: [from, to] }, i) =>
+    together(from, to) ? [] : lengthLabel(`leg ${i}`, from, to, briefForm(legLengths[i]), 'helper'),
+  );
   const parts: Parts = {
     surfaces,
     lines: strip.flat.lines.map(({ points, tone }) => ({
@@ -154,5 +156,5 @@ export function routeFigure(walk: Walk, route: Route): Figure {
     lines: [...sides, segment(start, finish, route.shortest ? 'accent' : 'helper')],
     labels: [nameLabel(walk.from.name, start), nameLabel(walk.to.name, finish), ...lengths],
   };
-  return { ...joinParts(parts, path), frame: { ...frameAround([...hull, ...feet]), hull: [...hull, ...feet] } };
+  return { ...joinParts(parts, path), frame: { ...frameAround(hull), hull } };
 }

@@ -19,8 +19,13 @@ interface Triangle {
 }
 
 /** The third side, by right triangles wherever the angle allows: the law of cosines comes only in high school. */
-function thirdSide({ letters: [P, A, B, H], sides: [a, b], degrees }: Triangle): { length: Real; step: Phrase } {
-  const [PA, PB, AB, PH, AH, BH] = [points(P, A), points(P, B), points(A, B), points(P, H), points(A, H), points(B, H)];
+function thirdSide({ letters: [P, near, far, H], sides, degrees }: Triangle): { length: Real; step: Phrase } {
+  // A is the end that is nearer to the apex, so only there can the triangle have a right angle.
+  const isInOrder = sides[0].compare(sides[1]) <= 0;
+  const [A, B] = isInOrder ? [near, far] : [far, near];
+  const [a, b] = isInOrder ? sides : [sides[1], sides[0]];
+  const [PA, PB, PH, AH, BH] = [points(P, A), points(P, B), points(P, H), points(A, H), points(B, H)];
+  const AB = points(near, far);
   const cos = cosDegrees(degrees);
   const halfBase = a.mul(sinDegrees(degrees.div(2)));
   const length = a.equals(b) ? halfBase.mul(2) : a.square().add(b.square()).sub(a.mul(b).mul(2).mul(cos)).sqrt();
@@ -38,7 +43,8 @@ function thirdSide({ letters: [P, A, B, H], sides: [a, b], degrees }: Triangle):
       half: equalities(AH, math`${PA}·\sin${shortForm(inDegrees(degrees.div(2)))}`, shortForm(halfBase)),
     });
   }
-  if (!cos.exact) return by('path.steps.cosines', math`\sqrt{${PA}^2+${PB}^2−2${PA}·${PB}·\cos∠${points(A, P, B)}}`);
+  if (!cos.exact)
+    return by('path.steps.cosines', math`\sqrt{${PA}^2+${PB}^2−2${PA}·${PB}·\cos∠${points(near, P, far)}}`);
   const acute = cos.sign() < 0 ? degrees.neg().add(180) : degrees;
   const angle = shortForm(inDegrees(acute));
   if (b.mul(cos).equals(a)) {
