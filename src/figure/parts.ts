@@ -1,7 +1,7 @@
 import { Vector3 } from 'three';
 import { points, type Expr } from '../notation/expr';
 import type { Fill, Tone } from '../theme/theme';
-import type { TranslucentPolygons, Label, Line } from './types';
+import type { TranslucentPolygons, Label, Line, Surface } from './types';
 
 const CIRCLE_STEPS = 72;
 const FEWEST_ARC_STEPS = 4;
@@ -38,6 +38,12 @@ export const translucentPolygon = (corners: Vector3[], fill: Fill): TranslucentP
   polygons: [corners],
   fill,
 });
+
+/** The flat polygons that a panel or a sheet is made of. */
+export function facetsOf(surface: Surface): Vector3[][] {
+  if (surface.kind === 'panel') return [surface.corners];
+  return surface.kind === 'sheet' ? surface.facets.map((facet) => facet.map((i) => surface.points[i])) : [];
+}
 
 /** Vectors from a corner toward two points, both as long as the angle's mark is large. */
 function arms(corner: Vector3, first: Vector3, second: Vector3, share: number): [Vector3, Vector3] {

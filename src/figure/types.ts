@@ -2,14 +2,20 @@ import type { Quaternion, Vector3 } from 'three';
 import type { Expr } from '../notation/expr';
 import type { Fill, Tone } from '../theme/theme';
 
-/** A closed convex polyhedron. Corners run anticlockwise as seen from outside. */
+/** A part that can be tapped and lit. */
+export interface Tagged {
+  /** What it is, and then the groups that it belongs to. */
+  tags?: readonly string[];
+}
+
+/** A closed polyhedron. Corners run anticlockwise as seen from outside. */
 export interface PolyhedronSurface {
   kind: 'polyhedron';
   faces: { corners: Vector3[]; fill: Fill }[];
 }
 
-/** One flat, convex, opaque face of an opened solid. Corners run anticlockwise as seen from outside. */
-export interface Panel {
+/** One flat, opaque face of an opened solid. Corners run anticlockwise as seen from outside. */
+export interface Panel extends Tagged {
   kind: 'panel';
   corners: Vector3[];
   fill: Fill;
@@ -20,7 +26,7 @@ export interface Panel {
  * A bent opaque sheet, as small convex facets that index `points` anticlockwise from outside. It is shaded smoothly
  * from `normals`, and its outline for each view is found for it. Keep one `facets` array for all moments of a motion.
  */
-export interface Sheet {
+export interface Sheet extends Tagged {
   kind: 'sheet';
   points: Vector3[];
   normals: Vector3[];
@@ -55,7 +61,7 @@ export interface TorusSurface {
   fill: Fill;
 }
 
-/** Translucent convex polygons that hide nothing, such as a cutting plane or a section. */
+/** Translucent polygons that hide nothing, such as a cutting plane or a section. */
 export interface TranslucentPolygons {
   kind: 'translucentPolygons';
   polygons: Vector3[][];
@@ -76,7 +82,7 @@ export type Surface =
   PolyhedronSurface | Panel | Sheet | Revolved | SphereSurface | TorusSurface | TranslucentPolygons | TranslucentSphere;
 
 /** A line through its points. It is dashed wherever a surface hides it. */
-export interface Line {
+export interface Line extends Tagged {
   points: Vector3[];
   tone: Tone;
   /** For a smooth line, the point at u in 0..1, of which `points` are evenly spaced samples. */
@@ -97,7 +103,7 @@ export interface Dot {
 }
 
 /** Notation that stands nearer to its own point or line than to any other, or else has a leader line to it. */
-export interface Label {
+export interface Label extends Tagged {
   /** Unique in the figure, and the same from one frame to the next. */
   id: string;
   at: Vector3;
@@ -146,6 +152,8 @@ export interface FigureAnimation {
   pose: Pose;
   motion?: {
     seconds: number;
+    /** The times between 0 and 1, in order, at which one step ends and the next begins. */
+    stops?: readonly number[];
     /** True where it starts flat and folds up. Other motions unfold. */
     folds?: boolean;
     /** The orientation that the camera turns to by t = 1, unless the user has taken it over. */

@@ -63,6 +63,8 @@ export const fills = {
   pairB: { color: '#A9D0F0', opacity: 1 },
   pairC: { color: '#B9E0C6', opacity: 1 },
   accentTint: { color: '#FF7A50', opacity: 0.24 },
+  followedTint: { color: '#FF7A50', opacity: 0.38 },
+  overlapTint: { color: colors.accent, opacity: 0.7 },
   helperTint: { color: colors.helper, opacity: 0.12 },
   planeTint: { color: colors.helper, opacity: 0.07 },
 } as const;

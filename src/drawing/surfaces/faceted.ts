@@ -1,4 +1,7 @@
+import type { Vector3 } from 'three';
+import { convexParts } from '../../figure/polygons';
 import type { Line, Panel, PolyhedronSurface, Sheet } from '../../figure/types';
+import type { Fill } from '../../theme/theme';
 import type { View } from '../View';
 import { Facet } from './Facet';
 import { FacetGrid } from './FacetGrid';
@@ -14,15 +17,28 @@ function bodyOf(facets: readonly Facet[], outlines: Line[]): ProjectedBody {
   return { hiddenSpans: (_line, projected) => grid.hiddenSpans(projected), visibleOutlines: [], outlines };
 }
 
-/** The solid is convex, so only the faces turned to the eye can hide a line, and they need no sorting. */
+/** One facet for a convex face, and several for any other. */
+const facetsOfFace = (corners: readonly Vector3[], view: View): Facet[] =>
+  convexParts(view.projectAll(corners)).map((part) => new Facet(part, 0));
+
+const flatPiece = (plane: Facet, fill: Fill, mesh: ShadingBuilder): Piece => ({
+  plane,
+  corners: plane.corners,
+  paint: (part) => mesh.polygon(part, fill, lightOn(plane)),
+});
+
+/** The solid is closed, so only the faces turned to the eye can be seen or hide a line. */
 export function projectPolyhedron({ faces }: PolyhedronSurface, view: View, mesh: ShadingBuilder): ProjectedBody {
   const facing: Facet[] = [];
+  const pieces: Piece[] = [];
   for (const { corners, fill } of faces) {
-    const facet = new Facet(view.projectAll(corners), 0);
-    if (!facet.outward) continue;
-    facing.push(facet);
-    mesh.polygon(facet.corners, fill, lightOn(facet));
+    for (const facet of facetsOfFace(corners, view)) {
+      if (!facet.outward) continue;
+      facing.push(facet);
+      pieces.push(flatPiece(facet, fill, mesh));
+    }
   }
+  paintInOrder(pieces);
   return bodyOf(facing, []);
 }
 
@@ -38,10 +54,10 @@ export function projectOpened(surfaces: readonly (Panel | Sheet)[], view: View, 
       outlines.push(...seen.outlines);
       pieces.push(seen.piece);
     } else {
-      const plane = new Facet(view.projectAll(surface.corners), 0);
-      const fill = plane.outward ? surface.fill : surface.insideFill;
-      facets.push(plane);
-      pieces.push({ plane, corners: plane.corners, paint: (part) => mesh.polygon(part, fill, lightOn(plane)) });
+      for (const facet of facetsOfFace(surface.corners, view)) {
+        facets.push(facet);
+        pieces.push(flatPiece(facet, facet.outward ? surface.fill : surface.insideFill, mesh));
+      }
     }
   }
   paintInOrder(pieces);

@@ -1,3 +1,4 @@
+import { positivePart } from '../../figure/polygons';
 import type { Projected } from '../View';
 import { EPSILON, type Facet } from './Facet';
 
@@ -8,19 +9,11 @@ export interface Piece {
   paint(corners: readonly Projected[]): void;
 }
 
-/** The part of a convex polygon where the heights at its corners are positive. */
-function positivePart(corners: readonly Projected[], heights: readonly number[]): Projected[] {
-  const part: Projected[] = [];
-  corners.forEach((a, i) => {
-    const next = (i + 1) % corners.length;
-    if (heights[i] >= 0) part.push(a);
-    if (heights[i] * heights[next] >= 0) return;
-    const b = corners[next];
-    const share = heights[i] / (heights[i] - heights[next]);
-    part.push({ x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share, z: a.z + (b.z - a.z) * share });
-  });
-  return part;
-}
+const between = (a: Projected, b: Projected, share: number): Projected => ({
+  x: a.x + (b.x - a.x) * share,
+  y: a.y + (b.y - a.y) * share,
+  z: a.z + (b.z - a.z) * share,
+});
 
 /**
  * Paints back to front by binary space partition: what lies behind one piece's plane, then that piece, then the rest.
@@ -38,12 +31,13 @@ export function paintInOrder(pieces: readonly Piece[]): void {
     if (heights.every((height) => height > -EPSILON)) before.push(piece);
     else if (heights.every((height) => height < EPSILON)) behind.push(piece);
     else {
-      before.push({ ...piece, corners: positivePart(piece.corners, heights) });
+      before.push({ ...piece, corners: positivePart(piece.corners, heights, between) });
       behind.push({
         ...piece,
         corners: positivePart(
           piece.corners,
           heights.map((height) => -height),
+          between,
         ),
       });
     }

@@ -1,3 +1,4 @@
+import { convexParts } from '../../figure/polygons';
 import type { Panel, Sheet, Surface } from '../../figure/types';
 import type { Shading } from '../drawing';
 import type { View } from '../View';
@@ -26,7 +27,9 @@ export function projectSurfaces(surfaces: readonly Surface[], view: View): { bod
   const body = projectBody(surfaces, view, mesh);
   for (const surface of surfaces) {
     if (surface.kind === 'translucentPolygons') {
-      for (const corners of surface.polygons) mesh.polygon(view.projectAll(corners), surface.fill);
+      for (const corners of surface.polygons) {
+        for (const part of convexParts(view.projectAll(corners))) mesh.polygon(part, surface.fill);
+      }
     } else if (surface.kind === 'translucentSphere') {
       const outline = sphereOutline(surface, view, surface.tone);
       mesh.polygon(view.projectAll(outline.points), surface.fill);

@@ -1,7 +1,22 @@
 import { Vector3 } from 'three';
 
+import type { Revolved } from '../model/types';
+
+/** A revolved body's sizes in doubles. */
+export type Profile = Record<'baseRadius' | 'topRadius' | 'height', number>;
+
+export const profileOf = ({ baseRadius, topRadius, height }: Revolved): Profile => ({
+  baseRadius: baseRadius.toNumber(),
+  topRadius: topRadius.toNumber(),
+  height: height.toNumber(),
+});
+
+/** The angle by which the side leans toward the axis. */
+export const leanOf = ({ baseRadius, topRadius, height }: Profile): number =>
+  Math.atan2(baseRadius - topRadius, height);
+
 /**
- * The side of a cylinder or cone at one moment of unrolling. A place on it is named by `turn`, its angle in −π..π
+ * The side of a revolved body at one moment of unrolling. A place on it is named by `turn`, its angle in −π..π
  * around the closed solid from the generatrix that stays still, and by `share`, from 0 at the base to 1 at the top.
  */
 export interface BentSide {
@@ -48,27 +63,22 @@ export const reach = (arc: number, curvature: number): number =>
 export const drop = (arc: number, curvature: number): number =>
   curvature === 0 ? 0 : (2 * Math.sin((arc * curvature) / 2) ** 2) / curvature;
 
-/** A cylinder's side with the share `bend` of its curvature left: part of a wider cylinder, so lengths are kept. */
-export function bentCylinder(spine: Spine, r: number, h: number, bend: number): BentSide {
-  return {
-    point: (turn, share) => along(spine, r * reach(turn, bend), h * share, -r * drop(turn, bend)).add(spine.foot),
-    normal: (turn) => along(spine, Math.sin(turn * bend), 0, Math.cos(turn * bend)),
-  };
-}
-
-/** A cone's side with the share `bend` of its curvature left: part of a blunter cone with the same generatrix. */
-export function bentCone(spine: Spine, r: number, h: number, bend: number): BentSide {
-  const generatrix = Math.hypot(r, h);
-  // The sine and cosine of the angle between the blunter cone's axis and its generatrix.
-  const sin = r / Math.hypot(r, h * bend);
-  const cos = (h * bend) / Math.hypot(r, h * bend);
-  const spread = r / (generatrix * sin);
+/**
+ * The side with the share `bend` of its curvature left. It is part of a wider cylinder, or of a blunter cone with the
+ * same generatrices, so lengths on it are kept.
+ */
+export function bentSide(spine: Spine, { baseRadius, topRadius, height }: Profile, bend: number): BentSide {
+  const narrowing = baseRadius - topRadius;
+  const generatrix = Math.hypot(narrowing, height);
+  const spread = Math.hypot(narrowing, height * bend) / generatrix;
+  // The angle between the blunter cone's axis and its generatrix.
+  const lean = Math.atan2(narrowing, height * bend);
+  const [sin, cos] = [Math.sin(lean), Math.cos(lean)];
   return {
     point(turn, share) {
-      const fromApex = generatrix * (1 - share);
-      const sag = fromApex * sin * (1 - Math.cos(turn * spread));
-      const sideways = fromApex * sin * Math.sin(turn * spread);
-      return along(spine, sideways, generatrix * share + sag * sin, -sag * cos).add(spine.foot);
+      const radius = baseRadius - narrowing * share;
+      const sag = radius * drop(turn, spread);
+      return along(spine, radius * reach(turn, spread), generatrix * share + sag * sin, -sag * cos).add(spine.foot);
     },
     normal(turn) {
       const sag = cos * (1 - Math.cos(turn * spread));

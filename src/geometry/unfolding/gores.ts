@@ -6,6 +6,7 @@ import { lengthLabel, segment } from '../../figure/parts';
 import type { Line, Parts } from '../../figure/types';
 import { math } from '../../notation/math';
 import type { Region } from '../model/Polyhedron';
+import type { Model } from '../model/types';
 import { drop, reach } from './bending';
 import { progress, type Span } from './hinges';
 import { fillsOf, type Unfolding } from './opening';
@@ -18,14 +19,10 @@ export const DEFAULT_GORES: GoreCount = 12;
 const COLUMNS = 24;
 const ROWS = 12;
 
-const PEEL: Span = [0, 0.55];
-const UNROLL: Span = [0.4, 1];
+const PEEL: Span = [0, 0.45];
+const UNROLL: Span = [PEEL[1], 1];
 
-/** Points beyond the dimensions of the flat gores, as x and z in radii. */
-const ROOM = [
-  [0, -2],
-  [-1.08 * Math.PI, Math.PI / 2],
-];
+export const GORE_STOPS = [PEEL[1]];
 
 const LATITUDES = Array.from({ length: ROWS - 1 }, (_, row) => Math.PI * ((row + 1) / ROWS - 0.5));
 
@@ -98,7 +95,7 @@ function goreDimensions(radius: Real): Partial<Parts> {
 }
 
 /** Peels a sphere from its poles into gores, then unrolls the equator that joins them. The cut is at the back. */
-export function goreNet(radius: Real, gores: GoreCount, lit: readonly Region[]): Unfolding {
+export function goreNet(_model: Model, radius: Real, gores: GoreCount, lit: readonly Region[]): Unfolding {
   const r = radius.toNumber();
   const width = (2 * Math.PI) / gores;
   const { columns, facets, edges, equator } = goreMesh(gores);
@@ -121,19 +118,14 @@ export function goreNet(radius: Real, gores: GoreCount, lit: readonly Region[]):
         }
       }
       const pick = (indexes: number[]) => indexes.map((i) => points[i]);
-      // Dashing every gore behind would bury the ones in front.
-      const lines = edges.map((edge): Line => ({ points: pick(edge), tone: 'fine', omitHidden: true }));
+      const lines = edges.map((edge): Line => ({ points: pick(edge), tone: 'fine' }));
       lines.push({ points: pick(equator), tone: 'fold' });
       return {
         surfaces: [{ kind: 'sheet', points, normals, facets, ...fillsOf('side', lit) }],
         lines,
         dots: [],
         labels: [],
-        // The last points leave room for the dimensions under and beside the flat gores.
-        hull: [
-          ...pick(spanning),
-          ...ROOM.map(([x, z]) => new Vector3(x * (1 - bend), -1, z * (1 - bend)).multiplyScalar(r)),
-        ],
+        hull: pick(spanning),
       };
     },
     dimensions: () => goreDimensions(radius),

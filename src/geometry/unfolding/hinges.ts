@@ -25,6 +25,12 @@ export interface Hinge {
   span: Span;
 }
 
+/** A hinge with its line at t = 0. A positive angle turns anticlockwise about `axis`. */
+export interface Pin extends Hinge {
+  axis: Vector3;
+  through: Vector3;
+}
+
 export interface Hinged {
   /** One for each flap, in the same order and with the same order of corners. */
   panels: Panel[];
@@ -52,6 +58,21 @@ function sharedSide(corners: readonly Vector3[], other: readonly Vector3[]): num
   return shared.findIndex((is, i) => is && shared[(i + 1) % shared.length]);
 }
 
+/** For each flap, what carries it from its place at t = 0 to its place at time t. One without a pin stays. */
+export function movesAt(pins: readonly (Pin | null)[], t: number): Matrix4[] {
+  const moves: Matrix4[] = [];
+  for (const pin of pins) {
+    const move = new Matrix4();
+    if (pin) {
+      move.makeRotationAxis(pin.axis, pin.angle * progress(t, pin.span));
+      move.setPosition(pin.through.clone().applyMatrix4(move).negate().add(pin.through));
+      move.premultiply(moves[pin.parent]);
+    }
+    moves.push(move);
+  }
+  return moves;
+}
+
 /** Joins flaps into a tree, and returns where they all are at time t. */
 export function hinged(flaps: readonly Flap[]): (t: number) => Hinged {
   const cut = flaps.map(({ corners }) => corners.map(() => true));
@@ -66,20 +87,13 @@ export function hinged(flaps: readonly Flap[]): (t: number) => Hinged {
   });
 
   return (t) => {
-    const moves: Matrix4[] = [];
+    const moves = movesAt(pins, t);
     const panels: Panel[] = [];
     const folds: Line[] = [];
     const cuts: Line[] = [];
     flaps.forEach(({ corners: resting, fill, insideFill }, i) => {
       const pin = pins[i];
-      const move = new Matrix4();
-      if (pin) {
-        move.makeRotationAxis(pin.axis, pin.angle * progress(t, pin.span));
-        move.setPosition(pin.through.clone().applyMatrix4(move).negate().add(pin.through));
-        move.premultiply(moves[pin.parent]);
-      }
-      const corners = resting.map((corner) => corner.clone().applyMatrix4(move));
-      moves.push(move);
+      const corners = resting.map((corner) => corner.clone().applyMatrix4(moves[i]));
       panels.push({ kind: 'panel', corners, fill, insideFill });
       corners.forEach((from, side) => {
         const to = corners[(side + 1) % corners.length];

@@ -1,8 +1,11 @@
 import type { Vector3 } from 'three';
 
 import type { Label, Line } from '../../figure/types';
+import type { Tone } from '../../theme/theme';
 import type { Region } from '../model/Polyhedron';
 import { along, type Spine } from './bending';
+import { TAGS } from './following';
+import { progress, type Span } from './hinges';
 import { fillsOf, type Opened } from './opening';
 import { spanning, TURNS } from './rim';
 
@@ -10,34 +13,43 @@ const CIRCLE = TURNS.map((turn) => [Math.sin(turn), 1 - Math.cos(turn)]);
 
 /** A round base that hangs from one point of the side's rim. */
 export interface Lid {
-  /** The letter of its centre. */
+  /** The letter of its centre, on the closed solid. */
   label: Label;
-  region: Region;
   hinge: Vector3;
   radius: number;
   /** 1 for a top, which opens upward, and −1 for a bottom. */
   way: 1 | -1;
-  /** The angle through which it opens. */
-  swing: number;
+  /** The angle by which the side leans toward the axis. */
+  lean: number;
+  span: Span;
+  /** Its rim's. */
+  tone: Tone;
 }
 
-/** The lid when it has opened by the share `open` of its swing. */
-export function lidAt(spine: Spine, lid: Lid, open: number, lit: readonly Region[]): Opened {
-  const { label, region, hinge, radius, way, swing } = lid;
-  const left = swing * (1 - open);
+/** Where the lid's places are at time t, by their distances in radii from the hinge: across, and toward the centre. */
+export function lidPlaces(spine: Spine, lid: Lid, t: number): (across: number, inward: number) => Vector3 {
+  const { hinge, radius, way, lean, span } = lid;
+  const left = (Math.PI / 2 - way * lean) * (1 - progress(t, span));
   const toCenter = along(spine, 0, way * radius * Math.cos(left), -radius * Math.sin(left));
-  const place = (x: number, y: number) =>
+  return (across, inward) =>
     hinge
       .clone()
-      .addScaledVector(spine.across, x * radius)
-      .addScaledVector(toCenter, y);
+      .addScaledVector(spine.across, across * radius)
+      .addScaledVector(toCenter, inward);
+}
+
+export function lidAt(spine: Spine, lid: Lid, t: number, lit: readonly Region[]): Opened {
+  const { label, way, span, tone } = lid;
+  const region = way > 0 ? 'top' : 'base';
+  const place = lidPlaces(spine, lid, t);
   const points = CIRCLE.map(([x, y]) => place(x, y));
   const corners = way > 0 ? points.slice(1) : points.slice(1).reverse();
-  const rim: Line = { points, tone: 'edge' };
+  const rim: Line = { points, tone, tags: [way > 0 ? TAGS.topRim : TAGS.baseRim] };
   const center = place(0, 1);
   return {
-    surfaces: [{ kind: 'panel', corners, ...fillsOf(region, lit) }],
-    lines: [rim],
+    surfaces: [{ kind: 'panel', corners, tags: [region], ...fillsOf(region, lit) }],
+    // While it is shut, the side's rim is its own.
+    lines: t > span[0] ? [rim] : [],
     dots: [{ at: center, tone: 'edge' }],
     labels: [{ ...label, at: center }],
     hull: spanning(corners),

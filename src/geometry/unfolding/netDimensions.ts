@@ -1,69 +1,118 @@
 import { Line3, Vector3 } from 'three';
 
+import type { Real } from '../../exact/Real';
 import { joinParts, meanOf } from '../../figure/compose';
 import { lengthLabel, rightAngleMark, segment } from '../../figure/parts';
-import type { Label, Line, Parts } from '../../figure/types';
-import { shortForm } from '../../notation/quantity';
-import type { Polyhedron } from '../model/Polyhedron';
-import type { Hinged } from './hinges';
-import type { Branch } from './hingeTree';
+import type { Label, Parts } from '../../figure/types';
+import type { Expr } from '../../notation/expr';
+import { briefForm, shortForm } from '../../notation/quantity';
+import { isFixed } from '../model/freedom';
+import { pointOf } from '../model/points';
+import type { Face } from '../model/Polyhedron';
+import type { Model, PointId } from '../model/types';
+import { around } from '../space/polygon';
+import type { Lie, NetPlan } from './netPlan';
+import type { CornerAt } from './Shell';
 
-/** A triangle's height is written this share of the way down from its apex, where the triangle is wide. */
+/** A face's height is written this share of the way down, where a triangle is wide. */
 const HEIGHT_LABEL = 0.65;
+const ROUNDING = 1e-7;
+/** A later place for a label must have this many times the room of an earlier one. */
+const ROOMIER = 1.001;
 
-/** The net's edges in sets of one length and one slope: level, upright or slanting. */
-function alikeEdges(lines: readonly Line[], up: Vector3): Line[][] {
-  const sets: Record<string, Line[]> = {};
-  for (const line of lines) {
-    const [from, to] = line.points;
-    const rise = Math.abs(to.clone().sub(from).normalize().dot(up));
-    const slope = rise < 1e-9 ? 'level' : rise > 1 - 1e-9 ? 'upright' : 'slanting';
-    (sets[`${slope} ${from.distanceTo(to).toPrecision(9)}`] ??= []).push(line);
-  }
-  return Object.values(sets);
+const placesIn = (model: Model, ids: readonly PointId[]) => ids.map((id) => pointOf(model, id).at.toVector3());
+
+/** The exact form, or ≈ and the decimal where there is none to read. */
+function lengthText(length: Real): Expr {
+  const form = shortForm(length);
+  return form.kind === 'number' && form.rounded ? briefForm(length) : form;
 }
 
-/** One length for each set of alike edges: on the outline if it can be, and far from the middle and from other labels. */
-function edgeLengths({ vertices }: Polyhedron, tree: readonly Branch[], flat: Hinged, up: Vector3): Label[] {
-  const taken = [meanOf(flat.panels.flatMap(({ corners }) => corners))];
-  const room = ({ points }: Line) => Math.min(...taken.map((at) => at.distanceTo(meanOf(points))));
-  return alikeEdges(flat.lines, up).map((alike, i) => {
-    const cuts = alike.filter(({ tone }) => tone === 'edge');
-    const { points } = (cuts.length ? cuts : alike).reduce((best, line) =>
-      room(line) > 1.001 * room(best) ? line : best,
+/** The net's edges whose lengths are fixed, in sets of one length. A cut edge is there twice. */
+function alikeEdges(model: Model, { shell, cuts }: NetPlan, cornerAt: CornerAt) {
+  const drawn = shell.body.edges.flatMap((edge) => {
+    const lengthIn = (each: Model) => new Line3(...placesIn(each, edge.ends)).distance();
+    if (!isFixed(model, lengthIn)) return [];
+    const [isCut, length] = [cuts.includes(edge), lengthIn(model)];
+    return edge.faces.slice(0, isCut ? 2 : 1).map((face) => {
+      const points = edge.ends.map((id) => cornerAt(face, id));
+      return { ends: edge.ends, face, isCut, length, points, middle: meanOf(points) };
+    });
+  });
+  const sets: (typeof drawn)[] = [];
+  for (const line of drawn) {
+    const alike = sets.find(([{ length }]) => Math.abs(length - line.length) < ROUNDING * length);
+    if (alike) alike.push(line);
+    else sets.push([line]);
+  }
+  return sets;
+}
+
+/** Each length once: on the outline if it can be, and far from the middle and from other labels. */
+function edgeLengths(model: Model, plan: NetPlan, cornerAt: CornerAt, taken: Vector3[]): Label[] {
+  const room = ({ middle }: { middle: Vector3 }) => Math.min(...taken.map((at) => at.distanceTo(middle)));
+  return alikeEdges(model, plan, cornerAt).map((alike, i) => {
+    const cuts = alike.filter(({ isCut }) => isCut);
+    const { ends, face, points, middle } = (cuts.length ? cuts : alike).reduce((best, line) =>
+      room(line) > ROOMIER * room(best) ? line : best,
     );
-    taken.push(meanOf(points));
-    const flap = flat.panels.findIndex(({ corners }) => corners.includes(points[0]));
-    const { corners } = flat.panels[flap];
-    const [from, to] = points.map((end) => vertices[tree[flap].face.corners[corners.indexOf(end)]]);
-    const text = shortForm(from.distanceTo(to));
-    return { ...lengthLabel(`edge ${i}`, points[0], points[1], text, 'accent'), awayFrom: meanOf(corners) };
+    taken.push(middle);
+    const [from, to] = ends.map((id) => pointOf(model, id).at);
+    return {
+      ...lengthLabel(`edge ${i}`, points[0], points[1], lengthText(from.distanceTo(to)), 'accent'),
+      awayFrom: meanOf(face.corners.map((id) => cornerAt(face, id))),
+    };
   });
 }
 
-/** The height of one triangular face above its hinge, which its area needs. */
-function triangleHeight({ vertices }: Polyhedron, tree: readonly Branch[], { panels }: Hinged): Partial<Parts> {
-  const flap = tree.findIndex(({ face, parent }) => parent !== null && face.corners.length === 3);
-  if (flap < 0) return {};
-  const { face, parent } = tree[flap];
-  const tip = face.corners.findIndex((id) => !tree[parent ?? 0].face.corners.includes(id));
-  const order = [tip, (tip + 1) % 3, (tip + 2) % 3];
-  const [apex, from, to] = order.map((i) => panels[flap].corners[i]);
-  const [p, a, b] = order.map((i) => vertices[face.corners[i]]);
-  const foot = new Line3(from, to).closestPointToPoint(apex, false, new Vector3());
+/** The height of a triangle or trapezoid over one of its sides, if that is fixed, lies inside it, and is no edge. */
+function heightOver(model: Model, face: Face, side: readonly PointId[], cornerAt: CornerAt): Partial<Parts> | null {
+  const tips = face.corners.filter((id) => !side.includes(id));
+  const heightsIn = (each: Model) => {
+    const line = new Line3(...placesIn(each, side));
+    return placesIn(each, tips).map((tip) => line.closestPointToPoint(tip, false, new Vector3()).distanceTo(tip));
+  };
+  const heights = heightsIn(model);
+  const isHeight = (length: number) => Math.abs(length - heights[0]) < ROUNDING * length;
+  if (tips.length > 2 || !heights.every(isHeight)) return null;
+
+  const [from, to] = side.map((id) => cornerAt(face, id));
+  const base = new Line3(from, to);
+  const shares = tips.map((id) => base.closestPointToPointParameter(cornerAt(face, id), false));
+  const share = (shares[0] + shares[shares.length - 1]) / 2;
+  const isUpright = shares.some((each) => Math.min(Math.abs(each), Math.abs(1 - each)) < ROUNDING);
+  if (isUpright || share < ROUNDING || share > 1 - ROUNDING) return null;
+  if (!tips.every((_, i) => isFixed(model, (each) => heightsIn(each)[i]))) return null;
+
+  const [top, foot] = [meanOf(tips.map((id) => cornerAt(face, id))), base.at(share, new Vector3())];
+  const [p, a, b] = [tips[0], ...side].map((id) => pointOf(model, id).at);
   const square = p.sub(a).cross(b.sub(a)).lengthSquared().div(b.sub(a).lengthSquared());
+  const label = lengthLabel('height', top, foot, lengthText(square.sqrt()), 'helper');
   return {
-    lines: [segment(apex, foot, 'helper'), rightAngleMark(foot, apex, to, 'helper')],
-    labels: [
-      {
-        ...lengthLabel('height', apex, foot, shortForm(square.sqrt()), 'helper'),
-        at: apex.clone().lerp(foot, HEIGHT_LABEL),
-        awayFrom: to,
-      },
-    ],
+    lines: [segment(top, foot, 'helper'), rightAngleMark(foot, top, to, 'helper')],
+    labels: [{ ...label, at: top.clone().lerp(foot, HEIGHT_LABEL), awayFrom: to }],
   };
 }
 
-/** The exact lengths that give a flat net's area. */
-export const netDimensions = (body: Polyhedron, tree: readonly Branch[], flat: Hinged, up: Vector3): Parts =>
-  joinParts({ labels: edgeLengths(body, tree, flat, up) }, triangleHeight(body, tree, flat));
+/** The first height that an area needs: a side's over its base edge, or else a triangular base's. */
+function faceHeight(model: Model, { shell: { body } }: NetPlan, cornerAt: CornerAt): Partial<Parts> {
+  const [base] = body.faces;
+  const edges = around(base.corners).map(([from, to]) => body.edgeBetween(from, to)!);
+  for (const face of [...body.faces.slice(1), base]) {
+    const edge = edges.find(({ faces }) => faces.includes(face));
+    const parts = edge && heightOver(model, face, edge.ends, cornerAt);
+    if (parts) return parts;
+  }
+  return {};
+}
+
+/** The exact lengths that give a flat net's area. A length that the figure's conditions leave open is left out. */
+export function netDimensions(model: Model, plan: NetPlan, { faces, chart }: Lie): Partial<Parts> {
+  if (model.freedom?.assumed) return {};
+  const { body } = plan.shell;
+  const flat = faces.map((corners) => corners.map(chart.lift));
+  const cornerAt: CornerAt = (face, id) => flat[body.faces.indexOf(face)][face.corners.indexOf(id)];
+  const height = faceHeight(model, plan, cornerAt);
+  const taken = [meanOf(flat.flat()), ...(height.labels ?? []).map(({ at }) => at)];
+  return joinParts({ labels: edgeLengths(model, plan, cornerAt, taken) }, height);
+}

@@ -4,6 +4,7 @@ import { frameAround, joinParts } from '../../figure/compose';
 import type { Figure, FigureAnimation, Frame, Parts, Pose } from '../../figure/types';
 import type { Fill } from '../../theme/theme';
 import type { Region } from '../model/Polyhedron';
+import { progress, type Span } from './hinges';
 
 /** An opened surface, with a few points that span it. */
 export interface Opened extends Parts {
@@ -16,10 +17,21 @@ export interface Unfolding {
   at(t: number): Opened;
   /** What is written on the flat net. */
   dimensions(): Partial<Parts>;
-  /** Faces the flat net, upright. */
-  endView: Quaternion;
+  /** Faces the flat net, upright. Absent where the surface opens only in part. */
+  endView?: Quaternion;
 }
 
+/** Moments of an unfolding, from 0, closed, to 1, flat. */
+export interface Timing {
+  /** Where one step ends and the next begins. */
+  stops?: readonly number[];
+  /** When the camera starts to turn to the net and close in on it. */
+  turnsFrom?: number;
+}
+
+const TURNS_FROM = 0.35;
+/** In this time the frame goes over from the closed figure's to the surface's own. */
+const TAKING_OVER: Span = [0, 0.2];
 /** The net lies flat from this time on, so that its dimensions are up while the camera settles. */
 const FLAT = 0.96;
 /** The flat net may grow until its bounding sphere is this many times too large for the canvas; its hull still fits. */
@@ -30,10 +42,14 @@ const CORNER_REACH = 0.76;
 /** How far the surface has opened at time t of its animation. */
 export const openedBy = (t: number): number => Math.min(1, t / FLAT);
 
+export const timeWhenOpened = (share: number): number => share * FLAT;
+
+export const isFlatAt = (t: number): boolean => t >= FLAT;
+
 export const fillsOf = (region: Region, lit: readonly Region[]): { fill: Fill; insideFill: Fill } =>
   lit.includes(region) ? { fill: 'lit', insideFill: 'litInside' } : { fill: 'face', insideFill: 'inside' };
 
-function once<Value>(make: () => Value): () => Value {
+export function once<Value>(make: () => Value): () => Value {
   let made: Value | undefined;
   return () => (made ??= make());
 }
@@ -46,34 +62,49 @@ function growthOf(hull: readonly Vector3[], endView: Quaternion): number {
   return Math.min(FLAT_GROWTH, (CORNER_REACH * radius) / intoCorner);
 }
 
-/** Starts as the closed figure's frame, follows the surface, and closes in on the flat net. */
-function frameAt(closed: Frame, hull: Vector3[], growth: number, t: number): Frame {
+/** The frame of an opened surface, `taken` of the way from the closed figure's, and `growth` times too small for it. */
+function frameOf(closed: Frame, hull: Vector3[], taken: number, growth: number): Frame {
   const { center, radius } = frameAround(hull);
-  const taken = MathUtils.smoothstep(t, 0, 0.2);
   return {
     center: center.lerp(closed.center, 1 - taken),
-    radius: MathUtils.lerp(closed.radius, radius, taken) / MathUtils.lerp(1, growth, MathUtils.smoothstep(t, 0.3, 1)),
+    radius: MathUtils.lerp(closed.radius, radius, taken) / growth,
     hull,
   };
 }
 
 /** The animation of a closed figure that opens. Nothing of the unfolding is made until it first moves. */
-export function opening(closed: Figure, pose: Pose, seconds: number, make: () => Unfolding): FigureAnimation {
+export function opening(
+  closed: Figure,
+  pose: Pose,
+  seconds: number,
+  make: () => Unfolding,
+  { stops, turnsFrom = TURNS_FROM }: Timing = {},
+): FigureAnimation {
   const unfolding = once(make);
-  const flat = once((): Opened => {
-    const net = unfolding().at(1);
-    return { ...joinParts(net, unfolding().dimensions()), hull: net.hull };
+  const end = once(() => {
+    const { endView } = unfolding();
+    const [net, written] = [unfolding().at(1), unfolding().dimensions()];
+    // The frame makes room in good time for dimensions' lines, which may reach beyond the net.
+    const room = (written.lines ?? []).flatMap(({ points }) => (points.length === 2 ? points : []));
+    const growth = endView ? growthOf([...net.hull, ...room], endView) : 1;
+    return { flat: { ...joinParts(net, written), hull: net.hull }, room, growth };
   });
-  const growth = once(() => growthOf(flat().hull, unfolding().endView));
+  const turning = [timeWhenOpened(turnsFrom), 1] as const;
   return {
     at(t) {
       if (t <= 0) return closed;
-      const { surfaces, lines, dots, labels, hull } = t < FLAT ? unfolding().at(openedBy(t)) : flat();
-      return { surfaces, lines, dots, labels, frame: frameAt(closed.frame, hull, growth(), t) };
+      const { flat, room, growth } = end();
+      const { surfaces, lines, dots, labels, hull } = isFlatAt(t) ? flat : unfolding().at(openedBy(t));
+      const [taken, settled] = [progress(t, TAKING_OVER), progress(t, turning)];
+      const kept = hull.concat(room.map((point) => hull[0].clone().lerp(point, settled)));
+      const frame = frameOf(closed.frame, kept, taken, MathUtils.lerp(1, growth, settled));
+      return { surfaces, lines, dots, labels, frame };
     },
     pose,
     motion: {
       seconds,
+      stops: stops?.map(timeWhenOpened),
+      turning,
       get endView() {
         return unfolding().endView;
       },

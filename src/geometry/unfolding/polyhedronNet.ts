@@ -1,65 +1,119 @@
-import { Vector3 } from 'three';
+import type { Vector3 } from 'three';
 
-import { toRadians } from '../../exact/angles';
-import { meanOf, viewFrom } from '../../figure/compose';
-import { minBy } from '../../figure/minBy';
-import type { Label } from '../../figure/types';
-import { points } from '../../notation/expr';
+import { joinParts, meanOf, viewFrom } from '../../figure/compose';
+import { sides } from '../../figure/parts';
+import { polygonHolds } from '../../figure/polygons';
+import type { Label, Line, Panel, Parts } from '../../figure/types';
+import type { Tone } from '../../theme/theme';
+import { labelOf } from '../model/modelFigure';
 import { pointOf } from '../model/points';
-import type { Face, Polyhedron, Region } from '../model/Polyhedron';
-import type { Model } from '../model/types';
-import { type Flap, hinged, inTurn, together } from './hinges';
-import { type Branch, hingeTree, openingOrder } from './hingeTree';
+import type { Face, Region } from '../model/Polyhedron';
+import type { Model, PointId } from '../model/types';
+import { edgeTags, faceTags, vertexTag } from './following';
+import { together } from './hinges';
 import { netDimensions } from './netDimensions';
+import type { Lie, NetPlan } from './netPlan';
 import { fillsOf, type Unfolding } from './opening';
+import { copiesOf, ON_SURFACE, passengersOf } from './passengers';
+import type { CornerAt } from './Shell';
 
-/** Each copy of a vertex in the net. Faces that are hinged together share the copies at their hinge's ends. */
-function vertexCopies(model: Model, tree: readonly Branch[]) {
-  const counts: Record<string, number> = {};
-  return tree.flatMap(({ face, parent }, flap) =>
-    face.corners.flatMap((id, corner) => {
-      const { name } = pointOf(model, id);
-      if (parent !== null && tree[parent].face.corners.includes(id)) return [];
-      counts[name] = (counts[name] ?? 0) + 1;
-      return { id: counts[name] === 1 ? name : `${name}#${counts[name]}`, text: points(name), flap, corner };
-    }),
-  );
+/** For each vertex, a face for each copy that it will have. Faces share the copies at their hinge's ends. */
+function vertexCopies({ shell: { body }, swings }: NetPlan): { id: PointId; faces: Face[] }[] {
+  const still = body.faces.filter((face) => swings.every((swing) => swing.face !== face));
+  return Object.keys(body.vertices).map((id) => {
+    const leaving = swings.filter(({ face, hinge }) => face.corners.includes(id) && !hinge.ends.includes(id));
+    const staying = still.filter(({ corners }) => corners.includes(id)).slice(0, 1);
+    return { id, faces: [...staying, ...leaving.map(({ face }) => face).reverse()] };
+  });
 }
 
-/** Opens a convex polyhedron face by face, toward the viewer, so that no moving face is behind the others. */
-export function polyhedronNet(model: Model, body: Polyhedron, lit: readonly Region[]): Unfolding {
-  const places = Object.fromEntries(Object.entries(body.vertices).map(([name, at]) => [name, at.toVector3()]));
-  const normalOf = (face: Face) => body.planeOf(face).normal.toVector3().normalize();
-  const front = toRadians(model.pose.front ?? model.pose.azimuth);
-  const away = new Vector3(-Math.cos(front), -Math.sin(front), 0);
-  const back = minBy(body.faces, (face) => -normalOf(face).dot(away));
+function lettering(model: Model, plan: NetPlan): (cornerAt: CornerAt) => Label[] {
+  const vertices = vertexCopies(plan).map((vertex) => ({
+    ...vertex,
+    label: { ...labelOf(pointOf(model, vertex.id)), tags: [vertexTag(vertex.id)] },
+  }));
+  return (cornerAt) => {
+    const middles = new Map<Vector3, Vector3>();
+    for (const face of plan.shell.body.faces) {
+      const corners = face.corners.map((id) => cornerAt(face, id));
+      const middle = meanOf(corners);
+      for (const corner of corners) middles.set(corner, middle);
+    }
+    const labels = vertices.flatMap(({ id, faces, label }) =>
+      copiesOf(
+        label,
+        faces.map((face) => cornerAt(face, id)),
+      ),
+    );
+    for (const label of labels) label.awayFrom = middles.get(label.at);
+    return labels;
+  };
+}
 
-  const tree = hingeTree(body, back);
-  const order = openingOrder(tree);
-  const flaps = tree.map(({ face, parent }, i): Flap => {
-    const flap = { corners: face.corners.map((name) => places[name]), ...fillsOf(face.region, lit) };
-    if (parent === null) return flap;
-    const angle = normalOf(face).angleTo(normalOf(tree[parent].face));
-    return { ...flap, hinge: { parent, angle, span: inTurn(order.indexOf(i), order.length) } };
+/** An edge is one line, and two once its faces have parted. Among the user's own cuts, it is a fold only once it turns. */
+function edgeLines({ shell, cuts, swings, isOwn }: NetPlan): (cornerAt: CornerAt, t: number) => Line[] {
+  const foldsFirst = [...shell.body.edges.filter((edge) => !cuts.includes(edge)), ...cuts];
+  const edges = foldsFirst.map((edge) => {
+    const place = swings.findIndex(({ hinge }) => hinge === edge);
+    const tone: Tone = isOwn && cuts.includes(edge) ? 'cut' : 'edge';
+    const foldsAfter = place < 0 ? Infinity : isOwn ? place / swings.length : 0;
+    return { ...edge, tags: edgeTags(edge), tone, foldsAfter };
   });
-  const move = hinged(flaps);
-  const copies = vertexCopies(model, tree);
-  const root = tree[0].face;
-  const up = root === back ? new Vector3(0, 0, 1) : away;
+  return (cornerAt, t) => {
+    const lines: Line[] = [];
+    for (const { ends, faces, tags, tone, foldsAfter } of edges) {
+      const first = [cornerAt(faces[0], ends[0]), cornerAt(faces[0], ends[1])];
+      const second = [cornerAt(faces[1], ends[0]), cornerAt(faces[1], ends[1])];
+      lines.push({ points: first, tone: t > foldsAfter ? 'fold' : tone, tags });
+      if (!together(first[0], second[0]) || !together(first[1], second[1])) lines.push({ points: second, tone, tags });
+    }
+    return lines;
+  };
+}
+
+function passengersOnFaces(model: Model, { shell }: NetPlan) {
+  const patches = shell.body.faces.map((face, index) => {
+    const chart = shell.chartOf(face);
+    return { index, ...chart, outline: shell.cornersOf(face).map(chart.flatten) };
+  });
+  return passengersOf(model, Object.values(shell.places), patches, ({ flatten, lift, outline }, at) => {
+    return lift(flatten(at)).distanceTo(at) < ON_SURFACE && polygonHolds(outline, flatten(at), ON_SURFACE);
+  });
+}
+
+function overlapParts({ overlaps, chart }: Lie): Partial<Parts> {
+  if (overlaps.length === 0) return {};
+  const polygons = overlaps.map((corners) => corners.map(chart.lift));
+  return {
+    surfaces: [{ kind: 'translucentPolygons', polygons, fill: 'overlapTint' }],
+    lines: polygons.flatMap((corners) => sides(corners, 'followed')),
+  };
+}
+
+/** Opens a polyhedron one face at a time, as far as its cuts allow. The net ends with its inside to the viewer. */
+export function polyhedronNet(model: Model, plan: NetPlan, lit: readonly Region[]): Unfolding {
+  const { shell, swings, lie } = plan;
+  const { faces } = shell.body;
+  const motion = shell.motion(swings);
+  const indexes = new Map(faces.map((face, i) => [face, i]));
+  const looks = faces.map((face) => ({ ...fillsOf(face.region, lit), tags: faceTags(shell.body, face) }));
+  const [labelsAt, linesAt, passengers] = [lettering(model, plan), edgeLines(plan), passengersOnFaces(model, plan)];
 
   return {
     at(t) {
-      const { panels, lines } = move(t);
-      const middles = panels.map(({ corners }) => meanOf(corners));
-      const labels: Label[] = [];
-      for (const { id, text, flap, corner } of copies) {
-        const at = panels[flap].corners[corner];
-        if (labels.some((label) => together(label.at, at))) continue;
-        labels.push({ id, at, text, tone: 'edge', role: 'name', awayFrom: middles[flap] });
-      }
-      return { surfaces: panels, lines, dots: [], labels, hull: labels.map(({ at }) => at) };
+      const moves = motion(t);
+      const panels = faces.map((face, i): Panel => {
+        return { kind: 'panel', corners: shell.cornersOf(face, moves[i]), ...looks[i] };
+      });
+      const cornerAt: CornerAt = (face, id) => panels[indexes.get(face)!].corners[face.corners.indexOf(id)];
+      const labels = labelsAt(cornerAt);
+      const carried = passengers(({ index }, at) => at.clone().applyMatrix4(moves[index]));
+      return {
+        ...joinParts({ surfaces: panels, lines: linesAt(cornerAt, t), labels }, carried),
+        hull: labels.map(({ at }) => at),
+      };
     },
-    dimensions: () => netDimensions(body, tree, move(1), up),
-    endView: viewFrom(normalOf(root).negate(), up),
+    dimensions: () => (lie ? joinParts(netDimensions(model, plan, lie), overlapParts(lie)) : {}),
+    endView: lie ? viewFrom(shell.normalOf(lie.root).negate(), lie.up) : undefined,
   };
 }

@@ -5,60 +5,72 @@ import { joinParts } from '../../figure/compose';
 import { lengthLabel, segment } from '../../figure/parts';
 import type { Label, Line, Parts } from '../../figure/types';
 import type { Expr } from '../../notation/expr';
-import { math } from '../../notation/math';
+import { math, readMath } from '../../notation/math';
 import { inDegrees, shortForm } from '../../notation/quantity';
+import type { Tone } from '../../theme/theme';
 import type { Revolved } from '../model/types';
-import { valuesOf } from '../solids/formulas';
-import { SOLIDS } from '../solids/registry';
 import { along, type BentSide, type Spine } from './bending';
+import { TAGS } from './following';
 import { TURNS } from './rim';
 
-/** The sector's angle is marked this share of the way from the rim to the apex. */
-const ANGLE_MARK = 0.86;
+/** A sector's angle is marked this share of its radius from its centre. */
+const ANGLE_MARK = 0.14;
 /** A rim's length is written at this turn, away from the base that hangs at its middle. */
-const RIM_LABEL = -0.6 * Math.PI;
-
-const circumference = (r: Real): Expr => math`2πr = ${r.mul(2).mul(Real.PI)}`;
+const RIM_LABEL = 0.6 * Math.PI;
+/** The centre of a frustum's ring is drawn if it is at most this many times as far from the wider arc as the net reaches. */
+const FARTHEST_CENTRE = 1.6;
 
 /** A value for the flat side's parallel at the height `share`, written at `turn`. */
-function parallelLabel(id: string, text: Expr, flat: BentSide, turn: number, share: number, awayFrom: Vector3): Label {
+function parallelLabel(id: string, text: Expr, tone: Tone, flat: BentSide, turn: number, share: number): Label {
   const line = TURNS.map((each) => flat.point(each, share));
-  return { id, at: flat.point(turn, share), along: line, text, tone: 'accent', role: 'value', awayFrom };
+  return { id, at: flat.point(turn, share), along: line, text, tone, role: 'value', awayFrom: flat.point(turn, 0.5) };
 }
 
-/** A value for the cut generatrix, outside the flat side. */
-const generatrixLabel = (id: string, text: Expr, flat: BentSide): Label => ({
-  ...lengthLabel(id, flat.point(Math.PI, 0), flat.point(Math.PI, 1), text, 'accent'),
-  awayFrom: flat.point(0.8 * Math.PI, 0.5),
-});
-
-function radiusParts(r: Real, spine: Spine): Partial<Parts> {
-  const center = along(spine, 0, -r.toNumber(), 0).add(spine.foot);
-  const rim = along(spine, r.toNumber(), 0, 0).add(center);
+/** The radius of the base at the height `share`, 0 or 1, and the length of the edge that its rim meets. */
+function baseParts(letter: string, radius: Real, share: number, spine: Spine, flat: BentSide): Partial<Parts> {
+  const [name, tone] = share ? (['top ', 'topRim'] as const) : (['', 'baseRim'] as const);
+  const [r, hinge] = [readMath(letter), flat.point(0, share)];
+  const center = along(spine, 0, (share ? 1 : -1) * radius.toNumber(), 0).add(hinge);
+  const rim = along(spine, -radius.toNumber(), 0, 0).add(center);
+  const length = math`2π${r} = ${radius.mul(2).mul(Real.PI)}`;
   return {
     lines: [segment(center, rim, 'helper')],
-    labels: [{ ...lengthLabel('radius', center, rim, math`r = ${r}`, 'helper'), awayFrom: spine.foot }],
+    labels: [
+      parallelLabel(`${name}circumference`, length, tone, flat, RIM_LABEL, share),
+      { ...lengthLabel(`${name}radius`, center, rim, math`${r} = ${radius}`, 'helper'), awayFrom: hinge },
+    ],
   };
 }
 
-/** The rectangle's sides and the base's radius. */
-export function cylinderDimensions({ baseRadius: r, height: h }: Revolved, spine: Spine, flat: BentSide): Parts {
-  const labels = [
-    parallelLabel('circumference', circumference(r), flat, RIM_LABEL, 1, flat.point(RIM_LABEL, 0)),
-    generatrixLabel('height', math`h = ${h}`, flat),
-  ];
-  return joinParts({ labels }, radiusParts(r, spine));
+/** The angle of a sector, or of a ring at its centre. A centre that lies far outside the net is not drawn. */
+function angleParts({ baseRadius, topRadius }: Revolved, generatrix: Real, flat: BentSide): Partial<Parts> {
+  const narrowing = baseRadius.sub(topRadius);
+  const [wide, narrow] = narrowing.sign() > 0 ? [0, 1] : [1, 0];
+  const centre = baseRadius.toNumber() / narrowing.toNumber();
+  const reach = 1 + (2 * (narrow ? topRadius : baseRadius).toNumber()) / generatrix.toNumber();
+  if (Math.abs(centre - wide) > FARTHEST_CENTRE * reach) return {};
+
+  const apex = flat.point(0, centre);
+  const share = centre + (wide - centre) * ANGLE_MARK;
+  const degrees = shortForm(inDegrees(narrowing.abs().div(generatrix).mul(360)));
+  const label = { ...parallelLabel('angle', math`θ = ${degrees}`, 'accent', flat, 0, share), awayFrom: apex };
+  const mark: Line = { points: [...label.along!], tone: 'accentFine', tags: [TAGS.angle] };
+  const arms = topRadius.isZero() ? [] : [-Math.PI, Math.PI].map((turn) => flat.point(turn, narrow));
+  return { lines: [...arms.map((end) => segment(apex, end, 'fold')), mark], labels: [label] };
 }
 
-/** The sector's radius, arc and angle, and the base's radius. */
-export function coneDimensions({ baseRadius: r, height: h }: Revolved, spine: Spine, flat: BentSide): Parts {
-  const { slantHeight: generatrix, sectorAngleDeg } = valuesOf(SOLIDS.cone, { r, h });
-  const apex = flat.point(0, 1);
-  const labels = [
-    generatrixLabel('generatrix', math`l = ${generatrix}`, flat),
-    parallelLabel('circumference', circumference(r), flat, RIM_LABEL, 0, apex),
-    parallelLabel('angle', math`θ = ${shortForm(inDegrees(sectorAngleDeg))}`, flat, 0, ANGLE_MARK, apex),
-  ];
-  const mark: Line = { points: TURNS.map((turn) => flat.point(turn, ANGLE_MARK)), tone: 'accentFine' };
-  return joinParts({ lines: [mark], labels }, radiusParts(r, spine));
+/** The radii, the lengths of the flat side's edges, and its angle unless it is a rectangle. */
+export function roundDimensions(body: Revolved, spine: Spine, flat: BentSide): Parts {
+  const { baseRadius, topRadius, height } = body;
+  const isCylinder = baseRadius.equals(topRadius);
+  const isFrustum = !isCylinder && !topRadius.isZero();
+  const generatrix = isCylinder ? height : baseRadius.sub(topRadius).square().add(height.square()).sqrt();
+  const text = isCylinder ? math`h = ${height}` : math`l = ${generatrix}`;
+  const cut = lengthLabel('generatrix', flat.point(-Math.PI, 0), flat.point(-Math.PI, 1), text, 'cut');
+  return joinParts(
+    { labels: [{ ...cut, awayFrom: flat.point(-0.8 * Math.PI, 0.5) }] },
+    baseParts(isFrustum ? 'R' : 'r', baseRadius, 0, spine, flat),
+    isFrustum ? baseParts('r', topRadius, 1, spine, flat) : {},
+    isCylinder ? {} : angleParts(body, generatrix, flat),
+  );
 }

@@ -1,73 +1,103 @@
+import type { Quaternion, Vector3 } from 'three';
+
 import type { Radians } from '../../exact/angles';
 import { Real } from '../../exact/Real';
 import { joinParts, viewFrom } from '../../figure/compose';
-import { segment } from '../../figure/parts';
-import type { Label, Line, Sheet } from '../../figure/types';
+import { curve, segment } from '../../figure/parts';
+import type { Line, Sheet } from '../../figure/types';
+import type { Tone } from '../../theme/theme';
 import { labelOf } from '../model/modelFigure';
 import { pointAt } from '../model/points';
 import type { Region } from '../model/Polyhedron';
 import type { Model, Revolved } from '../model/types';
 import { Vector } from '../space/Vector';
-import { bentCone, bentCylinder, type BentSide, spineAt } from './bending';
+import { type BentSide, bentSide, leanOf, profileOf, type Spine, spineAt } from './bending';
+import { TAGS, vertexTag } from './following';
 import { progress, type Span } from './hinges';
 import { type Lid, lidAt } from './lid';
 import { fillsOf, type Unfolding } from './opening';
 import { spanning, STRIPS, TURNS } from './rim';
-import { coneDimensions, cylinderDimensions } from './roundDimensions';
+import { roundDimensions } from './roundDimensions';
 
 export interface RoundNet extends Unfolding {
+  spine: Spine;
+  /** The base, and the top if there is one. */
+  lids: readonly Lid[];
   /** Where each place on the side is at time t. */
   sideAt(t: number): BentSide;
+  endView: Quaternion;
 }
 
-const LIDS: Span = [0, 0.4];
-const SIDE: Span = [0.25, 1];
+/** When each part moves, and the tone of its cut edge. */
+export type Staging = Record<Region, { span: Span; tone: Tone }>;
+
+const PLAIN: Staging = {
+  base: { span: [0, 0.4], tone: 'edge' },
+  top: { span: [0, 0.4], tone: 'edge' },
+  side: { span: [0.25, 1], tone: 'edge' },
+};
 
 const TOP = STRIPS + 1;
 const strips = (facet: (i: number) => number[]) => Array.from({ length: STRIPS }, (_, i) => facet(i));
 const QUADS = strips((i) => [i, i + 1, TOP + i + 1, TOP + i]);
 const WEDGES = strips((i) => [i, i + 1, TOP]);
 
-/** Unrolls a cylinder or cone about its generatrix at the azimuth `facing`. The cut is opposite that. */
-export function roundNet(model: Model, body: Revolved, facing: Radians, lit: readonly Region[]): RoundNet {
-  const [r, h] = [body.baseRadius.toNumber(), body.height.toNumber()];
-  const [baseLabel, topLabel] = [Real.ZERO, body.height].map((z) => labelOf(pointAt(model, new Vector(0, 0, z))!));
+/** Unrolls a cylinder, cone or frustum about its generatrix at the azimuth `facing`. The cut is opposite that. */
+export function roundNet(
+  model: Model,
+  body: Revolved,
+  facing: Radians,
+  lit: readonly Region[],
+  staging = PLAIN,
+): RoundNet {
+  const profile = profileOf(body);
+  const [baseLabel, topLabel] = [Real.ZERO, body.height].map((z) => {
+    const centre = pointAt(model, new Vector(0, 0, z))!;
+    return { ...labelOf(centre), tags: [vertexTag(centre.id)] };
+  });
   const pointed = body.topRadius.isZero();
-  const lean = pointed ? Math.atan2(r, h) : 0;
-  const spine = spineAt(facing, r, lean);
-  const sideAt = (t: number) => (pointed ? bentCone : bentCylinder)(spine, r, h, 1 - progress(t, SIDE));
+  const lean = leanOf(profile);
+  const spine = spineAt(facing, profile.baseRadius, lean);
+  const sideAt = (t: number) => bentSide(spine, profile, 1 - progress(t, staging.side.span));
 
   const head = sideAt(0).point(0, 1);
-  const lids: Lid[] = [
-    { label: baseLabel, region: 'base', hinge: spine.foot, radius: r, way: -1, swing: Math.PI / 2 + lean },
-  ];
-  if (!pointed) lids.push({ label: topLabel, region: 'top', hinge: head, radius: r, way: 1, swing: Math.PI / 2 });
-  const apex: Label[] = pointed ? [{ ...topLabel, at: head }] : [];
+  const base: Lid = { ...staging.base, label: baseLabel, hinge: spine.foot, radius: profile.baseRadius, way: -1, lean };
+  const top: Lid = { ...staging.top, label: topLabel, hinge: head, radius: profile.topRadius, way: 1, lean };
+  const lids = pointed ? [base] : [base, top];
+  const cutEdge = (from: Vector3, to: Vector3): Line => ({
+    ...segment(from, to, staging.side.tone),
+    tags: [TAGS.lateral],
+  });
 
   return {
+    spine,
+    lids,
     sideAt,
     at(t) {
       const side = sideAt(t);
-      const bottom = TURNS.map((turn) => side.point(turn, 0));
-      const top = pointed ? [head] : TURNS.map((turn) => side.point(turn, 1));
+      const lines = lids.map(({ tone }, share): Line => {
+        const rim = curve((u) => side.point(Math.PI * (2 * u - 1), share), STRIPS, tone);
+        return { ...rim, tags: [share ? TAGS.topRim : TAGS.baseRim] };
+      });
+      const [lower, upper = [head]] = lines.map(({ points }) => points);
       const normals = TURNS.map(side.normal);
       const sheet: Sheet = {
         kind: 'sheet',
-        points: bottom.concat(top),
+        points: lower.concat(upper),
         normals: normals.concat(pointed ? [spine.out] : normals),
         facets: pointed ? WEDGES : QUADS,
+        tags: ['side'],
         ...fillsOf('side', lit),
       };
-      const lines: Line[] = [{ points: bottom, tone: 'edge' }, segment(bottom[0], top[0], 'edge')];
-      if (t > SIDE[0]) lines.push(segment(bottom[STRIPS], top[top.length - 1], 'edge'));
-      if (!pointed) lines.push({ points: top, tone: 'edge' });
-      const opened = lids.map((lid) => lidAt(spine, lid, progress(t, LIDS), lit));
+      lines.push(cutEdge(lower[0], upper[0]));
+      if (t > staging.side.span[0]) lines.push(cutEdge(lower[STRIPS], upper[upper.length - 1]));
+      const opened = lids.map((lid) => lidAt(spine, lid, t, lit));
       return {
-        ...joinParts({ surfaces: [sheet], lines, labels: apex }, ...opened),
-        hull: spanning(bottom).concat(spanning(top), ...opened.map(({ hull }) => hull)),
+        ...joinParts({ surfaces: [sheet], lines, labels: pointed ? [topLabel] : [] }, ...opened),
+        hull: spanning(lower).concat(spanning(upper), ...opened.map(({ hull }) => hull)),
       };
     },
-    dimensions: () => (pointed ? coneDimensions : cylinderDimensions)(body, spine, sideAt(1)),
+    dimensions: () => roundDimensions(body, spine, sideAt(1)),
     endView: viewFrom(spine.out, spine.up),
   };
 }

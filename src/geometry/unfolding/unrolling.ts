@@ -1,0 +1,81 @@
+/** A cylinder, cone or frustum as a lesson opens it: cut at the front, lids first, with each rim in its own colour. */
+import type { Vector3 } from 'three';
+
+import { toRadians } from '../../exact/angles';
+import { joinParts, viewFrom } from '../../figure/compose';
+import type { Line, Parts } from '../../figure/types';
+import type { Region } from '../model/Polyhedron';
+import type { Model, Revolved } from '../model/types';
+import { profileOf } from './bending';
+import { progress, type Span } from './hinges';
+import { type Lid, lidPlaces } from './lid';
+import type { Unfolding } from './opening';
+import { ON_SURFACE, passengersOf } from './passengers';
+import { type RoundNet, roundNet, type Staging } from './roundNet';
+
+/** The cut is this many degrees to the right of the front, where the axis does not lie behind it. */
+const CUT_AZIMUTH = 22.5;
+const CUTTING: Span = [0, 0.15];
+
+function stagingOf({ topRadius }: Revolved): Staging {
+  const topOpen = topRadius.isZero() ? CUTTING[1] : 0.3;
+  const baseOpen = topRadius.isZero() ? 0.35 : 0.45;
+  return {
+    top: { span: [CUTTING[1], topOpen], tone: 'topRim' },
+    base: { span: [topOpen, baseOpen], tone: 'baseRim' },
+    side: { span: [baseOpen, 1], tone: 'cut' },
+  };
+}
+
+/** The times at which the cut is made and each lid is open. */
+export function unrollingStops(body: Revolved): number[] {
+  const { top, base } = stagingOf(body);
+  return [...new Set([...top.span, ...base.span])];
+}
+
+/** A lid, or the half of the side whose turns have this sign. Each half has one edge of the cut. */
+type Patch = Lid | 1 | -1;
+
+function passengersAt(model: Model, body: Revolved, { spine, lids, sideAt, at: netAt }: RoundNet) {
+  const { baseRadius, topRadius, height } = profileOf(body);
+  const outward = spine.foot.clone().normalize();
+  const lettered = netAt(0).labels.map(({ at }) => at);
+  const passengers = passengersOf<Patch>(model, lettered, [1, -1, ...lids], (patch, at) => {
+    const fromAxis = Math.hypot(at.x, at.y);
+    if (typeof patch !== 'number')
+      return Math.abs(at.z - patch.hinge.z) < ON_SURFACE && fromAxis < patch.radius + ON_SURFACE;
+    const offSide = Math.abs(fromAxis - baseRadius - ((topRadius - baseRadius) * at.z) / height);
+    return Math.max(offSide, -at.z, at.z - height, -patch * at.dot(spine.across)) < ON_SURFACE;
+  });
+  return (t: number): Partial<Parts> =>
+    passengers((patch, at: Vector3) => {
+      const [across, out] = [at.dot(spine.across), at.dot(outward)];
+      return typeof patch === 'number'
+        ? sideAt(t).point(patch * Math.atan2(Math.abs(across), out), at.z / height)
+        : lidPlaces(spine, patch, t)(across / patch.radius, 1 - out / patch.radius);
+    });
+}
+
+/** The generatrix as a thin line, and the cut as far as it has run up that. */
+function beingCut(line: Line, done: number): Line[] {
+  if (line.tone !== 'cut' || done === 1) return [line];
+  const [from, to] = line.points;
+  const cut: Line[] = done > 0 ? [{ points: [from, from.clone().lerp(to, done)], tone: 'cut' }] : [];
+  return [{ ...line, tone: 'helper' }, ...cut];
+}
+
+/** It opens toward the viewer as a polyhedron does, so the net ends with its inside showing. */
+export function unrolling(model: Model, body: Revolved, lit: readonly Region[]): Unfolding {
+  const facing = toRadians(model.pose.azimuth + CUT_AZIMUTH + 180);
+  const net = roundNet(model, body, facing, lit, stagingOf(body));
+  const passengers = passengersAt(model, body, net);
+  return {
+    at(t) {
+      const opened = net.at(t);
+      const lines = opened.lines.flatMap((line) => beingCut(line, progress(t, CUTTING)));
+      return { ...joinParts({ ...opened, lines }, passengers(t)), hull: opened.hull };
+    },
+    dimensions: net.dimensions,
+    endView: viewFrom(net.spine.out.clone().negate(), net.spine.up),
+  };
+}
