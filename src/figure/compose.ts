@@ -15,7 +15,7 @@ export function frameAround(points: readonly Vector3[]): Frame {
 }
 
 /** What is left of a segment once another on the same straight line is laid over it. */
-function uncovered(line: Line, cover: Line): Line[] {
+export function uncovered(line: Line, cover: Line): Line[] {
   if (line.points.length !== 2 || cover.points.length !== 2) return [line];
   const [from, to] = line.points;
   const along = to.clone().sub(from);

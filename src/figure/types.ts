@@ -1,4 +1,5 @@
 import type { Quaternion, Vector3 } from 'three';
+import type { TextKey } from '../locales/keys';
 import type { Expr } from '../notation/expr';
 import type { Fill, Tone } from '../theme/theme';
 
@@ -156,6 +157,8 @@ export interface FigureAnimation {
     stops?: readonly number[];
     /** True where it starts flat and folds up. Other motions unfold. */
     folds?: boolean;
+    /** What the player calls playing and going back, where the motion is no folding. */
+    verbs?: { play: TextKey; back: TextKey };
     /** The orientation that the camera turns to by t = 1, unless the user has taken it over. */
     endView?: Quaternion;
     /** The times between which it turns. By default it waits until the figure has begun to open. */

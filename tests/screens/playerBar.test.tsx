@@ -50,7 +50,29 @@ it('plays at its pace, pauses, and reports each stop once', async () => {
   press('折叠');
   pass(3000);
   expect(onRest.mock.calls).toEqual([[expect.closeTo(0.5)], [1], [0]]);
-  expect(screen.getByRole('button', { name: '折叠' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: '上一步' })).toBeDisabled();
+});
+
+it('says what its main button will do, and goes on the way that it was paused in', async () => {
+  const { playhead } = await open(1);
+  press('折叠');
+  pass(1020);
+  press('暂停');
+  press('折叠');
+  pass(3000);
+  expect(playhead.value).toBe(0);
+  act(() => playhead.follow({ verbs: { play: 'unfolding.increment', back: 'unfolding.decrement' } }));
+  expect(screen.getByTestId('unfold')).toHaveTextContent('前进');
+});
+
+it('steps from stop to stop, also when it is tapped again on the way', async () => {
+  const { playhead, onRest } = await open(0.1);
+  playhead.follow({ stops: [0.25, 0.5, 0.75] });
+  for (const taps of [['下一步'], ['下一步', '下一步'], ['下一步'], ['上一步']]) {
+    taps.forEach(press);
+    pass(3000);
+  }
+  expect(onRest.mock.calls.flat()).toEqual([0.25, 0.75, 1, 0.75]);
 });
 
 it('stops when another screen opens', async () => {

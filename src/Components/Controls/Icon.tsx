@@ -20,6 +20,8 @@ const ICONS = {
   tools: 'M4.5 4v15.5H20zM8.5 13v3h3z',
   more: 'M5 11.5v1M12 11.5v1M19 11.5v1',
   play: 'M8 5v14l11-7z',
+  stepBack: 'M17.5 6v12L9 12zM6.5 6v12',
+  stepForward: 'M6.5 6v12l8.5-6zM17.5 6v12',
   pause: 'M8.5 5.5v13M15.5 5.5v13',
   turn: 'M12 3.5l7.5 4.2v8.6L12 20.5l-7.5-4.2V7.7zM4.5 7.7L12 12l7.5-4.3M12 12v8.5',
   pen: 'M4 20l1-4.5L16.5 4 20 7.5 8.5 19zM14 6.5l3.5 3.5',

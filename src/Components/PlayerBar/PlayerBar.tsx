@@ -1,8 +1,9 @@
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../theme/theme';
 import { Button } from '../Controls/Button';
+import { IconButton } from '../Controls/IconButton';
 import { Txt } from '../Text/Txt';
 import type { Playhead } from './Playhead';
 import { Scrubber } from './Scrubber';
@@ -22,7 +23,10 @@ interface Props {
   disabledReason?: string;
 }
 
-/** Plays a motion either way, pauses it, and lets a finger scrub through it. */
+const UNFOLDING = { play: 'unfolding.unfold', back: 'unfolding.fold' } as const;
+const FOLDING = { play: UNFOLDING.back, back: UNFOLDING.play };
+
+/** Plays a motion either way, pauses it, steps through it, and lets a finger scrub through it. */
 export function PlayerBar({
   playhead,
   seconds,
@@ -34,35 +38,42 @@ export function PlayerBar({
   disabledReason,
 }: Props) {
   const { t } = useTranslation();
-  const { running, rested, toggle, hold, rest } = usePlayer(playhead, seconds, onRest, autoPlay);
-  const atStart = useSyncExternalStore(
-    (listener) => playhead.subscribe(listener),
-    () => playhead.value === 0,
-  );
-  const playing = running === 'forward';
+  const { isRunning, paused, rested, play, step, pause, hold, rest } = usePlayer(playhead, seconds, onRest, autoPlay);
+  const subscribe = useCallback((listener: () => void) => playhead.subscribe(listener), [playhead]);
+  /** 0 or 1 while the playhead is at that end. */
+  const end = useSyncExternalStore(subscribe, () => (playhead.value % 1 === 0 ? playhead.value : null));
+  const verbs = useSyncExternalStore(subscribe, () => playhead.course.verbs) ?? (folds ? FOLDING : UNFOLDING);
+  const goesBack = end === null ? paused === 'back' : end === 1;
+  const verb = goesBack ? (backLabel ?? t(verbs.back)) : (playLabel ?? t(verbs.play));
 
   return (
     <View style={styles.bar}>
       <Button
         kind="primary"
-        label={playing ? t('unfolding.pause') : (playLabel ?? t(folds ? 'unfolding.fold' : 'unfolding.unfold'))}
+        label={isRunning ? t('unfolding.pause') : verb}
         disabled={disabledReason !== undefined}
-        onPress={() => toggle('forward')}
+        onPress={() => (isRunning ? pause() : play(goesBack ? 'back' : 'forward'))}
         testID="unfold"
       />
       {disabledReason === undefined ? (
         <>
-          <Scrubber playhead={playhead} rested={atStart ? 0 : rested} onHold={hold} onRelease={rest} />
-          <Button
-            label={
-              running === 'back'
-                ? t('unfolding.pause')
-                : (backLabel ?? t(folds ? 'unfolding.unfold' : 'unfolding.fold'))
-            }
-            disabled={atStart}
-            onPress={() => toggle('back')}
-            testID="fold-back"
-          />
+          <Scrubber playhead={playhead} rested={end ?? rested} onHold={hold} onRelease={rest} />
+          <View style={styles.steps}>
+            <IconButton
+              icon="stepBack"
+              label={t('unfolding.stepBack')}
+              disabled={end === 0}
+              onPress={() => step('back')}
+              testID="step-back"
+            />
+            <IconButton
+              icon="stepForward"
+              label={t('unfolding.stepForward')}
+              disabled={end === 1}
+              onPress={() => step('forward')}
+              testID="step-forward"
+            />
+          </View>
         </>
       ) : (
         <Txt variant="caption" color={colors.quiet} style={styles.reason}>
@@ -75,5 +86,6 @@ export function PlayerBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  steps: { flexDirection: 'row' },
   reason: { flex: 1 },
 });

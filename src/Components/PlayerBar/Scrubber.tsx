@@ -10,16 +10,16 @@ const THUMB = 22;
 const TRACK = 4;
 const STEP = 0.1;
 
-/** How far each key and each action of a screen reader moves the playhead. */
+/** How many steps each key and each action of a screen reader moves the playhead. */
 const MOVES: Record<string, number | undefined> = {
-  increment: STEP,
-  ArrowRight: STEP,
-  ArrowUp: STEP,
-  decrement: -STEP,
-  ArrowLeft: -STEP,
-  ArrowDown: -STEP,
-  End: 1,
-  Home: -1,
+  increment: 1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  decrement: -1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  End: Infinity,
+  Home: -Infinity,
 };
 const ACTIONS = ['increment', 'decrement'] as const;
 
@@ -29,10 +29,25 @@ interface Props {
   rested: number;
   onHold(): void;
   onRelease(): void;
+  /** What a screen reader calls it and its value, where it is no motion's progress. */
+  label?: string;
+  valueText?: string;
+  /** How far one key moves it. */
+  step?: number;
+  testID?: string;
 }
 
 /** A slider for a playhead. The thumb follows it without React. */
-export function Scrubber({ playhead, rested, onHold, onRelease }: Props) {
+export function Scrubber({
+  playhead,
+  rested,
+  onHold,
+  onRelease,
+  label,
+  valueText,
+  step = STEP,
+  testID = 'scrubber',
+}: Props) {
   const { t } = useTranslation();
   const [travel, setTravel] = useState(0);
   const position = useSharedValue(playhead.value);
@@ -45,7 +60,7 @@ export function Scrubber({ playhead, rested, onHold, onRelease }: Props) {
   const drag = useMemo(() => {
     const follow = ({ x }: { x: number }) => playhead.set((x - THUMB / 2) / Math.max(1, travel));
     return Gesture.Pan()
-      .withTestId('scrubber')
+      .withTestId(testID)
       .runOnJS(true)
       .minDistance(0)
       .onBegin((event) => {
@@ -59,12 +74,12 @@ export function Scrubber({ playhead, rested, onHold, onRelease }: Props) {
         held.set(false);
         onRelease();
       });
-  }, [held, onHold, onRelease, playhead, travel]);
+  }, [held, onHold, onRelease, playhead, testID, travel]);
 
   function move(name: string) {
-    const step = MOVES[name];
-    if (step === undefined) return;
-    playhead.set(Math.round((playhead.value + step) * 100) / 100);
+    const steps = MOVES[name];
+    if (steps === undefined) return;
+    playhead.set((Math.round(playhead.value / step) + steps) * step);
     onRelease();
   }
   // React Native's types lack the key event, which browsers and Android keyboards send.
@@ -83,17 +98,17 @@ export function Scrubber({ playhead, rested, onHold, onRelease }: Props) {
         focusable
         // iOS makes nothing of role="slider".
         accessibilityRole="adjustable"
-        aria-label={t('unfolding.progress')}
+        aria-label={label ?? t('unfolding.progress')}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
-        aria-valuetext={`${percent}%`}
+        aria-valuetext={valueText ?? `${percent}%`}
         accessibilityActions={ACTIONS.map((name) => ({ name, label: t(`unfolding.${name}`) }))}
         onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) => move(nativeEvent.actionName)}
         {...keys}
         onLayout={({ nativeEvent }) => setTravel(nativeEvent.layout.width - THUMB)}
         style={styles.scrubber}
-        testID="scrubber"
+        testID={testID}
       >
         <View style={styles.track}>
           <Animated.View style={[styles.done, done]} />

@@ -8,18 +8,34 @@ export type Direction = 'forward' | 'back';
 /** A longer gap between frames, as after a spell in the background, counts as this many milliseconds. */
 const LONGEST_FRAME = 250;
 
+/** A stop this near is where the playhead already is. */
+const AT_STOP = 1e-3;
+
+/** Playing toward a time. */
+interface Run {
+  direction: Direction;
+  until: number;
+}
+
 const END = { forward: 1, back: 0 };
+
+function nextStop(stops: readonly number[], from: number, direction: Direction): number {
+  if (direction === 'forward') return Math.min(1, ...stops.filter((stop) => stop > from + AT_STOP));
+  return Math.max(0, ...stops.filter((stop) => stop < from - AT_STOP));
+}
 
 /** Runs a playhead at a steady pace. React hears only of starts and stops. */
 export function usePlayer(playhead: Playhead, seconds: number, onRest: (t: number) => void, autoPlay: boolean) {
   const navigation = useNavigation();
-  const [running, setRunning] = useState<Direction | null>(autoPlay ? 'forward' : null);
+  const [run, setRun] = useState<Run | null>(autoPlay ? { direction: 'forward', until: 1 } : null);
+  const [paused, setPaused] = useState<Direction>('forward');
   const [rested, setRested] = useState(playhead.value);
   const frame = useRef(0);
 
   function hold() {
     cancelAnimationFrame(frame.current);
-    setRunning(null);
+    setRun(null);
+    setPaused('forward');
   }
   function rest() {
     hold();
@@ -29,13 +45,14 @@ export function usePlayer(playhead: Playhead, seconds: number, onRest: (t: numbe
   const stop = useEffectEvent(rest);
 
   useEffect(() => {
-    if (!running) return;
+    if (!run) return;
     let before: number | undefined;
     frame.current = requestAnimationFrame(function advance(now) {
       const step = prefersReducedMotion() ? 1 : Math.min(now - (before ?? now), LONGEST_FRAME) / (1000 * seconds);
       before = now;
-      playhead.set(playhead.value + (running === 'forward' ? step : -step));
-      if (playhead.value === END[running]) stop();
+      const left = run.until - playhead.value;
+      playhead.set(Math.abs(left) > step ? playhead.value + Math.sign(left) * step : run.until);
+      if (playhead.value === run.until) stop();
       else frame.current = requestAnimationFrame(advance);
     });
     const unsubscribe = navigation.addListener('blur', () => stop());
@@ -45,16 +62,25 @@ export function usePlayer(playhead: Playhead, seconds: number, onRest: (t: numbe
       cancelAnimationFrame(frame.current);
       unsubscribe();
     };
-  }, [navigation, playhead, running, seconds]);
+  }, [navigation, playhead, run, seconds]);
 
   return {
-    running,
+    isRunning: run !== null,
+    /** The way in which playing goes on: that of a motion that was paused, and else forward. */
+    paused,
     rested,
-    /** Pauses a motion in that direction, and else starts one. From the end, playing starts over. */
-    toggle(direction: Direction) {
-      if (running === direction) return rest();
-      if (direction === 'forward' && playhead.value === 1) playhead.set(0);
-      setRunning(direction);
+    play: (direction: Direction) => setRun({ direction, until: END[direction] }),
+    /** Plays to the next stop. A second step before the first is done goes one stop further. */
+    step(direction: Direction) {
+      const isStepping = run?.direction === direction && run.until !== END[direction];
+      setRun({
+        direction,
+        until: nextStop(playhead.course.stops ?? [], isStepping ? run.until : playhead.value, direction),
+      });
+    },
+    pause() {
+      rest();
+      setPaused(run?.direction ?? 'forward');
     },
     /** Hands the playhead over to a finger, which calls `rest` when it lifts. */
     hold,

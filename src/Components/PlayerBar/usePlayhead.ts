@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import type { FigureAnimation } from '../../figure/types';
 import { Playhead } from './Playhead';
 
@@ -6,6 +6,8 @@ import { Playhead } from './Playhead';
 export function usePlayhead(progress: number, { motion }: FigureAnimation, motionKey?: string): Playhead {
   const [playhead] = useState(() => new Playhead(progress));
   const moves = motion !== undefined;
-  useEffect(() => playhead.set(progress), [playhead, progress, moves, motionKey]);
+  useLayoutEffect(() => playhead.follow(motion), [playhead, motion]);
+  // Before the next frame, which would else show the new motion at the old one's time.
+  useLayoutEffect(() => playhead.set(progress), [playhead, progress, moves, motionKey]);
   return playhead;
 }

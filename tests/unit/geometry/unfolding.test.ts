@@ -9,7 +9,7 @@ import { GORE_COUNTS, type GoreCount, unfoldingAnimation } from '../../../src/ge
 import { plainText } from '../../../src/notation/plainText';
 import { initialParams, type Params, solidOf } from '../../../src/reading/readSolid';
 import { trianglesOf } from '../../../tools/solve/triangles';
-import { unfolding } from '../../../tools/solve/viewer';
+import { unfolding } from '../../../tools/solve/unfolding';
 import { areaOf, clashes, type Mesh, pieces, sideLengths, sizeOf, volumeOf } from '../../support/meshes';
 
 const { PI, sqrt, hypot } = Math;
