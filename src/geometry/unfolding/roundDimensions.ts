@@ -1,5 +1,3 @@
-import type { Vector3 } from 'three';
-
 import { Real } from '../../exact/Real';
 import { joinParts } from '../../figure/compose';
 import { lengthLabel, segment } from '../../figure/parts';

@@ -124,7 +124,7 @@ test.each(['cube', 'cuboid', 'tetrahedron', 'pyramid', 'prism', 'cylinder', 'con
     const random = randomFrom(5);
     const hit = new Vector3();
     let hidden = 0;
-    for (let i = 0; i < (faceted ? 40 : 6); i++) {
+    for (let i = 0; i < (faceted ? 40 : 10); i++) {
       const figure = animation.at(faceted && i % 4 === 0 ? 0 : 0.02 + 0.8 * random());
       const camera = {
         ...randomCamera(animation, random),
