@@ -61,16 +61,18 @@ export function choosePoints(
   return { ids, ...grown };
 }
 
+export const withoutIds = ({ marks, names }: Marking, gone: readonly string[]): Marking => ({
+  marks: marks.filter(({ id }) => !gone.includes(id)),
+  names: Object.fromEntries(Object.entries(names).filter(([id]) => !gone.includes(id))),
+});
+
 /** The marking without those of the `dropped` points that were added only to be picked, and that no other is made from. */
 export function withoutPicked(marking: Marking, dropped: readonly PointId[]): Marking {
   const parents = marking.marks.flatMap(parentsOf);
   const gone = marking.marks.flatMap(({ id, picked }) =>
     picked && dropped.includes(id) && !parents.includes(id) ? id : [],
   );
-  return {
-    marks: marking.marks.filter(({ id }) => !gone.includes(id)),
-    names: Object.fromEntries(Object.entries(marking.names).filter(([id]) => !gone.includes(id))),
-  };
+  return withoutIds(marking, gone);
 }
 
 /** The picks up to the first that the model lacks, as it does an intersection that new sizes have taken away. */

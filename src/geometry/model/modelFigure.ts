@@ -1,21 +1,21 @@
 import { Vector3 } from 'three';
 
-import { frameAround, joinParts, meanOf, overlay } from '../../figure/compose';
+import { frameAround, joinParts, meanOf, uncovered } from '../../figure/compose';
 import { levelCircle, nameLabel, segment } from '../../figure/parts';
-import type { Figure, Frame, Label, Line, Parts } from '../../figure/types';
+import type { Dot, Figure, Frame, Label, Line, Parts } from '../../figure/types';
 import type { Fill, Tone } from '../../theme/theme';
 import { Vector } from '../space/Vector';
 import { carriersOf, joinedParts } from './ownParts';
 import { parentsOf, pointAt, pointOf } from './points';
 import type { Polyhedron, Region } from './Polyhedron';
-import type { Model, ModelPoint, Point, PointId, Revolved } from './types';
+import type { Join, Model, ModelPoint, Point, PointId, Revolved } from './types';
 
 type Drawn = Pick<Figure, 'surfaces' | 'lines' | 'frame'>;
 type FillOf = (region: Region) => Fill;
 
 /** A sphere fills its frame from every side, so it is given a margin. */
 const SPHERE_ROOM = 1.1;
-const DOT_SIZE = { apex: 0.6, picked: 1.4 };
+const DOT_SIZE = { apex: 0.6, picked: 1.4, free: 1.8 };
 
 /** Centres a solid on its own axis, so that it spins in place, and a little below half its height if it tapers. */
 function uprightFrame(points: readonly Vector3[]): Frame {
@@ -103,16 +103,6 @@ export function shownPoints(model: Model): ModelPoint[] {
 export const verticesOf = ({ body }: Model): Vector3[] =>
   body.kind === 'polyhedron' ? Object.values(body.vertices).map((vertex) => vertex.toVector3()) : [];
 
-/** The added segments and planes, and the lines that added points were made with. */
-function addedParts(model: Model, shown: readonly ModelPoint[]): Parts {
-  const placeOf = (id: PointId) => pointOf(model, id).at.toVector3();
-  const vertices = model.joins?.length ? verticesOf(model) : [];
-  return joinParts(
-    ...shown.map(({ id, definition }) => ({ lines: definition && carriersOf(definition, placeOf(id), placeOf) })),
-    ...(model.joins ?? []).map((join) => joinedParts(join, placeOf, vertices)),
-  );
-}
-
 /** Edges show where a vertex is. Any other point needs a dot, and so does a cone's apex when it is seen from above. */
 function dotSizeOf({ body }: Model, { id, at }: ModelPoint): number {
   if (body.kind === 'polyhedron') return id in body.vertices ? 0 : 1;
@@ -120,20 +110,56 @@ function dotSizeOf({ body }: Model, { id, at }: ModelPoint): number {
   return isApex ? DOT_SIZE.apex : 1;
 }
 
-/** The closed body and its points as the textbook draws them, with the faces of the given regions lit. */
-export function modelFigure(model: Model, lit: readonly Region[] = []): Figure {
-  const shown = shownPoints(model);
-  const { surfaces, lines, frame } = drawBody(model, (region) => (lit.includes(region) ? 'lit' : 'face'));
-  const labels = shown.map((point) => labelOf(point));
-  const dots = shown
-    .map((point, i) => ({ at: labels[i].at, tone: 'edge' as const, size: dotSizeOf(model, point) }))
-    .filter(({ size }) => size > 0);
-  const added = addedParts(model, shown);
-  const outside = labels.some(({ at }) => at.distanceTo(frame.center) > frame.radius * 1.001);
-  const figure = { surfaces, lines, dots, labels, frame: outside ? frameAround(labels.map(({ at }) => at)) : frame };
-  if (added.lines.length === 0) return figure;
-  // The body's own lines go on top, so that an edge which a point divides stays an edge.
-  return overlay({ ...figure, lines: [] }, { surfaces: added.surfaces, lines: [...added.lines, ...lines] });
+/** A point that can be dragged is larger, and blue. */
+const dotOf = (model: Model, point: ModelPoint): Omit<Dot, 'at'> =>
+  point.definition && 'free' in point.definition
+    ? { tone: 'helper', size: DOT_SIZE.free }
+    : { tone: 'edge', size: dotSizeOf(model, point) };
+
+/** Points with their letters and the lines that they were made with, and joined segments and planes. */
+export function ownParts(
+  model: Model,
+  points: readonly ModelPoint[],
+  joins: readonly Join[],
+  vertices: readonly Vector3[],
+): Parts {
+  const placeOf = (id: PointId) => pointOf(model, id).at.toVector3();
+  const labels = points.map((point) => labelOf(point));
+  const dots = points
+    .map((point, i): Dot => ({ at: labels[i].at, ...dotOf(model, point) }))
+    .filter(({ size }) => size !== 0);
+  const lines = points.flatMap(({ definition }, i) =>
+    definition ? carriersOf(definition, labels[i].at, placeOf) : [],
+  );
+  return joinParts({ labels, dots, lines }, ...joins.map((join) => joinedParts(join, placeOf, vertices)));
+}
+
+/** Adds parts to a figure whose own lines stay on top, so that an edge which a point divides stays an edge. */
+export function underlay(figure: Figure, added: Parts): Figure {
+  let { lines } = figure;
+  for (const line of added.lines) {
+    let rest = line.points[0].equals(line.points[1]) ? [] : [line];
+    for (const cover of lines)
+      rest = rest.length === 1 ? uncovered(rest[0], cover) : rest.flatMap((piece) => uncovered(piece, cover));
+    lines = [...rest, ...lines];
+  }
+  return { ...figure, ...joinParts(figure, added), lines };
+}
+
+/**
+ * The closed body and its points as the textbook draws them, with the faces of the given regions lit. Marks whose ids
+ * are `omitted` are left for the caller to draw.
+ */
+export function modelFigure(model: Model, lit: readonly Region[] = [], omitted: readonly string[] = []): Figure {
+  const isDrawn = ({ id }: { id: string }) => !omitted.includes(id);
+  const body = drawBody(model, (region) => (lit.includes(region) ? 'lit' : 'face'));
+  const joins = model.joins?.filter(isDrawn) ?? [];
+  const own = ownParts(model, shownPoints(model).filter(isDrawn), joins, joins.length > 0 ? verticesOf(model) : []);
+  const { center, radius } = body.frame;
+  const places = own.labels.map(({ at }) => at);
+  const outside = places.some((at) => at.distanceTo(center) > radius * 1.001);
+  const frame = outside ? frameAround([...places, ...body.lines.flatMap(({ points }) => points)]) : body.frame;
+  return underlay({ ...body, dots: [], labels: [], frame }, own);
 }
 
 /** The dots and letters of picked points. */

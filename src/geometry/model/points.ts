@@ -75,10 +75,17 @@ export function parentsOf(definition: PointDefinition | Join): readonly PointId[
   }
 }
 
-export function onSide({ baseRadius, topRadius, height }: Revolved, angleDeg: number, share: Real): Vector {
-  const radius = baseRadius.add(topRadius.sub(baseRadius).mul(share));
+function onCircle(radius: Real, z: Real, angleDeg: number): Vector {
   const degrees = shareValue(angleDeg.toFixed(9));
-  return new Vector(radius.mul(cosDegrees(degrees)), radius.mul(sinDegrees(degrees)), height.mul(share));
+  return new Vector(radius.mul(cosDegrees(degrees)), radius.mul(sinDegrees(degrees)), z);
+}
+
+export const onSide = ({ baseRadius, topRadius, height }: Revolved, angleDeg: number, share: Real): Vector =>
+  onCircle(baseRadius.add(topRadius.sub(baseRadius).mul(share)), height.mul(share), angleDeg);
+
+function onLatitude(radius: Real, angleDeg: number, share: Real): Vector {
+  const z = radius.mul(share.mul(2).sub(1));
+  return onCircle(radius.square().sub(z.square()).sqrt(), z, angleDeg);
 }
 
 function placeOf({ body }: Pick<Model, 'body'>, definition: PointDefinition, parents: Vector[]): Vector | null {
@@ -87,6 +94,7 @@ function placeOf({ body }: Pick<Model, 'body'>, definition: PointDefinition, par
     case 'division':
       return a.lerp(b, shareValue(definition.share));
     case 'side':
+      if (body.kind === 'sphere') return onLatitude(body.radius, definition.angleDeg, shareValue(definition.share));
       return body.kind === 'revolved' ? onSide(body, definition.angleDeg, shareValue(definition.share)) : null;
     case 'centre':
       return Vector.mean(parents);

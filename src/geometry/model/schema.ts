@@ -4,12 +4,12 @@ import type { Mark, PointDefinition } from './types';
 
 const id = z.string();
 /** A decimal, or a fraction whose denominator is not zero. */
-const share = z.string().check(z.regex(/^-?\d{1,16}(\.\d{1,16}|\/[1-9]\d{0,15})?$/));
+export const shareSchema = z.string().check(z.regex(/^-?\d{1,16}(\.\d{1,16}|\/[1-9]\d{0,15})?$/));
 const lineOrPlane = z.array(id).check(z.minLength(2), z.maxLength(3));
 
 export const pointDefinitionSchema: z.ZodMiniType<PointDefinition> = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('division'), from: id, to: id, share }),
-  z.object({ kind: z.literal('side'), angleDeg: z.number(), share }),
+  z.object({ kind: z.literal('division'), from: id, to: id, share: shareSchema }),
+  z.object({ kind: z.literal('side'), angleDeg: z.number(), share: shareSchema }),
   z.object({ kind: z.literal('centre'), of: z.array(id).check(z.minLength(2)) }),
   z.object({ kind: z.literal('intersection'), line: z.tuple([id, id]), with: lineOrPlane }),
   z.object({ kind: z.literal('foot'), from: id, on: lineOrPlane }),

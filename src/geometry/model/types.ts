@@ -24,7 +24,7 @@ export type Body =
 export type PointDefinition =
   /** The share of the way from one point to another. Outside 0..1 it lies on the extension. */
   | { kind: 'division'; from: PointId; to: PointId; share: string }
-  /** On the side of a revolved body: anticlockwise from +x, and at a share of the height. 0 and 1 are the rims. */
+  /** On a revolved body or a sphere: anticlockwise from +x, and at a share of the height. 0 and 1 are the rims. */
   | { kind: 'side'; angleDeg: number; share: string }
   /** The mean of the points, which is the centre of a regular polygon or a parallelogram, and a triangle's centroid. */
   | { kind: 'centre'; of: PointId[] }
