@@ -13,7 +13,7 @@ import { picking } from './models';
 import type { Point, Touch } from './touch';
 
 /** Where a point of the model is on the page, while the figure is in the textbook's view. */
-async function placeOf(page: Page, solid: Solid, frame: Frame, at: Vector3): Promise<Point> {
+export async function placeOf(page: Page, solid: Solid, frame: Frame, at: Vector3): Promise<Point> {
   const box = (await page.getByTestId('figure').filter({ visible: true }).boundingBox())!;
   const { x, y } = viewOf(frame, homeCamera(solid.pose), box).project(at);
   return { x: box.x + x, y: box.y + y };
