@@ -17,18 +17,18 @@ export interface Marking {
 export const NO_MARKING: Marking = { marks: [], names: {} };
 
 /** A point that is there, or one that is to be added. */
-export type PointChoice = PointId | PointDefinition | Mark;
+export type PointChoice = PointId | PointDefinition;
 
 const SHORTHAND = /^(\w+)-(\w+)@(-?\d+(?:\/\d+)?)$/;
 
 /** Reads the shorthand of bundled content and of `solve`: `C1`, or `A-B@1/3`, a third of the way from A to B. */
-export function choiceOf(text: string): PointId | PointDefinition {
+export function choiceOf(text: string): PointChoice {
   const [, from, to, share] = SHORTHAND.exec(text) ?? [];
   return share ? { kind: 'division', from, to, share } : text;
 }
 
 /** An id that says what the point is, so that it never comes back as another point's after an undo. */
-export function idFor(definition: PointDefinition | Mark): PointId {
+export function idFor(definition: PointDefinition): PointId {
   if (definition.kind === 'division') return `${definition.from}-${definition.to}@${definition.share}`;
   if (definition.kind === 'side') return `${definition.angleDeg}°@${definition.share}`;
   return `${definition.kind}(${parentsOf(definition).join()})`;
@@ -51,7 +51,7 @@ export function choosePoints(
     const id = typeof choice === 'string' ? choice : (pointAt(grown.model, at)?.id ?? idFor(choice));
     ids.push(id);
     if (typeof choice === 'string' || grown.model.points.has(id)) continue;
-    const mark = { ...choice, id, picked: true } as Mark;
+    const mark: Mark = { ...choice, id, picked: true };
     const name = { [id]: freeLetters(grown.model)[0] };
     grown = {
       model: withMarks(grown.model, [mark], name),

@@ -109,8 +109,7 @@ function placeOf({ body }: Pick<Model, 'body'>, definition: PointDefinition, par
 }
 
 /** Where a definition puts its point. Null if a parent is missing, or if at these sizes there is no such point. */
-export function locate(model: Pick<Model, 'body' | 'points'>, definition: PointDefinition | Join): Vector | null {
-  if (isJoin(definition)) return null;
+export function locate(model: Pick<Model, 'body' | 'points'>, definition: PointDefinition): Vector | null {
   const ids = parentsOf(definition);
   const parents = ids.flatMap((id) => model.points.get(id)?.at ?? []);
   const at = parents.length === ids.length ? placeOf(model, definition, parents) : null;

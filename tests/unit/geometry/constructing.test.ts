@@ -133,6 +133,12 @@ test('every edge can be tapped, hidden ones too', () => {
 test('letters and ratios are read as people type them', () => {
   expect(['s', 'Ａ２', 'A₂', 'a_2', "B'", 'B’’'].map(readLetter)).toEqual(['S', 'A2', 'A2', 'A2', 'B′', 'B′′']);
   expect(['', 'AB', '2', '甲'].map(readLetter)).toEqual([null, null, null, null]);
-  const ratios = [['2', '3'], ['０.５', '1/4'], ['根号2', '√8'], ['1', '√2'], ['0', '1']];
+  const ratios = [
+    ['2', '3'],
+    ['０.５', '1/4'],
+    ['根号2', '√8'],
+    ['1', '√2'],
+    ['0', '1'],
+  ];
   expect(ratios.map(([a, b]) => unwrapped(readShare(a, b)))).toEqual(['2/5', '2/3', '1/3', 'ratio', 'range']);
 });
