@@ -1,4 +1,4 @@
-import { MathUtils, type Vector3 } from 'three';
+import { MathUtils, Vector3 } from 'three';
 import type { Figure } from '../../src/figure/types';
 import { itemsOf, type Expr } from '../../src/notation/expr';
 import type { Phrase } from '../../src/notation/phrase';
@@ -26,17 +26,45 @@ function splitAt(items: readonly Expr[], signs: string[]) {
   return parts;
 }
 
+type Value = number | Vector3;
+
+const times = (a: Value, b: Value): Value =>
+  typeof a === 'number'
+    ? typeof b === 'number'
+      ? a * b
+      : b.clone().multiplyScalar(a)
+    : typeof b === 'number'
+      ? times(b, a)
+      : a.dot(b);
+const plus = (a: Value, b: Value): Value => (typeof a === 'number' ? a + (b as number) : a.clone().add(b as Vector3));
+const sizeOf = (value: Value): number => (typeof value === 'number' ? Math.abs(value) : value.length());
+const gapOf = (a: Value, b: Value): number => (typeof a === typeof b ? sizeOf(plus(a, times(-1, b))) : NaN);
+const isPoint = (expr?: Expr) => expr?.kind === 'letter' && /^[A-Z]/.test(expr.name);
+
 /** Reads steps as a student would: each letter is the point that carries it in the figure. It works in doubles. */
 export class Reader {
   private readonly figure: Figure;
-  private readonly variables: Record<string, number>;
+  /** By their plain text, without any arrow. */
+  readonly variables: Record<string, Value>;
   /** The largest term met so far, which bounds what a difference may have lost. */
   private largest = 0;
+  /** Counts rounded decimals down to the one that is read half a digit too large. */
+  private untilNudge = -1;
 
-  constructor(figure: Figure, variables: Record<string, number>) {
+  constructor(figure: Figure, variables: Record<string, Value>) {
     this.figure = figure;
-    this.variables = variables;
+    this.variables = { ...variables };
   }
+
+  /** The origin and the unit vectors of the axes that are drawn, in the order of their letters x, y and z. */
+  axes(): { origin: Vector3; units: Vector3[] } {
+    const tips = ['x', 'y', 'z'].map((axis) => this.figure.labels.find(({ text }) => plainText(text) === axis)!);
+    const origin = tips[0].awayFrom!;
+    return { origin, units: tips.map(({ at }) => at.clone().sub(origin).normalize()) };
+  }
+
+  components = (direction: Vector3) => new Vector3(...this.axes().units.map((unit) => unit.dot(direction)));
+  coordinates = (place: Vector3) => this.components(place.clone().sub(this.axes().origin));
 
   /** The places of the points that notation names. Throws unless each letter is in the figure exactly once. */
   places(names: Expr | Phrase | readonly Expr[]): Vector3[] {
@@ -57,65 +85,95 @@ export class Reader {
     return to.sub(from);
   }
 
-  /** The numbers between the commas of a bracket. */
-  tuple(expr: Expr): number[] {
-    const bracket = itemsOf(expr).find((item) => item.kind === 'group')!;
-    return splitAt(itemsOf(bracket.body), [',']).map((items) => this.sum(items));
-  }
-
   value(expr: Expr): number {
-    return this.sum(itemsOf(expr));
+    return this.sum(itemsOf(expr)) as number;
   }
 
-  /** Whether a chain such as `AB = 2CD = √2` or `AB ⊥ CD` is true. Notation that relates nothing only has to be known. */
+  /**
+   * Whether a chain such as `AB = 2CD = √2` or `AB ⊥ CD` is true, or a point has the coordinates in `A(0,1,2)`.
+   * Other notation relates nothing.
+   */
   holds(expr: Expr): boolean {
-    const signs = itemsOf(expr)
-      .map(signOf)
-      .filter((sign) => RELATIONS.includes(sign));
-    const sides = splitAt(itemsOf(expr), RELATIONS);
+    const items = itemsOf(expr);
+    if (items.length === 2 && isPoint(items[0]) && items[1].kind === 'group') {
+      const { value, doubt } = this.read([items[1]]);
+      return gapOf(value, this.coordinates(this.places(expr)[0])) < 1e-7 + doubt;
+    }
+    const signs = items.map(signOf).filter((sign) => RELATIONS.includes(sign));
+    // A comma parts a decimal from the long exact form after it.
+    const sides = splitAt(
+      items.filter((item) => signOf(item) !== ','),
+      RELATIONS,
+    );
     return signs.every((sign, i) => {
       if (sign === '⊥' || sign === '∥') {
+        if (items.length === 1) return true;
         const [u, v] = [this.vector(sides[i]).normalize(), this.vector(sides[i + 1]).normalize()];
         return u.length() * v.length() > 0.5 && Math.abs(sign === '⊥' ? u.dot(v) : u.cross(v).length()) < 1e-7;
       }
-      const [left, right] = [this.sum(sides[i]), this.sum(sides[i + 1])];
-      if (sign === '<' || sign === '>') return sign === '<' ? left < right : left > right;
-      return Math.abs(left - right) < (sign === '≈' ? 5.1e-4 : 1e-6 * Math.max(1, Math.abs(left), this.largest * 1e-8));
+      const [left, right] = [this.read(sides[i]), this.read(sides[i + 1])];
+      if (sign === '<' || sign === '>') return sign === '<' ? left.value < right.value : left.value > right.value;
+      const slack = 1e-6 * Math.max(1, sizeOf(left.value), this.largest * 1e-8);
+      return gapOf(left.value, right.value) < slack + left.doubt + right.doubt;
     });
   }
 
-  private sum(items: readonly Expr[]): number {
-    const rest = [...items];
-    let total = 0;
-    while (rest.length > 0) {
-      let product = signOf(rest[0]) === '−' ? -1 : 1;
-      if (['+', '−'].includes(signOf(rest[0]))) rest.shift();
-      while (rest.length > 0 && !['+', '−'].includes(signOf(rest[0]))) product *= this.factor(rest);
-      total += product;
-      this.largest = Math.max(this.largest, Math.abs(product));
+  /** A side's value, and how far the rounding of its decimals can have moved it. */
+  private read(items: readonly Expr[]): { value: Value; doubt: number } {
+    this.untilNudge = -1;
+    const value = this.sum(items);
+    let doubt = 0;
+    for (let rounded = -1 - this.untilNudge; rounded > 0; rounded--) {
+      this.untilNudge = rounded - 1;
+      doubt += 1.5 * gapOf(this.sum(items), value);
     }
-    return total;
+    return { value, doubt };
+  }
+
+  private sum(items: readonly Expr[]): Value {
+    const rest = [...items];
+    const terms: Value[] = [];
+    while (rest.length > 0) {
+      let product: Value = signOf(rest[0]) === '−' ? -1 : 1;
+      if (['+', '−'].includes(signOf(rest[0]))) rest.shift();
+      while (rest.length > 0 && !['+', '−'].includes(signOf(rest[0]))) product = times(product, this.factor(rest));
+      terms.push(product);
+      this.largest = Math.max(this.largest, sizeOf(product));
+    }
+    return terms.reduce(plus);
   }
 
   /** Takes one factor off the front of the items. Angles are in degrees. */
-  private factor(rest: Expr[]): number {
+  private factor(rest: Expr[]): Value {
     const item = rest.shift()!;
     switch (item.kind) {
-      case 'number':
-        return Number(item.text);
+      case 'number': {
+        const isNudged = item.rounded && this.untilNudge-- === 0;
+        return Number(item.text) + (isNudged ? 0.5 / 10 ** (item.text.split('.')[1]?.length ?? 0) : 0);
+      }
       case 'letter':
-        return this.variables[item.name] ?? this.vector([item, rest.shift()!]).length();
+        return isPoint(item) && isPoint(rest[0])
+          ? this.vector([item, rest.shift()!]).length()
+          : (this.variables[plainText(item)] ?? NaN);
+      case 'vector':
+        return this.variables[plainText(item.body)] ?? this.components(this.vector(item.body));
       case 'fraction':
         return this.value(item.top) / this.value(item.bottom);
       case 'root':
-        return Math.sqrt(this.value(item.body));
-      case 'power':
-        return this.value(item.base) ** this.value(item.exponent);
-      case 'group':
-        return this.value(item.body);
+        return Math.sqrt(Math.abs(this.value(item.body)));
+      case 'power': {
+        const base = this.sum(itemsOf(item.base));
+        return typeof base === 'number' ? base ** this.value(item.exponent) : base.lengthSq();
+      }
+      case 'group': {
+        const parts = splitAt(itemsOf(item.body), [',']).map((items) => this.sum(items));
+        return parts.length === 1 ? parts[0] : new Vector3(...(parts as number[]));
+      }
     }
     const sign = signOf(item);
-    if (sign === 'cos' || sign === 'sin') return Math[sign](MathUtils.degToRad(this.factor(rest)));
+    if (sign === '|')
+      return sizeOf(this.sum(rest.splice(0, rest.findIndex((each) => signOf(each) === '|') + 1).slice(0, -1)));
+    if (sign === 'cos' || sign === 'sin') return Math[sign](MathUtils.degToRad(this.factor(rest) as number));
     if (sign !== '∠') return { π: Math.PI, '°': 1, '·': 1, '×': 1 }[sign] ?? NaN;
     const [first, corner, last] = this.places(rest.splice(0, 3));
     return degreesBetween(first.sub(corner), last.sub(corner));

@@ -19,7 +19,7 @@ export function measures(question: PointsQuestion & { kind: MeasureKind }) {
   const { model, ids } = pointsIn(question, question.points.map(choiceOf));
   const { result } = measure(model, question.kind, ids);
   if (!result) return { error: 'tooFewPoints' };
-  const { angle, planesAngle, distance, relation } = valueIn(result);
+  const { angle, planesAngle, distance, area, volume, relation, position } = valueIn(result);
   return {
     degrees: printedIfAny(angle?.degrees),
     cos: printedIfAny(angle?.cos),
@@ -27,7 +27,10 @@ export function measures(question: PointsQuestion & { kind: MeasureKind }) {
     tan: printedIfAny(angle?.tan),
     planesDegrees: printedIfAny(planesAngle?.degrees),
     distance: printedIfAny(distance),
+    area: printedIfAny(area),
+    volume: printedIfAny(volume),
     relation,
+    position,
   };
 }
 

@@ -16,6 +16,8 @@ const place = ({ at }: Point): Vector3 => at.toVector3();
 /** A construction as it grows: its points, each with one letter, what is drawn, and the steps. */
 export class Construction {
   readonly model: Model;
+  /** The model alone. */
+  readonly plain: Figure;
   readonly steps: Phrase[] = [];
   /** The points that have a letter in the figure. */
   readonly shown: Point[];
@@ -25,6 +27,7 @@ export class Construction {
 
   constructor(model: Model, picked: readonly Point[] = []) {
     this.model = model;
+    this.plain = modelFigure(model);
     this.picked = picked;
     this.shown = [...new Set([...picked, ...shownPoints(model)])];
   }
@@ -46,8 +49,9 @@ export class Construction {
   }
 
   /** Adds one step, made of the sentences that are given. */
-  say(first: Phrase, ...more: (Phrase | null)[]): void {
-    this.steps.push(paragraph([first, ...more.filter((sentence) => sentence !== null)]));
+  say(...sentences: (Phrase | null | undefined)[]): void {
+    const given = sentences.flatMap((sentence) => sentence ?? []);
+    if (given.length > 0) this.steps.push(paragraph(given));
   }
 
   draw(parts: Partial<Parts>): void {
@@ -87,7 +91,7 @@ export class Construction {
 
   /** The model with the construction, in a frame that has grown to hold it. `marked` points take the accent colour. */
   figure(marked = this.picked): Figure {
-    const plain = modelFigure(this.model);
+    const { plain } = this;
     const labels = this.added.filter((point) => !marked.includes(point)).map((point) => labelOf(point, 'helper'));
     const dots = labels.map(({ at }) => ({ at, tone: 'helper' as const }));
     const parts = joinParts(pickedParts(marked), ...this.parts, { dots, labels });

@@ -4,16 +4,17 @@ import { phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
 import { names } from '../construction/wording';
 import type { Point } from '../model/types';
-import { acuteAngle, supplement, thetaIs } from './angle';
+import { thetaIs } from './angle';
+import { cosineAndSize } from './conclusion';
 import { dropOnLine, farthest, footSentence } from './feet';
-import type { Outcome } from './kinds';
+import type { Working } from './kinds';
 import { clutterIn, placeBetween, placeOnLine } from './locating';
-import { lineOf, type NamedLine, planeOf } from './named';
+import { dihedralName, lineOf, type NamedLine } from './named';
 import { drawHalfPlane } from './planes';
 import { solveTriangle } from './triangle';
 
 /** Drops both points on the edge, and slides one perpendicular along it to the other's foot. */
-function planeAngle(construction: Construction, edge: NamedLine, p: Point, q: Point): [Point, Point, Point] {
+export function planeAngle(construction: Construction, edge: NamedLine, p: Point, q: Point): [Point, Point, Point] {
   const clutter = clutterIn(construction);
   const [first, second] = [p, q].map((point) => ({ point, foot: lineOf(edge).project(point.at) }));
   const options = [
@@ -49,21 +50,17 @@ function planeAngle(construction: Construction, edge: NamedLine, p: Point, q: Po
   return kept === first ? [p, corner, arm] : [arm, corner, q];
 }
 
-export function dihedralAngle(construction: Construction, [p, a, b, q]: readonly Point[]): Outcome {
-  const dihedral = math`${names(p)}-${names(a, b)}-${names(q)}`;
-  const headline = phrase('measure.dihedralAngleOf', { dihedral });
-  // Both normals are the perpendiculars to the edge turned a quarter about it, so they make the same angle.
-  const [first, second] = [planeOf([a, b, p]).normal, planeOf([a, b, q]).normal];
-  const obtuse = first.dot(second).sign() < 0;
-  const planesAngle = acuteAngle(first.squaredCosineTo(second));
-  const angle = obtuse ? supplement(planesAngle) : planesAngle;
-  if (first.cross(second).isZero()) {
+export const dihedralAngle: Working = (construction, points, outcome) => {
+  const [p, a, b, q] = points;
+  const dihedral = dihedralName(points);
+  const angle = outcome.angle!;
+  if (angle.sin.isZero()) {
     const values = { first: names(a, b, p), second: names(a, b, q), edge: names(a, b), theta: thetaIs(angle) };
     drawHalfPlane(construction, [a, b, p]);
     drawHalfPlane(construction, [a, b, q]);
     construction.join('accent', a, b);
-    construction.say(phrase(obtuse ? 'measure.oppositeHalves' : 'measure.sameHalf', values));
-    return { headline, note: phrase('measure.onePlane'), angle, planesAngle };
+    construction.say(phrase(angle.cos.sign() < 0 ? 'measure.oppositeHalves' : 'measure.sameHalf', values));
+    return;
   }
   const [from, corner, to] = planeAngle(construction, [a, b], p, q);
   construction.join('accent', corner, from);
@@ -73,6 +70,5 @@ export function dihedralAngle(construction: Construction, [p, a, b, q]: readonly
     phrase('measure.isPlaneAngle', { angle: math`∠${names(from, corner, to)}`, dihedral, theta: math`θ` }),
   );
   solveTriangle(construction, from, corner, to, angle);
-  construction.say(phrase('measure.soAngle', { cos: math`\cos θ = ${angle.cos}`, theta: thetaIs(angle) }));
-  return { headline, note: obtuse ? phrase('measure.obtuseDihedral') : undefined, angle, planesAngle };
-}
+  construction.say(phrase('measure.soAngle', cosineAndSize(angle)));
+};

@@ -2,7 +2,6 @@ import { type Phrase, phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
 import { names } from '../construction/wording';
 import type { Point } from '../model/types';
-import { findPerpendicular } from './coordinates';
 import { placeBetween, placeOnLine } from './locating';
 import { lineOf, type NamedLine, type NamedPlane, planeOf, squaredLength } from './named';
 
@@ -44,11 +43,13 @@ export function dropOnPlane(construction: Construction, point: Point, plane: Nam
   return foot;
 }
 
-/** Works out the length of the perpendicular from a point to a plane. */
-export function findHeight(construction: Construction, point: Point, foot: Point, [a, b, c]: NamedPlane): void {
-  const sides: [NamedLine, NamedLine] = [
-    [a, b],
-    [a, c],
-  ];
-  findPerpendicular(construction, [point, foot], sides, [a, point]);
+/** Names the point where a line meets a plane, and extends the line to it. */
+export function intersectPlane(construction: Construction, line: NamedLine, plane: NamedPlane): Point {
+  const point = construction.point(planeOf(plane).intersect(lineOf(line)), 'Q');
+  construction.join('helper', ...line, point);
+  construction.say(
+    phrase('measure.lineMeetsPlane', { line: names(...line), plane: names(...plane), point: names(point) }),
+    placeOnLine(construction, point, line),
+  );
+  return point;
 }

@@ -1,5 +1,7 @@
 import type { Real } from '../../exact/Real';
 import type { Phrase } from '../../notation/phrase';
+import type { Construction } from '../construction/Construction';
+import type { Point } from '../model/types';
 import type { LineRelation } from '../space/Line';
 import type { Angle } from './angle';
 
@@ -7,13 +9,40 @@ export const MEASURE_KINDS = [
   'lineLineAngle',
   'linePlaneAngle',
   'dihedralAngle',
+  'planePlaneAngle',
   'pointPlaneDistance',
+  'pointLineDistance',
   'lineLineDistance',
+  'linePlaneDistance',
+  'planePlaneDistance',
+  'length',
+  'area',
+  'volume',
 ] as const;
 
 export type MeasureKind = (typeof MEASURE_KINDS)[number];
 
-type Prompt = 'firstLine' | 'secondLine' | 'line' | 'plane' | 'point' | 'firstFace' | 'edge' | 'secondFace';
+export const METHODS = ['construction', 'coordinates'] as const;
+export type Method = (typeof METHODS)[number];
+
+export type Position = 'perpendicular' | 'parallel';
+
+type Prompt =
+  | 'firstPlane'
+  | 'secondPlane'
+  | 'offLine'
+  | 'ends'
+  | 'triangle'
+  | 'apex'
+  | 'base'
+  | 'firstLine'
+  | 'secondLine'
+  | 'line'
+  | 'plane'
+  | 'point'
+  | 'firstFace'
+  | 'edge'
+  | 'secondFace';
 
 interface Picks {
   /** What each pick is for. */
@@ -30,15 +59,25 @@ const TWO_LINES: Picks = {
   ],
 };
 
+const LINE_AND_PLANE: Picks = {
+  prompts: ['line', 'line', 'plane', 'plane', 'plane'],
+  groups: [
+    [0, 1],
+    [2, 3, 4],
+  ],
+};
+
+const TWO_PLANES: Picks = {
+  prompts: ['firstPlane', 'firstPlane', 'firstPlane', 'secondPlane', 'secondPlane', 'secondPlane'],
+  groups: [
+    [0, 1, 2],
+    [3, 4, 5],
+  ],
+};
+
 export const PICKS: Record<MeasureKind, Picks> = {
   lineLineAngle: TWO_LINES,
-  linePlaneAngle: {
-    prompts: ['line', 'line', 'plane', 'plane', 'plane'],
-    groups: [
-      [0, 1],
-      [2, 3, 4],
-    ],
-  },
+  linePlaneAngle: LINE_AND_PLANE,
   dihedralAngle: {
     prompts: ['firstFace', 'edge', 'edge', 'secondFace'],
     groups: [
@@ -46,9 +85,20 @@ export const PICKS: Record<MeasureKind, Picks> = {
       [1, 2, 3],
     ],
   },
+  planePlaneAngle: TWO_PLANES,
   pointPlaneDistance: { prompts: ['point', 'plane', 'plane', 'plane'], groups: [[1, 2, 3]] },
+  pointLineDistance: { prompts: ['offLine', 'line', 'line'], groups: [[1, 2]] },
   lineLineDistance: TWO_LINES,
+  linePlaneDistance: LINE_AND_PLANE,
+  planePlaneDistance: TWO_PLANES,
+  length: { prompts: ['ends', 'ends'], groups: [[0, 1]] },
+  area: { prompts: ['triangle', 'triangle', 'triangle'], groups: [[0, 1, 2]] },
+  volume: { prompts: ['apex', 'base', 'base', 'base'], groups: [[1, 2, 3]] },
 };
+
+/** The points that are picked so far for each line and plane. */
+export const groupsOf = <Picked>(kind: MeasureKind, picked: readonly Picked[]): Picked[][] =>
+  PICKS[kind].groups.map((group) => group.filter((index) => index < picked.length).map((index) => picked[index]));
 
 /** What a measure found. */
 export interface Outcome {
@@ -59,6 +109,17 @@ export interface Outcome {
   /** The angle, up to 90°, at which a dihedral angle's two planes meet. */
   planesAngle?: Angle;
   distance?: Real;
+  area?: Real;
+  volume?: Real;
+  /** Set where the two lines or planes are ⊥ or ∥. */
+  position?: Position;
   /** How two lines lie to each other. */
   relation?: LineRelation;
 }
+
+/** An angle's degrees, or else the one value. */
+export const valueOf = ({ angle, distance, area, volume }: Outcome): Real =>
+  (angle?.degrees ?? distance ?? area ?? volume)!;
+
+/** Writes and draws the way to an outcome that has been found for these points. */
+export type Working = (construction: Construction, points: readonly Point[], outcome: Outcome) => void;

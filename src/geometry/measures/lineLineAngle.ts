@@ -5,15 +5,12 @@ import { phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
 import { names } from '../construction/wording';
 import type { Point } from '../model/types';
-import { acuteAngle, supplement, thetaIs } from './angle';
+import { thetaIs } from './angle';
 import { meetingPoint } from './feet';
-import type { Outcome } from './kinds';
+import type { Working } from './kinds';
 import { clutterIn, OUTSIDE, placeBetween } from './locating';
-import { direction, lineOf, type NamedLine } from './named';
-import { solveTriangle } from './triangle';
-
-/** An angle with its corner in the middle. */
-type Corner = [Point, Point, Point];
+import { direction, type NamedLine } from './named';
+import { type Corner, findAcuteAngle, isObtuse } from './triangle';
 
 /** Where the moved line may start on the kept one, in halves of it: at either end, or else at its middle. */
 const STARTS = [0, 2, 1];
@@ -23,11 +20,6 @@ const LENGTHS = [2, -2, 1, -1];
 const PENALTY = { obtuse: 0.6, halved: 0.3 };
 
 const halves = (count: number): Real => Real.ratio(count, 2);
-
-const isObtuse = ([first, corner, last]: Corner): boolean =>
-  direction([corner, first])
-    .dot(direction([corner, last]))
-    .sign() < 0;
 
 /** Moves both lines, as midlines of two triangles. Midpoints never leave a convex solid. */
 function midlines(construction: Construction, [first, [c, d]]: [NamedLine, NamedLine]): Corner {
@@ -105,31 +97,19 @@ function atMeetingPoint(construction: Construction, first: NamedLine, second: Na
   return minBy(options, (option) => Number(isObtuse(option)));
 }
 
-export function lineLineAngle(construction: Construction, [a, b, c, d]: readonly Point[]): Outcome {
+export const lineLineAngle: Working = (construction, [a, b, c, d], { relation, note, angle }) => {
   const first: NamedLine = [a, b];
   const second: NamedLine = [c, d];
-  const lines = { first: names(a, b), second: names(c, d) };
-  const relation = lineOf(first).relationTo(lineOf(second));
-  const angle = acuteAngle(direction(first).squaredCosineTo(direction(second)));
-  const outcome = { headline: phrase('measure.lineLineAngleOf', lines), note: phrase(`measure.${relation}`, lines) };
   construction.join('accent', a, b);
   construction.join('accent', c, d);
   if (relation === 'parallel' || relation === 'coincident') {
-    construction.say(outcome.note, phrase('measure.zeroByRule', { theta: thetaIs(angle) }));
-    return { ...outcome, relation, angle };
+    return construction.say(note, phrase('measure.zeroByRule', { theta: thetaIs(angle!) }));
   }
   const triangle =
     relation === 'skew' ? translate(construction, [first, second]) : atMeetingPoint(construction, first, second);
-  const [arm, corner, end] = triangle;
-  const obtuse = isObtuse(triangle);
+  const lines = { first: names(a, b), second: names(c, d) };
   construction.say(
     phrase('measure.angleOrSupplement', { ...lines, angle: math`∠${names(...triangle)}`, theta: math`θ` }),
   );
-  solveTriangle(construction, arm, corner, end, obtuse ? supplement(angle) : angle);
-  const result = { cos: math`\cos θ = ${angle.cos}`, theta: thetaIs(angle) };
-  construction.say(phrase(obtuse ? 'measure.takeSupplement' : 'measure.soAngle', result));
-  const side = obtuse ? { name: '', at: corner.at.lerp(arm.at, Real.ratio(-1, 3)) } : arm;
-  construction.join('helper', side, corner);
-  construction.markTheta(side.at, corner, end.at);
-  return { ...outcome, relation, angle };
-}
+  findAcuteAngle(construction, triangle, angle!);
+};

@@ -1,15 +1,16 @@
-import { Real } from '../../exact/Real';
 import { minBy } from '../../figure/minBy';
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
-import { lengthIs, names } from '../construction/wording';
+import { names } from '../construction/wording';
 import type { Point } from '../model/types';
-import { findPerpendicular } from './coordinates';
-import { dropOnLine, farthest, footSentence, meetingPoint } from './feet';
-import type { Outcome } from './kinds';
+import { conclusion } from './conclusion';
+import { farthest, meetingPoint } from './feet';
+import type { Outcome, Working } from './kinds';
+import { pointLineDistance } from './lengths';
 import { clutterIn, placeOnLine } from './locating';
-import { direction, lineOf, type NamedLine } from './named';
+import { lineOf, type NamedLine } from './named';
+import { findGap } from './perpendicular';
 
 function commonPerpendicular(construction: Construction, first: NamedLine, second: NamedLine): NamedLine {
   const from = construction.point(lineOf(first).nearestTo(lineOf(second)), 'M');
@@ -30,45 +31,33 @@ function commonPerpendicular(construction: Construction, first: NamedLine, secon
     placeOnLine(construction, from, first),
     placeOnLine(construction, to, second),
   );
-  findPerpendicular(construction, [from, to], [first, second], [first[0], second[0]]);
+  findGap(construction, [from, to], first, second);
   return [from, to];
 }
 
-function betweenParallels(construction: Construction, first: NamedLine, second: NamedLine): NamedLine {
+function betweenParallels(construction: Construction, first: NamedLine, second: NamedLine, outcome: Outcome): void {
   const clutter = clutterIn(construction);
   const options = [
     ...first.map((point) => ({ point, line: second })),
     ...second.map((point) => ({ point, line: first })),
   ];
   const { point, line } = minBy(options, (option) => clutter(lineOf(option.line).project(option.point.at).toVector3()));
-  const foot = dropOnLine(construction, point, line, 'H');
-  construction.say(
-    phrase('measure.parallelsKeepDistance'),
-    footSentence(point, line, foot),
-    placeOnLine(construction, foot, line),
-  );
-  construction.say(phrase('measure.fromSizes', { equation: lengthIs(point, foot) }));
-  return [point, foot];
+  construction.say(phrase('measure.parallelsKeepDistance'));
+  pointLineDistance(construction, [point, ...line], outcome);
 }
 
-export function lineLineDistance(construction: Construction, [a, b, c, d]: readonly Point[]): Outcome {
+export const lineLineDistance: Working = (construction, [a, b, c, d], outcome) => {
   const first: NamedLine = [a, b];
   const second: NamedLine = [c, d];
-  const lines = { first: names(a, b), second: names(c, d) };
-  const relation = lineOf(first).relationTo(lineOf(second));
-  const outcome = { headline: phrase('measure.lineLineDistanceOf', lines), note: phrase(`measure.${relation}`, lines) };
+  const { relation } = outcome;
   construction.join('helper', a, b);
   construction.join('helper', c, d);
-  if (relation === 'intersecting' || relation === 'coincident') {
+  if (relation === 'parallel') return betweenParallels(construction, first, second, outcome);
+  if (relation !== 'skew') {
     if (relation === 'intersecting') meetingPoint(construction, first, second);
-    construction.say(phrase('measure.sharedPoint', { equation: math`d = 0` }));
-    return { ...outcome, relation, distance: Real.ZERO };
+    return construction.say(phrase('measure.sharedPoint', { equation: math`d = 0` }));
   }
-  const segment = (relation === 'skew' ? commonPerpendicular : betweenParallels)(construction, first, second);
-  const distance = direction(segment).length();
+  const segment = commonPerpendicular(construction, first, second);
   construction.markDistance(...segment);
-  construction.say(
-    phrase('measure.soDistance', { what: outcome.headline, equation: math`d = ${names(...segment)} = ${distance}` }),
-  );
-  return { ...outcome, relation, distance };
-}
+  construction.say(conclusion(outcome, math`d`, names(...segment)));
+};

@@ -1,26 +1,26 @@
-import { Real } from '../../exact/Real';
 import { minBy } from '../../figure/minBy';
 import { math } from '../../notation/math';
-import { type Phrase, phrase } from '../../notation/phrase';
+import { phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
-import { lengthIs, names, triangleName } from '../construction/wording';
+import { concluding, lengthIs, names, triangleName } from '../construction/wording';
 import type { Point } from '../model/types';
-import { acuteAngle, type Angle, thetaIs } from './angle';
-import { dropOnPlane, farthest, findHeight } from './feet';
-import type { Outcome } from './kinds';
-import { clutterIn, OUTSIDE, placeOnLine } from './locating';
-import { direction, lineOf, type NamedLine, type NamedPlane, planeOf } from './named';
+import { type Angle, thetaIs } from './angle';
+import { dropOnPlane, farthest, intersectPlane } from './feet';
+import type { Working } from './kinds';
+import { clutterIn, OUTSIDE } from './locating';
+import { type NamedLine, type NamedPlane, planeOf } from './named';
+import { findHeight } from './perpendicular';
 import { drawPlane } from './planes';
 
 const namesOf = (line: NamedLine, plane: NamedPlane) => ({ line: names(...line), plane: names(...plane) });
 
-function level(construction: Construction, line: NamedLine, plane: NamedPlane, angle: Angle): Phrase {
+function level(construction: Construction, line: NamedLine, plane: NamedPlane, angle: Angle): void {
   const zero = phrase('measure.zeroByRule', { theta: thetaIs(angle) });
   if (planeOf(plane).contains(line[0].at)) {
     const note = phrase('measure.lineInPlane', namesOf(line, plane));
     drawPlane(construction, plane, line);
     construction.say(note, zero);
-    return note;
+    return;
   }
   const from = dropOnPlane(construction, line[0], plane, 'H');
   const to = dropOnPlane(construction, line[1], plane, 'K');
@@ -30,21 +30,9 @@ function level(construction: Construction, line: NamedLine, plane: NamedPlane, a
   construction.markRightAngle(line[1], to, from);
   const parallel = math`${names(...line)} ∥ ${names(from, to)}`;
   construction.say(phrase('measure.parallelToProjection', { ...namesOf(line, plane), parallel }), zero);
-  return phrase('measure.lineParallelToPlane', namesOf(line, plane));
 }
 
-/** Names the point where a line meets a plane, and extends the line to it. */
-function intersectPlane(construction: Construction, line: NamedLine, plane: NamedPlane): Point {
-  const point = construction.point(planeOf(plane).intersect(lineOf(line)), 'Q');
-  construction.join('helper', ...line, point);
-  construction.say(
-    phrase('measure.lineMeetsPlane', { ...namesOf(line, plane), point: names(point) }),
-    placeOnLine(construction, point, line),
-  );
-  return point;
-}
-
-function upright(construction: Construction, line: NamedLine, plane: NamedPlane, angle: Angle): Phrase {
+function upright(construction: Construction, line: NamedLine, plane: NamedPlane, angle: Angle): void {
   const foot = intersectPlane(construction, line, plane);
   const [a, b, c] = plane;
   const inPlane = farthest(plane, foot);
@@ -63,10 +51,9 @@ function upright(construction: Construction, line: NamedLine, plane: NamedPlane,
       theta: thetaIs(angle),
     }),
   );
-  return phrase('measure.linePerpendicularToPlane', namesOf(line, plane));
 }
 
-function slanted(construction: Construction, line: NamedLine, plane: NamedPlane, angle: Angle): undefined {
+function slanted(construction: Construction, line: NamedLine, plane: NamedPlane, angle: Angle): void {
   const corner = intersectPlane(construction, line, plane);
   const clutter = clutterIn(construction);
   const far = farthest(line, corner);
@@ -91,19 +78,15 @@ function slanted(construction: Construction, line: NamedLine, plane: NamedPlane,
     phrase('measure.sineInTriangle', {
       triangle: triangleName(top, foot, corner),
       hypotenuse: lengthIs(top, corner),
-      sin: math`\sin θ = \frac{${names(top, foot)}}{${names(top, corner)}} = ${angle.sin}`,
+      sin: concluding([math`\sin θ`, math`\frac{${names(top, foot)}}{${names(top, corner)}}`], angle.sin),
       theta: thetaIs(angle),
     }),
   );
 }
 
-export function linePlaneAngle(construction: Construction, [a, b, c, d, e]: readonly Point[]): Outcome {
-  const line: NamedLine = [a, b];
-  const plane: NamedPlane = [c, d, e];
-  const squaredSin = direction(line).squaredCosineTo(planeOf(plane).normal);
-  const angle = acuteAngle(Real.ONE.sub(squaredSin));
-  const construct = squaredSin.isZero() ? level : squaredSin.equals(1) ? upright : slanted;
+export const linePlaneAngle: Working = (construction, [a, b, c, d, e], outcome) => {
+  const angle = outcome.angle!;
+  const construct = angle.sin.isZero() ? level : angle.cos.isZero() ? upright : slanted;
   construction.join('accent', a, b);
-  const note = construct(construction, line, plane, angle);
-  return { headline: phrase('measure.linePlaneAngleOf', namesOf(line, plane)), note, angle };
-}
+  construct(construction, [a, b], [c, d, e], angle);
+};

@@ -4,7 +4,6 @@ import { minBy } from '../../figure/minBy';
 import { type Phrase, phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
 import { lengthIs, names } from '../construction/wording';
-import { modelFigure } from '../model/modelFigure';
 import type { Point } from '../model/types';
 import { lineOf, type NamedLine } from './named';
 
@@ -17,8 +16,8 @@ export const OUTSIDE = 4;
  * How much a point at a place would clutter the figure: least where there is one already, most outside the solid.
  * It only chooses among constructions that are all right, so doubles will do.
  */
-export function clutterIn({ model, shown }: Construction): (at: Vector3) => number {
-  const { frame, surfaces } = modelFigure(model);
+export function clutterIn({ model, plain, shown }: Construction): (at: Vector3) => number {
+  const { frame, surfaces } = plain;
   const slack = frame.radius * TOLERANCE;
   const known = [...shown, ...model.points.values()].map(({ at }) => at.toVector3());
   const walls = surfaces

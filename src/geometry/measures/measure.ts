@@ -1,53 +1,89 @@
-import { type Failure, failure, ok, phrase, type Result } from '../../notation/phrase';
+import { failure, ok, type Result } from '../../notation/phrase';
+import { assumptionsOf } from '../construction/assumptions';
 import { Construction } from '../construction/Construction';
-import { names } from '../construction/wording';
+import { isFixed } from '../model/freedom';
 import { definitionsOf, pickedPoints } from '../model/marking';
 import type { Model, Point, PointId } from '../model/types';
+import { area, volume } from './areaAndVolume';
+import { byCoordinates } from './byCoordinates';
 import { dihedralAngle } from './dihedralAngle';
-import { type MeasureKind, type Outcome, PICKS } from './kinds';
+import { groupsOf, type MeasureKind, type Method, type Outcome, PICKS, valueOf, type Working } from './kinds';
+import { length, pointLineDistance } from './lengths';
 import { lineLineAngle } from './lineLineAngle';
 import { lineLineDistance } from './lineLineDistance';
 import { linePlaneAngle } from './linePlaneAngle';
-import { planeOf } from './named';
+import { outcomeOf, type Refusal, refusalOf } from './outcomes';
+import { linePlaneDistance, planePlaneDistance, pointPlaneDistance } from './planeDistances';
+import { planePlaneAngle } from './planePlaneAngle';
 import { drawHalfPlane } from './planes';
-import { pointPlaneDistance } from './pointPlaneDistance';
 
-const MEASURES = { lineLineAngle, linePlaneAngle, dihedralAngle, pointPlaneDistance, lineLineDistance };
+const CONSTRUCTIONS: Record<MeasureKind, Working> = {
+  lineLineAngle,
+  linePlaneAngle,
+  dihedralAngle,
+  planePlaneAngle,
+  length,
+  pointLineDistance,
+  pointPlaneDistance,
+  lineLineDistance,
+  linePlaneDistance,
+  planePlaneDistance,
+  area,
+  volume,
+};
+
+type Found = Result<Outcome, Refusal | 'undetermined'>;
 
 /** Without a result, the measure waits for more picks. */
 export interface Measurement {
   construction: Construction;
-  result?: Result<Outcome, 'repeated' | 'collinear'>;
+  result?: Found;
 }
 
-/** Why the points that are picked so far for one line or plane cannot make it. */
-function refusalOf(group: readonly Point[]): Failure<'repeated' | 'collinear'> | undefined {
-  const repeated = group.find((point, i) => group.indexOf(point) < i);
-  if (repeated) return failure('repeated', phrase('measure.repeated', { point: names(repeated) }));
-  const [a, b, c] = group;
-  if (!c || !planeOf([a, b, c]).normal.isZero()) return undefined;
-  return failure('collinear', phrase('measure.collinear', { a: names(a), b: names(b), c: names(c) }));
+/** Only as much of an outcome as is true of every figure that meets the model's conditions. */
+function fixedOutcome(model: Model, kind: MeasureKind, picks: readonly PointId[], picked: readonly Point[]): Found {
+  const found = outcomeOf(kind, picked);
+  if (!found.ok || !model.freedom) return found;
+  const { note } = found.value;
+  let sameNote = true;
+  const fixed = isFixed(model, (each) => {
+    const points = pickedPoints(each, picks).slice(0, picked.length);
+    const other = each === model ? found : points.length === picked.length && outcomeOf(kind, points);
+    if (!other || !other.ok) return null;
+    sameNote &&= other.value.note?.key === note?.key;
+    return valueOf(other.value).toNumber();
+  });
+  if (!fixed) return failure('undetermined', model.freedom.missing);
+  return sameNote ? found : ok({ ...found.value, note: undefined });
 }
 
 /** Measures as far as the picks go. */
-export function measure(model: Model, kind: MeasureKind, picks: readonly PointId[]): Measurement {
-  const { prompts, groups } = PICKS[kind];
+export function measure(
+  model: Model,
+  kind: MeasureKind,
+  picks: readonly PointId[],
+  method: Method = 'construction',
+): Measurement {
+  const needed = PICKS[kind].prompts.length;
   // Two points that the sizes bring to one place are one point here.
   const picked = pickedPoints(model, picks)
-    .slice(0, prompts.length)
+    .slice(0, needed)
     .map((point, _, all) => all.find(({ at }) => at.equals(point.at))!);
   const construction = new Construction(model, picked);
-  const [definition, ...definitions] = definitionsOf(model, picked);
-  if (definition) construction.say(definition, ...definitions);
+  construction.say(...definitionsOf(model, picked));
 
-  const given = groups.map((group) => group.flatMap((index) => picked[index] ?? []));
-  const refusal = given.map(refusalOf).find(Boolean);
-  if (!refusal && picked.length === prompts.length) {
-    return { construction, result: ok(MEASURES[kind](construction, picked)) };
+  const groups = groupsOf(kind, picked);
+  const result =
+    picked.length === needed ? fixedOutcome(model, kind, picks, picked) : groups.map(refusalOf).find(Boolean);
+  if (result?.ok) {
+    construction.say(...assumptionsOf(model));
+    if (method === 'coordinates') byCoordinates(kind, construction, picked, result.value);
+    else CONSTRUCTIONS[kind](construction, picked, result.value);
+    return { construction, result };
   }
-  for (const [a, b, c] of given.filter((group) => group.length > 1 && !refusalOf(group))) {
+  for (const [a, b, c] of groups.filter((group) => group.length > 1 && !refusalOf(group))) {
     if (c) drawHalfPlane(construction, [b, c, a]);
     else construction.join('helper', a, b);
   }
-  return { construction, result: refusal };
+  return { construction, result };
 }

@@ -6,9 +6,9 @@ import { inDegrees } from '../../notation/quantity';
 import type { Outcome } from './kinds';
 import type { Measurement } from './measure';
 
-type Name = 'degrees' | 'cos' | 'sin' | 'tan' | 'planesDegrees' | 'planesCos' | 'distance';
+type Name = 'degrees' | 'cos' | 'sin' | 'tan' | 'planesDegrees' | 'planesCos' | 'distance' | 'area' | 'volume';
 
-function findingsOf({ angle, planesAngle, distance }: Outcome): Finding[] {
+function findingsOf({ angle, planesAngle, distance, area, volume }: Outcome): Finding[] {
   const rows: [Name, Expr, Real | null | undefined][] = [
     ['degrees', math`θ`, angle?.degrees],
     ['cos', math`\cos θ`, angle?.cos],
@@ -17,6 +17,8 @@ function findingsOf({ angle, planesAngle, distance }: Outcome): Finding[] {
     ['planesDegrees', math`φ`, planesAngle?.degrees],
     ['planesCos', math`\cos φ`, planesAngle?.cos],
     ['distance', math`d`, distance],
+    ['area', math`S`, area],
+    ['volume', math`V`, volume],
   ];
   return rows.flatMap(([id, symbol, value]) => {
     if (!value) return [];

@@ -1,5 +1,8 @@
 /** Lines and planes as the user picks them: by named points. */
 import type { Real } from '../../exact/Real';
+import type { Expr } from '../../notation/expr';
+import { math } from '../../notation/math';
+import { names } from '../construction/wording';
 import type { Point } from '../model/types';
 import { Line } from '../space/Line';
 import { Plane } from '../space/Plane';
@@ -13,3 +16,5 @@ export const planeOf = ([a, b, c]: NamedPlane): Plane => Plane.through(a.at, b.a
 
 export const direction = (line: NamedLine): Vector => lineOf(line).direction;
 export const squaredLength = (from: Point, to: Point): Real => from.at.distanceSquaredTo(to.at);
+
+export const dihedralName = ([p, a, b, q]: readonly Point[]): Expr => math`${names(p)}-${names(a, b)}-${names(q)}`;

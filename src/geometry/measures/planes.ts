@@ -2,41 +2,14 @@ import { Box2, ShapeUtils, Vector2, type Vector3 } from 'three';
 
 import { sides, translucentPolygon } from '../../figure/parts';
 import type { Construction } from '../construction/Construction';
+import { chartOf, hullOf } from '../model/flat';
 import type { Point } from '../model/types';
-import { direction, type NamedPlane, planeOf } from './named';
+import { type NamedPlane, planeOf } from './named';
 
 /** An extended plane reaches past its points by this share of its size. */
 const MARGIN = 0.1;
 
-/** Coordinates within a plane, with x along its first side. */
-function chartOf(plane: NamedPlane) {
-  const origin = plane[0].at.toVector3();
-  const x = direction([plane[0], plane[1]]).toVector3().normalize();
-  const y = planeOf(plane).normal.toVector3().cross(x).normalize();
-  return {
-    flatten({ at }: Point): Vector2 {
-      const offset = at.toVector3().sub(origin);
-      return new Vector2(offset.dot(x), offset.dot(y));
-    },
-    lift: (flat: Vector2): Vector3 => origin.clone().addScaledVector(x, flat.x).addScaledVector(y, flat.y),
-  };
-}
-
-/** The corners of the convex hull, anticlockwise, by Andrew's monotone chain. */
-function hullOf(points: readonly Vector2[]): Vector2[] {
-  const size = new Box2().setFromPoints([...points]).getSize(new Vector2());
-  const order = (a: Vector2, b: Vector2) => (Math.abs(a.x - b.x) > size.x * 1e-12 ? a.x - b.x : a.y - b.y);
-  const chain = (sorted: Vector2[]) => {
-    const kept: Vector2[] = [];
-    for (const point of sorted) {
-      while (kept.length > 1 && ShapeUtils.area([...kept.slice(-2), point]) <= size.x * size.y * 1e-12) kept.pop();
-      kept.push(point);
-    }
-    return kept.slice(0, -1);
-  };
-  const sorted = [...points].sort(order);
-  return [...chain(sorted), ...chain(sorted.reverse())];
-}
+const placeOf = ({ at }: Point): Vector3 => at.toVector3();
 
 /** The plane's own points, and the solid's lettered points that lie in it: plane ABC of a cube is the whole face. */
 function pointsIn({ model }: Construction, named: NamedPlane): Point[] {
@@ -47,9 +20,9 @@ function pointsIn({ model }: Construction, named: NamedPlane): Point[] {
 
 /** Draws a plane. If it does not hold the given points of it, it is extended to a rectangle that does. */
 export function drawPlane(construction: Construction, plane: NamedPlane, held: readonly Point[] = []): void {
-  const { flatten, lift } = chartOf(plane);
-  const own = hullOf(pointsIn(construction, plane).map(flatten));
-  const all = [...own, ...held.map(flatten)];
+  const { flatten, lift } = chartOf(plane.map(placeOf));
+  const own = hullOf(pointsIn(construction, plane).map(placeOf).map(flatten));
+  const all = [...own, ...held.map(placeOf).map(flatten)];
   construction.draw({
     surfaces: [translucentPolygon(own.map(lift), 'helperTint')],
     lines: sides(own.map(lift), 'helper'),
@@ -63,9 +36,15 @@ export function drawPlane(construction: Construction, plane: NamedPlane, held: r
 
 /** Draws the half-plane that runs from the edge through the third point, large enough for the given points of it. */
 export function drawHalfPlane(construction: Construction, half: NamedPlane, held: readonly Point[] = []): void {
-  const { flatten, lift } = chartOf(half);
-  const least = -1e-9 * flatten(half[2]).y;
-  const flat = [...pointsIn(construction, half), ...held].map(flatten);
-  const corners = hullOf([...half.map(flatten), ...flat.filter(({ y }) => y >= least)]).map(lift);
+  const { flatten, lift } = chartOf(half.map(placeOf));
+  const least = -1e-9 * flatten(placeOf(half[2])).y;
+  const flat = [...pointsIn(construction, half), ...held].map(placeOf).map(flatten);
+  const corners = hullOf([...half.map(placeOf).map(flatten), ...flat.filter(({ y }) => y >= least)]).map(lift);
   construction.draw({ surfaces: [translucentPolygon(corners, 'helperTint')], lines: sides(corners, 'helper') });
+}
+
+/** Draws a triangle or a tetrahedron as the thing that is measured: all its edges, and its last three corners tinted. */
+export function drawMeasured(construction: Construction, corners: readonly Point[]): void {
+  corners.forEach((from, i) => corners.slice(0, i).forEach((to) => construction.join('accent', from, to)));
+  construction.draw({ surfaces: [translucentPolygon(corners.slice(-3).map(placeOf), 'accentTint')] });
 }

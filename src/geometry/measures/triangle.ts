@@ -1,10 +1,21 @@
+import { Real } from '../../exact/Real';
+import type { Expr } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { type Phrase, phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
 import { lengthIs, listOf, names, triangleName } from '../construction/wording';
 import type { Point } from '../model/types';
-import type { Angle } from './angle';
-import { squaredLength } from './named';
+import { acuteAngle, type Angle, supplement } from './angle';
+import { cosineAndSize } from './conclusion';
+import { direction, squaredLength } from './named';
+
+/** An angle with its corner in the middle. */
+export type Corner = [Point, Point, Point];
+
+export const isObtuse = ([first, corner, last]: Corner): boolean =>
+  direction([corner, first])
+    .dot(direction([corner, last]))
+    .sign() < 0;
 
 function reasoning(first: Point, corner: Point, last: Point, { cos }: Angle): Phrase {
   const angle = math`∠${names(first, corner, last)}`;
@@ -49,4 +60,27 @@ export function solveTriangle(
     }),
   );
   construction.say(reasoning(first, corner, last, angle));
+}
+
+/** Draws a triangle, works out the sine of one angle, and returns its symbol. A right angle needs none. */
+export function findSine(construction: Construction, first: Point, corner: Point, last: Point): Expr | null {
+  const acute = acuteAngle(direction([corner, first]).squaredCosineTo(direction([corner, last])));
+  construction.join('helper', corner, first);
+  construction.join('helper', corner, last);
+  solveTriangle(construction, first, corner, last, isObtuse([first, corner, last]) ? supplement(acute) : acute);
+  if (acute.cos.isZero()) return null;
+  const sine = math`\sin ∠${names(first, corner, last)}`;
+  construction.say(phrase('measure.so', { equation: math`${sine} = ${acute.sin}` }));
+  return sine;
+}
+
+/** Works out and marks θ, which is the triangle's angle or, if that is obtuse, its supplement. */
+export function findAcuteAngle(construction: Construction, triangle: Corner, angle: Angle): void {
+  const [arm, corner, end] = triangle;
+  const obtuse = isObtuse(triangle);
+  solveTriangle(construction, arm, corner, end, obtuse ? supplement(angle) : angle);
+  construction.say(phrase(obtuse ? 'measure.takeSupplement' : 'measure.soAngle', cosineAndSize(angle)));
+  const side = obtuse ? { name: '', at: corner.at.lerp(arm.at, Real.ratio(-1, 3)) } : arm;
+  construction.join('helper', side, corner);
+  construction.markTheta(side.at, corner, end.at);
 }

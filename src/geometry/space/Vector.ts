@@ -67,6 +67,13 @@ export class Vector {
       : this.lengthSquared().sqrt();
   }
 
+  /** The same direction at length 1. */
+  unit(): Vector {
+    const [x, y, z] = this.coordinates.map((part) => part.sign());
+    // Along an axis it is exact, whatever the length.
+    return Math.abs(x) + Math.abs(y) + Math.abs(z) === 1 ? new Vector(x, y, z) : this.scale(this.length().pow(-1));
+  }
+
   distanceSquaredTo(other: Vector): Real {
     return this.sub(other).lengthSquared();
   }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../Components/Controls/Button';
 import { Choice } from '../../Components/Controls/Choice';
@@ -11,12 +12,15 @@ import { useRepick, useScene, useSolid } from '../../Components/Scene/useScene';
 import { Verdict } from '../../Components/Scene/Verdict';
 import { SolidAndSizes, withSolid } from '../../Components/Sizes/SolidAndSizes';
 import bundled from '../../content/measurePresets.json';
-import { MEASURE_KINDS, type MeasureKind, PICKS } from '../../geometry/measures/kinds';
+import { MEASURE_KINDS, type MeasureKind, METHODS, PICKS } from '../../geometry/measures/kinds';
 import { choiceOf } from '../../geometry/model/marking';
 import type { SolidType } from '../../geometry/solids/registry';
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
+import { sizedType } from '../../state/scene';
+import { space } from '../../theme/theme';
 import { measureTool, presentMeasure } from '../../tools/measure';
+import { FacePlaneButton } from './FacePlaneButton';
 
 const PRESETS = bundled as Record<MeasureKind, { solidType: SolidType; picks: string[] }>;
 const DIHEDRAL_ORDER = phrase('picking.inOrder', { order: math`P-AB-Q` });
@@ -25,9 +29,9 @@ export function Measure() {
   const { t } = useTranslation();
   const [scene, update] = useScene(measureTool);
   const state = scene.toolState;
-  const { kind, picks } = state;
+  const { kind, picks, method } = state;
   const solid = useSolid(scene);
-  const { animation, report, refused, answer } = useMemo(() => presentMeasure(solid, state), [solid, state]);
+  const { animation, report, refused, answer, normals } = useMemo(() => presentMeasure(solid, state), [solid, state]);
   const { headline, findings, notes, steps } = report;
   const { prompts } = PICKS[kind];
   const needed = prompts.length;
@@ -44,14 +48,16 @@ export function Measure() {
   const picked = picking.picked.length;
 
   function chooseKind(chosen: MeasureKind): void {
-    // Two lines serve for their angle and for their distance alike.
-    update(repick({ ...scene, toolState: { ...state, kind: chosen } }, PICKS[chosen] === PICKS[kind] ? picks : []));
+    // The same lines or planes serve for their angle and for their distance alike.
+    update(
+      repick({ ...scene, toolState: { kind: chosen, picks, method } }, PICKS[chosen] === PICKS[kind] ? picks : []),
+    );
   }
 
   function showExample(): void {
     const { solidType, picks: example } = PRESETS[kind];
-    const change = solidType === scene.solidType ? {} : withSolid(solidType, () => state);
-    update({ ...change, ...repick({ ...scene, ...change }, example.map(choiceOf)) });
+    const change = solidType === sizedType(scene) ? {} : withSolid(solidType, () => state);
+    update({ ...change, ...repick({ ...scene, ...change }, example.map(choiceOf)), camera: null });
   }
 
   const prompt =
@@ -77,13 +83,33 @@ export function Measure() {
         options={MEASURE_KINDS.map((value) => ({ value, label: t(`measure.kinds.${value}`), testID: `kind-${value}` }))}
         value={kind}
         onChange={chooseKind}
+        oneLine
       />
       {answer && <ReportCard report={{ findings: findings.filter((finding) => finding !== answer), notes }} />}
       <PickingPanel picking={picking} />
-      <Button label={t('measure.example')} onPress={showExample} testID="example" />
+      <View style={styles.buttons}>
+        {/* The example would replace a figure that the user has made. */}
+        {!scene.built && <Button label={t('measure.example')} onPress={showExample} testID="example" />}
+        <FacePlaneButton
+          normals={normals}
+          pose={animation.pose}
+          camera={scene.camera}
+          onChange={(camera) => update({ camera })}
+        />
+      </View>
+      {answer && (
+        <Choice
+          label={t('measure.method')}
+          options={METHODS.map((value) => ({ value, label: t(`measure.methods.${value}`), testID: `method-${value}` }))}
+          value={method ?? METHODS[0]}
+          onChange={(chosen) => update({ toolState: { ...state, method: chosen } })}
+        />
+      )}
       {/* These grow from pick to pick, so they follow the controls. */}
       <ReportCard report={{ findings: [], notes: answer ? [] : notes, steps }} />
-      <SolidAndSizes scene={scene} update={update} stateFor={() => ({ kind, picks: [] })} />
+      <SolidAndSizes scene={scene} update={update} stateFor={() => ({ kind, picks: [], method })} />
     </SceneScreen>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s } });

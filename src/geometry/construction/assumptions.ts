@@ -1,0 +1,21 @@
+import { type Phrase, phrase } from '../../notation/phrase';
+import { isFixed } from '../model/freedom';
+import type { Model } from '../model/types';
+
+/** One number that changes with a figure's shape, but not with its size or place. */
+function shapeOf({ points, body }: Model): number {
+  const places = [...points.values()].filter(({ definition }) => !definition).map(({ at }) => at.toVector3());
+  const lengths = places.flatMap((from, i) => places.slice(0, i).map((to) => from.distanceTo(to)));
+  if (body.kind === 'revolved') lengths.push(body.baseRadius.toNumber(), body.topRadius.toNumber());
+  // Unrelated weights keep one length's change from cancelling another's.
+  return lengths.reduce((sum, length, i) => sum + length * Math.sin(i * i + 1), 0) / (Math.hypot(...lengths) || 1);
+}
+
+/** Whether the conditions leave more open than the figure's size. */
+export const hasFreePart = (model: Model): boolean => !isFixed(model, shapeOf);
+
+/** What working on this figure takes for granted beyond its conditions: a scale, and where its free parts stand. */
+export function assumptionsOf(model: Model): Phrase[] {
+  const scale = model.freedom?.assumed;
+  return [...(scale ? [scale] : []), ...(hasFreePart(model) ? [phrase('measure.asDrawn')] : [])];
+}
