@@ -87,6 +87,7 @@ function isTrue(sentence: Phrase, figure: Figure, reader: Reader): boolean {
     sides: () => drawn(all('triangle')),
     sineInTriangle: () => drawn(all('triangle')),
     commonPerpendicular: () => drawn(all('segment')),
+    diagonals: () => claims.linesMeet(),
     each: hasAxes,
     alongThree: () =>
       hasAxes() &&

@@ -45,7 +45,7 @@ function pointOn(construction: Construction, { kind, of }: Spot, { corners, inwa
       construction.join('helper', a, c);
       construction.join('helper', b, d);
       return introduce(Line.through(a.at, c.at).nearestTo(Line.through(b.at, d.at)), (point) =>
-        phrase('measure.linesMeet', { first: names(a, c), second: names(b, d), point }),
+        phrase('measure.axes.diagonals', { first: names(a, c), second: names(b, d), point }),
       );
     }
     case 'foot':
@@ -106,7 +106,9 @@ export function setUpAxes(construction: Construction, listed: readonly Point[]):
   const { floor, origin: spot, axes: chosen } = chooseAxes(construction.model);
   const origin = pointOn(construction, spot, floor, 'O');
   const named = chosen.map((axis, i): NamedAxis => {
-    const line = axis.to ? [origin, pointOn(construction, axis.to, floor, 'M')] : axis.edge;
+    const line = axis.to
+      ? [origin, pointOn(construction, axis.to, floor, axis.to.kind === 'midpoint' ? 'M' : 'O1')]
+      : axis.edge;
     return { ...axis, line, isUpright: i === 2 };
   });
   const [first, second, third] = named.map(({ line }) => line && line[1].at.sub(line[0].at).unit());

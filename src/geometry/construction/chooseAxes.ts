@@ -39,7 +39,17 @@ export interface AxesChoice {
 }
 
 /** What each thing adds to the working, beside three edges at a vertex of the base. */
-const COST = { marked: 0.05, noEdge: 0.1, parallel: 0.7, constructed: 0.8, upright: 1.3, sideFace: 1.2, unnamed: 2 };
+const COST = {
+  marked: 0.05,
+  noEdge: 0.1,
+  parallel: 0.7,
+  constructed: 0.8,
+  foot: 0.95,
+  guide: 0.2,
+  upright: 1.3,
+  sideFace: 1.2,
+  unnamed: 2,
+};
 /** Between equals, the x axis comes toward the viewer, as in the textbook. It never outweighs a `COST`. */
 const TIE = 0.01;
 const TOLERANCE = 1e-9;
@@ -50,7 +60,7 @@ const made = (kind: Spot['kind'], of: readonly Point[], at: Vector3): Spot => ({
   kind,
   of,
   at,
-  cost: COST.constructed,
+  cost: kind === 'foot' ? COST.foot : COST.constructed,
 });
 
 /** The centre of a regular polygon, or where a quadrilateral's diagonals meet. */
@@ -71,6 +81,14 @@ function centresOf(corners: readonly Point[], normal: Vector3): Spot[] {
   return isRegular ? [made('centre', corners, centre)] : [];
 }
 
+/** It is named in the same breath as the base's. */
+function topCentreOf(model: Model): Spot[] {
+  const { body } = model;
+  const top = body.kind === 'polyhedron' && body.faces.find(({ region }) => region === 'top');
+  const centres = top ? centresOf(cornersAsRead(model, top), body.planeOf(top).normal.toVector3()) : [];
+  return centres.map((centre) => ({ ...centre, cost: COST.noEdge }));
+}
+
 class Search {
   best?: AxesChoice;
   private readonly spots: Spot[];
@@ -85,7 +103,11 @@ class Search {
       cost: point.definition ? COST.marked : 0,
     }));
     const segments = model.segments.map((ids) => ids.map((id) => pointOf(model, id)));
-    this.spots = [...named, ...segments.map((ends) => made('midpoint', ends, meanOf(ends.map(placeOf))))];
+    this.spots = [
+      ...named,
+      ...segments.map((ends) => made('midpoint', ends, meanOf(ends.map(placeOf)))),
+      ...topCentreOf(model),
+    ];
     this.edges = segments
       .flatMap((ends) => [ends, [ends[1], ends[0]]])
       .map((ends) => ({ ends, along: placeOf(ends[1]).sub(placeOf(ends[0])).normalize() }));
@@ -104,7 +126,11 @@ class Search {
     const feet = this.spots
       .filter((spot) => spot.kind === 'named' && spot.cost === 0 && floor.corners.length > 0 && !isInFloor(spot))
       .map(({ of, at }) => made('foot', of, at.clone().addScaledVector(up, level - at.dot(up))));
-    for (const origin of [...this.spots.filter(isInFloor), ...centresOf(floor.corners, up), ...feet]) {
+    for (const origin of [
+      ...this.spots.filter((spot) => spot.of.length < 3 && isInFloor(spot)),
+      ...centresOf(floor.corners, up),
+      ...feet,
+    ]) {
       // A round body's axes meet on its own.
       const suits = floor.corners.length > 0 || origin.at.length() < this.slack;
       if (suits && this.improves(cost + origin.cost)) this.tryOrigin(floor, up, origin, cost + origin.cost);
@@ -146,7 +172,8 @@ class Search {
         origin.kind === 'named' &&
         to.kind === 'named' &&
         this.edges.some(({ ends }) => ends[0] === origin.of[0] && ends[1] === to.of[0]);
-      lines.push({ along: along.clone(), to, cost: to.cost + (isEdge ? 0 : COST.noEdge) });
+      const cost = to.cost + (isEdge ? 0 : COST.noEdge) + (to.kind === 'midpoint' ? COST.guide : 0);
+      lines.push({ along: along.clone(), to, cost });
     }
     for (const edge of this.edges) {
       if (suits(edge.along)) lines.push({ along: edge.along, edge: edge.ends, cost: COST.parallel });

@@ -198,4 +198,6 @@ export function byCoordinates(
 ) {
   drawPicked(kind, construction, points);
   SOLUTIONS[kind](new VectorWorking(construction, points), points, outcome);
+  // On a figure made from conditions, the axes may rest on the very fact that was to be shown.
+  if (outcome.position && construction.model.freedom) construction.say(phrase('measure.axesNeedProof'));
 }

@@ -4,7 +4,6 @@ import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
 import { names } from '../construction/wording';
-import type { Point } from '../model/types';
 import { thetaIs } from './angle';
 import { meetingPoint } from './feet';
 import type { Working } from './kinds';

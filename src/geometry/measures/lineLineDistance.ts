@@ -3,7 +3,6 @@ import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
 import { names } from '../construction/wording';
-import type { Point } from '../model/types';
 import { conclusion } from './conclusion';
 import { farthest, meetingPoint } from './feet';
 import type { Outcome, Working } from './kinds';

@@ -3,7 +3,6 @@ import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
 import { concluding, lengthIs, names, triangleName } from '../construction/wording';
-import type { Point } from '../model/types';
 import { type Angle, thetaIs } from './angle';
 import { dropOnPlane, farthest, intersectPlane } from './feet';
 import type { Working } from './kinds';

@@ -36,7 +36,7 @@ const isMidpoint = (point: Point, line: NamedLine): Phrase =>
 
 /** Says where on a line a new point lies. */
 export function placeOnLine(construction: Construction, point: Point, line: NamedLine): Phrase | null {
-  if (!construction.isNew(point)) return null;
+  if (!construction.isNew(point) || line.includes(point)) return null;
   const share = lineOf(line).shareOf(point.at);
   if (share.mul(2).equals(1)) return isMidpoint(point, line);
   const [from, to] = share.sign() < 0 ? [line[1], line[0]] : line;

@@ -7,12 +7,12 @@ import type { Point } from '../model/types';
 import { around } from '../space/polygon';
 import { thetaIs } from './angle';
 import { planeAngle } from './dihedralAngle';
-import { intersectPlane } from './feet';
+import { dropOnLine, footSentence, intersectPlane } from './feet';
 import type { Working } from './kinds';
-import { clutterIn } from './locating';
+import { clutterIn, placeOnLine } from './locating';
 import { direction, lineOf, type NamedLine, type NamedPlane, planeOf } from './named';
-import { drawPlane } from './planes';
-import { findAcuteAngle } from './triangle';
+import { drawHalfPlane, drawPlane } from './planes';
+import { type Corner, findAcuteAngle } from './triangle';
 
 /**
  * Two points of the line in which two planes meet: named ones, or where a side of one triangle meets the other plane.
@@ -77,6 +77,31 @@ function armsFrom(construction: Construction, edge: NamedLine, first: NamedPlane
   return [best.p.point, best.q.point];
 }
 
+/** Where each triangle has a side parallel to the common line, the perpendiculars to those sides make the angle. */
+function acrossParallels(construction: Construction, edge: NamedLine, planes: NamedPlane[]): Corner | null {
+  const line = lineOf(edge);
+  const [one, other] = planes.map((plane) =>
+    around(plane).find((side) => line.relationTo(lineOf(side)) === 'parallel'),
+  );
+  if (!one || !other) return null;
+  const [corner] = edge;
+  const [from, to] = [one, other].map((side, i) => {
+    const foot = dropOnLine(construction, corner, side, i ? 'N' : 'M');
+    construction.say(footSentence(corner, side, foot), placeOnLine(construction, foot, side));
+    drawHalfPlane(construction, [...side, corner], [foot]);
+    return foot;
+  });
+  construction.join('helper', ...edge);
+  construction.say(
+    phrase('measure.squareToCommonLine', {
+      parallels: math`${names(...one)} ∥ ${names(...edge)} ∥ ${names(...other)}`,
+      first: math`${names(corner, from)} ⊥ ${names(...edge)}`,
+      second: math`${names(corner, to)} ⊥ ${names(...edge)}`,
+    }),
+  );
+  return [from, corner, to];
+}
+
 export const planePlaneAngle: Working = (construction, [a, b, c, d, e, f], outcome) => {
   const first: NamedPlane = [a, b, c];
   const second: NamedPlane = [d, e, f];
@@ -90,7 +115,9 @@ export const planePlaneAngle: Working = (construction, [a, b, c, d, e, f], outco
   construction.say(
     phrase('measure.commonLine', { first: names(...first), second: names(...second), line: names(...edge) }),
   );
-  const triangle = planeAngle(construction, edge, ...armsFrom(construction, edge, first, second));
+  const triangle =
+    acrossParallels(construction, edge, [first, second]) ??
+    planeAngle(construction, edge, ...armsFrom(construction, edge, first, second));
   for (const side of [...around(first), ...around(second)]) construction.join('helper', ...side);
   construction.join('accent', triangle[1], triangle[0]);
   construction.join('accent', triangle[1], triangle[2]);

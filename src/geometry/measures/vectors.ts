@@ -22,7 +22,7 @@ export const NORMALS = { n: math`\vec{n}`, m: math`\vec{m}` };
 
 const nonzeroAxes = (vector: Vector): number[] => [0, 1, 2].filter((i) => !vector.coordinates[i].isZero());
 
-/** The multiple of a vector that is shortest to write without fractions, and the component that was chosen for it. */
+/** The multiple of a vector that is shortest and smallest without fractions, and the component that was chosen for it. */
 function simplest(vector: Vector): { value: Vector; chosen: number } {
   const multiples = nonzeroAxes(vector).map((chosen) => {
     const scale = vector.coordinates[chosen].pow(-1);
@@ -31,7 +31,7 @@ function simplest(vector: Vector): { value: Vector; chosen: number } {
     for (const i of nonzeroAxes(value)) value = value.scale(value.coordinates[i].exact?.content().terms[0].d ?? 1);
     return { value, chosen };
   });
-  return minBy(multiples, ({ value }) => plainText(tuple(value)).length);
+  return minBy(multiples, ({ value }) => plainText(tuple(value)).length + Math.log2(value.toVector3().lengthSq()));
 }
 
 const stated = ({ name, value }: NamedVector): Expr => math`${name} = ${tuple(value)}`;

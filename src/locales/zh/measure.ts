@@ -137,10 +137,13 @@ export const measure = {
   planeAngleOrSupplement: '{{angle}} 或其补角就是两平面的夹角 {{theta}}。',
 
   asDrawn: '条件没有完全确定图形。下面按图中所画的一种情形计算，换成别的情形，结果不变。',
+  axesNeedProof: '建系所用的垂直关系和各点坐标是由全部条件算出的，写证明时要先说明它们。',
+  squareToCommonLine: '因为 {{parallels}}，所以 {{first}}，{{second}}。',
   untrue: '这个结论在图中不成立，请核对条件。',
 
   axes: {
     centre: '设 {{polygon}} 的中心为 {{point}}。',
+    diagonals: '连接 {{first}}、{{second}}，交于点 {{point}}。',
     roundCentre: '设圆心为 {{point}}。',
     given: '由已知可得 {{fact}}。',
     allSquare: '由已知可得 {{first}}、{{second}}、{{third}} 两两垂直。',
