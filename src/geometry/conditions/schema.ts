@@ -72,6 +72,7 @@ export const claimSchema: z.ZodMiniType<Claim> = z.discriminatedUnion('kind', [
   z.object({ kind: kind('onRim', 'onSphere'), point: id, centre: id }),
   z.object({ kind: kind('division'), point: id, from: id, to: id, share: termSchema }),
   z.object({ kind: kind('centre'), point: id, of: ids(2), which: z.optional(z.enum(CENTRES)) }),
+  z.object({ kind: kind('aboveCentre'), point: id, of: ids(3) }),
   z.object({ kind: kind('intersection'), point: id, line: pair, with: ids(2) }),
   z.object({ kind: kind('foot'), point: id, from: id, on: ids(2) }),
   z.object({ kind: kind('sameSide', 'oppositeSides'), points: pair, of: ids(2) }),

@@ -21,7 +21,7 @@ export type PolyhedronSpec =
       form?: 'right' | 'regular' | 'box' | 'cube' | 'parallelepiped';
     }
   | { kind: 'frustum'; base: PointId[]; top: PointId[]; form?: 'regular' }
-  /** Without `faces` it is drawn as the convex hull, and has a volume and an area only if that is a pyramid. */
+  /** Without `faces` it is drawn as the convex hull, and has a volume and an area only if no other faces are plausible. */
   | { kind: 'polyhedron'; vertices: PointId[]; faces?: PointId[][] };
 
 /** `centre` and `top` are the centres of the bases. Radii and heights are unknowns that other conditions fix. */
@@ -137,6 +137,8 @@ export type Claim =
   | { kind: 'division'; point: PointId; from: PointId; to: PointId; share: Term }
   /** The mean of the points, unless `which` names another centre of a triangle. */
   | { kind: 'centre'; point: PointId; of: PointId[]; which?: (typeof CENTRES)[number] }
+  /** On the perpendicular to a polygon through the mean of its corners. */
+  | { kind: 'aboveCentre'; point: PointId; of: PointId[] }
   /** Of a line with a line or a plane. */
   | { kind: 'intersection'; point: PointId; line: Pair; with: Flat }
   | { kind: 'foot'; point: PointId; from: PointId; on: Flat }

@@ -11,6 +11,8 @@ export interface Freedom {
   missing: Phrase;
   /** The length that was chosen because the conditions give no scale. */
   assumed?: Phrase;
+  /** Set where only the vertices were given, and the solid that is meant may not be their convex hull, which is drawn. */
+  isBodyGuessed?: boolean;
 }
 
 /** A value that changes by less than this share between two figures is the same in both. */

@@ -1,0 +1,209 @@
+import { Vector3 } from 'three';
+
+import type { Real } from '../../exact/Real';
+import { failure, ok, type Phrase, phrase, type Result } from '../../notation/phrase';
+import { realExpr } from '../../notation/realExpr';
+import type { Freedom } from '../model/freedom';
+import type { Model, Names, PointId } from '../model/types';
+import { approximately, type Evaluator } from './algebra/evaluate';
+import type { Node } from './algebra/Graph';
+import { freeParts, sizesOf } from './freeParts';
+import { hullFaces, isOnlySolid } from './hull';
+import { pointsIn } from './mentions';
+import { modelOf } from './modelOf';
+import { differentFrom } from './search/alternatives';
+import { neighboursOf } from './search/neighbours';
+import { type Finished, FIRST_LENGTH, presentable } from './search/plain';
+import type { Search } from './search/Search';
+import { seedOf } from './search/starts';
+import { facesOf, isRound, readingsOf } from './solids';
+import { Check } from './system/Check';
+import { Demands } from './system/Demands';
+import { formulaOf } from './system/quantities';
+import { state, stateMeasured } from './system/state';
+import { isSame, type Sample, type System, type Values } from './system/System';
+import { termPhrase } from './termWording';
+import type { Claim, Condition, Seed, SolidSpec, Term } from './types';
+import { isWellFormed } from './wellFormed';
+
+/** The conditions do not fix the value, or the figure has no such thing. */
+export type NoValue = 'undetermined' | 'undefined';
+
+interface Question {
+  node: Node;
+  /** Undefined where the figure has no such value. */
+  at(values: Values): number | undefined;
+}
+
+const refusal = (code: NoValue) => failure(code, phrase(`conditions.${code}`));
+
+/** A value below this share of the figure's size may be the error of a zero. */
+const SMALL = 0.1;
+
+/** One figure that meets a list of conditions, and what they fix in it. Everything is worked out when it is first asked for. */
+export class Solution {
+  readonly seed: Seed;
+  private readonly system: System;
+  private readonly evaluate: Evaluator;
+  private known: { model?: Model; neighbours?: Values[]; faces?: PointId[][]; alternatives?: Solution[] } = {};
+
+  constructor(
+    private readonly search: Search,
+    private readonly sample: Finished,
+  ) {
+    this.system = search.system;
+    this.seed = seedOf(this.system, sample);
+    this.evaluate = sample.exact ?? approximately(this.system.sketch.space, sample.at);
+  }
+
+  get conditions(): readonly Condition[] {
+    return this.system.sketch.conditions;
+  }
+
+  /** Whether every condition has been checked in exact arithmetic. If not, every value is a decimal. */
+  get isExact(): boolean {
+    return this.sample.exact !== null;
+  }
+
+  get isRigid(): boolean {
+    return this.neighbours.length === 0;
+  }
+
+  get model(): Model {
+    return (this.known.model ??= this.modelWith({}));
+  }
+
+  /** The model with other letters for its points. */
+  modelWith(names: Names): Model {
+    const { system, sample, faces } = this;
+    let others: Model[] | undefined;
+    let missing: Phrase | undefined;
+    const whatIsMissing = () => (missing ??= this.missing(names));
+    const freedom: Freedom = {
+      others: () =>
+        (others ??= this.neighbours.map((at) => modelOf(system, faces, approximately(system.sketch.space, at), names))),
+      get missing() {
+        return whatIsMissing();
+      },
+      assumed: system.isScalable(sample.at) ? this.assumed(names) : undefined,
+      isBodyGuessed: !this.body,
+    };
+    return { ...modelOf(system, faces, this.evaluate, names), freedom };
+  }
+
+  /** The value in this figure, if it stays the same when the free parts move. */
+  valueOf(term: Term): Result<Real, NoValue> {
+    const question = this.ask(term);
+    return question ? this.answer(question) : refusal('undefined');
+  }
+
+  /** The different values in all the figures that the conditions allow, this one's first. */
+  valuesOf(term: Term): Result<Real[], NoValue> {
+    const question = this.ask(term);
+    if (!question) return refusal('undefined');
+    const own = this.answer(question);
+    if (!own.ok) return own;
+    const values = [own.value];
+    for (const sample of this.search.all()) {
+      const rough = question.at(sample.at);
+      const isRough = (value: Real) => this.agree(question, value.toNumber(), rough);
+      if (values.some(isRough)) continue;
+      const other = this.figureOf(sample).valueOf(term);
+      if (!other.ok || !isRough(other.value)) return refusal('undetermined');
+      values.push(other.value);
+    }
+    return this.search.wasCutShort ? refusal('undetermined') : ok(values);
+  }
+
+  /** Whether a claim is true of all the figures that the conditions allow, of some, or of none that was found. */
+  holds(claim: Claim): 'always' | 'sometimes' | 'never' {
+    if (!this.knows(claim)) return 'never';
+    const readings = claim.kind === 'shape' ? readingsOf(claim.shape, claim.of, claim.at) : [claim];
+    const checks = readings.map((_, reading) => {
+      const demands = this.demands(reading);
+      state(demands, claim);
+      stateMeasured(demands);
+      return new Check(demands);
+    });
+    const figures = [this.sample.at, ...this.neighbours, ...this.search.all().map(({ at }) => at)];
+    const count = figures.filter((at) => checks.some((check) => check.at(at))).length;
+    return count === figures.length ? 'always' : count > 0 ? 'sometimes' : 'never';
+  }
+
+  /** This figure, and those that meet the conditions but differ in something that is fixed. */
+  alternatives(): Solution[] {
+    return (this.known.alternatives ??= [
+      this,
+      ...differentFrom(this.system, this.sample, this.search.all()).map((sample) => this.figureOf(sample)),
+    ]);
+  }
+
+  private get neighbours(): Values[] {
+    return (this.known.neighbours ??= neighboursOf(this.system, this.sample));
+  }
+
+  private get faces(): PointId[][] {
+    const { sketch, corners } = this.system;
+    const { body } = sketch;
+    if (body && isRound(body)) return [];
+    const places = () => new Map(corners.map((id) => [id, new Vector3(...this.seed.points[id])]));
+    return (this.known.faces ??= (body && facesOf(body)) ?? hullFaces(places(), this.sample.at[0]));
+  }
+
+  /** The solid that is measured. There is none where the hull that is drawn may not be what is meant. */
+  private get body(): SolidSpec | undefined {
+    const { body } = this.system.sketch;
+    if (body && (isRound(body) || facesOf(body))) return body;
+    const { faces } = this;
+    const vertices = body ? [...this.system.corners] : [...new Set(faces.flat())];
+    return isOnlySolid(faces, vertices) ? { kind: 'polyhedron', vertices, faces } : undefined;
+  }
+
+  private figureOf(sample: Sample): Solution {
+    return new Solution(this.search, presentable(this.system, sample, this.sample.at[FIRST_LENGTH]));
+  }
+
+  private knows(item: Claim | Term): boolean {
+    return isWellFormed(item) && pointsIn(item).every((id) => this.system.ids.includes(id));
+  }
+
+  private demands(reading?: number): Demands {
+    return new Demands(this.system.sketch, { reading, body: this.body });
+  }
+
+  private ask(term: Term): Question | null {
+    if (!this.knows(term)) return null;
+    const demands = this.demands();
+    const node = formulaOf(demands, term);
+    stateMeasured(demands);
+    const check = new Check(demands, [node]);
+    return { node, at: (values) => check.at(values)?.values[0] };
+  }
+
+  private agree({ node }: Question, value: number, other: number | undefined): boolean {
+    const { space } = this.system.sketch;
+    const size = space.isAngle(node) ? 90 : this.sample.at[0] ** space.dimensions[node];
+    return other !== undefined && isSame(value, other, SMALL * size);
+  }
+
+  private answer(question: Question): Result<Real, NoValue> {
+    const [here, ...nearby] = [this.sample.at, ...this.neighbours].map(question.at);
+    if (here === undefined) {
+      return refusal(this.body && nearby.every((value) => value === undefined) ? 'undefined' : 'undetermined');
+    }
+    if (!nearby.every((value) => this.agree(question, here, value))) return refusal('undetermined');
+    const value = this.evaluate(question.node);
+    return this.agree(question, here, value.toNumber()) ? ok(value) : refusal('undefined');
+  }
+
+  private assumed(names: Names): Phrase {
+    const [size] = sizesOf(this.system);
+    const value = realExpr(this.evaluate(formulaOf(this.demands(), size)));
+    return phrase('conditions.assumed', { size: termPhrase(size, names), value });
+  }
+
+  private missing(names: Names): Phrase {
+    if (this.isRigid) return phrase('conditions.rigid');
+    return freeParts(this.system, this.sample.at, this.neighbours[0], names) ?? phrase('conditions.noScale');
+  }
+}
