@@ -61,7 +61,7 @@ export class System {
     readonly ids: readonly PointId[],
   ) {
     const sketch = (this.sketch = new Sketch(conditions));
-    const claims = conditions.flatMap((each) => (isPolyhedron(each) ? [each, ...claimsOf(each)] : each));
+    const claims = conditions.flatMap((each): Condition[] => [each, ...(isPolyhedron(each) ? claimsOf(each) : [])]);
     findRecipes(sketch, claims);
     pose(
       sketch,
