@@ -1,5 +1,6 @@
 import { measures, sections, spheres } from './highSchool';
 import { nets, paths } from './middleSchool';
+import { problem } from './problem';
 import { formulas, hidden, typed, unfolding } from './viewer';
 
 const TOOLS: Record<string, (question: never) => object> = {
@@ -10,6 +11,7 @@ const TOOLS: Record<string, (question: never) => object> = {
   nets,
   spheres,
   paths,
+  problem,
   typed,
   unfolding,
 };

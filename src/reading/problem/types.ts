@@ -43,17 +43,24 @@ export type Measured =
   | 'pointPlaneDistance'
   | 'pointLineDistance'
   | 'lineLineDistance'
+  | 'linePlaneDistance'
+  | 'planePlaneDistance'
   | 'length'
   | 'area'
   | 'volume';
 
 /** Where a question is worked out, with the points in the order in which that tool picks them. */
 export type Working =
-  { tool: 'measure'; kind: Measured; picks: PointId[] } | { tool: 'spheres'; kind: SphereKind } | { tool: 'viewer' };
+  | { tool: 'measure'; kind: Measured; picks: PointId[]; asked?: 'cos' | 'sin' | 'tan' }
+  | { tool: 'spheres'; kind: SphereKind; picks?: PointId[] }
+  | { tool: 'viewer' };
 
 export type Asked =
-  /** `term` is in `unit`, where the problem has units. An angle's unit is the degree. */
-  | { kind: 'value'; term: Term; unit?: Expr; working?: Working }
+  /** `term` is in `unit`, where the problem has units. An angle's unit is the degree.
+   * `position` is set where the text asks where a point is, and the ratio is only one way to say so. */
+  | { kind: 'value'; term: Term; unit?: Expr; working?: Working; position?: true }
+  /** Of the body's section by the plane through three points. The section tool works it out. */
+  | { kind: 'section'; measure: 'area' | 'perimeter'; picks: PointId[]; unit?: Expr }
   /** To be proved. */
   | { kind: 'claim'; claims: Claim[] }
   /** Whether any figure meets the part's conditions. */

@@ -1,5 +1,6 @@
 /** Plain text, TeX, HTML and scanned text into the one spelling that the grammar reads. */
 import { INVISIBLE, VARIANTS, VULGAR_FRACTION } from '../../typedText';
+import { withoutBraces } from './braces';
 import { type Replacement, Traced } from './Traced';
 
 type Rule = readonly [RegExp, Replacement];
@@ -91,7 +92,7 @@ const MARKUP: Rule[] = [
 const GAP = '␣';
 
 const SPACING: Rule[] = [
-  [/\\[cdt]?frac ?(\d) ?(\d)/g, ([, top, bottom]) => `(${top}/${bottom})`],
+  [/\\[cdt]?frac ?([\dπ]) ?(\d)?/g, ([, top, bottom]) => `\\frac{${top}}${bottom ? `{${bottom}}` : ''}`],
   [
     /\s+/g,
     ({ 0: space, index, input }) => {
@@ -105,29 +106,22 @@ const SPACING: Rule[] = [
   [new RegExp([...SIGNS.keys()].join('|'), 'g'), ([spelling]) => SIGNS.get(spelling) ?? spelling],
 ];
 
-/** A pair of braces with none inside, and the sign before it. It waits for a fraction's other half. */
-const INNERMOST = /\\[cdt]?frac(?:\{([^{}]*)\}|([\dπ]))(?:\{([^{}]*)\}|([\dπ]))?|([√_^]?)\{([^{}]*)\}/g;
-const DEEPEST_GROUP = 6;
-const bracketed = (text: string) => (/^(?:[\d.]+|π)$/.test(text) ? text : `(${text})`);
-
-function withoutBraces([whole, top, shortTop, bottom, shortBottom, sign, body]: RegExpExecArray): string {
-  if (body === undefined) {
-    const below = bottom ?? shortBottom;
-    return below === undefined ? whole : `(${bracketed(top ?? shortTop)}/${bracketed(below)})`;
-  }
-  if (sign === '√') return sign + bracketed(body);
-  return sign === '_' && body.length > 1 ? `_‹${body}›` : sign + body;
-}
-
 const OPTIONS = /(?:\(A\)|A[.:])(?=.*?B[).:])(?=.*?C[).:]).*|□。?A、.*/g;
 const HEADING =
   /^(?:。|(?:例|第|变式|练习)\d+题?[.、:]?|\d+(?:\.(?!\d)|、)|[([【][^()[\]【】]*(?:\d分|(?:19|20)\d\d|[卷题]|模拟|期[中末]|月考)[^()[\]【】]*[)\]】]|\([文理]科?\))+/g;
+/** It says nothing where the text has only one unit. */
+const UNIT_NOTE = /\(单位:[^()]{1,6}\)/g;
+const UNIT = /[cdkm]?m|[厘分毫千]?米|升/g;
 const PICTURE = /\((?:如[下右左]?)?图[\d①-⑳甲乙丙一二]?(?:所示)?\)|图\(\d\)/g;
 
-const LAYOUT: Rule[] = [
+const LEFTOVERS: Rule[] = [
   [/_{2,}|\(。?\)|▲/g, '□'],
   [/_(?=\d)|\^(?=[°′])|弧(?=弧)/g, ''],
+];
+
+const LAYOUT: Rule[] = [
   [HEADING, ''],
+  [/\(不?包?[含括]端点\)/g, ''],
   [
     OPTIONS,
     ({ 0: options, index, input }) => {
@@ -135,6 +129,7 @@ const LAYOUT: Rule[] = [
       return /(?:[□为是=?。.]|等于)$/.test(input.slice(0, index)) ? '' : options;
     },
   ],
+  [UNIT_NOTE, ({ 0: note, input }) => (new Set(input.match(UNIT)).size === 1 ? '' : note)],
   [PICTURE, ([picture]) => (picture[0] === '图' ? '图' : '')],
   [/\.(?!\d)|[?!]/g, '。'],
 ];
@@ -153,10 +148,8 @@ function withRemarksApart(traced: Traced): Traced {
 
 const apply = (traced: Traced, rules: readonly Rule[]) => rules.reduce((text, rule) => text.replace(...rule), traced);
 
-export function normalise(pasted: string): Traced {
-  let traced = apply(Traced.of(pasted), [...MARKUP, ...SPACING]);
-  for (let depth = 0; depth < DEEPEST_GROUP && traced.text.includes('{'); depth++) {
-    traced = traced.replace(INNERMOST, withoutBraces);
-  }
-  return withRemarksApart(apply(traced, LAYOUT));
-}
+export const withoutMarkup = (pasted: string): Traced =>
+  apply(withoutBraces(apply(Traced.of(pasted), [...MARKUP, ...SPACING])), LEFTOVERS);
+
+/** The text without its number, score and options, and with one sign for each way of ending a clause. */
+export const normalise = (pasted: string): Traced => withRemarksApart(apply(withoutMarkup(pasted), LAYOUT));

@@ -1,0 +1,206 @@
+// One clause of normalised text, as the statements of syntax.ts. `npm run grammar` compiles this folder.
+
+{{
+const nominal = (noun, more) => ({ kind: 'nominal', noun, names: [], of: [], ...more });
+const named = (name) => nominal(undefined, { names: [name] });
+const number = (text) => ({ kind: 'number', text });
+const degrees = (text) => ({ kind: 'measured', amount: number(text), unit: 'degree' });
+const operation = (sign, ...of) => ({ kind: 'operation', sign, of });
+const relation = (subject, verb, object) => ({ kind: 'relation', subject, predicates: [{ verb, object }] });
+/** Hangs each step on the one before it, and the first on the owners. */
+const chain = (owners, steps) => steps.reduce((of, step) => [{ ...step, of }], owners);
+}}
+
+Clause
+  = first:Step rest:(&Joint @Step)* { return [first, ...rest].flat(); }
+
+Joint = [且并使则求若] / "满足" / "得到" / "那么"
+
+Step
+  = leads:Lead* body:Statement Tail* { return [...leads.flat(), ...body]; }
+  / leads:Lead+ !. { return leads.flat(); }
+
+// Words that open a statement.
+Lead
+  = ("求证" / "证明" !"你") ":"? { return [{ kind: 'prove' }]; }
+  / "求" (":" / !.) { return [{ kind: 'list' }]; }
+  / ("若" / "如果" / "假设" / "当" / "设" / "已知") ":"? { return [{ kind: 'suppose' }]; }
+  / "在" "第"? "(" [^)]+ ")" "问"? "的"? ("条件" / "前提") "下" { return []; }
+  / "在"? Picture "中"? ":"? !"的" { return []; }
+  / "在" Unlettered "中" { return []; }
+  / "在" of:Terms "中" !"点" { return [{ kind: 'mention', of }]; }
+  / ("并且" / "而且" / "使得" / "满足" / "其中" !"点" / "那么" / "此时" / "同时" / "这里" / "请你" / "现有" / "在"? "空间中" / "判断" / "探究" / "从里面量" "得"? / "量得" / "测得"
+    / [翻折] [折叠起] "后" ![的得] / [且并使则又而记问请试再现有即令]) ":"? { return []; }
+
+Picture = ("如" [下右左上]? / [下右左上])? "图" ([0-9]+ ("-" [0-9]+)* / [①-⑳甲乙丙] / [一二] !"个")? "所示"? ("是" / "为")?
+
+// A solid that only the picture shows.
+Unlettered = (Picture "中"? "的"? / "一个")? ("空间"? "几何体" / [多五六] "面体" / ("立体" / "空间")? "图形") ![A-Z]
+
+Tail = "时" / Picture
+
+Statement
+  = Idle { return []; }
+  / Question
+  / Construction
+  / Fold
+  / subject:Terms rest:AfterSubject { return rest(subject); }
+  / predicates:Predicate+ { return [{ kind: 'relation', subject: null, predicates }]; }
+
+AfterSubject
+  = unit:Blank { return (of) => [{ kind: 'ask', of, unit }]; }
+  / verb:Within asked:ThereIs point:Term { return (place) => [...asked, relation(point, verb, place)]; }
+  / ("是否" [为是] / "是不是") "定值" { return (of) => [{ kind: 'ask', of }]; }
+  / ("分别"? &"满足" / "变化" / "运动") { return (of) => [{ kind: 'join', of }]; }
+  / about:Hinge result:Folding { return (what) => [{ kind: 'fold', what, about, ...result }]; }
+  / predicates:Predicate+ { return (subject) => [{ kind: 'relation', subject, predicates }]; }
+  / "中"? { return (of) => [{ kind: 'mention', of }]; }
+
+// What is known to say nothing about the figure.
+Idle
+  = "不"? ("存在" / "是" / "能") (!. / &"求" / "请"? "说明理由")
+  / ("说明" / "给出" / "写出") ("你的" / "其")? ("理由" / "证明" "过程"?) / "证明你的结论" / "加以证明"
+  / ("以" (!"建立" [^=])+)? "建立" (!"坐标系" [^,=])* "坐标系" [A-Zxyz-]*
+  / ("结果" / "答案" / "得数")? ("用" (!"表示" [^,])+ "表示" / "保留" ("π" / "根号")) !.
+  / "注:"? "如果"? "选择" (!"解答" [^,])+ "解答" / "按第一个解答计分"
+  / "不" ("含" / "包含" / "包括") ("线段" "的"?)? "端点" Points? / "端点除外" / ("含" / "包含" / "包括") "端点"
+  / Points? ("不与" ("端点" Points? / Points) "重合" / "与" Points "不重合" / "异于" ("端点" / Points)) !.
+  / Letter ("为" ("常数" / "实数") / "∈R")
+  / "求" "出"? ("该" / "此" / "这个") "定值"
+  / ("得到" / "形成" / "构成") (Unlettered / Picture !.)
+  / ("补充" / "填") [在到] [^A-Z,]+ / "□" !. / "作答" / "解答" ("该" / "此")? "问"? "题"? !. / "问题" ":"? !.
+  / ([从在] / "给出" / "有")? ("下列" / "下面" / "以下")? Count "个条件" ":"? !. / [从在] !.
+  / [^《A-Z0-9,]* "《" [^》]+ "》" ("中" / "是" (!("名著" / "著作") [^,0-9])+ ("名著" / "著作")) !.
+  / [^称A-Z]* "称" (!Classic [^A-Z,])* Classic !.
+  / ("π" / "圆周率") "的值"? "取" "值"? [0-9.]+ / "取"? "π" [=≈] [0-9.]+
+  / ("厚度" / "损耗" / "接缝" "处"?) "忽略"? "不计" / ("不计" / "忽略") ("厚度" / "损耗")
+  / ("解答" / "回答" / "完成" / "求解") ("下列" / "以下") ("问题" / "各题")
+
+Question
+  = ("确定" / "指出" / "求" "出"? / "找出") "点"? point:Point "点"? "的位置" { return [{ kind: 'askPosition', point }]; }
+  / "分别"? ("求" "出"? / "计算" / "写出" / "确定") ("此时" / [翻折] [折叠起] "后" "的"?)? of:Terms unit:Blank? {
+      return [{ kind: 'ask', of, unit }];
+    }
+  / ("能否" / "分别")? "在" place:Objects verb:Within ","? asked:ThereIs point:Term { return [...asked, relation(point, verb, place)]; }
+  / &("是否"? "存在") asked:ThereIs of:Terms { return [...asked, { kind: 'join', of }]; }
+  / [从在这中] [^选A-Z]* "选" [择取]? "出"? count:Count "个" "条件"? "作为"? "已知"? "条件"? { return [{ kind: 'choose', count }]; }
+
+ThereIs
+  = "是否存在" "这样的"? (("异于" / "不同于") ("端点" / Points) "的")? { return [{ kind: 'exists' }]; }
+  / ("分别" / "各")? ("存在" / "有" / "任"? "取" / "找" [到出]? / "确定") { return []; }
+
+// The end of a question that has no 求. It gives the unit that is asked for.
+Blank
+  = "分别"? Is? ("□" / "多少" / "多大" / "多长" / "何值" / "几") "度"? @Unit? "□"?
+  / "分别"? Is !. { return null; }
+
+Is = "为" / "是" / "等于" / "="
+
+Construction
+  = "分别"? ("连" [接结]? / "取") of:Terms predicates:Predicate* {
+      return [predicates.length > 0 ? { kind: 'relation', subject: of, predicates } : { kind: 'join', of }];
+    }
+  / through:Passing "作" "一个"? more:(@Direction "的")? ("平面" / "截面") name:OwnName? predicates:Predicate* {
+      const where = [{ kind: 'relation', subject: null, predicates: more ? [...through, more] : through }];
+      return [{ kind: 'relation', subject: [nominal('plane', { names: name ? [name] : [], where })], predicates }];
+    }
+  / "过" from:OnePoint "作" onto:Object "的垂线" Name? "," "垂足" [为是] foot:OnePoint {
+      return [{ kind: 'join', of: [nominal('projection', { of: [named(from)], onto: [onto], names: [foot] })] }];
+    }
+  / "过" from:OnePoint "作" model:Object "的" kind:("垂" / "平行") "线" Name? ","? "交" other:Object "于" at:OnePoint {
+      const line = [named(from + at)];
+      const meets = { verb: 'meet', object: [other], at: [at] };
+      return [{ kind: 'relation', subject: line, predicates: [meets] }, relation(line, kind === '垂' ? 'perpendicular' : 'parallel', [model])];
+    }
+  / ("过" Points)? "作" subject:Terms predicates:Predicate+ { return [{ kind: 'relation', subject, predicates }]; }
+  / "延长" line:Object [到至] points:Points {
+      return [relation(points.map(named), 'on', [nominal('extension', { of: [line] })])];
+    }
+  / "延长" subject:Objects predicate:Predicate { return [{ kind: 'relation', subject, predicates: [predicate] }]; }
+  / ("得到" / "形成" / "构成" / "得") of:Terms { return [{ kind: 'mention', of }]; }
+
+Fold
+  = "分别"? [将把] what:Objects about:Hinge result:Folding { return [{ kind: 'fold', what, about, ...result }]; }
+  / about:Hinge ","? [将把] what:Objects result:Folding { return [{ kind: 'fold', what, about, ...result }]; }
+  / about:Hinge result:Folding { return [{ kind: 'fold', what: [], about, ...result }]; }
+
+Hinge = "分别"? @("沿" "着"? @Objects / "以" @Objects "为" ("折痕" / "轴" / "棱"))
+
+Folding
+  = "向上"? "进行"? ("翻折" / "折起" / "折叠" / "对折" / "折" / "翻转") result:Folded? "后"? { return { into: null, ...result }; }
+
+Folded
+  = "成" "一个"? "直二面角" Name? { return { angle: degrees('90') }; }
+  / "成" "一个"? "大小为"? angle:Sum "的"? "二面角" Name? { return { angle }; }
+  / [到至成为] (Unlettered / Picture "的"? "位置") { return {}; }
+  / [到至成为] (Picture "中"? "的"?)? into:Objects ("的"? "位置" / "处")? { return { into }; }
+
+Predicate
+  = sign:[=<>≤≥] object:Term { return { verb: sign, object, sign: true }; }
+  / "≌" object:Object { return { verb: 'congruent', object: [object] }; }
+  / "∥=" object:Object { return { verb: 'parallelAndEqual', object: [object] }; }
+  / "⊥" object:Objects at:At? { return { verb: 'perpendicular', object, at, sign: true }; }
+  / "∥" object:Objects { return { verb: 'parallel', object, sign: true }; }
+  / "∩" object:Object "=" "点"? at:(Name / Letter) { return { verb: 'meet', object: [object], at: [at] }; }
+  / "∈" [[(] low:Sum "," high:Sum [\])] { return { verb: 'in', object: [low, high] }; }
+  / sign:[∈⊂∉] object:Object { return { verb: sign === '∉' ? 'off' : 'on', object: [object] }; }
+  / before:Adverbs predicate:Verbal { return { ...predicate, inTurn: predicate.inTurn || before }; }
+
+// True if they pair subjects with objects.
+Adverbs
+  = words:$("分别" / "依次" / "两两" / "互相" / "相互" / "恰好" / "正好" / "始终" / [均都也恰全])* {
+      return /分别|依次/.test(words);
+    }
+
+Verbal
+  = Is kind:[锐直钝] "二面"? "角" ![三梯△] {
+      return { verb: { 锐: '<', 直: '=', 钝: '>' }[kind], object: [degrees('90')] };
+    }
+  / [为是] object:Terms { return { verb: 'be', object }; }
+  / "等于" object:Terms { return { verb: '=', object }; }
+  / [与和跟] object:Objects inTurn:Adverbs predicate:Mutual { return { ...predicate, object, inTurn }; }
+  / "平行且等于" object:Objects { return { verb: 'parallelAndEqual', object }; }
+  / "垂直" "于"? object:Objects at:At? { return { verb: 'perpendicular', object, at }; }
+  / "平行" "于"? object:Objects { return { verb: 'parallel', object }; }
+  / predicate:Mutual { return { ...predicate, object: [] }; }
+  / "不在" object:Objects Within { return { verb: 'off', object }; }
+  / ("到达" / "落在" / "折到" / "移到" / [到至] / "重合" [于为] / "的"? "对应" "的"? "点为" / "重合后"? "的点"? "仍"? "记为" ![SVR]) "一"? points:Points ("的"? "位置" / "处" / !.) {
+      return { verb: 'arrive', object: points.map(named) };
+    }
+  / ("在" / "位于" / "落在") object:Objects verb:Within ("运动" / "移动" / "滑动")? { return { verb, object }; }
+  / "经"? "过" object:Terms { return { verb: 'through', object }; }
+  / "比" object:Term more:[大多小少] amount:Sum { return { verb: '大多'.includes(more) ? 'exceed' : 'fallShort', object, amount }; }
+  / "大于" object:Term { return { verb: '>', object }; }
+  / "小于" object:Term { return { verb: '<', object }; }
+  / "记" [为作] object:Terms { return { verb: 'be', object }; }
+  / "平分" object:Objects { return { verb: 'bisect', object }; }
+  / "交" object:Objects "分别"? at:At { return { verb: 'meet', object, at }; }
+  / "内接于" object:Objects { return { verb: 'inscribed', object }; }
+  / "靠近" object:Objects { return { verb: 'near', object }; }
+  / &[0-9√(] amount:Sum { return { verb: '=', object: [amount] }; }
+
+// What is said of several things together.
+Mutual
+  = "垂直" { return { verb: 'perpendicular' }; }
+  / "平行且相等" { return { verb: 'parallelAndEqual' }; }
+  / "平行" { return { verb: 'parallel' }; }
+  / ("相等" / "相同" / "等长") { return { verb: 'same' }; }
+  / ("共面" / "在同一" "个"? "平面" [内上]) { return { verb: 'coplanar' }; }
+  / ("共线" / "在同一" "条"? "直线上") { return { verb: 'collinear' }; }
+  / "重合" ![于为] { return { verb: 'arrive' }; }
+  / ("等底" "、"? "等高" / "同底等高") { return { verb: 'sameBaseAndHeight' }; }
+  / "相切" { return { verb: 'tangent' }; }
+  / "相"? "交" at:At { return { verb: 'meet', at }; }
+  / "成" amount:Sum "的"? "二面"? "角" { return { verb: 'makeAngle', amount }; }
+  / "可以"? ("通过" / "由") source:Object ("以" Object "为轴" / "绕" Object) "旋转" "而"? "得到" {
+      return { verb: 'turned', amount: source };
+    }
+
+Within
+  = "上" { return 'on'; }
+  / "的"? "内" "部"? { return 'in'; }
+  / "外" { return 'off'; }
+  / "的"? [两异] "侧" { return 'oppositeSides'; }
+  / "的"? "同" "一"? "侧" { return 'sameSide'; }
+
+At = "于" "一"? @Points

@@ -1,0 +1,131 @@
+// Noun phrases. Each rule gives a list of nodes, unless its name is singular and it is no `Term`.
+
+And = "、" / "," / "和" / "与" / "以及" / "及"
+
+Terms
+  = first:Term rest:(And @Term)* steps:Combination* { return chain([first, ...rest].flat(), steps); }
+
+// What is made of several quantities: 之比.
+Combination
+  = [之的]? "比" "值"? "的值"? &(Is / "□" / !.) { return operation(':'); }
+  / [之的] "差" { return operation('-'); }
+  / ("之和" / "的"? "总和" / "的和" / "和" &(Is / !.)) { return operation('+'); }
+
+Term
+  = amount:Amount ("的" ("值" / "大小"))? { return [amount]; }
+  / from:Located ("到" / "距" "离"?) to:Located "之间"? "的"? "距离" steps:Function* {
+      return chain(from.flatMap((one) => to.map((other) => nominal('distance', { of: [one, other] }))), steps);
+    }
+  / owners:Located steps:(Measure / Function)* { return chain(owners, steps); }
+  / !"的" Article? first:Measure steps:Function* { return chain([], [first, ...steps]); }
+
+// Things, or the points that they fix: AB,CD的中点M,N.
+Located
+  = owners:Objects step:(point:Location names:Points? { return { ...point, names: names ?? [] }; })? {
+      return step ? chain(owners, [step]) : owners;
+    }
+
+Location
+  = "边"? "上"? "的"? "中点" { return nominal('midpoint'); }
+  / "的"? "交点" { return nominal('crossing'); }
+  / "在" onto:Objects [上内]? "的"? "正"? [射投] "影" "点"? { return nominal('projection', { onto }); }
+  / "上"? "的"? "一个"? near:(("靠近" / "靠") @OnePoint ("一"? [端侧] / "处")? "的"?)? "一个"? count:Count "等"? "分点" {
+      return nominal('divider', { near, count });
+    }
+  / "边"? place:[上内外] "部"? Anyhow* "点" { return nominal({ 上: 'pointOn', 内: 'pointIn', 外: 'pointOff' }[place]); }
+
+Anyhow
+  = ("异于" / "不同于") ("端点" / Points) / "不与" Points "重合" / "任意" / "不同" / "除" ("端点" / Points) "以"? "外" / [的任某个动定] / Count
+
+Objects = first:Object rest:(And @Object !NoObject)* (Count "个"? "点")? { return [first, ...rest]; }
+
+// After these a name belongs to a formula.
+NoObject = [+*/^·]
+
+// A path from an owner to its part: 圆锥的底面圆O的直径AB.
+Object
+  = first:(Described / name:Name "点"? { return named(name); } / name:$[αβγl] { return named(name); })
+    steps:(Possessive? @Part)* { return chain([first], steps)[0]; }
+
+Possessive = "所在" "的"? / "的" / "边"? "上的" &("高" / "中线")
+
+Part
+  = "截" "得"? cut:Described "的球面"? ("所"? "得" "到"? "的"? / "的") ("截面" "圆"? / "圆" ("面" !"积")?) name:OwnName? {
+      return nominal('section', { onto: [cut], names: name ? [name] : [] });
+    }
+  / ("同一" "个"? / "过"? "一个") "顶点" ("上" / "处" / "出发")? "的三条棱" { return nominal('cornerEdges'); }
+  / !(Count "个"? "点" / "点" / "边上") @Described / "内" "半径"? "最大的球" { return nominal('largestSphere'); }
+
+Described
+  = &[\u4e00-\u9fff△∠→R] !Stop @(
+      before:Article? where:Modifier* after:Article? head:Head name:OwnName? {
+        return { ...head, names: name ? [name] : head.names, article: before ?? after, where: where.flat() };
+      }
+    / Plain
+  )
+
+// No noun phrase starts with one of these, so nothing need be tried.
+Stop = [为是的在与和且均都分于到时之相互]
+
+Plain = article:Article? head:Head name:OwnName? { return { ...head, names: name ? [name] : head.names, article }; }
+
+OwnName = Name / $([αβγlrha-c] [0-9]? ![a-z])
+
+Article
+  = ("所有" "的"? / [各每] [条个]? / ("十二" / [两三四五六八九] / [2-9] / "12") [条个] / [三四] &("边" !"形")) { return 'every'; }
+  / ("该" / "此" / "这" [个条]? / "上述" / Picture "中"? "的" / "原") { return 'the'; }
+  / "另一" [个条]? { return 'another'; }
+  / ("同一" "个"? / "某" "个"? / "一" [个条块根只段]?) { return 'a'; }
+
+// A description before its noun: 底面半径为2,母线长为4的.
+Modifier
+  = first:Property rest:(("," "且"? / [、且])? @Property)* "的" { return [first, ...rest]; }
+  / "以" Points "为顶点的" &(Count "面体" / "多面体") { return []; }
+  / "以" names:Objects "为" role:Plain "的" { return [relation(names, 'be', [role])]; }
+  / predicates:Passing "的" { return [{ kind: 'relation', subject: null, predicates }]; }
+
+// 过点A且与PC垂直.
+Passing
+  = "经"? "过" !"轴" object:Bare|1..4, And| (Count "个"? "点")? more:(","? [且并]? @Direction)* {
+      return [{ verb: 'through', object }, ...more];
+    }
+
+Direction
+  = [与和] object:Bare|1..2, And| [都均]? verb:Position { return { verb, object }; }
+  / verb:Position "于" object:Bare|1..2, And| { return { verb, object }; }
+
+Position = "垂直" { return 'perpendicular'; } / "平行" { return 'parallel'; }
+
+Bare = Plain / name:Name { return named(name); }
+
+Property
+  = subject:Attribute|1..3, And| inTurn:Adverbs predicate:(
+      (Is / &[0-9√(]) !(Point Point) object:Sum|1..3, And| { return { verb: 'be', object }; }
+    / Is where:(@Size "的")? shape:Plain { return { verb: 'be', object: [{ ...shape, where: where ? [where] : [] }] }; }
+    / "相等" { return { verb: 'same', object: [] }; }
+    / "垂直" "于"? object:Plain { return { verb: 'perpendicular', object: [object] }; }
+  ) { return { kind: 'relation', subject, predicates: [{ ...predicate, inTurn }] }; }
+
+Size = subject:Attribute Is amount:Sum { return relation([subject], 'be', [amount]); }
+
+Attribute
+  = article:Article? parts:PartNoun|0..3| measure:Measure? &{ return parts.length > 0 || measure; } {
+      return chain([], [...parts.map((noun) => nominal(noun, { article })), ...(measure ? [measure] : [])])[0];
+    }
+
+Measure = ("之间" / "间")? "的"? measure:MeasureNoun name:$(Letter / [SVRL] [0-9]? ![A-Z])? { return { ...measure, names: name ? [name] : [] }; }
+
+// What is made of one quantity: 的正弦值.
+Function
+  = "的"? sign:("正弦" { return 'sin'; } / "余弦" { return 'cos'; } / "正切" { return 'tan'; }) "值"? { return operation(sign); }
+  / "的绝对值" { return operation('abs'); }
+  / "的"? ("平面角" / "大小" / "度数" / "值") { return nominal('size'); }
+  / "的一半" { return nominal('size', { times: number('1/2') }); }
+  / "的" factor:(Constant / count:Count &"倍" { return number(String(count)); }) "倍"? { return nominal('size', { times: factor }); }
+
+Name = $(Point+ ("-" Point+)|0..2|)
+Point = $([A-Z] [0-9]? "′"*)
+OnePoint = ("顶点" / "点")? @Point ![A-Z] "点"?
+Points = @OnePoint|1.., And| (Count "点")?
+
+Count = digit:[一二两三四五六七八] { return digit === '两' ? 2 : '一二三四五六七八'.indexOf(digit) + 1; }

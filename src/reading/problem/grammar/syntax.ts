@@ -1,0 +1,216 @@
+/** The tree that the grammar makes of one clause. It says how the words group, and nothing of the figure. */
+import type { Shape } from '../../../geometry/conditions/types';
+
+export type PointNoun =
+  | 'point'
+  | 'vertex'
+  | 'midpoint'
+  | 'divider'
+  | 'centre'
+  | 'centroid'
+  | 'circumcentre'
+  | 'incentre'
+  | 'orthocentre'
+  | 'circleCentre'
+  | 'sphereCentre'
+  | 'crossing'
+  | 'projection'
+  | 'foot'
+  | 'pointOn'
+  | 'pointIn'
+  | 'pointOff'
+  | 'rightCorner';
+
+export type LineNoun =
+  | 'line'
+  | 'segment'
+  | 'extension'
+  | 'edge'
+  | 'lateralEdge'
+  | 'baseEdge'
+  | 'side'
+  | 'hypotenuse'
+  | 'leg'
+  | 'diagonal'
+  | 'spaceDiagonal'
+  | 'height'
+  | 'slantHeight'
+  | 'generatrix'
+  | 'axis'
+  | 'diameter'
+  | 'radius'
+  | 'chord'
+  | 'vector'
+  | 'bisector'
+  | 'median'
+  | 'commonLine'
+  | 'width'
+  | 'cornerEdges';
+
+export type SurfaceNoun =
+  | 'plane'
+  | 'face'
+  | 'base'
+  | 'top'
+  | 'bases'
+  | 'lateralFace'
+  | 'surface'
+  | 'axialSection'
+  | 'section'
+  | 'net'
+  | 'polygon'
+  | 'circle'
+  | 'circumcircle'
+  | 'semicircle'
+  | 'sector'
+  | 'arc';
+
+export type SolidNoun =
+  | 'pyramid'
+  | 'tetrahedron'
+  | 'prism'
+  | 'frustum'
+  | 'cube'
+  | 'box'
+  | 'parallelepiped'
+  | 'polyhedron'
+  | 'cone'
+  | 'cylinder'
+  | 'coneFrustum'
+  | 'sphere'
+  | 'circumsphere'
+  | 'insphere'
+  | 'largestSphere'
+  | 'it'
+  | 'they';
+
+export type MeasureNoun =
+  | 'length'
+  | 'perimeter'
+  | 'area'
+  | 'volume'
+  | 'surfaceArea'
+  | 'lateralArea'
+  | 'baseArea'
+  | 'distance'
+  | 'angle'
+  | 'angleBetween'
+  | 'obtuseBetween'
+  | 'dihedral'
+  | 'sectorAngle'
+  | 'apexAngle'
+  | 'size';
+
+export type Noun = PointNoun | LineNoun | SurfaceNoun | SolidNoun | MeasureNoun;
+
+/** A noun, letters, or both: 底面, PA, 正方形ABCD. */
+export interface Nominal {
+  kind: 'nominal';
+  noun?: Noun;
+  /** As written: `P-ABCD`, `A1B1`, `α`. */
+  names: string[];
+  /** Its owners, which stand before 的. */
+  of: Node[];
+  /** What a projection falls on, or what a section cuts. */
+  onto?: Node[];
+  /** The factor in 的2倍. */
+  times?: Node;
+  /** The end that a dividing point is near. */
+  near?: string | null;
+  /** What stands before it to describe it: 边长为2的. */
+  where?: Statement[];
+  /** Its number of sides, or of equal parts. */
+  count?: number | null;
+  shape?: Shape;
+  form?: 'regular' | 'right' | 'acute' | 'inscribed' | 'vessel' | null;
+  /** 所有, 该, 一个, 另一个. */
+  article?: 'every' | 'the' | 'a' | 'another' | null;
+}
+
+export type Sign =
+  | '+'
+  | '-'
+  | '*'
+  | '/'
+  | ':'
+  | 'negative'
+  | 'sqrt'
+  | 'square'
+  | 'cube'
+  | 'abs'
+  | 'sin'
+  | 'cos'
+  | 'tan'
+  | 'arcsin'
+  | 'arccos'
+  | 'arctan';
+
+export interface Unit {
+  /** The unit of length, of which this is a power. */
+  length: 'mm' | 'cm' | 'dm' | 'm' | 'km';
+  power: number;
+}
+
+export type Node =
+  | Nominal
+  | { kind: 'number'; text: string }
+  | { kind: 'letter'; name: string }
+  | { kind: 'measured'; amount: Node; unit: Unit | 'degree' }
+  | { kind: 'operation'; sign: Sign; of: Node[] };
+
+export type Verb =
+  | 'be'
+  | '='
+  | '<'
+  | '>'
+  | '≤'
+  | '≥'
+  | 'same'
+  | 'perpendicular'
+  | 'parallel'
+  | 'parallelAndEqual'
+  | 'on'
+  | 'in'
+  | 'off'
+  | 'coplanar'
+  | 'collinear'
+  | 'through'
+  | 'bisect'
+  | 'meet'
+  | 'makeAngle'
+  | 'tangent'
+  | 'inscribed'
+  | 'near'
+  | 'sameSide'
+  | 'oppositeSides'
+  | 'congruent'
+  | 'turned'
+  | 'exceed'
+  | 'fallShort'
+  | 'sameBaseAndHeight'
+  | 'arrive';
+
+export interface Predicate {
+  verb: Verb;
+  object: Node[];
+  /** 分别: the first subject goes with the first object, and so on. */
+  inTurn?: boolean;
+  /** The points after 于, at which things meet. */
+  at?: string[] | null;
+  /** The angle after 成, the difference after 比, or the figure that the subject is a turned copy of. */
+  amount?: Node;
+  /** Written as a sign, so that the next sign continues from its object: AB∥CD∥EF. */
+  sign?: boolean;
+}
+
+export type Statement =
+  /** With no subject it goes on speaking of the last one. */
+  | { kind: 'relation'; subject: Node[] | null; predicates: Predicate[] }
+  /** Things that are only named: 在正方体中. */
+  | { kind: 'mention' | 'join'; of: Node[] }
+  | { kind: 'ask'; of: Node[]; unit?: Unit | null }
+  | { kind: 'askPosition'; point: string }
+  | { kind: 'fold'; what: Node[]; about: Node[]; into: Node[] | null; angle?: Node | null }
+  | { kind: 'choose'; count: number }
+  /** `prove`, `list` and `suppose` say how what follows is meant: 求证, 求:, 若. */
+  | { kind: 'prove' | 'list' | 'suppose' | 'exists' };

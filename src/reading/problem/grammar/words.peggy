@@ -1,0 +1,145 @@
+// The vocabulary. Of two words that start alike, the longer comes first.
+
+Head
+  = Solid
+  / Polygon
+  / form:[锐直]? "二面角" &Name { return nominal('dihedral', { form: form && (form === '锐' ? 'acute' : 'right') }); }
+  / ("∠" / "角" &Name) { return nominal('angle'); }
+  / ("向量" "→"? / "→") { return nominal('vector'); }
+  / "它们" { return nominal('they'); }
+  / ("它" / "其" !"中") { return nominal('it'); }
+  / "直角顶点" { return nominal('rightCorner'); }
+  / Everyday { return nominal('polyhedron'); }
+  / noun:PartNoun { return nominal(noun); }
+
+Solid
+  = solid:SolidNoun vessel:(("形状" / [形状])? "的"? @Everyday / [形状] { return false; })? {
+      return vessel ? { ...solid, form: 'vessel' } : solid;
+    }
+
+SolidNoun
+  = form:[正直斜]? count:Count? "棱" kind:[锥柱台] {
+      const noun = { 锥: 'pyramid', 柱: 'prism', 台: 'frustum' }[kind];
+      return nominal(noun, { count, form: { 正: 'regular', 直: 'right' }[form] });
+    }
+  / "圆" kind:[锥柱台] ("体" !"积")? { return nominal({ 锥: 'cone', 柱: 'cylinder', 台: 'coneFrustum' }[kind]); }
+  / [正立] "方体" { return nominal('cube'); }
+  / "长方体" { return nominal('box'); }
+  / "平行六面体" { return nominal('parallelepiped'); }
+  / regular:"正"? ("四面体" / "空间四边形") { return nominal('tetrahedron', { form: regular && 'regular' }); }
+  / ([多五六七八] "面体" / "空间"? "几何体") { return nominal('polyhedron'); }
+  / Classic
+  / "外接球" { return nominal('circumsphere'); }
+  / "内切球" { return nominal('insphere'); }
+  / "球" !"心" ([体面] !"积")? { return nominal('sphere'); }
+
+// The solids of the Nine Chapters, with the shape of their bases.
+Classic
+  = [“"]? @(
+      "阳马" { return nominal('pyramid', { count: 4, shape: 'rectangle' }); }
+    / "鳖臑" { return nominal('pyramid', { count: 3, shape: 'rightTriangle' }); }
+    / "堑堵" { return nominal('prism', { count: 3, form: 'right', shape: 'rightTriangle' }); }
+  ) [”"]?
+
+// An everyday thing of that shape. True if it may lack a lid.
+Everyday
+  = ([铁木石钢铜冰] [块料材] / "纸盒" / "纸箱" / "零件" / "模型" / "积木" / "魔方" / [沙麦谷] "堆") { return false; }
+  / "玻璃"? ("容器" / "缸" / [水油] [桶箱池杯槽缸] / "鱼缸" / "蓄水池" / "量杯" / "杯子" / "粮囤") { return true; }
+
+Polygon
+  = inscribed:"内接"? shape:Shape { return nominal('polygon', { shape: shape[0], count: shape[1], form: inscribed && 'inscribed' }); }
+
+Shape
+  = shape:TriangleKind? ("三角形" / "△") { return [shape ?? 'polygon', 3]; }
+  / "正方形" { return ['square', 4]; }
+  / ("矩形" / "长方形") { return ['rectangle', 4]; }
+  / "菱形" { return ['rhombus', 4]; }
+  / "平行四边形" { return ['parallelogram', 4]; }
+  / "直角梯形" { return ['rightTrapezoid', 4]; }
+  / "等腰梯形" { return ['isoscelesTrapezoid', 4]; }
+  / "梯形" { return ['trapezoid', 4]; }
+  / "平面"? "凸"? regular:"正"? count:Count "边形" { return [regular ? 'regular' : 'polygon', count]; }
+
+TriangleKind
+  = ("等边" / "正") { return 'equilateralTriangle'; }
+  / "等腰" ("直角" / "Rt") { return 'isoscelesRightTriangle'; }
+  / "等腰" { return 'isoscelesTriangle'; }
+  / ("直角" / "Rt" / "RT") { return 'rightTriangle'; }
+
+PartNoun
+  = &[上下底两侧表平截面轴过展] @SurfaceNoun !"积"
+  / &[圆半外扇弧劣直母弦轴旋球] @RoundNoun
+  / &[异直线延侧底棱斜边腰体面对高深宽角平中交] @LineNoun
+  / PointNoun
+
+SurfaceNoun
+  = ("上" [、,]? "下" ("两" "个"?)? / "两") "底" ("面" !"积")? { return 'bases'; }
+  / "上底" ("面" !"积")? { return 'top'; }
+  / "下底" ("面" !"积")? { return 'base'; }
+  / "底" ("面" / &"半径") { return 'base'; }
+  / "侧面" "的"? "展开" ("图" "形"? / "后")? { return 'net'; }
+  / "侧面" { return 'lateralFace'; }
+  / "表面" { return 'surface'; }
+  / ("轴截面" / "过轴" Name? "的截面") { return 'axialSection'; }
+  / "平面" !"角" { return 'plane'; }
+  / "截"? "面" !"对角线" { return 'face'; }
+
+RoundNoun
+  = "圆心" !"角" { return 'circleCentre'; }
+  / "球心" { return 'sphereCentre'; }
+  / "外接圆" { return 'circumcircle'; }
+  / "半圆" ("弧" / "周" / "面" !"积")? { return 'semicircle'; }
+  / [圆劣]? "弧" { return 'arc'; }
+  / "圆" !"心" ("周" !"长" / "面" !"积")? { return 'circle'; }
+  / "扇形" { return 'sector'; }
+  / "直径" { return 'diameter'; }
+  / "半径" { return 'radius'; }
+  / "母线" { return 'generatrix'; }
+  / "弦" { return 'chord'; }
+  / "旋转"? "轴" { return 'axis'; }
+
+LineNoun
+  = "异面"? "直线" { return 'line'; }
+  / "线段" { return 'segment'; }
+  / "延长线" { return 'extension'; }
+  / "侧棱" { return 'lateralEdge'; }
+  / "底" [边棱] { return 'baseEdge'; }
+  / "棱" { return 'edge'; }
+  / "斜边" { return 'hypotenuse'; }
+  / "斜高" { return 'slantHeight'; }
+  / ("直角边" / "腰") { return 'leg'; }
+  / "边" { return 'side'; }
+  / "体对角线" { return 'spaceDiagonal'; }
+  / "面对角线" &Name { return 'segment'; }
+  / "对角线" { return 'diagonal'; }
+  / [高深] [线度]? { return 'height'; }
+  / "宽" { return 'width'; }
+  / "角"? "平分线" { return 'bisector'; }
+  / "中线" { return 'median'; }
+  / "交线" { return 'commonLine'; }
+
+PointNoun
+  = [动定]? "点" { return 'point'; }
+  / "顶点" { return 'vertex'; }
+  / "中心" { return 'centre'; }
+  / "重心" { return 'centroid'; }
+  / "外心" { return 'circumcentre'; }
+  / "内心" { return 'incentre'; }
+  / "垂心" { return 'orthocentre'; }
+  / "垂足" { return 'foot'; }
+
+MeasureNoun = noun:MeasureWord { return nominal(noun); }
+
+MeasureWord
+  = "所" [成夹] "的"? "钝二面角" { return 'obtuseBetween'; }
+  / ("所" [形构]? [成夹] "的"? "锐"? ("二面" / "夹")? "角" / "夹角" / "锐二面角" !Name) { return 'angleBetween'; }
+  / ("长" !"方" "度"? / "模" "长"?) { return 'length'; }
+  / "周长" { return 'perimeter'; }
+  / [表全] "面积" { return 'surfaceArea'; }
+  / "侧面积" { return 'lateralArea'; }
+  / ("底" / "占地") "面积" { return 'baseArea'; }
+  / "面积" { return 'area'; }
+  / [体容] "积" { return 'volume'; }
+  / "距离" { return 'distance'; }
+  / "圆心角" { return 'sectorAngle'; }
+  / "顶角" { return 'apexAngle'; }

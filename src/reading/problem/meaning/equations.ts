@@ -1,0 +1,52 @@
+/** Equations and inequalities between what phrases refer to. */
+import { equal } from '../../../geometry/conditions/terms';
+import type { Context } from './Context';
+import { need, only, spread, type Thing, unreadable, type Value } from './things';
+import { asAngle, asValue, operand } from './values';
+
+const inOneUnit = (values: Value[]): Value[] => (values.some(({ angle }) => angle) ? values.map(asAngle) : values);
+const termsOf = (values: readonly Value[]) => values.map(({ term }) => term);
+
+function equateVectors(context: Context, things: Thing[]): void {
+  const first = things.find((thing) => thing.kind === 'vector') ?? unreadable();
+  for (const thing of things) {
+    if (thing === first) continue;
+    if (thing.kind === 'value' && thing.fresh) context.define(thing.fresh, first);
+    else {
+      const isZero = thing.kind === 'value' && thing.constant?.isZero();
+      context.add({
+        kind: 'equalVectors',
+        of: [first.sum, thing.kind === 'vector' ? thing.sum : isZero ? [] : unreadable()],
+      });
+    }
+  }
+}
+
+/** Says that all these are equal. A letter that is new only comes to stand for the others. */
+export function equate(context: Context, sides: Thing[]): void {
+  const things = spread(sides);
+  if (things.some(({ kind }) => kind === 'vector')) return equateVectors(context, things);
+  const [left, right] = things;
+  if (things.length === 2 && left.kind === 'ratio' && right.kind === 'ratio') {
+    need(left.parts.length === right.parts.length);
+    return context.add({ kind: 'ratio', of: termsOf(left.parts), to: termsOf(right.parts) });
+  }
+  const values = inOneUnit(things.map((thing) => asValue(context, thing)));
+  const inverse = values.find(({ inverseOf }) => inverseOf);
+  if (inverse?.inverseOf) {
+    const { term, angle } = only(values.filter((other) => other !== inverse));
+    need(angle);
+    context.add(equal({ kind: inverse.inverseOf, of: term }, inverse.term));
+    if (inverse.inverseOf === 'sin') context.add({ kind: 'atMost', of: [term, '90'] });
+    return;
+  }
+  const known = values.filter(({ fresh }) => !fresh);
+  need(known.length > 0 && values.some(({ constant }) => !constant));
+  for (const { fresh } of values) if (fresh) context.define(fresh, known[0]);
+  if (known.length > 1) context.add(equal(...termsOf(known)));
+}
+
+/** Says that each is less than the next, or at most the next. */
+export function order(context: Context, kind: 'less' | 'atMost', things: Thing[]): void {
+  context.add({ kind, of: termsOf(inOneUnit(things.map((thing) => operand(context, thing)))) });
+}

@@ -1,0 +1,132 @@
+/** The nouns for planes, faces and polygons. */
+import { equal } from '../../../geometry/conditions/terms';
+import type { Shape, SolidMeasure, SolidSpec } from '../../../geometry/conditions/types';
+import type { PointId } from '../../../geometry/model/types';
+import { around } from '../../../geometry/space/polygon';
+import { flatOf, lettered, putOnCircle, rimsOf } from './circles';
+import type { Context } from './Context';
+import { type Meaning, namedPlane, namedSegment, ofEach, type PartMeaning } from './names';
+import { solidMeasure } from './sizes';
+import { all, lettersOf, need, polygon, sameSet, type Thing, times, unreadable, verticesOf } from './things';
+
+export const formOf = (spec: SolidSpec) => ('form' in spec ? spec.form : undefined);
+export const isRegular = (spec: SolidSpec) => ['regular', 'equilateral', 'cube'].includes(formOf(spec) ?? '');
+
+/** Of parts that the solid's kind makes alike, the first stands for all. */
+export const unlike = <Part>(spec: SolidSpec, parts: Part[]): Part[] => (isRegular(spec) ? parts.slice(0, 1) : parts);
+
+function lateralFaces(spec: SolidSpec): PointId[][] {
+  if (spec.kind === 'pyramid') return around(spec.base).map((side) => [spec.apex, ...side]);
+  return 'base' in spec ? around(spec.base).map((side, i) => [...side, ...around(spec.top)[i].reverse()]) : [];
+}
+
+/** The lower base first. */
+export function basesOf(spec: SolidSpec): Thing[] {
+  if (!('base' in spec)) return rimsOf(spec);
+  return (spec.kind === 'pyramid' ? [spec.base] : [spec.base, spec.top]).map(polygon);
+}
+
+const base =
+  (index: number): PartMeaning =>
+  (context, owner, name, { article }) => {
+    const count = name ? lettersOf(name).length : 0;
+    if (name && count === 2) return namedSegment(context, name);
+    if (name && count > 2) return context.speakOf(namedPlane(context, name));
+    const bases = owner?.kind === 'solid' ? basesOf(owner.spec) : [];
+    const found = bases[index];
+    if (!found) return undefined;
+    if (article === 'every') return all(bases);
+    need(article !== 'another' && (found.kind === 'circle' || !name));
+    return found.kind === 'circle' ? lettered(context, found, name) : context.speakOf(found);
+  };
+
+/** Says what shape an unlettered axial section or unrolled side has. */
+function shapeRound(context: Context, kind: 'net' | 'section', spec: SolidSpec, shape: Shape): Thing {
+  const size = (name: SolidMeasure) => solidMeasure(context, spec, name).term;
+  const isUpright = spec.kind === 'cylinder' || (spec.kind === 'prism' && spec.form && spec.form !== 'parallelepiped');
+  const width = () => (kind === 'net' ? size('basePerimeter') : times('2', size('radius')));
+  if (isUpright && shape === 'square') context.add(equal(size('height'), width()));
+  else if (isUpright) need(shape === 'rectangle');
+  else if (kind === 'net') unreadable();
+  else if (spec.kind !== 'cone') need(shape === 'isoscelesTrapezoid');
+  else if (shape === 'equilateralTriangle') context.add(equal(size('slantHeight'), width()));
+  else if (/rightTriangle/i.test(shape)) context.add(equal(size('height'), size('radius')));
+  else need(shape === 'isoscelesTriangle');
+  return context.speakOf({ kind, spec, equilateral: shape === 'square' || shape === 'equilateralTriangle' });
+}
+
+const shaped: PartMeaning = (context, owner, name, { shape = 'polygon', count, form }) => {
+  if (owner?.kind === 'net' || owner?.kind === 'section')
+    return name ? undefined : shapeRound(context, owner.kind, owner.spec, shape);
+  if (owner?.kind === 'all') {
+    return all(owner.things.map((face) => shapePolygon(context, face, shape, count)));
+  }
+  const thing = shapePolygon(context, name ? namedPlane(context, name) : (owner ?? unreadable()), shape, count);
+  if (form === 'inscribed') {
+    need(owner?.kind === 'circle');
+    for (const id of thing.points) putOnCircle(context, id, owner);
+  }
+  return context.speakOf(thing);
+};
+
+function shapePolygon(context: Context, thing: Thing, shape: Shape, count: number | null | undefined) {
+  need(thing.kind === 'plane' && thing.points.length === count);
+  const { points } = thing;
+  const isKnown = context.conditions.some((other) => other.kind === 'shape' && sameSet(other.of, points));
+  const saysNothing = shape === 'polygon' && (isKnown || (count === 3 && points.every((id) => context.knows(id))));
+  if (!saysNothing) context.add({ kind: 'shape', shape, of: points });
+  return thing;
+}
+
+const polygonNoun: Meaning = (context, node, owners) => {
+  if (owners.length > 0) return ofEach(shaped)(context, node, owners);
+  if (node.names.length > 0)
+    return node.names.flatMap((name) => shaped(context, undefined, name, node) ?? unreadable());
+  const found = context.said.topics.filter((topic) => topic.kind === 'plane' && topic.points.length === node.count);
+  need(found.length === 1 && node.article !== 'a');
+  return found;
+};
+
+const plane =
+  (bounded: boolean): Meaning =>
+  (context, node, owners) => {
+    if (node.names.length > 0) return node.names.map((name) => namedPlane(context, name, bounded));
+    if (node.article === 'every') return FACE_NOUNS.surface(context, node, owners);
+    need(owners.length > 0);
+    return owners.map((owner): Thing => {
+      const points = flatOf(context, owner);
+      need(points.length > 2);
+      return { kind: 'plane', points, bounded: false };
+    });
+  };
+
+export const FACE_NOUNS: Record<
+  'plane' | 'face' | 'base' | 'top' | 'bases' | 'lateralFace' | 'surface' | 'net' | 'polygon',
+  Meaning
+> = {
+  plane: plane(false),
+  face: plane(true),
+  base: ofEach(base(0)),
+  top: ofEach(base(1)),
+  bases: ofEach((_, owner, name) => {
+    const bases = owner?.kind === 'solid' && !name ? basesOf(owner.spec) : [];
+    return bases.length === 2 ? bases.reverse() : undefined;
+  }),
+  lateralFace: ofEach((context, owner, name, { article }) => {
+    if (name) return context.speakOf(namedPlane(context, name));
+    if (owner?.kind !== 'solid' || basesOf(owner.spec).length === 0) return undefined;
+    const { spec } = owner;
+    need(article !== 'a' || isRegular(spec));
+    return verticesOf(spec).length > 0 ? all(unlike(spec, lateralFaces(spec)).map(polygon)) : { kind: 'side', spec };
+  }),
+  surface: ofEach((_, owner, name) => {
+    if (name || (owner?.kind !== 'solid' && owner?.kind !== 'ball')) return undefined;
+    return owner.kind === 'ball' || owner.spec.kind === 'sphere' ? owner : { kind: 'surface', spec: owner.spec };
+  }),
+  net: ofEach((context, owner, name) =>
+    owner?.kind === 'solid' && !name && basesOf(owner.spec).length > 0
+      ? context.speakOf({ kind: 'net', spec: owner.spec })
+      : undefined,
+  ),
+  polygon: polygonNoun,
+};

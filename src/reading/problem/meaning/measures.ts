@@ -1,0 +1,205 @@
+/** The nouns for lengths, areas, volumes, angles and distances. */
+import type { Flat, SolidMeasure, Term } from '../../../geometry/conditions/types';
+import type { MeasureNoun } from '../grammar/syntax';
+import type { Measured, Working } from '../types';
+import { flatOf } from './circles';
+import type { Context } from './Context';
+import { basesOf } from './faces';
+import { boxIn } from './lines';
+import { type Meaning, ofEach } from './names';
+import { ballMeasure, piOf, radiusOf, solidMeasure } from './sizes';
+import {
+  all,
+  angle,
+  exactly,
+  lettersOf,
+  need,
+  only,
+  polygon,
+  spread,
+  type Thing,
+  times,
+  unreadable,
+  type Value,
+  value,
+} from './things';
+import { asValue, operate } from './values';
+
+/** A measure of each owner, and of each of 所有棱. */
+function measure(of: (context: Context, owner: Thing) => Thing | undefined): Meaning {
+  return ofEach((context, owner) => {
+    if (owner?.kind !== 'all') return owner && of(context, owner);
+    const things = owner.things.map((thing) => of(context, thing) ?? unreadable());
+    return all(things, owner.total);
+  });
+}
+
+/** A plane is picked by three of its points. */
+const working = (kind: Measured, flats: Flat[]): Working => ({
+  tool: 'measure',
+  kind,
+  picks: flats.flatMap((flat) => flat.slice(0, 3)),
+});
+
+const rankOf = (flat: Flat) => Math.min(flat.length, 3) - 1;
+const inRank = (a: Flat, b: Flat): [Flat, Flat] => (rankOf(a) <= rankOf(b) ? [a, b] : [b, a]);
+
+/** By the ranks of a point, a line or a plane, the lower first. */
+const DISTANCES: Measured[][] = [
+  ['length', 'pointLineDistance', 'pointPlaneDistance'],
+  ['lineLineDistance', 'linePlaneDistance'],
+  ['planePlaneDistance'],
+];
+const ANGLES: Measured[] = ['lineLineAngle', 'linePlaneAngle', 'planePlaneAngle'];
+
+const complement = (whole: string, { term, working: where }: Value) =>
+  angle({ kind: 'difference', of: [whole, term] }, where);
+
+/** The angle that an unlettered generatrix, slant height or height makes. */
+function angleOfUnlettered(context: Context, { is, of: spec }: NonNullable<Value['line']>, other: Thing): Value {
+  const [base] = basesOf(spec);
+  if (is === 'height') return complement('90', angleOf(context, other, base));
+  if (other.kind === 'value')
+    return other.line?.is === 'height'
+      ? complement('90', angleOfUnlettered(context, { is, of: spec }, base))
+      : unreadable();
+  if (other.kind === 'circle') return solidMeasure(context, spec, 'slantAngleDeg');
+  need(spec.kind === 'pyramid' && other.kind === 'plane' && other.points.every((id) => spec.base.includes(id)));
+  return angleOf(context, polygon([spec.apex, ...spec.base.slice(0, 2)]), other);
+}
+
+export function angleOf(context: Context, a: Thing, b: Thing): Value {
+  if (a.kind === 'vector' && b.kind === 'vector') return angle({ kind: 'vectorAngle', of: [a.sum, b.sum] });
+  if (a.kind === 'value') return angleOfUnlettered(context, a.line ?? unreadable(), b);
+  if (b.kind === 'value') return angleOf(context, b, a);
+  const of = inRank(flatOf(context, a), flatOf(context, b));
+  need(of[0].length > 1);
+  return angle({ kind: 'angleBetween', of }, working(ANGLES[rankOf(of[0]) + rankOf(of[1]) - 2], of));
+}
+
+/** A measure between two things. In PA与平面α、平面β, and in PA、PB与底面, the odd one goes with each of the others. */
+function between(of: (context: Context, a: Thing, b: Thing) => Value): Meaning {
+  return (context, _, given) => {
+    const owners = given.length < 2 ? [...context.said.subject, ...given] : given;
+    need(owners.length >= 2);
+    if (owners.length === 2) {
+      const values = spread([owners[0]]).flatMap((a) => spread([owners[1]]).map((b) => of(context, a, b)));
+      return values.length === 1 ? values : [all(values)];
+    }
+    const odd = only(
+      [owners[0], owners[owners.length - 1]].filter((end) =>
+        owners.every((other) => other === end || other.kind !== end.kind),
+      ),
+    );
+    return owners.filter((owner) => owner !== odd).map((owner) => of(context, odd, owner));
+  };
+}
+
+/** Without letters, 顶点 is the apex here. */
+const single = (thing: Thing) => (thing.kind === 'all' && thing.of && 'apex' in thing.of ? thing.things[0] : thing);
+
+const distance = between((context, a, b) => {
+  const of = inRank(flatOf(context, a), flatOf(context, b));
+  const kind = DISTANCES[rankOf(of[0])][rankOf(of[1]) - rankOf(of[0])];
+  const term: Term = kind === 'length' ? { kind, of: [of[0][0], of[1][0]] } : { kind: 'distance', of };
+  return value(term, 1, working(kind, of));
+});
+
+/** ∠ABC, or ∠B of the polygon that is being spoken of. */
+const planeAngle: Meaning = (context, { names }) => {
+  let ids = lettersOf(only(names));
+  if (ids.length === 1) {
+    const corners = context.said.topics.flatMap((topic) =>
+      topic.kind === 'plane' && topic.points.includes(ids[0]) ? [topic.points] : [],
+    );
+    const points = corners[0] ?? unreadable();
+    const at = points.indexOf(ids[0]);
+    ids = [points[(at + points.length - 1) % points.length], ids[0], points[(at + 1) % points.length]];
+  }
+  const [a, b, c] = exactly(3, ids.join(''));
+  context.mention([b, a]);
+  context.mention([b, c]);
+  return [angle({ kind: 'angle', of: [a, b, c] })];
+};
+
+const dihedral: Meaning = (context, { names, form }) => {
+  const [p, a, b, q] = exactly(4, only(names));
+  const picks = [p, a, b, q];
+  const term: Term = { kind: 'dihedral', of: [p, a, b, q] };
+  context.mention([p, a, b]);
+  context.mention([a, b, q]);
+  if (form) context.add({ kind: form === 'acute' ? 'less' : 'equal', of: [term, '90'] });
+  return [angle(term, { tool: 'measure', kind: 'dihedralAngle', picks })];
+};
+
+function ofPolygon(kind: 'area' | 'perimeter', { points, bounded, cuts }: Extract<Thing, { kind: 'plane' }>): Thing {
+  if (cuts) return { kind: 'ofSection', measure: kind, through: points.slice(0, 3) };
+  need(bounded);
+  if (kind === 'perimeter') return value({ kind, of: points }, 1);
+  return value({ kind, of: points }, 2, points.length === 3 ? working(kind, [points]) : undefined);
+}
+
+const ofSolid = (name: SolidMeasure) =>
+  measure((context, owner) =>
+    owner.kind === 'solid' && owner.spec.kind !== 'sphere' ? solidMeasure(context, owner.spec, name) : undefined,
+  );
+
+function ofBody(context: Context, owner: Thing, name: 'volume' | 'surfaceArea'): Value | undefined {
+  if (owner.kind === 'ball') return ballMeasure(context, owner, name);
+  need(name === 'volume' || !context.said.vessel);
+  return owner.kind === 'solid' || owner.kind === 'surface' ? solidMeasure(context, owner.spec, name) : undefined;
+}
+
+const length = measure((context, owner) => {
+  if (owner.kind === 'vector') return only(operate(context, 'abs', [owner]));
+  if (owner.kind === 'line' || (owner.kind === 'value' && owner.power === 1)) return asValue(context, owner);
+  const box = boxIn(owner);
+  return box?.form === 'box'
+    ? asValue(context, { kind: 'line', ends: [box.base[0], box.base[1]], extent: 'segment' })
+    : undefined;
+});
+
+export const MEASURE_NOUNS: Record<MeasureNoun, Meaning> = {
+  length: (context, node, owners) => {
+    const { subject, topics } = context.said;
+    const goesOn = owners.length === 0 && !topics.some(boxIn) && spread(subject).every(({ kind }) => kind === 'line');
+    return length(context, node, goesOn ? [...subject] : owners);
+  },
+  perimeter: measure((context, owner) => {
+    if (owner.kind === 'plane') return ofPolygon('perimeter', owner);
+    need(owner.kind !== 'net' && owner.kind !== 'section');
+    const radius = owner.kind === 'circle' && radiusOf(context, owner);
+    return radius ? value(times('2', piOf(context), radius.term), 1, radius.working) : undefined;
+  }),
+  area: (context, node, owners) => {
+    // 侧面的面积 may be that of one face or of all.
+    need(owners.every(({ kind }) => kind !== 'all'));
+    return measure((_, owner) => {
+      if (owner.kind === 'plane') return ofPolygon('area', owner);
+      if (owner.kind === 'side' || owner.kind === 'net') return solidMeasure(context, owner.spec, 'lateralArea');
+      if (owner.kind === 'section') return solidMeasure(context, owner.spec, 'axialArea');
+      const radius = owner.kind === 'circle' && radiusOf(context, owner);
+      return radius
+        ? value(times(piOf(context), { kind: 'square', of: radius.term }), 2, radius.working)
+        : ofBody(context, owner, 'surfaceArea');
+    })(context, node, owners);
+  },
+  volume: measure((context, owner) => ofBody(context, owner, 'volume')),
+  surfaceArea: measure((context, owner) => ofBody(context, owner, 'surfaceArea')),
+  lateralArea: ofSolid('lateralArea'),
+  baseArea: ofSolid('baseArea'),
+  sectorAngle: measure((context, owner) =>
+    owner.kind === 'net' ? solidMeasure(context, owner.spec, 'sectorAngleDeg') : undefined,
+  ),
+  apexAngle: measure((context, owner) =>
+    (owner.kind === 'section' || owner.kind === 'solid') && owner.spec.kind === 'cone'
+      ? solidMeasure(context, owner.spec, 'apexAngleDeg')
+      : undefined,
+  ),
+  distance: (context, node, owners) => distance(context, node, owners.map(single)),
+  angle: planeAngle,
+  angleBetween: between(angleOf),
+  obtuseBetween: between((context, a, b) => complement('180', angleOf(context, a, b))),
+  dihedral,
+  size: (context, _, owners) => owners.map((owner) => (owner.kind === 'all' ? owner : asValue(context, owner))),
+};

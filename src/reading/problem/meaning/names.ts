@@ -1,0 +1,62 @@
+/** What letters stand for when nothing else is said of them. */
+import type { Nominal } from '../grammar/syntax';
+import type { Context } from './Context';
+import { exactly, lettersOf, need, point, polygon, segment, type Thing, unreadable } from './things';
+import { letterValue } from './values';
+
+/** What a noun means with these owners, taken together. */
+export type Meaning = (context: Context, node: Nominal, owners: Thing[]) => Thing[];
+
+/** What a noun means as a part of one owner, or of none. Undefined if that owner has no such part. */
+export type PartMeaning = (
+  context: Context,
+  owner: Thing | undefined,
+  name: string | undefined,
+  node: Nominal,
+) => Thing | Thing[] | undefined;
+
+export function byName(context: Context, name: string): Thing {
+  const ids = lettersOf(name);
+  const meant = context.said.letters[name];
+  if (ids.length === 0 || (meant && !context.knows(name))) return meant ?? letterValue(context, name);
+  need(!name.includes('-') && new Set(ids).size === ids.length);
+  context.mention(ids);
+  return ids.length === 1 ? point(ids[0]) : ids.length === 2 ? segment(ids) : polygon(ids);
+}
+
+export function namedSegment(context: Context, name: string): Thing {
+  exactly(2, name);
+  return byName(context, name);
+}
+
+export function namedPlane(context: Context, name: string, bounded = true): Thing {
+  const plane = byName(context, name);
+  need(plane.kind === 'plane');
+  return { ...plane, bounded };
+}
+
+/** The letters that would name a thing. */
+export function nameOf(thing: Thing): string {
+  if (thing.kind === 'point') return thing.id;
+  if (thing.kind === 'line') return thing.ends.join('');
+  return thing.kind === 'plane' ? thing.points.join('') : unreadable();
+}
+
+/** A part of each owner. With no owner it is a part of the likeliest topic that has one. */
+export const ofEach =
+  (part: PartMeaning): Meaning =>
+  (context, node, owners) => {
+    const { names } = node;
+    if (owners.length > 1) {
+      need(names.length === 0 || names.length === owners.length);
+      return owners.flatMap((owner, index) => part(context, owner, names[index], node) ?? unreadable());
+    }
+    return (names.length > 0 ? names : [undefined]).flatMap((name) => {
+      const { described, topics } = context.said;
+      for (const owner of owners.length > 0 ? owners : described ? [described] : [...topics, undefined]) {
+        const found = part(context, owner, name, node);
+        if (found) return found;
+      }
+      return unreadable();
+    });
+  };

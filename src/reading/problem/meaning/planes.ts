@@ -1,0 +1,54 @@
+/** Planes that are described and not lettered, and what they cut. */
+import { isSolid } from '../../../geometry/conditions/solids';
+import type { Statement } from '../grammar/syntax';
+import { flatOf } from './circles';
+import { alike } from './Context';
+import type { Meaning } from './names';
+import { relate } from './positions';
+import type { Resolver } from './resolve';
+import { sphereCentreIn } from './roundParts';
+import { lettersOf, need, type Thing, unreadable } from './things';
+
+/** 过B₁C₁和P的平面, 过点A且与PC垂直的平面α. Helpers make up its three points. */
+export function planeThrough(resolver: Resolver, name: string | undefined, description: Statement): Thing {
+  const { context } = resolver;
+  need(description.kind === 'relation' && description.predicates[0].verb === 'through');
+  const [through, ...directions] = description.predicates;
+  const given = resolver.all(through.object).flatMap((thing) => flatOf(context, thing));
+  const points = [...new Set([...given, ...lettersOf(name ?? '')])];
+  if (points.length > 3) context.add({ kind: 'coplanar', of: points });
+  points.push(...['J', 'K'].slice(points.length - 1).map((letter) => `_${letter}${++context.said.helpers}`));
+  const plane: Thing = { kind: 'plane', points, bounded: false };
+  for (const { verb, object } of directions) {
+    need(verb === 'perpendicular' || verb === 'parallel');
+    for (const other of resolver.all(object)) relate(context, verb, [other, plane]);
+  }
+  context.mention(points);
+  if (name && lettersOf(name).length === 0) context.define(name, plane);
+  return plane;
+}
+
+/** 平面α截球O所得的圆, 平面AEF截正方体所得的截面. */
+export const section: Meaning = (context, { names: [name] }, [plane, cut]) => {
+  const from = sphereCentreIn(context, cut);
+  if (!from) {
+    need(
+      plane.kind === 'plane' &&
+        cut.kind === 'solid' &&
+        !name &&
+        alike(cut.spec, context.conditions.find(isSolid) ?? unreadable()),
+    );
+    return [{ ...plane, bounded: false, cuts: true }];
+  }
+  const letter = plane.kind === 'value' && plane.fresh;
+  const points = letter ? ['U', 'V', 'W'].map((id) => context.helper(id)) : flatOf(context, plane);
+  if (letter) {
+    context.add(...points.map((point) => ({ kind: 'onSphere', point, centre: from }) as const));
+    context.add({ kind: 'shape', shape: 'equilateralTriangle', of: points });
+    context.define(letter, { kind: 'plane', points, bounded: false });
+  }
+  need(points.length > 2 && context.conditions.some((other) => other.kind === 'onSphere' && other.point === points[0]));
+  const centre = name ?? context.helper('O');
+  context.add({ kind: 'foot', point: centre, from, on: points });
+  return [context.speakOf({ kind: 'circle', centre, plane: points })];
+};

@@ -1,0 +1,178 @@
+/** The nouns for points, and the ways of putting a point somewhere. */
+import { equal, lengthOf, midpoint } from '../../../geometry/conditions/terms';
+import type { CENTRES, Flat, Term } from '../../../geometry/conditions/types';
+import type { PointId } from '../../../geometry/model/types';
+import type { PointNoun } from '../grammar/syntax';
+import { flatOf, isDiameter, letter, lettered, putOnCircle, rimsOf } from './circles';
+import type { Context } from './Context';
+import { boxIn } from './lines';
+import { type Meaning, ofEach } from './names';
+import { sphereCentreIn } from './roundParts';
+import { exactly, idOf, need, only, point, spread, type Thing, times, unreadable, verticesOf } from './things';
+
+const idFor = (context: Context, name: string | undefined): PointId =>
+  name ? exactly(1, name)[0] : context.helper('M');
+
+export function place(context: Context, id: PointId, where: 'on' | 'in' | 'off', thing: Thing): void {
+  if (where === 'off') {
+    // Outside a polygon or a circle may still be in its plane.
+    need((thing.kind === 'plane' && !thing.bounded) || (thing.kind === 'line' && thing.extent === 'line'));
+    context.add({ kind: 'on', point: id, place: 'off', of: flatOf(context, thing) });
+  } else if (thing.kind === 'line') context.add({ kind: 'on', point: id, place: thing.extent, of: thing.ends });
+  else if (thing.kind === 'plane') {
+    context.add({
+      kind: 'on',
+      point: id,
+      place: thing.bounded && where === 'in' ? 'inside' : 'plane',
+      of: thing.points,
+    });
+  } else if (where === 'in') unreadable();
+  else if (thing.kind === 'circle') putOnCircle(context, id, thing);
+  else if (thing.kind === 'arc') {
+    const { circle, ends } = thing;
+    putOnCircle(context, id, circle);
+    if (!isDiameter(context, ends, circle))
+      context.add({ kind: 'oppositeSides', points: [id, circle.centre], of: ends });
+  } else context.add({ kind: 'onSphere', point: id, centre: sphereCentreIn(context, thing) ?? unreadable() });
+}
+
+/** Says that a line meets a line or a plane at this point, which may be one of those that name them. */
+export function meetAt(context: Context, id: PointId, flats: Flat[]): void {
+  const [line, other] = [...flats].sort((a, b) => a.length - b.length);
+  need(flats.length === 2 && line.length === 2);
+  const without = flats.filter((flat) => !flat.includes(id));
+  if (without.length === 2) context.add({ kind: 'intersection', point: id, line: [line[0], line[1]], with: other });
+  else for (const of of without) context.add({ kind: 'on', point: id, place: of.length === 2 ? 'line' : 'plane', of });
+}
+
+const placed = (where: 'on' | 'in' | 'off') =>
+  ofEach((context, owner, name) => {
+    const id = idFor(context, name);
+    place(context, id, where, owner ?? unreadable());
+    return point(id);
+  });
+
+const triangleCentre = (which: (typeof CENTRES)[number]) =>
+  ofEach((context, owner, name) => {
+    if (owner?.kind !== 'plane' || owner.points.length !== 3) return undefined;
+    const id = idFor(context, name);
+    context.add({ kind: 'centre', point: id, of: owner.points, which });
+    return point(id);
+  });
+
+/** A projection's owners are the points, and last what they fall on. */
+const projection: Meaning = (context, node, owners) => {
+  const on = flatOf(context, owners[owners.length - 1]);
+  need(on.length > 1);
+  return ofEach((_, owner, name) => {
+    const [from, id] = [idOf(owner ?? unreadable()), idFor(context, name)];
+    context.add(
+      on.includes(id) ? { kind: 'perpendicular', of: [[from, id], on] } : { kind: 'foot', point: id, from, on },
+    );
+    return point(id);
+  })(context, node, owners.slice(0, -1));
+};
+
+export const POINT_NOUNS: Record<PointNoun, Meaning> = {
+  point: (_, { names }, owners) => {
+    need(names.length > 0 && owners.length === 0);
+    return names.map((name) => point(exactly(1, name)[0]));
+  },
+  vertex: ofEach((context, owner, name, { of }) => {
+    if (owner?.kind === 'solid' && owner.spec.kind === 'cone') {
+      return name
+        ? point(letter(context, owner.spec.apex, name))
+        : { kind: 'all', things: [point(owner.spec.apex)], of: owner.spec };
+    }
+    if (name) return context.knows(name) ? point(name) : undefined;
+    if (owner?.kind === 'plane' && of.length > 0) return { kind: 'all', things: owner.points.map(point) };
+    const vertices = owner?.kind === 'solid' ? verticesOf(owner.spec) : [];
+    return owner?.kind === 'solid' && vertices.length > 0
+      ? { kind: 'all', things: vertices.map(point), of: owner.spec }
+      : undefined;
+  }),
+  midpoint: ofEach((context, owner, name) => {
+    const id = idFor(context, name);
+    if (owner?.kind === 'line') context.add(midpoint(id, ...owner.ends));
+    else if (owner?.kind === 'arc') {
+      place(context, id, 'on', owner);
+      context.add(equal(...owner.ends.map((end) => lengthOf(id, end))));
+    } else return undefined;
+    return point(id);
+  }),
+  divider: ofEach((context, owner, name, { near, count }) => {
+    if (owner?.kind !== 'line') return undefined;
+    const id = idFor(context, name);
+    const { ends } = owner;
+    if (near)
+      context.add({
+        kind: 'division',
+        point: id,
+        from: near,
+        to: only(ends.filter((end) => end !== near)),
+        share: `1/${count}`,
+      });
+    else {
+      need(count === 3);
+      const parts: Term[] = ends.map((end) => lengthOf(end, id));
+      place(context, id, 'on', owner);
+      // True of both points of trisection, and of no other.
+      context.add(equal(times('9', ...parts), times('2', { kind: 'square', of: lengthOf(...ends) })));
+    }
+    return point(id);
+  }),
+  centre: ofEach((context, owner, name) => {
+    if (owner?.kind === 'circle') return point(lettered(context, owner, name).centre);
+    const box = boxIn(owner);
+    const of = owner?.kind === 'plane' ? owner.points : box && verticesOf(box);
+    if (!of) return undefined;
+    const id = idFor(context, name);
+    context.add({ kind: 'centre', point: id, of });
+    return point(id);
+  }),
+  centroid: triangleCentre('centroid'),
+  circumcentre: triangleCentre('circumcentre'),
+  incentre: triangleCentre('incentre'),
+  orthocentre: triangleCentre('orthocentre'),
+  circleCentre: ofEach((context, owner, name) => {
+    const circle = owner?.kind === 'solid' ? rimsOf(owner.spec)[0] : owner;
+    return circle?.kind === 'circle' ? point(lettered(context, circle, name).centre) : undefined;
+  }),
+  sphereCentre: ofEach((context, owner, name) => {
+    const centre = sphereCentreIn(context, owner, name);
+    return centre ? point(centre) : undefined;
+  }),
+  crossing: (context, { names }, owners) => {
+    need(names.length <= 1);
+    const id = idFor(context, names[0]);
+    meetAt(
+      context,
+      id,
+      spread(owners).map((owner) => flatOf(context, owner)),
+    );
+    return [point(id)];
+  },
+  projection,
+  foot: (context, { names }) => {
+    const last = context.conditions.at(-1);
+    need(last?.kind === 'perpendicular');
+    const id = idFor(context, only(names));
+    meetAt(context, id, last.of);
+    return [point(id)];
+  },
+  rightCorner: ofEach((context, owner, name) => {
+    if (owner?.kind !== 'plane' || owner.points.length !== 3 || !name || !owner.points.includes(name)) return undefined;
+    const [a, b] = owner.points.filter((id) => id !== name);
+    context.add({
+      kind: 'perpendicular',
+      of: [
+        [name, a],
+        [name, b],
+      ],
+    });
+    return point(name);
+  }),
+  pointOn: placed('on'),
+  pointIn: placed('in'),
+  pointOff: placed('off'),
+};

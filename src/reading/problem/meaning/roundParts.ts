@@ -1,0 +1,179 @@
+/** The nouns for the parts of round solids and circles. */
+import { midpoint } from '../../../geometry/conditions/terms';
+import type { Pair, SolidSpec } from '../../../geometry/conditions/types';
+import { circlesIn, freeCircle, letter, lettered, makeDiameter, putOnCircle, rimsOf, rimWith } from './circles';
+import type { Context } from './Context';
+import { namedPlane, namedSegment, ofEach, type PartMeaning } from './names';
+import { radiusOf, solidMeasure, twice } from './sizes';
+import { centreOfBall } from './solids';
+import { type Circle, endsOf, exactly, lettersOf, need, only, type Thing, unreadable } from './things';
+
+type Revolved = Extract<SolidSpec, { kind: 'cone' | 'cylinder' | 'coneFrustum' }>;
+
+export function revolvedIn(owner: Thing | undefined): Revolved | undefined {
+  return owner?.kind === 'solid' && 'centre' in owner.spec && owner.spec.kind !== 'sphere' ? owner.spec : undefined;
+}
+
+/** A cone's apex by its present letter, which an earlier name in the same list may have given it. */
+const apexOver = (context: Context, centre: string) =>
+  only(context.solids.flatMap((spec) => (spec.kind === 'cone' && spec.centre === centre ? spec.apex : [])));
+
+const circleIn = (owner: Thing | undefined): Circle | undefined =>
+  owner?.kind === 'circle'
+    ? owner
+    : owner?.kind === 'arc'
+      ? owner.circle
+      : owner?.kind === 'solid'
+        ? rimsOf(owner.spec)[0]
+        : undefined;
+
+export function sphereCentreIn(context: Context, owner: Thing | undefined, name?: string): string | undefined {
+  if (owner?.kind === 'ball') return centreOfBall(context, owner, name);
+  if (owner?.kind !== 'solid' || owner.spec.kind !== 'sphere') return undefined;
+  return name ? letter(context, owner.spec.centre, name) : owner.spec.centre;
+}
+
+function makeGeneratrix(context: Context, spec: Revolved, ends: Pair): void {
+  if (spec.kind === 'cone') {
+    const known = apexOver(context, spec.centre);
+    const apex = ends.includes(known) ? known : letter(context, known, ends[0]);
+    context.add({ kind: 'onRim', point: only(ends.filter((id) => id !== apex)), centre: spec.centre });
+    return;
+  }
+  const { centre, top } = spec;
+  const [first, second] = ends.map((id) => rimWith(context, id));
+  // AA₁ is read upward, but PA downward.
+  const isDownward = first || second ? first === top || second === centre : ends[0] > ends[1];
+  const [lower, upper] = isDownward ? [ends[1], ends[0]] : ends;
+  context.add({ kind: 'onRim', point: lower, centre }, { kind: 'onRim', point: upper, centre: top });
+  context.add({
+    kind: 'shape',
+    shape: spec.kind === 'cylinder' ? 'parallelogram' : 'polygon',
+    of: [centre, lower, upper, top],
+  });
+}
+
+/** The height or axis of a round solid. */
+export function axisOf(context: Context, spec: Revolved, name: string | undefined): Thing {
+  if (!name) return { ...solidMeasure(context, spec, 'height'), line: { is: 'height', of: spec } };
+  const ids = exactly(2, name);
+  const upper = spec.kind === 'cone' ? spec.apex : spec.top;
+  if (!ids.includes(upper) || !ids.includes(spec.centre)) {
+    if (ids[0] === spec.centre || ids[1] === upper || ids[0] === 'O') ids.reverse();
+    letter(context, upper, ids[0]);
+    letter(context, spec.centre, ids[1]);
+  }
+  return namedSegment(context, name);
+}
+
+const axialSection: PartMeaning = (context, owner, name) => {
+  const spec = revolvedIn(owner);
+  if (!spec) return undefined;
+  if (!name) return context.speakOf({ kind: 'section', spec });
+  const [lower, upper] = rimsOf(spec);
+  if (spec.kind === 'cone') {
+    const ids = exactly(3, name);
+    const apex = ids.includes(spec.apex)
+      ? spec.apex
+      : letter(context, spec.apex, ids.find((id) => /^[PSV]/.test(id)) ?? ids[0]);
+    const [from, to] = ids.filter((id) => id !== apex);
+    makeDiameter(context, [from, to], lower);
+    return namedPlane(context, name);
+  }
+  // Only the picture says which side is a diameter. It is the first, unless that is one like AA₁.
+  const ids = exactly(4, name);
+  const [a, b, c, d] = ids[0][0] === ids[1][0] ? [ids[0], ids[3], ids[2], ids[1]] : ids;
+  makeDiameter(context, [a, b], lower);
+  makeDiameter(context, [d, c], upper);
+  makeGeneratrix(context, spec, [a, d]);
+  return namedPlane(context, name);
+};
+
+const diameter: PartMeaning = (context, owner, name) => {
+  if (!name) {
+    const radius = radiusOf(context, owner);
+    return radius && twice(radius);
+  }
+  const line = namedSegment(context, name);
+  const ends = endsOf(line);
+  const circle = circleIn(owner);
+  const centre = sphereCentreIn(context, owner);
+  if (circle) makeDiameter(context, ends, circle);
+  else if (centre) context.add({ kind: 'onSphere', point: ends[0], centre }, midpoint(centre, ...ends));
+  return circle || centre ? line : undefined;
+};
+
+const arc =
+  (isHalf: boolean): PartMeaning =>
+  (context, owner, name) => {
+    if (!name) return owner?.kind === 'arc' ? owner : undefined;
+    const [from, to] = exactly(2, name);
+    const ends: Pair = [from, to];
+    let circle = circleIn(owner);
+    if (circle?.of) {
+      const centres = new Set(ends.flatMap((id) => rimWith(context, id) ?? []));
+      need(centres.size <= 1);
+      circle = rimsOf(circle.of).find(({ centre }) => centres.has(centre)) ?? circle;
+    } else if (!owner && isHalf) circle = freeCircle(context, context.helper('O'), from);
+    if (!circle) return undefined;
+    if (isHalf) makeDiameter(context, ends, circle);
+    else for (const id of ends) putOnCircle(context, id, circle);
+    return context.speakOf({ kind: 'arc', ends, circle });
+  };
+
+const isConeNet = (owner: Thing | undefined) => owner?.kind === 'net' && owner.spec.kind === 'cone';
+
+export const ROUND_NOUNS = {
+  axialSection: ofEach(axialSection),
+  diameter: ofEach(diameter),
+  arc: ofEach((context, owner, name, node) =>
+    owner?.kind === 'net' && !name
+      ? solidMeasure(context, owner.spec, 'basePerimeter')
+      : arc(false)(context, owner, name, node),
+  ),
+  semicircle: ofEach((context, owner, name, node) => {
+    if (owner?.kind !== 'net' || !isConeNet(owner)) return arc(true)(context, owner, name, node);
+    context.add({ kind: 'equal', of: [solidMeasure(context, owner.spec, 'sectorAngleDeg').term, '180'] });
+    return owner;
+  }),
+  sector: ofEach((_, owner, name) => (isConeNet(owner) && !name ? owner : undefined)),
+  axis: ofEach((context, owner, name) => {
+    const spec = revolvedIn(owner);
+    return spec && axisOf(context, spec, name);
+  }),
+  generatrix: ofEach((context, owner, name) => {
+    const spec = revolvedIn(owner);
+    if (!spec) return undefined;
+    if (!name) return { ...solidMeasure(context, spec, 'slantHeight'), line: { is: 'slant', of: spec } };
+    const line = namedSegment(context, name);
+    makeGeneratrix(context, spec, endsOf(line));
+    return line;
+  }),
+  radius: ofEach((context, owner, name) => {
+    if (!name) return radiusOf(context, owner);
+    const ids = exactly(2, name);
+    const circle = circlesIn(context).find(({ centre }) => ids.includes(centre)) ?? unreadable();
+    putOnCircle(context, only(ids.filter((id) => id !== circle.centre)), circle);
+    return namedSegment(context, name);
+  }),
+  chord: ofEach((context, owner, name) => {
+    const circle = circleIn(owner);
+    if (!circle || !name) return undefined;
+    for (const id of exactly(2, name)) putOnCircle(context, id, circle);
+    return namedSegment(context, name);
+  }),
+  circle: ofEach((context, owner, name, node) => {
+    const known = name && node.of.length === 0 && circlesIn(context).find(({ centre }) => centre === name);
+    const circle = known || circleIn(owner);
+    if (circle) return lettered(context, circle, name);
+    return !owner && (name || node.where?.length)
+      ? freeCircle(context, name ? exactly(1, name)[0] : context.helper('O'))
+      : undefined;
+  }),
+  circumcircle: ofEach((context, owner, name) => {
+    if (owner?.kind !== 'plane' || owner.points.length !== 3) return undefined;
+    const centre = name ? only(lettersOf(name)) : context.helper('O');
+    context.add({ kind: 'centre', point: centre, of: owner.points, which: 'circumcentre' });
+    return context.speakOf({ kind: 'circle', centre, plane: owner.points });
+  }),
+};

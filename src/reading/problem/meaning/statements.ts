@@ -1,0 +1,156 @@
+/** Reads the statements of one clause into its context. */
+import { isHelper, pointsIn } from '../../../geometry/conditions/mentions';
+import { isSolid } from '../../../geometry/conditions/solids';
+import { lengthOf } from '../../../geometry/conditions/terms';
+import type { Claim, Condition, Term } from '../../../geometry/conditions/types';
+import { type Expr, number, power, symbol } from '../../../notation/expr';
+import type { Node, Statement, Unit } from '../grammar/syntax';
+import type { Asked } from '../types';
+import type { Context } from './Context';
+import { equate } from './equations';
+import { arriveIn, fold } from './folds';
+import { relation } from './relations';
+import { Resolver } from './resolve';
+import { constant } from './sizes';
+import { angle, lettersOf, need, only, type Thing, unreadable } from './things';
+import { operand, unitFactor } from './values';
+
+function put(context: Context, asked: Asked): void {
+  context.said.questions = [...context.said.questions, { ...asked, span: context.span }];
+}
+
+const unitExpr = (length: string, exponent: number): Expr =>
+  exponent === 1 ? symbol(length) : power(symbol(length), number(exponent));
+
+function ask(context: Context, things: Thing[], unit?: Unit | null): void {
+  need(things.length > 0);
+  for (const thing of things) {
+    if (thing.kind === 'ofSection') {
+      const { measure, through: picks } = thing;
+      const { unit: length } = context.said;
+      need((!unit || unit.length === length) && picks.every((id) => context.knows(id) && !isHelper(id)));
+      put(context, { kind: 'section', measure, picks, unit: length && unitExpr(length, measure === 'area' ? 2 : 1) });
+      continue;
+    }
+    const { term, working, power: exponent, constant: isConstant, angle: isAngle } = operand(context, thing);
+    need(!isConstant && (!unit || (unit.power === exponent && context.said.unit)));
+    const factor = unit && unitFactor(context, unit);
+    const converted: Term =
+      factor && !factor.equals(1) ? { kind: 'quotient', of: [term, constant(factor).term] } : term;
+    const length = unit?.length ?? context.said.unit;
+    const isShown = working?.tool !== 'measure' || working.picks.every((id) => !isHelper(id));
+    put(context, {
+      kind: 'value',
+      term: converted,
+      unit: isAngle ? symbol('°') : length && exponent > 0 ? unitExpr(length, exponent) : undefined,
+      working: isShown ? working : undefined,
+    });
+  }
+}
+
+/** Where a point is, as the share of the way along its segment. */
+function askPosition(context: Context, id: string): void {
+  const on = context.conditions.find((condition) => condition.kind === 'on' && condition.point === id);
+  need(on?.kind === 'on' && on.place === 'segment');
+  const [from, to] = on.of;
+  put(context, {
+    kind: 'value',
+    term: { kind: 'quotient', of: [lengthOf(from, id), lengthOf(from, to)] },
+    position: true,
+  });
+}
+
+const lettersIn = (node: Node) => (node.kind === 'nominal' ? lettersOf(node.names.join('')) : unreadable());
+
+function mention(resolver: Resolver, nodes: Node[]): void {
+  const { context } = resolver;
+  if (context.said.mood === 'toFind') return ask(context, resolver.all(nodes));
+  for (const node of nodes) arriveIn(context, lettersIn(node));
+  const things = resolver.all(nodes);
+  // Anything else is the loose end of some list, and no statement.
+  const noun = nodes[0].kind === 'nominal' && nodes[0].noun;
+  need(
+    noun === 'dihedral' ||
+      noun === 'polygon' ||
+      noun === 'base' ||
+      things.every(({ kind }) => kind === 'solid' || kind === 'ball'),
+  );
+  context.said.subject = things;
+}
+
+function foldAsSaid(
+  resolver: Resolver,
+  { what, about, into, angle: size }: Extract<Statement, { kind: 'fold' }>,
+): void {
+  const results = into ?? [];
+  const dihedrals = fold(resolver.context, resolver.all(what), resolver.all(about), results.map(lettersIn));
+  const solids = results.filter(
+    (node) => node.kind === 'nominal' && ['pyramid', 'tetrahedron', 'dihedral'].includes(node.noun ?? ''),
+  );
+  need(results.every((node) => lettersIn(node).length > 0));
+  resolver.all(solids);
+  if (!size) return;
+  const [p, a, b, q] = only(dihedrals);
+  equate(resolver.context, [angle({ kind: 'dihedral', of: [p, a, b, q] }), ...resolver.all([size])]);
+}
+
+const isClaim = (condition: Condition): condition is Claim => condition.kind !== 'fold' && !isSolid(condition);
+
+/** What a statement would add to the conditions becomes a claim to test. */
+function claim(context: Context, say: () => void): void {
+  const { conditions, points } = context.said;
+  say();
+  const claims = context.conditions.slice(conditions.length);
+  context.said = { ...context.said, conditions, points };
+  need(
+    claims.length > 0 &&
+      claims.every(isClaim) &&
+      claims.flatMap((each) => pointsIn(each)).every((id) => context.knows(id)),
+  );
+  put(context, { kind: 'claim', claims });
+}
+
+function state(resolver: Resolver, statement: Statement): void {
+  const { context } = resolver;
+  switch (statement.kind) {
+    case 'relation': {
+      const say = () => relation(resolver, statement.subject, statement.predicates);
+      return context.said.mood === 'toProve' && !context.said.described ? claim(context, say) : say();
+    }
+    case 'mention':
+      return mention(resolver, statement.of);
+    case 'join':
+      context.said.subject = resolver.all(statement.of);
+      return;
+    case 'ask':
+      context.said.mood = 'given';
+      return ask(context, resolver.all(statement.of), statement.unit);
+    case 'askPosition':
+      return askPosition(context, statement.point);
+    case 'exists':
+      context.said.mood = 'given';
+      return put(context, { kind: 'exists' });
+    case 'fold':
+      return foldAsSaid(resolver, statement);
+    case 'prove':
+      context.said.mood = 'toProve';
+      return;
+    case 'list':
+      context.said.mood = 'toFind';
+      return;
+    case 'suppose':
+      // In 求证:若…,则… the end is the claim, which must never be taken as given.
+      need(context.said.mood !== 'toProve');
+      context.said.mood = 'given';
+      return;
+    case 'choose':
+      // This is about whole parts, and is dealt with where the parts are put together.
+      return;
+  }
+}
+
+/** Throws `UNREADABLE` if the statements have no meaning here. */
+export function interpret(context: Context, statements: readonly Statement[]): void {
+  const resolver: Resolver = new Resolver(context, (statement) => state(resolver, statement));
+  for (const statement of statements) state(resolver, statement);
+}

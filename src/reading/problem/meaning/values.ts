@@ -1,0 +1,157 @@
+/** Numbers, letters, units and the arithmetic of formulas. */
+import { Real } from '../../../exact/Real';
+import { lengthOf } from '../../../geometry/conditions/terms';
+import type { Term, VectorSum } from '../../../geometry/conditions/types';
+import { readNumber } from '../../readSize';
+import type { Sign, Unit } from '../grammar/syntax';
+import type { Context } from './Context';
+import { constant } from './sizes';
+import { angle, need, only, type Thing, times, unreadable, type Value, value } from './things';
+
+const MILLIMETRES = { mm: 1, cm: 10, dm: 100, m: 1000, km: 1_000_000 };
+const QUANTITY_CAPITAL = /^[SVR]/;
+const ANGLE_LETTER = /^[αβγθφ]/;
+/** No angle of a figure has this many radians, so a larger bare number has only lost its degree sign. */
+const FULL_TURN = 7;
+
+export function numberValue(text: string): Value {
+  const reading = readNumber(text);
+  return reading.ok ? constant(reading.value) : unreadable();
+}
+
+export function letterValue(context: Context, name: string): Thing {
+  // After a number, m was taken for metres.
+  need(name !== context.said.unit);
+  return (
+    context.said.letters[name] ?? { ...value({ kind: 'letter', name }, 0), angle: ANGLE_LETTER.test(name), fresh: name }
+  );
+}
+
+/** A thing as a quantity: a segment is its length, and a capital that is no point is an unknown. */
+export function asValue(context: Context, thing: Thing): Value {
+  if (thing.kind === 'line')
+    return value(lengthOf(...thing.ends), 1, { tool: 'measure', kind: 'length', picks: thing.ends });
+  if (thing.kind === 'point' && QUANTITY_CAPITAL.test(thing.id) && !context.knows(thing.id))
+    return asValue(context, letterValue(context, thing.id));
+  if (thing.kind === 'all') return asValue(context, only(thing.things));
+  if (thing.kind === 'ratio' && thing.parts.length === 2) return arithmetic('/', thing.parts[0], thing.parts[1]);
+  return thing.kind === 'value' ? thing : unreadable();
+}
+
+/** A value to compute with. From here on its letter is an unknown. */
+export function operand(context: Context, thing: Thing): Value {
+  const { fresh, ...used } = asValue(context, thing);
+  need(!used.inverseOf);
+  if (fresh) context.define(fresh, used);
+  return used;
+}
+
+/** How many of the problem's own units make this one. */
+export function unitFactor(context: Context, { length, power }: Unit): Real {
+  need(!context.said.letters[length]);
+  context.said.unit ??= length;
+  return Real.ratio(MILLIMETRES[length], MILLIMETRES[context.said.unit]).pow(power);
+}
+
+export function measured(context: Context, amount: Thing, unit: Unit | 'degree'): Value {
+  const plain = operand(context, amount);
+  if (unit === 'degree') return { ...plain, angle: true };
+  const factor = unitFactor(context, unit);
+  return { ...(factor.equals(1) ? plain : arithmetic('*', constant(factor), plain)), power: unit.power };
+}
+
+export function asAngle(plain: Value): Value {
+  if (plain.angle || plain.fresh || plain.inverseOf) return plain;
+  const number = plain.constant ?? unreadable();
+  const degrees = number.isRational() && number.compare(FULL_TURN) > 0 ? number : number.mul(180).div(Real.PI);
+  return angle(constant(degrees).term);
+}
+
+const OPERATIONS = {
+  '+': ['add', 'sum'],
+  '-': ['sub', 'difference'],
+  '*': ['mul', 'product'],
+  '/': ['div', 'quotient'],
+} as const;
+
+function arithmetic(sign: keyof typeof OPERATIONS, first: Value, second: Value): Value {
+  const [method, kind] = OPERATIONS[sign];
+  const adds = sign === '+' || sign === '-';
+  const [a, b] = adds && (first.angle || second.angle) ? [asAngle(first), asAngle(second)] : [first, second];
+  const power = adds ? Math.max(a.power, b.power) : a.power + (sign === '*' ? b.power : -b.power);
+  const result =
+    a.constant && b.constant ? constant(a.constant[method](b.constant)) : value({ kind, of: [a.term, b.term] }, 0);
+  return { ...result, power, angle: adds ? a.angle : Boolean(a.angle) !== Boolean(b.angle) };
+}
+
+const scaled = (sum: VectorSum, factor: Term): VectorSum =>
+  sum.map((part) => ({ ...part, times: part.times ? times(factor, part.times) : factor }));
+
+function onVectors(context: Context, sign: Sign, [a, b]: Thing[]): Thing {
+  const vector = (sum: VectorSum): Thing => ({ kind: 'vector', sum });
+  if (a.kind !== 'vector') return sign === '*' ? onVectors(context, sign, [b, a]) : unreadable();
+  if (sign === 'negative') return vector(scaled(a.sum, '-1'));
+  if (sign === 'abs') {
+    const [{ from, to, times: factor }] = a.sum;
+    return a.sum.length > 1 || factor
+      ? value({ kind: 'norm', of: a.sum }, 1)
+      : asValue(context, { kind: 'line', ends: [from, to], extent: 'segment' });
+  }
+  if (sign === 'square') return onVectors(context, '*', [a, a]);
+  need(b);
+  if (b.kind !== 'vector') return sign === '*' ? vector(scaled(a.sum, operand(context, b).term)) : unreadable();
+  if (sign === '*') return value({ kind: 'dot', of: [a.sum, b.sum] }, 2);
+  need(sign === '+' || sign === '-');
+  return vector([...a.sum, ...(sign === '+' ? b.sum : scaled(b.sum, '-1'))]);
+}
+
+function unary(sign: Sign, plain: Value): Value {
+  switch (sign) {
+    case 'negative':
+      return arithmetic('*', constant(Real.of(-1)), plain);
+    case 'cube':
+      return arithmetic('*', unary('square', plain), plain);
+    case 'square':
+      return plain.constant ? arithmetic('*', plain, plain) : value({ kind: sign, of: plain.term }, plain.power * 2);
+    case 'sqrt':
+      return value({ kind: sign, of: plain.term }, plain.power / 2);
+    case 'abs':
+      return typeof plain.term === 'object' && plain.term.kind === 'length'
+        ? plain
+        : value({ kind: sign, of: plain.term }, plain.power, plain.working);
+    case 'sin':
+    case 'cos':
+    case 'tan': {
+      const { term, working } = asAngle(plain);
+      return value({ kind: sign, of: term }, 0, working?.tool === 'measure' ? { ...working, asked: sign } : working);
+    }
+    case 'arcsin':
+      return { ...value(plain.term, 0), inverseOf: 'sin' };
+    case 'arccos':
+      return { ...value(plain.term, 0), inverseOf: 'cos' };
+    case 'arctan':
+      return { ...value(plain.term, 0), inverseOf: 'tan' };
+    default:
+      return unreadable();
+  }
+}
+
+export function operate(context: Context, sign: Sign, things: Thing[]): Thing[] {
+  if (things.some(({ kind }) => kind === 'vector')) return [onVectors(context, sign, things)];
+  if (sign === '+') {
+    const parts = things.map((thing) =>
+      thing.kind === 'all' ? value(thing.total ?? unreadable(), 1) : operand(context, thing),
+    );
+    return [parts.reduce((sum, part) => arithmetic(sign, sum, part))];
+  }
+  if (sign === ':' || sign === '-' || sign === '*' || sign === '/') {
+    const parts = things.map((thing) => operand(context, thing));
+    need(sign === ':' ? parts.length >= 2 : parts.length === 2);
+    return [sign === ':' ? { kind: 'ratio', parts } : arithmetic(sign, parts[0], parts[1])];
+  }
+  return things.map((thing) =>
+    thing.kind === 'all'
+      ? { kind: 'all', things: operate(context, sign, thing.things) }
+      : unary(sign, operand(context, thing)),
+  );
+}
