@@ -21,7 +21,7 @@ export const problemStatusOf = (state: AppState, problemId: number): ProblemStat
   state.records.problems[problemId] ?? 'new';
 
 export const recordQuizAttempt =
-  (answer: Pick<QuizAttempt, 'shapeId' | 'userAnswer' | 'correct'>): Thunk<Promise<boolean>> =>
+  (answer: Omit<QuizAttempt, 'id' | 'at'>): Thunk<Promise<boolean>> =>
   (dispatch, getState) => {
     const attempt = { ...answer, id: newId(), at: now() };
     dispatch(records.actions.quizAnswered(attempt));

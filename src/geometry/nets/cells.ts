@@ -5,10 +5,20 @@ export type Cells = readonly Cell[];
 /** Four quarter turns, each with and without a mirror. */
 export const SYMMETRIES = 8;
 
-const indexAt = (cells: Cells, row: number, column: number): number =>
+export const indexAt = (cells: Cells, row: number, column: number): number =>
   cells.findIndex(([r, c]) => r === row && c === column);
 
 export const areNeighbours = (a: Cell, b: Cell): boolean => Math.abs(a[0] - b[0]) + Math.abs(a[1] - b[1]) === 1;
+
+/** Whether every square can be reached from every other across whole sides. */
+export function isJoined(cells: Cells): boolean {
+  const reached = cells.slice(0, 1);
+  for (const from of reached) reached.push(...cells.filter((to) => areNeighbours(from, to) && !reached.includes(to)));
+  return reached.length === cells.length;
+}
+
+/** Row by row, and in each from the left. */
+export const inReadingOrder = (cells: Cells): Cell[] => [...cells].sort((a, b) => a[0] - b[0] || a[1] - b[1]);
 
 /** The shape turned and mirrored, with its top row and left column at 0. Symmetry 0 leaves it as it lies. */
 export function oriented(cells: Cells, symmetry: number): Cell[] {

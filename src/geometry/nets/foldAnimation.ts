@@ -1,27 +1,33 @@
 import { MathUtils, Vector3 } from 'three';
 import { frameAround, overlay, viewFrom } from '../../figure/compose';
 import { minBy } from '../../figure/minBy';
-import { translucentPolygon, nameLabel, sides } from '../../figure/parts';
-import type { Figure, Line, Parts, Pose, FigureAnimation } from '../../figure/types';
+import { translucentPolygon, nameLabel, segment, sides } from '../../figure/parts';
+import type { Dot, Figure, Line, Parts, Pose, FigureAnimation } from '../../figure/types';
 import { symbol } from '../../notation/expr';
-import type { Fill } from '../../theme/theme';
+import type { Fill, Tone } from '../../theme/theme';
 import { hinged, inTurn, type Flap } from '../unfolding/hinges';
-import type { Cells } from './cells';
+import type { Cell, Cells } from './cells';
 import { CROSS, PAIR_MARKS, type Mark } from './faceMarks';
 import { fold, pairOf, SIDES, type Folding, type Landing } from './folding';
+import type { Spot } from './spots';
 
 export interface Decoration {
   /** Leaves out the colours and marks that would tell how the shape folds. */
   plain?: boolean;
   /** A mark for each square, in place of the usual ones. */
   marks?: readonly Mark[];
-  /** Lettered corners, each as the square that carries it and the grid lines that cross there. */
-  corners?: Readonly<Record<string, readonly [cell: number, row: number, column: number]>>;
+  /** Lettered points. */
+  corners?: Readonly<Record<string, Spot>>;
+  /** Unlettered points. */
+  twins?: readonly Spot[];
+  /** How `marks` are drawn. */
+  tone?: Tone;
 }
 
 const SECONDS = 4;
+const DOT_SIZE = 1.4;
 /** The flat shape stands in the plane y = 0 and faces the viewer. It folds away, so its printed side ends outside. */
-const FACING: Pose = { azimuth: -90, elevation: 0 };
+export const FACING: Pose = { azimuth: -90, elevation: 0 };
 const PAIR_FILLS: Fill[] = ['pairA', 'pairB', 'pairC'];
 /** A surplus square stays ajar, so that the one beneath it shows. */
 const AJAR = MathUtils.degToRad(68);
@@ -32,7 +38,9 @@ const SQUARE = [
   [0, 1],
 ];
 
-const onGrid = (row: number, column: number, height = 0) => new Vector3(column, -height, -row);
+export const onGrid = (row: number, column: number, height = 0) => new Vector3(column, -height, -row);
+
+const cornersOf = ([row, column]: Cell) => SQUARE.map(([r, c]) => onGrid(row + r, column + c));
 
 /** The directions from which the textbook might show a cube: a little to one side of a face, above or below. */
 const VIEWPOINTS = [0.5, -0.5].flatMap((z) =>
@@ -74,7 +82,8 @@ function lookOf({ side }: Landing, { landings, missing }: Folding, plain?: boole
 }
 
 /** A shape of six unit squares, flat at t = 0 and wrapped around a cube at t = 1. */
-export function foldAnimation(cells: Cells, { plain, marks, corners = {} }: Decoration = {}): FigureAnimation {
+export function foldAnimation(cells: Cells, decoration: Decoration = {}): FigureAnimation {
+  const { plain, marks, corners = {}, twins = [], tone = 'fine' } = decoration;
   const folding = fold(cells);
   const { landings, missing } = folding;
   const placeOf = (cell: number) => landings.findIndex((landing) => landing.cell === cell);
@@ -85,7 +94,7 @@ export function foldAnimation(cells: Cells, { plain, marks, corners = {} }: Deco
     const [row, column] = cells[cell];
     const { fill, mark } = lookOf(landing, folding, plain);
     const flap: Flap = {
-      corners: SQUARE.map(([r, c]) => onGrid(row + r, column + c)),
+      corners: cornersOf(cells[cell]),
       fill,
       insideFill: fill,
       hinge:
@@ -111,17 +120,19 @@ export function foldAnimation(cells: Cells, { plain, marks, corners = {} }: Deco
     const paint = squares.flatMap(({ painted }, place) =>
       painted.map((line): Line => ({
         points: line.map((point) => point.clone().applyMatrix4(moves[place])),
-        tone: 'fine',
+        tone,
         omitHidden: true,
       })),
     );
-    const labels = Object.entries(corners).map(([name, [cell, row, column]]) =>
-      nameLabel(name, onGrid(row, column).applyMatrix4(moves[placeOf(cell)])),
-    );
+    const moved = ([cell, row, column]: Spot) => onGrid(row, column).applyMatrix4(moves[placeOf(cell)]);
+    const labels = Object.entries(corners).map(([name, spot]) => nameLabel(name, moved(spot)));
     const figure: Figure = {
       surfaces: panels,
       lines: [...lines, ...paint],
-      dots: labels.map((label) => ({ at: label.at, tone: 'accent', size: 1.4 })),
+      dots: [
+        ...twins.map((spot): Dot => ({ at: moved(spot), tone: 'helper', size: DOT_SIZE })),
+        ...labels.map((label): Dot => ({ at: label.at, tone: 'accent', size: DOT_SIZE })),
+      ],
       labels,
       frame: frameAround(panels.flatMap((panel) => panel.corners)),
     };
@@ -132,5 +143,22 @@ export function foldAnimation(cells: Cells, { plain, marks, corners = {} }: Deco
     at,
     pose: FACING,
     motion: { seconds: SECONDS, folds: true, endView: endViewOf(folding), turning: [0, 0.3] },
+  };
+}
+
+/** Any squares, lying on a grid of so many rows and columns. */
+export function gridFigure(cells: Cells, rows: number, columns: number): Figure {
+  const rules = (count: number, ends: (i: number) => [Vector3, Vector3]) =>
+    Array.from({ length: count + 1 }, (_, i) => segment(...ends(i), 'plane'));
+  return {
+    surfaces: cells.map((cell) => ({ kind: 'panel', corners: cornersOf(cell), fill: 'face', insideFill: 'face' })),
+    lines: [
+      ...rules(rows, (row) => [onGrid(row, 0), onGrid(row, columns)]),
+      ...rules(columns, (column) => [onGrid(0, column), onGrid(rows, column)]),
+      ...cells.flatMap((cell) => sides(cornersOf(cell), 'edge')),
+    ],
+    dots: [],
+    labels: [],
+    frame: { center: onGrid(rows / 2, columns / 2), radius: Math.max(rows, columns) / 2 },
   };
 }

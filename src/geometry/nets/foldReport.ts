@@ -1,18 +1,30 @@
 import { number } from '../../notation/expr';
-import { phrase, type Report } from '../../notation/phrase';
+import { phrase, type Phrase, type Report } from '../../notation/phrase';
 import type { Cells } from './cells';
 import { familyOf, flawOf } from './families';
-import { fold } from './folding';
+import { fold, oppositePairs } from './folding';
 
-/** Whether a shape folds, and how to read the picture of its fold. */
-export function foldReport(cells: Cells): Report {
+const facingTexts = (net: Cells, texts: readonly string[]): Phrase[] =>
+  oppositePairs(net).flatMap((pair) => {
+    const [first, second] = pair.map((cell) => texts[cell]).filter(Boolean);
+    if (!first) return [];
+    return second ? phrase('nets.facing', { first, second }) : phrase('nets.facingBlank', { first });
+  });
+
+/** Whether a shape folds, and how to read the picture of its fold. `texts` are written on its squares. */
+export function foldReport(cells: Cells, texts: readonly string[] = []): Report {
   const { missing } = fold(cells);
+  const written = texts.some(Boolean);
   if (missing.length === 0) {
     const family = phrase(`nets.families.${familyOf(cells)}`);
     return {
       headline: phrase('nets.folds'),
       findings: [],
-      notes: [phrase('nets.inFamily', { family }), phrase('nets.pairsAlike')],
+      notes: [
+        ...facingTexts(cells, texts),
+        phrase('nets.inFamily', { family }),
+        phrase(written ? 'nets.pairsColoured' : 'nets.pairsAlike'),
+      ],
     };
   }
   const flaw = flawOf(cells);

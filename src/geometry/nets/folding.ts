@@ -84,6 +84,10 @@ export function fold(cells: Cells): Folding {
 
 export const foldsToCube = (cells: Cells): boolean => cells.length === SIDES.length && fold(cells).missing.length === 0;
 
+/** The square that faces a given one in a net's cube. */
+export const oppositeOf = (net: Cells, cell: number): number =>
+  oppositePairs(net).flatMap(([a, b]) => (a === cell ? b : b === cell ? a : []))[0];
+
 /** The three pairs of squares that face each other in a net's cube, as indexes into `net`, in ascending order. */
 export function oppositePairs(net: Cells): [number, number][] {
   const { landings } = fold(net);

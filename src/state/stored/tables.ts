@@ -29,8 +29,10 @@ export const trialUses = new Table('trialUse', trialUse, ({ toolId }) => toolId)
 const quizAttempt = z.object({
   id: z.uuid(),
   shapeId: z.string(),
-  /** Whether the user said that the shape folds. */
-  userAnswer: z.boolean(),
+  /** The square whose opposite face was asked for, if that was the question. */
+  asked: z.optional(z.int()),
+  /** Whether the user said that the shape folds, or which square they said is opposite. */
+  userAnswer: z.union([z.boolean(), z.int()]),
   correct: z.boolean(),
   at: timestamp,
 });

@@ -1,40 +1,60 @@
-import * as z from 'zod/mini';
-
-import { SYMMETRIES } from '../../geometry/nets/cells';
-import { foldAnimation } from '../../geometry/nets/foldAnimation';
+import { still } from '../../figure/compose';
+import { FACING, foldAnimation, gridFigure, type Decoration } from '../../geometry/nets/foldAnimation';
+import { foldsToCube, oppositeOf, SIDES } from '../../geometry/nets/folding';
 import { foldReport } from '../../geometry/nets/foldReport';
-import { cellsOf, NETS, SHAPES } from '../../geometry/nets/shapes';
+import { NETS } from '../../geometry/nets/shapes';
+import { landed } from '../../geometry/nets/spots';
+import { number } from '../../notation/expr';
 import { phrase } from '../../notation/phrase';
 import { plainScene, type Scene } from '../../state/scene';
 import type { Presentation, ToolDefinition } from '../types';
+import { answered } from './edits';
+import { GRID, isComplete, markedSpots, printedNet, readFold, squaresOf, textsOf, type FoldState } from './state';
 
-const schema = z.object({
-  shapeId: z.enum(SHAPES.map(({ id }) => id)),
-  symmetry: z.int().check(z.gte(0), z.lt(SYMMETRIES)),
-  /** A question of the quiz that has had no answer yet. */
-  unanswered: z.optional(z.boolean()),
-});
+export type { FoldState };
 
-export type FoldState = z.infer<typeof schema>;
+export const foldScene = <State extends FoldState>(shape: State): Scene<State> =>
+  plainScene('cube', { a: '1' }, 'nets', shape);
 
-export const foldScene = (shape: FoldState): Scene<FoldState> => plainScene('cube', { a: '1' }, 'nets', shape);
+/** The squares as they lie on the grid that they are drawn on. */
+export const onPaper = (state: FoldState) => still(gridFigure(squaresOf(state), GRID.rows, GRID.columns), FACING);
 
-export function presentFold(shape: FoldState): Presentation {
-  const cells = cellsOf(shape);
-  if (shape.unanswered) {
+export function presentFold(state: FoldState): Presentation {
+  const { cells, marks } = printedNet(state);
+  if (!isComplete(cells)) {
+    const missing = SIDES.length - cells.length;
+    const headline = missing > 0 ? phrase('nets.drawMore', { missing: number(missing) }) : phrase('nets.unjoined');
+    return { animation: onPaper(state), report: { headline, findings: [] } };
+  }
+
+  const { asked, unanswered } = state;
+  const texts = textsOf(state);
+  const corners = markedSpots(state);
+  const decoration: Decoration = texts.some(Boolean) ? { corners, marks, tone: 'writing' } : { corners };
+  const given = asked === undefined ? undefined : phrase('nets.oppositeQuestion', { face: texts[asked] });
+  if (unanswered) {
     return {
-      animation: foldAnimation(cells, { plain: true }),
-      report: { headline: phrase('nets.question'), findings: [] },
+      animation: foldAnimation(cells, { ...decoration, plain: true }),
+      report: { headline: given ?? phrase('nets.question'), findings: [] },
     };
   }
-  return { animation: foldAnimation(cells), report: foldReport(cells) };
+
+  const { twins = [], findings = [], notes = [] } = foldsToCube(cells) ? landed(cells, corners) : {};
+  const report = foldReport(cells, texts);
+  const headline =
+    asked === undefined
+      ? report.headline
+      : phrase('nets.oppositeAnswer', { face: texts[asked], opposite: texts[oppositeOf(cells, asked)] });
+  return {
+    animation: foldAnimation(cells, { ...decoration, twins }),
+    report: { given, headline, findings, notes: [...notes, ...(report.notes ?? [])] },
+  };
 }
 
 /** A fold is of unit squares, whatever the scene's solid. */
 export const netsTool: ToolDefinition<FoldState> = {
-  read: (stored) => schema.parse(stored),
+  read: readFold,
   initial: () => ({ shapeId: NETS[0].id, symmetry: 0 }),
-  present: (_solid, shape) => presentFold(shape),
-  whole: (_solid, shape) => presentFold({ ...shape, unanswered: false }),
-  stateIsView: true,
+  present: (_solid, state) => presentFold(state),
+  whole: (_solid, state) => presentFold(answered(state)),
 };

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Tappable } from '../../Components/Controls/Tappable';
+import { TitledGroup } from '../../Components/Layout/TitledGroup';
+import { Txt } from '../../Components/Text/Txt';
+import type { Camera } from '../../drawing/camera';
+import { foldsToCube } from '../../geometry/nets/folding';
+import { colors, radius, space } from '../../theme/theme';
+import { squaresOf, type FoldState } from '../../tools/nets/state';
+import { uprightCamera } from '../../tools/nets/uprightCamera';
+import { rows } from './Question';
+
+/** A button for each written face, which turns the folded cube so that the face is in front and the right way up. */
+export function UprightFaces({ state, onTurn }: { state: FoldState; onTurn(camera: Camera): void }) {
+  const { t } = useTranslation();
+  const cells = squaresOf(state);
+  if (!state.writings?.length || !foldsToCube(cells)) return null;
+  return (
+    <TitledGroup title={t('nets.upright')}>
+      <View style={rows.buttons}>
+        {state.writings.map((writing, i) => (
+          <Tappable
+            key={i}
+            aria-label={t('nets.faceUpright', { face: writing.text })}
+            onPress={() => onTurn(uprightCamera(cells, writing))}
+            style={styles.face}
+            testID={`upright-${i}`}
+          >
+            <Txt userText>{writing.text}</Txt>
+          </Tappable>
+        ))}
+      </View>
+    </TitledGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.s,
+    borderRadius: radius.control,
+    backgroundColor: colors.tint,
+  },
+});
