@@ -1,6 +1,6 @@
 import { MathUtils, Vector3 } from 'three';
 import { segment } from '../../figure/parts';
-import type { Figure, Line } from '../../figure/types';
+import type { Frame, Line } from '../../figure/types';
 import type { View } from '../View';
 
 /** Lengths on the canvas, in radii of the figure's frame. The tail stays within `reach` of the figure's centre. */
@@ -10,15 +10,15 @@ const HEAD_ANGLE = 0.4;
 /** An arrow that the view shortens to less than this share runs along the line of sight, and is left out. */
 const END_ON = 0.1;
 
-/** An arrow on the floor that points at a polyhedron from the azimuth `front`, in degrees. */
-export function frontArrow({ lines, frame: { center, radius } }: Figure, front: number, view: View): Line[] {
+/** An arrow on the floor that points at a polyhedron with these corners from the azimuth `front`, in degrees. */
+export function frontArrow(points: readonly Vector3[], { center, radius }: Frame, front: number, view: View): Line[] {
   const azimuth = MathUtils.degToRad(front);
   const outward = new Vector3(Math.cos(azimuth), Math.sin(azimuth), 0);
   const [across, down] = [outward.dot(view.right), -outward.dot(view.up)];
   const shortening = Math.hypot(across, down);
   if (shortening < END_ON) return [];
 
-  const corners = lines.flatMap(({ points }) => points.map((point) => point.clone().sub(center)));
+  const corners = points.map((point) => point.clone().sub(center));
   const frontFace = Math.max(...corners.map((corner) => corner.dot(outward)));
   const floor = new Vector3(0, 0, Math.min(...corners.map(({ z }) => z)));
   const farthest = Math.min(

@@ -1,35 +1,18 @@
-import { Box3, Quaternion, Vector3 } from 'three';
+import { Box3, type Quaternion, Vector3 } from 'three';
 
 import type { Figure, Frame } from '../../figure/types';
 import { modelFigure } from '../../geometry/model/modelFigure';
 import { withoutMarks } from '../../geometry/model/points';
 import type { Model } from '../../geometry/model/types';
-import type { MathBox } from '../../notation/box';
-import { colors } from '../../theme/theme';
-import { type Camera, homeCamera, orientationOf, originOf, snapped } from '../camera';
+import { type Camera, homeCamera, orientationOf, snapped } from '../camera';
 import { drawFigure } from '../drawFigure';
-import type { Drawing, FigureStyle, Lettering } from '../drawing';
-import { View, type Viewport } from '../View';
+import type { Drawing, FigureStyle } from '../drawing';
+import type { View, Viewport } from '../View';
+import { drawDimensions } from './dimensions';
+import { type Extents, extentsOf } from './extents';
 import { frontArrow } from './frontArrow';
+import { type Captions, drawingOf, type Marks, Sheet, SIDES } from './Sheet';
 import { withoutOverlaps } from './withoutOverlaps';
-
-export type Captions = Record<'front' | 'left' | 'top' | 'solid', MathBox>;
-
-/**
- * As shares of a cell's side: how far a view reaches from its middle, how far down that middle and the caption's
- * baseline are, and the caption's size. All of the sheet grows together, so pen strokes keep their places on it.
- */
-const CELL = { reach: 0.35, middle: 0.44, baseline: 0.94, caption: 0.085 };
-const CELLS = { front: [0, 0], left: [1, 0], top: [0, 1], solid: [1, 1] } as const;
-
-const quarterTurn = (axis: Vector3) => new Quaternion().setFromAxisAngle(axis, Math.PI / 2);
-/** From the front view to each view. In both others the solid's front ends up on the far side from the front view. */
-const TURNS = {
-  front: new Quaternion(),
-  left: quarterTurn(new Vector3(0, 1, 0)),
-  top: quarterTurn(new Vector3(1, 0, 0)),
-};
-const SIDES = ['front', 'left', 'top'] as const;
 
 /** Edges and rims only: no axis, equator, centres or letters. */
 function outlineFigure({ body }: Model, figure: Figure): Figure {
@@ -57,73 +40,45 @@ function fitOf({ lines, frame }: Figure, front: Quaternion): Frame {
   };
 }
 
-/** The side of a cell, such that the views stay on the canvas and clear of the buttons in its corners. */
-function cellSide({ width, height, corner = 0, shrink = 1 }: Viewport): number {
-  const betweenButtons = (width / 2 - corner) / (0.5 + CELL.reach);
-  const belowButtons = (height / 2 - corner) / CELL.baseline;
-  return Math.min(width / 2, height / 2, Math.max(betweenButtons, belowButtons, 1)) * shrink;
+/** The solid as the camera sees it, in the free corner. An arrow points at it from the azimuth `front`, if there is one. */
+function pictorial(figure: Figure, front: number | undefined, sheet: Sheet, size: Viewport, style: FigureStyle): Marks {
+  const view = sheet.corner(figure.frame);
+  const corners = figure.lines.flatMap(({ points }) => points);
+  const arrow = front === undefined ? [] : frontArrow(corners, figure.frame, front, view);
+  return {
+    ...drawFigure({ ...figure, lines: [...figure.lines, ...arrow] }, view, size, style),
+    letterings: [...SIDES, 'solid' as const].map((name) => sheet.caption(name, arrow.length > 0)),
+  };
 }
 
 /**
- * The front view, the view from the left on its right and the top view below it, on one scale. The free corner shows
- * the solid as `camera` sees it. With `turned`, that direction is the front; otherwise the solid stands upright,
- * and an arrow points at a polyhedron's front.
+ * What draws a model's sheet. With `turned`, the camera's direction is the front; otherwise the solid stands upright.
+ * With `dimensions`, the guide lines take the free corner.
  */
-export function drawThreeViews(
-  model: Model,
-  turned: boolean,
-  captions: Captions,
-  camera: Camera | null,
-  size: Viewport,
-  wanted: FigureStyle,
-): Drawing {
-  // Views without their hidden edges would describe another solid.
-  const style: FigureStyle = wanted.hiddenStyle === 'none' ? { ...wanted, hiddenStyle: 'dashed' } : wanted;
+export function threeViews(model: Model, captions: Captions, turned: boolean, dimensions = false) {
   const { pose } = model;
-  const eye = camera ?? homeCamera(pose);
   const frontAzimuth = pose.front ?? pose.azimuth;
-  const front = orientationOf(turned ? eye : homeCamera({ azimuth: frontAzimuth, elevation: 0 }));
   const whole = { ...modelFigure(withoutMarks(model)), labels: [] };
   const figure = outlineFigure(model, whole);
-  // A turning solid keeps one scale.
-  const { center, radius } = turned ? figure.frame : fitOf(figure.lines.length > 0 ? whole : figure, front);
+  /** Exact values are worked out again only when the front changes. */
+  let measured: { front: Quaternion; extents: Extents } | undefined;
 
-  const cell = cellSide(size) * eye.zoom;
-  const middle = originOf(eye, size);
-  const placeIn = (name: keyof Captions, down: number) => ({
-    x: middle.x + (CELLS[name][0] - 0.5) * cell,
-    y: middle.y + (CELLS[name][1] - 1 + down) * cell,
-  });
-  const scale = (CELL.reach * cell) / radius;
-
-  const views = SIDES.map((name) => {
-    const view = new View(TURNS[name].clone().multiply(front), false, center, placeIn(name, CELL.middle), scale);
-    return drawFigure(withApex(figure, view), view, size, style);
-  });
-  const cornerScale = (CELL.reach * cell) / whole.frame.radius;
-  const corner = new View(
-    orientationOf(eye),
-    eye.projection === 'oblique',
-    whole.frame.center,
-    placeIn('solid', CELL.middle),
-    cornerScale,
-  );
-  const arrow = turned || pose.front === undefined ? [] : frontArrow(whole, pose.front, corner);
-  const pictorial = drawFigure({ ...whole, lines: [...whole.lines, ...arrow] }, corner, size, style);
-
-  const letterings = [...SIDES, 'solid' as const].map((name): Lettering => {
-    const { x, y } = placeIn(name, CELL.baseline);
-    // Like any label, a caption does not grow with the zoom.
-    const em = (CELL.caption * cell) / Math.max(1, eye.zoom);
-    const color = name === 'front' && arrow.length > 0 ? colors.helper : colors.ink;
-    return { id: name, box: captions[name], x: x - (captions[name].width * em) / 2, y, size: em, color };
-  });
-  return {
-    ...pictorial,
-    strokes: [...views.flatMap(({ strokes }) => withoutOverlaps(strokes)), ...pictorial.strokes],
-    spots: [...views, pictorial].flatMap(({ spots }) => spots),
-    letterings,
-    view: new View(front, false, center, middle, scale),
-    snapTo: turned ? snapped(eye, frontAzimuth) : undefined,
+  return (camera: Camera | null, size: Viewport, wanted: FigureStyle): Drawing => {
+    // Views without their hidden edges would describe another solid.
+    const style: FigureStyle = wanted.hiddenStyle === 'none' ? { ...wanted, hiddenStyle: 'dashed' } : wanted;
+    const eye = camera ?? homeCamera(pose);
+    const front = orientationOf(turned ? eye : homeCamera({ azimuth: frontAzimuth, elevation: 0 }));
+    const sheet = new Sheet(eye, size, captions, dimensions);
+    // A turning solid keeps one scale.
+    const views = sheet.views(front, turned ? figure.frame : fitOf(figure.lines.length > 0 ? whole : figure, front));
+    const parts = SIDES.map((side): Marks => {
+      const { strokes, spots } = drawFigure(withApex(figure, views[side]), views[side], size, style);
+      return { strokes: withoutOverlaps(strokes), spots };
+    });
+    if (dimensions) {
+      if (!measured?.front.equals(front)) measured = { front, extents: extentsOf(model, views.front) };
+      parts.unshift(drawDimensions(measured.extents, views, sheet, style));
+    } else parts.push(pictorial(whole, turned ? undefined : pose.front, sheet, size, style));
+    return { ...drawingOf(size, views.whole, parts), snapTo: turned ? snapped(eye, frontAzimuth) : undefined };
   };
 }

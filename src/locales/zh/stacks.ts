@@ -1,1 +1,54 @@
-export const stacks = { name: '小正方体组合' } as const;
+export const stacks = {
+  name: '小正方体组合',
+  subject: '观察什么',
+  subjects: { solid: '几何体', built: '搭方块', fromViews: '由视图搭' },
+  given: {
+    built: '用棱长为 1 的小正方体搭成的几何体。',
+    fromViews: '用小正方体搭一个符合所给视图的几何体，最少、最多各要几个？',
+  },
+  display: '图中显示',
+  displays: { alone: '立体图', sheet: '三视图' },
+  tapping: '点图形时',
+  taps: { add: '添一块', remove: '拿一块' },
+  buildHint: '点立体图来搭，或在下面的俯视图里选一格、点数字。每块的棱长是 1。',
+  grid: '俯视图中各格的个数',
+  pile: '从后数第 {{row}} 排，从左数第 {{column}} 列',
+  counted: '{{pile}}，{{height}} 个',
+  level: '从左数第 {{column}} 列，第 {{level}} 层',
+  setHeight: '{{pile}}，放 {{height}} 个',
+  frontSide: '↑ 正面',
+  clear: '清空',
+  empty: '还没有小正方体',
+  atLimit: '长、宽、高最多各 5 块',
+  summaries: { built: '共 {{cubes}} 个，表面积是 {{surfaceArea}}', fromViews: '最少 {{fewest}} 个，最多 {{most}} 个' },
+
+  findings: {
+    cubes: '小正方体的个数',
+    surfaceArea: '表面积（含底面）',
+    exposedArea: '露在外面的面积（不含底面）',
+    fewest: '最少的个数',
+    most: '最多的个数',
+  },
+  byLayers: '从下往上逐层数，共有 {{sum}} 个。',
+  byDirections:
+    '朝前、朝左、朝上的面各有 {{front}}、{{left}}、{{top}} 个（凹进去被挡住的也算），相反方向的一样多，所以表面积为 {{sum}}。',
+
+  editedView: '要画的视图',
+  viewsHint: '点方格画出题目给的视图，没给的留空。',
+  shownStack: '看哪种搭法',
+  extremes: { fewest: '看最少', most: '看最多' },
+  ways: {
+    fewest: '最少时的一种搭法，俯视图中从后排到前排各格的个数：{{rows}}。',
+    most: '最多时的搭法：{{rows}}。',
+  },
+  apart: '这里不要求各摞之间面与面相连。如果题目要求相连，最少的个数可能更多。',
+  tooFew: '请至少画出两个视图',
+  noStack: '搭不出这样的几何体',
+  misfits: {
+    height: '主视图高 {{front}} 层，左视图高 {{left}} 层，不满足“高平齐”。',
+    front: '主视图长 {{own}} 格，俯视图长 {{top}} 格，不满足“长对正”。',
+    left: '左视图宽 {{own}} 格，俯视图宽 {{top}} 格，不满足“宽相等”。',
+    gap: '{{view}}从左数第 {{place}} 列与俯视图的对应位置，一个有正方形，另一个却是空的。',
+    unreached: '{{view}}从左数第 {{place}} 列有 {{height}} 层，但按{{other}}，俯视图中与它对应的各格都放不到这么高。',
+  },
+} as const;
