@@ -6,8 +6,8 @@ const STROKES: Readonly<Partial<Record<string, string>>> = characters;
 /** Enough for 2x+10 or 3x−2y. */
 export const FACE_LIMIT = 5;
 
-export type FaceReading =
-  { text: string; strokes: string[] } | { fault: 'tooLong' } | { fault: 'unknown'; character: string };
+/** A fault comes with the character at which reading stopped. */
+export type FaceReading = { text: string; strokes: string[] } | { fault: 'tooLong' | 'unknown'; character: string };
 
 /** Only full-width forms are folded, since NFKC would also turn x² into x2 and ① into 1. */
 const tidied = (typed: string) =>
@@ -24,7 +24,7 @@ export function readFace(typed: string): FaceReading {
   for (const character of text) {
     const code = STROKES[character];
     if (!code) return { fault: 'unknown', character };
-    if (strokes.push(code) > FACE_LIMIT) return { fault: 'tooLong' };
+    if (strokes.push(code) > FACE_LIMIT) return { fault: 'tooLong', character };
   }
   return { text, strokes };
 }

@@ -95,7 +95,7 @@ function extentsOf({ front, left, top }: StackViews) {
   const [back, foremost] = both(left, leftOf(top));
   return {
     length: extent(...both(front, frontOf(top))),
-    width: extent(SIDE - foremost, SIDE - back),
+    width: extent(back - SIDE, foremost - SIDE),
     height: extent(0, Math.max(...front, ...left)),
   };
 }
@@ -110,7 +110,7 @@ export function stackSheet(given: StackViews, heights: Heights | null, captions:
   const extents = extentsOf(given);
   const { length, width, height } = extents;
   const frame = {
-    center: inSpace(SIDE - (width.from + width.to) / 2, (length.from + length.to) / 2, height.to / 2),
+    center: inSpace(SIDE + (width.from + width.to) / 2, (length.from + length.to) / 2, height.to / 2),
     // A lone square is not blown up to fill its cell.
     radius: Math.max(2, ...[length, width, height].map(({ from, to }) => to - from)) / 2,
   };

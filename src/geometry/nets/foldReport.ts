@@ -18,13 +18,12 @@ export function foldReport(cells: Cells, texts: readonly string[] = []): Report 
   if (missing.length === 0) {
     const family = phrase(`nets.families.${familyOf(cells)}`);
     return {
-      headline: phrase('nets.folds'),
+      headline: facingTexts(cells, texts).reduce(
+        (first, second) => phrase('common.listed', { first, second }),
+        phrase('nets.folds'),
+      ),
       findings: [],
-      notes: [
-        ...facingTexts(cells, texts),
-        phrase('nets.inFamily', { family }),
-        phrase(written ? 'nets.pairsColoured' : 'nets.pairsAlike'),
-      ],
+      notes: [phrase('nets.inFamily', { family }), phrase(written ? 'nets.pairsColoured' : 'nets.pairsAlike')],
     };
   }
   const flaw = flawOf(cells);

@@ -10,7 +10,7 @@ export const stacks = {
   displays: { alone: '立体图', sheet: '三视图' },
   tapping: '点图形时',
   taps: { add: '添一块', remove: '拿一块' },
-  buildHint: '点立体图来搭，或在下面的俯视图里选一格、点数字。每块的棱长是 1。',
+  buildHint: '点立体图来搭，或在这张俯视图里选一格、点数字。每块的棱长是 1。',
   grid: '俯视图中各格的个数',
   pile: '从后数第 {{row}} 排，从左数第 {{column}} 列',
   counted: '{{pile}}，{{height}} 个',

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../Components/Controls/Button';
 import { Status } from '../../Components/Text/Status';
 import { colors, space } from '../../theme/theme';

@@ -42,7 +42,7 @@ export function WriteDialog({ state, onWrite, onClose }: Props) {
     for (const [i, reading] of dealtOut(typed).map(readFace).entries()) {
       if ('fault' in reading) {
         setCurrent(i);
-        return setMessage(t(`nets.faults.${reading.fault}`, { ...reading, limit: FACE_LIMIT }));
+        return setMessage(t(`nets.faults.${reading.fault}`, { character: reading.character, limit: FACE_LIMIT }));
       }
       if (reading.text) writings.push({ on: cells[i], ...reading, turns: turns[i] });
     }

@@ -55,7 +55,6 @@ export function BuildPanel({ tapping, onTapping, ...panel }: Props) {
           <DimensionsToggle {...panel} />
         )}
       </View>
-      <GridHint hint={t('stacks.buildHint')} onClear={clear} />
       <View style={keys.row}>
         <BarText>
           {[...PLACES, SIDE].map((height) => (
@@ -86,6 +85,7 @@ export function BuildPanel({ tapping, onTapping, ...panel }: Props) {
       <Txt variant="caption" color={colors.helper} style={keys.front}>
         {t('stacks.frontSide')}
       </Txt>
+      <GridHint hint={t('stacks.buildHint')} onClear={clear} />
     </>
   );
 }

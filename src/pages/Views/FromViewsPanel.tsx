@@ -4,17 +4,14 @@ import { View } from 'react-native';
 
 import { Choice } from '../../Components/Controls/Choice';
 import { Square, SquareGrid } from '../../Components/Controls/SquareGrid';
-import { Sentence } from '../../Components/Notation/Sentence';
 import { SIDES, type Side } from '../../drawing/threeViews/Sheet';
 import { EXTREMES } from '../../geometry/stacks/fromViews';
 import { SIDE, withHeight } from '../../geometry/stacks/stack';
-import { colors } from '../../theme/theme';
-import type { SceneReport } from '../../tools/types';
 import { NO_VIEWS, viewsIn } from '../../tools/views/state';
 import { DisplayChoice, GridHint, styles, type PanelProps } from './controls';
 
 /** A grid on which each given view is drawn in turn. What comes and goes stands below it, so that it holds still. */
-export function FromViewsPanel({ report, ...panel }: PanelProps & { report: SceneReport }) {
+export function FromViewsPanel({ solved, ...panel }: PanelProps & { solved: boolean }) {
   const { t } = useTranslation();
   const views = viewsIn(panel.state);
   const [side, setSide] = useState<Side>('front');
@@ -50,11 +47,7 @@ export function FromViewsPanel({ report, ...panel }: PanelProps & { report: Scen
         {(row, column) => <Square {...square(row, column)} testID={`square-${row}-${column}`} />}
       </SquareGrid>
       <GridHint hint={t('stacks.viewsHint')} onClear={() => draw(NO_VIEWS[side])} />
-      {report.headline ? (
-        report.notes?.map((reason) => (
-          <Sentence key={reason.key} phrase={reason} color={colors.error} testID="misfit" />
-        ))
-      ) : (
+      {solved && (
         <View style={styles.row}>
           <Choice
             label={t('stacks.shownStack')}

@@ -21,6 +21,7 @@ import { heightsIn, withSubject, type ViewsState } from '../../tools/views/state
 import { BuildPanel, type Tapping } from './BuildPanel';
 import { DimensionsToggle } from './controls';
 import { FromViewsPanel } from './FromViewsPanel';
+import { Misfit } from './Misfit';
 
 const SUBJECTS = ['solid', 'built', 'fromViews'] as const;
 
@@ -58,6 +59,7 @@ export function Views() {
       update={update}
       animation={animation}
       flat={shown}
+      overlay={report.headline && report.notes && <Misfit reason={report.notes[0]} />}
       onTap={building ? build : undefined}
       pinned={cubes && <Verdict headline={report.headline ?? phrase(`stacks.summaries.${cubes}`, results)} />}
     >
@@ -70,7 +72,7 @@ export function Views() {
         }
       />
       {cubes === 'built' && <BuildPanel {...panel} tapping={tapping} onTapping={setTapping} />}
-      {cubes === 'fromViews' && <FromViewsPanel {...panel} report={report} />}
+      {cubes === 'fromViews' && <FromViewsPanel {...panel} solved={report.findings.length > 0} />}
       {!cubes && (
         <>
           <SolidAndSizes scene={scene} update={update} stateFor={() => state} />
