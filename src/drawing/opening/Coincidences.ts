@@ -6,6 +6,8 @@ import type { Projected, View } from '../View';
 // Lengths are in radii of the figure's frame, which is about 160 points on a phone.
 /** Lettered points coincide when they are closer than this. */
 const POINT_GAP = 0.09;
+/** A lettered point seems to lie on a line that it is closer to than this. */
+const LINE_GAP = 0.05;
 /** Lines coincide when they run side by side for `length`, at less than `angle` radians and closer than `gap`. */
 const LINES = { length: 0.08, angle: MathUtils.degToRad(5), gap: 0.03 };
 /** A line is seen end-on, or a plane edge-on, when it is shortened to less than this share. */
@@ -80,6 +82,29 @@ export class Coincidences {
     let total = this.foreshortened(view.towardEye);
     if (total < limit) total += this.pointsTogether(view);
     if (total < limit) total += this.linesTogether(view, limit - total);
+    return total;
+  }
+
+  /** Up to 1 for each lettered point that seems to lie on a straight line which it is not on. */
+  pointsOnLines(view: View, limit: number): number {
+    const points = view.projectAll(this.points);
+    const ends = view.projectAll(this.ends);
+    let total = 0;
+    for (let i = 0; i < ends.length && total < limit; i += 2) {
+      const { x, y, z } = ends[i];
+      const dx = ends[i + 1].x - x;
+      const dy = ends[i + 1].y - y;
+      const length = Math.sqrt(dx * dx + dy * dy);
+      for (let k = 0; k < points.length; k++) {
+        const point = points[k];
+        const gap = Math.abs((point.y - y) * dx - (point.x - x) * dy) / length;
+        if (!(gap < LINE_GAP)) continue;
+        const share = ((point.x - x) * dx + (point.y - y) * dy) / (length * length);
+        if (share <= 0 || share >= 1) continue;
+        const inSpace = Math.hypot(gap, point.z - z - share * (ends[i + 1].z - z));
+        if (inSpace > NEGLIGIBLE) total += shortfall(gap, Math.min(LINE_GAP, KEPT_SHARE * inSpace));
+      }
+    }
     return total;
   }
 

@@ -20,13 +20,15 @@ const NEAREST_FIRST = TURNS.flatMap((turn) =>
 export interface OpeningOptions {
   /** Allows only poses in which a polyhedron has the same edges hidden as in the preferred one. */
   keepHidden?: boolean;
+  /** Also keeps lettered points away from the lines that they are not on. */
+  offLines?: boolean;
 }
 
 /**
  * The pose nearest to `preferred` in which no two lines or lettered points of the figure coincide, no line is seen
  * end-on and no shaded plane edge-on. That is `preferred` itself if it is clear. If none nearby is, it is the clearest.
  */
-export function openingPose(figure: Figure, preferred: Pose, { keepHidden = false }: OpeningOptions = {}): Pose {
+export function openingPose(figure: Figure, preferred: Pose, { keepHidden, offLines }: OpeningOptions = {}): Pose {
   const { center, radius } = figure.frame;
   const viewIn = (pose: Pose) => new View(orientationOf(homeCamera(pose)), false, center, { x: 0, y: 0 }, 1 / radius);
   const coincidences = new Coincidences(figure);
@@ -47,7 +49,8 @@ export function openingPose(figure: Figure, preferred: Pose, { keepHidden = fals
     const pose = { ...preferred, azimuth: preferred.azimuth + turn, elevation };
     const view = viewIn(pose);
     if (!showsSameFaces(view)) continue;
-    const found = coincidences.in(view, least);
+    let found = coincidences.in(view, least);
+    if (offLines && found < least) found += coincidences.pointsOnLines(view, least - found);
     if (found === 0) return pose;
     if (found > least - WORTH_MOVING) continue;
     best = pose;
