@@ -13,7 +13,7 @@ import { pointsIn } from './mentions';
 import { modelOf } from './modelOf';
 import { differentFrom } from './search/alternatives';
 import { neighboursOf } from './search/neighbours';
-import { type Finished, FIRST_LENGTH, presentable } from './search/plain';
+import { type Finished, presentable } from './search/plain';
 import type { Search } from './search/Search';
 import { seedOf } from './search/starts';
 import { facesOf, isRound, readingsOf } from './solids';
@@ -22,7 +22,7 @@ import { Demands } from './system/Demands';
 import { formulaOf } from './system/quantities';
 import { state, stateMeasured } from './system/state';
 import { isSame, type Sample, type System, type Values } from './system/System';
-import { termPhrase } from './termWording';
+import { joined, termWords } from './termWording';
 import type { Claim, Condition, Seed, SolidSpec, Term } from './types';
 import { isWellFormed } from './wellFormed';
 
@@ -160,7 +160,7 @@ export class Solution {
   }
 
   private figureOf(sample: Sample): Solution {
-    return new Solution(this.search, presentable(this.system, sample, this.sample.at[FIRST_LENGTH]));
+    return new Solution(this.search, presentable(this.system, sample));
   }
 
   private knows(item: Claim | Term): boolean {
@@ -199,7 +199,7 @@ export class Solution {
   private assumed(names: Names): Phrase {
     const [size] = sizesOf(this.system);
     const value = realExpr(this.evaluate(formulaOf(this.demands(), size)));
-    return phrase('conditions.assumed', { size: termPhrase(size, names), value });
+    return phrase('conditions.assumed', { size: joined([termWords(size, names), value], '=') });
   }
 
   private missing(names: Names): Phrase {

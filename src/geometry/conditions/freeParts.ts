@@ -5,6 +5,7 @@ import { around } from '../space/polygon';
 import type { Node } from './algebra/Graph';
 import { dotOf, Span } from './algebra/Span';
 import { isHelper } from './mentions';
+import { trueMotions } from './search/neighbours';
 import { isRound } from './solids';
 import { Demands } from './system/Demands';
 import { turnOf } from './system/folds';
@@ -40,7 +41,7 @@ export function sizesOf({ sketch, ids }: System): Term[] {
       : [1, base.length - 1].map((i): Term => ({ kind: 'angle', of: [body.top[0], base[0], base[i]] }));
   return [
     pairs[0],
-    ...sides.map((side) => lengthOf(...side)),
+    ...sides.map(([a, b]) => (b === base[0] ? lengthOf(b, a) : lengthOf(a, b))),
     ...angles,
     ...top,
     ...rising.slice(0, 1),
@@ -77,7 +78,7 @@ export function freeParts(system: System, at: Values, neighbour: Values, names: 
     }),
   ];
 
-  const [motions, reaches] = [system.motionsAt(at), system.reachesAt(at)];
+  const [motions, reaches] = [trueMotions(system, at), system.reachesAt(at)];
   const program = system.programOf(candidates.map(({ node }) => node));
   const [moved, values] = [program.run(neighbour), program.run(at)];
   const span = new Span(motions.length);

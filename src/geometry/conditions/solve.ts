@@ -2,7 +2,7 @@ import { type Failure, failure, ok, type Phrase, phrase } from '../../notation/p
 import { number } from '../../notation/expr';
 import { flatsIn, isHelper } from './mentions';
 import { clashIn } from './search/clash';
-import { finished, FIRST_LENGTH, plain, presentable } from './search/plain';
+import { finished, plain, presentable } from './search/plain';
 import { Search } from './search/Search';
 import { startFrom } from './search/starts';
 import { isRound, isSolid } from './solids';
@@ -57,6 +57,6 @@ export function solveConditions(conditions: readonly Condition[], seed?: Seed): 
     return ok(new Solution(search, moved.exact ? moved : asItIs));
   }
   const found = search.first(start.at);
-  if (found) return ok(new Solution(search, presentable(system, found, start.at[FIRST_LENGTH])));
+  if (found) return ok(new Solution(search, presentable(system, found)));
   return unsolved('contradictory', phrase('conditions.contradictory'), () => clashIn(conditions, seed));
 }

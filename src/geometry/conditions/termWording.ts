@@ -14,15 +14,18 @@ const isExpr = (words: Words): words is Expr => 'kind' in words;
 export const asPhrase = (words: Words): Phrase =>
   isExpr(words) ? phrase('conditions.notation', { math: words }) : words;
 
+const piecesOf = (words: Words): Words[] =>
+  !isExpr(words) && words.key === 'common.both' ? (Object.values(words.values!) as Words[]).flatMap(piecesOf) : [words];
+
 /** Side by side. Notation that stands together becomes one formula, so that it is spaced as one. */
 export function run(...parts: Words[]): Words {
   const merged: Words[] = [];
-  for (const part of parts) {
+  for (const part of parts.flatMap(piecesOf)) {
     const last = merged.at(-1);
     if (last && isExpr(last) && isExpr(part)) merged[merged.length - 1] = row([last, part]);
     else merged.push(part);
   }
-  return merged.reduce((first, second) => phrase('conditions.spaced', { first, second }));
+  return merged.reduce((first, second) => phrase('common.both', { first, second }));
 }
 
 export const joined = (parts: readonly Words[], sign: string): Words =>
@@ -34,7 +37,7 @@ export const listed = (parts: readonly Words[]): Words =>
 export const lettersOf = (ids: readonly PointId[], names: Names): Expr => points(...ids.map((id) => nameOf(id, names)));
 
 export const flatWords = (flat: Flat, names: Names): Words =>
-  flat.length > 2 ? phrase('conditions.plane', { name: lettersOf(flat, names) }) : lettersOf(flat, names);
+  flat.length > 2 ? run(phrase('conditions.plane'), lettersOf(flat, names)) : lettersOf(flat, names);
 
 const NUMERALS = ['n3', 'n4', 'n5', 'n6', 'n7', 'n8', 'n9', 'n10', 'n11', 'n12'] as const;
 export const numeral = (count: number): Words =>
@@ -176,7 +179,7 @@ export function termWords(term: Term, names: Names): Words {
       return math`∠${lettersOf(term.of, names)}`;
     case 'dihedral': {
       const [p, a, b, q] = term.of.map((id) => lettersOf([id], names));
-      return phrase('conditions.dihedral', { name: math`${p}-${a}${b}-${q}` });
+      return run(phrase('conditions.dihedral'), math`${p}-${a}${b}-${q}`);
     }
     case 'angleBetween':
     case 'distance': {

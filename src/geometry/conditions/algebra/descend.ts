@@ -18,8 +18,12 @@ export interface Descent {
 }
 
 const MOST_STEPS = 80;
+/** The work of a step that does not depend on the program's size. */
+const OVERHEAD = 80;
 /** Sums of squared residuals: as low as doubles go, low enough to call equations met, and low enough for floors. */
 const [PERFECT, MET, ROUGH] = [1e-30, 1e-25, 1e-5];
+/** Below this sum, one step uphill is allowed. */
+const VALLEY = 1e-2;
 /** It gives up when so many steps together have not cut the sum to this share. */
 const STALL = { steps: 6, share: 0.7 };
 const DAMPING = { first: 0.1, least: 1e-15, eased: 0.3, raised: 6 };
@@ -27,7 +31,7 @@ const DAMPING = { first: 0.1, least: 1e-15, eased: 0.3, raised: 6 };
 const LEAST_KEPT = 0.2;
 
 function residualsAt({ program, floors, budget }: Descent, at: readonly number[]): number[] {
-  budget.left -= program.size;
+  budget.left -= program.size + OVERHEAD;
   const residuals = program.run(at);
   if (floors) {
     const first = residuals.length - floors.length;
@@ -105,26 +109,29 @@ export function descend(descent: Descent, start: readonly number[]): { at: reado
   let at = start;
   let residuals = residualsAt(descent, at);
   let cost = sumOfSquares(residuals);
+  let best = { at, cost };
   let normal: number[] | null = null;
   let caution = DAMPING.first;
-  const costs: number[] = [];
+  const records: number[] = [];
   const goal = descent.floors ? ROUGH : PERFECT;
   for (let i = 0; i < MOST_STEPS && cost > goal && descent.budget.left > 0; i++) {
-    if (i >= STALL.steps && !(cost < costs[i - STALL.steps] * STALL.share)) break;
-    costs.push(cost);
+    if (i >= STALL.steps && !(best.cost < records[i - STALL.steps] * STALL.share)) break;
+    records.push(best.cost);
     normal ??= normalEquations(descent, residuals);
     const damping = Math.max(DAMPING.least, caution * Math.min(1, cost));
     const next = moved(descent, at, stepOf(normal, at.length, damping, descent.budget));
     const nextResiduals = residualsAt(descent, next);
     const nextCost = sumOfSquares(nextResiduals);
-    if (nextCost < cost) {
+    if (cost < MET && !(nextCost < cost)) break;
+    // A double root lies at the end of a narrow, bent valley. One step up its side, and one back down, go far along it.
+    if (nextCost < cost || (cost === best.cost && nextCost < VALLEY)) {
+      caution = nextCost < cost ? caution * DAMPING.eased : DAMPING.first;
       at = next;
       residuals = nextResiduals;
       cost = nextCost;
       normal = null;
-      caution *= DAMPING.eased;
-    } else if (cost < MET) break;
-    else caution = Math.max(caution * DAMPING.raised, DAMPING.first);
+      if (cost < best.cost) best = { at, cost };
+    } else caution = Math.max(caution * DAMPING.raised, DAMPING.first);
   }
-  return { at, isMet: cost < MET };
+  return { at: best.at, isMet: best.cost < MET };
 }

@@ -2,17 +2,17 @@ import type { Budget } from '../algebra/descend';
 import type { Sample, System, Values } from '../system/System';
 import { readingCount, reread, resized, scattered, shaken, startFrom } from './starts';
 
-/** Scattered starts for each reading: to find any figure, to find the others, and at least. */
-export const ROUNDS = { first: 40, others: 14, fewest: 6 };
+/** A search has at least `fewest` scattered starts, shared among the readings, and more while they have taken little work. */
+export const ROUNDS = { fewest: 24, fewestEach: 6, most: 56, littleWork: 120_000 };
 /** A plain figure can sit on a ridge between two solutions, and so much of a shake tips it off. */
 const NUDGE = 0.15;
 const MOST_READINGS = 64;
 
 /** Looks for the figures that meet a system's conditions, the nearest to a start first. */
 export class Search {
-  private readonly found: Sample[] = [];
+  /** The least odd figures so far. */
+  private found: Sample[] = [];
   private readonly readings: number;
-  private round = 0;
   /** Whether the first figure had no freedom but its size. Others are then not worth shaping. */
   private isStiff = false;
   private isComplete = false;
@@ -32,8 +32,7 @@ export class Search {
   /** The figure at these very values, if they meet the conditions. */
   keep(at: Values): Sample | null {
     const sample = this.system.judge(this.system.solve(at, { left: 0 }), this.budget);
-    if (sample) this.found.push(sample);
-    return sample;
+    return this.record(sample);
   }
 
   /** Whether there is a figure at all. */
@@ -49,41 +48,46 @@ export class Search {
       }
     }
     const around = textbook();
-    while (this.found.length === 0 && this.hasRoundsLeft(ROUNDS.first)) this.scatter(around);
+    this.scatter(() => (this.found.length === 0 ? around : null));
     return this.found.length > 0;
   }
 
   /** The figure nearest to a start, unless that is odd and another is not. */
   first(start: Values): Sample | null {
     if (!this.any(start)) return null;
-    return this.best()[0].oddities === 0 ? this.best()[0] : this.all()[0];
+    return this.found[0].oddities === 0 ? this.found[0] : this.all()[0];
   }
 
   /** The least odd of all the figures that can be found. Many are the same. */
   all(): Sample[] {
     if (!this.isComplete) {
       this.isComplete = true;
-      this.round = 0;
       this.isStiff =
         this.readings === 1 &&
         this.system.motionsAt(this.found[0].at).length <= Number(this.system.isScalable(this.found[0].at));
-      while (this.hasRoundsLeft(ROUNDS.others)) this.scatter(this.best().at(-1)!.at);
+      this.scatter(() => this.found.at(-1)!.at);
     }
-    return this.best();
+    return this.found;
   }
 
-  private best(): Sample[] {
-    const least = Math.min(...this.found.map(({ oddities }) => oddities));
-    return this.found.filter(({ oddities }) => oddities === least);
+  private record(sample: Sample | null): Sample | null {
+    const least = this.found[0]?.oddities ?? Infinity;
+    if (sample && sample.oddities < least) this.found = [];
+    if (sample && sample.oddities <= least) this.found.push(sample);
+    return sample;
   }
 
-  private hasRoundsLeft(rounds: number): boolean {
-    return this.budget.left > 0 && this.round < Math.max(ROUNDS.fewest, rounds / Math.sqrt(this.readings));
-  }
-
-  private scatter(around: Values): void {
-    const start = scattered(this.system, around, this.round++);
-    for (let reading = 0; reading < this.readings; reading++) this.settle(reread(this.system, start, reading));
+  /** Tries starts all round the values that `around` gives, until it gives none or the rounds are over. */
+  private scatter(around: () => Values | null): void {
+    const { system, budget, readings } = this;
+    const fewest = Math.max(ROUNDS.fewestEach, ROUNDS.fewest / readings);
+    const enough = budget.left - ROUNDS.littleWork;
+    for (let round = 0; round < ROUNDS.most && budget.left > Math.max(0, round < fewest ? 0 : enough); round++) {
+      const centre = around();
+      if (!centre) return;
+      const start = scattered(system, centre, round);
+      for (let reading = 0; reading < readings; reading++) this.settle(reread(system, start, reading));
+    }
   }
 
   private settle(start: Values): Sample | null {
@@ -91,11 +95,10 @@ export class Search {
     const at = budget.left > 0 ? system.solve(start, budget) : null;
     if (!at) return null;
     let sample = system.judge(at, budget);
-    if (!this.isStiff && (!sample || sample.oddities > (this.best()[0]?.oddities ?? 0))) {
+    if (!this.isStiff && (!sample || sample.oddities > (this.found[0]?.oddities ?? 0))) {
       const shaped = system.judge(system.shape(at, budget), budget);
       if (shaped && (!sample || shaped.oddities < sample.oddities)) sample = shaped;
     }
-    if (sample) this.found.push(sample);
-    return sample;
+    return this.record(sample);
   }
 }

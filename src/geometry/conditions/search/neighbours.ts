@@ -1,3 +1,4 @@
+import { Span } from '../algebra/Span';
 import { chance, type Sample, SMALL_JOB, type System, type Values } from '../system/System';
 
 /** How far to step, in reaches. The shorter steps are for a figure near the edge of what its conditions allow. */
@@ -28,4 +29,26 @@ export function neighboursOf(system: System, { at }: Sample): Values[] {
     // Nothing shows that the figure is rigid, so whatever this step changes must not pass for fixed.
     return [stepped(STEPS[0])];
   });
+}
+
+/** Motions are tried out one by one only if there are no more than these. */
+const MOST_TRIED = 6;
+const TRIAL = { step: 1e-3, followed: 0.1 };
+
+/** The motions that the figure can go on with. At a double root the Jacobian shows one more, which leads nowhere. */
+export function trueMotions(system: System, at: Values): number[][] {
+  const motions = system.motionsAt(at);
+  if (motions.length > MOST_TRIED) return motions;
+  const reaches = system.reachesAt(at);
+  const followed = new Span(at.length);
+  const budget = { left: SMALL_JOB };
+  for (const motion of motions) {
+    const start = at.map((value, i) => value + TRIAL.step * reaches[i] * motion[i]);
+    const end = system.solve(start, budget) ?? start;
+    followed.add(
+      reaches.map((reach, i) => reach && (end[i] - at[i]) / (reach * TRIAL.step)),
+      TRIAL.followed,
+    );
+  }
+  return followed.basis.length < motions.length ? followed.basis : motions;
 }

@@ -104,12 +104,16 @@ export function plain(system: System, sample: Sample): Finished {
   return second.exact ? second : first;
 }
 
-/** A sample as it is shown: with room in it, with its first length at `size` if nothing fixes that, and plain. */
-export function presentable(system: System, sample: Sample, size: number): Finished {
+/** A sample as it is shown: with room in it, with its first length as in the textbook if nothing fixes that, and plain. */
+export function presentable(system: System, sample: Sample): Finished {
   const budget = { left: SMALL_JOB };
   const shaped = sample.isCramped ? system.judge(system.shape(sample.at, budget), budget) : null;
   const roomy = shaped && shaped.oddities <= sample.oddities ? shaped : sample;
-  return plain(system, system.judge(system.rescaled(roomy.at, size / roomy.at[FIRST_LENGTH]), budget) ?? roomy);
+  return plain(
+    system,
+    system.judge(system.rescaled(roomy.at, system.unknowns[FIRST_LENGTH].guess / roomy.at[FIRST_LENGTH]), budget) ??
+      roomy,
+  );
 }
 
 /** The pose makes this unknown first after the unit: the first edge, or a round solid's radius. */
