@@ -26,7 +26,7 @@ const [PERFECT, MET, ROUGH] = [1e-30, 1e-25, 1e-5];
 const VALLEY = 1e-2;
 /** It gives up when so many steps together have not cut the sum to this share. */
 const STALL = { steps: 6, share: 0.7 };
-const DAMPING = { first: 0.1, least: 1e-15, eased: 0.3, raised: 6 };
+const DAMPING = { first: 0.1, least: 1e-17, eased: 0.3, raised: 6 };
 /** In one step no unknown goes further than its reach, and a positive one keeps at least this share of itself. */
 const LEAST_KEPT = 0.2;
 

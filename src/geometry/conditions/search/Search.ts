@@ -62,9 +62,7 @@ export class Search {
   all(): Sample[] {
     if (!this.isComplete) {
       this.isComplete = true;
-      this.isStiff =
-        this.readings === 1 &&
-        this.system.motionsAt(this.found[0].at).length <= Number(this.system.isScalable(this.found[0].at));
+      this.isStiff = this.readings === 1 && this.system.isStiff(this.found[0].at);
       this.scatter(() => this.found.at(-1)!.at);
     }
     return this.found;

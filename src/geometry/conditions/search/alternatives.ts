@@ -1,6 +1,5 @@
-import { isSame, type Sample, squaredGap, type System, type Values } from '../system/System';
+import { FIRST_LENGTH, isSame, type Sample, squaredGap, type System, type Values } from '../system/System';
 import { neighboursOf } from './neighbours';
-import { FIRST_LENGTH } from './plain';
 
 const MOST_FIGURES = 8;
 

@@ -4,7 +4,8 @@ import { Real } from '../../../exact/Real';
 import { type Evaluator, exactly } from '../algebra/evaluate';
 import { recognise } from '../algebra/recognise';
 import { Span } from '../algebra/Span';
-import { type Sample, SMALL_JOB, type System, type Values } from '../system/System';
+import { FIRST_LENGTH, type Sample, SMALL_JOB, type System, type Values } from '../system/System';
+import { differentFrom } from './alternatives';
 
 /** A sample, and its nodes in exact arithmetic if every equation has been checked there. */
 export interface Finished extends Sample {
@@ -107,14 +108,13 @@ export function plain(system: System, sample: Sample): Finished {
 /** A sample as it is shown: with room in it, with its first length as in the textbook if nothing fixes that, and plain. */
 export function presentable(system: System, sample: Sample): Finished {
   const budget = { left: SMALL_JOB };
-  const shaped = sample.isCramped ? system.judge(system.shape(sample.at, budget), budget) : null;
-  const roomy = shaped && shaped.oddities <= sample.oddities ? shaped : sample;
+  const shaped =
+    sample.isCramped && !system.isStiff(sample.at) ? system.judge(system.shape(sample.at, budget), budget) : null;
+  const isAsGood = shaped && shaped.oddities <= sample.oddities && differentFrom(system, sample, [shaped]).length === 0;
+  const roomy = isAsGood ? shaped : sample;
   return plain(
     system,
     system.judge(system.rescaled(roomy.at, system.unknowns[FIRST_LENGTH].guess / roomy.at[FIRST_LENGTH]), budget) ??
       roomy,
   );
 }
-
-/** The pose makes this unknown first after the unit: the first edge, or a round solid's radius. */
-export const FIRST_LENGTH = 1;

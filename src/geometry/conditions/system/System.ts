@@ -17,6 +17,8 @@ import { state, stateMeasured } from './state';
 
 /** A value for each unknown. The first is the unit. */
 export type Values = readonly number[];
+/** The pose makes this unknown first after the unit: the first edge, or a round solid's radius. */
+export const FIRST_LENGTH = 1;
 
 /** A figure in doubles that meets the conditions. */
 export interface Sample {
@@ -141,6 +143,11 @@ export class System {
 
   isScalable(at: Values): boolean {
     return this.rescaled(at, 1.25) !== null;
+  }
+
+  /** Whether nothing is free, or only the size. */
+  isStiff(at: Values): boolean {
+    return this.motionsAt(at).length <= Number(this.isScalable(at));
   }
 
   /** Uses what is free to give the figure good proportions. */

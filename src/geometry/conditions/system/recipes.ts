@@ -2,7 +2,8 @@
 import type { PointId } from '../../model/types';
 import type { Triple } from '../algebra/Space';
 import { flatsIn } from '../mentions';
-import type { Claim, Condition, Term } from '../types';
+import { cornersOf } from '../solids';
+import type { Claim, Condition, RoundSpec, Term } from '../types';
 import { Demands } from './Demands';
 import { turned } from './folds';
 import { formulaOf, vectorOf } from './quantities';
@@ -61,6 +62,20 @@ function vectorRecipes({ of }: Extract<Claim, { kind: 'equalVectors' }>): Recipe
   });
 }
 
+/** A round solid other than the body starts upright, and stays so unless a condition tilts it. */
+function axisRecipe(solid: RoundSpec): Recipe {
+  const [centre, point] = cornersOf(solid);
+  const make = ({ space, sketch }: Demands) => {
+    const foot = sketch.point(centre);
+    if (sketch.points.has(point)) return sketch.point(point);
+    const [x, y, z] = [0, 0, 2].map((guess, i) =>
+      sketch.unknown({ name: `axis${i} ${point}`, kind: 'length', guess, point }),
+    );
+    return space.plus(foot, { x, y, z });
+  };
+  return { point, freedom: 3, make };
+}
+
 function recipesOf(condition: Condition): Recipe[] {
   switch (condition.kind) {
     case 'division':
@@ -72,6 +87,10 @@ function recipesOf(condition: Condition): Recipe[] {
       return placeRecipes(condition);
     case 'equalVectors':
       return vectorRecipes(condition).slice(0, 1);
+    case 'cone':
+    case 'cylinder':
+    case 'coneFrustum':
+      return [axisRecipe(condition)];
     case 'fold':
       return condition.turned.map(([from, point]) => ({
         point,

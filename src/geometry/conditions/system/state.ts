@@ -3,7 +3,7 @@ import { around } from '../../space/polygon';
 import { ONE } from '../algebra/Graph';
 import type { Triple } from '../algebra/Space';
 import { claimsOf, cornersOf, isRound, readingsOf } from '../solids';
-import type { Claim, Condition, SolidSpec } from '../types';
+import type { Claim, Condition, Flat, SolidSpec } from '../types';
 import { COMFORT, type Demands } from './Demands';
 import { align, bearingOf, centreOf, circleThrough, crossingOf, distanceFrom, footOn, putOn } from './flats';
 import { stateFold } from './folds';
@@ -69,6 +69,17 @@ function stateSolid(demands: Demands, solid: SolidSpec): void {
   }
 }
 
+const lettersIn = (flats: readonly Flat[]) => String(flats.map((flat) => [...flat].sort().join(' ')).sort());
+
+/** A trapezoid whose parallel sides are named can be read in fewer ways. */
+function possible(readings: Claim[][], conditions: readonly Condition[]): Claim[][] {
+  const named = conditions.flatMap((each) => (each.kind === 'parallel' ? lettersIn(each.of) : []));
+  const fitting = readings.filter((claims) =>
+    claims.some((each) => each.kind === 'parallel' && named.includes(lettersIn(each.of))),
+  );
+  return fitting.length > 0 ? fitting : readings;
+}
+
 /** The solids that terms have measured have to be what their names say. */
 export function stateMeasured(demands: Demands): void {
   for (const solid of demands.solids.splice(0)) stateSolid(demands, solid);
@@ -81,7 +92,7 @@ export function state(demands: Demands, condition: Condition): void {
     case 'shape': {
       const { shape, of, at } = condition;
       demands.normalOf(of, 'strict');
-      const readings = readingsOf(shape, of, at).map((claims) => (own: Demands) => {
+      const readings = possible(readingsOf(shape, of, at), sketch.conditions).map((claims) => (own: Demands) => {
         for (const claim of claims) state(own, claim);
       });
       return demands.anyOf(`${shape} ${of.join(' ')}`, readings);
