@@ -2,8 +2,8 @@ import { MathUtils, Vector3 } from 'three';
 import { frameAround, overlay, viewFrom } from '../../figure/compose';
 import { minBy } from '../../figure/minBy';
 import { translucentPolygon, nameLabel, segment, sides } from '../../figure/parts';
-import type { Dot, Figure, Line, Parts, Pose, FigureAnimation } from '../../figure/types';
-import { symbol } from '../../notation/expr';
+import type { Figure, Label, Line, Parts, Pose, FigureAnimation } from '../../figure/types';
+import { group, points, symbol } from '../../notation/expr';
 import type { Fill, Tone } from '../../theme/theme';
 import { hinged, inTurn, type Flap } from '../unfolding/hinges';
 import type { Cell, Cells } from './cells';
@@ -18,8 +18,8 @@ export interface Decoration {
   marks?: readonly Mark[];
   /** Lettered points. */
   corners?: Readonly<Record<string, Spot>>;
-  /** Unlettered points. */
-  twins?: readonly Spot[];
+  /** Other places that land on a lettered point. They are answers, so a worksheet leaves them out as it does values. */
+  twins?: readonly { name: string; spot: Spot }[];
   /** How `marks` are drawn. */
   tone?: Tone;
 }
@@ -126,14 +126,18 @@ export function foldAnimation(cells: Cells, decoration: Decoration = {}): Figure
     );
     const moved = ([cell, row, column]: Spot) => onGrid(row, column).applyMatrix4(moves[placeOf(cell)]);
     const labels = Object.entries(corners).map(([name, spot]) => nameLabel(name, moved(spot)));
+    const echoes = twins.map(({ name, spot }): Label => ({
+      id: `twin ${spot.join()}`,
+      at: moved(spot),
+      text: group(points(name)),
+      tone: 'helper',
+      role: 'value',
+    }));
     const figure: Figure = {
       surfaces: panels,
       lines: [...lines, ...paint],
-      dots: [
-        ...twins.map((spot): Dot => ({ at: moved(spot), tone: 'helper', size: DOT_SIZE })),
-        ...labels.map((label): Dot => ({ at: label.at, tone: 'accent', size: DOT_SIZE })),
-      ],
-      labels,
+      dots: labels.map((label) => ({ at: label.at, tone: 'accent', size: DOT_SIZE })),
+      labels: t < 1 ? [...labels, ...echoes] : labels,
       frame: frameAround(panels.flatMap((panel) => panel.corners)),
     };
     return t < 1 ? figure : gaps.reduce(overlay, figure);

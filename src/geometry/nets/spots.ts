@@ -45,10 +45,9 @@ export function landed(net: Cells, marked: Readonly<Record<string, Spot>>) {
   const groups = names
     .map((name) => names.filter((other) => at[other].equals(at[name])))
     .filter(([first], i) => first === names[i]);
-  const twins = spotsOf(net).filter(
-    (spot) =>
-      names.some((name) => at[name].equals(landingOf(spot))) && !names.some((name) => atOnePlace(marked[name], spot)),
-  );
+  const twins = spotsOf(net)
+    .filter((spot) => !names.some((name) => atOnePlace(marked[name], spot)))
+    .flatMap((spot) => groups.filter(([name]) => at[name].equals(landingOf(spot))).map(([name]) => ({ name, spot })));
   const measured = groups.length > MOST_MEASURED ? [] : groups.map(([first]) => first);
   const findings: Report['findings'] = measured.flatMap((from, i) =>
     measured.slice(i + 1).map((to) => ({

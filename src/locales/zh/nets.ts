@@ -25,7 +25,7 @@ export const nets = {
   facingBlank: '“{{first}}”与空白的面相对',
   meeting: '折好后，点 {{points}} 重合。',
   listed: '{{first}}、{{second}}',
-  twins: '展开图上的蓝点，折好后与标出的点重合。',
+  twins: '展开图上用蓝色字母标出的位置，折好后与同名的点重合。',
   distance: '折好后 {{ends}}',
   unitEdge: '距离按棱长为 1 计算。',
   doubledAndMissing: '黄色的正方形折起后两两重叠，正方体还缺 {{missing}} 个面，折完后用红框和问号标出。',

@@ -90,7 +90,7 @@ test('opposite faces are named by their characters, but not before the guess', (
   const { animation, report } = presentFold(marked({ ...state, unanswered: true }, [0, 1], [2, 2]));
   expect(report).toEqual({ headline: { key: 'nets.question' }, findings: [] });
   expect(animation.at(0).surfaces.map(({ fill }) => fill)).toEqual(Array(6).fill('face'));
-  expect(animation.at(0).dots).toHaveLength(2);
+  expect(animation.at(0).labels).toHaveLength(2);
 });
 
 test('the numbers 1 and 6, 2 and 4, and 3 and 5 face each other on the cross', () => {
@@ -113,7 +113,7 @@ test('of three corners that meet, two marked ones are said to, and the third is 
   expect(
     animation
       .at(0)
-      .dots.filter(({ tone }) => tone === 'helper')
+      .labels.filter(({ tone }) => tone === 'helper')
       .map(({ at }) => [-at.z, at.x]),
   ).toEqual([[1, 4]]);
 });
