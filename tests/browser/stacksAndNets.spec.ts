@@ -1,3 +1,4 @@
+import { countActivity } from '../support/activity';
 import { centreOf, expect, test } from '../support/browser';
 import { exported, onScreen } from '../support/classroom';
 import { endTrial } from '../support/endTrial';
@@ -12,6 +13,7 @@ async function tap(page, ...ids: string[]) {
 }
 
 test('an own net is drawn, written on, marked and guessed, and opens whole after the trial', async ({ page }) => {
+  await countActivity(page);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/');
   await tap(page, 'tool-nets', 'own-net', ...squares('01 10 11 12 13 31'));

@@ -43,15 +43,18 @@ export function drawDimensions(extents: Extents, views: Record<Side, View>, shee
   const letterings = SIDES.map((side) => sheet.caption(side));
   const line = (tone: Tone, ...points: number[]) => strokes.push(strokeOf(points, tone, style));
 
-  const caption = sheet.caption('front');
+  /** From the top of a view down to `bottom`, with a gap where it would cross the caption. */
+  function drop(side: Side, x: number, bottom: number) {
+    const { box, y } = sheet.caption(side);
+    const crosses = Math.abs(x - views[side].origin.x) < (box.width / 2 + TEXT_GAP) * em;
+    line('plane', x, frontY(height.to), x, crosses ? y - em : bottom);
+    if (crosses) line('plane', x, y + TEXT_GAP * em, x, bottom);
+  }
   for (const end of ['from', 'to'] as const) {
-    const x = frontX(length[end]);
-    const crossesCaption = Math.abs(x - views.front.origin.x) < (caption.box.width / 2 + TEXT_GAP) * em;
-    line('plane', x, frontY(height.to), x, crossesCaption ? caption.y - em : caption.y);
-    line('plane', x, crossesCaption ? caption.y + TEXT_GAP * em : caption.y, x, topY(width.to));
+    drop('front', frontX(length[end]), topY(width.to));
+    drop('left', leftX(width[end]), topY(width[end]));
     line('plane', frontX(length.from), frontY(height[end]), leftX(width.to), frontY(height[end]));
-    const [turnX, turnY] = [leftX(width[end]), topY(width[end])];
-    line('plane', frontX(length.from), turnY, turnX, turnY, turnX, frontY(height.to));
+    line('plane', frontX(length.from), topY(width[end]), leftX(width[end]), topY(width[end]));
   }
   line('plane', leftX(width.from) - em, topY(width.from) - em, leftX(width.to) + em, topY(width.to) + em);
 

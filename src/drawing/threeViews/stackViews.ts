@@ -56,7 +56,7 @@ function pictorial(heights: Heights, fit: ReturnType<typeof floorOf>, view: View
 }
 
 /** What draws a stack over the whole canvas. `onFloor` adds the squares that can be built on. */
-export function stackAlone(heights: Heights, onFloor = false) {
+export function stackAlone(heights: Heights, onFloor = !isGiven(heights)) {
   const fit = onFloor ? floorOf(heights) : fitOf(heights);
   return (camera: Camera | null, size: Viewport, style: FigureStyle): Drawing => {
     const view = viewOf(fit.frame, camera ?? homeCamera(STACK_POSE), size, style.emphasis);
@@ -128,7 +128,7 @@ export function stackSheet(given: StackViews, heights: Heights | null, captions:
     const sheet = new Sheet(camera ?? homeCamera(STACK_POSE), size, captions, dimensions);
     const views = sheet.views(FACING, frame);
     const parts = sides.map((side) => squares(side, views[side], style));
-    if (!stack) parts.push({ letterings: sides.map((side) => sheet.caption(side)) });
+    if (!stack) parts.push({ letterings: (sides.length > 0 ? sides : SIDES).map((side) => sheet.caption(side)) });
     else if (dimensions) {
       const em = Math.min(sheet.em, views.top.scale);
       const letterings = stack.piles.map(([row, column]) => {

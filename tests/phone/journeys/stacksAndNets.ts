@@ -10,7 +10,7 @@ launch('a net is drawn, written on and folded', () => {
   pressEach('net-done', 'net-write');
   type('face-0', '建设美丽中７');
   pressEach('write-done', 'net-mark');
-  tapFigure([0.5, 0.5]);
+  tapFigure({ x: 0.5, y: 0.5 });
   press('net-done');
   check(!has('unfold'), 'it waits for a guess');
   press('quiz-folds');
@@ -31,9 +31,9 @@ launch('a stack is built and found from its views', () => {
   seeFigure('dimensions');
   pressEach('views-built', 'stack-clear', 'height-2');
   see('表面积（含底面） = 10');
-  tapFigure([0.5, 0.62]);
+  tapFigure({ x: 0.5, y: 0.62 });
   see('小正方体的个数 = 3');
-  drag([0.3, 0.5], [0.6, 0.55]);
+  drag({ x: 0.3, y: 0.5 }, { x: 0.6, y: 0.55 });
   seeFigure('stack');
   pressEach('views-fromViews', 'stack-most');
   see('最多的个数 = 11');
