@@ -52,12 +52,18 @@ function straightLine({ body, turn, from, to, inside }: Course): (u: number) => 
   };
 }
 
+/** How many straight pieces draw a moving side or path. Each of several turns gets fewer, to keep a frame quick. */
+function piecesFor(turn: Degrees): number {
+  const turns = Math.max(1, turn / 360);
+  return Math.round(turns * Math.round(STRIPS / Math.sqrt(turns)));
+}
+
 /** The side alone, over a whole turn or as many as the path takes. A fold marks each whole turn from the start. */
 function wall({ body, turn }: Course): (side: BentSide, closed?: boolean) => Opened {
   const width = Math.max(WHOLE_TURN, toRadians(turn));
-  const count = Math.round((STRIPS * width) / WHOLE_TURN);
+  const count = piecesFor(turn);
   const turns = Array.from({ length: count + 1 }, (_, i) => width * (i / count - 0.5));
-  const seams = Array.from({ length: Math.ceil(count / STRIPS) - 1 }, (_, i) => (i + 1) * WHOLE_TURN - width / 2);
+  const seams = Array.from({ length: Math.ceil(turn / 360) - 1 }, (_, i) => (i + 1) * WHOLE_TURN - width / 2);
   const upper = (i: number) => (body.topRadius.isZero() ? [count + 1 + i] : [count + 2 + i, count + 1 + i]);
   const facets = turns.slice(1).map((_, i) => [i, i + 1, ...upper(i)]);
   return (side, closed) => {
@@ -81,10 +87,9 @@ function wall({ body, turn }: Course): (side: BentSide, closed?: boolean) => Ope
 }
 
 /** The path and its ends on the side, at any moment of its unrolling. */
-function pathOn(course: Course): (side: BentSide) => Parts {
-  const { body, from, to, turn, inside, far } = course;
+function pathOn(course: Course, steps: number): (side: BentSide) => Parts {
+  const { body, from, to, inside, far } = course;
   const place = straightLine(course);
-  const steps = STRIPS * Math.ceil(Math.abs(turn) / 360 || 1);
   const marks = endMarks([from, inside ? to : { ...to, name: far }]);
   const depth = WALL * body.baseRadius.toNumber();
   const atRim = inside ? MathUtils.inverseLerp(place(0)[1], place(1)[1], 1) : 1;
@@ -140,10 +145,11 @@ function cup(model: Model, course: Course, side: BentSide): Figure {
 export function sideFigures(model: Model, course: Course, length: Real): PathFigures {
   const facing = toRadians(course.middle);
   const { sideAt, endView } = roundNet(model, course.body, facing, []);
-  const path = pathOn(course);
-  const closed = overlay(course.inside ? cup(model, course, sideAt(0)) : modelFigure(model), path(sideAt(0)));
+  const smoothPath = pathOn(course, STRIPS * Math.max(1, Math.ceil(course.turn / 360)));
+  const closed = overlay(course.inside ? cup(model, course, sideAt(0)) : modelFigure(model), smoothPath(sideAt(0)));
   const animation = opening(closed, model.pose, SECONDS, () => {
     const wallOn = wall(course);
+    const path = pathOn(course, piecesFor(course.turn));
     const working = triangle(course, sideAt(1), length);
     return {
       endView,
