@@ -48,7 +48,7 @@ test('corners of one face are joined by its diagonal', async ({ page, touch }) =
 test('another solid stops the path that is playing, and starts closed', async ({ page }) => {
   await openWith(page, '圆柱', {});
   await page.getByTestId('unfold').tap();
-  await expect(page.getByTestId('fold-back')).toBeEnabled();
+  await expect(page.getByTestId('step-back')).toBeEnabled();
   await page.getByRole('radio', { name: '圆锥' }).tap();
   await settle(page);
   await expect(page.getByTestId('unfold')).toHaveText('展开');

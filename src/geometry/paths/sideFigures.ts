@@ -2,17 +2,16 @@ import { MathUtils, Vector2, type Vector3 } from 'three';
 
 import { type Degrees, type Radians, toRadians } from '../../exact/angles';
 import type { Real } from '../../exact/Real';
-import { joinParts, overlay } from '../../figure/compose';
+import { joinParts, overlay, viewFrom } from '../../figure/compose';
 import { curve, lengthLabel, nameLabel, rightAngleMark, segment } from '../../figure/parts';
 import type { Figure, Line, Parts } from '../../figure/types';
 import { briefForm } from '../../notation/quantity';
 import { modelFigure } from '../model/modelFigure';
 import type { Model, Revolved } from '../model/types';
-import type { BentSide } from '../unfolding/bending';
-import { together } from '../unfolding/hinges';
+import { type BentSide, bentSide, leanOf, profileOf, spineAt } from '../unfolding/bending';
+import { progress, together } from '../unfolding/hinges';
 import { fillsOf, opening, type Opened } from '../unfolding/opening';
 import { spanning, STRIPS } from '../unfolding/rim';
-import { roundNet } from '../unfolding/roundNet';
 import { endMarks, type Ends, type PathFigures } from './ends';
 import type { SidePoint } from './sidePoints';
 
@@ -144,7 +143,9 @@ function cup(model: Model, course: Course, side: BentSide): Figure {
 /** The path on the solid, which straightens as the side unrolls. The side is cut opposite the path's middle. */
 export function sideFigures(model: Model, course: Course, length: Real): PathFigures {
   const facing = toRadians(course.middle);
-  const { sideAt, endView } = roundNet(model, course.body, facing, []);
+  const profile = profileOf(course.body);
+  const spine = spineAt(facing, profile.baseRadius, leanOf(profile));
+  const sideAt = (t: number) => bentSide(spine, profile, 1 - progress(t, [0, 1]));
   const smoothPath = pathOn(course, STRIPS * Math.max(1, Math.ceil(course.turn / 360)));
   const closed = overlay(course.inside ? cup(model, course, sideAt(0)) : modelFigure(model), smoothPath(sideAt(0)));
   const animation = opening(closed, model.pose, SECONDS, () => {
@@ -152,7 +153,7 @@ export function sideFigures(model: Model, course: Course, length: Real): PathFig
     const path = pathOn(course, piecesFor(course.turn));
     const working = triangle(course, sideAt(1), length);
     return {
-      endView,
+      endView: viewFrom(spine.out, spine.up),
       at(t) {
         const opened = wallOn(sideAt(t));
         // The frame makes room for the triangle by degrees, since that may reach beyond the side.

@@ -31,6 +31,11 @@ export const classroom = {
     withAnswers: '带上答案',
     worksheetPng: 'PNG 图片',
     worksheetSvg: 'SVG 矢量图',
+    net: '剪纸模型',
+    netPdf: '展开图 PDF（A4 纸）',
+    netOverlaps: '这种剪法展开后有重叠，不能从一张纸上剪出。请换一种剪法。',
+    netCaption:
+      '图中 1 个单位长度是{{unit}}厘米。请按实际大小打印，上面的标尺应长{{ruler}}厘米。沿黑色实线剪下，沿虚线向背面折，把编号相同的两条边粘在一起。',
     working: '正在导出…',
     tooLarge: '图片太大，这台设备无法生成。可以改为导出 2 倍图片。',
     cardTooLarge: '图片太大，这台设备无法生成。请不要附上公式或结果，再试一次。',

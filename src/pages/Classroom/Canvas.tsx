@@ -11,7 +11,7 @@ import { Stage, type StageHandle } from '../../Components/Stage/Stage';
 import type { Camera } from '../../drawing/camera';
 import type { Drawing } from '../../drawing/drawing';
 import type { GifSource } from '../../services/exports/makeGif';
-import type { Scene } from '../../state/scene';
+import { type Scene, solidName } from '../../state/scene';
 import { colors } from '../../theme/theme';
 import type { Presentation } from '../../tools/types';
 import { gifSourceOf } from './gifSourceOf';
@@ -72,7 +72,7 @@ export function Canvas({ scene, presentation, playhead, onCameraChange, board, t
     worksheet: (answers) => worksheetOf(answers ?? presentation, camera, playhead.value, style, answers !== null),
   }));
 
-  const solid = t(`solids.${solidType}`);
+  const solid = t(solidName(scene));
   return (
     <>
       <Stage

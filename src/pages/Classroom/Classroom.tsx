@@ -20,8 +20,11 @@ import { withSolid } from '../../Components/Sizes/SolidAndSizes';
 import type { Camera } from '../../drawing/camera';
 import type { Ink } from '../../drawing/ink';
 import type { Solid, SolidType } from '../../geometry/solids/registry';
+import type { Params } from '../../reading/readSolid';
+import { sizedType } from '../../state/scene';
 import { colors, pens, space } from '../../theme/theme';
 import { classroomTool } from '../../tools';
+import { netOf, showsSolid } from '../../tools/classroom/netOf';
 import { Canvas, type CanvasHandle } from './Canvas';
 import { Exporter } from './Exporter';
 import { LessonPanel, RevealButtons } from './LessonPanel';
@@ -33,7 +36,7 @@ import { useLesson } from './useLesson';
 function Presenting({ board }: { board: Board }) {
   const { t } = useTranslation();
   const [scene, update] = useScene(classroomTool);
-  const { presentation, whole, ...lesson } = useLesson(scene, update);
+  const { solid, presentation, whole, ...lesson } = useLesson(scene, update);
   const { motion } = presentation.animation;
   const playhead = usePlayhead(scene.progress, presentation.animation);
   const canvas = useRef<CanvasHandle>(null);
@@ -66,12 +69,12 @@ function Presenting({ board }: { board: Board }) {
   const stop = () => halt(canvas.current, playhead);
 
   /** A new solid is a new question, so its results start hidden. */
-  function changeSolid(type: SolidType) {
+  function changeSolid(type: SolidType, params?: Params) {
     const stateFor = (solid: Solid) => ({
       ...classroomTool.initial(solid),
       lesson: { open: lesson.open, revealed: 0 },
     });
-    update({ ...withSolid(type, stateFor), progress: 0 });
+    update({ ...withSolid(type, stateFor, params), progress: 0 });
   }
 
   function openExport() {
@@ -99,7 +102,7 @@ function Presenting({ board }: { board: Board }) {
       <View style={styles.palette}>{!lesson.open && palette}</View>
       {/* The lower corners are where a writing hand rests. */}
       {mode === 'turn' && scene.toolState.from === 'viewer' && (
-        <SolidButton value={scene.solidType} onChange={changeSolid} />
+        <SolidButton value={sizedType(scene)} onChange={changeSolid} />
       )}
       {mode === 'turn' && (
         <CornerButton
@@ -143,15 +146,22 @@ function Presenting({ board }: { board: Board }) {
         >
           {lesson.open && (
             <LessonPanel
-              scene={scene}
+              solidType={showsSolid(scene.toolState, whole) ? sizedType(scene) : null}
+              params={scene.params}
               report={whole.report}
               revealed={lesson.revealed}
               onSizes={(params) => update({ params })}
+              onSides={scene.toolState.from === 'viewer' ? (params) => changeSolid(scene.solidType, params) : undefined}
             />
           )}
         </SplitLayout>
       </SafeAreaView>
-      <Exporter open={exporting} onClose={() => setExporting(false)} {...{ presentation, whole, board, canvas }} />
+      <Exporter
+        open={exporting}
+        onClose={() => setExporting(false)}
+        {...{ presentation, whole, board, canvas }}
+        net={() => netOf(solid, scene.toolState, whole)}
+      />
     </View>
   );
 }

@@ -9,6 +9,8 @@ import { Toggle } from '../../Components/Controls/Toggle';
 import type { Board } from '../../Components/Ink/Board';
 import { TitledGroup } from '../../Components/Layout/TitledGroup';
 import { Alert } from '../../Components/Text/Status';
+import { Txt } from '../../Components/Text/Txt';
+import type { FlatNet } from '../../geometry/unfolding/flatNet';
 import { PictureTooLarge } from '../../painters/skia/PictureTooLarge';
 import { DESTINATIONS } from '../../services/exports/deliver';
 import type { Format } from '../../services/exports/file';
@@ -29,12 +31,22 @@ interface Props {
   onClose(): void;
   presentation: Presentation;
   whole: Presentation;
+  /** What can be printed to cut out. */
+  net(): FlatNet | null;
   board: Board;
   canvas: RefObject<CanvasHandle | null>;
 }
 
 /** The export's choices, its progress and its failures. */
-export function Exporter({ open, onClose, presentation: { animation, report }, whole, board, canvas }: Props) {
+export function Exporter({
+  open,
+  onClose,
+  presentation: { animation, report },
+  whole,
+  net: netNow,
+  board,
+  canvas,
+}: Props) {
   const { t } = useTranslation();
   const [destination, setDestination] = useState(DESTINATIONS[0]);
   const [withCard, setWithCard] = useState(false);
@@ -43,6 +55,8 @@ export function Exporter({ open, onClose, presentation: { animation, report }, w
   const cardShot = useRef<CardShotHandle>(null);
   const make = useMakers({ report, whole, board, canvas, cardShot });
   const { work, run } = useExport();
+  const visible = open || fault !== null;
+  const net = visible && netNow();
 
   function close() {
     setFault(null);
@@ -61,7 +75,7 @@ export function Exporter({ open, onClose, presentation: { animation, report }, w
     <>
       <CardShot ref={cardShot} />
       {work && <Progress work={work} />}
-      <Dialog visible={open || fault !== null} title={t('classroom.export.title')} onClose={close}>
+      <Dialog visible={visible} title={t('classroom.export.title')} onClose={close}>
         {fault && <Alert text={t(`classroom.export.${fault}`)} />}
         {DESTINATIONS.length > 1 && (
           <Choice
@@ -108,6 +122,19 @@ export function Exporter({ open, onClose, presentation: { animation, report }, w
             />
           </View>
         </TitledGroup>
+        {net && (
+          <TitledGroup title={t('classroom.export.net')}>
+            {net.overlaps.length > 0 ? (
+              <Txt>{t('classroom.export.netOverlaps')}</Txt>
+            ) : (
+              <Button
+                label={t('classroom.export.netPdf')}
+                onPress={() => start('pdf', make.netPdf(net))}
+                testID="export-pdf"
+              />
+            )}
+          </TitledGroup>
+        )}
       </Dialog>
     </>
   );

@@ -6,12 +6,12 @@ import { Button } from '../../Components/Controls/Button';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { useReveal } from '../../Components/Scene/PanelScrollView';
 import { useKeypadTarget } from '../../Components/Sizes/KeypadProvider';
+import { SidesChoice } from '../../Components/Sizes/SidesChoice';
 import { SizePanel } from '../../Components/Sizes/SizePanel';
 import { BarText } from '../../Components/Text/ScaleProvider';
+import type { SolidType } from '../../geometry/solids/registry';
 import type { Params } from '../../reading/readSolid';
-import type { Scene } from '../../state/scene';
 import { space } from '../../theme/theme';
-import type { ClassroomState } from '../../tools';
 import { firstParts } from '../../tools/classroom/lesson';
 import type { SceneReport } from '../../tools/types';
 
@@ -57,19 +57,20 @@ export function RevealButtons({ revealed, total, onReveal }: ButtonsProps) {
 }
 
 interface Props {
-  scene: Scene<ClassroomState>;
+  /** Null where the figure has no sizes to change. */
+  solidType: SolidType | null;
+  params: Params;
   report: SceneReport;
   revealed: number;
   onSizes(params: Params): void;
+  onSides?(params: Params): void;
 }
 
 /** The sizes or the problem, and as much of the report as is revealed, with its newest part in view. */
-export function LessonPanel({ scene: { solidType, params, toolState }, report, revealed, onSizes }: Props) {
+export function LessonPanel({ solidType, params, report, revealed, onSizes, onSides }: Props) {
   const reveal = useReveal();
   const card = useRef<View>(null);
   const scrolledFor = useRef(revealed);
-  // Nets and problems bring their own figures.
-  const sized = toolState.from !== 'nets' && toolState.from !== 'problems';
   const shown = firstParts(report, revealed);
 
   function followNewest() {
@@ -79,9 +80,10 @@ export function LessonPanel({ scene: { solidType, params, toolState }, report, r
 
   return (
     <>
-      {sized && <SizePanel solidType={solidType} params={params} onChange={onSizes} />}
+      {solidType && onSides && <SidesChoice solidType={solidType} params={params} onChange={onSides} />}
+      {solidType && <SizePanel solidType={solidType} params={params} onChange={onSizes} />}
       <View ref={card} collapsable={false} onLayout={followNewest}>
-        <ReportCard report={sized ? { ...shown, given: undefined } : shown} />
+        <ReportCard report={solidType ? { ...shown, given: undefined } : shown} />
       </View>
     </>
   );

@@ -7,7 +7,7 @@ import { CornerButton } from '../../Components/Scene/CornerButton';
 import { SOLID_TYPES, SOLIDS, type SolidType } from '../../geometry/solids/registry';
 
 /** Puts another solid on the canvas. */
-export function SolidButton({ value, onChange }: { value: SolidType; onChange(type: SolidType): void }) {
+export function SolidButton({ value, onChange }: { value: SolidType | null; onChange(type: SolidType): void }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
 

@@ -20,6 +20,7 @@ export function useLesson(scene: Scene<ClassroomState>, update: (patch: Partial<
   const lesson = toolState.lesson ?? UNOPENED;
   const total = partsIn(whole.report);
   return {
+    solid,
     presentation,
     whole,
     open: lesson.open,

@@ -8,6 +8,7 @@ import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
 import { inBlackAndWhite } from '../../drawing/blackAndWhite';
 import { cropped, isOutlined, overCard, type Picture } from '../../drawing/picture';
 import type { CanvasSize } from '../../drawing/View';
+import type { FlatNet } from '../../geometry/unfolding/flatNet';
 import { paintInk } from '../../painters/skia/paintInk';
 import { pixelsOf } from '../../painters/skia/raster';
 import { toSvg } from '../../painters/svg/toSvg';
@@ -67,6 +68,10 @@ export function useMakers({ report, whole, board, canvas, cardShot }: Sources) {
         const pixels = pixelsOf(figure, WORKSHEET_SCALE);
         return makePng(figure, pixels, card && (await inPixels(card, whole.report, pixels)));
       },
+    netPdf:
+      (net: FlatNet): Maker =>
+      async () =>
+        (await import('./makeNetPdf')).makeNetPdf(net, t, labelStyle),
     worksheetSvg:
       (withAnswers: boolean): Maker =>
       async () => {

@@ -9,7 +9,7 @@ const CANVAS = { width: 360, height: 360 };
 
 /** The whole figure at time t, turned as on screen, with a page's lines and letters. */
 export function worksheetOf(
-  { animation, flat }: Pick<Presentation, 'animation' | 'flat'>,
+  { animation, flat, flatUnanswered }: Omit<Presentation, 'report'>,
   camera: Camera | null,
   t: number,
   screenStyle: FigureStyle,
@@ -17,7 +17,8 @@ export function worksheetOf(
 ): Drawing {
   const whole: Camera | null = camera && { ...camera, zoom: 1, pan: [0, 0] };
   const style = { ...screenStyle, emphasis: 1 };
-  if (flat) return flat(whole, CANVAS, style);
+  const sheet = withAnswers ? flat : (flatUnanswered ?? flat);
+  if (sheet) return sheet(whole, CANVAS, style);
   return drawAnimation(
     withAnswers ? animation : withNamesOnly(animation),
     whole,

@@ -9,6 +9,7 @@ import { RatioChoice } from '../../Components/Picking/RatioChoice';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useRepick, useScene, useSolid } from '../../Components/Scene/useScene';
 import { Verdict } from '../../Components/Scene/Verdict';
+import { SidesChoice } from '../../Components/Sizes/SidesChoice';
 import { SizePanel } from '../../Components/Sizes/SizePanel';
 import { withSolid } from '../../Components/Sizes/SolidAndSizes';
 import { SolidPicker } from '../../Components/Sizes/SolidPicker';
@@ -20,7 +21,8 @@ import { takesPaths } from '../../geometry/paths/shortestPath';
 import type { Way } from '../../geometry/paths/sidePath';
 import { sideDefinitionOf } from '../../geometry/paths/sidePoints';
 import { SOLID_TYPES, type SolidType } from '../../geometry/solids/registry';
-import { initialParams, solidOf } from '../../reading/readSolid';
+import { initialParams, type Params, solidOf } from '../../reading/readSolid';
+import { sizedType } from '../../state/scene';
 import { colors } from '../../theme/theme';
 import { endsOf, pathTool, presentPath, wayOf } from '../../tools/path';
 import { CornerChoice, SideControls } from './EndControls';
@@ -49,8 +51,8 @@ export function Path() {
   const supported = takesPaths(body);
   const sides = body.kind === 'revolved' ? points.flatMap((point) => sideDefinitionOf(body, point) ?? []) : [];
 
-  function choose(type: SolidType) {
-    update({ ...withSolid(type, pathTool.initial), ...(type === 'cone' && { params: CONE }), progress: 0 });
+  function choose(type: SolidType, sizes: Params | undefined = type === 'cone' ? CONE : undefined) {
+    update({ ...withSolid(type, pathTool.initial, sizes), progress: 0 });
   }
 
   function go(way: Way, ends: readonly PointChoice[] = choices) {
@@ -75,12 +77,17 @@ export function Path() {
       scene={scene}
       update={update}
       animation={animation}
-      motionKey={JSON.stringify([solidType, state])}
+      motionKey={JSON.stringify([solidType, params.n, state])}
       onTap={supported ? tap : undefined}
       pinned={<Verdict headline={report.headline} refused answer={report.findings[0]} />}
     >
-      <SolidPicker value={solidType} among={PATH_SOLIDS} onChange={choose} />
-      {supported && <SizePanel solidType={solidType} params={params} onChange={(typed) => update({ params: typed })} />}
+      <SolidPicker value={sizedType(scene)} among={PATH_SOLIDS} onChange={choose} />
+      {supported && !scene.built && (
+        <>
+          <SidesChoice solidType={solidType} params={params} onChange={(sided) => choose(solidType, sided)} />
+          <SizePanel solidType={solidType} params={params} onChange={(typed) => update({ params: typed })} />
+        </>
+      )}
       {body.kind === 'revolved' && <WayControls body={body} way={wayOf(solid, state)} onChange={go} />}
       {routes.length > 0 && <RouteCards routes={routes} />}
       <ReportCard report={{ findings: [], notes: report.notes }} />

@@ -1,5 +1,6 @@
 import type { Shading, Stroke } from '../../drawing/drawing';
 import { outlineOf, type Picture, type Text } from '../../drawing/picture';
+import { ruleStrokes } from '../ruleStrokes';
 
 /** Closes the seams between opaque triangles, in points. */
 const SEAM = 0.5;
@@ -56,14 +57,7 @@ function textOf(text: Text): string {
     const scale = [glyph.scaleX, glyph.scaleY].map((factor) => Number((factor * size).toPrecision(4)));
     return element('path', { transform: `translate(${list([at.x, at.y])}) scale(${scale.join(' ')})`, d });
   });
-  const rules = box.rules.map(({ x1, y1, x2, y2, thickness }) =>
-    strokeOf({
-      points: [x + x1 * size, y + y1 * size, x + x2 * size, y + y2 * size],
-      color,
-      width: thickness * size,
-      dash: null,
-    }),
-  );
+  const rules = ruleStrokes(text).map(strokeOf);
   return element('g', { fill: color }, [...glyphs, ...rules].join(''));
 }
 

@@ -3,6 +3,7 @@ export const FORMATS = {
   png: { mime: 'image/png', isPhoto: true },
   gif: { mime: 'image/gif', isPhoto: true },
   svg: { mime: 'image/svg+xml', isPhoto: false },
+  pdf: { mime: 'application/pdf', isPhoto: false },
 };
 
 export type Format = keyof typeof FORMATS;

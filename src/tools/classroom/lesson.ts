@@ -49,5 +49,10 @@ export const withNamesOnly = (animation: FigureAnimation): FigureAnimation => ({
 export function taught(own: Presentation, whole: Presentation, lesson: Lesson | undefined): Presentation {
   if (!lesson?.open) return own;
   if (lesson.revealed >= resultsIn(whole.report)) return whole;
-  return { ...own, animation: withNamesOnly(own.animation), report: whole.report };
+  return {
+    ...own,
+    animation: withNamesOnly(own.animation),
+    flat: own.flatUnanswered ?? own.flat,
+    report: whole.report,
+  };
 }

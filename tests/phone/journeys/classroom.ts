@@ -13,6 +13,8 @@ launch('a stroke is drawn and saved, and the picture exported', () => {
   for (const [choice, signature] of [
     ['export-png-2x', '\x89PNG'],
     ['export-gif', 'GIF89a'],
+    ['export-svg', '<svg'],
+    ['export-pdf', '%PDF'],
   ]) {
     press('export');
     press(choice);

@@ -1,0 +1,64 @@
+/** Glue tabs for a net whose lengths are in millimetres. */
+import { ShapeUtils, Vector2 } from 'three';
+
+import { minBy } from '../../figure/minBy';
+import { commonPart, convexParts } from '../../figure/polygons';
+import type { Border, FlatNet } from '../../geometry/unfolding/flatNet';
+
+export const TAB_DEPTH = 7;
+/** An arc gets a row of teeth about this wide, so that it can bend. */
+const TOOTH_WIDTH = 8;
+/** The shapes that are tried, best first: a share of the full depth, and how far the sides lean in over that depth. */
+const SHAPES = [1, 0.7, 0.45, 0.25].flatMap((depth) => [1, 2, 4, 8].map((lean) => ({ depth, lean })));
+/** Less than this is rounding, in square millimetres. */
+const NO_AREA = 1e-3;
+
+/** A stretch of the outline, and the tab that is folded along it. */
+export interface Stretch {
+  border: Border;
+  /** From the border's start round to its end. Absent where it has no tab. */
+  tab?: Vector2[];
+}
+
+export const lengthOf = (border: Border): number =>
+  border.slice(1).reduce((sum, at, i) => sum + at.distanceTo(border[i]), 0);
+
+/** The unit vector from a side of a piece into the piece. */
+export const inward = (from: Vector2, to: Vector2): Vector2 => new Vector2(from.y - to.y, to.x - from.x).normalize();
+
+function stretchesOf(border: Border): Border[] {
+  const sides = border.length - 1;
+  const count = Math.min(sides, Math.max(sides / 6, lengthOf(border) / TOOTH_WIDTH));
+  const step = Math.round(sides / count);
+  return Array.from({ length: Math.ceil(sides / step) }, (_, i) => border.slice(i * step, (i + 1) * step + 1));
+}
+
+function trapezoid(border: Border, { depth, lean }: (typeof SHAPES)[number]): Vector2[] {
+  const [from, to] = [border[0], border[border.length - 1]];
+  const width = from.distanceTo(to);
+  const share = Math.min(0.45, (lean * depth * TAB_DEPTH) / width);
+  const out = inward(from, to).multiplyScalar(-depth * Math.min(TAB_DEPTH, width));
+  return [from, from.clone().lerp(to, share).add(out), to.clone().lerp(from, share).add(out), to];
+}
+
+const areaOf = (polygon: Vector2[] = []) => Math.abs(ShapeUtils.area(polygon));
+
+/** The whole outline. Of each two borders that meet, the one with more room gets tabs, which cover no piece or other tab. */
+export function withGlueTabs({ pieces, seams }: FlatNet): Stretch[] {
+  const taken = pieces.flatMap((piece) => convexParts(piece));
+  const tabbed = (border: Border): Stretch => {
+    // A tab stands on its border's chord, so it covers the sliver of its own piece that bulges beyond that.
+    const own = Math.max(0, ShapeUtils.area(border));
+    const fits = (tab: Vector2[]) =>
+      taken.reduce((sum, part) => sum + areaOf(commonPart(tab, part)), 0) < own + NO_AREA;
+    return { border, tab: SHAPES.map((shape) => trapezoid(border, shape)).find(fits) };
+  };
+  return seams.flatMap((seam) => {
+    const options = seam.map((border, i): Stretch[] => [...stretchesOf(border).map(tabbed), { border: seam[1 - i] }]);
+    const room = (option: Stretch[]) => option.reduce((sum, { tab }) => sum + areaOf(tab), 0);
+    // The first is preferred, which puts teeth on a round side and leaves its bases whole.
+    const chosen = minBy(options, (option) => -room(option) * (option === options[0] ? 1.2 : 1));
+    taken.push(...chosen.flatMap(({ tab }) => (tab ? [tab] : [])));
+    return chosen;
+  });
+}
