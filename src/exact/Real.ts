@@ -78,12 +78,15 @@ export class Real {
     return values.reduce((total, value) => total.add(value), Real.ZERO);
   }
 
-  private static ofForm(form: readonly Part[], fromDecimal: boolean): Real {
+  /** `decimal` is the same value from the operands' doubles, which is the more precise where the form's terms cancel. */
+  private static ofForm(form: readonly Part[], fromDecimal: boolean, decimal?: Real): Real {
     if (form.every(({ factors }) => factors.length === 0)) {
       return new Real(form[0]?.coefficient ?? Exact.ZERO, null, fromDecimal);
     }
     const { value, size, brief } = formValue(form);
-    return new Real(null, brief ? form : null, fromDecimal, value, size * ROUNDING);
+    const { double, error } =
+      !decimal || size * ROUNDING <= decimal.error ? Real.approximate(value, size * ROUNDING) : decimal;
+    return new Real(null, brief ? form : null, fromDecimal, double, error);
   }
 
   add(operand: Operand): Real {
@@ -91,8 +94,8 @@ export class Real {
     const fromDecimal = this.fromDecimal || other.fromDecimal;
     if (this.exact && other.exact) return new Real(this.exact.add(other.exact), null, fromDecimal);
     const [a, b] = [formOf(this), formOf(other)];
-    if (a && b) return Real.ofForm(sumOfForms(a, b), fromDecimal);
-    return Real.approximate(this.toNumber() + other.toNumber(), this.errorBound() + other.errorBound());
+    const decimal = Real.approximate(this.toNumber() + other.toNumber(), this.errorBound() + other.errorBound());
+    return a && b ? Real.ofForm(sumOfForms(a, b), fromDecimal, decimal) : decimal;
   }
 
   sub(other: Operand): Real {
@@ -110,17 +113,17 @@ export class Real {
   mul(operand: Operand): Real {
     const other = Real.of(operand);
     const fromDecimal = this.fromDecimal || other.fromDecimal;
-    if (!this.exact || !other.exact) {
-      const [a, b] = [formOf(this), formOf(other)];
-      const form = a && b && multiplyForms(a, b);
-      if (form) return Real.ofForm(form, fromDecimal);
-    } else if (this.exact.terms.length * other.exact.terms.length <= LARGEST_PRODUCT) {
+    const areExact = this.exact && other.exact;
+    if (this.exact && other.exact && this.exact.terms.length * other.exact.terms.length <= LARGEST_PRODUCT) {
       return new Real(this.exact.mul(other.exact), null, fromDecimal);
     }
     const [x, y] = [this.toNumber(), other.toNumber()];
     if (x * y === 0 && (this.exact?.isZero() || other.exact?.isZero())) return Real.ZERO;
     const [dx, dy] = [this.errorBound(), other.errorBound()];
-    return Real.approximate(x * y, Math.abs(x) * dy + Math.abs(y) * dx + dx * dy);
+    const decimal = Real.approximate(x * y, Math.abs(x) * dy + Math.abs(y) * dx + dx * dy);
+    const [a, b] = [formOf(this), formOf(other)];
+    const form = !areExact && a && b && multiplyForms(a, b);
+    return form ? Real.ofForm(form, fromDecimal, decimal) : decimal;
   }
 
   square(): Real {
@@ -140,9 +143,8 @@ export class Real {
     if (other.isZero()) return Real.approximate(NaN);
     const form = reciprocalOfForm(other);
     const value = 1 / other.toNumber();
-    return this.mul(
-      form ? Real.ofForm(form, other.fromDecimal) : Real.approximate(value, other.errorBound() * value * value),
-    );
+    const decimal = Real.approximate(value, other.errorBound() * value * value);
+    return this.mul(form ? Real.ofForm(form, other.fromDecimal, decimal) : decimal);
   }
 
   sqrt(): Real {

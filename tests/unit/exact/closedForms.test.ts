@@ -111,3 +111,13 @@ test('any chain of operations agrees with doubles, and never throws', () => {
     { seed: 3, numRuns: 1000 },
   );
 });
+
+test('a closed form whose terms nearly cancel keeps its value through powers, sums and quotients', () => {
+  const small = nested.mul(1000).sub(1847);
+  const double = 1000 * Math.sqrt(2 + Math.SQRT2) - 1847;
+  for (const power of [2, 3, 4, 5, 6]) {
+    expect(small.pow(power).toNumber()).toBeCloseTo(double ** power, 8);
+    expect(small.pow(power).add(1).toNumber()).toBeCloseTo(double ** power + 1, 8);
+    expect(small.pow(-power).toNumber()).toBeCloseTo(double ** -power, 7);
+  }
+});
