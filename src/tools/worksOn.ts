@@ -1,11 +1,10 @@
 import type { Body, Model } from '../geometry/model/types';
 import { takesPaths } from '../geometry/paths/shortestPath';
-import { findSphere, SPHERE_KINDS } from '../geometry/spheres/findSphere';
 import type { ProTool } from '../state/scene';
 
 const LIMITS: Partial<Record<ProTool, (body: Body) => boolean>> = {
   path: takesPaths,
-  spheres: (body) => SPHERE_KINDS.some((kind) => findSphere(body, kind)),
+  spheres: (body) => body.kind !== 'torus',
 };
 
 /** Whether a tool has anything to show for a model. No trial is spent on one for which it has not. */

@@ -9,7 +9,7 @@ export const TAB_DEPTH = 7;
 /** An arc gets a row of teeth about this wide, so that it can bend. */
 const TOOTH_WIDTH = 8;
 /** The shapes that are tried, best first: a share of the full depth, and how far the sides lean in over that depth. */
-const SHAPES = [1, 0.7, 0.45, 0.25].flatMap((depth) => [1, 2, 4, 8].map((lean) => ({ depth, lean })));
+const SHAPES = [1, 0.7, 0.45, 0.25, 0.12].flatMap((depth) => [1, 2, 4, 8].map((lean) => ({ depth, lean })));
 /** Less than this is rounding, in square millimetres. */
 const NO_AREA = 1e-3;
 
