@@ -8,8 +8,15 @@ import type { Border, FlatNet } from '../../geometry/unfolding/flatNet';
 export const TAB_DEPTH = 7;
 /** An arc gets a row of teeth about this wide, so that it can bend. */
 const TOOTH_WIDTH = 8;
-/** The shapes that are tried, best first: a share of the full depth, and how far the sides lean in over that depth. */
-const SHAPES = [1, 0.7, 0.45, 0.25, 0.12].flatMap((depth) => [1, 2, 4, 8].map((lean) => ({ depth, lean })));
+/** The shares of the full depth that are tried, best first. */
+const DEPTHS = [1, 0.7, 0.45, 0.25, 0.12];
+/** How far a tab's sides may lean in over its depth, best first. */
+const LEANS = [1, 2, 4];
+/** In a narrow wedge a tab's top lies near the open end: between these shares of its width. */
+const WEDGE_TOPS = [
+  [0.8, 0.9],
+  [0.1, 0.2],
+];
 /** Less than this is rounding, in square millimetres. */
 const NO_AREA = 1e-3;
 
@@ -20,8 +27,7 @@ export interface Stretch {
   tab?: Vector2[];
 }
 
-export const lengthOf = (border: Border): number =>
-  border.slice(1).reduce((sum, at, i) => sum + at.distanceTo(border[i]), 0);
+const lengthOf = (border: Border): number => border.slice(1).reduce((sum, at, i) => sum + at.distanceTo(border[i]), 0);
 
 /** The unit vector from a side of a piece into the piece. */
 export const inward = (from: Vector2, to: Vector2): Vector2 => new Vector2(from.y - to.y, to.x - from.x).normalize();
@@ -33,12 +39,16 @@ function stretchesOf(border: Border): Border[] {
   return Array.from({ length: Math.ceil(sides / step) }, (_, i) => border.slice(i * step, (i + 1) * step + 1));
 }
 
-function trapezoid(border: Border, { depth, lean }: (typeof SHAPES)[number]): Vector2[] {
+/** The tabs that could stand on a border, best first. */
+function trapezoidsOn(border: Border): Vector2[][] {
   const [from, to] = [border[0], border[border.length - 1]];
   const width = from.distanceTo(to);
-  const share = Math.min(0.45, (lean * depth * TAB_DEPTH) / width);
-  const out = inward(from, to).multiplyScalar(-depth * Math.min(TAB_DEPTH, width));
-  return [from, from.clone().lerp(to, share).add(out), to.clone().lerp(from, share).add(out), to];
+  return DEPTHS.flatMap((depth) => {
+    const out = inward(from, to).multiplyScalar(-depth * Math.min(TAB_DEPTH, width));
+    const insets = LEANS.map((lean) => Math.min(0.45, (lean * depth * TAB_DEPTH) / width));
+    const tops = [...insets.map((inset) => [inset, 1 - inset]), ...WEDGE_TOPS];
+    return tops.map((top) => [from, ...top.map((share) => from.clone().lerp(to, share).add(out)), to]);
+  });
 }
 
 const areaOf = (polygon: Vector2[] = []) => Math.abs(ShapeUtils.area(polygon));
@@ -51,7 +61,7 @@ export function withGlueTabs({ pieces, seams }: FlatNet): Stretch[] {
     const own = Math.max(0, ShapeUtils.area(border));
     const fits = (tab: Vector2[]) =>
       taken.reduce((sum, part) => sum + areaOf(commonPart(tab, part)), 0) < own + NO_AREA;
-    return { border, tab: SHAPES.map((shape) => trapezoid(border, shape)).find(fits) };
+    return { border, tab: trapezoidsOn(border).find(fits) };
   };
   return seams.flatMap((seam) => {
     const options = seam.map((border, i): Stretch[] => [...stretchesOf(border).map(tabbed), { border: seam[1 - i] }]);
