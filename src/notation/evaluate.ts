@@ -1,6 +1,6 @@
 import { cosDegrees, sinDegrees, tanDegrees } from '../exact/angles';
 import { Real } from '../exact/Real';
-import { type Expr, itemsOf } from './expr';
+import { type Expr, itemsOf, partsOf } from './expr';
 
 /** The value of a letter, by its name and subscript: `r`, `h′`, `S1`. */
 export type Scope = (letter: string) => Real;
@@ -11,8 +11,8 @@ const FUNCTIONS: Record<string, ((degrees: Real) => Real) | undefined> = {
   cos: cosDegrees,
   tan: tanDegrees,
 };
-/** Signs between or after factors that leave a product as it is. Angles are in degrees. */
-const SILENT = ['×', '·', '°'];
+/** Signs between or around factors that leave a product as it is. Angles are in degrees. */
+const SILENT = ['×', '·', '°', '|'];
 
 const signOf = (item: Expr): string => (item.kind === 'symbol' ? item.text : '');
 
@@ -32,18 +32,31 @@ function product([first, ...rest]: readonly Expr[]): Evaluator {
   return (scope) => factor(scope).mul(others(scope));
 }
 
-function sum(items: readonly Expr[]): Evaluator {
-  if (signOf(items[0]) === '|') {
-    const between = sum(items.slice(1, -1));
-    return (scope) => between(scope).abs();
+/** True for a row that stands between bars. */
+export const isAbsolute = (expr: Expr): boolean => signOf(itemsOf(expr)[0]) === '|';
+
+/** What a row adds and takes away. */
+export function termsOf(expr: Expr): { negative: boolean; items: Expr[] }[] {
+  const terms = [{ negative: false, items: [] as Expr[] }];
+  for (const item of itemsOf(expr)) {
+    if (signOf(item) === '+' || signOf(item) === '−') terms.push({ negative: signOf(item) === '−', items: [] });
+    else if (!SILENT.includes(signOf(item))) terms[terms.length - 1].items.push(item);
   }
-  const at = items.findLastIndex((item) => signOf(item) === '+' || signOf(item) === '−');
-  const last = product(items.slice(at + 1).filter((item) => !SILENT.includes(signOf(item))));
-  if (at < 0) return last;
-  const before: Evaluator = at === 0 ? () => Real.ZERO : sum(items.slice(0, at));
-  return signOf(items[at]) === '+'
-    ? (scope) => before(scope).add(last(scope))
-    : (scope) => before(scope).sub(last(scope));
+  return terms.filter(({ items }) => items.length > 0);
+}
+
+/** The letters in a piece of notation, as a `Scope` is asked for them. */
+export const lettersIn = (expr: Expr): string[] =>
+  expr.kind === 'letter' ? [expr.name + (expr.sub ?? '')] : partsOf(expr).flatMap(lettersIn);
+
+function sum(expr: Expr): Evaluator {
+  const total = termsOf(expr)
+    .map(({ negative, items }): Evaluator => {
+      const size = product(items);
+      return negative ? (scope) => size(scope).neg() : size;
+    })
+    .reduce((before, last) => (scope) => before(scope).add(last(scope)));
+  return isAbsolute(expr) ? (scope) => total(scope).abs() : total;
 }
 
 function unfolded(expr: Expr): Evaluator {
@@ -69,7 +82,7 @@ function unfolded(expr: Expr): Evaluator {
     case 'group':
       return compile(expr.body);
     case 'row':
-      return sum(itemsOf(expr));
+      return sum(expr);
     default:
       if (signOf(expr) === 'π') return () => Real.PI;
       throw new SyntaxError(`A formula cannot hold ${JSON.stringify(expr)}`);

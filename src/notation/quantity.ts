@@ -77,3 +77,7 @@ export function equalities(...sides: Expr[]): Expr {
   const distinct = sides.filter((side, i) => i === 0 || plainText(side) !== plainText(sides[i - 1]));
   return markRounding(row(distinct.flatMap((side, i) => (i === 0 ? [side] : [EQUALS, side]))));
 }
+
+/** A symbol and its value where there is little room: h = 2√2, or h ≈ 3.162. */
+export const briefStatement = (name: Expr, given: Quantity | Real): Expr =>
+  equalities(name, isBrief(given) ? shortForm(given) : decimalOf(quantityOf(given)));

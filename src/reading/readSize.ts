@@ -4,6 +4,7 @@ import { type Failure, failure, ok, phrase, type Result } from '../notation/phra
 import { parseNumber, type SyntaxCause } from './parseNumber';
 import { canonicalText, visibleText } from './typedText';
 
+export const SIZE_LIMITS = { smallest: 0.1, largest: 100 };
 export const MAX_SIZE_LENGTH = 32;
 /** With the spaces and invisible characters that pasting brings along. */
 const MAX_PASTED_LENGTH = 128;
@@ -34,11 +35,11 @@ export type SizeError = 'empty' | 'syntax' | 'range' | 'tooLong';
 const LIMITS = {
   length: number(MAX_SIZE_LENGTH),
   terms: number(MAX_TERMS),
-  smallest: number('0.1'),
-  largest: number(100),
+  smallest: number(SIZE_LIMITS.smallest),
+  largest: number(SIZE_LIMITS.largest),
 };
-const SMALLEST = Real.ratio(1, 10);
-const LARGEST = Real.of(100);
+const SMALLEST = Real.ofDigits(String(SIZE_LIMITS.smallest));
+const LARGEST = Real.of(SIZE_LIMITS.largest);
 
 const refusal = (error: SizeError, cause: Cause): Failure<SizeError> =>
   failure(error, phrase(`sizes.causes.${cause}`, LIMITS));

@@ -1,20 +1,20 @@
-import { letterOf } from '../geometry/solids/formulas';
+import { givensOf, quantityOf, statementOf } from '../geometry/solids/formulas';
 import { nameOf, type Solid } from '../geometry/solids/registry';
-import { math, readMath } from '../notation/math';
 import { type Phrase, phrase } from '../notation/phrase';
 import type { ToolDefinition } from './types';
 
-/** The solid's name and each of its sizes, as one sentence. */
-function sizesOf({ kind, sizes }: Solid): Phrase {
-  const list = kind.fields
-    .map((field) =>
+/** The solid's name and each of its givens, as one sentence. */
+function sizesOf(solid: Solid): Phrase {
+  const { kind, sizes } = solid;
+  const list = givensOf(solid)
+    .map((key) =>
       phrase('viewer.named', {
-        name: phrase(field.name),
-        formula: math`${readMath(letterOf(field))} = ${sizes[field.key]}`,
+        name: phrase(quantityOf(kind, key)!.name),
+        formula: statementOf(kind, key, sizes[key], solid),
       }),
     )
     .reduce((first, second) => phrase('common.listed', { first, second }));
-  return phrase('viewer.sizes', { solid: phrase(nameOf({ kind, sizes })), list });
+  return phrase('viewer.sizes', { solid: phrase(nameOf(solid)), list });
 }
 
 /** A tool that works on the scene's solid, made to say the sizes with its results. */

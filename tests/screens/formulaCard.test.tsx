@@ -16,7 +16,16 @@ import { renderPart } from '../support/renderPart';
 function Card({ solid }: { solid: Solid }) {
   const [chosen, setChosen] = useState<string | null>(null);
   const [cover, setCover] = useState();
-  return <FormulaCard solid={solid} chosen={chosen} onChoose={setChosen} cover={cover} onCover={setCover} />;
+  return (
+    <FormulaCard
+      solid={solid}
+      chosen={chosen}
+      onChoose={setChosen}
+      onGive={jest.fn()}
+      cover={cover}
+      onCover={setCover}
+    />
+  );
 }
 
 const CONE = solidOf('cone', { r: '5', h: '12' });

@@ -1,15 +1,17 @@
 import type { Real } from '../../src/exact/Real';
 import { choosePoints, NO_MARKING, type PointChoice } from '../../src/geometry/model/marking';
 import { pointOf } from '../../src/geometry/model/points';
-import { kindOf, makeSolid, type Solid, SOLID_TYPES, type SolidType } from '../../src/geometry/solids/registry';
+import { makeSolid, type Solid, SOLID_TYPES, type SolidType } from '../../src/geometry/solids/registry';
 import type { Result } from '../../src/notation/phrase';
 import { plainText } from '../../src/notation/plainText';
 import { expandedExpr, formExpr } from '../../src/notation/realExpr';
-import { type Params, readParams } from '../../src/reading/readSolid';
+import { type Params, type Reading, readSolid } from '../../src/reading/readSolid';
 
 export interface SolidQuestion {
   solid: SolidType | 'box';
-  params: Params;
+  params?: Params;
+  /** Stands for the sizes. */
+  given?: Params;
 }
 
 /** Throws the failure's code, which becomes the answer's `error`. */
@@ -18,10 +20,10 @@ export function valueIn<Value>(result: Result<Value>): Value {
   return result.value;
 }
 
-export function sizesIn({ solid, params }: SolidQuestion): Pick<Solid, 'kind' | 'sizes'> {
+export function sizesIn({ solid, params, given }: SolidQuestion): Reading {
   const type = solid === 'box' ? 'cuboid' : solid;
   if (!SOLID_TYPES.includes(type)) throw new RangeError(`Unknown solid: ${solid}`);
-  return { sizes: valueIn(readParams(type, params)), kind: kindOf(type, params.n)! };
+  return valueIn(readSolid(type, given ? { ...params, ...given } : (params ?? {})));
 }
 
 export function solidIn(question: SolidQuestion): Solid {

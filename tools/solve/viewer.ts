@@ -3,12 +3,11 @@ import { Vector3 } from 'three';
 import { hiddenShares } from '../../src/drawing/hiddenShares';
 import { modelFigure } from '../../src/geometry/model/modelFigure';
 import { valuesOf } from '../../src/geometry/solids/formulas';
-import { DEFAULT_GORES, type GoreCount } from '../../src/geometry/unfolding/gores';
-import { openedBy } from '../../src/geometry/unfolding/opening';
-import { unfolderOf } from '../../src/geometry/unfolding/unfold';
+import type { Sizes } from '../../src/geometry/solids/types';
 import { readSize } from '../../src/reading/readSize';
 import { printed, sizesIn, solidIn, type SolidQuestion } from './format';
-import { trianglesOf } from './triangles';
+
+export { unfolding } from './unfolding';
 
 /** The questions that the free viewer answers. */
 export function typed({ text }: { text: string }) {
@@ -18,9 +17,17 @@ export function typed({ text }: { text: string }) {
     : { error: reading.error, cause: reading.reason.key.split('.').pop() };
 }
 
+function printedAll(values: Sizes) {
+  const answers: Record<string, unknown> = {};
+  for (const key in values) answers[key] = printed(values[key]);
+  return answers;
+}
+
+/** Where several solids fit the givens, the answer is of the first, and `fits` has the sizes of them all. */
 export function formulas(question: SolidQuestion) {
-  const { kind, sizes } = sizesIn(question);
-  return Object.fromEntries(Object.entries(valuesOf(kind, sizes)).map(([key, value]) => [key, printed(value)]));
+  const { kind, sizes, fits } = sizesIn(question);
+  const answers = printedAll(valuesOf(kind, sizes));
+  return fits.length > 1 ? { ...answers, fits: fits.map(printedAll) } : answers;
 }
 
 export function hidden(question: SolidQuestion & { towardEye: [number, number, number] }) {
@@ -31,13 +38,4 @@ export function hidden(question: SolidQuestion & { towardEye: [number, number, n
     hiddenEdges: edges.map(({ name }) => [...name].sort().join('-')).sort(),
     hiddenBaseRimDeg: baseRim && baseRim.share * 360,
   };
-}
-
-export function unfolding(question: SolidQuestion & { t: number | string; gores?: GoreCount }) {
-  const t = Number(question.t);
-  if (!(t >= 0 && t <= 1)) throw new RangeError('t must lie in 0..1');
-  const make = unfolderOf(solidIn(question), { lit: [], gores: question.gores ?? DEFAULT_GORES });
-  if (!make) throw new RangeError(`A ${question.solid} cannot be laid flat`);
-  const { surfaces } = make().at(openedBy(t));
-  return { triangles: trianglesOf(surfaces).map((corners) => corners.map((corner) => corner.toArray())) };
 }

@@ -1,6 +1,6 @@
 import { memo, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import type { TextKey } from '../../locales/keys';
 import { symbol } from '../../notation/expr';
 import { colors, radius, space, TOUCH } from '../../theme/theme';
@@ -11,9 +11,18 @@ import { ScaleProvider } from '../Text/ScaleProvider';
 import { Txt } from '../Text/Txt';
 import { useKeypadTarget } from './KeypadProvider';
 
-const COLUMNS = 6;
+const COLUMNS = 7;
 const FACE_SIZE = 22;
-const NAMES: Partial<Record<string, TextKey>> = { '√': 'sizes.root', '/': 'sizes.slash', '.': 'sizes.point' };
+const NAMES: Partial<Record<string, TextKey>> = {
+  '√': 'sizes.root',
+  '/': 'sizes.slash',
+  '.': 'sizes.point',
+  π: 'sizes.pi',
+  '+': 'sizes.plus',
+  '-': 'sizes.minus',
+  '(': 'sizes.open',
+  ')': 'sizes.close',
+};
 
 /** The least width in which every key is large enough. */
 export const KEYPAD_WIDTH = COLUMNS * TOUCH + 2 * space.xs;
@@ -21,20 +30,19 @@ export const KEYPAD_WIDTH = COLUMNS * TOUCH + 2 * space.xs;
 interface KeyProps {
   id: string;
   label: string;
-  span?: number;
   ground?: string;
   onPress?(): void;
   children: ReactNode;
 }
 
 /** The whole cell takes the tap, so keys are large enough although they are drawn apart. */
-const Key = ({ id, label, span = 1, ground = colors.white, onPress, children }: KeyProps) => (
+const Key = ({ id, label, ground = colors.white, onPress, children }: KeyProps) => (
   <Tappable
     aria-label={label}
     disabled={!onPress}
     onPress={onPress}
     tabIndex={Platform.OS === 'web' ? -1 : undefined}
-    style={[styles.key, { width: `${Math.floor((1e4 * span) / COLUMNS) / 100}%`, backgroundColor: ground }]}
+    style={[styles.key, { backgroundColor: ground }]}
     pressedColor={ground === colors.accent ? colors.accentPressed : colors.outline}
     testID={`key-${id}`}
   >
@@ -50,7 +58,7 @@ export const KeypadDock = memo(function KeypadDock() {
   useEffect(() => {
     if (!target || Platform.OS !== 'android') return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      target.done();
+      Keyboard.dismiss();
       return true;
     });
     return () => back.remove();
@@ -62,7 +70,7 @@ export const KeypadDock = memo(function KeypadDock() {
       const name = NAMES[key];
       return (
         <Key key={key} id={key} label={name ? t(name) : key} onPress={() => target.type(key)}>
-          {key === '√' ? <Icon name="root" /> : <MathText expr={symbol(key)} size={FACE_SIZE} />}
+          {key === '√' ? <Icon name="root" /> : <MathText expr={symbol(key.replace('-', '−'))} size={FACE_SIZE} />}
         </Key>
       );
     });
@@ -71,15 +79,15 @@ export const KeypadDock = memo(function KeypadDock() {
   return (
     <ScaleProvider scale={1}>
       <View role="group" aria-label={t('sizes.keypad')} style={styles.keypad} testID="keypad" {...KEEP_FOCUS}>
-        {typing('123√')}
-        <Key id="delete" label={t('sizes.delete')} span={2} ground={colors.rule} onPress={() => target.type(null)}>
+        {typing('123√()')}
+        <Key id="delete" label={t('sizes.delete')} ground={colors.rule} onPress={() => target.type(null)}>
           <Icon name="backspace" />
         </Key>
-        {typing('456/')}
-        <Key id="next" label={t('sizes.next')} span={2} ground={colors.rule} onPress={target.next}>
-          <Txt>{t('sizes.next')}</Txt>
+        {typing('456/+-')}
+        <Key id="next" label={t('sizes.next')} ground={colors.rule} onPress={target.next}>
+          <Txt variant="caption">{t('sizes.next')}</Txt>
         </Key>
-        {typing('7890.')}
+        {typing('7890.π')}
         <Key id="done" label={t('sizes.done')} ground={colors.accent} onPress={target.done}>
           <Txt variant="strong" color={colors.white}>
             {t('sizes.done')}
@@ -100,6 +108,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tint,
   },
   key: {
+    width: `${Math.floor(1e4 / COLUMNS) / 100}%`,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: space.xs / 2,

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { kindOf, type SolidType } from '../../geometry/solids/registry';
 import { SIDE_COUNTS } from '../../geometry/solids/regularPolygon';
 import { math } from '../../notation/math';
-import { type Params, withSides } from '../../reading/readSolid';
+import type { Params } from '../../reading/readSolid';
+import { withSides } from '../../reading/restate';
 import { Stepper } from '../Controls/Stepper';
 import { MathText } from '../Notation/MathText';
 

@@ -1,6 +1,7 @@
-import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import type { Phrase } from '../../notation/phrase';
+import { degreesExpr } from '../../notation/realExpr';
 import { colors, radius, space, textSize, TOUCH } from '../../theme/theme';
 import { MathText } from '../Notation/MathText';
 import { Sentence } from '../Notation/Sentence';
@@ -18,6 +19,7 @@ const FRAME = 2 * (BORDER + space.s + space.xs);
 interface Props {
   label: Phrase;
   text: string;
+  unit?: 'degree';
   /** The width of the row of fields, once it is known. */
   room: number;
   refused: boolean;
@@ -28,12 +30,15 @@ interface Props {
   onFocus(): void;
   onBlur(): void;
   onNext?(): void;
+  /** Takes the place of closing the keypad. */
+  onDone?(): void;
   testID: string;
 }
 
 /** A size's label and text input. Its value is typeset beside the text while it is edited, and over the text afterwards. */
 export function SizeInput(props: Props) {
-  const { label, text, room, refused, focused, input, area, onChangeText, onFocus, onBlur, onNext, testID } = props;
+  const { label, text, unit, room, refused, focused, input, area, onChangeText, onFocus, onBlur, onNext, testID } =
+    props;
   const scale = useTextScale();
   const plain = usePlainPhrase();
   const field = useRef<View>(null);
@@ -44,6 +49,17 @@ export function SizeInput(props: Props) {
   const latest = useRef(props);
   latest.current = props;
 
+  const selectAll = useCallback(() => {
+    selection.current = { start: 0, end: latest.current.text.length };
+    setMoved(selection.current);
+  }, []);
+  // A text that comes from the slider, or with another given, is typed over like the one that the focus found.
+  const typed = useRef<string>(null);
+  useEffect(() => {
+    if (latest.current.focused && text !== typed.current) selectAll();
+    typed.current = null;
+  }, [text, testID, selectAll]);
+
   const hasNext = onNext !== undefined;
   useEffect(() => {
     if (!focused) return;
@@ -52,10 +68,11 @@ export function SizeInput(props: Props) {
         const edited = afterKey(latest.current.text, selection.current, key);
         selection.current = { start: edited.caret, end: edited.caret };
         setMoved(selection.current);
+        typed.current = edited.text;
         latest.current.onChangeText(edited.text);
       },
       next: hasNext ? () => latest.current.onNext?.() : undefined,
-      done: () => input.current?.blur(),
+      done: () => (latest.current.onDone ? latest.current.onDone() : input.current?.blur()),
       area: () => area.current,
       field: () => field.current,
     };
@@ -63,7 +80,10 @@ export function SizeInput(props: Props) {
     return () => setTarget((current) => (current === target ? null : current));
   }, [focused, hasNext, input, area, setTarget]);
 
-  const value = useMemo(() => sizeExpr(text), [text]);
+  const value = useMemo(() => {
+    const expr = sizeExpr(text);
+    return expr && unit ? degreesExpr(expr) : expr;
+  }, [text, unit]);
   const typeset = focused && isPlainDecimal(text) ? null : value;
   // Fields share their row equally, until one needs more than its share. Then it grows, or takes another row.
   const needed = widthOf(focused || !typeset ? text : '', typeset) * textSize.math * scale + FRAME;
@@ -89,9 +109,10 @@ export function SizeInput(props: Props) {
           aria-invalid={refused}
           value={text}
           selection={moved}
-          onChangeText={(typed) => {
+          onChangeText={(edited) => {
             setMoved(undefined);
-            onChangeText(typed);
+            typed.current = edited;
+            onChangeText(edited);
           }}
           onSelectionChange={({ nativeEvent }) => {
             // On a phone, the tap that gives the focus also places a caret, which must not undo selecting all.
@@ -101,14 +122,14 @@ export function SizeInput(props: Props) {
           }}
           onPressIn={() => setMoved(undefined)}
           onFocus={() => {
-            selection.current = { start: 0, end: text.length };
-            setMoved(selection.current);
+            selectAll();
             onFocus();
           }}
           onBlur={() => {
             setMoved(undefined);
             onBlur();
           }}
+          onSubmitEditing={props.onDone}
           selectTextOnFocus
           inputMode="none"
           showSoftInputOnFocus={false}

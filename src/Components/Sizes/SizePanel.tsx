@@ -1,80 +1,128 @@
-import { createRef, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { createRef, type Ref, useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
-import { letterOf } from '../../geometry/solids/formulas';
-import { SOLIDS, type SolidType } from '../../geometry/solids/registry';
-import { readMath } from '../../notation/math';
+import { givensOf, symbolOf, unitOf } from '../../geometry/solids/formulas';
+import type { SolidType } from '../../geometry/solids/registry';
+import type { Sized } from '../../geometry/solids/types';
 import { phrase } from '../../notation/phrase';
-import type { Params } from '../../reading/readSolid';
+import { type Params, statedIn } from '../../reading/readSolid';
+import { givenToDrop } from '../../reading/restate';
 import { space } from '../../theme/theme';
+import { FieldTools } from './FieldTools';
+import { FitChoice } from './FitChoice';
 import { SizeInput } from './SizeInput';
 import { SizeRefusal } from './SizeRefusal';
+import { SizeSlider } from './SizeSlider';
+import type { SizePreview } from './sizePreview';
 import { useSizeTexts } from './useSizeTexts';
+
+export interface SizePanelHandle {
+  /** Opens the keypad on a quantity, which becomes a given if it is none. */
+  give(key: string): void;
+}
 
 interface Props {
   solidType: SolidType;
   params: Params;
-  /** Called only with sizes that make a solid. */
+  /** Where points may have been renamed. */
+  points?: Sized['points'];
+  /** Called only with givens that make a solid. */
   onChange(params: Params): void;
   onFocusField?(key: string | null): void;
+  /** With it, the field that was last touched has a slider. */
+  onPreview?: SizePreview;
+  ref?: Ref<SizePanelHandle>;
 }
 
-/** The fields of a solid's sizes, with the reason under them for any that is refused. */
-export function SizePanel({ solidType, params, onChange, onFocusField }: Props) {
-  const [room, setRoom] = useState(0);
-  const { texts, typed, readings, conflict, change, enter, leave } = useSizeTexts(solidType, params, onChange);
+/** The fields of a solid's givens, with the reason under them for any that is refused. */
+export function SizePanel({ solidType, params, points, onChange, onFocusField, onPreview, ref }: Props) {
+  const sizeTexts = useSizeTexts(solidType, params, onChange);
+  const { solid, texts, typed, readings, conflict, change, replace, enter, leave } = sizeTexts;
+  const { kind } = solid;
+  const stated = statedIn(kind, texts);
+  const keys = stated.map(({ key }) => key);
   const area = useRef<View>(null);
-  const fields = useMemo(
-    () =>
-      SOLIDS[solidType].fields.map((field) => ({
-        ...field,
-        label: phrase('sizes.field', { name: phrase(field.name), letter: readMath(letterOf(field)) }),
-        input: createRef<TextInput>(),
-      })),
-    [solidType],
+  const [room, setRoom] = useState(0);
+  const inputs = useMemo(() => kind.fields.map(() => createRef<TextInput>()), [kind]);
+  const labels = useMemo(
+    () => stated.map((each) => phrase('sizes.field', { name: phrase(each.name), letter: symbolOf(each, { points }) })),
+    [stated, points],
   );
 
-  const [lastFocused, setFocused] = useState<string | null>(null);
-  const focusedNow = useRef<string>(null);
-  const focused = fields.some(({ key }) => key === lastFocused) ? lastFocused : null;
+  // Fields go by their place, which they keep when another quantity takes them over.
+  const [touched, setTouched] = useState({ place: -1, focused: false });
+  const focusedNow = useRef<number>(null);
+  /** The place whose focus was asked for and has yet to come. Its edit is already open. */
+  const awaited = useRef<number>(null);
+  /** The keys that the user has given a value, the latest last. */
+  const chosen = useRef<string[]>([]);
+  const touchedKey: string | undefined = keys[touched.place];
+  const focusedKey = (touched.focused && touchedKey) || null;
   const reportFocus = useEffectEvent((key: string | null) => onFocusField?.(key));
-  useEffect(() => reportFocus(focused), [focused]);
+  useEffect(() => reportFocus(focusedKey), [focusedKey]);
 
-  function focus(key: string) {
-    focusedNow.current = key;
-    setFocused(key);
-    enter();
+  const note = (key: string) => (chosen.current = [...chosen.current.filter((each) => each !== key), key]);
+
+  function focus(place: number) {
+    focusedNow.current = place;
+    setTouched({ place, focused: true });
+    if (awaited.current !== place) enter();
+    awaited.current = null;
   }
 
-  function blur(key: string) {
+  function blur(place: number) {
     // The next field may have taken the focus first.
-    if (focusedNow.current !== key) return;
-    setFocused(null);
+    if (focusedNow.current !== place || awaited.current !== null) return;
+    focusedNow.current = null;
+    setTouched({ place, focused: false });
     leave();
   }
 
+  function give(key: string, replaced = givenToDrop(kind, keys, chosen.current, key)) {
+    const place = keys.indexOf(replaced);
+    note(key);
+    if (key !== replaced) replace(replaced, key);
+    if (focusedNow.current === place) return;
+    awaited.current = place;
+    inputs[place].current?.focus();
+  }
+  useImperativeHandle(ref, () => ({ give }));
+
+  const slides = onPreview && touchedKey && givensOf(solid).includes(touchedKey);
   return (
-    <View ref={area} collapsable={false} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
-      <View style={styles.fields}>
-        {fields.map(({ key, label, input }, i) => (
-          <SizeInput
-            key={key}
-            label={label}
-            text={texts[key]}
-            room={room}
-            refused={texts === typed && (!readings[i].ok || conflict !== null)}
-            focused={key === focused}
-            input={input}
-            area={area}
-            onChangeText={(text) => change(key, text)}
-            onFocus={() => focus(key)}
-            onBlur={() => blur(key)}
-            onNext={fields.length > 1 ? () => fields[(i + 1) % fields.length].input.current?.focus() : undefined}
-            testID={`param-${key}`}
-          />
-        ))}
+    <View>
+      <View ref={area} collapsable={false} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+        <View style={styles.fields}>
+          {stated.map((quantity, place) => (
+            <SizeInput
+              key={place}
+              label={labels[place]}
+              text={texts[quantity.key]}
+              unit={unitOf(quantity)}
+              room={room}
+              refused={texts === typed && (!readings[place].ok || conflict !== null)}
+              focused={quantity.key === focusedKey}
+              input={inputs[place]}
+              area={area}
+              onChangeText={(text) => {
+                note(quantity.key);
+                change(quantity.key, text);
+              }}
+              onFocus={() => focus(place)}
+              onBlur={() => blur(place)}
+              onNext={keys.length > 1 ? () => inputs[(place + 1) % keys.length].current?.focus() : undefined}
+              testID={`param-${quantity.key}`}
+            />
+          ))}
+        </View>
+        <SizeRefusal {...sizeTexts} params={params} />
+        <FitChoice solid={solid} params={params} onChange={onChange} />
       </View>
-      <SizeRefusal {...{ fields, params, typed, readings, conflict }} />
+      {touchedKey && (
+        <FieldTools kind={kind} givens={keys} own={touchedKey} onReplace={(key) => give(key, touchedKey)}>
+          {slides && <SizeSlider {...{ solidType, params, onChange, onPreview }} given={touchedKey} />}
+        </FieldTools>
+      )}
     </View>
   );
 }

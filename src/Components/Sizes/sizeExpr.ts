@@ -1,7 +1,7 @@
 import { type Expr, number } from '../../notation/expr';
 import { layout } from '../../notation/layout';
 import { realExpr } from '../../notation/realExpr';
-import { readSize } from '../../reading/readSize';
+import { readPositive } from '../../reading/readSize';
 
 const PLAIN_DECIMAL = /^(0|[1-9]\d*)(\.\d+)?$/;
 /** In ems of the system's font, with room to spare: digits and signs are narrow, and √ or a Chinese character is not. */
@@ -9,9 +9,9 @@ const CHARACTER_WIDTH = { narrow: 0.64, wide: 1 };
 
 export const isPlainDecimal = (text: string): boolean => PLAIN_DECIMAL.test(text);
 
-/** A typed size in notation, or null if it is refused. A decimal stays as it was typed. */
+/** A typed value in notation, or null if it is refused. A decimal stays as it was typed. */
 export function sizeExpr(text: string): Expr | null {
-  const reading = readSize(text);
+  const reading = readPositive(text);
   if (!reading.ok) return null;
   return isPlainDecimal(text) ? number(text) : realExpr(reading.value);
 }

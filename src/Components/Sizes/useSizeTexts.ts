@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
 import type { Real } from '../../exact/Real';
-import { SOLIDS, type SolidType } from '../../geometry/solids/registry';
-import type { TextKey } from '../../locales/keys';
-import type { Result } from '../../notation/phrase';
-import { readSize } from '../../reading/readSize';
-import { type Params, readParams } from '../../reading/readSolid';
+import type { SolidType } from '../../geometry/solids/registry';
+import type { Phrase, Result } from '../../notation/phrase';
+import { type Params, readGiven, type Reading, readingOf, readSolid, statedIn } from '../../reading/readSolid';
+import { nearestTo, withGiven } from '../../reading/restate';
 
 /** The focus has moved straight from one field to the next if it was away for fewer milliseconds than this. */
 const FOCUS_GAP = 200;
@@ -13,34 +12,29 @@ const FOCUS_GAP = 200;
 interface Edit {
   key: string;
   typed: Params;
-  /** The sizes from before the field was edited. */
+  /** The givens from before the field was edited. */
   before: Params;
   /** The solid that the edit has led to. Any other comes from outside, and ends the edit. */
   outcome: string;
   leftAt?: number;
 }
 
-export interface Judgement {
-  /** In the order of the solid's fields. */
-  readings: Result<Real>[];
-  conflict: TextKey | null;
-}
-
-export interface SizeTexts extends Judgement {
+export interface SizeTexts {
+  /** The solid that holds. */
+  solid: Reading;
   /** What the fields show. */
   texts: Params;
-  /** What was last typed, which the judgement is of. It is in the fields until the focus leaves. */
+  /** What was last typed, which the readings and the conflict are of. It is in the fields until the focus leaves. */
   typed: Params;
+  /** In the order of the typed givens. */
+  readings: Result<Real>[];
+  /** Why no solid fits givens that are each legal. */
+  conflict: Phrase | null;
   change(key: string, text: string): void;
+  /** Makes another quantity a given in the place of one. */
+  replace(replaced: string, key: string): void;
   enter(): void;
   leave(): void;
-}
-
-function judge(type: SolidType, texts: Params): Judgement {
-  const { fields, conflict } = SOLIDS[type];
-  const readings = fields.map(({ key }) => readSize(texts[key]));
-  const sizes = readings.flatMap((reading, i) => (reading.ok ? [[fields[i].key, reading.value] as const] : []));
-  return { readings, conflict: (sizes.length === fields.length && conflict?.(Object.fromEntries(sizes))) || null };
 }
 
 const identify = (type: SolidType, params: Params) => JSON.stringify([type, params]);
@@ -56,25 +50,32 @@ export function useSizeTexts(type: SolidType, params: Params, onChange: (params:
   const open = edit?.leftAt === undefined ? edit : null;
   const typed = edit?.typed ?? params;
   const texts = open?.typed ?? params;
-  const judgement = judge(type, typed);
+  const solid = readingOf(type, params);
+  const readings = statedIn(solid.kind, typed).map((quantity) => readGiven(quantity, typed[quantity.key]));
+  const whole = readSolid(type, typed);
+  const conflict = !whole.ok && readings.every(({ ok }) => ok) ? whole.reason : null;
   const leave = () => setEdit((last) => last && { ...last, leftAt: last.leftAt ?? Date.now() });
 
+  function handOn(key: string, wanted: Params, before: Params, settles = false) {
+    const edited = nearestTo(readingOf(type, before).sizes, type, wanted);
+    const held = readSolid(type, edited).ok ? edited : before;
+    const outcome = identify(type, held);
+    setEdit({ key, typed: edited, before: settles ? held : before, outcome });
+    if (outcome !== identify(type, params)) onChange(held);
+  }
+
   return {
-    ...judgement,
+    solid,
     texts,
     typed,
-    change(key, text) {
-      const edited = { ...texts, [key]: text };
-      const before = open?.key === key ? open.before : params;
-      const sizes = readParams(type, edited).ok ? edited : before;
-      const outcome = identify(type, sizes);
-      setEdit({ key, typed: edited, before, outcome });
-      if (outcome !== identify(type, params)) onChange(sizes);
-    },
+    readings,
+    conflict,
+    change: (key, text) => handOn(key, { ...texts, [key]: text }, open?.key === key ? open.before : params),
+    replace: (replaced, key) => handOn(key, withGiven(texts, solid, replaced, key), params, true),
     leave,
     enter() {
       // Sizes that only conflict stay in their fields, because the next field may settle it.
-      if (!judgement.conflict) return leave();
+      if (!conflict) return leave();
       const now = Date.now();
       setEdit((last) => (last?.leftAt && now - last.leftAt < FOCUS_GAP ? { ...last, leftAt: undefined } : last));
     },

@@ -1,60 +1,93 @@
 import type { TextKey } from '../../locales/keys';
-import { type Expr, points, row, symbol } from '../../notation/expr';
+import { type Expr, row, symbol } from '../../notation/expr';
 import { readMath } from '../../notation/math';
-import { markRounding, type Quantity, resultOf, shortForm } from '../../notation/quantity';
-import { substitute } from '../../notation/substitute';
-import { meaningOf, rightSideOf, valuesOf } from './formulas';
-import type { Solid } from './registry';
-import type { Formula } from './types';
+import { type Phrase, phrase } from '../../notation/phrase';
+import { markRounding, type Quantity, resultOf } from '../../notation/quantity';
+import {
+  givensOf,
+  inputsOf,
+  isFormula,
+  quantityOf,
+  rightSideOf,
+  symbolOf,
+  unitOf,
+  valuesOf,
+  withValues,
+} from './formulas';
+import { derivationOf, sentencesOf, stepsTo } from './givens/derivation';
+import type { Sized } from './types';
 
-/** A formula as the card shows it. Each line that follows the symbol starts with its = or ≈. */
+/** A line of the card. */
 export interface FormulaRow {
   key: string;
   name: TextKey;
   quantity: Quantity;
   symbol: Expr;
-  /** The general formula: `= πrl`. */
-  formula: Expr;
+  given: boolean;
+  /** The right side of its formula. A size has none. */
+  formula?: Expr;
   /** `= 2√3 ≈ 3.464`. */
   result: Expr;
-  /** The formula with values in place of letters. The letters of covered rows stay, so as not to give them away. */
-  substituted(isCovered?: (key: string) => boolean): Expr;
 }
 
-const written = new WeakMap<Formula, { symbol: Expr | null; formula: Expr }>();
-
-/** The same objects every time, so that a general formula is typeset only once. */
-function sidesOf(formula: Formula) {
-  let sides = written.get(formula);
-  if (!sides) {
-    const own = formula.symbol ? readMath(formula.symbol) : null;
-    written.set(formula, (sides = { symbol: own, formula: row([symbol('='), rightSideOf(formula).expr]) }));
-  }
-  return sides;
+/** How a row's value comes about. */
+export interface Working {
+  /** From the givens to the sizes that the formula needs, and a general rule that is said in words. */
+  sentences: Phrase[];
+  /** The general formula, the solid's own, and that with values in place of letters. Each starts with its = or ≈. */
+  lines: Expr[];
 }
 
-/** Everything that the formula card says about a solid. Without its points, they have their usual letters. */
-export function formulaRows(solid: Pick<Solid, 'kind' | 'sizes'> & Partial<Solid>): FormulaRow[] {
+const EQUALS = symbol('=');
+const SIGNS = { equals: EQUALS, plus: symbol('+') };
+
+/** The sizes that follow from the givens, then every formula of the solid. */
+export function formulaRows(solid: Sized): FormulaRow[] {
   const { kind, sizes } = solid;
   const values = valuesOf(kind, sizes);
-  return kind.formulas.map((each) => {
-    const { key, name, unit, length } = each;
-    const sides = sidesOf(each);
-    const quantity = { value: values[key], unit };
+  const givens = givensOf(solid);
+  // A frustum with equal bases unrolls to a rectangle, which has no angle.
+  const formulas = kind.formulas.filter(({ key }) => !values[key].isZero());
+  return [...kind.fields.filter(({ key }) => !givens.includes(key)), ...formulas].map((each) => {
+    const { key, name } = each;
+    const quantity = { value: values[key], unit: unitOf(each) };
     return {
       key,
       name,
       quantity,
-      symbol: sides.symbol ?? points(...length!.between.map((id) => solid.points?.get(id)?.name ?? id)),
-      formula: sides.formula,
+      symbol: symbolOf(each, solid),
+      given: givens.includes(key),
+      formula: isFormula(each) ? rightSideOf(each).expr : undefined,
       result: resultOf(quantity),
-      substituted: (isCovered) =>
-        markRounding(
-          substitute(sides.formula, (letter) => {
-            const meaning = meaningOf(kind, letter)!.key;
-            return meaning in sizes || !isCovered?.(meaning) ? shortForm(values[meaning]) : undefined;
-          }),
-        ),
     };
   });
+}
+
+/** Nothing in it gives a covered value away. A given's working is what follows from it. */
+export function workingOf(solid: Sized, key: string, isCovered: (key: string) => boolean = () => false): Working {
+  const { kind, sizes } = solid;
+  const quantity = quantityOf(kind, key)!;
+  const derivation = derivationOf(solid);
+  const isGiven = givensOf(solid).includes(key);
+  const isFound = derivation.some(({ finds }) => finds.includes(key));
+  const formula = isFormula(quantity) && !isGiven && !isFound ? quantity : null;
+  const following = isGiven ? derivation.flatMap(({ from, finds }) => (from.includes(key) ? finds : [])) : [key];
+  const steps = stepsTo(formula ? inputsOf(kind, formula).flatMap(sources) : following, derivation);
+  const sentences = sentencesOf(solid, steps, isCovered);
+  if (!formula) return { sentences, lines: [] };
+
+  /** A length that the derivation does not reach rests on the sizes in its own formula. */
+  function sources(input: string): string[] {
+    const behind = quantityOf(kind, input)!;
+    return isFormula(behind) && !sizes[input] ? inputsOf(kind, behind) : [input];
+  }
+
+  const values = valuesOf(kind, sizes, [formula]);
+  const { expr } = rightSideOf(formula);
+  const filled = withValues(kind, expr, (each) => (isCovered(each) ? undefined : values[each]));
+  const sides = [...(formula.general ? [readMath(formula.general)] : []), ...new Set([expr, filled])];
+  return {
+    sentences: formula.inWords ? [...sentences, phrase(formula.inWords, SIGNS)] : sentences,
+    lines: sides.map((side) => markRounding(row([EQUALS, side]))),
+  };
 }

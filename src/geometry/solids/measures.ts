@@ -1,5 +1,5 @@
 /** The rows that the cards of several solids share. Each takes its right side in notation's source form. */
-import type { PointId } from '../model/types';
+import type { PointId, Segment } from '../model/types';
 import type { Formula } from './types';
 
 export const volume = (source: string): Formula => ({ key: 'volume', name: 'solids.volume', symbol: 'V', source });
@@ -13,13 +13,14 @@ export const surfaceArea = area('surfaceArea', {
   exceeds: ['lateralArea', 'baseArea', 'topArea'],
 });
 export const lateralArea = area('lateralArea', { lit: ['side'] });
-export const baseArea = area('baseArea', { lit: ['base'] });
-export const topArea = area('topArea', { symbol: 'S′', lit: ['top'] });
+export const baseArea = area('baseArea', { lit: ['base'], face: 'base' });
+export const topArea = area('topArea', { symbol: 'S′', lit: ['top'], face: 'top' });
 
 export const circumference = (source: string): Formula => ({
   key: 'circumference',
   name: 'solids.circumference',
   symbol: 'C',
+  rim: 'base',
   source,
 });
 
@@ -34,11 +35,12 @@ export const hypotenuse = (
   name: keyof typeof HYPOTENUSES,
   source: string,
   triangle: [PointId, PointId, PointId],
+  scaffold?: Segment[],
 ): Formula => ({
   ...HYPOTENUSES[name],
   name: `solids.${name}`,
   source,
-  length: { between: [triangle[0], triangle[2]], triangle },
+  length: { between: [triangle[0], triangle[2]], triangle, scaffold },
 });
 
 /** The lesson's general formulas for one family. A cylinder counts as a prism, and a cone as a pyramid. */
@@ -53,6 +55,6 @@ export const FRUSTUM = {
   ...family('frustum', '\\frac{1}{3}(S+\\sqrt{SS′}+S′)h', ['base', 'top']),
   circumferences: (lower: string, upper: string): Formula[] => [
     { ...circumference(lower), name: 'solids.lowerCircumference' },
-    { key: 'topCircumference', name: 'solids.upperCircumference', symbol: 'C′', source: upper },
+    { key: 'topCircumference', name: 'solids.upperCircumference', symbol: 'C′', rim: 'top', source: upper },
   ],
 };

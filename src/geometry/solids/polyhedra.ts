@@ -31,6 +31,14 @@ const diagonal = (key: Diagonal, source: string, ...triangle: [PointId, PointId,
   length: { between: [triangle[0], triangle[2]], triangle },
 });
 
+const boxHeight = (source: string): Formula => ({
+  key: 'height',
+  name: 'solids.height',
+  symbol: 'h',
+  source,
+  length: { between: ['C', 'C1'] },
+});
+
 export const cube: SolidKind = {
   name: 'solids.cube',
   title: prismTitle(4),
@@ -43,6 +51,7 @@ export const cube: SolidKind = {
     diagonal('faceDiagonal', '\\sqrt{2}a', 'A', 'B', 'C'),
     baseArea('a^2'),
   ],
+  implied: [boxHeight('a')],
 };
 
 export const cuboid: SolidKind = {
@@ -66,6 +75,7 @@ export const cuboid: SolidKind = {
     diagonal('sideDiagonal', '\\sqrt{b^2+c^2}', 'B', 'C', 'C1'),
     baseArea('ab'),
   ],
+  implied: [boxHeight('c')],
 };
 
 export const tetrahedron: SolidKind = {

@@ -6,7 +6,7 @@ import { cube, cuboid, tetrahedron } from './polyhedra';
 import { frustum, prism, pyramid } from './regular';
 import { SIDE_COUNTS } from './regularPolygon';
 import { cone, coneFrustum, cylinder, sphere, torus } from './round';
-import type { Sizes, SolidKind } from './types';
+import type { Sized, Sizes, SolidKind } from './types';
 
 /** Each type's usual kind. `kindOf` also knows those with other numbers of sides. */
 export const SOLIDS = {
@@ -40,10 +40,7 @@ export function kindOf(type: SolidType, n?: string): SolidKind | undefined {
 }
 
 /** The model of one kind of solid at given sizes. Only the viewer's formulas need more of it than the model. */
-export interface Solid extends Model {
-  kind: SolidKind;
-  sizes: Sizes;
-}
+export interface Solid extends Model, Omit<Sized, 'points'> {}
 
 export const makeSolid = (kind: SolidKind, sizes: Sizes): Solid => ({ kind, sizes, ...kind.model(sizes) });
 

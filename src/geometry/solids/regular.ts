@@ -3,7 +3,7 @@ import { Real } from '../../exact/Real';
 import { type Places, polyhedronModel, prismOn, pyramidOn } from '../model/bodies';
 import { pointOf } from '../model/points';
 import { Polyhedron } from '../model/Polyhedron';
-import type { Model, PointId } from '../model/types';
+import type { Model, PointId, Segment } from '../model/types';
 import { Vector } from '../space/Vector';
 import { baseArea, circumference, FRUSTUM, hypotenuse, lateralArea, PRISM, PYRAMID, topArea } from './measures';
 import { aboveCentre, cornerLetters, polygonSource, poseOn, regularPolygon, type SideCount } from './regularPolygon';
@@ -88,6 +88,13 @@ function frustumOn(sides: SideCount, a: Real, b: Real, h: Real): Polyhedron {
 export const footInLarger = (lower: Vector, upper: Vector, widensUpward: boolean): Vector =>
   widensUpward ? new Vector(lower.x, lower.y, upper.z) : new Vector(upper.x, upper.y, lower.z);
 
+/** The other three sides of the right trapezoid between the axis and a slanting segment. */
+const trapezoidTo = (foot: PointId): Segment[] => [
+  [foot, 'O'],
+  ['O', 'O1'],
+  ['O1', `${foot}1`],
+];
+
 export function frustum(sides: SideCount): SolidKind {
   const area = (square: string) => polygonSource(sides, 'area', square);
   const side = `${sides}×\\frac{1}{2}(a+b)h′`;
@@ -114,11 +121,21 @@ export function frustum(sides: SideCount): SolidKind {
       FRUSTUM.volume(`\\frac{1}{3}${sides === 4 ? `(${bases})` : `×${bases}`}h`),
       FRUSTUM.surfaceArea(`${side}+${area('a^2+b^2')}`),
       {
-        ...hypotenuse('slantHeight', overHeight(polygonSource(sides, 'apothem', 'a−b')), ['M1', 'N', 'M']),
+        ...hypotenuse(
+          'slantHeight',
+          overHeight(polygonSource(sides, 'apothem', 'a−b')),
+          ['M1', 'N', 'M'],
+          trapezoidTo('M'),
+        ),
         leg: 'solids.legs.apothems',
       },
       {
-        ...hypotenuse('lateralEdge', overHeight(polygonSource(sides, 'circumradius', 'a−b')), ['C1', 'K', 'C']),
+        ...hypotenuse(
+          'lateralEdge',
+          overHeight(polygonSource(sides, 'circumradius', 'a−b')),
+          ['C1', 'K', 'C'],
+          trapezoidTo('C'),
+        ),
         leg: 'solids.legs.circumradii',
       },
       lateralArea(side),

@@ -33,20 +33,36 @@ const sectorAngle = (source: string): Formula => ({
   lit: ['side'],
 });
 
+const axialArea = (source: string, ...section: string[]): Formula => ({
+  key: 'axialArea',
+  name: 'solids.axialArea',
+  symbol: 'S',
+  source,
+  section,
+});
+
 export const cylinder: SolidKind = {
   name: 'solids.cylinder',
+  round: 'cylinder',
   title: [['O', 'O1']],
   fields: [
     { key: 'r', name: 'solids.baseRadius', initial: '1', between: ['O', 'B'] },
     { key: 'h', name: 'solids.height', initial: '2', between: ['O', 'O1'] },
   ],
   model: ({ r, h }) => revolvedModel(r, r, h),
-  formulas: [PRISM.volume('πr^2h'), PRISM.surfaceArea('2πrh+2πr^2'), lateralArea('2πrh'), baseArea('πr^2')],
+  formulas: [
+    PRISM.volume('πr^2h'),
+    PRISM.surfaceArea('2πrh+2πr^2'),
+    lateralArea('2πrh'),
+    baseArea('πr^2'),
+    axialArea('2rh'),
+  ],
   otherGivens: [diameter('2r'), circumference('2πr')],
 };
 
 export const cone: SolidKind = {
   name: 'solids.cone',
+  round: 'cone',
   title: [['P', 'O']],
   fields: [
     { key: 'r', name: 'solids.baseRadius', initial: '3', between: ['O', 'B'] },
@@ -60,12 +76,14 @@ export const cone: SolidKind = {
     { ...lateralArea('πrl'), exceeds: ['baseArea'] },
     baseArea('πr^2'),
     sectorAngle('\\frac{r}{l}×360°'),
+    axialArea('\\frac{1}{2}×2rh', 'slantHeight'),
   ],
   otherGivens: cylinder.otherGivens,
 };
 
 export const coneFrustum: SolidKind = {
   name: 'solids.coneFrustum',
+  round: 'coneFrustum',
   title: [['O', 'O1']],
   fields: [
     { key: 'R', name: 'solids.lowerRadius', initial: '5', between: ['O', 'B'] },
@@ -83,6 +101,7 @@ export const coneFrustum: SolidKind = {
     { ...baseArea('πR^2'), name: 'solids.lowerArea' },
     topArea('πr^2'),
     sectorAngle('\\frac{|R−r|}{l}×360°'),
+    axialArea('\\frac{1}{2}(2R+2r)h', 'slantHeight'),
   ],
   otherGivens: [
     { ...diameter('2R'), name: 'solids.lowerDiameter' },
@@ -93,15 +112,17 @@ export const coneFrustum: SolidKind = {
 
 export const sphere: SolidKind = {
   name: 'solids.sphere',
+  round: 'sphere',
   title: [['O']],
   fields: [{ key: 'r', letter: 'R', name: 'solids.radius', initial: '2', between: ['O', 'B'] }],
   model: ({ r }) => sphereModel(r),
-  formulas: [volume('\\frac{4}{3}πR^3'), surfaceArea('4πR^2')],
+  formulas: [volume('\\frac{4}{3}πR^3'), surfaceArea('4πR^2'), axialArea('πR^2')],
   otherGivens: [diameter('2R'), { ...circumference('2πR'), name: 'solids.greatCircle' }],
 };
 
 export const torus: SolidKind = {
   name: 'solids.torus',
+  round: 'torus',
   title: [['O']],
   fields: [
     { key: 'R', name: 'solids.ringRadius', initial: '3', between: ['O', 'M'] },
@@ -110,5 +131,5 @@ export const torus: SolidKind = {
   conflict: ({ R, r }) => (R.compare(r) > 0 ? null : 'solids.ringTooSmall'),
   model: ({ R, r }) => torusModel(R, r),
   guides: ({ R }) => ({ M: new Vector(R, 0, 0) }),
-  formulas: [volume('2π^2Rr^2'), surfaceArea('4π^2Rr')],
+  formulas: [volume('2π^2Rr^2'), surfaceArea('4π^2Rr'), axialArea('2πr^2', 'R')],
 };

@@ -4,14 +4,34 @@ export const sizes = {
   sides: '底面边数',
   field: '{{name}} {{letter}}',
   problem: '{{name}}：{{reason}}',
+  changeGiven: '换已知量',
+  severalFit: '有 {{number}} 个{{solid}}符合条件',
+  slider: '调整{{name}}',
 
   keypad: '数字键盘',
   point: '小数点',
   slash: '分数线',
   root: '根号',
+  pi: '圆周率',
+  plus: '加号',
+  minus: '减号',
+  open: '左括号',
+  close: '右括号',
   delete: '删除',
   next: '下一项',
   done: '完成',
+
+  /** Why no solid fits the givens. */
+  misfit: {
+    exceeds: '{{name}}必须大于{{other}}',
+    above: '其他条件不变时，{{name}}必须大于 {{bound}}',
+    aboveLeg: '{{name}}必须大于{{leg}} {{bound}}',
+    below: '{{name}}必须小于 {{bound}}',
+    limit: '{{name}}{{reason}}',
+    wouldBe: '由已知得 {{value}}，但{{rule}}',
+    none: '找不到同时符合这些条件的{{solid}}',
+    undetermined: '这些条件有重复或缺少，不能确定几何体',
+  },
 
   /** Why a typed size is refused. */
   causes: {

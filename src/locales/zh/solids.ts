@@ -36,6 +36,7 @@ export const solids = {
   baseArea: '底面积',
   lowerArea: '下底面积',
   topArea: '上底面积',
+  axialArea: '轴截面面积',
   spaceDiagonal: '体对角线',
   faceDiagonal: '面对角线',
   baseDiagonal: '底面对角线',

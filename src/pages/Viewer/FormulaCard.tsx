@@ -2,9 +2,10 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../Components/Controls/Button';
 import { Toggle } from '../../Components/Controls/Toggle';
 import { Txt } from '../../Components/Text/Txt';
-import { formulaRows } from '../../geometry/solids/formulaRows';
+import { formulaRows, workingOf } from '../../geometry/solids/formulaRows';
 import type { Solid } from '../../geometry/solids/registry';
 import { colors, space } from '../../theme/theme';
 import { type Cover, coveredIn, coverOf, revealedOf } from '../../tools/viewer/cover';
@@ -15,15 +16,18 @@ interface Props {
   /** The key of the measure whose working is open, and which the figure marks. */
   chosen: string | null;
   onChoose(key: string | null): void;
+  /** Asks to type a quantity's value. */
+  onGive(key: string): void;
   cover?: Cover;
   onCover(cover?: Cover): void;
 }
 
 /** Every measure of a solid. A teacher can cover the values, and reveal them one by one. */
-export const FormulaCard = memo(function FormulaCard({ solid, chosen, onChoose, cover, onCover }: Props) {
+export const FormulaCard = memo(function FormulaCard({ solid, chosen, onChoose, onGive, cover, onCover }: Props) {
   const { t } = useTranslation();
   const rows = useMemo(() => formulaRows(solid), [solid]);
   const isCovered = coveredIn(solid, cover);
+  const others = solid.kind.otherGivens?.filter(({ key }) => !solid.givens?.includes(key)) ?? [];
 
   function press(key: string) {
     if (cover && isCovered(key)) onCover(coverOf(solid, [...revealedOf(solid, cover), key]));
@@ -49,15 +53,27 @@ export const FormulaCard = memo(function FormulaCard({ solid, chosen, onChoose, 
           key={row.key}
           row={row}
           covered={isCovered(row.key)}
-          substituted={row.key === chosen && !isCovered(row.key) ? row.substituted(isCovered) : null}
+          working={row.key === chosen && !isCovered(row.key) ? workingOf(solid, row.key, isCovered) : null}
+          onGive={() => onGive(row.key)}
           onPress={() => press(row.key)}
         />
       ))}
+      {others.length > 0 && (
+        <View style={styles.others}>
+          <Txt variant="caption" color={colors.quiet}>
+            {t('formulas.otherGivens')}
+          </Txt>
+          {others.map(({ key, name }) => (
+            <Button key={key} kind="quiet" label={t(name)} onPress={() => onGive(key)} testID={`give-${key}`} />
+          ))}
+        </View>
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  others: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,55 +1,44 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConstructPanel } from '../../Components/Constructing/ConstructPanel';
+import { useConstructing } from '../../Components/Constructing/useConstructing';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useScene, useSolid } from '../../Components/Scene/useScene';
-import { SizePanel } from '../../Components/Sizes/SizePanel';
+import { sizePreview } from '../../Components/Sizes/sizePreview';
+import type { StageHandle } from '../../Components/Stage/types';
 import { nameOf, titleOf } from '../../geometry/solids/registry';
-import type { Params } from '../../reading/readSolid';
 import { viewerAnimation, viewerTool } from '../../tools/viewer';
-import type { Cover } from '../../tools/viewer/cover';
-import { FormulaCard } from './FormulaCard';
-import { GoreChoice } from './GoreChoice';
+import { SolidPanel } from './SolidPanel';
+import { useUnfolding } from './Unfolding/useUnfolding';
 
 export function SolidViewer() {
   const { t } = useTranslation();
   const [scene, update] = useScene(viewerTool);
   const { toolState } = scene;
   const solid = useSolid(scene);
+  const stage = useRef<StageHandle>(null);
   const [editing, setEditing] = useState<string | null>(null);
   const animation = useMemo(() => viewerAnimation(solid, toolState, editing), [solid, toolState, editing]);
   const subject = useMemo(() => titleOf(solid), [solid]);
-
-  const resize = useCallback((params: Params) => update({ params }), [update]);
-  const setCover = useCallback((cover?: Cover) => update({ toolState: { ...toolState, cover } }), [update, toolState]);
-  const choose = useCallback(
-    (chosen: string | null) => {
-      setEditing(null);
-      update({ toolState: { ...toolState, chosen } });
-    },
-    [update, toolState],
+  const ownUnfolding = useUnfolding(solid, scene, update);
+  const constructing = useConstructing({ scene, update, model: solid, animation, stageRef: stage });
+  const unfolding = toolState.revolving || constructing.open ? null : ownUnfolding;
+  const preview = sizePreview(stage, scene, (sliding, key) =>
+    viewerAnimation(sliding, toolState, editing ?? toolState.chosen ?? key),
   );
 
   return (
     <SceneScreen
       title={t(nameOf(solid))}
-      subject={subject}
-      scene={scene}
-      update={update}
-      animation={animation}
-      player={animation.motion ? undefined : { disabledReason: t('unfolding.torusReason') }}
+      {...{ subject, scene, update, animation }}
+      {...unfolding?.screen}
+      {...constructing.screen}
     >
-      {solid.body.kind === 'sphere' && (
-        <GoreChoice value={toolState.gores} onChange={(gores) => update({ toolState: { ...toolState, gores } })} />
-      )}
-      <SizePanel solidType={scene.solidType} params={scene.params} onChange={resize} onFocusField={setEditing} />
-      <FormulaCard
-        solid={solid}
-        chosen={toolState.chosen}
-        onChoose={choose}
-        cover={toolState.cover}
-        onCover={setCover}
-      />
+      {unfolding?.panel}
+      {!constructing.open && <SolidPanel {...{ solid, scene, update }} onEdit={setEditing} onPreview={preview} />}
+      {unfolding?.entry}
+      <ConstructPanel constructing={constructing} />
     </SceneScreen>
   );
 }

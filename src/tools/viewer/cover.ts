@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
 
 import type { FigureAnimation } from '../../figure/types';
-import type { Solid } from '../../geometry/solids/registry';
+import { givensOf } from '../../geometry/solids/formulas';
+import { type Solid, SOLIDS } from '../../geometry/solids/registry';
 import { plainText } from '../../notation/plainText';
 import { realExpr } from '../../notation/realExpr';
 
@@ -10,7 +11,10 @@ export const coverSchema = z.object({ revealed: z.array(z.string()), sizes: z.st
 
 export type Cover = z.infer<typeof coverSchema>;
 
-const sizesOf = ({ kind, sizes }: Solid) => kind.fields.map(({ key }) => plainText(realExpr(sizes[key]))).join();
+const isUsual = (kind: Solid['kind']) => Object.values(SOLIDS).includes(kind);
+
+const sizesOf = ({ kind, sizes }: Solid) =>
+  [...kind.fields.map(({ key }) => plainText(realExpr(sizes[key]))), ...(isUsual(kind) ? [] : [kind.sides])].join();
 
 export const coverOf = (solid: Solid, revealed: string[] = []): Cover => ({ revealed, sizes: sizesOf(solid) });
 
@@ -18,9 +22,9 @@ export const coverOf = (solid: Solid, revealed: string[] = []): Cover => ({ reve
 export const revealedOf = (solid: Solid, cover: Cover): string[] =>
   cover.sizes === sizesOf(solid) ? cover.revealed : [];
 
-/** Tells by its key whether a result is covered. */
+/** Tells by its key whether a result is covered. A given never is. */
 export function coveredIn(solid: Solid, cover: Cover | undefined): (key: string) => boolean {
-  const revealed = cover && revealedOf(solid, cover);
+  const revealed = cover && [...givensOf(solid), ...revealedOf(solid, cover)];
   return (key) => revealed !== undefined && !revealed.includes(key);
 }
 

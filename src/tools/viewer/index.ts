@@ -4,44 +4,49 @@ import { overlay } from '../../figure/compose';
 import type { FigureAnimation } from '../../figure/types';
 import { modelFigure } from '../../geometry/model/modelFigure';
 import { type FormulaRow, formulaRows } from '../../geometry/solids/formulaRows';
-import { letterOf } from '../../geometry/solids/formulas';
-import { lengthParts } from '../../geometry/solids/lengthParts';
+import { formulaOf, quantityOf, symbolOf, valueOf } from '../../geometry/solids/formulas';
+import { derivationOf, sentencesOf } from '../../geometry/solids/givens/derivation';
+import { type Caption, marksOf } from '../../geometry/solids/marks';
 import type { Solid } from '../../geometry/solids/registry';
-import { DEFAULT_GORES, GORE_COUNTS, unfoldingAnimation } from '../../geometry/unfolding/unfold';
-import { row } from '../../notation/expr';
+import { revolvingAnimation } from '../../geometry/solids/revolving';
+import { DEFAULT_GORES, unfoldingAnimation } from '../../geometry/unfolding/unfold';
 import { type Finding, phrase } from '../../notation/phrase';
+import { briefStatement, equalities } from '../../notation/quantity';
 import type { ToolDefinition } from '../types';
 import { coveredIn, coverSchema, withoutValues } from './cover';
+import { unfoldingFields } from './unfolding';
 
 const schema = z.object({
   /** The key of the open row of the formula card. */
   chosen: z.nullable(z.string()),
-  gores: z.literal(GORE_COUNTS),
+  ...unfoldingFields,
+  /** A round solid plays as its plane figure revolving, and not as unfolding. */
+  revolving: z.optional(z.literal(true)),
   cover: z.optional(coverSchema),
 });
 
 export type ViewerState = z.infer<typeof schema>;
 
-/** The solid and its unfolding, with the size that is being typed marked, or else the chosen measure. */
-export function viewerAnimation(
-  solid: Solid,
-  { chosen, gores, cover }: ViewerState,
-  editing: string | null = null,
-): FigureAnimation {
-  const field = solid.kind.fields.find(({ key }) => key === editing);
-  const formula = field ? undefined : solid.kind.formulas.find(({ key }) => key === chosen);
+/** The solid in its motion, with the given that is being changed marked, or else the chosen measure. */
+export function viewerAnimation(solid: Solid, state: ViewerState, editing: string | null = null): FigureAnimation {
+  const { kind, sizes } = solid;
+  const isCovered = coveredIn(solid, state.cover);
+  const marked = quantityOf(kind, editing) ?? quantityOf(kind, state.chosen);
+  const formula = marked && formulaOf(kind, marked.key);
   const lit = formula?.lit ?? [];
-  const length = field ?? formula?.length;
-  const mark = length ? lengthParts(solid, length, field ? letterOf(field) : formula?.symbol) : {};
-  const animation = unfoldingAnimation(solid, { lit, gores, closed: overlay(modelFigure(solid, lit), mark) });
+  const withValue: Caption = (each) =>
+    isCovered(each.key) ? symbolOf(each) : briefStatement(symbolOf(each), valueOf(kind, sizes, each.key));
+  const marks = marked ? marksOf(solid, marked, formula?.section ? withValue : symbolOf) : {};
+  const closed = overlay(modelFigure(solid, lit), marks);
+  if (state.revolving && kind.round) return revolvingAnimation(solid, closed);
+  const animation = unfoldingAnimation(solid, { ...state, lit, closed });
   // The net's lengths and angles are results, or give them away.
-  const isCovered = coveredIn(solid, cover);
-  return solid.kind.formulas.some(({ key }) => isCovered(key)) ? withoutValues(animation) : animation;
+  return [...kind.fields, ...kind.formulas].some(({ key }) => isCovered(key)) ? withoutValues(animation) : animation;
 }
 
 const findingOf = ({ key, name, symbol, formula, quantity }: FormulaRow): Finding => ({
   id: key,
-  name: phrase('viewer.named', { name: phrase(name), formula: row([symbol, formula]) }),
+  name: phrase('viewer.named', { name: phrase(name), formula: formula ? equalities(symbol, formula) : symbol }),
   quantity,
 });
 
@@ -50,8 +55,12 @@ export const viewerTool: ToolDefinition<ViewerState> = {
   initial: () => ({ chosen: null, gores: DEFAULT_GORES }),
   present(solid, state) {
     const isCovered = coveredIn(solid, state.cover);
-    const shown = formulaRows(solid).filter(({ key }) => !isCovered(key));
-    return { animation: viewerAnimation(solid, state), report: { findings: shown.map(findingOf) } };
+    const shown = formulaRows(solid).filter(({ key, given }) => !given && !isCovered(key));
+    const steps = sentencesOf(solid, derivationOf(solid), isCovered);
+    return {
+      animation: viewerAnimation(solid, state),
+      report: { findings: shown.map(findingOf), ...(steps.length > 0 && { steps }) },
+    };
   },
   whole: (solid, state) => viewerTool.present(solid, { ...state, cover: undefined }),
   stateIsView: true,
