@@ -13,7 +13,9 @@ import { pointsIn } from './mentions';
 import { modelOf } from './modelOf';
 import { differentFrom } from './search/alternatives';
 import { neighboursOf } from './search/neighbours';
-import { type Finished, presentable } from './search/plain';
+import { trial } from './search/clash';
+import { type Finished, isMet } from './search/finished';
+import { presentable } from './search/plain';
 import type { Search } from './search/Search';
 import { seedOf } from './search/starts';
 import { facesOf, isRound, readingsOf } from './solids';
@@ -119,15 +121,19 @@ export class Solution {
   holds(claim: Claim): 'always' | 'sometimes' | 'never' {
     if (!this.knows(claim)) return 'never';
     const readings = claim.kind === 'shape' ? readingsOf(claim.shape, claim.of, claim.at) : [claim];
-    const checks = readings.map((_, reading) => {
+    const checks = readings.flatMap((_, reading) => {
       const demands = this.demands(reading);
       state(demands, claim);
-      stateMeasured(demands);
-      return new Check(demands);
+      return this.checkOf(demands) ?? [];
     });
     const figures = [this.sample.at, ...this.neighbours, ...this.search.all().map(({ at }) => at)];
     const count = figures.filter((at) => checks.some((check) => check.at(at))).length;
-    return count === figures.length ? 'always' : count > 0 ? 'sometimes' : 'never';
+    if (count === figures.length) return 'always';
+    if (count > 0) return 'sometimes';
+    // It may still be true for special places of the free parts.
+    return !this.isRigid && trial([...this.conditions, claim], this.system.ids, this.seed).isFound
+      ? 'sometimes'
+      : 'never';
   }
 
   /** This figure, and those that meet the conditions but differ in something that is fixed. */
@@ -175,9 +181,16 @@ export class Solution {
     if (!this.knows(term)) return null;
     const demands = this.demands();
     const node = formulaOf(demands, term);
+    const check = this.checkOf(demands, [node]);
+    return check && { node, at: (values) => check.at(values)?.values[0] };
+  }
+
+  /** Null where doubles would pass the demands in this figure, and exact arithmetic shows them to be false. */
+  private checkOf(demands: Demands, wanted?: Node[]): Check | null {
     stateMeasured(demands);
-    const check = new Check(demands, [node]);
-    return { node, at: (values) => check.at(values)?.values[0] };
+    const check = new Check(demands, wanted);
+    const { exact, at } = this.sample;
+    return exact && check.at(at) && demands.equations.some((each) => isMet(each, exact) === false) ? null : check;
   }
 
   private agree({ node }: Question, value: number, other: number | undefined): boolean {

@@ -2,7 +2,8 @@ import { type Failure, failure, ok, type Phrase, phrase } from '../../notation/p
 import { number } from '../../notation/expr';
 import { flatsIn, isHelper } from './mentions';
 import { clashIn } from './search/clash';
-import { finished, plain, presentable } from './search/plain';
+import { finished } from './search/finished';
+import { plain, presentable } from './search/plain';
 import { Search } from './search/Search';
 import { startFrom } from './search/starts';
 import { isRound, isSolid } from './solids';
@@ -56,7 +57,7 @@ export function solveConditions(conditions: readonly Condition[], seed?: Seed): 
     const moved = asItIs.exact ? asItIs : plain(system, kept);
     return ok(new Solution(search, moved.exact ? moved : asItIs));
   }
-  const found = search.first(start.at);
+  const found = seed ? search.nearest(start.at) : search.likeliest(start.at);
   if (found) return ok(new Solution(search, presentable(system, found)));
   return unsolved('contradictory', phrase('conditions.contradictory'), () => clashIn(conditions, seed));
 }

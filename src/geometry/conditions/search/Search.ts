@@ -1,12 +1,21 @@
+import { minBy } from '../../../figure/minBy';
 import type { Budget } from '../algebra/descend';
-import type { Sample, System, Values } from '../system/System';
+import { FIRST_LENGTH, isSame, type Sample, squaredGap, type System, type Values } from '../system/System';
+import { differentFrom } from './alternatives';
 import { readingCount, reread, resized, scattered, shaken, startFrom } from './starts';
 
 /** A search has at least `fewest` scattered starts, shared among the readings, and more while they have taken little work. */
-export const ROUNDS = { fewest: 24, fewestEach: 6, most: 56, littleWork: 120_000 };
+const ROUNDS = { fewest: 24, fewestEach: 6, most: 56, littleWork: 120_000 };
 /** A plain figure can sit on a ridge between two solutions, and so much of a shake tips it off. */
 const NUDGE = 0.15;
 const MOST_READINGS = 64;
+
+/** The sum of the squared distances between a figure's points, in first edges. */
+function spreadOf({ at, places }: Sample): number {
+  let sum = 0;
+  for (let i = 1; 3 * i < places.length; i++) for (let j = 0; j < i; j++) sum += squaredGap(places, i, j);
+  return sum / at[FIRST_LENGTH] ** 2;
+}
 
 /** Looks for the figures that meet a system's conditions, the nearest to a start first. */
 export class Search {
@@ -53,9 +62,16 @@ export class Search {
   }
 
   /** The figure nearest to a start, unless that is odd and another is not. */
-  first(start: Values): Sample | null {
+  nearest(start: Values): Sample | null {
     if (!this.any(start)) return null;
     return this.found[0].oddities === 0 ? this.found[0] : this.all()[0];
+  }
+
+  /** The figure that a problem's picture most likely shows. Of polyhedra on the same points, that is the most compact. */
+  likeliest(start: Values): Sample | null {
+    const nearest = this.nearest(start);
+    if (!nearest || !this.system.isHull) return nearest;
+    return minBy([nearest, ...differentFrom(this.system, nearest, this.all())], spreadOf);
   }
 
   /** The least odd of all the figures that can be found. Many are the same. */
@@ -63,7 +79,12 @@ export class Search {
     if (!this.isComplete) {
       this.isComplete = true;
       this.isStiff = this.readings === 1 && this.system.isStiff(this.found[0].at);
-      this.scatter(() => this.found.at(-1)!.at);
+      const around = () => this.found.at(-1)!.at;
+      this.scatter(around);
+      // Conditions that allow two figures often allow a third, and that one may be hard to hit.
+      const spread = spreadOf(this.found[0]);
+      if (this.isStiff && this.found.some((other) => !isSame(spread, spreadOf(other))))
+        this.scatter(around, ROUNDS.most);
     }
     return this.found;
   }
@@ -76,14 +97,14 @@ export class Search {
   }
 
   /** Tries starts all round the values that `around` gives, until it gives none or the rounds are over. */
-  private scatter(around: () => Values | null): void {
+  private scatter(around: () => Values | null, firstRound = 0): void {
     const { system, budget, readings } = this;
     const fewest = Math.max(ROUNDS.fewestEach, ROUNDS.fewest / readings);
     const enough = budget.left - ROUNDS.littleWork;
     for (let round = 0; round < ROUNDS.most && budget.left > Math.max(0, round < fewest ? 0 : enough); round++) {
       const centre = around();
       if (!centre) return;
-      const start = scattered(system, centre, round);
+      const start = scattered(system, centre, firstRound + round);
       for (let reading = 0; reading < readings; reading++) this.settle(reread(system, start, reading));
     }
   }

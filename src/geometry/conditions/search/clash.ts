@@ -1,3 +1,4 @@
+import type { PointId } from '../../model/types';
 import type { Budget } from '../algebra/descend';
 import { pointsIn } from '../mentions';
 import { isSolid } from '../solids';
@@ -7,9 +8,21 @@ import { Search } from './Search';
 import { startFrom } from './starts';
 
 /** The work allowed for all the trials, and for one. */
-const WORK = { all: 4_000_000, trial: 400_000 };
+const WORK = { all: 2_500_000, trial: 400_000 };
 /** Building a node costs about as much as running so many. */
 const BUILDING = 40;
+
+/** Whether a short search finds any figure for these conditions, and what it cost. */
+export function trial(
+  conditions: readonly Condition[],
+  ids: readonly PointId[],
+  seed?: Seed,
+): { isFound: boolean; work: number } {
+  const system = new System(conditions, ids);
+  const budget: Budget = { left: WORK.trial };
+  const isFound = new Search(system, budget).any(startFrom(system, seed).at);
+  return { isFound, work: WORK.trial - budget.left + BUILDING * system.sketch.space.ops.length };
+}
 
 /**
  * The indexes of conditions that no figure meets together, though one does without any one of them (QuickXplain).
@@ -24,13 +37,12 @@ export function clashIn(conditions: readonly Condition[], seed?: Seed): number[]
 
   function clashes(chosen: readonly number[]): boolean {
     if (left <= 0) return false;
-    const system = new System(
+    const { isFound, work } = trial(
       conditions.filter((_, i) => chosen.includes(i)),
       ids,
+      seed,
     );
-    const budget: Budget = { left: WORK.trial };
-    const isFound = new Search(system, budget).any(startFrom(system, seed).at);
-    left -= WORK.trial - budget.left + BUILDING * system.sketch.space.ops.length;
+    left -= work;
     return !isFound;
   }
 

@@ -1,80 +1,69 @@
-/** Gives a figure's free parts plain values, and finds the exact values of the rest. */
+/** Gives a figure's free parts plain values, so that it can be exact although they are arbitrary. */
 import { fractionNear } from '../../../exact/integers';
 import { Real } from '../../../exact/Real';
-import { type Evaluator, exactly } from '../algebra/evaluate';
-import { recognise } from '../algebra/recognise';
-import { Span } from '../algebra/Span';
+import type { Node } from '../algebra/Graph';
+import { dotOf, Span } from '../algebra/Span';
 import { FIRST_LENGTH, type Sample, SMALL_JOB, type System, type Values } from '../system/System';
 import { differentFrom } from './alternatives';
+import { type Finished, finished } from './finished';
 
-/** A sample, and its nodes in exact arithmetic if every equation has been checked there. */
-export interface Finished extends Sample {
-  exact: Evaluator | null;
+/** A quantity that could be given a plain value. */
+interface Handle {
+  node: Node;
+  value: number;
+  /** What it is rounded to. */
+  step: number;
+  isPlain: boolean;
+  /** How fast each of the figure's motions changes it. */
+  rates: number[];
 }
 
-/** The unknowns' errors as shares of their reach: as a rule, and at a double root. */
-const ERRORS = { usual: 2e-12, doubleRoot: 2e-7 };
-/** An unknown is held only if the figure's motions move it by this much, first for choice and then at least. */
+/** A handle is taken only if the motions that are left change it this fast: first for choice, and then at least. */
 const LEVERAGES = [0.2, 0.01];
 /** Each try at rounding has steps so many times finer than the coarsest. */
 const FINENESSES = [1, 4, 20];
 const NUMBER_STEP = 0.1;
+const STEPS_IN_A_UNIT = 8;
 const PLAIN = { tolerance: 1e-10, denominator: 100 };
+/** A point is fixed by its distances from this many others. */
+const ANCHORS = 4;
 
-function verified(system: System, values: readonly (Real | null)[]): Evaluator | null {
-  if (!values.every((value) => value !== null)) return null;
-  const valueOf = exactly(system.sketch.space, values);
-  const holds = system.equations.every(({ sides }) => {
-    const [a, b] = [valueOf(sides[0]), valueOf(sides[1])];
-    if (a.exact && b.exact) return a.equals(b);
-    return a.sub(b).exact?.isZero() || (a.sign() === b.sign() && a.square().sub(b.square()).exact?.isZero());
-  });
-  return holds ? valueOf : null;
-}
-
-export function finished(system: System, sample: Sample): Finished {
-  const { at } = sample;
+function handlesOf(system: System, at: Values, motions: readonly number[][], nodes: readonly Node[]): Handle[] {
+  const program = system.programOf(nodes);
   const reaches = system.reachesAt(at);
-  const read = (i: number, error: number) => (reaches[i] ? recognise(at[i], error * reaches[i]) : Real.of(at[i]));
-  const values: Real[] = [];
-  for (let i = 0; i < at.length; i++) {
-    const value = read(i, ERRORS.usual) ?? read(i, ERRORS.doubleRoot);
-    if (!value) return { ...sample, exact: null };
-    values.push(value);
-  }
-  const simpler = () => values.map((value, i) => read(i, ERRORS.doubleRoot) ?? value);
-  return { ...sample, exact: verified(system, values) ?? verified(system, simpler()) };
+  return program.run(at).map((value, i) => {
+    const dimension = system.sketch.space.dimensions[nodes[i]];
+    const size = at[0] ** dimension;
+    const step = dimension ? 2 ** Math.round(Math.log2(size / STEPS_IN_A_UNIT)) : NUMBER_STEP;
+    const isPlain = fractionNear(1 + Math.abs(value) / step, PLAIN.tolerance, PLAIN.denominator) !== null;
+    const slopes = system.slopesOf(program, i, reaches);
+    return { node: nodes[i], value, step, isPlain, rates: motions.map((motion) => dotOf(motion, slopes) / size) };
+  });
 }
 
-/** Lengths are rounded to a power of two near an eighth of the figure's size. */
-const stepOf = (system: System, at: Values, index: number) =>
-  system.unknowns[index].kind === 'length' ? 2 ** Math.round(Math.log2(at[0] / 8)) : NUMBER_STEP;
+/** As many handles as fix the figure. Those that are plain already come first, so that they stay where they are. */
+function chosen(handles: readonly Handle[]): Handle[] {
+  const span = new Span(handles[0].rates.length);
+  const take = (from: readonly Handle[], leverage: number) => from.filter(({ rates }) => span.add(rates, leverage));
+  const kept = take(
+    handles.filter(({ isPlain }) => isPlain),
+    LEVERAGES[1],
+  );
+  return [...kept, ...LEVERAGES.flatMap((leverage) => take(handles, leverage))];
+}
 
-/** As many unknowns as fix the figure, taken in this order but for those that are plain already, which come first. */
-function handlesOf(
-  system: System,
-  at: Values,
-  motions: readonly number[][],
-  order: readonly number[],
-): Map<number, boolean> {
-  const span = new Span(motions.length);
-  const isPlain = (i: number) =>
-    fractionNear(1 + Math.abs(at[i]) / stepOf(system, at, i), PLAIN.tolerance, PLAIN.denominator) !== null;
-  const handles = new Map<number, boolean>();
-  const take = (indexes: readonly number[], leverage: number) => {
-    for (const i of indexes)
-      if (
-        !span.isFull &&
-        span.add(
-          motions.map((motion) => motion[i]),
-          leverage,
-        )
-      )
-        handles.set(i, isPlain(i));
-  };
-  take(order.filter(isPlain), LEVERAGES[1]);
-  for (const leverage of LEVERAGES) take(order, leverage);
-  return handles;
+/** Sets of quantities to round. Which are rounded decides whether the rest come out as simple roots or as nested ones. */
+function* choicesOf({ sketch, unknowns, ids }: System): Generator<Node[]> {
+  const { space } = sketch;
+  const nodesOf = (some: typeof unknowns) => some.map((unknown) => sketch.unknown(unknown));
+  const byAxis = nodesOf([...unknowns].sort((a, b) => (a.axis ?? 0) - (b.axis ?? 0)));
+  yield byAxis;
+  const points = [...sketch.points].filter(([id]) => ids.includes(id)).map(([, at]) => at);
+  const squares = points.flatMap((to, i) =>
+    points.slice(0, Math.min(i, ANCHORS)).map((from) => space.normSquared(space.arrow(from, to))),
+  );
+  yield [...nodesOf(unknowns.filter(({ kind }, i) => kind === 'number' || i === FIRST_LENGTH)), ...squares, ...byAxis];
+  yield [...byAxis].reverse();
 }
 
 /** The figure near a sample whose free parts are plain numbers. It is exact wherever that can be had. */
@@ -82,39 +71,47 @@ export function plain(system: System, sample: Sample): Finished {
   const { at } = sample;
   const motions = system.motionsAt(at);
   if (motions.length === 0) return finished(system, sample);
+  const { space } = system.sketch;
   const budget = { left: SMALL_JOB };
 
-  function rounded(order: readonly number[]): Finished {
-    const handles = handlesOf(system, at, motions, order);
+  function rounded(handles: readonly Handle[]): Sample {
     for (const fineness of FINENESSES) {
-      const start = at.map((value, i) => {
-        if (handles.get(i) !== false) return value;
-        const step = stepOf(system, at, i) / fineness;
-        return (Math.round(value / step) || Number(system.unknowns[i].positive ?? 0)) * step;
+      const pins = handles.map(({ node, value, step, isPlain }) => {
+        const steps = Math.round((value * fineness) / step) || Number(space.unsigned[node]);
+        const wanted = space.constant(Real.approximate(isPlain ? value : (steps * step) / fineness));
+        return space.div(space.sub(node, wanted), space.constant(Real.approximate(step * STEPS_IN_A_UNIT)));
       });
-      const found = system.judge(system.solve(start, budget, [...handles.keys()]), budget);
-      if (found && found.oddities <= sample.oddities) return finished(system, found);
+      const found = system.judge(system.solve(at, budget, { pins }), budget);
+      if (found && found.oddities <= sample.oddities) return found;
     }
-    return finished(system, sample);
+    return sample;
   }
 
-  // Which unknowns are held decides whether the others come out as simple roots or as nested ones.
-  const forward = at.map((_, i) => i);
-  const first = rounded(forward);
-  const second = first.exact ? first : rounded([...forward].reverse());
-  return second.exact ? second : first;
+  let first: Finished | undefined;
+  for (const nodes of choicesOf(system)) {
+    const figure = finished(system, rounded(chosen(handlesOf(system, at, motions, nodes))));
+    if (figure.exact) return figure;
+    first ??= figure;
+    budget.left -= nodes.length * motions.length * at.length;
+    if (budget.left <= 0) break;
+  }
+  return first!;
 }
 
-/** A sample as it is shown: with room in it, with its first length as in the textbook if nothing fixes that, and plain. */
+/** The mirror image of a figure that hangs below the ground. */
+function upright(system: System, { at, places }: Sample): Values {
+  const isHanging = places.reduce((sum, value, i) => (i % 3 === 2 ? sum + value : sum), 0) < 0;
+  return at.map((value, i) => (isHanging && system.unknowns[i].axis === 2 ? -value : value));
+}
+
+/** A sample as it is shown: with room in it, the right way up, at the textbook's size if nothing fixes that, and plain. */
 export function presentable(system: System, sample: Sample): Finished {
   const budget = { left: SMALL_JOB };
   const shaped =
     sample.isCramped && !system.isStiff(sample.at) ? system.judge(system.shape(sample.at, budget), budget) : null;
   const isAsGood = shaped && shaped.oddities <= sample.oddities && differentFrom(system, sample, [shaped]).length === 0;
-  const roomy = isAsGood ? shaped : sample;
-  return plain(
-    system,
-    system.judge(system.rescaled(roomy.at, system.unknowns[FIRST_LENGTH].guess / roomy.at[FIRST_LENGTH]), budget) ??
-      roomy,
-  );
+  let figure = isAsGood ? shaped : sample;
+  if (system.isHull) figure = system.judge(upright(system, figure), budget) ?? figure;
+  const sized = system.rescaled(figure.at, system.unknowns[FIRST_LENGTH].guess / figure.at[FIRST_LENGTH]);
+  return plain(system, system.judge(sized, budget) ?? figure);
 }

@@ -97,6 +97,11 @@ export class System {
     this.residuals = this.programOf(this.open.map(({ residual }) => residual));
   }
 
+  /** Whether the body is known by its points alone, which may lie on either side of the ground. */
+  get isHull(): boolean {
+    return (this.sketch.body?.kind ?? 'polyhedron') === 'polyhedron';
+  }
+
   programOf(outputs: readonly Node[]): Program {
     return new Program(this.sketch.space, this.unknowns.length, outputs);
   }
@@ -127,18 +132,19 @@ export class System {
     });
   }
 
-  /** The nearest values that meet the equations, with some unknowns held. Null if none were reached. */
-  solve(start: Values, budget: Budget, held: readonly number[] = []): Values | null {
+  /** The nearest values that meet the equations, with some unknowns held or more residuals to cancel. Null if none are reached. */
+  solve(start: Values, budget: Budget, { held = [], pins }: { held?: number[]; pins?: Node[] } = {}): Values | null {
+    const program = pins ? this.programOf([...this.open.map(({ residual }) => residual), ...pins]) : this.residuals;
     const reaches = this.reachesAt(start);
     for (const index of held) reaches[index] = 0;
-    const { at, isMet } = descend({ program: this.residuals, reaches, positive: this.positive, budget }, start);
+    const { at, isMet } = descend({ program, reaches, positive: this.positive, budget }, start);
     return isMet ? this.sized(at) : null;
   }
 
   /** The same figure at another size, with the letters that go with it. Null if the conditions fix its size. */
   rescaled(at: Values, factor: number): Values | null {
     const held = this.unknowns.flatMap(({ kind }, i) => (kind === 'letter' ? [] : i));
-    return this.solve(this.scaled(at, factor), { left: held.length < at.length ? SMALL_JOB : 0 }, held);
+    return this.solve(this.scaled(at, factor), { left: held.length < at.length ? SMALL_JOB : 0 }, { held });
   }
 
   isScalable(at: Values): boolean {
@@ -205,7 +211,7 @@ export class System {
 
   /** Other bodies have guards for this. */
   private isFlat(places: readonly number[], unit: number): boolean {
-    if ((this.sketch.body?.kind ?? 'polyhedron') !== 'polyhedron') return false;
+    if (!this.isHull) return false;
     const [first, ...others] = this.corners.map((id) => 3 * this.ids.indexOf(id));
     const span = new Span(3);
     for (const other of others) {

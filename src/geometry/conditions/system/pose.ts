@@ -1,6 +1,7 @@
 /** Stands the body in the textbook's pose, which leaves the solver no way to slide or turn the whole figure. */
 import { cosDegrees, sinDegrees } from '../../../exact/angles';
 import { Real } from '../../../exact/Real';
+import { minBy } from '../../../figure/minBy';
 import type { PointId } from '../../model/types';
 import { ONE, ZERO } from '../algebra/Graph';
 import { ORIGIN, type Triple } from '../algebra/Space';
@@ -124,14 +125,16 @@ function standRound(sketch: Sketch, solid: RoundSpec, claims: readonly Condition
   }
 }
 
-/** The polygon that a figure with no base of its own stands on: the largest that is named, and of those the first in the alphabet. */
+/** The plane that a figure with no base stands on: the one named most often, and of those the first in the alphabet. */
 function groundOf(claims: readonly Condition[], free: readonly PointId[]): readonly PointId[] {
   const planes = claims
     .filter(({ kind }) => kind === 'shape' || kind === 'perpendicular' || kind === 'parallel')
     .flatMap(flatsIn)
     .filter((flat) => flat.length > 2 && flat.every((id) => free.includes(id)));
   const rank = (flat: readonly PointId[]) => [...[...flat].sort(), '~'].join(' ');
-  return planes.reduce((best, flat) => (rank(flat) < rank(best) ? flat : best), planes[0]) ?? free.slice(0, 3);
+  const ranks = planes.map(rank).sort();
+  const mostNamed = minBy(ranks, (each) => ranks.indexOf(each) - ranks.lastIndexOf(each));
+  return planes.find((flat) => rank(flat) === mostNamed) ?? free.slice(0, 3);
 }
 
 /** `claims` holds the conditions and what their solids imply, and `free` the points that nothing constructs. */

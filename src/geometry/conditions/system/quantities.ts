@@ -32,7 +32,11 @@ export function formulaOf(demands: Demands, term: Term): Node {
       return space.sub(inner(term.of[0]), inner(term.of[1]));
     case 'quotient': {
       const divisor = inner(term.of[1]);
-      if (space.known[divisor] === null) demands.guard(space.abs(divisor));
+      const size = space.abs(divisor);
+      // A slender solid's areas and volume are tiny beside its height's square and cube, so they are judged as lengths.
+      const dimension = space.dimensions[size];
+      if (space.known[size] === null)
+        demands.guard(dimension === 3 ? space.cbrt(size) : dimension === 2 ? space.sqrt(size) : size);
       return space.div(inner(term.of[0]), divisor);
     }
     case 'tan':
