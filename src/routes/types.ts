@@ -4,6 +4,7 @@ import type { ProTool, SceneParams, Tool } from '../state/scene';
 /** A scene's route is named as its tool. */
 export type RootParams = Record<Tool, SceneParams | undefined> & {
   home: undefined;
+  newFigure: undefined;
   saved: undefined;
   settings: undefined;
   /** `wanted` is the tool of the read-only scene below, to which a purchase goes back. */

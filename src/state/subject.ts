@@ -3,12 +3,13 @@ import { isJoin, withMarks } from '../geometry/model/points';
 import type { PointId, PointMark } from '../geometry/model/types';
 import type { Solid } from '../geometry/solids/registry';
 import { solidOf } from '../reading/readSolid';
+import { builtSolid } from './built';
 import { changed, type History, latestOn, typingEnded } from './history';
 import { picksOf, type Scene, type Subject } from './scene';
 
 /** The model of a scene's solid with its added points. */
-export const solidOfScene = ({ solidType, params, marks, names }: Subject): Solid =>
-  withMarks(solidOf(solidType, params), marks, names);
+export const solidOfScene = ({ solidType, params, built, marks, names }: Subject): Solid =>
+  built ? builtSolid(built, { marks, names }) : withMarks(solidOf(solidType, params), marks, names);
 
 /**
  * What a scene becomes when its tool's picks are replaced. New points are added to it, and those that were added only

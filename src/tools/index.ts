@@ -1,6 +1,7 @@
 // The registry. It loads every tool's geometry, so a tool's own page imports that tool's folder instead.
 import type { Scene, Tool } from '../state/scene';
 import { solidOfScene } from '../state/subject';
+import { builderTool } from './builder';
 import { type Presented, type PresentedTool, presenting } from './classroom';
 import { measureTool } from './measure';
 import { netsTool } from './nets';
@@ -9,17 +10,16 @@ import { problemsTool } from './problems';
 import { sectionTool } from './section';
 import { spheresTool } from './spheres';
 import { type Presentation, presentStored, type ToolDefinition } from './types';
-import { viewerTool } from './viewer';
 import { viewsTool } from './views';
-import { withSizes } from './withSizes';
+import { withGivens } from './withGivens';
 
 const PRESENTED = {
-  viewer: withSizes(viewerTool),
-  section: withSizes(sectionTool),
-  measure: withSizes(measureTool),
-  spheres: withSizes(spheresTool),
-  path: withSizes(pathTool),
-  views: withSizes(viewsTool),
+  viewer: withGivens(builderTool),
+  section: withGivens(sectionTool),
+  measure: withGivens(measureTool),
+  spheres: withGivens(spheresTool),
+  path: withGivens(pathTool),
+  views: withGivens(viewsTool),
   nets: netsTool,
   problems: problemsTool,
 };

@@ -8,13 +8,19 @@ import { space, TOUCH } from '../../theme/theme';
 import { CornerButton } from './CornerButton';
 import { useSceneRoute } from './useSceneRoute';
 
+/** Whether the screen's history has a step to undo, or to redo. */
+export function useCanStep(toward: 'past' | 'future'): boolean {
+  const { key } = useSceneRoute();
+  return useAppSelector((state) => Boolean(state.openScenes.byRoute[key]?.[toward].length));
+}
+
 /** Undo and redo in a corner of the figure. Each shows only while it has a step to take. */
 export const HistoryButtons = memo(function HistoryButtons() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { key } = useSceneRoute();
-  const canUndo = useAppSelector((state) => Boolean(state.openScenes.byRoute[key]?.past.length));
-  const canRedo = useAppSelector((state) => Boolean(state.openScenes.byRoute[key]?.future.length));
+  const canUndo = useCanStep('past');
+  const canRedo = useCanStep('future');
 
   function step(change: (history: History) => History) {
     Keyboard.dismiss();

@@ -10,7 +10,7 @@ import { PlayerBar } from '../PlayerBar/PlayerBar';
 import { usePlayhead } from '../PlayerBar/usePlayhead';
 import type { StageHandle, StageSettings } from '../Stage/types';
 import { halt } from './halt';
-import { HistoryButtons } from './HistoryButtons';
+import { HistoryButtons, useCanStep } from './HistoryButtons';
 import { SaveSceneButton } from './SaveSceneButton';
 import { SceneStage, type ViewPatch } from './SceneStage';
 import { SplitLayout } from './SplitLayout';
@@ -34,24 +34,36 @@ interface Props
   overlay?: ReactNode;
   /** Stays in view above the panel. */
   pinned?: ReactNode;
+  onSaved?(): void;
   /** The panel. */
   children: ReactNode;
 }
 
 /** The page of a scene: its header, its figure with the player, and a panel. */
-export function SceneScreen({ title, subject, stageRef, player, motionKey, pinned, children, ...staged }: Props) {
+export function SceneScreen({
+  title,
+  subject,
+  stageRef,
+  player,
+  motionKey,
+  pinned,
+  onSaved,
+  children,
+  ...staged
+}: Props) {
   const { scene, update, animation } = staged;
   const ownStage = useRef<StageHandle>(null);
   const stage = stageRef ?? ownStage;
   const playhead = usePlayhead(scene.progress, animation, motionKey);
   const dispatch = useAppDispatch();
   const { key } = useSceneRoute();
+  const canRedo = useCanStep('future');
   const endTyping = useCallback(() => dispatch(changeHistory(key, typingEnded)), [dispatch, key]);
 
   const stop = () => halt(stage.current, playhead);
   const actions = (
     <>
-      <SaveSceneButton scene={scene} halt={stop} picture={() => stage.current?.drawing() ?? null} />
+      <SaveSceneButton scene={scene} halt={stop} picture={() => stage.current?.drawing() ?? null} onSaved={onSaved} />
       <ToolMenu scene={scene} onOpen={stop} />
     </>
   );
@@ -73,7 +85,7 @@ export function SceneScreen({ title, subject, stageRef, player, motionKey, pinne
       <SplitLayout
         figure={
           <>
-            <SceneStage stage={stage} playhead={playhead} {...staged} />
+            <SceneStage stage={stage} playhead={playhead} stacked={canRedo} {...staged} />
             <HistoryButtons />
           </>
         }

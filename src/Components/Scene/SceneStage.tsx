@@ -12,7 +12,7 @@ export type ViewPatch = Partial<Pick<Scene, 'camera' | 'progress' | 'showLabels'
 
 interface Props extends Pick<
   StageSettings,
-  'animation' | 'flat' | 'playhead' | 'room' | 'onTap' | 'onGrab' | 'onDraw'
+  'animation' | 'flat' | 'playhead' | 'room' | 'stacked' | 'onTap' | 'onGrab' | 'onDraw'
 > {
   scene: Scene;
   name?: string;

@@ -11,6 +11,7 @@ import { useAppSelector } from '../../state/hooks';
 import { hasPro } from '../../state/purchases';
 import { PRO_TOOLS } from '../../state/scene';
 import { colors, space } from '../../theme/theme';
+import { BuilderPicture } from './BuilderPicture';
 import { SolidGrid } from './SolidGrid';
 
 /** From this width on, the contents spread over two facing pages. */
@@ -49,7 +50,15 @@ export function Home({ navigation }: ScreenProps<'home'>) {
         <View style={spread && styles.spread}>
           <View style={spread && styles.leaf}>
             <Part part="solids">
-              <SolidGrid onOpen={(solid) => navigation.navigate('viewer', { solid })} />
+              <SolidGrid
+                onOpen={(solid) => navigation.navigate('viewer', { solid })}
+                last={{
+                  label: t('builder.tile'),
+                  testID: 'new-figure',
+                  picture: <BuilderPicture />,
+                  onPress: () => navigation.navigate('newFigure'),
+                }}
+              />
             </Part>
           </View>
           <View style={spread && styles.leaf}>

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
 import { Button } from '../../Components/Controls/Button';
 import { Dialog } from '../../Components/Controls/Dialog';
+import { TextField } from '../../Components/Controls/TextField';
 import { Alert } from '../../Components/Text/Status';
-import { systemFont, Txt } from '../../Components/Text/Txt';
+import { Txt } from '../../Components/Text/Txt';
 import { NAME_LIMIT, nameFault, nameLength } from '../../state/stored/sceneTables';
-import { colors, radius, space, textSize, TOUCH } from '../../theme/theme';
+import { colors } from '../../theme/theme';
 
 interface Props {
   name: string;
@@ -38,7 +38,7 @@ export function RenameDialog({ name, onRename, onClose }: Props) {
         {t('scenes.nameLength', { length: nameLength(wanted), limit: NAME_LIMIT })}
       </Txt>
       {/* No maxLength: it counts UTF-16 units, and cuts off pinyin that is still being composed. */}
-      <TextInput
+      <TextField
         aria-label={t('scenes.name')}
         testID="scene-name"
         defaultValue={name}
@@ -47,24 +47,9 @@ export function RenameDialog({ name, onRename, onClose }: Props) {
         autoFocus
         selectTextOnFocus
         returnKeyType="done"
-        style={styles.field}
       />
       {fault && <Alert text={t(`scenes.nameFault.${fault}`, { limit: NAME_LIMIT })} />}
       {undecided && !fault && <Alert text={t('scenes.undecided')} />}
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  field: {
-    minHeight: TOUCH,
-    paddingHorizontal: space.m,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.control,
-    backgroundColor: colors.white,
-    color: colors.ink,
-    fontFamily: systemFont(),
-    fontSize: textSize.body,
-  },
-});

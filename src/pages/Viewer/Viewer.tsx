@@ -5,9 +5,10 @@ import { SolidViewer } from './SolidViewer';
 /** These can show any tool's scene, so they bring every tool's geometry with them. The second also brings Skia. */
 const LockedScene = lazily('LockedScene', () => import('./LockedScene'));
 const LockedBoard = lazily('LockedBoard', () => import('./LockedBoard'));
+const Builder = lazily('Builder', () => import('../Builder/Builder'));
 
 export function Viewer({ route: { params } }: ScreenProps<'viewer'>) {
   const tool = params?.readOnly ? params.scene?.tool : undefined;
-  if (!tool || tool === 'viewer') return <SolidViewer />;
+  if (!tool || tool === 'viewer') return (params?.scene ?? params?.start)?.built ? <Builder /> : <SolidViewer />;
   return tool === 'classroom' ? <LockedBoard /> : <LockedScene tool={tool} />;
 }

@@ -1,0 +1,105 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConstructPanel } from '../../Components/Constructing/ConstructPanel';
+import { useConstructing } from '../../Components/Constructing/useConstructing';
+import { type Loss, useUnsavedWork } from '../../Components/Layout/unsavedWork';
+import { SceneScreen } from '../../Components/Scene/SceneScreen';
+import { flatsIn } from '../../geometry/conditions/mentions';
+import type { Condition, Term } from '../../geometry/conditions/types';
+import { titleOf } from '../../geometry/solids/registry';
+import { builtSolid, solutionOf } from '../../state/built';
+import type { Scene } from '../../state/scene';
+import { builderAnimation } from '../../tools/builder';
+import { withLit } from '../../tools/builder/lit';
+import type { ViewerState } from '../../tools/viewer';
+import { useUnfolding } from '../Viewer/Unfolding/useUnfolding';
+import { Alternatives } from './Alternatives';
+import { Composer } from './Composer';
+import { ConditionList } from './ConditionList';
+import { StatingBar } from './StatingBar';
+import { useStating } from './useStating';
+import { UsualCases } from './UsualCases';
+import { ValueCard } from './ValueCard';
+
+const UNSAVED: Loss = { title: 'builder.unsaved.title', text: 'builder.unsaved.text', go: 'builder.unsaved.go' };
+
+interface Props {
+  /** It must have `built`. */
+  scene: Scene<ViewerState>;
+  update(patch: Partial<Scene<ViewerState>>): void;
+  /** The solid's name by default. */
+  title?: string;
+  /** The words of a pasted problem that a condition was read from. */
+  sourceOf?(index: number): string | undefined;
+  /** Holds the values back, while a condition may be missing. */
+  withheld?: boolean;
+  /** True while the conditions are just those of a pasted text, so that leaving loses none. */
+  isAsGiven?: boolean;
+  /** Is lit while no condition is. */
+  lit?: Condition | Term;
+  /** The head of the panel. */
+  children?: ReactNode;
+}
+
+/** A figure with its conditions, which are stated and changed here, and the values that they fix. */
+export function BuilderScreen({ scene, update, title, sourceOf, withheld, isAsGiven, lit, children }: Props) {
+  const { t } = useTranslation();
+  const { marks, names, toolState } = scene;
+  const built = scene.built!;
+  const { conditions } = built;
+  const solid = useMemo(() => builtSolid(built, { marks, names }), [built, marks, names]);
+  const subject = useMemo(() => (solid.kind.title.length > 0 ? titleOf(solid) : undefined), [solid]);
+  const [saved, setSaved] = useState(conditions);
+  useUnsavedWork(isAsGiven || saved === conditions ? null : UNSAVED);
+
+  const stating = useStating({ built, marks, names }, solid, update);
+  const { draft, chosen } = stating;
+  const shown = chosen === undefined ? lit : conditions[chosen];
+  const plain = useMemo(() => builderAnimation(solid, toolState), [solid, toolState]);
+  const animation = useMemo(
+    () => withLit(plain, solid, draft?.flats ?? (shown ? flatsIn(shown) : [])),
+    [plain, solid, draft, shown],
+  );
+
+  const constructing = useConstructing({ scene, update, model: solid, animation });
+  const net = useUnfolding(solid, scene, update);
+  const unfolding = conditions.some(({ kind }) => kind === 'fold') ? null : net;
+  const isClosed = scene.progress === 0 && !toolState.cuts;
+  const whileStating = {
+    onTap: stating.onTap,
+    pinned: <StatingBar stating={stating} />,
+    // The player gives its room to the choices.
+    ...(draft && { animation: { ...animation, motion: undefined }, player: undefined }),
+  };
+
+  return (
+    <SceneScreen
+      title={title ?? t(solid.kind.name)}
+      {...{ subject, scene, update }}
+      onSaved={() => setSaved(conditions)}
+      {...unfolding?.screen}
+      {...constructing.screen}
+      {...(!constructing.open && (isClosed || draft || stating.refusal) && whileStating)}
+    >
+      {draft ? (
+        <Composer stating={stating} draft={draft} />
+      ) : (
+        <>
+          {!constructing.open && (
+            <>
+              {unfolding?.panel}
+              {children}
+              <ConditionList stating={stating} sourceOf={sourceOf} />
+              {!scene.problem && !solutionOf(built).isRigid && <UsualCases stating={stating} />}
+              <Alternatives built={built} onChange={(other) => update({ built: other })} />
+              {!withheld && <ValueCard solid={solid} />}
+            </>
+          )}
+          <ConstructPanel constructing={constructing} lengths={!withheld} />
+          {!constructing.open && unfolding?.entry}
+        </>
+      )}
+    </SceneScreen>
+  );
+}

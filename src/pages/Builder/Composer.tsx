@@ -1,0 +1,68 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { offeredPoints } from '../../Components/Constructing/targets';
+import { useReveal } from '../../Components/Scene/PanelScrollView';
+import { asPhrase } from '../../geometry/conditions/termWording';
+import { points } from '../../notation/expr';
+import { space } from '../../theme/theme';
+import { askedBy, type Draft, isFull, takesFace, verbsFor } from '../../tools/builder/draft';
+import { facesOf } from '../../tools/builder/usual';
+import { verbPhrase } from '../../tools/builder/wording';
+import { Chip, Chips } from './Chips';
+import type { Stating } from './useStating';
+import { ValueChoice } from './ValueChoice';
+
+/** What can come next in a condition. The letters come first, so that they stay in one place from tap to tap. */
+export function Composer({ stating, draft }: { stating: Stating; draft: Draft }) {
+  const { model, conditions } = stating;
+  const asked = askedBy(draft);
+  const last = draft.flats[draft.flats.length - 1] ?? [];
+  const top = useRef<View>(null);
+  const reveal = useReveal();
+  return (
+    <View style={styles.composer}>
+      {!isFull(draft) && (
+        <View ref={top} collapsable={false} onLayout={() => reveal(top.current, 'top')}>
+          <Chips>
+            {offeredPoints(model).map(({ id, name }) => (
+              <Chip
+                key={id}
+                label={asPhrase(points(name))}
+                on={last.includes(id)}
+                onPress={() => stating.tap({ point: id })}
+                testID={`letter-${name}`}
+              />
+            ))}
+          </Chips>
+        </View>
+      )}
+      {takesFace(draft) && (
+        <Chips oneLine>
+          {facesOf(conditions, model).map(({ corners, label }) => (
+            <Chip
+              key={corners.join()}
+              label={label}
+              onPress={() => stating.tap({ flat: corners })}
+              testID={`face-${corners.join('')}`}
+            />
+          ))}
+        </Chips>
+      )}
+      {asked && <ValueChoice key={JSON.stringify(asked)} asked={asked} stating={stating} />}
+      <Chips>
+        {verbsFor(draft).map((verb) => (
+          <Chip
+            key={verb}
+            offered
+            label={verbPhrase(verb)}
+            onPress={() => stating.tap({ verb })}
+            testID={`say-${verb}`}
+          />
+        ))}
+      </Chips>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ composer: { gap: space.s } });

@@ -1,0 +1,81 @@
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../Components/Controls/Button';
+import { Dialog } from '../../Components/Controls/Dialog';
+import { useReveal } from '../../Components/Scene/PanelScrollView';
+import { Txt } from '../../Components/Text/Txt';
+import { conditionPhrase } from '../../geometry/conditions/wording';
+import { bodyOf } from '../../state/figureName';
+import { colors, space } from '../../theme/theme';
+import { removed, restarted } from '../../tools/builder/edits';
+import { Chip, Chips } from './Chips';
+import { StartChoice } from './StartChoice';
+import type { Stating } from './useStating';
+
+interface Props {
+  stating: Stating;
+  /** The words of a pasted problem that a condition was read from. */
+  sourceOf?(index: number): string | undefined;
+}
+
+/** What can be done with the condition that is lit. */
+function Actions({ stating, sourceOf, at }: Props & { at: number }) {
+  const { t } = useTranslation();
+  const { conditions } = stating;
+  const [restarting, setRestarting] = useState(false);
+  const without = removed(conditions, at);
+  const source = sourceOf?.(at);
+  const row = useRef<View>(null);
+  const reveal = useReveal();
+  const change = () => (conditions[at] === bodyOf(conditions) ? setRestarting(true) : stating.change(at));
+  return (
+    <View ref={row} collapsable={false} onLayout={() => reveal(row.current, 'bottom')} style={styles.list}>
+      {source !== undefined && (
+        <Txt variant="caption" color={colors.quiet} userText testID="condition-source">
+          {t('builder.source', { source })}
+        </Txt>
+      )}
+      <Chips>
+        <Button icon="rename" label={t('builder.change')} onPress={change} testID="condition-change" />
+        {without && (
+          <Button
+            icon="trash"
+            label={t('builder.remove')}
+            onPress={() => stating.apply(without)}
+            testID="condition-remove"
+          />
+        )}
+      </Chips>
+      <Dialog visible={restarting} title={t('builder.otherSolid')} onClose={() => setRestarting(false)}>
+        <StartChoice
+          onChoose={(start) => {
+            setRestarting(false);
+            stating.apply(restarted(conditions, start));
+          }}
+        />
+      </Dialog>
+    </View>
+  );
+}
+
+/** The conditions in the textbook's notation. One that is tapped lights up in the figure. */
+export function ConditionList({ stating, sourceOf }: Props) {
+  const { t } = useTranslation();
+  const { conditions, names, chosen } = stating;
+  const phrases = useMemo(() => conditions.map((each) => conditionPhrase(each, names)), [conditions, names]);
+  return (
+    <View style={styles.list}>
+      <Chips>
+        {phrases.map((label, i) => (
+          <Chip key={i} label={label} on={i === chosen} onPress={() => stating.choose(i)} testID={`condition-${i}`} />
+        ))}
+        <Button kind="quiet" icon="plus" label={t('builder.add')} onPress={stating.begin} testID="condition-add" />
+      </Chips>
+      {chosen !== undefined && <Actions key={chosen} {...{ stating, sourceOf }} at={chosen} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.s } });

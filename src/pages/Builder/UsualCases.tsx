@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Txt } from '../../Components/Text/Txt';
+import { colors, space } from '../../theme/theme';
+import { baseShapes, stances } from '../../tools/builder/usual';
+import { Chip, Chips } from './Chips';
+import type { Stating } from './useStating';
+
+/** How to state a condition, and those that take one tap: how the solid stands, and the shape of its base. */
+export function UsualCases({ stating: { conditions, model, apply } }: { stating: Stating }) {
+  const { t } = useTranslation();
+  const rows = useMemo(() => [stances(conditions, model), baseShapes(conditions)], [conditions, model]);
+  return (
+    <View style={styles.cases}>
+      <Txt variant="caption" color={colors.quiet}>
+        {t('builder.hint')}
+      </Txt>
+      {rows.map(
+        (cases, i) =>
+          cases.length > 0 && (
+            <Chips key={i} oneLine>
+              {cases.map(({ id, label, conditions: stated }) => (
+                <Chip key={id} offered label={label} onPress={() => apply(stated)} testID={`usual-${id}`} />
+              ))}
+            </Chips>
+          ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ cases: { gap: space.xs } });

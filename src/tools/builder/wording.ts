@@ -1,0 +1,44 @@
+import { asPhrase } from '../../geometry/conditions/termWording';
+import type { Condition, Flat } from '../../geometry/conditions/types';
+import { conditionPhrase } from '../../geometry/conditions/wording';
+import { joinOf, lettersOf } from '../../geometry/model/points';
+import type { Model, Names } from '../../geometry/model/types';
+import { lengthOf } from '../../geometry/model/wording';
+import { type Expr, points, row, symbol } from '../../notation/expr';
+import { math } from '../../notation/math';
+import { type Phrase, phrase } from '../../notation/phrase';
+import { resultOf } from '../../notation/quantity';
+import type { Draft } from './draft';
+import type { VerbName } from './verbs';
+
+const SIGNS = { perpendicular: '⊥', parallel: '∥', equal: '=', ratio: ':' };
+
+const listed = (phrases: readonly Phrase[]): Phrase =>
+  phrases.reduce((first, second) => phrase('common.listed', { first, second }));
+
+export const conditionsPhrase = (conditions: readonly Condition[], names: Names): Phrase =>
+  listed(conditions.map((each) => conditionPhrase(each, names)));
+
+export const refusalPhrase = (reason: Phrase, clashing: readonly Condition[], names: Names): Phrase =>
+  clashing.length > 0 ? phrase('builder.clash', { conditions: conditionsPhrase(clashing, names) }) : reason;
+
+export const polygonExpr = (corners: readonly string[]): Expr =>
+  corners.length === 3 ? math`△${points(...[...corners].sort())}` : points(...corners);
+
+export const verbPhrase = (verb: VerbName): Phrase =>
+  phrase(`builder.verbs.${verb}`, verb in SIGNS ? { sign: symbol(SIGNS[verb as keyof typeof SIGNS]) } : undefined);
+
+/** A condition as far as it has been tapped. A segment on its own comes with its length, if that is fixed. */
+export function draftPhrase({ flats, verb }: Draft, model: Model): Phrase {
+  const named = (flat: Flat) => (flat.length > 0 ? lettersOf(model, ...flat) : symbol('…'));
+  const joined = (sign: string) => row(flats.flatMap((flat) => [symbol(sign), named(flat)]).slice(1));
+  const [first, second] = flats;
+  if (!first) return verb ? verbPhrase(verb) : phrase('builder.prompt');
+  if (verb && verb in SIGNS) return asPhrase(joined(SIGNS[verb as keyof typeof SIGNS]));
+  if (verb === 'on' || verb === 'midpoint' || verb === 'angleBetween' || verb === 'distance')
+    return phrase(`builder.drafts.${verb}`, { first: named(first), second: named(second) });
+  if (verb || second) return asPhrase(joined(','));
+  if (first.length === 3) return phrase('builder.drafts.three', { angle: math`∠${named(first)}`, plane: named(first) });
+  const length = first.length === 2 && lengthOf(model, joinOf(first));
+  return asPhrase(length ? row([named(first), resultOf(length.quantity)]) : named(first));
+}
