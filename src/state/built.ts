@@ -1,11 +1,12 @@
 /** A scene's solid, where it is made from conditions. Home's script must not import this, since it brings the solver. */
+import { broadside } from '../drawing/opening/broadside';
 import { openingPose } from '../drawing/opening/openingPose';
 import { isHelper, partsOf } from '../geometry/conditions/mentions';
 import type { Solution } from '../geometry/conditions/Solution';
 import { solveConditions } from '../geometry/conditions/solve';
 import type { Condition } from '../geometry/conditions/types';
 import type { Marking } from '../geometry/model/marking';
-import { modelFigure } from '../geometry/model/modelFigure';
+import { modelFigure, verticesOf } from '../geometry/model/modelFigure';
 import { joinOf, withMarks } from '../geometry/model/points';
 import type { Join, Model, Names } from '../geometry/model/types';
 import { makeSolid, type Solid } from '../geometry/solids/registry';
@@ -84,6 +85,6 @@ export function builtSolid(built: Built, { marks, names }: Marking): BuiltSolid 
     ...withMarks(makeSolid(kind, {}), marks, names),
     built,
     names,
-    pose: openingPose(modelFigure(steady), model.pose),
+    pose: openingPose(modelFigure(steady), broadside(verticesOf(model), model.pose), { offLines: true }),
   };
 }
