@@ -1,15 +1,16 @@
-import { Vector3 } from 'three';
+import { MathUtils, Vector3 } from 'three';
 
 import { Real } from '../../exact/Real';
-import { viewFrom } from '../../figure/compose';
+import { joinParts, viewFrom } from '../../figure/compose';
 import { lengthLabel, segment } from '../../figure/parts';
-import type { Line, Parts } from '../../figure/types';
+import type { Line, Parts, Sheet } from '../../figure/types';
 import { math } from '../../notation/math';
 import type { Region } from '../model/Polyhedron';
 import type { Model } from '../model/types';
 import { drop, reach } from './bending';
 import { progress, type Span } from './hinges';
 import { fillsOf, type Unfolding } from './opening';
+import { ON_SURFACE, passengersOf } from './passengers';
 
 export const GORE_COUNTS = [6, 12, 24] as const;
 export type GoreCount = (typeof GORE_COUNTS)[number];
@@ -50,29 +51,52 @@ function goreMesh(gores: number) {
   return { columns, facets, edges, equator };
 }
 
+/** The shares left at time t of the curvature of the meridians and of the parallels. */
+const curvaturesAt = (t: number) => ({ curl: 1 - progress(t, PEEL), bend: 1 - progress(t, UNROLL) });
+
 /**
- * One gore that faces −y, with the middle of its equator at the origin, as x, y, z and a normal for each point.
- * `curl` and `bend` are the shares left of the curvature of its meridian and of its parallels. Each parallel keeps its
- * length and its distance along the middle meridian, so the flat gore has the area of the curved one.
+ * A place on a gore that faces −y and has the middle of its equator at the origin. Each parallel keeps its length and
+ * its distance along the middle meridian, so the flat gore has the area of the curved one.
  */
-function goreShape(r: number, width: number, columns: number, curl: number, bend: number): number[][] {
-  const place = (latitude: number, turn: number) => {
-    const parallel = r * Math.cos(latitude);
-    const level = Math.cos(latitude * curl);
-    return [
+function onGore(r: number, latitude: number, turn: number, t: number): { point: Vector3; normal: Vector3 } {
+  const { curl, bend } = curvaturesAt(t);
+  const parallel = r * Math.cos(latitude);
+  const level = Math.cos(latitude * curl);
+  return {
+    point: new Vector3(
       parallel * reach(turn, bend),
       parallel * drop(turn, bend) + r * drop(latitude, curl),
       r * reach(latitude, curl),
-      level * Math.sin(turn * bend),
-      -level * Math.cos(turn * bend),
-      Math.sin(latitude * curl),
-    ];
+    ),
+    normal: new Vector3(level * Math.sin(turn * bend), -level * Math.cos(turn * bend), Math.sin(latitude * curl)),
   };
-  const shape = [place(-Math.PI / 2, 0), place(Math.PI / 2, 0)];
-  for (let column = 0; column <= columns; column++) {
-    for (const latitude of LATITUDES) shape.push(place(latitude, width * (column / columns - 0.5)));
-  }
-  return shape;
+}
+
+/** What takes that gore's points and normals to the gore whose middle is at `turn` from the front. */
+function alongEquator(r: number, turn: number, t: number) {
+  const { bend } = curvaturesAt(t);
+  const [cos, sin] = [Math.cos(turn * bend), Math.sin(turn * bend)];
+  const [dx, dy] = [r * reach(turn, bend), r * drop(turn, bend) - r];
+  return {
+    point: ({ x, y, z }: Vector3) => new Vector3(dx + x * cos - y * sin, dy + x * sin + y * cos, z),
+    normal: ({ x, y, z }: Vector3) => new Vector3(x * cos - y * sin, x * sin + y * cos, z),
+  };
+}
+
+/** A pole belongs to every gore, and is lettered on one near the front. */
+function passengersOnGores(model: Model, r: number, middles: readonly number[]): (t: number) => Partial<Parts> {
+  const turnOf = ({ x, y }: Vector3, middle: number) =>
+    MathUtils.euclideanModulo(Math.atan2(x, -y) - middle + Math.PI, 2 * Math.PI) - Math.PI;
+  const passengers = passengersOf(model, [], middles, (middle, at) => {
+    if (Math.abs(at.length() - r) > ON_SURFACE) return false;
+    if (Math.hypot(at.x, at.y) < ON_SURFACE) return middle === middles[middles.length / 2];
+    return Math.abs(turnOf(at, middle)) < Math.PI / middles.length + ON_SURFACE;
+  });
+  return (t) =>
+    passengers((middle, at) => {
+      const latitude = Math.atan2(at.z, Math.hypot(at.x, at.y));
+      return alongEquator(r, middle, t).point(onGore(r, latitude, turnOf(at, middle), t).point);
+    });
 }
 
 /** Lines with end ticks below and beside the flat gores, for the equator's length and a meridian's. */
@@ -95,36 +119,35 @@ function goreDimensions(radius: Real): Partial<Parts> {
 }
 
 /** Peels a sphere from its poles into gores, then unrolls the equator that joins them. The cut is at the back. */
-export function goreNet(_model: Model, radius: Real, gores: GoreCount, lit: readonly Region[]): Unfolding {
+export function goreNet(model: Model, radius: Real, gores: GoreCount, lit: readonly Region[]): Unfolding {
   const r = radius.toNumber();
   const width = (2 * Math.PI) / gores;
   const { columns, facets, edges, equator } = goreMesh(gores);
   const spanning = [...edges.flatMap((edge, i) => (i % 2 ? [] : [edge[0], edge[ROWS]])), ...equator];
+  const middles = Array.from({ length: gores }, (_, gore) => (gore + 0.5) * width - Math.PI);
+  const passengers = passengersOnGores(model, r, middles);
 
   return {
     at(t) {
-      const bend = 1 - progress(t, UNROLL);
-      const shape = goreShape(r, width, columns, 1 - progress(t, PEEL), bend);
+      const shape = [onGore(r, -Math.PI / 2, 0, t), onGore(r, Math.PI / 2, 0, t)];
+      for (let column = 0; column <= columns; column++) {
+        for (const latitude of LATITUDES) shape.push(onGore(r, latitude, width * (column / columns - 0.5), t));
+      }
       const points: Vector3[] = [];
       const normals: Vector3[] = [];
-      for (let gore = 0; gore < gores; gore++) {
-        const turn = (gore + 0.5) * width - Math.PI;
-        const [cos, sin] = [Math.cos(turn * bend), Math.sin(turn * bend)];
-        const [x, y] = [r * reach(turn, bend), r * drop(turn, bend) - r];
+      for (const middle of middles) {
+        const { point, normal } = alongEquator(r, middle, t);
         for (let i = 0; i < shape.length; i++) {
-          const p = shape[i];
-          points.push(new Vector3(x + p[0] * cos - p[1] * sin, y + p[0] * sin + p[1] * cos, p[2]));
-          normals.push(new Vector3(p[3] * cos - p[4] * sin, p[3] * sin + p[4] * cos, p[5]));
+          points.push(point(shape[i].point));
+          normals.push(normal(shape[i].normal));
         }
       }
       const pick = (indexes: number[]) => indexes.map((i) => points[i]);
       const lines = edges.map((edge): Line => ({ points: pick(edge), tone: 'fine' }));
       lines.push({ points: pick(equator), tone: 'fold' });
+      const sheet: Sheet = { kind: 'sheet', points, normals, facets, ...fillsOf('side', lit) };
       return {
-        surfaces: [{ kind: 'sheet', points, normals, facets, ...fillsOf('side', lit) }],
-        lines,
-        dots: [],
-        labels: [],
+        ...joinParts({ surfaces: [sheet], lines }, passengers(t)),
         hull: pick(spanning),
       };
     },

@@ -38,7 +38,8 @@ export function lidPlaces(spine: Spine, lid: Lid, t: number): (across: number, i
       .addScaledVector(toCenter, inward);
 }
 
-export function lidAt(spine: Spine, lid: Lid, t: number, lit: readonly Region[]): Opened {
+/** Until the lid or the side has begun to open, the side's rim is drawn for both. */
+export function lidAt(spine: Spine, lid: Lid, t: number, sideOpensAt: number, lit: readonly Region[]): Opened {
   const { label, way, span, tone } = lid;
   const region = way > 0 ? 'top' : 'base';
   const place = lidPlaces(spine, lid, t);
@@ -48,8 +49,7 @@ export function lidAt(spine: Spine, lid: Lid, t: number, lit: readonly Region[])
   const center = place(0, 1);
   return {
     surfaces: [{ kind: 'panel', corners, tags: [region], ...fillsOf(region, lit) }],
-    // While it is shut, the side's rim is its own.
-    lines: t > span[0] ? [rim] : [],
+    lines: t > Math.min(span[0], sideOpensAt) ? [rim] : [],
     dots: [{ at: center, tone: 'edge' }],
     labels: [{ ...label, at: center }],
     hull: spanning(corners),

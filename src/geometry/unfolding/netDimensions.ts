@@ -4,8 +4,7 @@ import type { Real } from '../../exact/Real';
 import { joinParts, meanOf } from '../../figure/compose';
 import { lengthLabel, rightAngleMark, segment } from '../../figure/parts';
 import type { Label, Parts } from '../../figure/types';
-import type { Expr } from '../../notation/expr';
-import { briefForm, shortForm } from '../../notation/quantity';
+import { briefForm } from '../../notation/quantity';
 import { isFixed } from '../model/freedom';
 import { pointOf } from '../model/points';
 import type { Face } from '../model/Polyhedron';
@@ -22,26 +21,23 @@ const ROOMIER = 1.001;
 
 const placesIn = (model: Model, ids: readonly PointId[]) => ids.map((id) => pointOf(model, id).at.toVector3());
 
-/** The exact form, or ≈ and the decimal where there is none to read. */
-function lengthText(length: Real): Expr {
-  const form = shortForm(length);
-  return form.kind === 'number' && form.rounded ? briefForm(length) : form;
-}
-
-/** The net's edges whose lengths are fixed, in sets of one length. A cut edge is there twice. */
+/** The net's edges whose lengths are fixed, in sets of one length between like faces. A cut edge is there twice. */
 function alikeEdges(model: Model, { shell, cuts }: NetPlan, cornerAt: CornerAt) {
   const drawn = shell.body.edges.flatMap((edge) => {
     const lengthIn = (each: Model) => new Line3(...placesIn(each, edge.ends)).distance();
     if (!isFixed(model, lengthIn)) return [];
     const [isCut, length] = [cuts.includes(edge), lengthIn(model)];
+    const kind = edge.faces[0].corners.length + edge.faces[1].corners.length;
     return edge.faces.slice(0, isCut ? 2 : 1).map((face) => {
       const points = edge.ends.map((id) => cornerAt(face, id));
-      return { ends: edge.ends, face, isCut, length, points, middle: meanOf(points) };
+      return { ends: edge.ends, face, isCut, length, kind, points, middle: meanOf(points) };
     });
   });
   const sets: (typeof drawn)[] = [];
   for (const line of drawn) {
-    const alike = sets.find(([{ length }]) => Math.abs(length - line.length) < ROUNDING * length);
+    const alike = sets.find(
+      ([{ length, kind }]) => kind === line.kind && Math.abs(length - line.length) < ROUNDING * length,
+    );
     if (alike) alike.push(line);
     else sets.push([line]);
   }
@@ -59,7 +55,7 @@ function edgeLengths(model: Model, plan: NetPlan, cornerAt: CornerAt, taken: Vec
     taken.push(middle);
     const [from, to] = ends.map((id) => pointOf(model, id).at);
     return {
-      ...lengthLabel(`edge ${i}`, points[0], points[1], lengthText(from.distanceTo(to)), 'accent'),
+      ...lengthLabel(`edge ${i}`, points[0], points[1], briefForm(from.distanceTo(to)), 'accent'),
       awayFrom: meanOf(face.corners.map((id) => cornerAt(face, id))),
     };
   });
@@ -87,7 +83,7 @@ function heightOver(model: Model, face: Face, side: readonly PointId[], cornerAt
   const [top, foot] = [meanOf(tips.map((id) => cornerAt(face, id))), base.at(share, new Vector3())];
   const [p, a, b] = [tips[0], ...side].map((id) => pointOf(model, id).at);
   const square = p.sub(a).cross(b.sub(a)).lengthSquared().div(b.sub(a).lengthSquared());
-  const label = lengthLabel('height', top, foot, lengthText(square.sqrt()), 'helper');
+  const label = lengthLabel('height', top, foot, briefForm(square.sqrt()), 'helper');
   return {
     lines: [segment(top, foot, 'helper'), rightAngleMark(foot, top, to, 'helper')],
     labels: [{ ...label, at: top.clone().lerp(foot, HEIGHT_LABEL), awayFrom: to }],
@@ -95,9 +91,11 @@ function heightOver(model: Model, face: Face, side: readonly PointId[], cornerAt
 }
 
 /** The first height that an area needs: a side's over its base edge, or else a triangular base's. */
-function faceHeight(model: Model, { shell: { body } }: NetPlan, cornerAt: CornerAt): Partial<Parts> {
+function faceHeight(model: Model, { shell: { body }, cuts }: NetPlan, cornerAt: CornerAt): Partial<Parts> {
   const [base] = body.faces;
   const edges = around(base.corners).map(([from, to]) => body.edgeBetween(from, to)!);
+  // The base's height stands on the edge that it hangs from.
+  edges.sort((a, b) => Number(cuts.includes(a)) - Number(cuts.includes(b)));
   for (const face of [...body.faces.slice(1), base]) {
     const edge = edges.find(({ faces }) => faces.includes(face));
     const parts = edge && heightOver(model, face, edge.ends, cornerAt);

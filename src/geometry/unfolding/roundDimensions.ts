@@ -11,12 +11,10 @@ import { along, type BentSide, type Spine } from './bending';
 import { TAGS } from './following';
 import { TURNS } from './rim';
 
-/** A sector's angle is marked this share of its radius from its centre. */
-const ANGLE_MARK = 0.14;
+/** The angle is marked this share of the generatrix from its narrow end. */
+const ANGLE_MARK = { sector: 0.2, ring: 0.3 };
 /** A rim's length is written at this turn, away from the base that hangs at its middle. */
 const RIM_LABEL = 0.6 * Math.PI;
-/** The centre of a frustum's ring is drawn if it is at most this many times as far from the wider arc as the net reaches. */
-const FARTHEST_CENTRE = 1.6;
 
 /** A value for the flat side's parallel at the height `share`, written at `turn`. */
 function parallelLabel(id: string, text: Expr, tone: Tone, flat: BentSide, turn: number, share: number): Label {
@@ -40,21 +38,21 @@ function baseParts(letter: string, radius: Real, share: number, spine: Spine, fl
   };
 }
 
-/** The angle of a sector, or of a ring at its centre. A centre that lies far outside the net is not drawn. */
+/** The angle between the two cut edges. A ring's is marked across the ring, since the smaller base may cover its centre. */
 function angleParts({ baseRadius, topRadius }: Revolved, generatrix: Real, flat: BentSide): Partial<Parts> {
-  const narrowing = baseRadius.sub(topRadius);
-  const [wide, narrow] = narrowing.sign() > 0 ? [0, 1] : [1, 0];
-  const centre = baseRadius.toNumber() / narrowing.toNumber();
-  const reach = 1 + (2 * (narrow ? topRadius : baseRadius).toNumber()) / generatrix.toNumber();
-  if (Math.abs(centre - wide) > FARTHEST_CENTRE * reach) return {};
-
-  const apex = flat.point(0, centre);
-  const share = centre + (wide - centre) * ANGLE_MARK;
-  const degrees = shortForm(inDegrees(narrowing.abs().div(generatrix).mul(360)));
-  const label = { ...parallelLabel('angle', math`θ = ${degrees}`, 'accent', flat, 0, share), awayFrom: apex };
+  const isUpsideDown = topRadius.compare(baseRadius) > 0;
+  const fromNarrow = topRadius.isZero() ? ANGLE_MARK.sector : ANGLE_MARK.ring;
+  const degrees = shortForm(inDegrees(baseRadius.sub(topRadius).abs().div(generatrix).mul(360)));
+  const label = parallelLabel(
+    'angle',
+    math`θ = ${degrees}`,
+    'accent',
+    flat,
+    0,
+    isUpsideDown ? fromNarrow : 1 - fromNarrow,
+  );
   const mark: Line = { points: [...label.along!], tone: 'accentFine', tags: [TAGS.angle] };
-  const arms = topRadius.isZero() ? [] : [-Math.PI, Math.PI].map((turn) => flat.point(turn, narrow));
-  return { lines: [...arms.map((end) => segment(apex, end, 'fold')), mark], labels: [label] };
+  return { lines: [mark], labels: [{ ...label, awayFrom: flat.point(0, isUpsideDown ? 0 : 1) }] };
 }
 
 /** The radii, the lengths of the flat side's edges, and its angle unless it is a rectangle. */

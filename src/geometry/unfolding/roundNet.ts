@@ -91,7 +91,7 @@ export function roundNet(
       };
       lines.push(cutEdge(lower[0], upper[0]));
       if (t > staging.side.span[0]) lines.push(cutEdge(lower[STRIPS], upper[upper.length - 1]));
-      const opened = lids.map((lid) => lidAt(spine, lid, t, lit));
+      const opened = lids.map((lid) => lidAt(spine, lid, t, staging.side.span[0], lit));
       return {
         ...joinParts({ surfaces: [sheet], lines, labels: pointed ? [topLabel] : [] }, ...opened),
         hull: spanning(lower).concat(spanning(upper), ...opened.map(({ hull }) => hull)),

@@ -9,11 +9,11 @@ import { netPlan } from './netPlan';
 import { once, opening, type Timing, type Unfolding } from './opening';
 import { polyhedronNet } from './polyhedronNet';
 import { freedCount } from './swings';
-import { unrolling, unrollingStops } from './unrolling';
+import { unrolling, unrollingTiming } from './unrolling';
 
 export { DEFAULT_GORES, GORE_COUNTS, type GoreCount } from './gores';
 
-const SECONDS = { face: 0.9, most: 8, round: 5.5, sphere: 4.5 };
+const SECONDS = { face: 0.9, most: 8, round: 5.8, sphere: 4.5 };
 
 export interface UnfoldingOptions {
   lit: readonly Region[];
@@ -50,7 +50,7 @@ function courseOf(model: Model, options: UnfoldingOptions): Course | null {
     case 'polyhedron':
       return hasNet(body) ? polyhedronCourse(model, body, options) : null;
     case 'revolved':
-      return { make: () => unrolling(model, body, lit), seconds: SECONDS.round, stops: unrollingStops(body) };
+      return { make: () => unrolling(model, body, lit), seconds: SECONDS.round, ...unrollingTiming(body) };
     case 'sphere':
       return { make: () => goreNet(model, body.radius, gores, lit), seconds: SECONDS.sphere, stops: GORE_STOPS };
     case 'torus':

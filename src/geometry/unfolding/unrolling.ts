@@ -1,4 +1,4 @@
-/** A cylinder, cone or frustum as a lesson opens it: cut at the front, lids first, with each rim in its own colour. */
+/** A cylinder, cone or frustum as a lesson opens it: cut at the front, with each rim in its own colour. */
 import type { Vector3 } from 'three';
 
 import { toRadians } from '../../exact/angles';
@@ -9,29 +9,31 @@ import type { Model, Revolved } from '../model/types';
 import { profileOf } from './bending';
 import { progress, type Span } from './hinges';
 import { type Lid, lidPlaces } from './lid';
-import type { Unfolding } from './opening';
+import type { Timing, Unfolding } from './opening';
 import { ON_SURFACE, passengersOf } from './passengers';
 import { type RoundNet, roundNet, type Staging } from './roundNet';
 
 /** The cut is this many degrees to the right of the front, where the axis does not lie behind it. */
 const CUT_AZIMUTH = 22.5;
 const CUTTING: Span = [0, 0.15];
+const FIRST_LID: Span = [CUTTING[1], 0.3];
+const LAST_LID: Span = [0.76, 1];
 
-function stagingOf({ topRadius }: Revolved): Staging {
-  const topOpen = topRadius.isZero() ? CUTTING[1] : 0.3;
-  const baseOpen = topRadius.isZero() ? 0.35 : 0.45;
+/** The wider base lies still while the side unrolls, so that the one is seen to peel off the other's rim. */
+function stagingOf({ baseRadius, topRadius }: Revolved): Staging {
+  const isUpsideDown = topRadius.compare(baseRadius) > 0;
   return {
-    top: { span: [CUTTING[1], topOpen], tone: 'topRim' },
-    base: { span: [topOpen, baseOpen], tone: 'baseRim' },
-    side: { span: [baseOpen, 1], tone: 'cut' },
+    top: { span: isUpsideDown ? LAST_LID : FIRST_LID, tone: 'topRim' },
+    base: { span: isUpsideDown ? FIRST_LID : LAST_LID, tone: 'baseRim' },
+    side: { span: [topRadius.isZero() ? CUTTING[1] : FIRST_LID[1], LAST_LID[0]], tone: 'cut' },
   };
 }
 
-/** The times at which the cut is made and each lid is open. */
-export function unrollingStops(body: Revolved): number[] {
-  const { top, base } = stagingOf(body);
-  return [...new Set([...top.span, ...base.span])];
-}
+/** The cut is one step, and so is the opening of each part. The camera waits until the side is flat. */
+export const unrollingTiming = (body: Revolved): Timing => ({
+  stops: [...new Set([CUTTING[1], ...stagingOf(body).side.span])],
+  turnsFrom: LAST_LID[0],
+});
 
 /** A lid, or the half of the side whose turns have this sign. Each half has one edge of the cut. */
 type Patch = Lid | 1 | -1;
