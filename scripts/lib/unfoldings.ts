@@ -1,12 +1,14 @@
 import { modelFigure } from '../../src/geometry/model/modelFigure';
+import type { Model } from '../../src/geometry/model/types';
 import { SOLID_TYPES, type SolidType } from '../../src/geometry/solids/registry';
 import { DEFAULT_GORES, unfoldingAnimation, type UnfoldingOptions } from '../../src/geometry/unfolding/unfold';
 import { initialParams, type Params, solidOf } from '../../src/reading/readSolid';
 
-export function unfoldingOf(type: SolidType, params: Params = {}, options: Partial<UnfoldingOptions> = {}) {
-  const solid = solidOf(type, { ...initialParams(type), ...params });
-  return unfoldingAnimation(solid, { lit: [], gores: DEFAULT_GORES, closed: modelFigure(solid), ...options });
-}
+export const unfoldingOfModel = (model: Model, options: Partial<UnfoldingOptions> = {}) =>
+  unfoldingAnimation(model, { lit: [], gores: DEFAULT_GORES, closed: modelFigure(model), ...options });
+
+export const unfoldingOf = (type: SolidType, params: Params = {}, options: Partial<UnfoldingOptions> = {}) =>
+  unfoldingOfModel(solidOf(type, { ...initialParams(type), ...params }), options);
 
 /** Every solid that unfolds, at the sizes that the viewer opens with. */
 export const UNFOLDINGS = SOLID_TYPES.map((type) => ({ type, animation: unfoldingOf(type) })).filter(

@@ -11,17 +11,21 @@ const HIDDEN_WIDTH = 0.72;
 /** A dotted line's width as a share of the visible line's, and in points the length of a dot and its period. */
 const DOTTED = { width: 0.9, length: 0.1, period: figureSize.gap + 0.5 };
 
+function pushPlace(flat: number[], points: readonly Projected[], place: number): void {
+  const index = place | 0;
+  const share = place - index;
+  const { x, y } = points[index];
+  if (share === 0) flat.push(x, y);
+  else flat.push(x + (points[index + 1].x - x) * share, y + (points[index + 1].y - y) * share);
+}
+
 /** The stretch of a line between two places, as x and y of each point. */
 function stretch(points: readonly Projected[], start: number, end: number): number[] {
   const flat: number[] = [];
-  for (let place = start; ; place = Math.min(end, Math.floor(place) + 1)) {
-    const index = Math.floor(place);
-    const share = place - index;
-    const { x, y } = points[index];
-    if (share === 0) flat.push(x, y);
-    else flat.push(x + (points[index + 1].x - x) * share, y + (points[index + 1].y - y) * share);
-    if (place >= end) return flat;
-  }
+  pushPlace(flat, points, start);
+  for (let i = (start | 0) + 1; i < end; i++) flat.push(points[i].x, points[i].y);
+  pushPlace(flat, points, end);
+  return flat;
 }
 
 function lengthOf(flat: readonly number[]): number {

@@ -18,6 +18,7 @@ export const TAGS = {
 };
 
 const DOT_SIZE = 1.8;
+const LEVEL = 1e-9;
 
 export const vertexTag = (id: PointId): string => `vertex ${id}`;
 
@@ -56,15 +57,18 @@ export function lighting<Drawn extends Parts>(parts: Drawn, followed: readonly s
 /** The closed solid, with what is cut or lit on `shut`, its surface before that has begun to open. */
 export function withMarksOf(shut: Parts, closed: Figure): Figure {
   const isMarked = ({ tone }: Pick<Dot, 'tone'>) => tone === 'cut' || tone === 'followed';
-  const lines = shut.lines.filter(isMarked);
-  const litRims = lines.filter(({ curve }) => curve).map(({ points }) => points[0].z);
-  const isUnderLitRim = ({ curve, points }: (typeof lines)[number]) =>
-    curve && litRims.some((z) => Math.abs(points[0].z - z) < 1e-9);
+  const marked = shut.lines.filter(isMarked);
+  const rims = marked.filter(({ points }) => points.length > 2);
+  // A rim stays the closed figure's own true circle, and is known by its height.
+  const lines = closed.lines.map((line) => {
+    const rim = line.curve && rims.find(({ points }) => Math.abs(points[0].z - line.points[0].z) < LEVEL);
+    return rim ? { ...line, tone: rim.tone } : line;
+  });
   return overlay(
-    { ...closed, lines: closed.lines.filter((line) => !isUnderLitRim(line)) },
+    { ...closed, lines },
     {
       surfaces: shut.surfaces.filter(({ kind }) => kind === 'translucentPolygons'),
-      lines,
+      lines: marked.filter((line) => !rims.includes(line)),
       dots: shut.dots.filter(isMarked),
       labels: shut.labels.filter(isMarked),
     },

@@ -3,7 +3,7 @@ import type { Quaternion, Vector3 } from 'three';
 import type { Radians } from '../../exact/angles';
 import { Real } from '../../exact/Real';
 import { joinParts, viewFrom } from '../../figure/compose';
-import { curve, segment } from '../../figure/parts';
+import { segment } from '../../figure/parts';
 import type { Line, Sheet } from '../../figure/types';
 import type { Tone } from '../../theme/theme';
 import { labelOf } from '../model/modelFigure';
@@ -75,10 +75,11 @@ export function roundNet(
     sideAt,
     at(t) {
       const side = sideAt(t);
-      const lines = lids.map(({ tone }, share): Line => {
-        const rim = curve((u) => side.point(Math.PI * (2 * u - 1), share), STRIPS, tone);
-        return { ...rim, tags: [share ? TAGS.topRim : TAGS.baseRim] };
-      });
+      const lines = lids.map(({ tone }, share): Line => ({
+        points: TURNS.map((turn) => side.point(turn, share)),
+        tone,
+        tags: [share ? TAGS.topRim : TAGS.baseRim],
+      }));
       const [lower, upper = [head]] = lines.map(({ points }) => points);
       const normals = TURNS.map(side.normal);
       const sheet: Sheet = {

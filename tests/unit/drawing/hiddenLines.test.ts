@@ -116,38 +116,46 @@ test.each([
   expect(hidden).toBeGreaterThan(30);
 });
 
-test.each(['cube', 'cuboid', 'tetrahedron', 'pyramid', 'prism', 'cylinder', 'cone', 'sphere'])(
-  'the %s, closed or opening, agrees with casting a ray at every triangle',
-  (type) => {
-    const animation = animationOf(type);
-    const faceted = animation.pose.front !== undefined;
-    const random = randomFrom(5);
-    const hit = new Vector3();
-    let hidden = 0;
-    for (let i = 0; i < (faceted ? 40 : 10); i++) {
-      const figure = animation.at(faceted && i % 4 === 0 ? 0 : 0.02 + 0.8 * random());
-      const camera = {
-        ...randomCamera(animation, random),
-        projection: faceted && i % 3 === 0 ? 'oblique' : 'orthographic',
-      };
-      const view = viewOf(figure.frame, camera, PHONE_CANVAS);
-      const triangles = trianglesOf(figure.surfaces);
-      // A line on a bent sheet is a little off its facets.
-      const onSurface = (faceted ? 1e-7 : 0.02) * figure.frame.radius;
-      hidden += probe(figure, view, random, (point) => {
-        const ray = new Ray(point, view.towardEye);
-        const gaps = triangles.flatMap(([a, b, c]) => {
-          if (!ray.intersectTriangle(a, b, c, false, hit)) return [];
-          const normal = b.clone().sub(a).cross(c.clone().sub(a)).normalize();
-          return [Math.abs(hit.sub(point).dot(normal))];
-        });
-        if (gaps.some((gap) => gap > onSurface)) return true;
-        return gaps.some((gap) => gap > 1e-9) || (!faceted && gaps.length > 0) ? null : false;
+test.each([
+  'cube',
+  'cuboid',
+  'tetrahedron',
+  'pyramid',
+  'prism',
+  'frustum',
+  'cylinder',
+  'cone',
+  'coneFrustum',
+  'sphere',
+])('the %s, closed or opening, agrees with casting a ray at every triangle', (type) => {
+  const animation = animationOf(type);
+  const faceted = animation.pose.front !== undefined;
+  const random = randomFrom(5);
+  const hit = new Vector3();
+  let hidden = 0;
+  for (let i = 0; i < (faceted ? 40 : 10); i++) {
+    const figure = animation.at(faceted && i % 4 === 0 ? 0 : 0.02 + 0.8 * random());
+    const camera = {
+      ...randomCamera(animation, random),
+      projection: faceted && i % 3 === 0 ? 'oblique' : 'orthographic',
+    };
+    const view = viewOf(figure.frame, camera, PHONE_CANVAS);
+    const triangles = trianglesOf(figure.surfaces);
+    // A line on a bent sheet is a little off its facets.
+    const onSurface = (faceted ? 1e-7 : 0.02) * figure.frame.radius;
+    hidden += probe(figure, view, random, (point) => {
+      const ray = new Ray(point, view.towardEye);
+      const gaps = triangles.flatMap(([a, b, c]) => {
+        if (!ray.intersectTriangle(a, b, c, false, hit)) return [];
+        const normal = b.clone().sub(a).cross(c.clone().sub(a)).normalize();
+        return [Math.abs(hit.sub(point).dot(normal))];
       });
-    }
-    expect(hidden).toBeGreaterThan(20);
-  },
-);
+      if (gaps.some((gap) => gap > onSurface)) return true;
+      return gaps.some((gap) => gap > 1e-9) || (!faceted && gaps.length > 0) ? null : false;
+    });
+  }
+  expect(hidden).toBeGreaterThan(20);
+});
 
 test('dashes keep one size at any zoom, and hold still while a cylinder spins', () => {
   const animation = animationOf('cylinder');

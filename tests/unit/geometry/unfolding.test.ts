@@ -24,9 +24,14 @@ const TRUTHS: Record<Exclude<SolidType, 'torus'>, Truth> = {
   prism: ({ a, h }) => [(sqrt(3) * a * a) / 2 + 3 * a * h, (sqrt(3) * a * a * h) / 4],
   cylinder: ({ r, h }) => [2 * PI * r * (r + h), PI * r * r * h],
   cone: ({ r, h }) => [PI * r * (r + hypot(r, h)), (PI * r * r * h) / 3],
+  frustum: ({ a, b, h }) => [a * a + b * b + 2 * (a + b) * hypot(h, (a - b) / 2), ((a * a + a * b + b * b) * h) / 3],
+  coneFrustum: ({ R, r, h }) => [
+    PI * (R * R + r * r + (R + r) * hypot(R - r, h)),
+    (PI * (R * R + R * r + r * r) * h) / 3,
+  ],
   sphere: ({ r }) => [4 * PI * r * r, (4 * PI * r ** 3) / 3],
 };
-const TOLERANCES: Partial<Record<SolidType, number>> = { cylinder: 0.01, cone: 0.01, sphere: 0.05 };
+const TOLERANCES: Partial<Record<SolidType, number>> = { cylinder: 0.01, cone: 0.01, coneFrustum: 0.01, sphere: 0.05 };
 
 const size = fc
   .oneof(
@@ -159,6 +164,10 @@ describe('the flat net', () => {
     ['cone', { r: '4', h: '3' }, ['2πr = 8π', 'l = 5', 'r = 4', 'θ = 288°']],
     ['cone', { r: '2', h: '4' }, ['2πr = 4π', 'l = 2√5', 'r = 2', 'θ ≈ 160.997°']],
     ['cone', { r: '1', h: '2√2' }, ['2πr = 2π', 'l = 3', 'r = 1', 'θ = 120°']],
+    ['frustum', { a: '8', b: '2', h: '4' }, ['2', '5', '8', '√34']],
+    ['pyramid', { a: '2', h: '1', n: '6' }, ['2', '√5']],
+    ['coneFrustum', { R: '5', r: '2', h: '4' }, ['2πR = 10π', '2πr = 4π', 'R = 5', 'l = 5', 'r = 2', 'θ = 216°']],
+    ['coneFrustum', { R: '1', r: '2', h: '√3' }, ['2πR = 2π', '2πr = 4π', 'R = 1', 'l = 2', 'r = 2', 'θ = 180°']],
     ['sphere', { r: '2' }, ['2πR = 4π', 'πR = 2π']],
   ])('of a %s carries its exact dimensions', (type, params, expected) => {
     expect([...new Set(texts(type, params, 'value'))]).toEqual(expected);
