@@ -32,8 +32,6 @@ export interface Sheet extends Tagged {
   points: Vector3[];
   normals: Vector3[];
   facets: readonly (readonly number[])[];
-  /** True where it bulges outward everywhere, so that its inside hides nothing. That halves the search for hidden lines. */
-  isConvex?: boolean;
   fill: Fill;
   insideFill: Fill;
 }

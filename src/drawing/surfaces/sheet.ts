@@ -39,7 +39,7 @@ function sagOf({ points, normals, facets }: Sheet): number {
   return SAG_MARGIN * Math.max(...sags);
 }
 
-/** A bent sheet's facets that can hide a line, its outline where it turns from the eye, and how to paint it. */
+/** A bent sheet's facets, its outline where it turns from the eye, and how to paint it. */
 export function projectSheet(
   sheet: Sheet,
   view: View,
@@ -97,6 +97,5 @@ export function projectSheet(
     center.y += projected[i].y / projected.length;
     center.z += projected[i].z / projected.length;
   }
-  const hiding = sheet.isConvex ? facets.filter((facet) => facet.outward) : facets;
-  return { facets: hiding, outlines, piece: { plane: null, corners: [center], paint } };
+  return { facets, outlines, piece: { plane: null, corners: [center], paint } };
 }

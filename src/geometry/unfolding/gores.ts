@@ -145,7 +145,7 @@ export function goreNet(model: Model, radius: Real, gores: GoreCount, lit: reado
       const pick = (indexes: number[]) => indexes.map((i) => points[i]);
       const lines = edges.map((edge): Line => ({ points: pick(edge), tone: 'fine' }));
       lines.push({ points: pick(equator), tone: 'fold' });
-      const sheet: Sheet = { kind: 'sheet', points, normals, facets, isConvex: true, ...fillsOf('side', lit) };
+      const sheet: Sheet = { kind: 'sheet', points, normals, facets, ...fillsOf('side', lit) };
       return {
         ...joinParts({ surfaces: [sheet], lines }, passengers(t)),
         hull: pick(spanning),

@@ -30,6 +30,9 @@ function* subsets(items, size) {
   }
 }
 
+/** Places are rounded to this many steps a unit. It is irrational, so that none falls halfway between two. */
+const GRID = 100 * Math.PI;
+
 /** The same text for congruent nets: the least description of all faces from any side of one, mirrored or not. */
 function shapeOf(faces) {
   const views = faces.flatMap((face) =>
@@ -43,7 +46,8 @@ function shapeOf(faces) {
         const place = ({ x, y }) => {
           const [dx, dy] = [x - origin.x, y - origin.y];
           return (
-            Math.round(997 * (dx * axis.x + dy * axis.y)) * 1e6 + Math.round(997 * mirror * (dy * axis.x - dx * axis.y))
+            Math.round(GRID * (dx * axis.x + dy * axis.y)) * 1e6 +
+            Math.round(GRID * mirror * (dy * axis.x - dx * axis.y))
           );
         };
         return faces
