@@ -16,8 +16,6 @@ interface Props {
   onRest(t: number): void;
   /** True where playing folds the figure up, and going back lays it flat. */
   folds?: boolean;
-  playLabel?: string;
-  backLabel?: string;
   autoPlay?: boolean;
   /** Why there is nothing to play. */
   disabledReason?: string;
@@ -27,16 +25,7 @@ const UNFOLDING = { play: 'unfolding.unfold', back: 'unfolding.fold' } as const;
 const FOLDING = { play: UNFOLDING.back, back: UNFOLDING.play };
 
 /** Plays a motion either way, pauses it, steps through it, and lets a finger scrub through it. */
-export function PlayerBar({
-  playhead,
-  seconds,
-  onRest,
-  folds = false,
-  playLabel,
-  backLabel,
-  autoPlay = false,
-  disabledReason,
-}: Props) {
+export function PlayerBar({ playhead, seconds, onRest, folds = false, autoPlay = false, disabledReason }: Props) {
   const { t } = useTranslation();
   const { isRunning, paused, rested, play, step, pause, hold, rest } = usePlayer(playhead, seconds, onRest, autoPlay);
   const subscribe = useCallback((listener: () => void) => playhead.subscribe(listener), [playhead]);
@@ -44,7 +33,7 @@ export function PlayerBar({
   const end = useSyncExternalStore(subscribe, () => (playhead.value % 1 === 0 ? playhead.value : null));
   const verbs = useSyncExternalStore(subscribe, () => playhead.course.verbs) ?? (folds ? FOLDING : UNFOLDING);
   const goesBack = end === null ? paused === 'back' : end === 1;
-  const verb = goesBack ? (backLabel ?? t(verbs.back)) : (playLabel ?? t(verbs.play));
+  const verb = t(goesBack ? verbs.back : verbs.play);
 
   return (
     <View style={styles.bar}>

@@ -1,6 +1,5 @@
 import { Line3, Vector3 } from 'three';
 
-import type { Real } from '../../exact/Real';
 import { joinParts, meanOf } from '../../figure/compose';
 import { lengthLabel, rightAngleMark, segment } from '../../figure/parts';
 import type { Label, Parts } from '../../figure/types';
