@@ -30,6 +30,8 @@ export const fonts = { regular: 'NotoSansSC-Regular', strong: 'NotoSansSC-SemiBo
 /** The least width and height of anything that can be tapped. */
 export const TOUCH = 44;
 
+const RIMS = { base: '#17703F', top: '#7A3FA0' } as const;
+
 /** Colour and width in points of each kind of line in a figure. */
 export const tones = {
   edge: { color: colors.ink, width: 1.7 },
@@ -40,10 +42,12 @@ export const tones = {
   /** Where scissors have been. */
   cut: { color: colors.helper, width: 3 },
   /** The rim of a round base, and the edge of the unrolled side that it meets. */
-  baseRim: { color: '#17703F', width: 2.4 },
-  topRim: { color: '#7A3FA0', width: 2.4 },
+  baseRim: { color: RIMS.base, width: 2.2 },
+  topRim: { color: RIMS.top, width: 2.2 },
   /** An edge that is followed through an unfolding. */
   followed: { color: colors.accent, width: 4 },
+  baseRimFollowed: { color: RIMS.base, width: 6 },
+  topRimFollowed: { color: RIMS.top, width: 6 },
   /** Characters on the faces of a cube's net. */
   writing: { color: colors.ink, width: 2.4 },
   accent: { color: colors.accent, width: 2.2 },

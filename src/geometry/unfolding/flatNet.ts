@@ -2,6 +2,7 @@
 import { Vector2, type Vector3 } from 'three';
 
 import type { Parts } from '../../figure/types';
+import { chartOf } from '../model/flat';
 import { pointOf } from '../model/points';
 import type { Edge, Polyhedron } from '../model/Polyhedron';
 import type { Model, Revolved } from '../model/types';
@@ -10,7 +11,7 @@ import { TAGS, vertexTag } from './following';
 import { DEFAULT_GORES, type GoreCount } from './gores';
 import { finished, netPlan } from './netPlan';
 import { polyhedronNet } from './polyhedronNet';
-import { TURNS } from './rim';
+import { STRIPS, TURNS } from './rim';
 import { unrolling } from './unrolling';
 
 /** A stretch of the outline, which runs with its piece on its left. Two points make a straight edge, and more an arc. */
@@ -61,12 +62,12 @@ function flatPolyhedron(model: Model, body: Polyhedron, cuts?: readonly string[]
 
 /** The side comes first, among the pieces and in each seam. */
 function flatRevolved(model: Model, body: Revolved): FlatNet {
-  const net = unrolling(model, body, []);
-  const parts = net.at(1);
-  const flatten = (at: Vector3) => {
-    const { x, y } = at.clone().applyQuaternion(net.endView!);
-    return new Vector2(-x, y);
-  };
+  const parts = unrolling(model, body, []).at(1);
+  const rim = parts.lines.find(({ tags }) => tags?.includes(TAGS.baseRim))!.points;
+  const [before, foot, after] = rim.slice(STRIPS / 2 - 1);
+  const centre = parts.dots[0].at;
+  // The base hangs below the middle of its rim.
+  const { flatten } = chartOf([foot, after.clone().sub(before).add(foot), centre.clone().lerp(foot, 2)]);
   const tagged = (tag: string) =>
     parts.lines.filter(({ tags }) => tags?.includes(tag)).map(({ points }) => points.map(flatten));
   const [[left, right], [lower, base], [upper, top]] = [TAGS.lateral, TAGS.baseRim, TAGS.topRim].map(tagged);

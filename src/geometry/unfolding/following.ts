@@ -2,6 +2,7 @@
 import { overlay } from '../../figure/compose';
 import { facetsOf } from '../../figure/parts';
 import type { Dot, Figure, Parts, Surface, Tagged } from '../../figure/types';
+import type { Tone } from '../../theme/theme';
 import type { Edge, Face, Polyhedron } from '../model/Polyhedron';
 import type { PointId } from '../model/types';
 import { keyOf } from './cuts';
@@ -16,6 +17,10 @@ export const TAGS = {
   firstSide: 'side 0',
   secondSide: 'side 1',
 };
+
+/** A lit rim keeps its colour, which tells which edge it meets. */
+const LIT_RIMS: Partial<Record<Tone, Tone>> = { baseRim: 'baseRimFollowed', topRim: 'topRimFollowed' };
+const MARKED: Tone[] = ['cut', 'followed', ...Object.values(LIT_RIMS)];
 
 const DOT_SIZE = 1.8;
 const LEVEL = 1e-9;
@@ -47,7 +52,7 @@ export function lighting<Drawn extends Parts>(parts: Drawn, followed: readonly s
     surfaces: [...parts.surfaces, tint],
     lines: [
       ...parts.lines.filter((line) => !isLit(line)),
-      ...parts.lines.filter(isLit).map((line) => ({ ...line, tone: 'followed' })),
+      ...parts.lines.filter(isLit).map((line) => ({ ...line, tone: LIT_RIMS[line.tone] ?? 'followed' })),
     ],
     dots: [...parts.dots, ...dots],
     labels: parts.labels.map((label) => (isLit(label) ? { ...label, tone: 'followed' } : label)),
@@ -56,7 +61,7 @@ export function lighting<Drawn extends Parts>(parts: Drawn, followed: readonly s
 
 /** The closed solid, with what is cut or lit on `shut`, its surface before that has begun to open. */
 export function withMarksOf(shut: Parts, closed: Figure): Figure {
-  const isMarked = ({ tone }: Pick<Dot, 'tone'>) => tone === 'cut' || tone === 'followed';
+  const isMarked = ({ tone }: { tone: Tone }) => MARKED.includes(tone);
   const marked = shut.lines.filter(isMarked);
   const rims = marked.filter(({ points }) => points.length > 2);
   // A rim stays the closed figure's own true circle, and is known by its height.

@@ -5,6 +5,7 @@ import { lengthLabel, rightAngleMark, segment } from '../../figure/parts';
 import type { Label, Parts } from '../../figure/types';
 import { briefForm } from '../../notation/quantity';
 import { isFixed } from '../model/freedom';
+import { shownPoints } from '../model/modelFigure';
 import { pointOf } from '../model/points';
 import type { Face } from '../model/Polyhedron';
 import type { Model, PointId } from '../model/types';
@@ -22,14 +23,17 @@ const placesIn = (model: Model, ids: readonly PointId[]) => ids.map((id) => poin
 
 /** The net's edges whose lengths are fixed, in sets of one length between like faces. A cut edge is there twice. */
 function alikeEdges(model: Model, { shell, cuts }: NetPlan, cornerAt: CornerAt) {
+  const added = shownPoints(model).flatMap(({ id, at }) => (id in shell.places ? [] : at.toVector3()));
   const drawn = shell.body.edges.flatMap((edge) => {
     const lengthIn = (each: Model) => new Line3(...placesIn(each, edge.ends)).distance();
     if (!isFixed(model, lengthIn)) return [];
     const [isCut, length] = [cuts.includes(edge), lengthIn(model)];
+    const [from, to] = placesIn(model, edge.ends);
+    const isDivided = added.some((at) => at.distanceTo(from) + at.distanceTo(to) - length < ROUNDING);
     const kind = edge.faces[0].corners.length + edge.faces[1].corners.length;
     return edge.faces.slice(0, isCut ? 2 : 1).map((face) => {
       const points = edge.ends.map((id) => cornerAt(face, id));
-      return { ends: edge.ends, face, isCut, length, kind, points, middle: meanOf(points) };
+      return { ends: edge.ends, face, isCut, isDivided, length, kind, points, middle: meanOf(points) };
     });
   });
   const sets: (typeof drawn)[] = [];
@@ -47,8 +51,10 @@ function alikeEdges(model: Model, { shell, cuts }: NetPlan, cornerAt: CornerAt) 
 function edgeLengths(model: Model, plan: NetPlan, cornerAt: CornerAt, taken: Vector3[]): Label[] {
   const room = ({ middle }: { middle: Vector3 }) => Math.min(...taken.map((at) => at.distanceTo(middle)));
   return alikeEdges(model, plan, cornerAt).map((alike, i) => {
-    const cuts = alike.filter(({ isCut }) => isCut);
-    const { ends, face, points, middle } = (cuts.length ? cuts : alike).reduce((best, line) =>
+    // Beside a divided edge, a length would be read as that of one part.
+    const whole = alike.filter(({ isDivided }) => !isDivided);
+    const options = [whole.filter(({ isCut }) => isCut), whole].find(({ length }) => length > 0) ?? alike;
+    const { ends, face, points, middle } = options.reduce((best, line) =>
       room(line) > ROOMIER * room(best) ? line : best,
     );
     taken.push(middle);

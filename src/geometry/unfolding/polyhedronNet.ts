@@ -1,7 +1,7 @@
-import type { Vector3 } from 'three';
+import { Vector2, type Vector3 } from 'three';
 
-import { joinParts, meanOf, viewFrom } from '../../figure/compose';
-import { sides } from '../../figure/parts';
+import { frameAround, joinParts, meanOf, viewFrom } from '../../figure/compose';
+import { arc, sides } from '../../figure/parts';
 import { polygonHolds } from '../../figure/polygons';
 import type { Label, Line, Panel, Parts } from '../../figure/types';
 import type { Tone } from '../../theme/theme';
@@ -16,6 +16,9 @@ import type { Lie, NetPlan } from './netPlan';
 import { fillsOf, type Unfolding } from './opening';
 import { copiesOf, ON_SURFACE, passengersOf } from './passengers';
 import type { CornerAt } from './Shell';
+
+/** The ring round an overlap, as a share of the net's size. */
+const OVERLAP_RING = 0.1;
 
 /** For each vertex, a face for each copy that it will have. Faces share the copies at their hinge's ends. */
 function vertexCopies({ shell: { body }, swings }: NetPlan): { id: PointId; faces: Face[] }[] {
@@ -81,12 +84,19 @@ function passengersOnFaces(model: Model, { shell }: NetPlan) {
   });
 }
 
-function overlapParts({ overlaps, chart }: Lie): Partial<Parts> {
+/** An overlap may be a mere sliver, so a small one is also ringed. */
+function overlapParts({ overlaps, chart, faces }: Lie): Partial<Parts> {
   if (overlaps.length === 0) return {};
   const polygons = overlaps.map((corners) => corners.map(chart.lift));
+  const size = OVERLAP_RING * frameAround(faces.flat().map(chart.lift)).radius;
+  const [across, up] = [new Vector2(size, 0), new Vector2(0, size)].map((end) =>
+    chart.lift(end).sub(chart.lift(new Vector2())),
+  );
+  const small = polygons.map(frameAround).filter(({ radius }) => radius < size);
+  const rings = small.map(({ center }) => arc(center, across, up, 2 * Math.PI, 'accent'));
   return {
     surfaces: [{ kind: 'translucentPolygons', polygons, fill: 'overlapTint' }],
-    lines: polygons.flatMap((corners) => sides(corners, 'followed')),
+    lines: [...polygons.flatMap((corners) => sides(corners, 'followed')), ...rings],
   };
 }
 

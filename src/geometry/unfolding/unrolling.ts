@@ -6,7 +6,7 @@ import { joinParts, viewFrom } from '../../figure/compose';
 import type { Line, Parts } from '../../figure/types';
 import type { Region } from '../model/Polyhedron';
 import type { Model, Revolved } from '../model/types';
-import { profileOf } from './bending';
+import { leanOf, profileOf } from './bending';
 import { progress, type Span } from './hinges';
 import { type Lid, lidPlaces } from './lid';
 import type { Timing, Unfolding } from './opening';
@@ -18,6 +18,10 @@ const CUT_AZIMUTH = 22.5;
 const CUTTING: Span = [0, 0.15];
 const FIRST_LID: Span = [CUTTING[1], 0.3];
 const LAST_LID: Span = [0.76, 1];
+/** A side that leans in by more than this would be edge-on as it opens. */
+const FLAT_LEAN = toRadians(50);
+
+const isSeenFromAbove = (body: Revolved): boolean => leanOf(profileOf(body)) > FLAT_LEAN;
 
 /** The wider base lies still while the side unrolls, so that the one is seen to peel off the other's rim. */
 function stagingOf({ baseRadius, topRadius }: Revolved): Staging {
@@ -29,10 +33,10 @@ function stagingOf({ baseRadius, topRadius }: Revolved): Staging {
   };
 }
 
-/** The cut is one step, and so is the opening of each part. The camera waits until the side is flat. */
+/** The cut is one step, and so is the opening of each part. The camera waits until the side is flat, unless it has to rise. */
 export const unrollingTiming = (body: Revolved): Timing => ({
   stops: [...new Set([CUTTING[1], ...stagingOf(body).side.span])],
-  turnsFrom: LAST_LID[0],
+  turnsFrom: isSeenFromAbove(body) ? 0 : LAST_LID[0],
 });
 
 /** A lid, or the half of the side whose turns have this sign. Each half has one edge of the cut. */
@@ -66,11 +70,12 @@ function beingCut(line: Line, done: number): Line[] {
   return [{ ...line, tone: 'helper' }, ...cut];
 }
 
-/** It opens toward the viewer as a polyhedron does, so the net ends with its inside showing. */
+/** It opens toward the viewer as a polyhedron does, and ends with its inside showing. A very flat side shows its outside. */
 export function unrolling(model: Model, body: Revolved, lit: readonly Region[]): Unfolding {
   const facing = toRadians(model.pose.azimuth + CUT_AZIMUTH + 180);
   const net = roundNet(model, body, facing, lit, stagingOf(body));
   const passengers = passengersAt(model, body, net);
+  const { out, up } = net.spine;
   return {
     at(t) {
       const opened = net.at(t);
@@ -78,6 +83,6 @@ export function unrolling(model: Model, body: Revolved, lit: readonly Region[]):
       return { ...joinParts({ ...opened, lines }, passengers(t)), hull: opened.hull };
     },
     dimensions: net.dimensions,
-    endView: viewFrom(net.spine.out.clone().negate(), net.spine.up),
+    endView: isSeenFromAbove(body) ? viewFrom(out, up.clone().negate()) : viewFrom(out.clone().negate(), up),
   };
 }

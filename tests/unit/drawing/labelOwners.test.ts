@@ -1,5 +1,6 @@
 import { Line3, Vector3 } from 'three';
 
+import { EXTREMES, unfoldingOf, UNFOLDINGS } from '../../../scripts/lib/unfoldings';
 import { drawAnimation } from '../../../src/drawing/drawFigure';
 import { DEFAULT_STYLE } from '../../../src/drawing/drawing';
 import { plainText } from '../../../src/notation/plainText';
@@ -163,3 +164,11 @@ test.each(TYPES)('the %s at its usual sizes needs no leader, even on the smalles
   const { letterings } = drawAnimation(animationOf(type), null, 0, SMALLEST, DEFAULT_STYLE);
   expect(letterings.filter(({ leader }) => leader)).toEqual([]);
 });
+
+test.each([...UNFOLDINGS.map(({ type }) => [type, {}]), ...EXTREMES])(
+  'on the smallest phone, each dimension of the net of the %s %j stands by its own line or points at it',
+  (type, params) => {
+    const animation = unfoldingOf(type, params);
+    expect(faultsOf(animation.at(1), drawAnimation(animation, null, 1, SMALLEST, DEFAULT_STYLE))).toEqual([]);
+  },
+);

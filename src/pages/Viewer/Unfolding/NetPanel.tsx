@@ -18,4 +18,5 @@ export function NetPanel({ hasOwnCuts, children }: { hasOwnCuts: boolean; childr
   );
 }
 
-const styles = StyleSheet.create({ block: { gap: space.s } });
+// The panel's own padding is taken into the block, so that it comes into view too.
+const styles = StyleSheet.create({ block: { gap: space.s, marginTop: -space.s, paddingTop: space.s } });

@@ -50,7 +50,7 @@ export function useUnfolding<State extends UnfoldingState>(
   }
 
   const buttons = cutting && <CutButtons cutting={cutting} />;
-  const isOpen = own !== null || (progress > 0 && kind !== 'torus');
+  const isOpen = own !== null || toolState.followed !== undefined || (progress > 0 && kind !== 'torus');
   const net = isOpen && (
     <NetPanel hasOwnCuts={own !== null}>
       {buttons}
