@@ -24,7 +24,9 @@ export function useCutting(model: Model, keys: readonly string[] | undefined, pr
     () => (keys && body.kind === 'polyhedron' ? netPlan(body, pose, keys) : null),
     [body, pose, keys],
   );
-  const [motion, setMotion] = useState({ count: 0, autoPlay: false });
+  const [motion, setMotion] = useState({ count: 0, autoPlay: false, from: 0 });
+  // It has played, and must not start again when the page next makes a new player.
+  if (motion.autoPlay && progress !== motion.from) setMotion({ ...motion, autoPlay: false });
   const [refused, setRefused] = useState<Edge | null>(null);
   if (body.kind !== 'polyhedron' || !hasNet(body)) return null;
   const own = plan?.isOwn ? plan : null;
@@ -32,7 +34,7 @@ export function useCutting(model: Model, keys: readonly string[] | undefined, pr
   /** `autoPlay` is left out where the motion stays the same, and may run on. */
   const set = (cuts: readonly Edge[] | undefined, time: number, autoPlay?: boolean) => {
     setRefused(null);
-    if (autoPlay !== undefined) setMotion({ count: motion.count + 1, autoPlay });
+    if (autoPlay !== undefined) setMotion({ count: motion.count + 1, autoPlay, from: time });
     change(cuts?.map(keyOf), time, !cuts || cutsLeft(body, cuts) === 0);
   };
 

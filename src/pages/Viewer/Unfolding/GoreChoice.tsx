@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Choice } from '../../Components/Controls/Choice';
-import { Txt } from '../../Components/Text/Txt';
-import { GORE_COUNTS, type GoreCount } from '../../geometry/unfolding/unfold';
-import { colors, space } from '../../theme/theme';
+import { Choice } from '../../../Components/Controls/Choice';
+import { Txt } from '../../../Components/Text/Txt';
+import { GORE_COUNTS, type GoreCount } from '../../../geometry/unfolding/unfold';
+import { colors, space } from '../../../theme/theme';
 
 const OPTIONS = GORE_COUNTS.map((count) => ({ value: count, label: String(count), testID: `gores-${count}` }));
 
