@@ -13,7 +13,7 @@ export type SizePreview = (solid: (Sized & { sliding: string }) | null) => void;
 
 /** Draws a sliding solid straight onto a stage, as the page's own `animationOf` shows it. */
 export function sizePreview(
-  stage: RefObject<StageHandle | null>,
+  stage: RefObject<Pick<StageHandle, 'preview'> | null>,
   { marks, names }: Marking,
   animationOf: (solid: Solid, sliding: string) => FigureAnimation,
 ): SizePreview {
