@@ -41,7 +41,7 @@ test('an own net is drawn, written on, marked and guessed, and opens whole after
   await page.reload();
   await tap(page, 'saved-scenes', 'saved-scene');
   await expect(page.getByTestId('read-only')).toBeVisible();
-  await expect(page.getByTestId('headline')).toContainText('“建”与“国”相对');
+  await expect(page.getByTestId('headline')).toContainText('面“建”与面“国”相对');
   await expect(page.getByTestId('measure-AB')).toHaveAccessibleName(/= 1$/);
   await expect.poll(async () => pixelsApart(await onScreen(page), saved, 0)).toBe(0);
 });

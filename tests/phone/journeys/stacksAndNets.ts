@@ -22,7 +22,7 @@ launch('a net is drawn, written on and folded', () => {
 
 launch('the written net reopens', () => {
   pressEach('saved-scenes', 'saved-scene');
-  see('“建”与“7”相对');
+  see('面“建”与面“7”相对');
   seeFigure();
 });
 

@@ -1,9 +1,9 @@
 import { homeCamera } from '../../../src/drawing/camera';
 import { DEFAULT_STYLE, type Drawing } from '../../../src/drawing/drawing';
 import { extentsOf } from '../../../src/drawing/threeViews/extents';
+import { solveConditions } from '../../../src/geometry/conditions/solve';
 import { SOLID_TYPES, type Solid } from '../../../src/geometry/solids/registry';
 import { stackOf } from '../../../src/geometry/stacks/stack';
-import { phrase } from '../../../src/notation/phrase';
 import { plainText } from '../../../src/notation/plainText';
 import { initialParams, solidOf } from '../../../src/reading/readSolid';
 import { tones } from '../../../src/theme/theme';
@@ -46,9 +46,11 @@ test('a turned solid is measured as it is seen', () => {
 });
 
 test('a size that the conditions leave open is not written', () => {
-  const box = (c: string) => solidOf('cuboid', { a: '4', b: '3', c });
-  const open = { ...box('2'), freedom: { others: () => [box('2.1')], missing: phrase('views.onlyFixed') } };
-  expect(sheetOf(open).letterings.map(({ id }) => id)).toEqual(['front', 'left', 'top', 'length', 'width']);
+  const length = (ends: string, value: string) => ({ kind: 'equal', of: [{ kind: 'length', of: [...ends] }, value] });
+  const box = { kind: 'prism', form: 'box', base: [...'ABCD'], top: [...'EFGH'] };
+  const { model } = solveConditions([box, length('AB', '4'), length('AC', '6')]).value;
+  expect(written(model)).toEqual(['4', '2√5', null]);
+  expect(sheetOf(model).letterings.map(({ id }) => id)).toEqual(['front', 'left', 'top', 'length', 'width']);
 });
 
 test.each([...SOLID_TYPES.map((type) => [type, {}]), ['cube', { cubes: 'built' }]])(

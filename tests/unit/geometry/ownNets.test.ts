@@ -85,7 +85,7 @@ test.each(NETS)('on the cube of $id, each face that is turned upright reads as i
 test('opposite faces are named by their characters, but not before the guess', () => {
   const state = written(CROSS, '建设美丽中国');
   expect(phraseRuns(presentFold(state).report.headline!, i18n.t).join('')).toBe(
-    '能折成正方体，“建”与“国”相对，“设”与“丽”相对，“美”与“中”相对',
+    '能折成正方体，面“建”与面“国”相对，面“设”与面“丽”相对，面“美”与面“中”相对',
   );
   const { animation, report } = presentFold(marked({ ...state, unanswered: true }, [0, 1], [2, 2]));
   expect(report).toEqual({ headline: { key: 'nets.question' }, findings: [] });
