@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { Button } from '../../Components/Controls/Button';
+import { Alert } from '../../Components/Text/Status';
+import { Txt } from '../../Components/Text/Txt';
+import { shownText } from '../../reading/problem/shownText';
+import type { Clause, Span } from '../../reading/problem/types';
+import type { PastedProblem } from '../../state/scene';
+import { colors, space } from '../../theme/theme';
+import type { Answers } from '../../tools/paste/Answers';
+import { wordsAt } from '../../tools/paste/subject';
+import { marks } from './MarkedText';
+
+interface Props {
+  problem: PastedProblem;
+  clauses: readonly Clause[];
+  answers: Answers;
+  onChange(problem: PastedProblem): void;
+}
+
+export const Note = ({ text }: { text: string }) => (
+  <Txt variant="caption" color={colors.quiet}>
+    {text}
+  </Txt>
+);
+
+/** Every way in which the figure differs from the text: words that were not read or were set aside, clashes, changes. */
+export function Doubts({ problem, clauses, answers, onChange }: Props) {
+  const { t } = useTranslation();
+  const { text, setAside } = problem;
+  const clash = answers.clash();
+
+  function toggle(span: Span) {
+    const words = wordsAt(text, span);
+    const others = setAside.filter((each) => each !== words);
+    onChange({ ...problem, setAside: setAside.includes(words) ? others : [...others, words] });
+  }
+
+  const rowsOf = (wanted: 'unread' | 'aside') =>
+    clauses
+      .filter(({ role }) => role === wanted)
+      .map(({ span }) => (
+        <View key={span.start} style={styles.row} testID={`clause-${wanted}`}>
+          <Txt userText style={styles.words}>
+            <Text style={marks[wanted]}>{shownText(text, span)}</Text>
+          </Txt>
+          <Button
+            label={t(wanted === 'unread' ? 'paste.setAside' : 'paste.takeBack')}
+            onPress={() => toggle(span)}
+            testID={`toggle-${wanted}`}
+          />
+        </View>
+      ));
+  const [unread, aside] = [rowsOf('unread'), rowsOf('aside')];
+
+  return (
+    <>
+      {unread.length > 0 && <Alert variant="caption" text={t('paste.unread')} />}
+      {unread}
+      {aside.length > 0 && <Note text={t('paste.isAside')} />}
+      {aside}
+      {clash.length > 0 && (
+        <View testID="problem-clash">
+          <Alert variant="caption" text={t('paste.clash')} />
+          {clash.map((span) => (
+            <Txt key={span.start} userText>
+              {shownText(text, span)}
+            </Txt>
+          ))}
+        </View>
+      )}
+      {answers.isAmended && <Note text={t('paste.amended')} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  words: { flex: 1 },
+});

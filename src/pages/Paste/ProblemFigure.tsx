@@ -1,0 +1,88 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../Components/Controls/Button';
+import { TitledGroup } from '../../Components/Layout/TitledGroup';
+import { useScene } from '../../Components/Scene/useScene';
+import { freeIds } from '../../geometry/model/constructing';
+import { shownText } from '../../reading/problem/shownText';
+import type { Question } from '../../reading/problem/types';
+import { builderTool } from '../../tools/builder';
+import { Answers } from '../../tools/paste/Answers';
+import { drawPart, drawProblem, ownMarking, readingOf } from '../../tools/paste/subject';
+import { gateOf } from '../../tools/paste/working';
+import { BuilderScreen } from '../Builder/BuilderScreen';
+import { Doubts, Note } from './Doubts';
+import { EditDialog } from './EditDialog';
+import { MarkedText } from './MarkedText';
+import { Questions, type Row, rowsOf } from './Questions';
+
+function litBy(question?: Question) {
+  if (question?.kind === 'value') return question.term;
+  return question?.kind === 'claim' ? question.claims[0] : undefined;
+}
+
+/** The figure of a pasted problem, with its questions and its text above the conditions. */
+export function ProblemFigure() {
+  const { t } = useTranslation();
+  const [scene, update] = useScene(builderTool);
+  const [problem, built] = [scene.problem!, scene.built!];
+  const { text, setAside } = problem;
+  const reading = useMemo(() => {
+    const read = readingOf({ text, setAside });
+    if (!read.ok) throw new RangeError("A scene's problem is too long");
+    return read.value;
+  }, [text, setAside]);
+  const answers = useMemo(() => new Answers(reading, built, problem.part), [reading, built, problem.part]);
+  const [uncovered, setUncovered] = useState<string[]>([]);
+  const [editing, setEditing] = useState(false);
+  const own = () => ownMarking(scene, answers.part);
+
+  function tap({ key, index, part }: Row, uncover: boolean) {
+    setUncovered([...(uncover ? [key] : []), ...uncovered.filter((other) => other !== key)]);
+    if (index === answers.shown) return;
+    const drawn = drawPart({ ...problem, part: index }, part, own());
+    if (drawn.ok) update({ ...drawn.value, progress: 0 });
+  }
+
+  function redraw(mended: string) {
+    const drawn = drawProblem(mended, own(), setAside);
+    if (!drawn.ok) return drawn;
+    update({ ...drawn.value, progress: 0, camera: null });
+    setUncovered([]);
+    setEditing(false);
+  }
+
+  const rows = rowsOf(answers).filter(({ index }) => index === answers.shown);
+  // The card of volume, areas and lengths would give a covered answer away.
+  const isCovered = ({ key, question }: Row) =>
+    question.kind === 'value' && !gateOf(question) && !uncovered.includes(key);
+  const isInDoubt = answers.part.unread.length > 0 || !answers.figureOf(answers.part).ok;
+
+  return (
+    <BuilderScreen
+      scene={scene}
+      update={update}
+      sourceOf={(index) => {
+        const span = answers.sourceOf(built.conditions[index]);
+        return span && shownText(text, span);
+      }}
+      lit={litBy(rows.find(({ key }) => key === uncovered[0])?.question)}
+      withheld={isInDoubt || rowsOf(answers).some(isCovered)}
+    >
+      <Doubts
+        problem={problem}
+        clauses={reading.clauses}
+        answers={answers}
+        onChange={(changed) => update({ problem: changed })}
+      />
+      <Questions {...{ scene, text, answers, uncovered }} onTap={tap} />
+      {freeIds(scene.marks).length > 0 && <Note text={t('paste.movable')} />}
+      <TitledGroup title={t('paste.text')}>
+        <MarkedText text={text} clauses={reading.clauses} />
+        <Button icon="rename" label={t('paste.edit')} onPress={() => setEditing(true)} testID="problem-edit" />
+      </TitledGroup>
+      {editing && <EditDialog text={text} onDraw={redraw} onClose={() => setEditing(false)} />}
+    </BuilderScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Tappable } from '../../Components/Controls/Tappable';
+import { Txt } from '../../Components/Text/Txt';
+import { colors, radius, space, TOUCH } from '../../theme/theme';
+
+/** Two groups, which share a line where there is room. */
+const GROUPS = ['⊥∥∠△°', '√π₁₂′'];
+const SUBSCRIPTS = '₀₁₂';
+
+export function SignKeys({ onKey }: { onKey(sign: string): void }) {
+  const { t } = useTranslation();
+  const key = (sign: string) => {
+    const digit = SUBSCRIPTS.indexOf(sign);
+    return (
+      <Tappable
+        key={sign}
+        aria-label={digit < 0 ? sign : t('paste.subscript', { digit })}
+        onPress={() => onKey(sign)}
+        style={styles.key}
+        testID={`sign-${sign}`}
+      >
+        <Txt userText>{digit < 0 ? sign : `□${sign}`}</Txt>
+      </Tappable>
+    );
+  };
+  return (
+    <View role="group" aria-label={t('paste.keys')} style={styles.keys}>
+      {GROUPS.map((signs) => (
+        <View key={signs} style={styles.group}>
+          {[...signs].map(key)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  group: { flexGrow: 1, flexDirection: 'row', gap: space.xs },
+  key: {
+    flexGrow: 1,
+    flexBasis: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.tint,
+  },
+});

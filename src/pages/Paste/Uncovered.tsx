@@ -1,0 +1,86 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../Components/Controls/Button';
+import { Sentence } from '../../Components/Notation/Sentence';
+import type { Part, Question } from '../../reading/problem/types';
+import { solutionOf } from '../../state/built';
+import { useAppSelector } from '../../state/hooks';
+import { isProTool, type Scene } from '../../state/scene';
+import { accessTo } from '../../state/trials';
+import { colors, space } from '../../theme/theme';
+import type { Answers } from '../../tools/paste/Answers';
+import { answerPhrase } from '../../tools/paste/answerPhrase';
+import { proofsOf, withAxes, workingOf } from '../../tools/paste/working';
+import { Note } from './Doubts';
+
+interface Props {
+  scene: Scene;
+  answers: Answers;
+  part: Part;
+  question: Question;
+  onOpen(scene: Scene): void;
+}
+
+/** Opens a scene, and says beforehand if that takes a trial or a purchase. */
+function OpenButton({ label, scene, onOpen }: { label: string } & Pick<Props, 'scene' | 'onOpen'>) {
+  const { t } = useTranslation();
+  const access = useAppSelector((state) => (isProTool(scene.tool) ? accessTo(state, scene.tool) : null));
+  const isLocked = access === 'unused' || access === 'used';
+  return (
+    <Button
+      label={isLocked ? t('paste.locked', { label, access: t(`pro.badge.${access}`) }) : label}
+      onPress={() => onOpen(scene)}
+      testID="answer-working"
+    />
+  );
+}
+
+/** A question's answer, with the way to its working. A claim has its vectors here. */
+export function Uncovered({ scene, answers, part, question, onOpen }: Props) {
+  const { t } = useTranslation();
+  const { names } = scene;
+  const answer = answers.answer(part, question);
+  const figure = answers.figureOf(part);
+  const built = answer.ok && figure.ok ? figure.value : undefined;
+  const holds = answer.ok && answer.value.kind === 'verdict' && answer.value.holds;
+  const proofs = useMemo(
+    () => (built && holds ? proofsOf(solutionOf(built).modelWith(names), question) : []),
+    [built, holds, names, question],
+  );
+  const working = built && workingOf({ ...scene, built }, question);
+  return (
+    <View style={styles.answer}>
+      <View style={styles.line}>
+        <Sentence
+          phrase={answerPhrase(answer)}
+          variant={answer.ok ? 'strong' : 'body'}
+          color={answer.ok ? colors.accent : colors.error}
+          testID="answer"
+        />
+        {working && (
+          <OpenButton
+            label={t(working.tool === 'viewer' ? 'paste.formulas' : 'paste.working')}
+            scene={working}
+            onOpen={onOpen}
+          />
+        )}
+      </View>
+      {proofs.length > 0 && <Note text={t('paste.checked')} />}
+      {proofs.map((proof, i) => (
+        <View key={i} style={styles.answer} testID="answer-vectors">
+          {proof.steps.map((step, n) => (
+            <Sentence key={n} phrase={step} />
+          ))}
+          <OpenButton label={t('paste.withAxes')} scene={withAxes({ ...scene, built }, proof)} onOpen={onOpen} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { gap: space.s, paddingBottom: space.s },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.s },
+});
