@@ -7,7 +7,7 @@ import { usePlainPhrase } from '../../Components/Notation/usePlainPhrase';
 import { shownText } from '../../reading/problem/shownText';
 import type { Part, Question } from '../../reading/problem/types';
 import { useAppSelector } from '../../state/hooks';
-import type { Scene } from '../../state/scene';
+import { PRO_TOOLS, type Scene } from '../../state/scene';
 import { accessTo } from '../../state/trials';
 import { askedPhrase } from '../../tools/paste/answerPhrase';
 import { type Answers, isAnswerable } from '../../tools/paste/Answers';
@@ -43,7 +43,7 @@ export function Questions({ scene, text, answers, uncovered, onTap }: Props) {
   const plain = usePlainPhrase();
   const navigation = useNavigation();
   const access = useAppSelector(
-    (state) => ({ measure: accessTo(state, 'measure'), spheres: accessTo(state, 'spheres') }),
+    (state) => Object.fromEntries(PRO_TOOLS.map((tool) => [tool, accessTo(state, tool)])),
     shallowEqual,
   );
 

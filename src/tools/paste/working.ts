@@ -9,18 +9,19 @@ import type { Question } from '../../reading/problem/types';
 import { readParams } from '../../reading/readSolid';
 import { solutionOf } from '../../state/built';
 import { carried } from '../../state/carry';
-import { type Built, plainScene, type Scene } from '../../state/scene';
+import { type Built, plainScene, type ProTool, type Scene } from '../../state/scene';
 
 const FREE_MEASURES = ['length', 'area', 'volume'];
 
 /** The Pro tool whose answer this is. Lengths, areas and volumes are free. */
-export function gateOf(question: Question): 'measure' | 'spheres' | null {
+export function gateOf(question: Question): ProTool | null {
+  if (question.kind === 'section') return 'section';
   const working = question.kind === 'value' ? question.working : undefined;
   return !working || working.tool === 'viewer' || FREE_MEASURES.includes(working.kind) ? null : working.tool;
 }
 
 /** With no camera, the tool chooses a view in which its result can be read. */
-const inTool = (scene: Scene, tool: 'measure' | 'spheres', toolState: object): Scene => ({
+const inTool = (scene: Scene, tool: ProTool, toolState: object): Scene => ({
   ...carried(scene, tool)!,
   camera: null,
   toolState,
@@ -47,6 +48,7 @@ function withFormulaCard(built: Built): Scene | null {
 
 /** The scene in which a question's value is worked out, if there is one. `scene` has the figure of its part. */
 export function workingOf(scene: Scene & { built: Built }, question: Question): Scene | null {
+  if (question.kind === 'section') return inTool(scene, 'section', { picks: question.picks });
   if (question.kind !== 'value' || !question.working) return null;
   const { tool, ...state } = question.working;
   return tool === 'viewer' ? withFormulaCard(scene.built) : inTool(scene, tool, state);
