@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { pointOf } from '../../geometry/model/points';
 import { points } from '../../notation/expr';
 import { plainText } from '../../notation/plainText';
-import { space } from '../../theme/theme';
+import { colors, space } from '../../theme/theme';
 import { Button } from '../Controls/Button';
 import { Choice } from '../Controls/Choice';
 import { ListRow } from '../Controls/ListRow';
 import { useReveal } from '../Scene/PanelScrollView';
+import { Txt } from '../Text/Txt';
 import { LetterDialog } from './LetterDialog';
 import { MadeList } from './MadeList';
 import { MODES } from './modes';
@@ -38,7 +39,14 @@ function Targets({ constructing: { model, steps } }: Props) {
   );
   if (steps.mode !== 'rim') {
     const last = steps.picks[steps.picks.length - 1] ?? null;
-    return <Choice label={t('construct.points')} options={options} value={last} onChange={steps.toggle} />;
+    return (
+      <View style={styles.letters}>
+        <Txt variant="caption" color={colors.quiet} aria-hidden>
+          {t('construct.points')}
+        </Txt>
+        <Choice label={t('construct.points')} options={options} value={last} onChange={steps.toggle} />
+      </View>
+    );
   }
   return rimsOf(model).map((share) => (
     <Button
@@ -114,4 +122,4 @@ export function ConstructPanel({ constructing, lengths = true }: Props & { lengt
   );
 }
 
-const styles = StyleSheet.create({ panel: { gap: space.m } });
+const styles = StyleSheet.create({ panel: { gap: space.m }, letters: { gap: space.xs } });

@@ -8,6 +8,7 @@ import { isJoin } from '../../geometry/model/points';
 import type { Mark, Model } from '../../geometry/model/types';
 import { lengthOf } from '../../geometry/model/wording';
 import type { Scene } from '../../state/scene';
+import { pickingPose } from '../../tools/picks';
 import type { StageHandle } from '../Stage/types';
 import { type Entry, withLit, withOffers } from './constructingFigure';
 import { Prompt } from './Prompt';
@@ -41,7 +42,9 @@ export function useConstructing({ scene, update, model, animation: own, stageRef
 
   const { picks } = steps;
   const animation = useMemo((): FigureAnimation => {
-    if (open) return still(withLit(withOffers(modelFigure(model), model, picks), model, lit), own.pose);
+    // A figure from conditions has a view that was chosen for its own points.
+    const pose = model.freedom ? own.pose : pickingPose(model);
+    if (open) return still(withLit(withOffers(modelFigure(model), model, picks), model, lit), pose);
     if (!lit) return own;
     const closed = withLit(own.at(0), model, lit);
     return { ...own, at: (t) => (t === 0 ? closed : own.at(t)) };

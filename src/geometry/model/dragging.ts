@@ -7,7 +7,7 @@ import { number } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { Vector } from '../space/Vector';
 import { withDependents } from './constructing';
-import { modelFigure, ownParts, pickedParts, underlay, verticesOf } from './modelFigure';
+import { modelFigure, ownParts, underlay, verticesOf } from './modelFigure';
 import { isJoin, pointOf, shareValue, withMarks } from './points';
 import type { Mark, Model, ModelPoint, PointMark } from './types';
 import { lengthOf } from './wording';
@@ -64,7 +64,6 @@ export function figureWhileDragging(
         const [from, to] = through.map((end) => pointOf(now, end).at.toVector3());
         return lengthLabel(id, from, to, math`≈${number(from.distanceTo(to).toFixed(2))}`, 'accent');
       });
-    const { dots } = pickedParts(points.slice(0, 1));
-    return underlay(fixed, joinParts(ownParts(now, points, now.joins ?? [], vertices), { dots, labels }));
+    return underlay(fixed, joinParts(ownParts(now, points, now.joins ?? [], vertices), { labels }));
   };
 }

@@ -14,6 +14,8 @@ class Emitter {
 /** A module whose classes the JavaScript half extends as it loads. */
 const withClasses = (...names) => withAnyMethod(Object.fromEntries(names.map((name) => [name, class {}])));
 
+export const clipboard = { text: '' };
+
 export const PRICE = '¥18.00';
 
 /** In both stores, a purchase goes through at once. */
@@ -53,7 +55,7 @@ globalThis.expo = {
   modules: {
     ...(onAndroid ? { PlayBilling: billing(PlayBilling) } : { AppStoreBilling: billing(AppStoreBilling) }),
     ExpoAsset: withAnyMethod(),
-    ExpoClipboard: withAnyMethod(),
+    ExpoClipboard: withAnyMethod({ getStringAsync: async () => clipboard.text }),
     ExpoCrypto: withAnyMethod({
       getRandomValues: (bytes) => bytes.forEach((_, index) => (bytes[index] = Math.random() * 256)),
     }),

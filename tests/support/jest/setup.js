@@ -14,7 +14,8 @@ global.SkiaViewApi = { setJsiProperty() {} };
 jest.mock('react-native-fs', () => require('./files'));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
 
-// Nor do the three that exports use. Tests give each call its outcome.
+// Nor do the clipboard and the three that exports use. Tests give each call its outcome.
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 jest.mock('@react-native-camera-roll/camera-roll', () => ({ CameraRoll: { saveAsset: jest.fn() } }));
 jest.mock('react-native-share', () => ({ __esModule: true, default: { open: jest.fn() } }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
