@@ -20,7 +20,7 @@ import { worksheetOf } from './worksheetOf';
 /** Labels and lines are this much larger than on a page, for the back of the room. */
 const EMPHASIS = 1.4;
 
-export interface CanvasHandle extends Pick<StageHandle, 'drawing' | 'rest'> {
+export interface CanvasHandle extends Pick<StageHandle, 'drawing' | 'rest' | 'preview'> {
   gifSource(): GifSource;
   /** With the figure of `answers`, values and all, or else with the one on screen and only its letters. */
   worksheet(answers: Presentation | null): Drawing;
@@ -68,6 +68,7 @@ export function Canvas({ scene, presentation, playhead, onCameraChange, board, t
   useImperativeHandle(ref, () => ({
     drawing: () => stage.current?.drawing() ?? null,
     rest: () => stage.current?.rest(),
+    preview: (other) => stage.current?.preview(other),
     gifSource: () => gifSourceOf(presentation, camera, stage.current!.drawing()!, style, stage.current!.labels()),
     worksheet: (answers) => worksheetOf(answers ?? presentation, camera, playhead.value, style, answers !== null),
   }));

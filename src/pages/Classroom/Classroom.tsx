@@ -17,6 +17,7 @@ import { SaveSceneButton } from '../../Components/Scene/SaveSceneButton';
 import { SplitLayout } from '../../Components/Scene/SplitLayout';
 import { useScene } from '../../Components/Scene/useScene';
 import { withSolid } from '../../Components/Sizes/SolidAndSizes';
+import { sizePreview } from '../../Components/Sizes/sizePreview';
 import type { Camera } from '../../drawing/camera';
 import type { Ink } from '../../drawing/ink';
 import type { Solid, SolidType } from '../../geometry/solids/registry';
@@ -24,7 +25,9 @@ import type { Params } from '../../reading/readSolid';
 import { sizedType } from '../../state/scene';
 import { colors, pens, space } from '../../theme/theme';
 import { classroomTool } from '../../tools';
+import { hasResultsOut, withNamesOnly } from '../../tools/classroom/lesson';
 import { netOf, showsSolid } from '../../tools/classroom/netOf';
+import { viewerAnimation } from '../../tools/viewer';
 import { Canvas, type CanvasHandle } from './Canvas';
 import { Exporter } from './Exporter';
 import { LessonPanel, RevealButtons } from './LessonPanel';
@@ -76,6 +79,16 @@ function Presenting({ board }: { board: Board }) {
     });
     update({ ...withSolid(type, stateFor, params), progress: 0 });
   }
+
+  // Only the viewer's figure is quick enough to follow a slider.
+  const shown = scene.toolState;
+  const onPreview =
+    shown.from === 'viewer'
+      ? sizePreview(canvas, scene, (sliding) => {
+          const animation = viewerAnimation(sliding, shown.state);
+          return hasResultsOut(whole.report, lesson.revealed) ? animation : withNamesOnly(animation);
+        })
+      : undefined;
 
   function openExport() {
     stop();
@@ -151,6 +164,7 @@ function Presenting({ board }: { board: Board }) {
               report={whole.report}
               revealed={lesson.revealed}
               onSizes={(params) => update({ params })}
+              onPreview={onPreview}
               onSides={scene.toolState.from === 'viewer' ? (params) => changeSolid(scene.solidType, params) : undefined}
             />
           )}

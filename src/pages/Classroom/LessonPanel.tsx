@@ -8,6 +8,7 @@ import { useReveal } from '../../Components/Scene/PanelScrollView';
 import { useKeypadTarget } from '../../Components/Sizes/KeypadProvider';
 import { SidesChoice } from '../../Components/Sizes/SidesChoice';
 import { SizePanel } from '../../Components/Sizes/SizePanel';
+import type { SizePreview } from '../../Components/Sizes/sizePreview';
 import { BarText } from '../../Components/Text/ScaleProvider';
 import type { SolidType } from '../../geometry/solids/registry';
 import type { Params } from '../../reading/readSolid';
@@ -63,11 +64,12 @@ interface Props {
   report: SceneReport;
   revealed: number;
   onSizes(params: Params): void;
+  onPreview?: SizePreview;
   onSides?(params: Params): void;
 }
 
 /** The sizes or the problem, and as much of the report as is revealed, with its newest part in view. */
-export function LessonPanel({ solidType, params, report, revealed, onSizes, onSides }: Props) {
+export function LessonPanel({ solidType, params, report, revealed, onSizes, onPreview, onSides }: Props) {
   const reveal = useReveal();
   const card = useRef<View>(null);
   const scrolledFor = useRef(revealed);
@@ -81,7 +83,7 @@ export function LessonPanel({ solidType, params, report, revealed, onSizes, onSi
   return (
     <>
       {solidType && onSides && <SidesChoice solidType={solidType} params={params} onChange={onSides} />}
-      {solidType && <SizePanel solidType={solidType} params={params} onChange={onSizes} />}
+      {solidType && <SizePanel solidType={solidType} params={params} onChange={onSizes} onPreview={onPreview} />}
       <View ref={card} collapsable={false} onLayout={followNewest}>
         <ReportCard report={solidType ? { ...shown, given: undefined } : shown} />
       </View>

@@ -45,10 +45,13 @@ export const withNamesOnly = (animation: FigureAnimation): FigureAnimation => ({
   },
 });
 
+/** Whether a lesson has revealed all of a report's results. */
+export const hasResultsOut = (report: SceneReport, revealed: number): boolean => revealed >= resultsIn(report);
+
 /** What a class sees: the figure gives no result away until the panel has revealed them all. */
 export function taught(own: Presentation, whole: Presentation, lesson: Lesson | undefined): Presentation {
   if (!lesson?.open) return own;
-  if (lesson.revealed >= resultsIn(whole.report)) return whole;
+  if (hasResultsOut(whole.report, lesson.revealed)) return whole;
   return {
     ...own,
     animation: withNamesOnly(own.animation),
