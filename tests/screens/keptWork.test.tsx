@@ -39,7 +39,7 @@ test('each tool keeps its work from tool to tool and back, until Home opens it a
   await tapAll('tool-section', 'preset-regularHexagon', 'open-tools', 'menu-measure', 'example');
   await tapAll('open-tools', 'menu-section');
   expect(await spoken('measure-area')).toContain('= 3√3');
-  await tapAll('preset-parabola', 'undo');
+  await tapAll('preset-pentagon', 'undo');
   expect(await spoken('measure-area')).toContain('= 3√3');
   await tapAll('open-tools', 'menu-measure');
   expect(await spoken('measure-degrees')).toContain('= 60°');

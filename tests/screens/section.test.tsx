@@ -45,12 +45,16 @@ it('keeps a preset through a change of size, and hands its plane to the buttons'
   fireEvent.changeText(screen.getByTestId('param-a'), '4');
   expect(spoken('measure-area')).toBe('面积 = 12√3 ≈ 20.785');
   press('section-byHandles');
-  expect(spoken('measure-area')).toBe('面积 ≈ 20.785');
   step('增大位置', 4);
   expect(screen.getByText('截面：等边三角形')).toBeVisible();
+  expect(spoken('measure-smallerVolume')).toContain('≈ 10.667');
+  press('back-to-points');
+  expect(spoken('measure-area')).toBe('面积 = 12√3 ≈ 20.785');
+  expect(spoken('measure-largerVolume')).toContain('= 32');
+  expect(screen.queryByTestId('preset-parabola')).toBeNull();
+  choose('圆锥');
   press('preset-parabola');
   expect(screen.getByText('截面：抛物线')).toBeVisible();
-  expect(screen.getByRole('radio', { name: '圆锥' })).toBeChecked();
 });
 
 it('reopens a saved plane', async () => {

@@ -12,6 +12,9 @@ import { presentSection } from '../../src/tools/section';
 import { Reader } from '../support/claims';
 import { clearance } from '../support/clearance';
 
+import { presetsFor } from '../../src/geometry/sections/presets';
+import { SOLID_TYPES } from '../../src/geometry/solids/registry';
+import { presentPicks } from '../support/models';
 import sectionPresets from '../../src/content/sectionPresets.json';
 
 /** In points: three times a dot's radius. */
@@ -120,7 +123,11 @@ describe.each(PROBLEMS)('problem $id', ({ id, statement, hint, answer, steps, sc
   });
 });
 
-test.each(sectionPresets)('the $shape preset keeps each lettered point off other lines', ({ solid, picks, pose }) => {
-  const { animation } = presentSection(solidOf(solid, initialParams(solid)), { picks });
-  expect(clearance(animation.at(0), { ...animation.pose, ...pose })).toBeGreaterThan(CLEAR);
+test.each(SOLID_TYPES)('each preset section of the %s opens with its lettered points off other lines', (type) => {
+  const solid = solidOf(type, initialParams(type));
+  const crowded = presetsFor(solid, sectionPresets).filter(({ picks }) => {
+    const { animation } = presentPicks(presentSection, solid, { picks });
+    return clearance(animation.at(0), animation.pose) <= CLEAR;
+  });
+  expect(crowded).toEqual([]);
 });

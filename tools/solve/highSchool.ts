@@ -11,8 +11,15 @@ type PointsQuestion = SolidQuestion & { points: string[] };
 export function sections(question: PointsQuestion) {
   const { model, points } = pointsIn(question, question.points.map(choiceOf));
   const places = points.map(({ at }) => at);
-  const { corners, shape, area, perimeter } = valueIn(sectionThrough(model.body, places));
-  return { sides: corners?.length, shape, area: printed(area), perimeter: printedIfAny(perimeter) };
+  const { corners, shape, area, perimeter, pieces } = valueIn(sectionThrough(model.body, places));
+  return {
+    sides: corners?.length,
+    shape,
+    area: printed(area),
+    perimeter: printedIfAny(perimeter),
+    smallerVolume: printedIfAny(pieces?.[0]),
+    largerVolume: printedIfAny(pieces?.[1]),
+  };
 }
 
 export function measures(question: PointsQuestion & { kind: MeasureKind }) {

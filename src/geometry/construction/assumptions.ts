@@ -11,6 +11,8 @@ function shapeOf({ points, body }: Model): number {
   return lengths.reduce((sum, length, i) => sum + length * Math.sin(i * i + 1), 0) / (Math.hypot(...lengths) || 1);
 }
 
+export const isRigid = ({ freedom }: Model): boolean => !freedom || freedom.others().length === 0;
+
 /** Whether the conditions leave more open than the figure's size. */
 export const hasFreePart = (model: Model): boolean => !isFixed(model, shapeOf);
 

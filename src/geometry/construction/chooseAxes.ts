@@ -185,7 +185,7 @@ class Search {
 export function chooseAxes(model: Model): AxesChoice {
   const { body } = model;
   const search = new Search(model);
-  if (body.kind !== 'polyhedron') search.tryFloor({ corners: [], inward: new Vector(0, 0, 1) }, 0);
+  if (body.kind !== 'polyhedron') search.tryFloor({ corners: [], inward: Vector.UP }, 0);
   else {
     for (const [i, face] of body.faces.entries()) {
       const cost = i === 0 ? 0 : COST.sideFace;

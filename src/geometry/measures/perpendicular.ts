@@ -9,14 +9,13 @@ import { Vector } from '../space/Vector';
 import { direction, type NamedLine, type NamedPlane, planeOf } from './named';
 import { type NamedVector, VectorWorking } from './vectors';
 
-const UP = new Vector(0, 0, 1);
 const PARALLEL = 1e-9;
 
 /** Whether lengths in a direction can be read off the solid: it is upright, or that of an edge. */
 export function isEvident({ model }: Construction, along: Vector): boolean {
   const unit = along.toVector3().normalize();
   const edges = model.segments.map((ends) => ends.map((id) => model.points.get(id)!.at.toVector3()));
-  const directions = [UP.toVector3(), ...edges.map(([from, to]) => to.sub(from).normalize())];
+  const directions = [Vector.UP.toVector3(), ...edges.map(([from, to]) => to.sub(from).normalize())];
   return directions.some((each) => each.cross(unit).length() < PARALLEL);
 }
 

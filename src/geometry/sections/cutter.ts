@@ -1,4 +1,4 @@
-import { Vector3 } from 'three';
+import type { Vector3 } from 'three';
 
 import { type Degrees, toDegrees } from '../../exact/angles';
 import type { Polyhedron } from '../model/Polyhedron';
@@ -7,6 +7,7 @@ import type { CuttingPlane } from './CuttingPlane';
 import { polyhedronCut } from './polygonCut';
 import { circleCut, revolvedCut } from './revolvedCut';
 import { torusCut } from './torusCut';
+import { Tracer } from './trace';
 import { type Cut, TOLERANCE } from './types';
 
 /** A solid in doubles, made once so that a drag needs no exact arithmetic. */
@@ -15,8 +16,8 @@ export interface Cutter {
   cut(plane: CuttingPlane): Cut | null;
   /** The least and the greatest height of the solid along a unit direction. */
   span(direction: Vector3): [number, number];
-  /** Vertices or the apex: where a moving plane's section changes its kind. */
-  tips: Vector3[];
+  /** The heights along a unit normal at which a moving plane's section changes its kind. */
+  stops(normal: Vector3): number[];
   /** The angle with the base of the planes that give a cone's parabolas or a torus's crossing circles. */
   criticalTilt?: Degrees;
 }
@@ -26,12 +27,13 @@ const either = (value: number): [number, number] => [-value, value];
 const levelPart = ({ x, y }: Vector3): number => Math.hypot(x, y);
 
 function polyhedronCutter(body: Polyhedron): Cutter {
-  const vertices = Object.fromEntries(Object.entries(body.vertices).map(([id, at]) => [id, at.toVector3()]));
-  const tips = Object.values(vertices);
+  const tips = Object.values(body.vertices).map((at) => at.toVector3());
+  const stops = (normal: Vector3) => tips.map((tip) => tip.dot(normal));
+  let tracer: Tracer | undefined;
   return {
-    cut: (plane) => polyhedronCut(body, vertices, plane),
-    span: (direction) => range(tips.map((tip) => tip.dot(direction))),
-    tips,
+    cut: (plane) => polyhedronCut((tracer ??= new Tracer(body)), plane),
+    span: (direction) => range(stops(direction)),
+    stops,
   };
 }
 
@@ -43,7 +45,7 @@ function revolvedCutter(r: number, topRadius: number, h: number): Cutter {
         ...either(r * levelPart(direction)),
         ...either(topRadius * levelPart(direction)).map((height) => height + h * direction.z),
       ]),
-    tips: topRadius === r ? [] : [new Vector3(0, 0, (h * r) / (r - topRadius))],
+    stops: ({ z }) => (topRadius === r ? [] : [(z * h * r) / (r - topRadius)]),
     criticalTilt: topRadius === r ? undefined : toDegrees(Math.atan2(h, Math.abs(r - topRadius))),
   };
 }
@@ -55,13 +57,14 @@ const sphereCutter = (r: number): Cutter => ({
     return circleCut(plane, r * Math.sqrt(1 - share ** 2), share < TOLERANCE ? 'greatCircle' : undefined);
   },
   span: () => either(r),
-  tips: [],
+  stops: () => [],
 });
 
 const torusCutter = (R: number, r: number): Cutter => ({
   cut: (plane) => torusCut(R, r, plane),
   span: (direction) => either(R * levelPart(direction) + r),
-  tips: [],
+  // A plane that touches the hole's wall from inside the tube cuts a figure of eight.
+  stops: (normal) => (R * levelPart(normal) > r ? either(R * levelPart(normal) - r) : []),
   criticalTilt: toDegrees(Math.asin(r / R)),
 });
 

@@ -6,20 +6,25 @@ import { Vector } from '../space/Vector';
 import type { ExactSizes } from './exactPolygon';
 import type { PlaneSetting } from './planeSetting';
 
-type Round = Exclude<Body, Polyhedron>;
+export type Round = Exclude<Body, Polyhedron>;
 
 const disc = (radiusSquared: Real): ExactSizes => ({
   area: radiusSquared.mul(Real.PI),
   perimeter: radiusSquared.sqrt().mul(2).mul(Real.PI),
 });
 
+/** Whether a plane passes through the point where all generatrices meet, or is parallel to a cylinder's. */
+export const holdsGeneratrices = ({ baseRadius, topRadius, height }: Revolved, { normal, offset }: Plane): boolean =>
+  normal.z.mul(baseRadius).mul(height).equals(baseRadius.sub(topRadius).mul(offset));
+
 /** A level circle, or the triangle, rectangle or trapezoid between two generatrices. */
-function revolvedSizes({ baseRadius, topRadius, height }: Revolved, { normal, offset }: Plane): ExactSizes | null {
+function revolvedSizes(body: Revolved, plane: Plane): ExactSizes | null {
+  const { baseRadius, topRadius, height } = body;
+  const { normal, offset } = plane;
   const taper = baseRadius.sub(topRadius).div(height);
   const lean = normal.x.square().add(normal.y.square());
   if (lean.isZero()) return disc(baseRadius.sub(taper.mul(offset).div(normal.z)).square());
-  // The plane holds generatrices if it passes through the point where they all meet, or is parallel to a cylinder's.
-  if (!normal.z.mul(baseRadius).equals(taper.mul(offset))) return null;
+  if (!holdsGeneratrices(body, plane)) return null;
   const scale = topRadius.div(baseRadius);
   const gapSquared = offset.square().div(lean);
   const halfChords = baseRadius.square().sub(gapSquared).sqrt().mul(scale.add(1));

@@ -32,10 +32,13 @@ export function planeAt(cutter: Cutter, { position, tilt, turn }: PlaneSetting):
   return { ...slope, offset: MathUtils.lerp(...cutter.span(slope.normal), position / 100) };
 }
 
+export const isSameSetting = (a: PlaneSetting, b: PlaneSetting): boolean =>
+  CONTROLS.every((control) => Math.abs(a[control] - b[control]) < TOLERANCE);
+
 const tidy = (value: number): number => (Math.abs(value - Math.round(value)) < TOLERANCE ? Math.round(value) : value);
 
-const positionOf = (cutter: Cutter, normal: Vector3, point: Vector3): number =>
-  tidy(100 * MathUtils.inverseLerp(...cutter.span(normal), point.dot(normal)));
+const positionOf = (cutter: Cutter, normal: Vector3, offset: number): number =>
+  tidy(100 * MathUtils.inverseLerp(...cutter.span(normal), offset));
 
 /** The setting of the plane through a point. */
 export function settingOf(cutter: Cutter, anyNormal: Vector3, point: Vector3): PlaneSetting {
@@ -43,7 +46,7 @@ export function settingOf(cutter: Cutter, anyNormal: Vector3, point: Vector3): P
   const normal = anyNormal.clone().setLength((z || -y || x) > 0 ? 1 : -1);
   const tilt = tidy(toDegrees(Math.atan2(Math.hypot(x, y), Math.abs(z))));
   const turn = tilt === 0 ? 0 : tidy(toDegrees(Math.atan2(normal.x, -normal.y)));
-  return { position: positionOf(cutter, normal, point), tilt, turn: MathUtils.euclideanModulo(turn, 360) };
+  return { position: positionOf(cutter, normal, point.dot(normal)), tilt, turn: MathUtils.euclideanModulo(turn, 360) };
 }
 
 /** The values of a control that give special sections, which whole steps could miss. */
@@ -51,7 +54,7 @@ function stopsOf(cutter: Cutter, { tilt, turn }: PlaneSetting, control: Control)
   if (control === 'turn') return Array.from({ length: 9 }, (_, i) => 45 * i);
   if (control === 'tilt') return [0, 90, cutter.criticalTilt ?? 45];
   const { normal } = new Slope(tilt, turn);
-  return [0, 50, 100, ...cutter.tips.map((tip) => positionOf(cutter, normal, tip))];
+  return [0, 50, 100, ...cutter.stops(normal).map((offset) => positionOf(cutter, normal, offset))];
 }
 
 function limited(control: Control, value: number): number {

@@ -1,54 +1,47 @@
-import { Vector3 } from 'three';
+import type { Vector3 } from 'three';
 
 import { sides } from '../../figure/parts';
-import type { Polyhedron } from '../model/Polyhedron';
 import type { CuttingPlane } from './CuttingPlane';
 import { type Chord, polygonShape } from './polygonShape';
-import { trace } from './trace';
-import { type Cut, TOLERANCE } from './types';
+import { areaVector, convexTiles } from './tiling';
+import type { Tracer } from './trace';
+import { type Cut, type PolygonShape, TOLERANCE } from './types';
 
-/** The section that is this convex polygon. */
-export function polygonCut(corners: Vector3[], remark?: Cut['remark']): Cut {
+function convexShape(corners: Vector3[]): PolygonShape {
   const count = corners.length;
   const along = ([from, to]: Chord) => corners[to % count].clone().sub(corners[from % count]);
   const length = ([from, to]: Chord) => corners[to % count].distanceTo(corners[from % count]);
-  const shape = polygonShape(count, {
+  return polygonShape(count, {
     equal: (a, b) => Math.abs(length(a) - length(b)) <= TOLERANCE * length(a),
     parallel: (a, b) => along(a).cross(along(b)).length() <= TOLERANCE * length(a) * length(b),
   });
-  const twiceArea = new Vector3();
-  let perimeter = 0;
-  for (let i = 0; i < count; i++) {
-    twiceArea.add(along([0, i]).cross(along([0, i + 1])));
-    perimeter += length([i, i + 1]);
-  }
+}
+
+/** The section that these polygons bound. */
+export function polygonCut(loops: Vector3[][], remark?: Cut['remark']): Cut {
+  const tiles = loops.flatMap((loop) => convexTiles(loop).map((tile) => tile.map((i) => loop[i])));
+  const outline = loops.flatMap((loop) => sides(loop, 'accent'));
   return {
-    shape,
-    area: twiceArea.length() / 2,
-    perimeter,
+    shape: loops.length > 1 ? 'polygons' : tiles.length > 1 ? 'concavePolygon' : convexShape(loops[0]),
+    area: loops
+      .map(areaVector)
+      .reduce((sum, each) => sum.add(each))
+      .length(),
+    perimeter: outline.reduce((sum, { points }) => sum + points[0].distanceTo(points[1]), 0),
     remark,
-    outline: sides(corners, 'accent'),
-    tiles: [corners],
+    outline,
+    tiles,
   };
 }
 
-export function polyhedronCut(
-  polyhedron: Polyhedron,
-  vertices: Readonly<Record<string, Vector3>>,
-  { normal, offset }: CuttingPlane,
-): Cut | null {
-  const names = Object.keys(vertices);
+export function polyhedronCut(tracer: Tracer, { normal, offset }: CuttingPlane): Cut | null {
+  const ids = Object.keys(tracer.vertices);
   const heights: Record<string, number> = {};
-  for (const name of names) heights[name] = vertices[name].dot(normal) - offset;
+  for (const id of ids) heights[id] = tracer.vertices[id].dot(normal) - offset;
   const slack = TOLERANCE * Math.max(...Object.values(heights).map(Math.abs));
-  const sideOf: Record<string, number> = {};
-  for (const name of names) sideOf[name] = Math.abs(heights[name]) <= slack ? 0 : Math.sign(heights[name]);
-  const traced = trace(polyhedron, sideOf);
+  for (const id of ids) if (Math.abs(heights[id]) <= slack) heights[id] = 0;
+  const traced = tracer.trace(heights, normal);
   if (!traced) return null;
-  const corners = traced.crossings.map(([from, to]) =>
-    from === to
-      ? vertices[from]
-      : vertices[from].clone().lerp(vertices[to], heights[from] / (heights[from] - heights[to])),
-  );
-  return polygonCut(corners, traced.isFace ? 'face' : undefined);
+  const loops = traced.loops.map((loop) => loop.map(({ at }) => at));
+  return polygonCut(loops, traced.isFace ? 'face' : undefined);
 }

@@ -1,10 +1,12 @@
 import type { Degrees } from '../../exact/angles';
 import { Real } from '../../exact/Real';
-import { type Expr, points } from '../../notation/expr';
+import { type Expr, number, points } from '../../notation/expr';
 import { math, readMath } from '../../notation/math';
-import { type Finding, type Phrase, phrase, type Report } from '../../notation/phrase';
-import { inDegrees, resultOf } from '../../notation/quantity';
-import type { Body } from '../model/types';
+import { type Finding, ok, type Phrase, phrase, type Report } from '../../notation/phrase';
+import { inDegrees, isBrief, resultOf } from '../../notation/quantity';
+import { hasFreePart } from '../construction/assumptions';
+import { isFixed } from '../model/freedom';
+import type { Body, Model } from '../model/types';
 import { cutterOf } from './cutter';
 import type { Control, PlaneSetting } from './planeSetting';
 import type { Section, SectionResult } from './section';
@@ -44,23 +46,62 @@ function conicNotes(body: Body, { shape, setting }: Section): Phrase[] {
   return [phrase('section.coneRule', { ...rule, plane: readingOf(setting, 'tilt'), generatrix })];
 }
 
-/** `corners` are the letters of a polygon's corners, where it has them. */
-export function sectionReport(body: Body, result: SectionResult, corners: string[] = []): Report {
-  if (!result.ok) return { headline: result.reason, findings: [] };
-  const section = result.value;
-  const { area, perimeter, remark } = section;
+type Size = (section: Section) => Real | undefined;
+
+const SIZES = {
+  area: ({ area }) => area,
+  perimeter: ({ perimeter }) => perimeter,
+  smallerVolume: ({ pieces }) => pieces?.[0],
+  largerVolume: ({ pieces }) => pieces?.[1],
+} satisfies Record<string, Size>;
+
+const ratioOf: Size = ({ pieces }) => pieces?.[0].div(pieces[1]);
+
+function ratioNotes(ratio?: Real): Phrase[] {
+  if (!ratio?.exact || !ratio.isRational() || !isBrief(ratio)) return [];
+  const [{ n, d }] = ratio.exact.terms;
+  return [
+    ratio.equals(1)
+      ? phrase('section.equalPieces')
+      : phrase('section.ratio', { ratio: math`${number(n)}:${number(d)}` }),
+  ];
+}
+
+/**
+ * What is said of a section, leaving out each value that the model's conditions do not fix. `cutOf` cuts another
+ * figure in the same way, and `corners` are the letters of a polygon's corners, where it has them.
+ */
+export function sectionReport(
+  model: Model,
+  section: Section,
+  cutOf: (model: Model) => SectionResult | null,
+  corners: string[],
+): Report {
+  const cuts = new Map<Body, SectionResult | null>([[model.body, ok(section)]]);
+  const isKnown = (size: Size) =>
+    isFixed(model, (each) => {
+      if (!cuts.has(each.body)) cuts.set(each.body, cutOf(each));
+      const cut = cuts.get(each.body);
+      return (cut?.ok && size(cut.value)?.toNumber()) || null;
+    });
+  const sizes = (Object.keys(SIZES) as (keyof typeof SIZES)[]).filter((id) => SIZES[id](section));
+  const findings = sizes
+    .filter((id) => isKnown(SIZES[id]))
+    .map((id): Finding => ({ id, name: phrase(`section.${id}`), quantity: { value: SIZES[id](section)! } }));
+  const { remark } = section;
   const shape = phrase(`section.shapes.${section.shape}`);
-  const findings: Finding[] = [{ id: 'area', name: phrase('section.area'), quantity: { value: area } }];
-  if (perimeter) findings.push({ id: 'perimeter', name: phrase('section.perimeter'), quantity: { value: perimeter } });
   return {
     headline:
-      corners.length > 0
+      corners.length > 0 && section.shape !== 'polygons'
         ? phrase('section.lettered', { corners: points(...corners), shape })
         : phrase('section.unlettered', { shape }),
     findings,
     notes: [
+      ...(model.freedom && findings.length < sizes.length ? [model.freedom.missing] : []),
+      ...(hasFreePart(model) ? [phrase('section.asDrawn')] : []),
+      ...(isKnown(ratioOf) ? ratioNotes(ratioOf(section)) : []),
       ...(remark ? [phrase(`section.remarks.${remark}`)] : []),
-      ...conicNotes(body, section),
+      ...conicNotes(model.body, section),
       ...(CLIPPED.includes(section.shape) ? [phrase('section.clipped')] : []),
     ],
   };

@@ -83,7 +83,7 @@ function leaningCut(r: number, topRadius: number, h: number, plane: CuttingPlane
     const half = Math.sqrt(back(bottom) * front(bottom));
     const above = (topRadius === 0 ? [0] : [half, -half]).map((u) => place((u * topRadius) / r, top));
     const corners = [place(-half, bottom), place(half, bottom), ...above];
-    return polygonCut(corners, cos === 0 && Math.abs(offset) < slack ? 'axial' : undefined);
+    return polygonCut([corners], cos === 0 && Math.abs(offset) < slack ? 'axial' : undefined);
   }
 
   const backEnd = back(0) / backFall;

@@ -1,21 +1,25 @@
-import { Triangle, type Vector3 } from 'three';
+import type { Vector3 } from 'three';
 
 import { Real } from '../../exact/Real';
 import { failure, ok, phrase, type Result } from '../../notation/phrase';
 import type { Body } from '../model/types';
 import { Plane } from '../space/Plane';
-import type { Vector } from '../space/Vector';
+import { Vector } from '../space/Vector';
 import { cutterOf } from './cutter';
-import { type Corner, exactPolygon, type ExactSizes } from './exactPolygon';
+import type { CuttingPlane } from './CuttingPlane';
+import { type Corner, exactPolygon } from './exactPolygon';
 import { congruentPlane, exactRound } from './exactRound';
+import { bothPieces, polyhedronPiece, roundPiece } from './pieces';
 import { planeAt, type PlaneSetting, settingOf } from './planeSetting';
-import { polygonCut } from './polygonCut';
+import { areaVector } from './tiling';
 import type { Cut } from './types';
 
 /** A cut with its sizes as they are shown: exact where they can be. */
 export interface Section extends Omit<Cut, 'area' | 'perimeter'> {
   area: Real;
   perimeter?: Real;
+  /** The volumes on the two sides of the plane, the smaller first. A face has none. */
+  pieces?: [Real, Real];
   setting: PlaneSetting;
   /** The corners in order, where three points cut a polyhedron. */
   corners?: Corner[];
@@ -26,20 +30,28 @@ export type SectionResult = Result<Section, 'collinear' | 'noIntersection'>;
 const COLLINEAR = failure('collinear', phrase('section.collinear'));
 const NO_INTERSECTION = failure('noIntersection', phrase('section.noIntersection'));
 
-function measured(cut: Cut, setting: PlaneSetting, exact: ExactSizes | null): Section {
-  if (exact) return { ...cut, setting, area: exact.area, perimeter: exact.perimeter };
-  const perimeter = cut.perimeter === undefined ? undefined : Real.approximate(cut.perimeter);
-  return { ...cut, setting, area: Real.approximate(cut.area), perimeter };
+const withPieces = (body: Body, section: Section, piece: () => Real): SectionResult =>
+  ok(section.remark === 'face' ? section : { ...section, pieces: bothPieces(body, piece()) });
+
+function inDecimals({ normal, offset }: CuttingPlane): Plane {
+  const [x, y, z, level] = [...normal.toArray(), offset].map((value) => Real.approximate(value));
+  return new Plane(new Vector(x, y, z), level);
 }
 
 /** The section by a plane that the user has moved into place. `plane` is the same one exactly, if that is known. */
 export function sectionAt(body: Body, setting: PlaneSetting, plane?: Plane): SectionResult {
   const cutter = cutterOf(body);
-  const cut = cutter.cut(planeAt(cutter, setting));
+  const cutting = planeAt(cutter, setting);
+  const cut = cutter.cut(cutting);
   if (!cut) return NO_INTERSECTION;
-  if (body.kind === 'polyhedron') return ok(measured(cut, setting, null));
+  const perimeter = cut.perimeter === undefined ? undefined : Real.approximate(cut.perimeter);
+  const section = { ...cut, setting, area: Real.approximate(cut.area), perimeter };
+  if (body.kind === 'polyhedron') return withPieces(body, section, () => polyhedronPiece(body, inDecimals(cutting)));
   const exact = plane ?? congruentPlane(body, setting);
-  return ok(measured(cut, setting, exact && exactRound(body, exact)));
+  const isClosed = cut.shape === 'circle' || cut.shape === 'ellipse';
+  return withPieces(body, { ...section, ...(exact && exactRound(body, exact)) }, () =>
+    roundPiece(body, cutting, exact, isClosed),
+  );
 }
 
 /** The setting of the plane through three points, or null if they lie on one line. */
@@ -49,10 +61,11 @@ export function settingThrough(body: Body, [a, b, c]: readonly Vector[]): PlaneS
 }
 
 /** Starts at the corner nearest to the first pick, and runs the way that the picks do about their normal. */
-function inReadingOrder(corners: Corner[], places: Vector3[], first: Vector3, normal: Vector3): Corner[] {
+function inReadingOrder(corners: Corner[], first: Vector3, normal: Vector3): Corner[] {
+  const places = corners.map(({ at }) => at.toVector3());
   const gaps = places.map((place) => place.distanceTo(first));
   const start = gaps.indexOf(Math.min(...gaps));
-  const step = new Triangle(places[0], places[1], places[2]).isFrontFacing(normal) ? corners.length - 1 : 1;
+  const step = areaVector(places).dot(normal) < 0 ? corners.length - 1 : 1;
   return corners.map((_, i) => corners[(start + i * step) % corners.length]);
 }
 
@@ -64,8 +77,7 @@ export function sectionThrough(body: Body, points: readonly Vector[]): SectionRe
   if (body.kind !== 'polyhedron') return sectionAt(body, setting, plane);
   const polygon = exactPolygon(body, plane);
   if (!polygon) return NO_INTERSECTION;
-  const places = polygon.corners.map(({ at }) => at.toVector3());
-  const cut = polygonCut(places, polygon.isFace ? 'face' : undefined);
-  const corners = inReadingOrder(polygon.corners, places, points[0].toVector3(), plane.normal.toVector3());
-  return ok({ ...measured(cut, setting, polygon), shape: polygon.shape, corners });
+  const { loops, ...cut } = polygon;
+  const corners = loops.flatMap((loop) => inReadingOrder(loop, points[0].toVector3(), plane.normal.toVector3()));
+  return withPieces(body, { ...cut, setting, corners }, () => polyhedronPiece(body, plane));
 }

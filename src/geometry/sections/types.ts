@@ -21,7 +21,9 @@ export type PolygonShape =
   | 'octagon'
   | 'nonagon'
   | 'decagon'
-  | 'polygon';
+  | 'polygon'
+  | 'concavePolygon'
+  | 'polygons';
 
 export type ConicShape = 'circle' | 'ellipse' | 'partOfEllipse' | 'parabola' | 'hyperbola';
 

@@ -5,6 +5,7 @@ import { type Operand, Real } from '../../exact/Real';
 /** An immutable point or direction. Its coordinates are exact wherever they can be. */
 export class Vector {
   static readonly ZERO = new Vector(0, 0, 0);
+  static readonly UP = new Vector(0, 0, 1);
 
   readonly x: Real;
   readonly y: Real;

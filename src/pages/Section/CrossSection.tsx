@@ -1,24 +1,25 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../Components/Controls/Button';
 import { Choice } from '../../Components/Controls/Choice';
+import { Toggle } from '../../Components/Controls/Toggle';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { Picked, PickingPanel } from '../../Components/Picking/PickingPanel';
 import { usePicking } from '../../Components/Picking/usePicking';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useRepick, useScene, useSolid } from '../../Components/Scene/useScene';
 import { Verdict } from '../../Components/Scene/Verdict';
-import { SolidAndSizes, withSolid } from '../../Components/Sizes/SolidAndSizes';
-import { homeCamera } from '../../drawing/camera';
+import { SolidAndSizes } from '../../Components/Sizes/SolidAndSizes';
+import { isRigid } from '../../geometry/construction/assumptions';
 import { choiceOf } from '../../geometry/model/marking';
 import type { PlaneSetting } from '../../geometry/sections/planeSetting';
-import { settingThrough } from '../../geometry/sections/section';
-import { solidOfScene } from '../../state/subject';
+import type { Preset } from '../../geometry/sections/presets';
 import { FIRST_SETTING, PLANE_POINTS, presentSection, sectionTool } from '../../tools/section';
 import { LiveReadout } from './LiveReadout';
 import { MovablePlane } from './MovablePlane';
 import { PlaneControls } from './PlaneControls';
-import { type Preset, Presets } from './Presets';
+import { Presets } from './Presets';
 import { usePlaneDrag } from './usePlaneDrag';
 
 const METHODS = ['byPoints', 'byHandles'] as const;
@@ -26,15 +27,20 @@ const METHODS = ['byPoints', 'byHandles'] as const;
 export function CrossSection() {
   const { t } = useTranslation();
   const [scene, update] = useScene(sectionTool);
-  const { solidType, toolState: state } = scene;
-  const { picks, setting } = state;
+  const state = scene.toolState;
+  const { picks, setting, faceOn } = state;
   const solid = useSolid(scene);
-  const { animation, report, collinear } = useMemo(() => presentSection(solid, state), [solid, state]);
-  const plane = useMemo(() => new MovablePlane(solid), [solid]);
-  const handled = useMemo(() => setting && plane.at(setting).animation, [plane, setting]);
+  const { animation, report, collinear, isCut, home, moved } = useMemo(
+    () => presentSection(solid, state),
+    [solid, state],
+  );
+  const plane = useMemo(() => new MovablePlane(solid, picks), [solid, picks]);
+  // Seen face on, the section has no knobs.
+  const held = faceOn && isCut ? undefined : setting;
+  const handled = useMemo(() => held && plane.withHandles(animation, held), [plane, animation, held]);
 
   const place = (placed?: PlaneSetting) => update({ toolState: { ...state, setting: placed } });
-  const { stage, readout, onGrab } = usePlaneDrag(plane, setting, place);
+  const { stage, readout, onGrab } = usePlaneDrag(plane, held, place);
   const repick = useRepick();
   const picking = usePicking({
     model: solid,
@@ -43,7 +49,7 @@ export function CrossSection() {
     needed: setting ? 0 : PLANE_POINTS,
     refused: collinear,
     onChange(choices) {
-      const change = repick(scene, choices);
+      const change = repick({ ...scene, toolState: { picks } }, choices);
       const ids = change.toolState.picks;
       if (new Set(ids).size === ids.length) update(change);
     },
@@ -52,31 +58,34 @@ export function CrossSection() {
   function chooseMethod(method: (typeof METHODS)[number]): void {
     if (method === 'byPoints') return place();
     // The handles take over the plane of the three points, so that a known section can be slid and tilted.
-    const places = picking.picked.map(({ at }) => at);
-    place(setting ?? (places.length === PLANE_POINTS ? settingThrough(solid.body, places) : null) ?? FIRST_SETTING);
+    place(setting ?? home ?? FIRST_SETTING);
   }
 
-  function choosePreset({ solid: type, picks: chosen, pose }: Preset): void {
-    const change = type === solidType ? {} : withSolid(type, () => state);
-    const next = { ...scene, ...change, toolState: { picks } };
-    const keepsOblique = type === solidType && scene.camera?.projection === 'oblique';
-    update({
-      ...change,
-      ...repick(next, chosen.map(choiceOf)),
-      ...(pose && !keepsOblique && { camera: homeCamera({ ...solidOfScene(next).pose, ...pose }) }),
-    });
+  function choosePreset({ picks: chosen }: Preset): void {
+    const camera = scene.camera?.projection === 'oblique' ? scene.camera : null;
+    update({ ...repick({ ...scene, toolState: { picks, faceOn } }, chosen.map(choiceOf)), camera });
   }
 
   const [area, ...others] = report.findings;
-  const details = <ReportCard report={{ findings: others, notes: report.notes }} />;
+  const details = isCut && (
+    <>
+      <Toggle
+        label={t('section.trueShape')}
+        value={faceOn ?? false}
+        onChange={(on) => update({ toolState: { ...state, faceOn: on }, camera: null })}
+        testID="true-shape"
+      />
+      <ReportCard report={{ findings: others, notes: report.notes }} />
+    </>
+  );
   // What comes and goes from tap to tap stands under the controls, so that they stay in one place.
-  const settled = !setting && area !== undefined;
+  const settled = !setting && isCut;
   const pinned = (
     <>
       <Verdict headline={report.headline} refused={collinear} answer={area}>
         {picking.candidates.length > 0 && <Picked picking={picking} />}
       </Verdict>
-      <LiveReadout ref={readout} />
+      <LiveReadout ref={readout} withArea={isRigid(solid)} />
     </>
   );
   return (
@@ -102,8 +111,16 @@ export function CrossSection() {
       ) : (
         <PickingPanel picking={picking} />
       )}
+      {setting && home && (
+        <Button
+          label={t('section.backToPoints')}
+          disabled={!moved}
+          onPress={() => place(home)}
+          testID="back-to-points"
+        />
+      )}
       {!settled && details}
-      <Presets solidType={solidType} picks={setting ? [] : picks} onChoose={choosePreset} />
+      <Presets model={solid} picks={setting ? [] : picks} onChoose={choosePreset} />
       <SolidAndSizes scene={scene} update={update} stateFor={sectionTool.initial} />
     </SceneScreen>
   );

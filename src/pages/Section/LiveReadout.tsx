@@ -15,7 +15,7 @@ export type SetLive = (live: Live) => void;
  * Covers the whole panel during a drag, whose values are out of date until the finger lifts.
  * Its two plain lines are all that React renders then.
  */
-export function LiveReadout({ ref }: { ref: Ref<SetLive> }) {
+export function LiveReadout({ ref, withArea }: { ref: Ref<SetLive>; withArea: boolean }) {
   const { t } = useTranslation();
   const [live, setLive] = useState<Live>(null);
   useImperativeHandle(ref, () => setLive, []);
@@ -26,7 +26,7 @@ export function LiveReadout({ ref }: { ref: Ref<SetLive> }) {
       <Txt variant="strong">
         {cut ? t('section.unlettered', { shape: t(`section.shapes.${cut.shape}`) }) : t('section.noIntersection')}
       </Txt>
-      {cut && <Txt>{t('section.liveArea', { area: decimalOf(cut.area).text })}</Txt>}
+      {cut && withArea && <Txt>{t('section.liveArea', { area: decimalOf(cut.area).text })}</Txt>}
     </View>
   );
 }

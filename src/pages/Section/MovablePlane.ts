@@ -2,10 +2,11 @@ import { MathUtils } from 'three';
 
 import { pick } from '../../drawing/picking';
 import type { ScreenPoint, View } from '../../drawing/View';
-import { still } from '../../figure/compose';
+import { overlay, still } from '../../figure/compose';
 import type { Figure, FigureAnimation, Pose } from '../../figure/types';
-import { modelFigure } from '../../geometry/model/modelFigure';
-import type { Model } from '../../geometry/model/types';
+import { pickedPoints } from '../../geometry/model/marking';
+import { modelFigure, pickedParts } from '../../geometry/model/modelFigure';
+import type { Model, PointId } from '../../geometry/model/types';
 import { type Cutter, cutterOf } from '../../geometry/sections/cutter';
 import { patchOf } from '../../geometry/sections/handles';
 import {
@@ -26,9 +27,9 @@ export class MovablePlane {
   private readonly plain: Figure;
   private readonly pose: Pose;
 
-  constructor(model: Model) {
+  constructor(model: Model, picks: readonly PointId[] = []) {
     this.cutter = cutterOf(model.body);
-    this.plain = modelFigure(model);
+    this.plain = overlay(modelFigure(model), pickedParts(pickedPoints(model, picks)));
     this.pose = pickingPose(model);
   }
 
@@ -38,6 +39,12 @@ export class MovablePlane {
     const patch = patchOf(this.cutter, this.plain.frame, plane);
     const cut = this.cutter.cut(plane);
     return { cut, animation: still(withHandles(withPlane(this.plain, patch, cut), patch), this.pose) };
+  }
+
+  /** The tool's own figure of a plane at rest, with the handles. */
+  withHandles(animation: FigureAnimation, setting: PlaneSetting): FigureAnimation {
+    const patch = patchOf(this.cutter, this.plain.frame, planeAt(this.cutter, setting));
+    return still(withHandles(animation.at(0), patch), this.pose);
   }
 
   nudge(setting: PlaneSetting, control: Control, direction: number): PlaneSetting {

@@ -2,17 +2,19 @@ import * as z from 'zod/mini';
 
 import { type Additions, withAdditions } from '../../figure/additions';
 import { still } from '../../figure/compose';
-import type { Figure, FigureAnimation } from '../../figure/types';
+import type { Figure, FigureAnimation, Pose } from '../../figure/types';
 import { choiceOf } from '../../geometry/model/marking';
 import { modelFigure } from '../../geometry/model/modelFigure';
 import { withMarks } from '../../geometry/model/points';
 import { pipsMark } from '../../geometry/nets/faceMarks';
 import { foldAnimation } from '../../geometry/nets/foldAnimation';
 import type { Solid } from '../../geometry/solids/registry';
+import { spherePose } from '../../geometry/spheres/explainSphere';
 import type { Report } from '../../notation/phrase';
 import { solidOf } from '../../reading/readSolid';
 import { measureTool } from '../measure';
 import { pathTool } from '../path';
+import { pickingPose } from '../picks';
 import { sectionTool } from '../section';
 import { spheresTool } from '../spheres';
 import { type FlatFigure, presentStored, type ToolDefinition } from '../types';
@@ -42,6 +44,12 @@ const SOLVERS = {
   spheres: solver(spheresTool),
   path: solver(pathTool),
   views: solver(viewsTool),
+};
+
+/** A problem's view is chosen for its own figure, so it starts from the textbook's and not from the tool's. */
+const TEXTBOOK_POSES: Partial<Record<SceneSeed['tool'], (solid: Solid) => Pose>> = {
+  section: pickingPose,
+  spheres: spherePose,
 };
 
 const corners = z.optional(z.record(z.string(), z.tuple([z.int(), z.int(), z.int()])));
@@ -96,7 +104,7 @@ export function figuresOf(seed: SceneSeed): ProblemFigures {
   // The measuring tool has a construction of its own, which need not be the one that the solution describes.
   const closed = withAdditions(withGiven(tool === 'measure' ? plain : animation.at(0)), places, construction, 'helper');
   const pose = {
-    ...(tool === 'measure' ? solid.pose : animation.pose),
+    ...(tool === 'measure' ? solid.pose : (TEXTBOOK_POSES[tool]?.(solid) ?? animation.pose)),
     ...seed.pose,
   };
   return {

@@ -74,3 +74,11 @@ it('the buttons stop at the parabola and at the apex, and turn past 0°', () => 
   expect(shapesAlong(cone, slid)).toEqual(['hyperbola', 'isoscelesTriangle', 'hyperbola']);
   expect(nudges(cone, FIRST_SETTING, 'turn', -1, 3).map(({ turn }) => turn)).toEqual([30, 15, 0, 345]);
 });
+
+it.each([90, 60])("the buttons and a drag stop at the torus's figure of eight at a tilt of %d°", (tilt) => {
+  const torus = solidOf('torus', { R: '2', r: '1' });
+  const start = { position: 55, tilt, turn: 90 };
+  const shapes = ['twoPieces', 'figureEight', 'onePiece'];
+  expect(shapesAlong(torus, nudges(torus, start, 'position', 1, 5))).toEqual(shapes);
+  expect(shapesAlong(torus, drag(torus, start, 'position', 70, 0))).toEqual(shapes);
+});

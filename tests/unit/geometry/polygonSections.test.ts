@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { Vector3 } from 'three';
 
 import { candidatesOf } from '../../../src/geometry/model/candidates';
+import { homeCamera, viewOf } from '../../../src/drawing/camera';
+import { presetsFor } from '../../../src/geometry/sections/presets';
 import { cutterOf } from '../../../src/geometry/sections/cutter';
 import { settingOf } from '../../../src/geometry/sections/planeSetting';
 import { type Section, sectionAt } from '../../../src/geometry/sections/section';
@@ -119,12 +121,30 @@ it.each([
   expect(unwrapped(sectionAt(cube.body, setting))).toBe('noIntersection');
 });
 
-it.each(presets)('the preset $shape is one at any sizes', ({ solid, shape, picks }) =>
-  fc.assert(
-    fc.property(sizes, (params) => (cutThrough(solidOf(solid as SolidType, params), picks) as Section).shape === shape),
-    { seed: 6, numRuns: 40 },
-  ),
-);
+it.each([
+  ['cube', { a: '3' }, 'equilateralTriangle rhombus pentagon regularHexagon rectangle isoscelesTrapezoid'],
+  ['cuboid', { a: '3', b: '4', c: '6' }, 'triangle parallelogram pentagon hexagon rectangle trapezoid'],
+  ['tetrahedron', { a: '1' }, 'isoscelesTriangle square equilateralTriangle'],
+  ['cone', { r: '3', h: '4' }, 'isoscelesTriangle circle ellipse parabola hyperbola'],
+  ['torus', { R: '3', r: '1' }, 'annulus'],
+])('the %s is offered the presets that suit it', (type, params, shapes) => {
+  const solid = solidOf(type as SolidType, params);
+  const offered = presetsFor(solid, presets);
+  expect(offered.map(({ shape }) => shape).join(' ')).toBe(shapes);
+  expect(offered.map(({ picks }) => (cutThrough(solid, picks) as Section).shape).join(' ')).toBe(shapes);
+});
+
+it('shows a section alone and face on, with the length of each side', () => {
+  const { animation } = presentPicks(presentSection, cube, { picks: ['A', 'C', 'A1-B1@1/2'], faceOn: true });
+  const { lines, labels, frame } = animation.at(0);
+  const view = viewOf(frame, homeCamera(animation.pose), { width: 400, height: 400 });
+  for (const { points } of lines) {
+    const [from, to] = points.map((point) => view.project(point));
+    expect(Math.hypot(from.x - to.x, from.y - to.y) / view.scale).toBeCloseTo(points[0].distanceTo(points[1]), 9);
+  }
+  const lengths = labels.filter(({ role }) => role === 'value').map(({ text }) => plainText(text));
+  expect(lengths.sort()).toEqual(['2√2', '√2', '√5', '√5']);
+});
 
 describe("the tool's state", () => {
   it('letters the corners in order, starting from the first pick', () => {
