@@ -7,6 +7,8 @@ import type { Model } from '../geometry/model/types';
 /** The ids of the points that a tool has picked, of which it takes at most so many. */
 export const picksSchema = (most: number) => z.array(z.string()).check(z.maxLength(most));
 
+export const allDiffer = (picks: readonly string[]): boolean => new Set(picks).size === picks.length;
+
 /** How far round a round solid is seen from. */
 const OFF_SQUARE: Degrees = 22;
 

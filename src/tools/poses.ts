@@ -48,5 +48,5 @@ export function readingPose(figure: Figure, preferred: Pose): Pose {
       away * GAIN_PER_DEGREE,
     );
   });
-  return openingPose(figure, open);
+  return openingPose(figure, open, { offLines: true });
 }

@@ -43,6 +43,9 @@ function isTrue(sentence: Phrase, figure: Figure, reader: Reader): boolean {
   /** Gives the letter that an equation begins with its true value. */
   const define = (value: number) => ((variables[plainText(itemsOf(values.equation)[0])] = value), true);
 
+  const listed = (name: string) => phrasesIn(sentence.values![name] as Phrase).flatMap(notationOf);
+  if (values.bottom && values.unknown) variables.d = at('point').distanceTo(at('bottom'));
+
   function defineNormal(): boolean {
     const [u, v] = [values.toFirst, values.toSecond].map(
       (each) => reader.value(itemsOf(each)[2]) as unknown as Vector3,
@@ -87,6 +90,25 @@ function isTrue(sentence: Phrase, figure: Figure, reader: Reader): boolean {
     sides: () => drawn(all('triangle')),
     sineInTriangle: () => drawn(all('triangle')),
     commonPerpendicular: () => drawn(all('segment')),
+    inRightTriangle: () => claims.legs(),
+    solveInRightTriangle: () => claims.legs(),
+    height: () => claims.footOnPlane(),
+    circumcircle: () =>
+      inPlane(at('point')) &&
+      all('plane').every((corner) => zero(corner.distanceTo(at('point')) - at('plane').distanceTo(at('point')))),
+    completeBox() {
+      const [u, v, w] = listed('edges').map((each) => reader.vector(itemsOf(each).slice(0, 2)).normalize());
+      return Math.abs(u.cross(v).dot(w)) > 1 - 1e-9;
+    },
+    boxSizes() {
+      const [p, q, r] = listed('equations').map((each) => reader.value(itemsOf(each)[4]));
+      return !!Object.assign(variables, {
+        a: Math.sqrt((p + r - q) / 2),
+        b: Math.sqrt((p + q - r) / 2),
+        c: Math.sqrt((q + r - p) / 2),
+      });
+    },
+    equalDistances: () => !!Object.assign(variables, { ...reader.coordinates(at('unknown')) }),
     diagonals: () => claims.linesMeet(),
     each: hasAxes,
     alongThree: () =>

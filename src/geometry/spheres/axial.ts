@@ -1,12 +1,12 @@
 import type { Real } from '../../exact/Real';
-import { row } from '../../notation/expr';
+import { type Expr, row } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
 import { equalities } from '../../notation/quantity';
 import type { Construction } from '../construction/Construction';
 import { lengthIs, names } from '../construction/wording';
-import type { Polyhedron } from '../model/Polyhedron';
-import type { Body } from '../model/types';
+import type { Face, Polyhedron } from '../model/Polyhedron';
+import type { Body, Point } from '../model/types';
 import { around, circumcentre } from '../space/polygon';
 import { Vector } from '../space/Vector';
 
@@ -14,11 +14,13 @@ import { Vector } from '../space/Vector';
 export interface Axial {
   /** The centre of the circle round the base. */
   baseCentre: Vector;
+  /** The apex, or the centre of the second base. */
+  topCentre: Vector;
   height: Real;
-  /** False where the body ends in a second base like the first. */
-  pointed: boolean;
+  /** The second base's size as a multiple of the first's: 0 for an apex, and 1 for a prism or cylinder. */
+  scale: Real;
   base: 'round' | 'regular' | 'cyclic';
-  /** A point of that circle. */
+  /** A point of the base's circle. */
   outer: Vector;
   /** Where a circle about the same centre touches the base's edge. Null if none touches every edge. */
   inner: Vector | null;
@@ -26,66 +28,102 @@ export interface Axial {
   corners: Vector[];
 }
 
-export const above = ({ baseCentre }: Axial, height: Real): Vector => baseCentre.add(new Vector(0, 0, height));
+/** The point of the second base that matches one of the first. */
+export const raisedOf = ({ baseCentre, topCentre, scale }: Axial, at: Vector): Vector =>
+  topCentre.add(at.sub(baseCentre).scale(scale));
 
-function polyhedronAxial(body: Polyhedron): Axial | null {
-  const [base] = body.faces;
+const allEqual = (values: Real[]) => values.every((value) => value.equals(values[0]));
+
+/** The centre of the circle through all of a polygon's corners, if there is one. */
+export function cyclicCentre(corners: readonly Vector[]): Vector | null {
+  const centre = circumcentre(corners[0], corners[1], corners[2]);
+  return centre.isDefined() && allEqual(corners.slice(2).map((corner) => corner.distanceSquaredTo(centre)))
+    ? centre
+    : null;
+}
+
+/** The faces that may serve as the base: any of a tetrahedron's, and else the one that the body stands on. */
+export const basesOf = ({ faces }: Polyhedron): readonly Face[] => (faces.length === 4 ? faces : faces.slice(0, 1));
+
+export const verticesOff = ({ vertices }: Polyhedron, { corners }: Face): Vector[] =>
+  Object.entries(vertices).flatMap(([id, at]) => (corners.includes(id) ? [] : at));
+
+function axialOn(body: Polyhedron, base: Face): Axial | null {
   const corners = body.cornersOf(base).reverse();
-  const raised = Object.entries(body.vertices).flatMap(([id, at]) => (base.corners.includes(id) ? [] : at));
-  const baseCentre = circumcentre(corners[0], corners[1], corners[2]);
-  const height = raised[0].z;
-  const pointed = raised.length === 1;
-  const upright = (pointed ? [baseCentre] : corners).map((foot) => foot.add(new Vector(0, 0, height)));
-  const allEqual = (values: Real[]) => values.every((value) => value.equals(values[0]));
-  const isAxial =
-    corners.every(({ z }) => z.isZero()) &&
-    allEqual(corners.map((corner) => corner.distanceSquaredTo(baseCentre))) &&
-    raised.length === upright.length &&
-    upright.every((at) => raised.some((vertex) => vertex.equals(at)));
-  if (!isAxial) return null;
+  const raised = verticesOff(body, base);
+  const baseCentre = cyclicCentre(corners);
+  if (!baseCentre || (raised.length !== 1 && raised.length !== corners.length)) return null;
+  const topCentre = raised.length === 1 ? raised[0] : circumcentre(raised[0], raised[1], raised[2]);
+  if (!topCentre.isDefined() || !topCentre.sub(baseCentre).isParallelTo(body.planeOf(base).normal)) return null;
   const regular = allEqual(around(corners).map(([from, to]) => from.distanceSquaredTo(to)));
-  const inner = regular ? Vector.mean(corners.slice(1, 3)) : null;
-  return { baseCentre, height, pointed, base: regular ? 'regular' : 'cyclic', outer: corners[0], inner, corners };
+  const axial: Axial = {
+    baseCentre,
+    topCentre,
+    height: topCentre.distanceTo(baseCentre),
+    scale: raised[0].distanceSquaredTo(topCentre).div(corners[0].distanceSquaredTo(baseCentre)).sqrt(),
+    base: regular ? 'regular' : 'cyclic',
+    outer: corners[0],
+    inner: regular ? Vector.mean(corners.slice(1, 3)) : null,
+    corners,
+  };
+  const matching = corners.map((corner) => raisedOf(axial, corner));
+  return matching.every((at) => raised.some((vertex) => vertex.equals(at))) ? axial : null;
 }
 
 /** Null for any other body. */
 export function axialOf(body: Body): Axial | null {
-  if (body.kind === 'polyhedron') return polyhedronAxial(body);
+  if (body.kind === 'polyhedron') {
+    return basesOf(body).reduce<Axial | null>((found, base) => found ?? axialOn(body, base), null);
+  }
   if (body.kind !== 'revolved') return null;
-  const pointed = body.topRadius.isZero();
-  if (!pointed && !body.topRadius.equals(body.baseRadius)) return null;
-  const rim = new Vector(body.baseRadius, 0, 0);
-  return { baseCentre: Vector.ZERO, height: body.height, pointed, base: 'round', outer: rim, inner: rim, corners: [] };
+  const { baseRadius, topRadius, height } = body;
+  const rim = new Vector(baseRadius, 0, 0);
+  const axis = { baseCentre: Vector.ZERO, topCentre: new Vector(0, 0, height), height };
+  return { ...axis, scale: topRadius.div(baseRadius), base: 'round', outer: rim, inner: rim, corners: [] };
+}
+
+/** The radius of the circle round a polygon: half of a diameter if it has one, and else by the law of sines. */
+export function circumradiusFormula(corners: readonly Point[]): Expr {
+  const angles = corners.map((corner, i) => [corners.at(i - 1)!, corner, corners[(i + 1) % corners.length]]);
+  const right = angles.find(([from, { at }, to]) => from.at.sub(at).isPerpendicularTo(to.at.sub(at)));
+  const [from, corner, to] = right ?? angles[1];
+  return right
+    ? math`\frac{1}{2}${names(from, to)}`
+    : math`\frac{${names(from, to)}}{2\sin ∠${names(from, corner, to)}}`;
 }
 
 /** Names the axis and gives its length, then the radius from the base's centre to `outer` or `inner`. */
 export function openAxial(construction: Construction, axial: Axial, spoke: 'outer' | 'inner') {
-  const { pointed, base, corners } = axial;
+  const { scale, base } = axial;
+  const corners = axial.corners.map((at) => construction.point(at, 'Q'));
   const bottom = construction.point(axial.baseCentre, 'O1');
-  const top = construction.point(above(axial, axial.height), 'O2');
+  const top = construction.point(axial.topCentre, 'O2');
   const end = construction.point(axial[spoke]!, 'M');
   construction.join('helper', bottom, top);
   const centre = phrase(`spheres.centreOf.${base}`);
+  const named =
+    base === 'round' ? phrase('spheres.theBase') : phrase('spheres.namedBase', { corners: names(...corners) });
   construction.say(
-    pointed
-      ? phrase('spheres.base', { centre, point: names(bottom), equation: lengthIs(top, bottom) })
+    scale.isZero()
+      ? phrase('spheres.base', { base: named, centre, point: names(bottom), equation: lengthIs(top, bottom) })
       : phrase('spheres.bases', { centre, bottom: names(bottom), top: names(top), equation: lengthIs(bottom, top) }),
   );
   if (base === 'round') {
     construction.say(phrase('spheres.baseRadius', { point: names(end), equation: lengthIs(bottom, end) }));
     return { bottom, top, end };
   }
-  const [from, to] = (spoke === 'outer' ? corners : corners.slice(1)).map((at) => construction.point(at, 'Q'));
+  const [from, to] = spoke === 'outer' ? corners : corners.slice(1);
   const radius = bottom.at.distanceTo(end.at);
   const share = radius.div(from.at.distanceTo(to.at));
-  const inEdges =
-    base === 'regular' && share.exact?.terms.length === 1
-      ? [math`${share.equals(1) ? row([]) : share}${names(from, to)}`]
-      : [];
+  const inEdges = share.exact?.terms.length === 1 ? [math`${share.equals(1) ? row([]) : share}${names(from, to)}`] : [];
   const values = {
     point: names(end),
     side: names(from, to),
-    equation: equalities(names(bottom, end), ...inEdges, math`${radius}`),
+    equation: equalities(
+      names(bottom, end),
+      ...(base === 'regular' ? inEdges : [circumradiusFormula(corners)]),
+      math`${radius}`,
+    ),
   };
   construction.say(phrase(spoke === 'outer' ? 'spheres.baseCircumradius' : 'spheres.baseApothem', values));
   return { bottom, top, end };

@@ -1,24 +1,28 @@
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
-import { shortForm } from '../../notation/quantity';
-import { asFactor } from '../../notation/realExpr';
+import { equalities } from '../../notation/quantity';
+import { setUpAxes } from '../construction/axes';
 import type { Construction } from '../construction/Construction';
-import { lengthIs, names, triangleName } from '../construction/wording';
-import { pointAt } from '../model/points';
-import type { Point } from '../model/types';
+import { concluding, linearForm, listOf, names, triangleName, tuple } from '../construction/wording';
+import type { Polyhedron } from '../model/Polyhedron';
+import type { Body, Point } from '../model/types';
 import { Vector } from '../space/Vector';
-import { type Axial, axialOf, openAxial } from './axial';
-import { type Derivation, drawRightAngled } from './derivation';
-import type { Sphere } from './findSphere';
+import { type Axial, axialOf } from './axial';
+import { byDiagonalsOfBox, byEdgesOfBox } from './completedBox';
+import { type Argument, cornersOf, type Derivation, drawRightAngled, pairsOf } from './derivation';
+import { fourVertices, type Sphere } from './findSphere';
+import { alongAxis, besideAxis } from './onAxis';
 
 /** A box's space diagonal is a diameter. Null for any other body. */
-function throughDiagonal(construction: Construction, sphere: Sphere, { pointed, corners }: Axial): Derivation | null {
-  if (pointed || corners.length !== 4 || !corners[0].sub(corners[1]).isPerpendicularTo(corners[2].sub(corners[1])))
+function throughDiagonal(construction: Construction, sphere: Sphere, { scale, corners }: Axial): Derivation | null {
+  if (
+    !scale.equals(1) ||
+    corners.length !== 4 ||
+    !corners[0].sub(corners[1]).isPerpendicularTo(corners[2].sub(corners[1]))
+  )
     return null;
   const [first, second, third] = corners.map((at) => construction.point(at, 'Q'));
-  const farEnd = pointAt(construction.model, sphere.centre.scale(2).sub(third.at));
-  if (!farEnd?.at.sub(first.at).isParallelTo(new Vector(0, 0, 1))) return null;
-  const far = construction.point(farEnd.at, 'Q');
+  const far = construction.point(sphere.centre.scale(2).sub(third.at), 'Q');
   const centre = construction.point(sphere.centre, 'O');
   const length = (from: Point, to: Point) => from.at.distanceTo(to.at);
   const hypotenuse = (from: Point, corner: Point, to: Point) =>
@@ -30,77 +34,69 @@ function throughDiagonal(construction: Construction, sphere: Sphere, { pointed, 
   construction.say(phrase('spheres.diagonalIsDiameter', { diagonal, center: names(centre) }));
   construction.say(hypotenuse(first, second, third));
   construction.say(hypotenuse(far, first, third));
-  construction.say(phrase('spheres.so', { equation: math`R = \frac{1}{2}${diagonal} = ${sphere.radius}` }));
+  construction.say(
+    phrase('spheres.so', { equation: concluding([math`R`, math`\frac{1}{2}${diagonal}`], sphere.radius) }),
+  );
   return { centre, radiusTo: third, polygon: drawRightAngled(construction, [far, first, third]) };
 }
 
-function betweenBases(construction: Construction, sphere: Sphere, axial: Axial): Derivation {
+/** An edge that every other vertex sees at a right angle is a diameter. */
+const onHypotenuse: Argument = (construction, sphere, body) => {
+  const corners = cornersOf(construction, body);
+  const ends = pairsOf(corners).find(([from, to]) => Vector.mean([from.at, to.at]).equals(sphere.centre));
+  if (!ends) return null;
+  const [from, to] = ends;
   const centre = construction.point(sphere.centre, 'O');
-  const { bottom, top, end } = openAxial(construction, axial, 'outer');
-  const [half, spoke] = [axial.height.div(2), bottom.at.distanceTo(end.at)];
+  const triangles = corners.flatMap((corner) =>
+    ends.includes(corner) ? [] : [drawRightAngled(construction, [from, corner, to])],
+  );
   construction.say(
-    phrase('spheres.centerHalfway', {
+    phrase('spheres.commonHypotenuse', {
+      angles: equalities(...triangles.map((triangle) => math`∠${names(...triangle)}`), math`90°`),
+      diagonal: names(from, to),
       center: names(centre),
-      axis: names(bottom, top),
-      equation: lengthIs(centre, bottom),
     }),
   );
   construction.say(
-    phrase('spheres.inRightTriangle', {
-      triangle: triangleName(centre, bottom, end),
-      equation: math`R = ${names(centre, end)} = \sqrt{${half}^2+${spoke}^2} = ${sphere.radius}`,
-    }),
+    phrase('spheres.so', { equation: concluding([math`R`, math`\frac{1}{2}${names(from, to)}`], sphere.radius) }),
   );
-  return { centre, radiusTo: end, polygon: drawRightAngled(construction, [centre, bottom, end]) };
-}
+  return { centre, radiusTo: to, polygon: triangles[0] };
+};
 
-function underApex(construction: Construction, sphere: Sphere, axial: Axial): Derivation {
-  const { height } = axial;
+function byCoordinates(construction: Construction, sphere: Sphere, body: Polyhedron): Derivation {
   const centre = construction.point(sphere.centre, 'O');
-  const { bottom, top, end } = openAxial(construction, axial, 'outer');
-  const radii = math`${names(centre, top)} = ${names(centre, end)}`;
-  if (centre === bottom) {
-    construction.say(phrase('spheres.centerOnBase', { radii, center: names(centre), equation: math`R = ${height}` }));
-    return { centre, radiusTo: end, polygon: drawRightAngled(construction, [top, centre, end]) };
-  }
-  const inside = sphere.centre.z.sign() > 0;
-  const [axis, spoke] = [names(top, bottom), names(bottom, end)];
-  const gap = inside ? math`${height}−R` : math`R−${asFactor(shortForm(height))}`;
-  construction.join('helper', top, bottom, centre);
-  construction.say(
-    phrase(inside ? 'spheres.centerInside' : 'spheres.centerOutside', {
-      comparison: inside ? math`${axis} > ${spoke}` : math`${axis} < ${spoke}`,
-      center: names(centre),
-      axis,
-      radii: math`${radii} = R`,
-      gap: math`${names(centre, bottom)} = ${gap}`,
-    }),
+  const four = fourVertices(body).map((id) => construction.point(body.vertices[id], 'Q'));
+  const axes = setUpAxes(construction, four);
+  const [first, ...others] = four.map(({ at }) => axes.coordinates(at));
+  const equations = others.map(
+    (at) => math`${linearForm(at.sub(first).scale(2))} = ${at.lengthSquared().sub(first.lengthSquared())}`,
   );
   construction.say(
-    phrase('spheres.solveInRightTriangle', {
-      triangle: triangleName(centre, bottom, end),
-      equation: math`R^2 = (${gap})^2+${bottom.at.distanceTo(end.at)}^2`,
-      result: math`R = ${sphere.radius}`,
+    phrase('spheres.equalDistances', {
+      unknown: math`${names(centre)}(x,y,z)`,
+      radii: equalities(...four.map((point) => math`${names(centre, point)}^2`)),
+      equations: listOf(equations),
+      located: math`${names(centre)}${tuple(axes.coordinates(centre.at))}`,
     }),
+    Object.keys(body.vertices).length > four.length ? phrase('spheres.othersToo', { center: names(centre) }) : null,
   );
-  return { centre, radiusTo: end, polygon: drawRightAngled(construction, [centre, bottom, end]) };
+  const { x, y, z } = axes.components(centre.at.sub(four[0].at));
+  const sides = [math`R`, names(centre, four[0]), math`\sqrt{${x}^2+${y}^2+${z}^2}`];
+  construction.say(phrase('spheres.so', { equation: concluding(sides, sphere.radius) }));
+  return { centre, radiusTo: four[0], polygon: [] };
 }
 
-function byEqualDistances(construction: Construction, sphere: Sphere): Derivation {
-  const centre = construction.point(sphere.centre, 'O');
-  const all = [...construction.model.points.values()];
-  const onSphere = all.find(({ at }) => at.distanceSquaredTo(centre.at).equals(sphere.radius.square()))!;
-  const end = construction.point(onSphere.at, 'Q');
-  construction.say(
-    phrase('spheres.equalDistances', { center: names(centre), equation: math`R = ${lengthIs(centre, end)}` }),
+/** Writes and draws the first of the usual arguments that fits a sphere which has been found. */
+export function deriveCircumscribed(construction: Construction, sphere: Sphere, body: Body): Derivation {
+  const axial = axialOf(body);
+  if (body.kind !== 'polyhedron') return alongAxis(construction, sphere, axial!);
+  return (
+    (axial && throughDiagonal(construction, sphere, axial)) ??
+    byEdgesOfBox(construction, sphere, body) ??
+    byDiagonalsOfBox(construction, sphere, body) ??
+    (axial && alongAxis(construction, sphere, axial)) ??
+    onHypotenuse(construction, sphere, body) ??
+    besideAxis(construction, sphere, body) ??
+    byCoordinates(construction, sphere, body)
   );
-  return { centre, radiusTo: end, polygon: [] };
-}
-
-/** Writes and draws the textbook's argument for a sphere that has been found, where one fits. */
-export function deriveCircumscribed(construction: Construction, sphere: Sphere): Derivation {
-  const axial = axialOf(construction.model.body);
-  if (!axial) return byEqualDistances(construction, sphere);
-  if (axial.pointed) return underApex(construction, sphere, axial);
-  return throughDiagonal(construction, sphere, axial) ?? betweenBases(construction, sphere, axial);
 }

@@ -1,4 +1,4 @@
-import type { Vector3 } from 'three';
+import { Sphere as Ball, type Vector3 } from 'three';
 
 import { toDegrees } from '../../exact/angles';
 import { Real } from '../../exact/Real';
@@ -6,18 +6,21 @@ import { meanOf } from '../../figure/compose';
 import { lengthLabel, levelCircle, segment } from '../../figure/parts';
 import type { Figure, Line, Pose } from '../../figure/types';
 import { math } from '../../notation/math';
-import { failure, ok, type Phrase, phrase, type Report, type Result } from '../../notation/phrase';
+import { ok, type Phrase, phrase, type Report } from '../../notation/phrase';
+import { assumptionsOf } from '../construction/assumptions';
 import { Construction } from '../construction/Construction';
 import { lengthIs, names } from '../construction/wording';
+import { definitionsOf, pickedPoints } from '../model/marking';
 import { pointAt, withMarks } from '../model/points';
 import type { Body, Model } from '../model/types';
 import { rightSideOf, valuesOf } from '../solids/formulas';
 import { SOLIDS } from '../solids/registry';
 import { Vector } from '../space/Vector';
 import { deriveCircumscribed } from './circumscribed';
-import type { Derivation } from './derivation';
-import { findSphere, type Sphere, type SphereKind } from './findSphere';
-import { deriveInscribed, whyNoneInscribed } from './inscribed';
+import { type Derivation, pairsOf } from './derivation';
+import type { Sphere, SphereKind } from './findSphere';
+import { deriveInscribed } from './inscribed';
+import { type OwnedSphere, sphereOf, type SphereResult } from './sphereOf';
 
 export interface ExplainedSphere extends Sphere {
   figure: Figure;
@@ -30,7 +33,7 @@ export interface ExplainedSphere extends Sphere {
  */
 export function spherePose({ pose, body }: Model): Pose {
   const taper = body.kind === 'revolved' ? body.baseRadius.sub(body.topRadius).div(body.height).toNumber() : 0;
-  return { azimuth: pose.azimuth, elevation: Math.min(pose.elevation, toDegrees(Math.atan2(1, taper)) / 2) };
+  return { azimuth: pose.azimuth, elevation: Math.min(pose.elevation, toDegrees(Math.atan2(1, Math.abs(taper))) / 2) };
 }
 
 /** Frees the letter O for the sphere's centre: the centres of a round body's bases become O₁ and O₂. */
@@ -57,8 +60,8 @@ function baseCircle(body: Body, centre: Vector3): Line[] {
   return isLevel ? [levelCircle(foot, foot.distanceTo(corners[0]), 'accentFine')] : [];
 }
 
-function figureOf(construction: Construction, sphere: Sphere, kind: SphereKind, derivation: Derivation): Figure {
-  const { body } = construction.model;
+function figureOf(construction: Construction, sphere: OwnedSphere, derivation: Derivation): Figure {
+  const { body, kind } = sphere;
   const [center, end] = [derivation.centre, derivation.radiusTo].map(({ at }) => at.toVector3());
   const radius = sphere.radius.toNumber();
   const awayFrom = meanOf(derivation.polygon.map(({ at }) => at.toVector3()));
@@ -71,15 +74,22 @@ function figureOf(construction: Construction, sphere: Sphere, kind: SphereKind, 
     // Outside the polygon, the letter cannot be taken for another side's.
     labels: [{ ...lengthLabel('radius', center, end, math`R`, 'accent'), awayFrom }],
   });
-  const figure = construction.figure([derivation.centre]);
-  return kind === 'circumscribed' ? { ...figure, frame: { center, radius } } : figure;
+  const figure = construction.figure([derivation.centre, ...construction.picked]);
+  if (kind === 'inscribed') return figure;
+  const bounds = new Ball(center.clone(), radius);
+  for (const { points } of figure.lines) for (const at of points) bounds.expandByPoint(at);
+  for (const { at } of figure.labels) bounds.expandByPoint(at);
+  // A solid sphere reaches past its lines.
+  const { model, plain } = construction;
+  if (body !== model.body && model.body.kind === 'sphere')
+    bounds.union(new Ball(plain.frame.center, plain.frame.radius));
+  return { ...figure, frame: { center: bounds.center, radius: bounds.radius } };
 }
 
-function reportOf({ radius }: Sphere, kind: SphereKind, steps: readonly Phrase[]): Report {
+function reportOf({ radius }: Sphere, steps: readonly Phrase[]): Report {
   const { surfaceArea, volume } = valuesOf(SOLIDS.sphere, { r: radius });
   const rightSide = (key: string) => rightSideOf(SOLIDS.sphere.formulas.find((formula) => formula.key === key)!).expr;
   return {
-    headline: phrase(`spheres.${kind}`),
     findings: [
       { id: 'radius', name: phrase('spheres.radius', { symbol: math`R` }), quantity: { value: radius } },
       { id: 'area', name: phrase('spheres.area', { symbol: math`S` }), quantity: { value: surfaceArea } },
@@ -95,18 +105,27 @@ function reportOf({ radius }: Sphere, kind: SphereKind, steps: readonly Phrase[]
   };
 }
 
-export function whyNoSphere(body: Body, kind: SphereKind): Phrase {
-  if (body.kind === 'torus') return phrase('spheres.torusHasNone');
-  return kind === 'inscribed' ? whyNoneInscribed(body) : phrase('spheres.noneCircumscribed');
+/** The figure of a sphere that has been found, and the derivation of its radius. */
+export function explain(model: Model, sphere: OwnedSphere): ExplainedSphere {
+  const { body, kind } = sphere;
+  const picks = body !== model.body && body.kind === 'polyhedron' ? Object.keys(body.vertices) : [];
+  const picked = pickedPoints(model, picks);
+  // Letters stay as they were while points were picked by them.
+  const construction = new Construction(picks.length > 0 ? model : relettered(model, sphere), picked);
+  construction.say(...definitionsOf(model, picked));
+  construction.say(...assumptionsOf(model));
+  const derive = body.kind === 'sphere' ? itself : kind === 'circumscribed' ? deriveCircumscribed : deriveInscribed;
+  const derivation = derive(construction, sphere, body);
+  for (const ends of pairsOf(picked)) construction.join('helper', ...ends);
+  return {
+    ...sphere,
+    figure: figureOf(construction, sphere, derivation),
+    report: reportOf(sphere, construction.steps),
+  };
 }
 
-/** A model's sphere with its figure and the derivation of its radius, or why it has none. */
-export function explainSphere(model: Model, kind: SphereKind): Result<ExplainedSphere, 'none'> {
-  const sphere = findSphere(model.body, kind);
-  if (!sphere) return failure('none', whyNoSphere(model.body, kind));
-  const construction = new Construction(relettered(model, sphere));
-  const derive =
-    model.body.kind === 'sphere' ? itself : kind === 'circumscribed' ? deriveCircumscribed : deriveInscribed;
-  const figure = figureOf(construction, sphere, kind, derive(construction, sphere));
-  return ok({ ...sphere, figure, report: reportOf(sphere, kind, construction.steps) });
+/** A model's sphere with its figure and derivation, or why it has none. */
+export function explainSphere(model: Model, kind: SphereKind): SphereResult<ExplainedSphere> {
+  const sphere = sphereOf(model, kind);
+  return sphere.ok ? ok(explain(model, sphere.value)) : sphere;
 }

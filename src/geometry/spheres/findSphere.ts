@@ -1,5 +1,6 @@
 import { Real } from '../../exact/Real';
-import type { Body, Revolved } from '../model/types';
+import type { Polyhedron } from '../model/Polyhedron';
+import type { Body, PointId, Revolved } from '../model/types';
 import { solveLinear } from '../space/linear';
 import { Plane } from '../space/Plane';
 import { Vector } from '../space/Vector';
@@ -25,10 +26,31 @@ export function sphereThrough([first, ...others]: readonly Vector[]): Sphere | n
 }
 
 /** The sphere that touches all these planes from behind their normals. */
-function sphereWithin(planes: readonly Plane[]): Sphere | null {
+export function sphereWithin(planes: readonly Plane[]): Sphere | null {
   const solution = solveLinear(planes.map(({ normal, offset }) => [...normal.coordinates, normal.length(), offset]));
   if (!solution || solution[3].sign() <= 0) return null;
   return { centre: new Vector(solution[0], solution[1], solution[2]), radius: solution[3] };
+}
+
+/** Whether no vertex lies outside a face's plane. */
+export const isConvex = (body: Polyhedron): boolean =>
+  body.faces.every((face) =>
+    Object.entries(body.vertices).every(
+      ([id, at]) => face.corners.includes(id) || body.planeOf(face).heightOf(at).sign() <= 0,
+    ),
+  );
+
+/** Four vertices that are not coplanar, if the base has a circle round it. */
+export function fourVertices(body: Polyhedron): PointId[] {
+  const [base] = body.faces;
+  const raised = Object.keys(body.vertices).find((id) => !body.planeOf(base).contains(body.vertices[id]))!;
+  return [...base.corners.slice(-3).reverse(), raised];
+}
+
+/** In a body with a dent, a sphere can touch the plane of each face and yet miss a face. */
+function sphereInside(body: Polyhedron): Sphere | null {
+  const sphere = sphereWithin(body.faces.map((face) => body.planeOf(face)));
+  return sphere && isConvex(body) ? sphere : null;
 }
 
 /** Points of both rims that fix a sphere through them. */
@@ -54,9 +76,7 @@ function boundingPlanes({ baseRadius, topRadius, height }: Revolved): Plane[] {
 export function findSphere(body: Body, kind: SphereKind): Sphere | null {
   switch (body.kind) {
     case 'polyhedron':
-      return kind === 'circumscribed'
-        ? sphereThrough(Object.values(body.vertices))
-        : sphereWithin(body.faces.map((face) => body.planeOf(face)));
+      return kind === 'circumscribed' ? sphereThrough(Object.values(body.vertices)) : sphereInside(body);
     case 'revolved':
       return kind === 'circumscribed' ? sphereThrough(rimPoints(body)) : sphereWithin(boundingPlanes(body));
     case 'sphere':

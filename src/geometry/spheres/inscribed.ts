@@ -1,21 +1,19 @@
 import { Real } from '../../exact/Real';
 import { math } from '../../notation/math';
-import { type Phrase, phrase } from '../../notation/phrase';
-import { shortForm } from '../../notation/quantity';
-import { asFactor } from '../../notation/realExpr';
+import { phrase } from '../../notation/phrase';
+import { equalities } from '../../notation/quantity';
 import type { Construction } from '../construction/Construction';
-import { lengthIs, names, triangleName } from '../construction/wording';
+import { concluding, cornersAsRead, lengthIs, listOf, names, triangleName } from '../construction/wording';
+import type { Polyhedron } from '../model/Polyhedron';
 import type { Body } from '../model/types';
-import { Plane } from '../space/Plane';
-import { Vector } from '../space/Vector';
-import { type Axial, axialOf, openAxial } from './axial';
-import { type Derivation, drawRightAngled } from './derivation';
+import { type Axial, axialOf, openAxial, raisedOf } from './axial';
+import { type Derivation, drawRightAngled, radiusIs } from './derivation';
 import type { Sphere } from './findSphere';
 
 function betweenBases(construction: Construction, sphere: Sphere, axial: Axial): Derivation {
   const centre = construction.point(sphere.centre, 'O');
   const { bottom, top, end } = openAxial(construction, axial, 'inner');
-  const foot = construction.point(end.at.add(new Vector(0, 0, sphere.radius)), 'T');
+  const foot = construction.point(end.at.add(centre.at.sub(bottom.at)), 'T');
   const polygon = drawRightAngled(construction, [centre, bottom, end, foot]);
   const center = names(centre);
   construction.markRightAngle(centre, foot, end);
@@ -33,7 +31,7 @@ function betweenBases(construction: Construction, sphere: Sphere, axial: Axial):
   construction.say(
     phrase('spheres.touchesAll', {
       equality: math`${names(centre, foot)} = ${names(centre, bottom)}`,
-      equation: math`R = ${sphere.radius}`,
+      equation: radiusIs(sphere),
     }),
   );
   return { centre, radiusTo: foot, polygon };
@@ -67,38 +65,73 @@ function underApex(construction: Construction, sphere: Sphere, axial: Axial): De
       large: triangleName(top, bottom, end),
       ratios: math`\frac{${names(centre, foot)}}{${names(end, bottom)}} = \frac{${names(top, centre)}}{${names(top, end)}}`,
       equation: math`\frac{R}{${spoke}} = \frac{${height}−R}{${slant}}`,
-      result: math`R = ${sphere.radius}`,
+      result: radiusIs(sphere),
     }),
   );
   return { centre, radiusTo: foot, polygon: drawRightAngled(construction, [top, bottom, end]) };
 }
 
-/** The pyramids from the centre to the faces fill the body, and the radius is the height of each. */
-function byVolume(construction: Construction, sphere: Sphere): Derivation {
-  const { body } = construction.model;
+/** In a frustum the sphere's great circle touches three sides of a right trapezoid. */
+function inFrustum(construction: Construction, sphere: Sphere, axial: Axial): Derivation {
   const centre = construction.point(sphere.centre, 'O');
-  const base = body.kind === 'polyhedron' ? body.planeOf(body.faces[0]) : new Plane(new Vector(0, 0, 1), Real.ZERO);
-  const foot = construction.point(base.project(centre.at), 'T');
-  const values = { center: names(centre), equation: math`R = ${lengthIs(centre, foot)}` };
-  if (body.kind !== 'polyhedron') construction.say(phrase('spheres.equalDistancesToFaces', values));
-  else {
-    const equation = math`R = \frac{3×${asFactor(shortForm(body.volume()))}}{${body.area()}} = ${sphere.radius}`;
-    construction.say(phrase('spheres.byVolume', { ...values, equation }));
-  }
+  const { bottom, top, end } = openAxial(construction, axial, 'inner');
+  const upper = construction.point(raisedOf(axial, end.at), 'N');
+  const [low, high, slant] = [
+    [bottom, end],
+    [top, upper],
+    [end, upper],
+  ].map(([from, to]) => from.at.distanceTo(to.at));
+  const foot = construction.point(end.at.lerp(upper.at, low.div(slant)), 'T');
+  construction.markRightAngle(centre, foot, end);
+  construction.say(
+    phrase('spheres.matchingPoint', { point: names(upper), equation: lengthIs(top, upper) }),
+    phrase(axial.base === 'round' ? 'spheres.generatrix' : 'spheres.slantHeight', {
+      equation: math`${names(end, upper)} = \sqrt{${axial.height}^2+${low.sub(high).abs()}^2} = ${slant}`,
+    }),
+  );
+  construction.say(
+    phrase('spheres.tangentsAddUp', {
+      sum: math`${names(end, upper)} = ${names(bottom, end)}+${names(top, upper)}`,
+      axis: names(bottom, top),
+      slant: names(end, upper),
+      foot: names(foot),
+      center: names(centre),
+      equation: concluding([math`R`, names(centre, foot), math`\frac{1}{2}${names(bottom, top)}`], sphere.radius),
+    }),
+  );
+  return { centre, radiusTo: foot, polygon: drawRightAngled(construction, [top, bottom, end, upper]) };
+}
+
+/** The pyramids from the centre to the faces fill the body, and the radius is the height of each. */
+function byVolume(construction: Construction, sphere: Sphere, body: Polyhedron): Derivation {
+  const centre = construction.point(sphere.centre, 'O');
+  const foot = construction.point(
+    sphere.centre.add(body.planeOf(body.faces[0]).normal.unit().scale(sphere.radius)),
+    'T',
+  );
+  const areas = body.faces.map((face) => body.area([face]));
+  const sum = areas.map((area) => math`${area}`).reduce((before, next) => math`${before}+${next}`);
+  construction.say(
+    phrase('spheres.volumeAndArea', {
+      volume: math`V_1 = ${body.volume()}`,
+      faces: listOf(body.faces.map((face) => names(...cornersAsRead(construction.model, face)))),
+      area: equalities(math`S_1`, sum, math`${Real.sum(areas)}`),
+    }),
+  );
+  construction.say(
+    phrase('spheres.byVolume', {
+      center: names(centre),
+      split: math`V_1 = \frac{1}{3}S_1·R`,
+      equation: concluding([math`R`, math`\frac{3V_1}{S_1}`], sphere.radius),
+    }),
+  );
   return { centre, radiusTo: foot, polygon: [] };
 }
 
 /** Writes and draws the textbook's argument for a sphere that has been found. */
-export function deriveInscribed(construction: Construction, sphere: Sphere): Derivation {
-  const axial = axialOf(construction.model.body);
-  if (!axial?.inner) return byVolume(construction, sphere);
-  return (axial.pointed ? underApex : betweenBases)(construction, sphere, axial);
-}
-
-/** Why a body has no inscribed sphere. */
-export function whyNoneInscribed(body: Body): Phrase {
+export function deriveInscribed(construction: Construction, sphere: Sphere, body: Body): Derivation {
   const axial = axialOf(body);
-  if (!axial?.inner) return phrase('spheres.noneInscribed');
-  const values = { height: math`${axial.height}`, diameter: math`${axial.inner.distanceTo(axial.baseCentre).mul(2)}` };
-  return phrase(axial.base === 'round' ? 'spheres.heightNotDiameter' : 'spheres.heightNotInnerDiameter', values);
+  if (body.kind === 'polyhedron' && !axial?.inner) return byVolume(construction, sphere, body);
+  const { scale } = axial!;
+  return (scale.isZero() ? underApex : scale.equals(1) ? betweenBases : inFrustum)(construction, sphere, axial!);
 }

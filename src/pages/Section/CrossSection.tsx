@@ -15,6 +15,7 @@ import { isRigid } from '../../geometry/construction/assumptions';
 import { choiceOf } from '../../geometry/model/marking';
 import type { PlaneSetting } from '../../geometry/sections/planeSetting';
 import type { Preset } from '../../geometry/sections/presets';
+import { allDiffer } from '../../tools/picks';
 import { FIRST_SETTING, PLANE_POINTS, presentSection, sectionTool } from '../../tools/section';
 import { LiveReadout } from './LiveReadout';
 import { MovablePlane } from './MovablePlane';
@@ -50,8 +51,7 @@ export function CrossSection() {
     refused: collinear,
     onChange(choices) {
       const change = repick({ ...scene, toolState: { picks } }, choices);
-      const ids = change.toolState.picks;
-      if (new Set(ids).size === ids.length) update(change);
+      if (allDiffer(change.toolState.picks)) update(change);
     },
   });
 

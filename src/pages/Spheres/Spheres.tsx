@@ -1,14 +1,22 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Choice } from '../../Components/Controls/Choice';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { Sentence } from '../../Components/Notation/Sentence';
+import { Toggle } from '../../Components/Controls/Toggle';
+import { Picked, PickingPanel } from '../../Components/Picking/PickingPanel';
+import { usePicking } from '../../Components/Picking/usePicking';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
-import { useScene, useSolid } from '../../Components/Scene/useScene';
+import { useRepick, useScene, useSolid } from '../../Components/Scene/useScene';
+import { Verdict } from '../../Components/Scene/Verdict';
 import { SolidAndSizes } from '../../Components/Sizes/SolidAndSizes';
+import type { PointChoice } from '../../geometry/model/marking';
 import { SPHERE_KINDS } from '../../geometry/spheres/findSphere';
-import { colors } from '../../theme/theme';
+import { SPHERE_POINTS } from '../../geometry/spheres/sphereOf';
+import { colors, space } from '../../theme/theme';
+import { allDiffer } from '../../tools/picks';
 import { presentSpheres, spheresTool } from '../../tools/spheres';
 
 export function Spheres() {
@@ -16,27 +24,68 @@ export function Spheres() {
   const [scene, update] = useScene(spheresTool);
   const state = scene.toolState;
   const solid = useSolid(scene);
-  const { animation, report, available, shown } = useMemo(() => presentSpheres(solid, state), [solid, state]);
-  const options = SPHERE_KINDS.map((kind) => ({
-    value: kind,
-    label: t(`spheres.${kind}`),
-    disabled: !available.includes(kind),
-    testID: `sphere-${kind}`,
+  const { animation, report, available, shown, refused } = useMemo(() => presentSpheres(solid, state), [solid, state]);
+  const { kind, picks } = state;
+  const repick = useRepick();
+  const pick = (choices: PointChoice[]) => repick({ ...scene, toolState: { kind, picks: picks ?? [] } }, choices);
+  const picking = usePicking({
+    model: solid,
+    animation,
+    picks: picks ?? [],
+    needed: picks ? SPHERE_POINTS : 0,
+    refused,
+    onChange(choices) {
+      const change = pick(choices);
+      if (allDiffer(change.toolState.picks)) update(change);
+    },
+  });
+  const options = SPHERE_KINDS.map((value) => ({
+    value,
+    label: t(`spheres.${value}`),
+    disabled: !picks && !available.includes(value),
+    testID: `sphere-${value}`,
   }));
+  const [radius, ...others] = report.findings;
+  const verdict = picks && (
+    <Verdict headline={report.headline} refused={refused} answer={radius}>
+      {picking.candidates.length > 0 && <Picked picking={picking} />}
+    </Verdict>
+  );
   return (
-    <SceneScreen title={t('home.tools.spheres.name')} scene={scene} update={update} animation={animation}>
-      <Choice
-        label={t('spheres.choose')}
-        options={options}
-        value={shown}
-        onChange={(kind) => update({ toolState: { kind } })}
-      />
+    <SceneScreen
+      title={t('home.tools.spheres.name')}
+      scene={scene}
+      update={update}
+      animation={picking.animation}
+      onTap={picking.onTap}
+      pinned={verdict}
+    >
+      <View style={styles.choices}>
+        <Choice
+          label={t('spheres.choose')}
+          options={options}
+          value={shown ?? (picks ? kind : null)}
+          onChange={(chosen) => update({ toolState: { ...state, kind: chosen } })}
+        />
+        <Toggle
+          label={t('spheres.byPoints')}
+          value={picks !== undefined}
+          onChange={(on) => update(on ? pick([]) : { ...pick([]), toolState: { kind } })}
+          testID="sphere-byPoints"
+        />
+      </View>
       {/* The reason belongs beside the option that it disables, and the chosen option is the headline. */}
       {report.notes?.map((note) => (
         <Sentence key={note.key} phrase={note} variant="caption" color={colors.quiet} />
       ))}
-      <ReportCard report={shown ? { findings: report.findings, steps: report.steps } : report} />
-      <SolidAndSizes scene={scene} update={update} stateFor={() => state} />
+      <ReportCard report={picks ? { findings: others } : shown ? { findings: report.findings } : report} />
+      {picks && <PickingPanel picking={picking} />}
+      <ReportCard report={{ findings: [], steps: report.steps }} />
+      <SolidAndSizes scene={scene} update={update} stateFor={() => ({ kind, picks: picks && [] })} />
     </SceneScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.s },
+});
