@@ -48,7 +48,7 @@ export const basesOf = ({ faces }: Polyhedron): readonly Face[] => (faces.length
 export const verticesOff = ({ vertices }: Polyhedron, { corners }: Face): Vector[] =>
   Object.entries(vertices).flatMap(([id, at]) => (corners.includes(id) ? [] : at));
 
-function axialOn(body: Polyhedron, base: Face): Axial | null {
+export function axialOn(body: Polyhedron, base: Face): Axial | null {
   const corners = body.cornersOf(base).reverse();
   const raised = verticesOff(body, base);
   const baseCentre = cyclicCentre(corners);
@@ -70,11 +70,9 @@ function axialOn(body: Polyhedron, base: Face): Axial | null {
   return matching.every((at) => raised.some((vertex) => vertex.equals(at))) ? axial : null;
 }
 
-/** Null for any other body. */
+/** Null unless the body is one as it stands. */
 export function axialOf(body: Body): Axial | null {
-  if (body.kind === 'polyhedron') {
-    return basesOf(body).reduce<Axial | null>((found, base) => found ?? axialOn(body, base), null);
-  }
+  if (body.kind === 'polyhedron') return axialOn(body, body.faces[0]);
   if (body.kind !== 'revolved') return null;
   const { baseRadius, topRadius, height } = body;
   const rim = new Vector(baseRadius, 0, 0);

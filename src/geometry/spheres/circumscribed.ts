@@ -7,7 +7,7 @@ import { concluding, linearForm, listOf, names, triangleName, tuple } from '../c
 import type { Polyhedron } from '../model/Polyhedron';
 import type { Body, Point } from '../model/types';
 import { Vector } from '../space/Vector';
-import { type Axial, axialOf } from './axial';
+import { type Axial, axialOf, axialOn, basesOf } from './axial';
 import { byDiagonalsOfBox, byEdgesOfBox } from './completedBox';
 import { type Argument, cornersOf, type Derivation, drawRightAngled, pairsOf } from './derivation';
 import { fourVertices, type Sphere } from './findSphere';
@@ -39,6 +39,11 @@ function throughDiagonal(construction: Construction, sphere: Sphere, { scale, co
   );
   return { centre, radiusTo: third, polygon: drawRightAngled(construction, [far, first, third]) };
 }
+
+const onOtherBase: Argument = (construction, sphere, body) => {
+  const axial = basesOf(body).slice(1).reduce<Axial | null>((found, base) => found ?? axialOn(body, base), null);
+  return axial && alongAxis(construction, sphere, axial);
+};
 
 /** An edge that every other vertex sees at a right angle is a diameter. */
 const onHypotenuse: Argument = (construction, sphere, body) => {
@@ -96,6 +101,7 @@ export function deriveCircumscribed(construction: Construction, sphere: Sphere, 
     byDiagonalsOfBox(construction, sphere, body) ??
     (axial && alongAxis(construction, sphere, axial)) ??
     onHypotenuse(construction, sphere, body) ??
+    onOtherBase(construction, sphere, body) ??
     besideAxis(construction, sphere, body) ??
     byCoordinates(construction, sphere, body)
   );
