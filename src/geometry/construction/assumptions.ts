@@ -1,5 +1,5 @@
 import { type Phrase, phrase } from '../../notation/phrase';
-import { isFixed } from '../model/freedom';
+import { type Freedom, isFixed } from '../model/freedom';
 import type { Model } from '../model/types';
 
 /** One number that changes with a figure's shape, but not with its size or place. */
@@ -11,7 +11,12 @@ function shapeOf({ points, body }: Model): number {
   return lengths.reduce((sum, length, i) => sum + length * Math.sin(i * i + 1), 0) / (Math.hypot(...lengths) || 1);
 }
 
-export const isRigid = ({ freedom }: Model): boolean => !freedom || freedom.others().length === 0;
+/** Why a value is not given. */
+export const whyUnfixed = ({ missing }: Freedom): Phrase => phrase('measure.undetermined', { missing });
+
+/** Whether every size of the body is fixed. */
+export const isRigid = ({ freedom }: Model): boolean =>
+  !freedom || (!freedom.isBodyGuessed && freedom.others().length === 0);
 
 /** Whether the conditions leave more open than the figure's size. */
 export const hasFreePart = (model: Model): boolean => !isFixed(model, shapeOf);
@@ -19,5 +24,8 @@ export const hasFreePart = (model: Model): boolean => !isFixed(model, shapeOf);
 /** What working on this figure takes for granted beyond its conditions: a scale, and where its free parts stand. */
 export function assumptionsOf(model: Model): Phrase[] {
   const scale = model.freedom?.assumed;
-  return [...(scale ? [scale] : []), ...(hasFreePart(model) ? [phrase('measure.asDrawn')] : [])];
+  return [
+    ...(scale ? [phrase('measure.stated', { list: scale })] : []),
+    ...(hasFreePart(model) ? [phrase('measure.asDrawn')] : []),
+  ];
 }

@@ -1,5 +1,5 @@
 import { failure, ok, type Result } from '../../notation/phrase';
-import { assumptionsOf } from '../construction/assumptions';
+import { assumptionsOf, whyUnfixed } from '../construction/assumptions';
 import { Construction } from '../construction/Construction';
 import { isFixed } from '../model/freedom';
 import { definitionsOf, pickedPoints } from '../model/marking';
@@ -53,7 +53,7 @@ function fixedOutcome(model: Model, kind: MeasureKind, picks: readonly PointId[]
     sameNote &&= other.value.note?.key === note?.key;
     return valueOf(other.value).toNumber();
   });
-  if (!fixed) return failure('undetermined', model.freedom.missing);
+  if (!fixed) return failure('undetermined', whyUnfixed(model.freedom));
   return sameNote ? found : ok({ ...found.value, note: undefined });
 }
 

@@ -4,7 +4,7 @@ import { type Expr, number, points } from '../../notation/expr';
 import { math, readMath } from '../../notation/math';
 import { type Finding, ok, type Phrase, phrase, type Report } from '../../notation/phrase';
 import { inDegrees, isBrief, resultOf } from '../../notation/quantity';
-import { hasFreePart } from '../construction/assumptions';
+import { hasFreePart, whyUnfixed } from '../construction/assumptions';
 import { isFixed } from '../model/freedom';
 import type { Body, Model } from '../model/types';
 import { cutterOf } from './cutter';
@@ -78,7 +78,9 @@ export function sectionReport(
   corners: string[],
 ): Report {
   const cuts = new Map<Body, SectionResult | null>([[model.body, ok(section)]]);
+  const isGuess = model.freedom?.isBodyGuessed;
   const isKnown = (size: Size) =>
+    !isGuess &&
     isFixed(model, (each) => {
       if (!cuts.has(each.body)) cuts.set(each.body, cutOf(each));
       const cut = cuts.get(each.body);
@@ -97,7 +99,9 @@ export function sectionReport(
         : phrase('section.unlettered', { shape }),
     findings,
     notes: [
-      ...(model.freedom && findings.length < sizes.length ? [model.freedom.missing] : []),
+      ...(model.freedom && findings.length < sizes.length
+        ? [isGuess ? phrase('measure.bodyGuessed') : whyUnfixed(model.freedom)]
+        : []),
       ...(hasFreePart(model) ? [phrase('section.asDrawn')] : []),
       ...(isKnown(ratioOf) ? ratioNotes(ratioOf(section)) : []),
       ...(remark ? [phrase(`section.remarks.${remark}`)] : []),

@@ -1,4 +1,5 @@
 import { failure, ok, phrase, type Result } from '../../notation/phrase';
+import { whyUnfixed } from '../construction/assumptions';
 import { isFixed } from '../model/freedom';
 import { pickedPoints } from '../model/marking';
 import { Polyhedron } from '../model/Polyhedron';
@@ -31,11 +32,14 @@ function bodyOf(model: Model, picks?: readonly PointId[]): Body | null {
 export function sphereOf(model: Model, kind: SphereKind, picks?: readonly PointId[]): SphereResult {
   const body = bodyOf(model, picks);
   if (!body) return failure('coplanar', phrase('spheres.coplanar'));
+  if (!picks && kind === 'inscribed' && model.freedom?.isBodyGuessed) {
+    return failure('undetermined', phrase('measure.bodyGuessed'));
+  }
   const sphere = findSphere(body, kind);
   const fixed = isFixed(model, (each) => {
     const other = bodyOf(each, picks);
     return (each === model ? sphere : other && findSphere(other, kind))?.radius.toNumber() ?? null;
   });
-  if (model.freedom && !fixed) return failure('undetermined', model.freedom.missing);
+  if (model.freedom && !fixed) return failure('undetermined', whyUnfixed(model.freedom));
   return sphere ? ok({ ...sphere, kind, body }) : failure('none', whyNoSphere({ ...model, body }, kind));
 }
