@@ -49,6 +49,28 @@ test('each measure is taken by tapping the figure, and the last is saved and reo
   await expect(page.getByRole('group', { name: /E.*是.*CD.*的中点/ })).toBeVisible();
 });
 
+test('the coordinate method and a faced plane are saved with the scene', async ({ page }) => {
+  await open(page, 'measure');
+  for (const id of ['kind-planePlaneAngle', 'example', 'method-coordinates', 'face-plane'])
+    await page.getByTestId(id).tap();
+  await saveAndReopen(page);
+  await expectFinding(page, 'cos', '= √6/3');
+  await expect(page.getByRole('group', { name: /建立空间直角坐标系/ })).toBeAttached();
+  await expect(page.getByTestId('face-plane')).toHaveText('正对另一平面');
+});
+
+test('four tapped points get their sphere, and it is saved and reopened', async ({ page, touch }) => {
+  await open(page, 'spheres');
+  await page.getByTestId('sphere-byPoints').tap();
+  for (const ref of ['A', 'B', 'C', 'D', 'A-A1@1/2']) {
+    await settle(page);
+    await tapPoint(page, touch, 'cube', { a: '2' }, ref);
+    if (ref === 'D') await expect(page.getByTestId('headline')).toContainText('四点共面');
+  }
+  await saveAndReopen(page);
+  await expectFinding(page, 'radius', '= 3/2');
+});
+
 test('a cone gets both spheres, and the chosen one is saved and reopened', async ({ page }) => {
   await open(page, 'spheres');
   await page.getByRole('radio', { name: '圆锥' }).tap();

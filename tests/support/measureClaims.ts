@@ -100,6 +100,7 @@ function isTrue(sentence: Phrase, figure: Figure, reader: Reader): boolean {
       const [u, v, w] = listed('edges').map((each) => reader.vector(itemsOf(each).slice(0, 2)).normalize());
       return Math.abs(u.cross(v).dot(w)) > 1 - 1e-9;
     },
+    completeCube: () => define((2 * +variables.R) / Math.sqrt(3)),
     boxSizes() {
       const [p, q, r] = listed('equations').map((each) => reader.value(itemsOf(each)[4]));
       return !!Object.assign(variables, {

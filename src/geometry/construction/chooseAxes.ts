@@ -45,10 +45,10 @@ const COST = {
   parallel: 0.7,
   constructed: 0.8,
   foot: 0.95,
-  guide: 0.2,
-  upright: 1.3,
+  guide: 0.35,
+  upright: 1.9,
   sideFace: 1.2,
-  unnamed: 2,
+  unnamed: 2.2,
 };
 /** Between equals, the x axis comes toward the viewer, as in the textbook. It never outweighs a `COST`. */
 const TIE = 0.01;

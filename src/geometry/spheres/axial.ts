@@ -32,6 +32,9 @@ export interface Axial {
 export const raisedOf = ({ baseCentre, topCentre, scale }: Axial, at: Vector): Vector =>
   topCentre.add(at.sub(baseCentre).scale(scale));
 
+export const isBox = ({ scale, corners: [a, b, c, ...rest] }: Axial): boolean =>
+  scale.equals(1) && rest.length === 1 && a.add(c).equals(b.add(rest[0]));
+
 const allEqual = (values: Real[]) => values.every((value) => value.equals(values[0]));
 
 /** The centre of the circle through all of a polygon's corners, if there is one. */

@@ -7,20 +7,14 @@ import { concluding, linearForm, listOf, names, triangleName, tuple } from '../c
 import type { Polyhedron } from '../model/Polyhedron';
 import type { Body, Point } from '../model/types';
 import { Vector } from '../space/Vector';
-import { type Axial, axialOf, axialOn, basesOf } from './axial';
+import { type Axial, axialOf, axialOn, basesOf, isBox } from './axial';
 import { byDiagonalsOfBox, byEdgesOfBox } from './completedBox';
 import { type Argument, cornersOf, type Derivation, drawRightAngled, pairsOf } from './derivation';
 import { fourVertices, type Sphere } from './findSphere';
 import { alongAxis, besideAxis } from './onAxis';
 
 /** A box's space diagonal is a diameter. Null for any other body. */
-function throughDiagonal(construction: Construction, sphere: Sphere, { scale, corners }: Axial): Derivation | null {
-  if (
-    !scale.equals(1) ||
-    corners.length !== 4 ||
-    !corners[0].sub(corners[1]).isPerpendicularTo(corners[2].sub(corners[1]))
-  )
-    return null;
+function throughDiagonal(construction: Construction, sphere: Sphere, { corners }: Axial): Derivation {
   const [first, second, third] = corners.map((at) => construction.point(at, 'Q'));
   const far = construction.point(sphere.centre.scale(2).sub(third.at), 'Q');
   const centre = construction.point(sphere.centre, 'O');
@@ -41,7 +35,9 @@ function throughDiagonal(construction: Construction, sphere: Sphere, { scale, co
 }
 
 const onOtherBase: Argument = (construction, sphere, body) => {
-  const axial = basesOf(body).slice(1).reduce<Axial | null>((found, base) => found ?? axialOn(body, base), null);
+  const axial = basesOf(body)
+    .slice(1)
+    .reduce<Axial | null>((found, base) => found ?? axialOn(body, base), null);
   return axial && alongAxis(construction, sphere, axial);
 };
 
@@ -72,6 +68,9 @@ function byCoordinates(construction: Construction, sphere: Sphere, body: Polyhed
   const centre = construction.point(sphere.centre, 'O');
   const four = fourVertices(body).map((id) => construction.point(body.vertices[id], 'Q'));
   const axes = setUpAxes(construction, four);
+  // The nearest to the origin gives the shortest equations.
+  const reach = ({ at }: Point) => axes.coordinates(at).toVector3().length();
+  four.sort((a, b) => reach(a) - reach(b));
   const [first, ...others] = four.map(({ at }) => axes.coordinates(at));
   const equations = others.map(
     (at) => math`${linearForm(at.sub(first).scale(2))} = ${at.lengthSquared().sub(first.lengthSquared())}`,
@@ -95,8 +94,8 @@ function byCoordinates(construction: Construction, sphere: Sphere, body: Polyhed
 export function deriveCircumscribed(construction: Construction, sphere: Sphere, body: Body): Derivation {
   const axial = axialOf(body);
   if (body.kind !== 'polyhedron') return alongAxis(construction, sphere, axial!);
+  if (axial && isBox(axial)) return throughDiagonal(construction, sphere, axial);
   return (
-    (axial && throughDiagonal(construction, sphere, axial)) ??
     byEdgesOfBox(construction, sphere, body) ??
     byDiagonalsOfBox(construction, sphere, body) ??
     (axial && alongAxis(construction, sphere, axial)) ??

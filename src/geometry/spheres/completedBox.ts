@@ -1,5 +1,6 @@
 /** Completing a box (补形): a body whose vertices are corners of a box has that box's sphere. */
 import { segment } from '../../figure/parts';
+import type { Expr } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
@@ -7,7 +8,7 @@ import { concluding, lengthIs, listOf, names } from '../construction/wording';
 import type { Polyhedron } from '../model/Polyhedron';
 import type { Point } from '../model/types';
 import { Vector } from '../space/Vector';
-import { type Argument, cornersOf, pairsOf } from './derivation';
+import { type Argument, cornersOf, type Derivation, pairsOf } from './derivation';
 import type { Sphere } from './findSphere';
 
 const SAME_PLACE = 1e-9;
@@ -57,10 +58,16 @@ function boxEdges(construction: Construction, { centre }: Sphere, body: Polyhedr
   return third ? [...two, third] : null;
 }
 
+function endInBox(construction: Construction, sphere: Sphere, halfDiagonal: Expr, radiusTo: Point): Derivation {
+  const centre = construction.point(sphere.centre, 'O');
+  const equation = concluding([math`R`, halfDiagonal], sphere.radius);
+  construction.say(phrase('spheres.sameAsBox', { center: names(centre), equation }));
+  return { centre, radiusTo, polygon: [] };
+}
+
 export const byEdgesOfBox: Argument = (construction, sphere, body) => {
   const edges = boxEdges(construction, sphere, body);
   if (!edges) return null;
-  const centre = construction.point(sphere.centre, 'O');
   const [a, b, c] = edges.map(([from, to]) => from.at.distanceTo(to.at));
   drawBox(
     construction,
@@ -68,13 +75,7 @@ export const byEdgesOfBox: Argument = (construction, sphere, body) => {
     edges.map(([from, to]) => Vector.mean([from.at, to.at]).sub(from.at)),
   );
   construction.say(phrase('spheres.completeBox', { edges: listOf(edges.map(([from, to]) => lengthIs(from, to))) }));
-  construction.say(
-    phrase('spheres.sameAsBox', {
-      center: names(centre),
-      equation: concluding([math`R`, math`\frac{1}{2}\sqrt{${a}^2+${b}^2+${c}^2}`], sphere.radius),
-    }),
-  );
-  return { centre, radiusTo: edges[0][0], polygon: [] };
+  return endInBox(construction, sphere, math`\frac{1}{2}\sqrt{${a}^2+${b}^2+${c}^2}`, edges[0][0]);
 };
 
 /** A tetrahedron whose opposite edges are equal has them as the diagonals of a box's faces. */
@@ -83,12 +84,16 @@ export const byDiagonalsOfBox: Argument = (construction, sphere, body) => {
   const squares = base.map(({ at }) => at.distanceSquaredTo(apex.at));
   const opposite = (i: number) => base[(i + 1) % 3].at.distanceSquaredTo(base[(i + 2) % 3].at);
   if (base.length !== 3 || !squares.every((square, i) => square.equals(opposite(i)))) return null;
-  const centre = construction.point(sphere.centre, 'O');
   drawBox(
     construction,
     sphere,
     base.map(({ at }) => Vector.mean([apex.at, at]).sub(sphere.centre)),
   );
+  if (squares.every((square) => square.equals(squares[0]))) {
+    const edge = math`a = \frac{\sqrt{2}}{2}${names(apex, base[0])} = ${squares[0].div(2).sqrt()}`;
+    construction.say(phrase('spheres.completeCube', { equation: edge }));
+    return endInBox(construction, sphere, math`\frac{\sqrt{3}}{2}a`, apex);
+  }
   const sums = [math`a^2+b^2`, math`b^2+c^2`, math`a^2+c^2`];
   construction.say(phrase('spheres.oppositeEdgesEqual'));
   construction.say(
@@ -100,11 +105,5 @@ export const byDiagonalsOfBox: Argument = (construction, sphere, body) => {
       sum: math`a^2+b^2+c^2 = ${squares[0].add(squares[1]).add(squares[2]).div(2)}`,
     }),
   );
-  construction.say(
-    phrase('spheres.sameAsBox', {
-      center: names(centre),
-      equation: concluding([math`R`, math`\frac{1}{2}\sqrt{a^2+b^2+c^2}`], sphere.radius),
-    }),
-  );
-  return { centre, radiusTo: apex, polygon: [] };
+  return endInBox(construction, sphere, math`\frac{1}{2}\sqrt{a^2+b^2+c^2}`, apex);
 };

@@ -5,7 +5,7 @@ import { cornersAsRead, listOf, names } from '../construction/wording';
 import { pointOf } from '../model/points';
 import type { Face, Polyhedron } from '../model/Polyhedron';
 import type { Model } from '../model/types';
-import { type Axial, axialOf, cyclicCentre, raisedOf } from './axial';
+import { type Axial, axialOf, cyclicCentre, isBox, raisedOf } from './axial';
 import { fourVertices, isConvex, type SphereKind, sphereThrough, sphereWithin } from './findSphere';
 
 function noneCircumscribed(model: Model, body: Polyhedron): Phrase {
@@ -57,6 +57,7 @@ export function whyNoSphere(model: Model, kind: SphereKind): Phrase {
   if (body.kind === 'polyhedron' && kind === 'circumscribed') return noneCircumscribed(model, body);
   const axial = axialOf(body);
   if (axial?.inner) return axialReason(axial);
+  if (axial && isBox(axial)) return phrase('spheres.boxNotCube');
   if (body.kind === 'polyhedron' && !isConvex(body)) return phrase('spheres.notConvex');
   return (body.kind === 'polyhedron' && untouchedFace(model, body)) || phrase('spheres.noneInscribed');
 }

@@ -17,6 +17,7 @@ export const spheres = {
   heightNotInnerDiameter: '没有内切球：高是 {{height}}，底面内切圆的直径是 {{diameter}}，两者相等时才有内切球。',
   generatrixNotSum: '没有内切球：母线长是 {{slant}}，两底面半径之和是 {{sum}}，两者相等时才有内切球。',
   slantNotSum: '没有内切球：斜高是 {{slant}}，两底面内切圆的半径之和是 {{sum}}，两者相等时才有内切球。',
+  boxNotCube: '没有内切球：长方体的长、宽、高都相等时才有内切球。',
   notConvex: '没有内切球：这个多面体不是凸的，球不能与每个面都相切。',
   faceUntouched:
     '没有内切球：从内侧与面 {{four}} 都相切的球只有一个，半径 {{radius}}，而它的球心到面 {{face}} 的距离 {{distance}}。',
@@ -42,9 +43,10 @@ export const spheres = {
     '因为 {{comparison}}，所以球心 {{center}} 在 {{axis}} 的延长线上，位于几何体外。设 {{radii}}，则 {{gap}}。',
   centerOnBase: '因为 {{radii}}，所以点 {{center}} 就是球心，{{equation}}。',
   completeBox: '如图，把它补成长方体，长、宽、高分别为 {{edges}}。',
+  completeCube: '如图，把正四面体补成正方体，使每条棱都是一条面对角线，则正方体的棱长 {{equation}}。',
   oppositeEdgesEqual: '四面体的三组对棱分别相等。如图，把它补成长方体，使每条棱都是一条面对角线。',
   boxSizes: '设长、宽、高分别为 {{a}}、{{b}}、{{c}}，则 {{equations}}，相加得 {{sum}}。',
-  sameAsBox: '它与长方体有同一个外接球，球心 {{center}} 是体对角线的中点，所以 {{equation}}。',
+  sameAsBox: '补形前后有同一个外接球，球心 {{center}} 是体对角线的中点，所以 {{equation}}。',
   commonHypotenuse: '因为 {{angles}}，所以公共斜边 {{diagonal}} 的中点 {{center}} 到各顶点的距离相等，它就是球心。',
   circumcircle:
     '设 {{plane}} 的外接圆圆心为 {{point}}，则半径 {{equation}}。球心 {{center}} 在过点 {{point}} 且垂直于平面 {{plane}} 的直线上。',

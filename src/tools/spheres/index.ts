@@ -35,7 +35,10 @@ export function presentSpheres(model: Model, { kind, picks }: SpheresState): Sph
   const picked = pickedPoints(model, picks ?? []);
   const pose = spherePose(picks ? { ...model, pose: pickingPose(model) } : model);
   const without = (headline: Phrase, refused = false): SpheresPresentation => ({
-    animation: still(overlay(modelFigure(model), pickedParts(picked)), pose),
+    animation: still(
+      overlay(modelFigure(model), pickedParts(picked)),
+      picks ? { ...pose, elevation: model.pose.elevation } : pose,
+    ),
     report: { headline, findings: [] },
     available: [],
     shown: null,

@@ -10,6 +10,9 @@ launch('three midpoints from the list give the regular hexagon', () => {
   see('正六边形');
   see('3√3');
   seeFigure('hexagon');
+  see('两部分的体积相等');
+  press('true-shape');
+  seeFigure('true shape');
 });
 
 launch('a tap on the figure picks a point', () => {

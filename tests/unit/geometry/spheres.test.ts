@@ -199,7 +199,7 @@ test.each([
   ['prism', { a: '√3', h: '1' }, undefined],
   ['prism', { a: '√3', h: '1.00000000000000000001' }, 'spheres.heightNotInnerDiameter'],
   ['cuboid', { a: '√8', b: '2√2', c: '4/√2' }, undefined],
-  ['cuboid', { a: '2', b: '3', c: '2' }, 'spheres.faceUntouched'],
+  ['cuboid', { a: '2', b: '3', c: '2' }, 'spheres.boxNotCube'],
   ['coneFrustum', { R: '4', r: '1', h: '3' }, 'spheres.generatrixNotSum'],
   ['frustum', { a: '2', b: '8', h: '3' }, 'spheres.slantNotSum'],
   ['cuboid', { a: '2', b: '2', c: '3' }, 'spheres.heightNotInnerDiameter'],
