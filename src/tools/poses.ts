@@ -1,11 +1,12 @@
 /** The views in which a tool's result is shown. */
-import { Vector3 } from 'three';
+import type { Vector3 } from 'three';
 
 import { normalOf } from '../drawing/opening/Coincidences';
 import { openingPose } from '../drawing/opening/openingPose';
-import { toDegrees, toRadians } from '../exact/angles';
+import { toDegrees } from '../exact/angles';
 import { minBy } from '../figure/minBy';
 import type { Figure, Pose } from '../figure/types';
+import { towardEye } from '../geometry/space/towardEye';
 
 /** The turns and tilts, in degrees, among which a view is sought that opens up a figure's planes. */
 const TURNS = [0, 12, -12, 36, -36, 48, -48];
@@ -15,11 +16,6 @@ const OPEN_ENOUGH = 0.3;
 /** What each degree away from the textbook's view must gain of that share. */
 const GAIN_PER_DEGREE = 0.003;
 const LEVEL = 1e-9;
-
-function towardEye({ azimuth, elevation }: Pose): Vector3 {
-  const [turn, tilt] = [toRadians(azimuth), toRadians(elevation)];
-  return new Vector3(Math.cos(turn) * Math.cos(tilt), Math.sin(turn) * Math.cos(tilt), Math.sin(tilt));
-}
 
 /** The view square to a plane, from the side that `from` sees. A level plane keeps the figure's front at the bottom. */
 export function facingPose(normal: Vector3, from: Pose): Pose {

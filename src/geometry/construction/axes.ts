@@ -1,7 +1,6 @@
 /** Sets up coordinates in a construction: says where the axes are, draws them, and lists points. */
-import { Vector3 } from 'three';
+import type { Vector3 } from 'three';
 
-import { toRadians } from '../../exact/angles';
 import { minBy } from '../../figure/minBy';
 import { segment } from '../../figure/parts';
 import type { Expr } from '../../notation/expr';
@@ -10,6 +9,7 @@ import { type Phrase, phrase } from '../../notation/phrase';
 import type { Point } from '../model/types';
 import { Line } from '../space/Line';
 import { Plane } from '../space/Plane';
+import { towardEye } from '../space/towardEye';
 import { Vector } from '../space/Vector';
 import { type Axis, chooseAxes, type Floor, type Spot } from './chooseAxes';
 import type { Construction } from './Construction';
@@ -21,8 +21,8 @@ export interface Axes {
   coordinates(place: Vector): Vector;
 }
 
-/** As shares of the figure's radius: how far an axis juts out, its least length, and its arrowhead. */
-const ARROW = { jut: 0.3, least: 0.7, head: 0.07, halfWidth: 0.025 };
+/** As shares of the figure's radius: how far an axis juts out, its least length, its head, and the most foreshortening made up for. */
+const ARROW = { jut: 0.3, least: 0.7, head: 0.07, halfWidth: 0.025, shortest: 0.45 };
 
 function pointOn(construction: Construction, { kind, of }: Spot, { corners, inward }: Floor, letter: string): Point {
   const places = of.map(({ at }) => at);
@@ -59,13 +59,15 @@ function drawAxis(construction: Construction, origin: Point, along: Vector3, ind
   const { radius } = construction.plain.frame;
   const start = origin.at.toVector3();
   const reach = Math.max(...construction.shown.map(({ at }) => at.toVector3().sub(start).dot(along)));
-  const tip = start.clone().addScaledVector(along, Math.max(reach, ARROW.least * radius) + ARROW.jut * radius);
-  const azimuth = toRadians(construction.model.pose.azimuth);
-  // The head lies level, or on an upright axis across the textbook's line of sight.
-  const facing = Math.abs(along.z) < Math.SQRT1_2 ? new Vector3(0, 0, 1) : new Vector3();
-  const aside = along.clone().cross(facing.add(new Vector3(Math.cos(azimuth), Math.sin(azimuth), 0)));
-  aside.setLength(ARROW.halfWidth * radius);
-  const neck = tip.clone().addScaledVector(along, -ARROW.head * radius);
+  const eye = towardEye(construction.model.pose);
+  // An axis that points away is made longer, so that its arrow is seen as large as the others.
+  const unit = radius / Math.max(ARROW.shortest, along.clone().cross(eye).length());
+  const tip = start.clone().addScaledVector(along, Math.max(reach, ARROW.least * radius) + ARROW.jut * unit);
+  const aside = along
+    .clone()
+    .cross(eye)
+    .setLength(ARROW.halfWidth * radius);
+  const neck = tip.clone().addScaledVector(along, -ARROW.head * unit);
   construction.draw({
     lines: [
       segment(start, tip, 'helper'),

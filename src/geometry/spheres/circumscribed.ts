@@ -97,7 +97,8 @@ export function deriveCircumscribed(construction: Construction, sphere: Sphere, 
   if (axial && isBox(axial)) return throughDiagonal(construction, sphere, axial);
   return (
     byEdgesOfBox(construction, sphere, body) ??
-    byDiagonalsOfBox(construction, sphere, body) ??
+    // Round a regular tetrahedron that stands on a face, the cube would be drawn on its corner.
+    (axial && body === construction.model.body ? null : byDiagonalsOfBox(construction, sphere, body)) ??
     (axial && alongAxis(construction, sphere, axial)) ??
     onHypotenuse(construction, sphere, body) ??
     onOtherBase(construction, sphere, body) ??

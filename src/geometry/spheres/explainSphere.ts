@@ -6,7 +6,7 @@ import { meanOf } from '../../figure/compose';
 import { lengthLabel, levelCircle, segment } from '../../figure/parts';
 import type { Figure, Line, Pose } from '../../figure/types';
 import { math } from '../../notation/math';
-import { ok, type Phrase, phrase, type Report } from '../../notation/phrase';
+import { type Phrase, phrase, type Report } from '../../notation/phrase';
 import { assumptionsOf } from '../construction/assumptions';
 import { Construction } from '../construction/Construction';
 import { lengthIs, names } from '../construction/wording';
@@ -18,11 +18,11 @@ import { SOLIDS } from '../solids/registry';
 import { Vector } from '../space/Vector';
 import { deriveCircumscribed } from './circumscribed';
 import { type Derivation, pairsOf } from './derivation';
-import type { Sphere, SphereKind } from './findSphere';
+import type { Sphere } from './findSphere';
 import { deriveInscribed } from './inscribed';
-import { type OwnedSphere, sphereOf, type SphereResult } from './sphereOf';
+import type { OwnedSphere } from './sphereOf';
 
-export interface ExplainedSphere extends Sphere {
+interface ExplainedSphere {
   figure: Figure;
   report: Report;
 }
@@ -70,7 +70,10 @@ function figureOf(construction: Construction, sphere: OwnedSphere, derivation: D
       body.kind === 'sphere'
         ? []
         : [{ kind: 'translucentSphere', center, radius, fill: 'helperTint', tone: 'accentFine' }],
-    lines: [...(kind === 'circumscribed' ? baseCircle(body, center) : []), segment(center, end, 'accent')],
+    lines: [
+      ...(kind === 'circumscribed' && derivation.polygon.length > 0 ? baseCircle(body, center) : []),
+      segment(center, end, 'accent'),
+    ],
     // Outside the polygon, the letter cannot be taken for another side's.
     labels: [{ ...lengthLabel('radius', center, end, math`R`, 'accent'), awayFrom }],
   });
@@ -106,7 +109,7 @@ function reportOf({ radius }: Sphere, steps: readonly Phrase[]): Report {
 }
 
 /** The figure of a sphere that has been found, and the derivation of its radius. */
-export function explain(model: Model, sphere: OwnedSphere): ExplainedSphere {
+export function explainSphere(model: Model, sphere: OwnedSphere): ExplainedSphere {
   const { body, kind } = sphere;
   const picks = body !== model.body && body.kind === 'polyhedron' ? Object.keys(body.vertices) : [];
   const picked = pickedPoints(model, picks);
@@ -118,14 +121,7 @@ export function explain(model: Model, sphere: OwnedSphere): ExplainedSphere {
   const derivation = derive(construction, sphere, body);
   for (const ends of pairsOf(picked)) construction.join('helper', ...ends);
   return {
-    ...sphere,
     figure: figureOf(construction, sphere, derivation),
     report: reportOf(sphere, construction.steps),
   };
-}
-
-/** A model's sphere with its figure and derivation, or why it has none. */
-export function explainSphere(model: Model, kind: SphereKind): SphereResult<ExplainedSphere> {
-  const sphere = sphereOf(model, kind);
-  return sphere.ok ? ok(explain(model, sphere.value)) : sphere;
 }

@@ -5,7 +5,7 @@ import { pickedPoints } from '../../geometry/model/marking';
 import { modelFigure, pickedParts } from '../../geometry/model/modelFigure';
 import type { Model } from '../../geometry/model/types';
 import { names } from '../../geometry/construction/wording';
-import { explain, spherePose } from '../../geometry/spheres/explainSphere';
+import { explainSphere, spherePose } from '../../geometry/spheres/explainSphere';
 import { SPHERE_KINDS, type SphereKind } from '../../geometry/spheres/findSphere';
 import { SPHERE_POINTS, sphereOf } from '../../geometry/spheres/sphereOf';
 import { number } from '../../notation/expr';
@@ -54,7 +54,7 @@ export function presentSpheres(model: Model, { kind, picks }: SpheresState): Sph
   const notes = failures.map(({ reason }) => reason).filter(({ key }, i, all) => key !== all[i - 1]?.key);
   const sphere = spheres.find((each) => each.kind === kind) ?? spheres.at(0);
   if (!sphere) return without(paragraph(notes), failures[0].error === 'coplanar');
-  const { figure, report } = explain(model, sphere);
+  const { figure, report } = explainSphere(model, sphere);
   const own = phrase(`spheres.${sphere.kind}`);
   return {
     animation: still(figure, readingPose(figure, pose)),

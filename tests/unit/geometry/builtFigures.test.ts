@@ -62,7 +62,7 @@ test.each(Object.keys(WORKED_FIGURES))('all working on %s is true of the figure'
       expect(findings.filter(({ quantity }) => !(quantity.value.toNumber() > 0))).toEqual([]);
     },
   );
-  fc.assert(property, { seed: 19, numRuns: Number(process.env.RUNS ?? 15), endOnFailure: true });
+  fc.assert(property, { seed: 19, numRuns: 15, endOnFailure: true });
 });
 
 test.each([
@@ -71,13 +71,13 @@ test.each([
     'the foot in an upright face',
     worked('a side face at right angles to the base'),
     'PAC',
-    'P(0,0,2√3) A(-2,0,0) C(2,3,0)',
+    'P(0,0,2√3) A(0,-2,0) C(-3,2,0)',
   ],
   [
     'the diagonals of a rhombus',
     solved([prism('ABCD', 'right'), shape('ABCD', 'rhombus'), same(angle('BAD'), 60), same('AB', 'AA1', 2)]).model,
     'ABC1',
-    'A(√3,0,0) B(0,1,0) C₁(-√3,0,2)',
+    'A(0,-√3,0) B(1,0,0) C₁(0,√3,2)',
   ],
   ['the middle of an edge', solidOf('prism', { a: '2', h: '3' }), 'ABC1', 'A(-1,0,0) B(1,0,0) C₁(0,√3,3)'],
   [

@@ -69,7 +69,7 @@ test.each([
       expect(Math.abs(section.pieces[i].toNumber() / volume - 1)).toBeLessThan(0.01),
     );
   });
-  fc.assert(property, { seed: 19, numRuns: Number(process.env.RUNS ?? 12) });
+  fc.assert(property, { seed: 19, numRuns: 12 });
 });
 
 test.each([

@@ -108,7 +108,7 @@ test('every sphere touches its solid, and every step is true of the figure', () 
     kinds,
     ({ type, params }, kind) => check(solidOf(type, params), { kind }).length > 0,
   );
-  fc.assert(property, { seed: 6, numRuns: Number(process.env.RUNS ?? 300), endOnFailure: true });
+  fc.assert(property, { seed: 6, numRuns: 300, endOnFailure: true });
 });
 
 test('so do the spheres of any polyhedron, and of any four points', () => {
@@ -130,7 +130,7 @@ test('so do the spheres of any polyhedron, and of any four points', () => {
       check(model, { kind, picks: chosen ? picks : undefined });
     },
   );
-  fc.assert(property, { seed: 19, numRuns: Number(process.env.RUNS ?? 300), endOnFailure: true });
+  fc.assert(property, { seed: 19, numRuns: 300, endOnFailure: true });
 });
 
 test.each([
