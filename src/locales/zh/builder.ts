@@ -90,9 +90,8 @@ export const builder = {
   },
   otherValue: '其他',
   angleForm: '角的给法',
-  angleForms: { degrees: '度数', sin: '正弦', cos: '余弦', tan: '正切', negativeCos: '余弦的相反数' },
-  atMost: '不能大于 {{limit}}',
-  lessThan: '必须小于 {{limit}}',
+  angleForms: { degrees: '度数', sin: '正弦', cos: '余弦', tan: '正切' },
+  between: '请输入 {{least}} 到 {{most}} 之间的数',
 
   clash: '这些条件不能同时成立，图形未改变：{{conditions}}',
   alternatives: '条件允许 {{number}} 种图形，数值按所选的一种计算',

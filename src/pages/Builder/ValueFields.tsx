@@ -32,7 +32,6 @@ export function ValueFields({ asked, stating }: { asked: Asked; stating: Stating
     else setFault(condition.reason);
   }
 
-  const forms = ANGLE_FORMS.filter((each) => each !== 'negativeCos' || asked.amount === 'angle');
   return (
     <View
       ref={area}
@@ -44,7 +43,11 @@ export function ValueFields({ asked, stating }: { asked: Asked; stating: Stating
         <Choice
           oneLine
           label={t('builder.angleForm')}
-          options={forms.map((value) => ({ value, label: t(`builder.angleForms.${value}`), testID: `form-${value}` }))}
+          options={ANGLE_FORMS.map((value) => ({
+            value,
+            label: t(`builder.angleForms.${value}`),
+            testID: `form-${value}`,
+          }))}
           value={form}
           onChange={setForm}
         />

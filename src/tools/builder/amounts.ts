@@ -2,15 +2,14 @@
 import { Real } from '../../exact/Real';
 import { termOf } from '../../geometry/conditions/terms';
 import type { Condition, Term } from '../../geometry/conditions/types';
-import { number } from '../../notation/expr';
 import { failure, ok, phrase, type Result } from '../../notation/phrase';
-import { degreesExpr } from '../../notation/realExpr';
-import { readPositive, readSize } from '../../reading/readSize';
+import { realExpr } from '../../notation/realExpr';
+import { readNumber, readPositive, readSize } from '../../reading/readSize';
 import type { Asked } from './draft';
 import type { Amount } from './verbs';
 
-/** How an angle is given. The keypad has no minus, so a negative cosine is a way of its own. */
-export const ANGLE_FORMS = ['degrees', 'sin', 'cos', 'tan', 'negativeCos'] as const;
+/** How an angle is given. */
+export const ANGLE_FORMS = ['degrees', 'sin', 'cos', 'tan'] as const;
 export type AngleForm = (typeof ANGLE_FORMS)[number];
 
 /** The values that problems give most often, which take one tap. */
@@ -30,15 +29,20 @@ export const numbersNeeded = ({ amount, terms }: Asked): number => (amount === '
 export const usualValues = (asked: Asked): string[][] =>
   USUAL[asked.amount].map((text) => text.split(':')).filter(({ length }) => length === numbersNeeded(asked));
 
+/** The values that an angle can be given by, in each form. The figure decides whether a limit itself will do. */
+const LIMITS: Partial<Record<Amount, Partial<Record<AngleForm, [least: number, most: number]>>>> = {
+  angle: { degrees: [0, 180], sin: [0, 1], cos: [-1, 1] },
+  acuteAngle: { degrees: [0, 90], sin: [0, 1], cos: [0, 1] },
+};
+
 function readAmount(asked: Asked, text: string, form: AngleForm): Result<Real> {
-  const reading = asked.amount === 'length' ? readSize(text) : readPositive(text);
-  if (!reading.ok || !isAngle(asked) || form === 'tan') return reading;
-  const { value } = reading;
-  const most = form !== 'degrees' ? 1 : asked.amount === 'angle' ? 180 : 90;
-  const reached = most === 90 || form === 'sin';
-  if (value.compare(Real.of(most)) < (reached ? 1 : 0)) return ok(form === 'negativeCos' ? value.mul(-1) : value);
-  const limit = form === 'degrees' ? degreesExpr(number(most)) : number(most);
-  return failure('range', phrase(reached ? 'builder.atMost' : 'builder.lessThan', { limit }));
+  const { amount } = asked;
+  const limits = LIMITS[amount]?.[form];
+  const reading = (amount === 'length' ? readSize : limits || amount === 'angle' ? readNumber : readPositive)(text);
+  if (!reading.ok || !limits) return reading;
+  const [least, most] = limits.map((limit) => Real.of(limit));
+  if (reading.value.compare(least) >= 0 && reading.value.compare(most) <= 0) return reading;
+  return failure('range', phrase('builder.between', { least: realExpr(least), most: realExpr(most) }));
 }
 
 /** The condition that quantities have the typed value, or stand in the typed ratio. */
@@ -52,7 +56,6 @@ export function valued(asked: Asked, texts: readonly string[], form: AngleForm =
   }
   const { amount, terms } = asked;
   if (amount === 'ratio') return ok({ kind: 'ratio', of: terms, to: values });
-  const sides =
-    form === 'degrees' ? terms : terms.map((of): Term => ({ kind: form === 'negativeCos' ? 'cos' : form, of }));
+  const sides = form === 'degrees' ? terms : terms.map((of): Term => ({ kind: form, of }));
   return ok({ kind: 'equal', of: [...sides, ...values] });
 }

@@ -43,10 +43,10 @@ test.each([
 test.each([
   ['AB', '101', 'degrees', 'sizes.causes.tooLarge'],
   ['AB', '', 'degrees', 'sizes.causes.empty'],
-  ['A B C', '180', 'degrees', 'builder.lessThan'],
-  ['A B C', '1', 'cos', 'builder.lessThan'],
-  ['PA angleBetween ABCD', '91', 'degrees', 'builder.atMost'],
-  ['PA angleBetween ABCD', '√2', 'sin', 'builder.atMost'],
+  ['A B C', '181', 'degrees', 'builder.between'],
+  ['A B C', '-3/2', 'cos', 'builder.between'],
+  ['PA angleBetween ABCD', '91', 'degrees', 'builder.between'],
+  ['PA angleBetween ABCD', '√2', 'sin', 'builder.between'],
 ])('%s cannot be "%s" as %s', (line, text, form, key) => {
   expect(valued(askedBy(tapped(line)), [text], form)).toMatchObject({ ok: false, reason: { key } });
 });
