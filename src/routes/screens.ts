@@ -15,6 +15,7 @@ export const SCREENS: { [Name in keyof RootParams]: Screen<Name> } = {
   views: lazily('Views', () => import('../pages/Views/Views')),
   viewer: lazily('Viewer', () => import('../pages/Viewer/Viewer')),
   newFigure: lazily('NewFigure', () => import('../pages/Builder/NewFigure')),
+  paste: lazily('Paste', () => import('../pages/Paste/Paste')),
   classroom: lazily('Classroom', () => import('../pages/Classroom/Classroom')),
   path: lazily('Path', () => import('../pages/Path/Path')),
   measure: lazily('Measure', () => import('../pages/Measure/Measure')),

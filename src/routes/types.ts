@@ -5,6 +5,7 @@ import type { ProTool, SceneParams, Tool } from '../state/scene';
 export type RootParams = Record<Tool, SceneParams | undefined> & {
   home: undefined;
   newFigure: undefined;
+  paste: undefined;
   saved: undefined;
   settings: undefined;
   /** `wanted` is the tool of the read-only scene below, to which a purchase goes back. */

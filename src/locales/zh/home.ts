@@ -2,6 +2,7 @@ export const home = {
   title: '立体几何',
   subtitle: '转一转，展开看，算出精确值',
   loading: '正在加载',
+  problem: '粘贴题目，画出图形，算出答案',
   parts: {
     solids: { number: '第一部分', name: '几何体' },
     tools: { number: '第二部分', name: '专题工具' },

@@ -49,6 +49,14 @@ export function Home({ navigation }: ScreenProps<'home'>) {
         </View>
         <View style={spread && styles.spread}>
           <View style={spread && styles.leaf}>
+            <View style={styles.lead}>
+              <ListRow
+                title={t('paste.title')}
+                detail={t('home.problem')}
+                testID="open-problem"
+                onPress={() => navigation.navigate('paste')}
+              />
+            </View>
             <Part part="solids">
               <SolidGrid
                 onOpen={(solid) => navigation.navigate('viewer', { solid })}
@@ -90,6 +98,7 @@ const styles = StyleSheet.create({
   wide: { maxWidth: 1040, paddingHorizontal: space.xl },
   spread: { flexDirection: 'row', gap: space.xxl },
   leaf: { flex: 1 },
+  lead: { marginTop: space.m, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.rule },
   part: { marginTop: space.l },
   heading: {
     flexDirection: 'row',
