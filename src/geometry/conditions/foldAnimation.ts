@@ -10,6 +10,8 @@ import type { Solution } from './Solution';
 import type { Fold } from './types';
 
 const SECONDS = 2;
+/** Higher than a solid is seen from, so that the plane figure's shape shows. */
+const ELEVATION = 32;
 /** A point nearer than this share of the crease's length to it, or to the ground, lies there. */
 const TOUCHING = 1e-6;
 
@@ -97,5 +99,5 @@ export function foldAnimation(solution: Solution, names: Names = {}): FigureAnim
     return { surfaces, lines, dots: [], labels, frame };
   }
 
-  return { at, pose: solution.model.pose, motion: { seconds: SECONDS, folds: true } };
+  return { at, pose: { ...solution.model.pose, elevation: ELEVATION }, motion: { seconds: SECONDS, folds: true } };
 }

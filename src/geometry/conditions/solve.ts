@@ -59,5 +59,6 @@ export function solveConditions(conditions: readonly Condition[], seed?: Seed): 
   }
   const found = seed ? search.nearest(start.at) : search.likeliest(start.at);
   if (found) return ok(new Solution(search, presentable(system, found)));
+  if (!body && system.hasPlaneFigure) return unsolved('malformed', phrase('conditions.noSolid'));
   return unsolved('contradictory', phrase('conditions.contradictory'), () => clashIn(conditions, seed));
 }

@@ -1,7 +1,7 @@
 export const conditions = {
   contradictory: '画不出同时满足这些条件的图形',
   malformed: '条件中有重复的点，或点的个数不对',
-  noSolid: '至少要有四个点才能构成立体图形',
+  noSolid: '这些点都在一个平面内，不构成立体图形',
   tooManyPoints: '一个图形最多有 {{most}} 个点',
   tooManyConditions: '一个图形最多有 {{most}} 个条件',
   undetermined: '已知条件不能确定这个值',

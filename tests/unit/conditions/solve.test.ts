@@ -3,6 +3,8 @@ import type { Condition, Term } from '../../../src/geometry/conditions/types';
 import { isFixed } from '../../../src/geometry/model/freedom';
 import { pointOf } from '../../../src/geometry/model/points';
 import type { Model } from '../../../src/geometry/model/types';
+import { plainText } from '../../../src/notation/plainText';
+import { realExpr } from '../../../src/notation/realExpr';
 import {
   angle,
   angleBetween,
@@ -89,6 +91,11 @@ describe('what is fixed', () => {
   test('a figure that cannot be checked exactly gives only decimals', () => {
     const conditions = [prism('ABC', 'right'), same('AB', 'AC', 'AA1', 2), same(angle('BAC'), 20)];
     expect(answer(conditions, VOLUME)).toEqual({ value: expect.closeTo(4 * Math.sin(Math.PI / 9), 9), isExact: false });
+  });
+
+  test('given decimals come back as decimals', () => {
+    const height = solved([prism('ABCD', 'regular'), same('AB', 2), same(VOLUME, 12.56)]).valueOf(term('AA1'));
+    expect(height.ok && plainText(realExpr(height.value))).toBe('3.14');
   });
 
   test('a length that is nearly a root is not taken for it', () => {
@@ -200,6 +207,10 @@ describe('refusals', () => {
   ])('%s is no figure', (_, conditions, clashing) =>
     expect(refusal(conditions)).toEqual(['contradictory', ...clashing]),
   );
+
+  test('a plane figure is no solid, but no contradiction either', () => {
+    expect(refusal([shape('ABCD', 'trapezoid'), middle('E', 'AB')])).toEqual(['malformed']);
+  });
 
   test('a condition with a point twice, or too few, is named', () => {
     expect(refusal([...CUBE, perpendicular('AA', 'BC'), shape('ABC', 'square')])).toEqual(['malformed', 2, 3]);

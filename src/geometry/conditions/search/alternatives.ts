@@ -6,11 +6,14 @@ const MOST_FIGURES = 8;
 /** What tells figures apart: the unknowns that have no direction, and each distance by itself, in proportion, and as a slope. */
 function traitsOf(system: System, at: Values): number[] {
   const places = system.placesAt(at);
+  const isCorner = system.ids.map((id) => system.corners.includes(id));
   const traits = at.filter((_, i) => i > 0 && system.unknowns[i].axis === undefined);
   for (let i = 1; i < system.ids.length; i++) {
     for (let j = 0; j < i; j++) {
       const gap = Math.sqrt(squaredGap(places, i, j));
-      traits.push(gap, gap / at[FIRST_LENGTH], isSame(gap, 0, at[0]) ? 0 : (places[3 * i] - places[3 * j]) / gap);
+      traits.push(gap, gap / at[FIRST_LENGTH]);
+      // Not for other points: one that slides along a line turns its direction about as it passes another.
+      if (isCorner[i] && isCorner[j] && !isSame(gap, 0, at[0])) traits.push((places[3 * i] - places[3 * j]) / gap);
     }
   }
   return traits;

@@ -20,7 +20,10 @@ export function isMet({ sides }: Equation, valueOf: Evaluator): boolean | null {
 }
 
 function verified(system: System, values: readonly Real[]): Evaluator | null {
-  const valueOf = exactly(system.sketch.space, values);
+  const { space } = system.sketch;
+  // Where a decimal was given, 12.56 is not to be written back as 314/25. Adding its zero passes that on.
+  const zero = [...space.constants.values()].find(({ fromDecimal }) => fromDecimal)?.mul(0);
+  const valueOf = exactly(space, zero ? values.map((value) => value.add(zero)) : values);
   return system.equations.every((equation) => isMet(equation, valueOf)) ? valueOf : null;
 }
 

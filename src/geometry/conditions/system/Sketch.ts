@@ -4,7 +4,7 @@ import { Space, type Triple } from '../algebra/Space';
 import { isRound, isSolid } from '../solids';
 import type { Condition, Pair, RoundSpec, SolidSpec } from '../types';
 
-export const AXES = ['x', 'y', 'z'] as const;
+const AXES = ['x', 'y', 'z'] as const;
 
 export interface Unknown {
   /** What a seed calls it. */
@@ -61,6 +61,13 @@ export class Sketch {
     return this.unknown({ name: `${AXES[axis]} ${point}`, kind: 'length', guess, positive, point, axis });
   }
 
+  /** Makes a point whose three coordinates are unknown. */
+  setLoose(id: PointId, guess: readonly number[]): Triple {
+    const [x, y, z] = guess.map((value, axis) => this.coordinate(id, axis, value));
+    this.points.set(id, { x, y, z });
+    return { x, y, z };
+  }
+
   point(id: PointId): Triple {
     return this.points.get(id) ?? resolve(id, this.points, this.pointRecipes, () => this.loosePoint(id));
   }
@@ -91,11 +98,8 @@ export class Sketch {
   private loosePoint(id: PointId): Triple {
     const count = this.looseCount++;
     const turn = 4 + 2.4 * count;
-    return {
-      x: this.coordinate(id, 0, 1 + Math.cos(turn) * (count ? 1.2 : 0.4)),
-      y: this.coordinate(id, 1, 0.9 + Math.sin(turn) * (count ? 1.2 : 0.4)),
-      z: this.coordinate(id, 2, 0.8 + 1.2 / (1 + count / 3)),
-    };
+    const radius = count ? 1.2 : 0.4;
+    return this.setLoose(id, [1 + radius * Math.cos(turn), 0.9 + radius * Math.sin(turn), 0.8 + 1.2 / (1 + count / 3)]);
   }
 }
 

@@ -31,7 +31,10 @@ export interface Sample {
 
 /** An equation whose gradient leaves the others' by less than this adds nothing to them. */
 const DEPENDENT = 1e-6;
+/** An equation that is met this well by arbitrary values holds by construction. */
 const IDENTITY = 1e-12;
+/** How much more an equation counts than good proportions do, while a figure is shaped. */
+const EQUATION_WEIGHT = 3;
 /** The work allowed for moving a figure that has been found. */
 export const SMALL_JOB = 400_000;
 
@@ -54,6 +57,8 @@ export class System {
   readonly open: readonly Equation[];
   readonly residuals: Program;
   readonly corners: readonly PointId[];
+  /** Set once a figure has been turned down for nothing but lying in one plane. */
+  hasPlaneFigure = false;
   private readonly check: Check;
   private readonly positive: boolean[];
   private shaping?: Program;
@@ -185,7 +190,9 @@ export class System {
         oddities++;
       }
     }
-    return this.isFlat(places, at[0]) ? null : { at, places, oddities, isCramped: verdict.isCramped };
+    if (!this.isFlat(places, at[0])) return { at, places, oddities, isCramped: verdict.isCramped };
+    this.hasPlaneFigure = true;
+    return null;
   }
 
   placesAt(at: Values): number[] {
@@ -221,9 +228,6 @@ export class System {
     return true;
   }
 }
-
-/** How much more an equation counts than good proportions do, while a figure is shaped. */
-const EQUATION_WEIGHT = 3;
 
 /** The squared distance between two of a sample's points. */
 export function squaredGap(places: readonly number[], first: number, second: number): number {

@@ -42,7 +42,7 @@ export function align(demands: Demands, how: 'perpendicular' | 'parallel', first
 }
 
 /** A point's signed distance from a plane. */
-export function heightOver(demands: Demands, point: Triple, plane: Flat): Node {
+function heightOver(demands: Demands, point: Triple, plane: Flat): Node {
   const { space } = demands;
   const normal = bearingOf(demands, plane);
   return space.div(space.dot(space.arrow(demands.at(plane[0]), point), normal), space.norm(normal));

@@ -22,6 +22,8 @@ const PLAIN_BASES: Record<number, number[][] | undefined> = {
 };
 /** How far the top of a prism that need not be right is pushed aside. */
 const LEAN = [0.5, 0.25];
+const FOURTH_CORNER = [-0.5, 1.25, 0];
+const RING = { x: 0.75, y: 0.75, radius: 0.9, firstTurn: 3.4, dip: 0.25 };
 const REGULAR: readonly Shape[] = ['regular', 'square', 'equilateralTriangle'];
 
 /** The corners after the first two. */
@@ -126,7 +128,7 @@ function standRound(sketch: Sketch, solid: RoundSpec, claims: readonly Condition
 }
 
 /** The plane that a figure with no base stands on: the one named most often, and of those the first in the alphabet. */
-function groundOf(claims: readonly Condition[], free: readonly PointId[]): readonly PointId[] {
+function groundOf(claims: readonly Condition[], free: readonly PointId[]): readonly PointId[] | undefined {
   const planes = claims
     .filter(({ kind }) => kind === 'shape' || kind === 'perpendicular' || kind === 'parallel')
     .flatMap(flatsIn)
@@ -134,7 +136,20 @@ function groundOf(claims: readonly Condition[], free: readonly PointId[]): reado
   const rank = (flat: readonly PointId[]) => [...[...flat].sort(), '~'].join(' ');
   const ranks = planes.map(rank).sort();
   const mostNamed = minBy(ranks, (each) => ranks.indexOf(each) - ranks.lastIndexOf(each));
-  return planes.find((flat) => rank(flat) === mostNamed) ?? free.slice(0, 3);
+  return planes.find((flat) => rank(flat) === mostNamed);
+}
+
+/** Starts free vertices on a ring over the ground, the first at the left. It is uneven, so that it seems to be no face. */
+function hover(sketch: Sketch, ids: readonly PointId[]): void {
+  const radius = ids.length > 1 ? RING.radius : 0;
+  ids.forEach((id, i) => {
+    const turn = RING.firstTurn + (2 * Math.PI * i) / ids.length;
+    sketch.setLoose(id, [
+      RING.x + radius * Math.cos(turn),
+      RING.y + radius * Math.sin(turn),
+      HEIGHT - (i % 2) * RING.dip,
+    ]);
+  });
 }
 
 /** `claims` holds the conditions and what their solids imply, and `free` the points that nothing constructs. */
@@ -150,5 +165,10 @@ export function pose(sketch: Sketch, claims: readonly Condition[], free: readonl
     return raise(sketch, standing, claims);
   }
   const centreLast = body?.kind === 'sphere' ? [...free.filter((id) => id !== body.centre), body.centre] : free;
-  layGround(sketch, groundOf(claims, centreLast), claims);
+  const ground = groundOf(claims, centreLast);
+  layGround(sketch, ground ?? centreLast.slice(0, 3), claims);
+  const rest = standing?.vertices.filter((id) => free.includes(id) && !sketch.points.has(id)) ?? [];
+  // Most polyhedra that are named by their vertices stand on the first four.
+  if (!ground && rest.length > 1) sketch.setLoose(rest.shift()!, FOURTH_CORNER);
+  hover(sketch, rest);
 }
