@@ -22,8 +22,7 @@ const PLAIN_BASES: Record<number, number[][] | undefined> = {
 };
 /** How far the top of a prism that need not be right is pushed aside. */
 const LEAN = [0.5, 0.25];
-const FOURTH_CORNER = [-0.5, 1.25, 0];
-const RING = { x: 0.75, y: 0.75, radius: 0.9, firstTurn: 3.4, dip: 0.25 };
+const RING = { x: 1.1, y: 0.9, radius: 0.8, firstTurn: 3.4, dip: 0.25 };
 const REGULAR: readonly Shape[] = ['regular', 'square', 'equilateralTriangle'];
 
 /** The corners after the first two. */
@@ -42,7 +41,7 @@ function isSamePolygon(a: readonly PointId[], b: readonly PointId[]): boolean {
 }
 
 /** Lays points in z = 0: the first on the origin and the second along x. A known shape needs fewer unknowns. */
-function layGround(sketch: Sketch, ids: readonly PointId[], claims: readonly Condition[]): void {
+function layGround(sketch: Sketch, ids: readonly PointId[], claims: readonly Condition[], corners = ids.length): void {
   const { space, points } = sketch;
   points.set(ids[0], ORIGIN);
   if (ids.length === 1) return;
@@ -50,7 +49,7 @@ function layGround(sketch: Sketch, ids: readonly PointId[], claims: readonly Con
   const isConvex = shapes.length > 0;
   const edge = sketch.coordinate(ids[1], 0, EDGE, true);
   const put = (i: number, x: number, y: number) => points.set(ids[i], { x, y, z: ZERO });
-  const guesses = guessedCorners(ids.length);
+  const guesses = guessedCorners(corners);
   const putFree = (i: number) =>
     put(i, sketch.coordinate(ids[i], 0, guesses[i - 2][0]), sketch.coordinate(ids[i], 1, guesses[i - 2][1], isConvex));
   put(1, edge, ZERO);
@@ -166,9 +165,10 @@ export function pose(sketch: Sketch, claims: readonly Condition[], free: readonl
   }
   const centreLast = body?.kind === 'sphere' ? [...free.filter((id) => id !== body.centre), body.centre] : free;
   const ground = groundOf(claims, centreLast);
-  layGround(sketch, ground ?? centreLast.slice(0, 3), claims);
+  // Most polyhedra that are named by their vertices stand on the first four, so the fourth starts on the ground too.
+  const isOnFour = !ground && standing !== undefined && free.length > 4;
+  layGround(sketch, ground ?? centreLast.slice(0, 3), claims, isOnFour ? 4 : undefined);
+  if (isOnFour) sketch.setLoose(centreLast[3], [...guessedCorners(4)[1], 0]);
   const rest = standing?.vertices.filter((id) => free.includes(id) && !sketch.points.has(id)) ?? [];
-  // Most polyhedra that are named by their vertices stand on the first four.
-  if (!ground && rest.length > 1) sketch.setLoose(rest.shift()!, FOURTH_CORNER);
   hover(sketch, rest);
 }
