@@ -3,8 +3,9 @@ import { equal, lengthOf } from '../../src/geometry/conditions/terms';
 import { choiceOf, NO_MARKING } from '../../src/geometry/model/marking';
 import { plainText } from '../../src/notation/plainText';
 import { shortForm } from '../../src/notation/quantity';
-import { build } from '../../src/state/built';
+import { build, solutionOf } from '../../src/state/built';
 import { Answers } from '../../src/tools/paste/Answers';
+import { moversOf, stepped } from '../../src/tools/paste/movers';
 import { drawPart, drawProblem, readingOf, wordsAt } from '../../src/tools/paste/subject';
 import { workingOf } from '../../src/tools/paste/working';
 import { unwrapped } from '../support/models';
@@ -73,8 +74,26 @@ test("the user's point gives its letter up to a part that needs it", () => {
   expect(drawPart(first.problem, answersOf(first).parts[1], own).value.names).toEqual({ own: 'F' });
 });
 
-test("a cone's question opens its formula card", () => {
-  const subject = drawn(EXAMPLES[1]);
+test('a moving point takes along the one that is tied to it, and stops at the end of its edge', () => {
+  let { built } = drawn(`${STEM}，PA=4，E是棱AB上的点，F是棱AC上的点，AE=CF。求EF的最小值。`);
+  const [mover] = moversOf(built);
+  const reached = [];
+  for (let i = 0; i < 20 && (built = stepped(built, mover, 1)); i++) {
+    const at = (id) => solutionOf(built).model.points.get(id).at.toVector3();
+    reached.push(at('A').distanceTo(at('E')));
+    expect(at('C').distanceTo(at('F'))).toBeCloseTo(reached[i]);
+    expect(reached[i]).toBeCloseTo(reached[0] + i / 4);
+  }
+  expect(reached.at(-1)).toBeGreaterThan(2.7);
+  expect(built).toBeNull();
+});
+
+test.each([
+  [EXAMPLES[1], 'cone', { r: '5', h: '12' }],
+  ['正六棱锥的底面边长为2，侧棱长为3，求它的体积。', 'pyramid', { n: '6', a: '2', h: '√5' }],
+  ['长方体ABCD-A1B1C1D1中，AB=3，BC=4，AC1=13，求它的表面积。', 'cuboid', { a: '3', b: '4', c: '12' }],
+])('%s opens its formula card', (text, solidType, params) => {
+  const subject = drawn(text);
   const [question] = answersOf(subject).part.questions;
-  expect(workingOf(subject, question)).toMatchObject({ solidType: 'cone', params: { r: '5', h: '12' } });
+  expect(workingOf(subject, question)).toMatchObject({ solidType, params });
 });

@@ -36,5 +36,9 @@ export const paste = {
   value: '{{value}}',
   either: '{{first}} 或 {{second}}',
   movable: '可以拖动图中的蓝点，看看图形怎样变化。',
+  mover: '移动动点',
+  atEnd: '不能再往这边移了',
+  several: '符合条件的图形不止一种，答案也不同。可以在下面换图形，分别求解。',
+  inPro: '这一问由专业版工具求解。',
   checked: '下面是坐标验算。写成证明时，还要说明建系的依据和各点坐标的来由。',
 } as const;

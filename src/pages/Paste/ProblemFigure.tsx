@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../Components/Controls/Button';
 import { TitledGroup } from '../../Components/Layout/TitledGroup';
 import { useScene } from '../../Components/Scene/useScene';
+import { homeCamera } from '../../drawing/camera';
 import { freeIds } from '../../geometry/model/constructing';
 import { shownText } from '../../reading/problem/shownText';
 import type { Question } from '../../reading/problem/types';
+import { builtSolid } from '../../state/built';
+import type { Built } from '../../state/scene';
 import { builderTool } from '../../tools/builder';
 import { Answers } from '../../tools/paste/Answers';
 import { drawPart, drawProblem, ownMarking, readingOf } from '../../tools/paste/subject';
@@ -15,6 +18,7 @@ import { BuilderScreen } from '../Builder/BuilderScreen';
 import { Doubts, Note } from './Doubts';
 import { EditDialog } from './EditDialog';
 import { MarkedText } from './MarkedText';
+import { Movers } from './Movers';
 import { Questions, type Row, rowsOf } from './Questions';
 
 function litBy(question?: Question) {
@@ -53,6 +57,10 @@ export function ProblemFigure() {
     setEditing(false);
   }
 
+  /** The opening view is chosen for each figure anew, and must not turn under a moving point. */
+  const move = (moved: Built) =>
+    update({ built: moved, camera: scene.camera ?? homeCamera(builtSolid(built, scene).pose) });
+
   const rows = rowsOf(answers).filter(({ index }) => index === answers.shown);
   // The card of volume, areas and lengths would give a covered answer away.
   const isCovered = ({ key, question }: Row) =>
@@ -68,6 +76,7 @@ export function ProblemFigure() {
         return span && shownText(text, span);
       }}
       lit={litBy(rows.find(({ key }) => key === uncovered[0])?.question)}
+      isAsGiven={!answers.isAmended}
       withheld={isInDoubt || rowsOf(answers).some(isCovered)}
     >
       <Doubts
@@ -78,6 +87,7 @@ export function ProblemFigure() {
       />
       <Questions {...{ scene, text, answers, uncovered }} onTap={tap} />
       {freeIds(scene.marks).length > 0 && <Note text={t('paste.movable')} />}
+      <Movers built={built} names={scene.names} onChange={move} />
       <TitledGroup title={t('paste.text')}>
         <MarkedText text={text} clauses={reading.clauses} />
         <Button icon="rename" label={t('paste.edit')} onPress={() => setEditing(true)} testID="problem-edit" />

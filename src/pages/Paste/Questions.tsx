@@ -10,7 +10,7 @@ import { useAppSelector } from '../../state/hooks';
 import { PRO_TOOLS, type Scene } from '../../state/scene';
 import { accessTo } from '../../state/trials';
 import { askedPhrase } from '../../tools/paste/answerPhrase';
-import { type Answers, isAnswerable } from '../../tools/paste/Answers';
+import { type Answers, isAnswerable, valuesIn } from '../../tools/paste/Answers';
 import { gateOf, workingOf } from '../../tools/paste/working';
 import { QuestionRow } from './QuestionRow';
 import { Uncovered } from './Uncovered';
@@ -70,15 +70,15 @@ export function Questions({ scene, text, answers, uncovered, onTap }: Props) {
 
     const tool = gateOf(question);
     const isLocked = tool !== null && (access[tool] === 'unused' || access[tool] === 'used');
-    // A refusal is free, so that no trial is spent on one.
-    const isOpen = uncovered.includes(key) && !(isLocked && answers.answer(part, question).ok);
+    const isOpen = uncovered.includes(key);
     const notes = [
       asked && plain(asked),
       isLocked && t('paste.inTool', { tool: t(`home.tools.${tool}.name`), access: t(`pro.badge.${access[tool]}`) }),
     ].filter(Boolean);
 
     function press() {
-      const figure = isLocked && answers.answer(part, question).ok ? answers.figureOf(part) : null;
+      // No trial is spent on a refusal, and one figure's value must not pass for the only one.
+      const figure = isLocked && valuesIn(answers.answer(part, question)).length === 1 ? answers.figureOf(part) : null;
       const working = figure?.ok && workingOf({ ...scene, built: figure.value }, question);
       onTap(row, !working && !isOpen);
       if (working) open(working);
@@ -92,7 +92,7 @@ export function Questions({ scene, text, answers, uncovered, onTap }: Props) {
         action={t(isOpen ? 'paste.hide' : 'paste.show')}
         onPress={press}
       >
-        {isOpen && <Uncovered {...{ scene, answers, part, question }} onOpen={open} />}
+        {isOpen && <Uncovered {...{ scene, answers, part, question, isLocked }} onOpen={open} />}
       </QuestionRow>
     );
   }

@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../Components/Controls/Button';
 import { Sentence } from '../../Components/Notation/Sentence';
+import { phrase } from '../../notation/phrase';
 import type { Part, Question } from '../../reading/problem/types';
 import { solutionOf } from '../../state/built';
 import { useAppSelector } from '../../state/hooks';
 import { isProTool, type Scene } from '../../state/scene';
 import { accessTo } from '../../state/trials';
 import { colors, space } from '../../theme/theme';
-import type { Answers } from '../../tools/paste/Answers';
+import { type Answers, valuesIn } from '../../tools/paste/Answers';
 import { answerPhrase } from '../../tools/paste/answerPhrase';
 import { proofsOf, withAxes, workingOf } from '../../tools/paste/working';
 import { Note } from './Doubts';
@@ -20,6 +21,8 @@ interface Props {
   answers: Answers;
   part: Part;
   question: Question;
+  /** True where the value is a Pro tool's to give. */
+  isLocked: boolean;
   onOpen(scene: Scene): void;
 }
 
@@ -38,7 +41,7 @@ function OpenButton({ label, scene, onOpen }: { label: string } & Pick<Props, 's
 }
 
 /** A question's answer, with the way to its working. A claim has its vectors here. */
-export function Uncovered({ scene, answers, part, question, onOpen }: Props) {
+export function Uncovered({ scene, answers, part, question, isLocked, onOpen }: Props) {
   const { t } = useTranslation();
   const { names } = scene;
   const answer = answers.answer(part, question);
@@ -54,7 +57,11 @@ export function Uncovered({ scene, answers, part, question, onOpen }: Props) {
     <View style={styles.answer}>
       <View style={styles.line}>
         <Sentence
-          phrase={answerPhrase(answer)}
+          phrase={
+            isLocked && answer.ok
+              ? phrase(valuesIn(answer).length > 1 ? 'paste.several' : 'paste.inPro')
+              : answerPhrase(answer)
+          }
           variant={answer.ok ? 'strong' : 'body'}
           color={answer.ok ? colors.accent : colors.error}
           testID="answer"

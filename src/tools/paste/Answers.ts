@@ -84,3 +84,5 @@ export class Answers {
 /** False where the text alone shows that there will be no answer. */
 export const isAnswerable = (part: Part, { kind }: Question): boolean =>
   kind !== 'unread' && kind !== 'outOfReach' && part.unread.length === 0;
+
+export const valuesIn = (answer: Answer) => (answer.ok && answer.value.kind === 'value' ? answer.value.values : []);

@@ -1,15 +1,11 @@
 /** Where a question is worked out. */
 import { prove, type Proof } from '../../geometry/measures/proof';
 import type { Model } from '../../geometry/model/types';
-import type { SolidType } from '../../geometry/solids/registry';
-import type { Real } from '../../exact/Real';
-import { plainText } from '../../notation/plainText';
-import { shortForm } from '../../notation/quantity';
 import type { Question } from '../../reading/problem/types';
-import { readParams } from '../../reading/readSolid';
-import { solutionOf } from '../../state/built';
 import { carried } from '../../state/carry';
-import { type Built, plainScene, type ProTool, type Scene } from '../../state/scene';
+import { bodyOf } from '../../state/figureName';
+import type { Built, ProTool, Scene } from '../../state/scene';
+import { withFormulaCard } from './formulaCard';
 
 const FREE_MEASURES = ['length', 'area', 'volume'];
 
@@ -27,31 +23,18 @@ const inTool = (scene: Scene, tool: ProTool, toolState: object): Scene => ({
   toolState,
 });
 
-function roundSizes({ body }: Model): [SolidType, Record<string, Real>] | null {
-  if (body.kind === 'sphere') return ['sphere', { r: body.radius }];
-  if (body.kind !== 'revolved') return null;
-  const { baseRadius, topRadius, height: h } = body;
-  if (topRadius.isZero()) return ['cone', { r: baseRadius, h }];
-  return topRadius.equals(baseRadius)
-    ? ['cylinder', { r: baseRadius, h }]
-    : ['coneFrustum', { R: baseRadius, r: topRadius, h }];
-}
-
-/** A round solid in the viewer, whose formula card has the working. Null unless its sizes are fixed and can be typed. */
-function withFormulaCard(built: Built): Scene | null {
-  const { model, isRigid } = solutionOf(built);
-  const [type, sizes] = (isRigid && roundSizes(model)) || [];
-  if (!type || !sizes || Object.values(sizes).some((size) => !size.exact)) return null;
-  const params = Object.fromEntries(Object.entries(sizes).map(([key, size]) => [key, plainText(shortForm(size))]));
-  return readParams(type, params).ok ? plainScene(type, params, 'viewer', null) : null;
-}
-
 /** The scene in which a question's value is worked out, if there is one. `scene` has the figure of its part. */
 export function workingOf(scene: Scene & { built: Built }, question: Question): Scene | null {
   if (question.kind === 'section') return inTool(scene, 'section', { picks: question.picks });
   if (question.kind !== 'value' || !question.working) return null;
   const { tool, ...state } = question.working;
-  return tool === 'viewer' ? withFormulaCard(scene.built) : inTool(scene, tool, state);
+  if (tool !== 'viewer') return inTool(scene, tool, state);
+  const [{ term }, body] = [question, bodyOf(scene.built.conditions)];
+  const isVolume = typeof term === 'object' && term.kind === 'measure' && term.name === 'volume';
+  const picks = isVolume && body?.kind === 'pyramid' ? [body.apex, ...body.base] : [];
+  return (
+    withFormulaCard(scene.built) ?? (picks.length === 4 ? inTool(scene, 'measure', { kind: 'volume', picks }) : null)
+  );
 }
 
 /** The vectors that show each ⊥ and ∥ of a claim. */

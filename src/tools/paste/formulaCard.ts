@@ -1,0 +1,41 @@
+import { lengthOf } from '../../geometry/conditions/terms';
+import type { SolidSpec, Term } from '../../geometry/conditions/types';
+import type { SolidType } from '../../geometry/solids/registry';
+import { plainText } from '../../notation/plainText';
+import { formExpr } from '../../notation/realExpr';
+import { readParams } from '../../reading/readSolid';
+import { solutionOf } from '../../state/built';
+import { bodyOf } from '../../state/figureName';
+import { type Built, plainScene, type Scene } from '../../state/scene';
+
+const [r, topRadius, h] = (['radius', 'topRadius', 'height'] as const).map((name): Term => ({ kind: 'measure', name }));
+
+/** The viewer's solid of the same kind, with what each of its sizes is. */
+function sizedAs(body: SolidSpec): { type: SolidType; sizes: Record<string, Term> } | null {
+  if (body.kind === 'sphere') return { type: 'sphere', sizes: { r } };
+  if ('centre' in body)
+    return { type: body.kind, sizes: body.kind === 'coneFrustum' ? { R: r, r: topRadius, h } : { r, h } };
+  if (body.kind === 'polyhedron') return null;
+  const { base, form } = body;
+  const a = lengthOf(base[0], base[1]);
+  if (form === 'cube') return { type: 'cube', sizes: { a } };
+  if (form === 'box') return { type: 'cuboid', sizes: { a, b: lengthOf(base[1], base[2]), c: h } };
+  if (form === 'equilateral' && base.length === 3) return { type: 'tetrahedron', sizes: { a } };
+  if (form !== 'regular' && form !== 'equilateral') return null;
+  const upper = body.kind === 'frustum' && { b: lengthOf(body.top[0], body.top[1]) };
+  return { type: body.kind, sizes: { n: String(base.length), a, ...upper, h } };
+}
+
+/** The figure's solid in the viewer, whose formula card has the working. Null unless its sizes are fixed and can be typed. */
+export function withFormulaCard(built: Built): Scene | null {
+  const body = bodyOf(built.conditions);
+  const sized = body && body.kind !== 'fold' && sizedAs(body);
+  if (!sized) return null;
+  const typed = (term: Term) => {
+    const size = solutionOf(built).valueOf(term);
+    const form = size.ok && formExpr(size.value);
+    return form ? plainText(form) : '';
+  };
+  const params = Object.fromEntries(Object.entries(sized.sizes).map(([key, term]) => [key, typed(term)]));
+  return readParams(sized.type, params).ok ? plainScene(sized.type, params, 'viewer', null) : null;
+}

@@ -1,0 +1,71 @@
+/** Moving a point that other conditions are tied to, so that the figure has to be solved again for each place. */
+import { MathUtils } from 'three';
+
+import type { Condition } from '../../geometry/conditions/types';
+import { isFixed } from '../../geometry/model/freedom';
+import type { Model, PointId } from '../../geometry/model/types';
+import { build, solutionOf } from '../../state/built';
+import type { Built } from '../../state/scene';
+
+const STEPS_A_SEGMENT = 12;
+const DEGREES_A_STEP = 7.5;
+
+export interface Mover {
+  point: PointId;
+  /** Its place in a figure, counted in steps. */
+  placeIn(model: Model): number;
+  /** The condition that puts it at a place. */
+  pin(place: number): Condition;
+}
+
+function armsOf({ points }: Model, corner: PointId, ...ends: PointId[]) {
+  const at = (id: PointId) => points.get(id)!.at.toVector3();
+  return ends.map((id) => at(id).sub(at(corner)));
+}
+
+const alongLine = (point: PointId, from: PointId, to: PointId): Mover => ({
+  point,
+  placeIn(model) {
+    const [part, whole] = armsOf(model, from, point, to);
+    return (STEPS_A_SEGMENT * part.dot(whole)) / whole.lengthSq();
+  },
+  pin: (place) => ({ kind: 'division', point, from, to, share: `${place}/${STEPS_A_SEGMENT}` }),
+});
+
+const byAngle = (point: PointId, corner: PointId, other: PointId): Mover => ({
+  point,
+  placeIn(model) {
+    const [first, second] = armsOf(model, corner, point, other);
+    return MathUtils.radToDeg(first.angleTo(second)) / DEGREES_A_STEP;
+  },
+  pin: (place) => ({
+    kind: 'equal',
+    of: [{ kind: 'angle', of: [point, corner, other] }, String(place * DEGREES_A_STEP)],
+  }),
+});
+
+/** The points that are said to lie on something, at a place that the conditions leave open. */
+export function moversOf(built: Built): Mover[] {
+  const { model } = solutionOf(built);
+  const movers = built.conditions.flatMap((condition) => {
+    if ((condition.kind !== 'on' && condition.kind !== 'onRim') || !model.points.has(condition.point)) return [];
+    if (condition.kind === 'on' && condition.place === 'off') return [];
+    const { point } = condition;
+    const carrier = condition.kind === 'on' ? condition.of : [condition.centre];
+    const [first, ...others] = [...new Set([...carrier, ...model.points.keys()])].filter(
+      (id) => id !== point && model.points.has(id),
+    );
+    const ways =
+      carrier.length === 2 ? [alongLine(point, first, others[0])] : others.map((other) => byAngle(point, first, other));
+    return ways.find(({ placeIn }) => !isFixed(model, placeIn)) ?? [];
+  });
+  return movers.filter(({ point }, i) => movers.findIndex((other) => other.point === point) === i);
+}
+
+/** The figure of the same conditions with the point one step on. Null at the end of its way. */
+export function stepped(built: Built, { placeIn, pin }: Mover, direction: 1 | -1): Built | null {
+  const place = Math.round(placeIn(solutionOf(built).model)) + direction;
+  const pinned = build([...built.conditions, pin(place)], built);
+  const freed = pinned.ok ? build(built.conditions, pinned.value) : pinned;
+  return freed.ok ? freed.value : null;
+}
