@@ -120,7 +120,7 @@ export function Scrubber({
 }
 
 const styles = StyleSheet.create({
-  scrubber: { flex: 1, minWidth: 2 * TOUCH, height: TOUCH, justifyContent: 'center' },
+  scrubber: { flex: 1, minWidth: TOUCH, height: TOUCH, justifyContent: 'center' },
   track: {
     height: TRACK,
     marginHorizontal: THUMB / 2,

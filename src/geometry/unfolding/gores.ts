@@ -16,37 +16,36 @@ export const GORE_COUNTS = [6, 12, 24] as const;
 export type GoreCount = (typeof GORE_COUNTS)[number];
 export const DEFAULT_GORES: GoreCount = 12;
 
-/** Facets around the equator and from pole to pole. */
+/** Facets around the equator. */
 const COLUMNS = 24;
-const ROWS = 12;
+/** Facets from pole to pole. The most gores have fewer, so that hiding all their edges still fits in a frame. */
+const ROWS: Record<GoreCount, number> = { 6: 12, 12: 12, 24: 10 };
 
 const PEEL: Span = [0, 0.45];
 const UNROLL: Span = [PEEL[1], 1];
 
 export const GORE_STOPS = [PEEL[1]];
 
-const LATITUDES = Array.from({ length: ROWS - 1 }, (_, row) => Math.PI * ((row + 1) / ROWS - 0.5));
-
 /** A gore's points are its south pole, its north pole, and then each of its meridians from south to north. */
-function goreMesh(gores: number) {
+function goreMesh(gores: number, rows: number) {
   const columns = COLUMNS / gores;
-  const size = 2 + (columns + 1) * (ROWS - 1);
+  const size = 2 + (columns + 1) * (rows - 1);
   const index = (gore: number, column: number, row: number) =>
-    gore * size + (row === 0 ? 0 : row === ROWS ? 1 : 1 + column * (ROWS - 1) + row);
+    gore * size + (row === 0 ? 0 : row === rows ? 1 : 1 + column * (rows - 1) + row);
   const facets: number[][] = [];
   const edges: number[][] = [];
-  const equator = [index(0, 0, ROWS / 2)];
+  const equator = [index(0, 0, rows / 2)];
   for (let gore = 0; gore < gores; gore++) {
     for (let column = 0; column < columns; column++) {
-      for (let row = 0; row < ROWS; row++) {
+      for (let row = 0; row < rows; row++) {
         const west = (step: number) => index(gore, column, row + step);
         const east = (step: number) => index(gore, column + 1, row + step);
         facets.push([...new Set([west(0), east(0), east(1), west(1)])]);
       }
-      equator.push(index(gore, column + 1, ROWS / 2));
+      equator.push(index(gore, column + 1, rows / 2));
     }
     for (const column of [0, columns])
-      edges.push(Array.from({ length: ROWS + 1 }, (_, row) => index(gore, column, row)));
+      edges.push(Array.from({ length: rows + 1 }, (_, row) => index(gore, column, row)));
   }
   return { columns, facets, edges, equator };
 }
@@ -122,8 +121,10 @@ function goreDimensions(radius: Real): Partial<Parts> {
 export function goreNet(model: Model, radius: Real, gores: GoreCount, lit: readonly Region[]): Unfolding {
   const r = radius.toNumber();
   const width = (2 * Math.PI) / gores;
-  const { columns, facets, edges, equator } = goreMesh(gores);
-  const spanning = [...edges.flatMap((edge, i) => (i % 2 ? [] : [edge[0], edge[ROWS]])), ...equator];
+  const rows = ROWS[gores];
+  const latitudes = Array.from({ length: rows - 1 }, (_, row) => Math.PI * ((row + 1) / rows - 0.5));
+  const { columns, facets, edges, equator } = goreMesh(gores, rows);
+  const spanning = [...edges.flatMap((edge, i) => (i % 2 ? [] : [edge[0], edge[rows]])), ...equator];
   const middles = Array.from({ length: gores }, (_, gore) => (gore + 0.5) * width - Math.PI);
   const passengers = passengersOnGores(model, r, middles);
 
@@ -131,7 +132,7 @@ export function goreNet(model: Model, radius: Real, gores: GoreCount, lit: reado
     at(t) {
       const shape = [onGore(r, -Math.PI / 2, 0, t), onGore(r, Math.PI / 2, 0, t)];
       for (let column = 0; column <= columns; column++) {
-        for (const latitude of LATITUDES) shape.push(onGore(r, latitude, width * (column / columns - 0.5), t));
+        for (const latitude of latitudes) shape.push(onGore(r, latitude, width * (column / columns - 0.5), t));
       }
       const points: Vector3[] = [];
       const normals: Vector3[] = [];
