@@ -28,7 +28,7 @@ export function nearestTo(sizes: Sizes, type: SolidType, params: Params): Params
   if (!reading.ok) return params;
   const { kind, fits } = reading.value;
   const distance = (fit: Sizes) =>
-    Math.hypot(...kind.fields.map(({ key }) => Math.log(fit[key].toNumber() / sizes[key].toNumber())));
+    Math.hypot(...kind.fields.map(({ key }) => fit[key].toNumber() - sizes[key].toNumber()));
   const nearest = fits.indexOf(minBy(fits, distance));
   return nearest === Number(params.fit ?? 0) ? params : withFit(params, nearest);
 }

@@ -16,7 +16,7 @@ import { reachOf, type Scale, scaleFor, Slide, textAt } from './Slide';
 import type { SizePreview } from './sizePreview';
 
 /** Fixed, so that the track does not move under the finger. */
-const NAME_WIDTH = 56;
+const NAME_WIDTH = 68;
 
 interface Props {
   solidType: SolidType;
@@ -79,7 +79,7 @@ export function SizeSlider({ solidType, params, given, onPreview, onChange }: Pr
         <MathText expr={symbolOf(quantity)} />
         <Goal
           thumb={thumb}
-          textFor={(moved) => (moved === share ? '' : textAt(quantity, scale, Math.round(moved * scale.steps)))}
+          textFor={(moved) => (moved === share ? '' : `= ${textAt(quantity, scale, Math.round(moved * scale.steps))}`)}
         />
       </View>
       <Scrubber

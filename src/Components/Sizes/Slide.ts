@@ -76,7 +76,7 @@ export class Slide {
     if (!sizes || !kind.fields.every(({ key }) => isWithin(sizes[key].toNumber())) || kind.conflict?.(sizes))
       return null;
     this.sizes = sizes;
-    const vanished = share === 0 && !isFormula(quantity) && quantity.vanishes;
+    const vanished = value === SIZE_LIMITS.smallest && !isFormula(quantity) && quantity.vanishes;
     return { kind, sizes: vanished ? { ...sizes, [quantity.key]: Real.ZERO } : sizes };
   }
 

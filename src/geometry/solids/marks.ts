@@ -105,12 +105,12 @@ class Marker {
     const rim = this.rimOf(region);
     const corner = this.place(region === 'top' ? 'A1' : 'A');
     const label = { id: `size-${formula.key}`, text: this.caption(formula), tone, role: 'value' as const };
-    if (formula.face)
-      return {
-        labels: [
-          { ...label, at: meanOf(rim.flatMap(({ points }) => points)).lerp(corner, OFF_CENTRE), awayFrom: corner },
-        ],
-      };
+    if (formula.face) {
+      // A lit base that faces away would not show.
+      const corners = rim.flatMap(({ points }) => points.slice(1));
+      const at = meanOf(corners).lerp(corner, OFF_CENTRE);
+      return { surfaces: [translucentPolygon(corners, 'accentTint')], labels: [{ ...label, at, awayFrom: corner }] };
+    }
     const along = rim[rim.length - 1].points;
     return { lines: rim, labels: [{ ...label, at: rim.length > 1 ? meanOf(along) : corner, along }] };
   }

@@ -33,7 +33,11 @@ export function SolidPanel({ solid, scene: { solidType, params, toolState }, upd
   const choose = useCallback(
     (chosen: string | null) => {
       onEdit(null);
-      update({ toolState: { ...toolState, chosen } });
+      // A row is marked on the whole solid.
+      update({
+        ...(toolState.revolving && { progress: 0 }),
+        toolState: { ...toolState, chosen, revolving: undefined },
+      });
     },
     [update, toolState, onEdit],
   );
