@@ -23,13 +23,18 @@ function folded(evaluator: Evaluator): Evaluator {
   return hasLetter ? evaluator : () => value;
 }
 
-function product([first, ...rest]: readonly Expr[]): Evaluator {
-  const apply = FUNCTIONS[signOf(first)];
-  const argument = apply && compile(rest.shift()!);
-  const factor: Evaluator = apply && argument ? folded((scope) => apply(argument(scope))) : compile(first);
-  if (rest.length === 0) return factor;
-  const others = product(rest);
-  return (scope) => factor(scope).mul(others(scope));
+/** The factors that hold no letter are multiplied only once. */
+function product(items: readonly Expr[]): Evaluator {
+  const factors = items.flatMap((item, i) => {
+    if (FUNCTIONS[signOf(item)]) return [];
+    const [own, apply] = [compile(item), i > 0 && FUNCTIONS[signOf(items[i - 1])]];
+    const evaluate: Evaluator = apply ? (scope) => apply(own(scope)) : own;
+    return { evaluate, letters: lettersIn(item).length };
+  });
+  return factors
+    .sort((a, b) => a.letters - b.letters)
+    .map(({ evaluate }) => folded(evaluate))
+    .reduce((before, last) => folded((scope) => before(scope).mul(last(scope))));
 }
 
 /** True for a row that stands between bars. */

@@ -14,15 +14,20 @@ const LARGEST_SHARED_BAR = 10_000;
 
 const piTo = (exponent: number): Expr => (exponent === 1 ? PI : power(PI, number(exponent)));
 
+/** Two factors side by side, either of which may be missing. */
+const beside = (first: Expr | null, second: Expr | null): Expr | null =>
+  first && second ? row([first, second]) : (first ?? second);
+
 /** A term without its sign, with further factors above and below its bar. */
-function magnitude({ n, d, root: radicand, pi }: Term, above: Expr[] = [], below: Expr[] = []): Expr {
-  const top = radicand === 1 ? [] : [root(number(radicand))];
-  const bottom = d === 1 ? [] : [number(d)];
-  if (pi !== 0) (pi > 0 ? top : bottom).push(piTo(Math.abs(pi)));
-  top.push(...above);
-  bottom.push(...below);
-  if (abs(n) !== 1 || top.length === 0) top.unshift(number(abs(n)));
-  return bottom.length === 0 ? row(top) : fraction(row(top), row(bottom));
+function magnitude({ n, d, root: radicand, pi }: Term, above?: Expr[], below?: Expr[]): Expr {
+  let top = radicand === 1 ? null : root(number(radicand));
+  let bottom = d === 1 ? null : number(d);
+  if (pi > 0) top = beside(top, piTo(pi));
+  if (pi < 0) bottom = beside(bottom, piTo(-pi));
+  if (above) top = above.reduce(beside, top);
+  if (below) bottom = below.reduce(beside, bottom);
+  if (abs(n) !== 1 || !top) top = beside(number(abs(n)), top)!;
+  return bottom ? fraction(top, bottom) : top;
 }
 
 /** Starts with a minus only if no term is positive. */
@@ -46,6 +51,7 @@ function sharedDenominator(terms: readonly Term[]): Integer | null {
 /** An exact value term by term: 4π+4√5π. */
 export function expandedExpr(value: Exact): Expr {
   if (value.isZero()) return number(0);
+  if (value.terms.length === 1 && value.terms[0].n > 0) return magnitude(value.terms[0]);
   const shared = sharedDenominator(value.terms);
   if (shared === null) return signedSum(value.terms.map(signed));
   return fraction(signedSum(value.mul(shared).terms.map(signed)), number(shared));

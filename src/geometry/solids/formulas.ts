@@ -1,5 +1,5 @@
 import type { Real } from '../../exact/Real';
-import { compile, type Evaluator, lettersIn } from '../../notation/evaluate';
+import { compile, type Evaluator, lettersIn, type Scope } from '../../notation/evaluate';
 import { type Expr, points } from '../../notation/expr';
 import { readMath } from '../../notation/math';
 import { equalities, shortForm } from '../../notation/quantity';
@@ -88,16 +88,19 @@ export function statementOf(kind: SolidKind, key: string, value: Real, solid?: S
   return equalities(symbolOf(quantity, solid), shortForm({ value, unit: unitOf(quantity) }));
 }
 
+/** Letters by `values`, to which it adds the formulas that it has to work out. */
+const scopeOf =
+  (meanings: ReturnType<typeof meaningsOf>, values: Record<string, Real>): Scope =>
+  (letter) => {
+    const meaning = meanings.get(letter)!;
+    return (values[meaning.key] ??= rightSideOf(meaning as Formula).evaluate(scopeOf(meanings, values)));
+  };
+
 /** The sizes and the values of some formulas, by key. A value that comes with the sizes is kept as it is. */
 export function valuesOf(kind: SolidKind, sizes: Sizes, formulas = kind.formulas): Sizes {
   const values = Object.assign({} as Record<string, Real>, sizes);
-  const meanings = meaningsOf(kind);
-  const workOut = (formula: Formula) => (values[formula.key] ??= rightSideOf(formula).evaluate(scope));
-  function scope(letter: string): Real {
-    const meaning = meanings.get(letter)!;
-    return values[meaning.key] ?? workOut(meaning as Formula);
-  }
-  formulas.forEach(workOut);
+  const scope = scopeOf(meaningsOf(kind), values);
+  for (const formula of formulas) values[formula.key] ??= rightSideOf(formula).evaluate(scope);
   return values;
 }
 
