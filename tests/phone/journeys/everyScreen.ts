@@ -8,7 +8,7 @@ disk.hasPro = true;
 
 launch('each solid and tool of Home draws, upright and on its side', () => {
   const ids = testIds(/^(solid|tool)-/);
-  check(ids.length >= 17, 'Home offers nine solids and eight tools');
+  check(ids.length >= 19, 'Home offers eleven solids and eight tools');
   for (const id of ids) {
     press(id);
     if (!LISTS.includes(id)) {

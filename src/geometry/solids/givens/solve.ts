@@ -15,6 +15,8 @@ const START_RANGE = { from: 0.1, ratio: 1000 };
 /** Multiples of these, less their whole parts, fill a cube evenly. */
 const SPREAD = [2, 3, 5, 7].map(Math.sqrt);
 const LARGEST_GUESSED_DENOMINATOR = 10_000;
+/** A guess is not tried if a number would come that near to so simple a fraction more often than this by chance. */
+const LARGEST_CHANCE = 0.05;
 /** The powers of π that a length's square may hold. */
 const GUESSED_PI_POWERS = [0, 2, -2];
 
@@ -100,8 +102,7 @@ function byElimination(equations: readonly Polynomial[]): Solved | null {
 const guessesFor = (value: number, error: number): Real[] =>
   GUESSED_PI_POWERS.flatMap((power) => {
     const square = fractionNear(value ** 2 / Math.PI ** power, 2 * error, LARGEST_GUESSED_DENOMINATOR);
-    // Any number is that near to some fraction with a large enough denominator.
-    const isStriking = square && square[0] * square[1] * error < 1;
+    const isStriking = square && square[0] * square[1] * error < LARGEST_CHANCE;
     return isStriking
       ? Real.ratio(...square)
           .mul(Real.PI.pow(power))
