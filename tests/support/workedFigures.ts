@@ -74,6 +74,10 @@ export const WORKED_FIGURES: Record<string, [Condition[], ...[Term, ...number[]]
     [measure('slantHeight'), 5],
     [measure('inradius'), 1.5],
   ],
+  'a pentagonal pyramid': [
+    [pyramid('PABCDE', 'regular'), same('AB', 2), same('PA', 5)],
+    [measure('lateralArea'), 10 * root(6)],
+  ],
   'a regular frustum': [
     [frustum('ABC', 'regular'), same('AB', 6), same('A1B1', 3), same('AA1', 2)],
     [measure('height'), 1],

@@ -35,7 +35,7 @@ const solidSchema: z.ZodMiniType<SolidSpec> = z.discriminatedUnion('kind', [
   z.object({ kind: kind('sphere'), centre: id }),
 ]);
 
-export const termSchema: z.ZodMiniType<Term> = z.lazy(() =>
+const termSchema: z.ZodMiniType<Term> = z.lazy(() =>
   z.union([
     z.string().check(z.regex(/^-?\d{1,40}(\.\d{1,40}|\/[1-9]\d{0,39})?$/)),
     z.discriminatedUnion('kind', [
@@ -59,7 +59,7 @@ export const termSchema: z.ZodMiniType<Term> = z.lazy(() =>
 const terms = (least: number) => z.array(termSchema).check(z.minLength(least));
 const vectorSum = z.array(z.object({ from: id, to: id, times: z.optional(termSchema) }));
 
-export const claimSchema: z.ZodMiniType<Claim> = z.discriminatedUnion('kind', [
+const claimSchema: z.ZodMiniType<Claim> = z.discriminatedUnion('kind', [
   z.object({ kind: kind('shape'), shape: z.enum(SHAPES), of: ids(3), at: z.optional(id) }),
   z.object({ kind: kind('perpendicular', 'parallel'), of: two(ids(2)) }),
   z.object({ kind: kind('coplanar', 'collinear'), of: ids(3) }),

@@ -38,19 +38,18 @@ function quadraticOf(x: number, error: number): number[] {
   return basis[0];
 }
 
-/** p + q√n. */
+/** p + q√n. The whole part is taken out first, which keeps the equation's integers small. */
 function quadratic(value: number, error: number): Real | null {
-  const slack = error * Math.max(1, 2 * value);
-  const [c, b, a] = quadraticOf(value, slack);
+  const whole = Math.round(value);
+  const rest = value - whole;
+  const [c, b, a] = quadraticOf(rest, error);
   const discriminant = b * b - 4 * a * c;
   const largest = Math.max(Math.abs(a), Math.abs(b), Math.abs(c));
-  if (a === 0 || discriminant <= 0 || (largest ** 3 * slack) / Math.max(1, value * value) > ACCIDENT) return null;
-  const sign = Math.sign(2 * a * value + b);
-  return Real.of(discriminant)
+  if (a === 0 || discriminant <= 0 || largest ** 3 * error > ACCIDENT) return null;
+  const root = Real.of(discriminant)
     .sqrt()
-    .mul(sign)
-    .sub(b)
-    .div(2 * a);
+    .mul(Math.sign(2 * a * rest + b));
+  return Real.ratio(root.sub(b), 2 * a).add(whole);
 }
 
 function withPi(value: number, error: number): Real | null {

@@ -54,10 +54,13 @@ function layGround(sketch: Sketch, ids: readonly PointId[], claims: readonly Con
     put(i, sketch.coordinate(ids[i], 0, guesses[i - 2][0]), sketch.coordinate(ids[i], 1, guesses[i - 2][1], isConvex));
   put(1, edge, ZERO);
   if (shapes.some((shape) => REGULAR.includes(shape))) {
-    let [x, y] = [Real.ONE, Real.ZERO];
+    const turn = Real.ratio(360, ids.length);
+    const [cos, sin] = [cosDegrees(turn), sinDegrees(turn)];
+    let [x, y, sideX, sideY] = [Real.ONE, Real.ZERO, Real.ONE, Real.ZERO];
     for (let i = 2; i < ids.length; i++) {
-      const turn = Real.ratio(360 * (i - 1), ids.length);
-      [x, y] = [x.add(cosDegrees(turn)), y.add(sinDegrees(turn))];
+      // Each side is the last one turned, so that a pentagon has one nested root, which squares away, and not two.
+      [sideX, sideY] = [sideX.mul(cos).sub(sideY.mul(sin)), sideX.mul(sin).add(sideY.mul(cos))];
+      [x, y] = [x.add(sideX), y.add(sideY)];
       put(i, space.mul(edge, space.constant(x)), space.mul(edge, space.constant(y)));
     }
   } else if (shapes.includes('rectangle') || shapes.includes('rhombus') || shapes.includes('parallelogram')) {
