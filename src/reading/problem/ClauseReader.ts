@@ -10,6 +10,7 @@ import type { Clause, Span } from './types';
 /** A comma may end a clause or part a list, so a clause is tried across at most this many. */
 const MOST_COMMAS = 12;
 const LONGEST_CLAUSE = 160;
+const LONGEST_LIST = 40;
 /** Several times what the longest exam question needs. Past it the rest is left unread, so that no text stalls the app. */
 const MOST_ATTEMPTS = 250;
 /** Each level of brackets multiplies the parser's work. */
@@ -17,10 +18,8 @@ const DEEPEST_BRACKET = 5;
 const MOST_BARS = 11;
 
 const ASKS = /求|证明|□|多少|是否|判断|[为是]$/;
-const LIST_ITEM =
-  /^(?:点|平面|直线|棱)?[^\u4e00-\u9fff=⊥∥<>≤≥∈∩]+(?:[平立]方)?(?:[厘分毫]?米)?(?:[和与及][^\u4e00-\u9fff]+)?$/;
 /** The rest of a list of polygons, and what is said of them all. */
-const OF_SEVERAL = /^(?:(?:△|[\u4e00-\u9fff]{1,4}形)?(?:[A-Z]\d?){3,}[,、和与]?)+(?:均|都|分别)/;
+const OF_SEVERAL = /^(?:[A-Z\d′△,、和与]|[四三][边角]形)+(?:均|都|分别)/;
 const PIECE = /[^,;。]+/g;
 
 /** What has been read on the way to one part. */
@@ -29,6 +28,13 @@ export interface Progress {
   unread: readonly { span: Span; text: string }[];
   /** How many of the offered conditions are to be chosen. */
   choose?: number;
+}
+
+interface Found {
+  said: Said;
+  statements: Statement[];
+  /** Its last piece. */
+  last: number;
 }
 
 /** Reads stretches of one text, clause by clause. */
@@ -44,79 +50,66 @@ export class ClauseReader {
     private readonly aside: readonly number[],
   ) {}
 
-  read({ from, to }: Stretch, before: Progress): Progress {
-    const { text } = this.traced;
-    const pieces = [...text.slice(from, to).matchAll(PIECE)].map(({ 0: piece, index }) => ({
+  read({ from, to }: Stretch, start: Progress): Progress {
+    const pieces = [...this.traced.text.slice(from, to).matchAll(PIECE)].map(({ 0: piece, index }) => ({
       from: from + index,
       to: from + index + piece.length,
     }));
-    let progress = before;
+    let progress = start;
+    let previous: { first: number; before: Progress } | undefined;
     for (let next = 0; next < pieces.length;) {
-      const span = this.traced.origin(pieces[next].from, pieces[next].to);
-      const found = this.clauseAt(pieces, next, progress.said);
-      const clause = found?.span ?? span;
-      const words = text.slice(pieces[next].from, pieces[next].to);
-      next = found?.next ?? next + 1;
-      if (this.aside.includes(span.start)) this.note(clause, 'aside');
-      else if (found) {
-        const { said, statements } = found;
-        const asks = said.questions.length > progress.said.questions.length;
-        const says = statements.some(({ kind }) => kind === 'relation' || kind === 'mention' || kind === 'fold');
-        this.note(
-          clause,
-          asks ? 'question' : says || said.conditions !== progress.said.conditions ? 'condition' : 'idle',
-        );
-        const choice = statements.find((statement) => statement.kind === 'choose');
-        progress = { ...progress, said, choose: choice?.count ?? progress.choose };
-      } else {
-        this.note(span, 'unread');
-        progress = withUnread(progress, span, words);
+      let current = { first: next, before: progress };
+      let found = this.clauseAt(pieces, next, next, progress.said);
+      if (!found && previous) {
+        // It may be the end of a list in the clause before, which made sense without it.
+        found = this.clauseAt(pieces, previous.first, next, previous.before.said);
+        if (found) current = previous;
       }
-      // A claim ends with its sentence.
-      const end = text[pieces[next - 1].to];
-      if (end && end !== ',' && progress.said.mood === 'toProve' && !/(?:求证|证明):?$/.test(words)) {
-        progress = { ...progress, said: { ...progress.said, mood: before.said.mood } };
+      const stretch = { from: pieces[current.first].from, to: pieces[found?.last ?? next].to };
+      progress = this.take(stretch, found, current.before);
+      if (progress.said.mood === 'toProve' && this.endsClaim(stretch)) {
+        progress = { ...progress, said: { ...progress.said, mood: start.said.mood } };
       }
+      previous = found && current;
+      next = (found?.last ?? next) + 1;
     }
     return progress;
   }
 
-  private note(span: Span, role: Clause['role']): void {
+  private take({ from, to }: Stretch, found: Found | undefined, before: Progress): Progress {
+    const span = this.traced.origin(from, to);
+    const role = this.aside.includes(span.start) ? 'aside' : found ? roleOf(found, before.said) : 'unread';
     if (this.clauses.get(span.start)?.role !== 'unread') this.clauses.set(span.start, { span, role });
+    if (role === 'aside') return { ...before, said: passedOver(before.said, this.traced.text.slice(from, to)) };
+    if (!found) return withUnread(before, span, this.traced.text.slice(from, to));
+    const choice = found.statements.find((statement) => statement.kind === 'choose');
+    return { ...before, said: found.said, choose: choice?.count ?? before.choose };
   }
 
-  /** The shortest run of pieces that has a meaning, unless it would leave the end of its list behind. */
-  private clauseAt(pieces: readonly Stretch[], first: number, before: Said) {
+  /** A claim ends with its sentence. */
+  private endsClaim({ from, to }: Stretch): boolean {
     const { text } = this.traced;
-    let found: { said: Said; statements: Statement[]; span: Span; next: number } | undefined;
-    for (let last = first; last < pieces.length && last <= first + MOST_COMMAS; last++) {
-      const words = text.slice(pieces[first].from, pieces[last].to);
-      const parsed = this.parse(words);
-      if (!parsed) break;
-      const span = this.traced.origin(pieces[first].from, pieces[last].to);
-      const said = parsed.peg$success && this.meaningOf(parsed.peg$result, before, span);
-      if (said) found = { said, statements: parsed.peg$result, span, next: last + 1 };
-      const following = pieces[last + 1];
-      if (!following || text[pieces[last].to] !== ',') break;
-      const isListHead =
-        said &&
-        parsed.peg$result.at(-1)?.kind === 'mention' &&
-        !words.endsWith('中') &&
-        OF_SEVERAL.test(text.slice(following.from));
-      if (
-        said
-          ? !isListHead && !this.goesOn(pieces, last + 1, said)
-          : !parsed.peg$success && parsed.peg$maxFailPos < words.length
-      )
-        break;
+    return /[;。]/.test(text.charAt(to)) && !/(?:求证|证明):?$/.test(text.slice(from, to));
+  }
+
+  /** The shortest run of pieces from `first` to at least `least` that has a meaning. */
+  private clauseAt(pieces: readonly Stretch[], first: number, least: number, before: Said): Found | undefined {
+    const { text } = this.traced;
+    const { from } = pieces[first];
+    let found: Found | undefined;
+    for (let last = least; last < pieces.length && last <= first + MOST_COMMAS; last++) {
+      if (last > first && text[pieces[last - 1].to] !== ',') break;
+      const { to } = pieces[last];
+      const parsed = this.parse(text.slice(from, to));
+      // More text mends nothing where the parser never came to the end of this much.
+      if (!parsed || (!parsed.peg$success && parsed.peg$maxFailPos < to - from)) break;
+      const said = parsed.peg$success && this.meaningOf(parsed.peg$result, before, this.traced.origin(from, to));
+      if (!said) continue;
+      found = { said, statements: parsed.peg$result, last };
+      const isBare = found.statements.at(-1)?.kind === 'mention' && text[to - 1] !== '中';
+      if (!isBare || !OF_SEVERAL.test(text.slice(to + 1, to + LONGEST_LIST))) break;
     }
     return found;
-  }
-
-  /** Whether a piece is a bare name or number that starts no clause of its own. */
-  private goesOn(pieces: readonly Stretch[], index: number, said: Said): boolean {
-    const words = this.traced.text.slice(pieces[index].from, pieces[index].to);
-    return LIST_ITEM.test(words) && !this.clauseAt(pieces, index, said);
   }
 
   private parse(words: string) {
@@ -146,9 +139,21 @@ function isTooDeep(words: string): boolean {
   );
 }
 
-function withUnread({ said, unread, choose }: Progress, span: Span, text: string): Progress {
-  const questions = ASKS.test(text) ? [...said.questions, { kind: 'unread', span } as const] : said.questions;
-  // What follows an unread 求证 is still its claim.
-  const mood = /求证|证明/.test(text) ? 'toProve' : said.mood;
-  return { said: { ...said, questions, mood, subject: [] }, unread: [...unread, { span, text }], choose };
+function roleOf({ said, statements }: Found, before: Said): Clause['role'] {
+  if (said.questions.length > before.questions.length) return 'question';
+  const says = said.conditions !== before.conditions || statements.some(({ kind }) => kind === 'relation');
+  return says ? 'condition' : 'idle';
+}
+
+/** What follows a clause that was not read must not be taken to speak of what came before it, nor a claim for a given. */
+const passedOver = (said: Said, text: string): Said => ({
+  ...said,
+  subject: [],
+  mood: /求证|证明/.test(text) ? 'toProve' : said.mood,
+});
+
+function withUnread(before: Progress, span: Span, text: string): Progress {
+  const said = passedOver(before.said, text);
+  if (ASKS.test(text)) said.questions = [...said.questions, { kind: 'unread', span }];
+  return { ...before, said, unread: [...before.unread, { span, text }] };
 }

@@ -1,12 +1,13 @@
 /** From a problem's text to its parts, each with its conditions and questions. */
 import { Real } from '../../exact/Real';
+import { isHelper } from '../../geometry/conditions/mentions';
 import { number } from '../../notation/expr';
 import { failure, ok, phrase, type Result } from '../../notation/phrase';
 import { ClauseReader, type Progress } from './ClauseReader';
 import { NOTHING_SAID, type Survey } from './meaning/Context';
 import { lettersOf, sameSet } from './meaning/things';
 import { normalise } from './text/normalise';
-import { ordinalOf, outline, type Section, type Stretch } from './text/outline';
+import { type Offer, ordinalOf, outline, type Section, type Stretch } from './text/outline';
 import { type Amendments, MAX_PROBLEM_LENGTH, type OutOfReach, type Part, type Question, type Reading } from './types';
 
 /** Words that give away why a clause was not understood. */
@@ -23,6 +24,7 @@ const INHERITS = /在第?(\([^)]+\))问?的?(?:条件|前提)下/;
 function surveyOf(text: string): Survey {
   const pi = GIVEN_PI.exec(text)?.[1];
   return {
+    text,
     capitals: new Set(lettersOf(text)),
     asPoints: new Set(lettersOf(text.replace(/球[A-Z]\d?′*/g, ''))),
     pi: pi ? Real.ofDigits(pi) : undefined,
@@ -41,13 +43,19 @@ interface Branch {
 }
 
 /** The parts that a section ends in, each read on top of what leads to it. */
-function branches(reader: ClauseReader, text: string, section: Section, before: Progress): Branch[] {
+function branches(
+  reader: ClauseReader,
+  text: string,
+  section: Section,
+  before: Progress,
+  offers: readonly Offer[],
+): Branch[] {
   const read = (stretches: readonly Stretch[], start: Progress) =>
     stretches.reduce((progress, stretch) => reader.read(stretch, progress), start);
   const own = read(section.body, { ...before, choose: undefined });
-  const offered = own.choose ? choices(section.offers.slice(0, MOST_OFFERS), own.choose) : [];
-  return (offered.length > 0 ? offered : [[]]).flatMap((offers) => {
-    const progress = read(offers, own);
+  const offered = own.choose ? choices(offers.slice(0, MOST_OFFERS), own.choose) : [];
+  return (offered.length > 0 ? offered : [[]]).flatMap((chosen) => {
+    const progress = read(chosen, own);
     const found: Branch[] = section.sections.length === 0 ? [{ label: section.label, progress }] : [];
     for (const inner of section.sections) {
       const inherited = INHERITS.exec(text.slice(inner.body[0].from, inner.body[0].to))?.[1];
@@ -58,9 +66,9 @@ function branches(reader: ClauseReader, text: string, section: Section, before: 
         mood: progress.said.mood,
         questions: found.length === 0 ? progress.said.questions : [],
       };
-      found.push(...branches(reader, text, inner, { ...start, said }));
+      found.push(...branches(reader, text, inner, { ...start, said }, offers));
     }
-    const marks = offers.map(({ label }) => label).join('');
+    const marks = chosen.map(({ label }) => label).join('');
     return marks ? found.map((branch): Branch => ({ ...branch, label: branch.label + marks, chosen: true })) : found;
   });
 }
@@ -70,7 +78,7 @@ const distinct = <Ids extends readonly string[]>(lists: readonly Ids[]): Ids[] =
 
 function partOf({ label, chosen, progress: { said, unread } }: Branch, { added = [] }: Amendments): Part {
   const why = TELLTALES.find(([, words]) => unread.some(({ text }) => words.test(text)))?.[0];
-  const isDrawn = (ids: readonly string[]) => ids.every((id) => said.points.includes(id) && !id.startsWith('_'));
+  const isDrawn = (ids: readonly string[]) => ids.every((id) => said.points.includes(id) && !isHelper(id));
   return {
     label,
     chosen,
@@ -91,7 +99,8 @@ export function readProblem(pasted: string, amendments: Amendments = {}): Result
   }
   const traced = normalise(pasted);
   const reader = new ClauseReader(traced, surveyOf(traced.text), amendments.aside ?? []);
-  const found = branches(reader, traced.text, outline(traced.text), { said: NOTHING_SAID, unread: [] });
+  const { stem, offers } = outline(traced.text);
+  const found = branches(reader, traced.text, stem, { said: NOTHING_SAID, unread: [] }, offers);
   return ok({
     clauses: [...reader.clauses.values()].sort((a, b) => a.span.start - b.span.start),
     parts: found.map((branch) => partOf(branch, amendments)),

@@ -14,7 +14,8 @@ const chain = (owners, steps) => steps.reduce((of, step) => [{ ...step, of }], o
 Clause
   = first:Step rest:(&Joint @Step)* { return [first, ...rest].flat(); }
 
-Joint = [且并使则求若] / "满足" / "得到" / "那么"
+// What joins statements without a comma.
+Joint = [且并使则求若] / "满足" / "得到" / "形成" / "所" / "那么" / &{ return '中时后'.includes(input[offset() - 1]); } [^点的]
 
 Step
   = leads:Lead* body:Statement Tail* { return [...leads.flat(), ...body]; }
@@ -27,10 +28,10 @@ Lead
   / ("若" / "如果" / "假设" / "当" / "设" / "已知") ":"? { return [{ kind: 'suppose' }]; }
   / "在" "第"? "(" [^)]+ ")" "问"? "的"? ("条件" / "前提") "下" { return []; }
   / "在"? Picture "中"? ":"? !"的" { return []; }
-  / "在" Unlettered "中" { return []; }
+  / "在"? Unlettered "中" { return []; }
   / "在" of:Terms "中" !"点" { return [{ kind: 'mention', of }]; }
-  / ("并且" / "而且" / "使得" / "满足" / "其中" !"点" / "那么" / "此时" / "同时" / "这里" / "请你" / "现有" / "在"? "空间中" / "判断" / "探究" / "从里面量" "得"? / "量得" / "测得"
-    / [翻折] [折叠起] "后" ![的得] / [且并使则又而记问请试再现有即令]) ":"? { return []; }
+  / ("并且" / "而且" / "使得" / "满足" / "其中" !("点" ![A-Z]) / "那么" / "此时" / "同时" / "这里" / "请你" / "现有" / "在"? "空间中" / "判断" / "探究" / "从里面量" "得"? / "量得" / "测得"
+    / "在"? [翻折] [折叠起] ("后" ![的得] / "的"? "过程中") / [且并使则又而记问请试再现有即令] / "能" &"使") ":"? { return []; }
 
 Picture = ("如" [下右左上]? / [下右左上])? "图" ([0-9]+ ("-" [0-9]+)* / [①-⑳甲乙丙] / [一二] !"个")? "所示"? ("是" / "为")?
 
@@ -53,16 +54,23 @@ AfterSubject
   / ("是否" [为是] / "是不是") "定值" { return (of) => [{ kind: 'ask', of }]; }
   / ("分别"? &"满足" / "变化" / "运动") { return (of) => [{ kind: 'join', of }]; }
   / about:Hinge result:Folding { return (what) => [{ kind: 'fold', what, about, ...result }]; }
+  / axis:Revolving { return (what) => [{ kind: 'revolve', what, axis }]; }
+  / "是否" predicate:Predicate {
+      return (subject) => [{ kind: 'prove' }, { kind: 'relation', subject, predicates: [predicate] }];
+    }
   / predicates:Predicate+ { return (subject) => [{ kind: 'relation', subject, predicates }]; }
-  / "中"? { return (of) => [{ kind: 'mention', of }]; }
+  / ("中" !"点")? { return (of) => [{ kind: 'mention', of }]; }
 
 // What is known to say nothing about the figure.
 Idle
   = "不"? ("存在" / "是" / "能") (!. / &"求" / "请"? "说明理由")
   / ("说明" / "给出" / "写出") ("你的" / "其")? ("理由" / "证明" "过程"?) / "证明你的结论" / "加以证明"
-  / ("以" (!"建立" [^=])+)? "建立" (!"坐标系" [^,=])* "坐标系" [A-Zxyz-]*
+  / ("分别"? "以" (!"建立" [^=])+)? "建立" (!"坐标系" [^,=])* "坐标系" [A-Zxyz-]*
   / ("结果" / "答案" / "得数")? ("用" (!"表示" [^,])+ "表示" / "保留" ("π" / "根号")) !.
-  / "注:"? "如果"? "选择" (!"解答" [^,])+ "解答" / "按第一个解答计分"
+  / "利"? "用" ("空间" / "基")? ("向量" / "坐标") "的"? ("方法" / "法" / "知识") ("求解" / "解答" / "解决") [^A-Z,]*
+  / [a-c] "," [a-c] "," [a-c] [为是] [^A-Z,基]* "基" "底"?
+  / "以" Object "为底面" !.
+  / Object? ("存在且唯一" "确定"? / "唯一确定")
   / "不" ("含" / "包含" / "包括") ("线段" "的"?)? "端点" Points? / "端点除外" / ("含" / "包含" / "包括") "端点"
   / Points? ("不与" ("端点" Points? / Points) "重合" / "与" Points "不重合" / "异于" ("端点" / Points)) !.
   / Letter ("为" ("常数" / "实数") / "∈R")
@@ -83,7 +91,7 @@ Question
     }
   / ("能否" / "分别")? "在" place:Objects verb:Within ","? asked:ThereIs point:Term { return [...asked, relation(point, verb, place)]; }
   / &("是否"? "存在") asked:ThereIs of:Terms { return [...asked, { kind: 'join', of }]; }
-  / [从在这中] [^选A-Z]* "选" [择取]? "出"? count:Count "个" "条件"? "作为"? "已知"? "条件"? { return [{ kind: 'choose', count }]; }
+  / [从在这中] [^选A-Z]* "选" [择取]? "出"? count:Count "个" [^A-Z求,]* { return [{ kind: 'choose', count }]; }
 
 ThereIs
   = "是否存在" "这样的"? (("异于" / "不同于") ("端点" / Points) "的")? { return [{ kind: 'exists' }]; }
@@ -112,17 +120,28 @@ Construction
       const meets = { verb: 'meet', object: [other], at: [at] };
       return [{ kind: 'relation', subject: line, predicates: [meets] }, relation(line, kind === '垂' ? 'perpendicular' : 'parallel', [model])];
     }
-  / ("过" Points)? "作" subject:Terms predicates:Predicate+ { return [{ kind: 'relation', subject, predicates }]; }
+  / ("在" Object "内")? ("过" Points)? "作" subject:Terms predicates:Predicate+ { return [{ kind: 'relation', subject, predicates }]; }
+  / ("挖去" / "挖掉" / "有") of:Terms &{ return of[0].inscribed; } { return [{ kind: 'mention', of }]; }
   / "延长" line:Object [到至] points:Points {
       return [relation(points.map(named), 'on', [nominal('extension', { of: [line] })])];
     }
   / "延长" subject:Objects predicate:Predicate { return [{ kind: 'relation', subject, predicates: [predicate] }]; }
-  / ("得到" / "形成" / "构成" / "得") of:Terms { return [{ kind: 'mention', of }]; }
+  / ("得到" / "形成" / "构成" / "得") !"的" "一个"? of:Terms { return [{ kind: 'mention', of }]; }
 
 Fold
   = "分别"? [将把] what:Objects about:Hinge result:Folding { return [{ kind: 'fold', what, about, ...result }]; }
   / about:Hinge ","? [将把] what:Objects result:Folding { return [{ kind: 'fold', what, about, ...result }]; }
   / about:Hinge result:Folding { return [{ kind: 'fold', what: [], about, ...result }]; }
+  / [将把] what:Objects axis:Revolving { return [{ kind: 'revolve', what, axis }]; }
+  / axis:Axis ","? what:([将把] @Objects)? FullTurn { return [{ kind: 'revolve', what: what ?? [], axis }]; }
+
+Revolving = @Axis FullTurn
+
+// Null for a side that is not named.
+Axis
+  = ("绕" "着"? / "以") @(("其" / "它的") "一" "条"? "边" ("所在" "的"? "直线")? { return null; } / Object) ("为" "旋转"? "轴")?
+
+FullTurn = "旋转" ("一周" / "一圈" / "360°")
 
 Hinge = "分别"? @("沿" "着"? @Objects / "以" @Objects "为" ("折痕" / "轴" / "棱"))
 
@@ -148,7 +167,7 @@ Predicate
 
 // True if they pair subjects with objects.
 Adverbs
-  = words:$("分别" / "依次" / "两两" / "互相" / "相互" / "恰好" / "正好" / "始终" / [均都也恰全])* {
+  = words:$("分别" / "依次" / "彼此" / "保持" / "刚好" / "两两" / "互相" / "相互" / "恰好" / "正好" / "始终" / [均都也恰全])* {
       return /分别|依次/.test(words);
     }
 
@@ -156,6 +175,7 @@ Verbal
   = Is kind:[锐直钝] "二面"? "角" ![三梯△] {
       return { verb: { 锐: '<', 直: '=', 钝: '>' }[kind], object: [degrees('90')] };
     }
+  / [为是] object:Objects verb:Side "的" Count "个"? "点" { return { verb, object }; }
   / [为是] object:Terms { return { verb: 'be', object }; }
   / "等于" object:Terms { return { verb: '=', object }; }
   / [与和跟] object:Objects inTurn:Adverbs predicate:Mutual { return { ...predicate, object, inTurn }; }
@@ -175,6 +195,8 @@ Verbal
   / "记" [为作] object:Terms { return { verb: 'be', object }; }
   / "平分" object:Objects { return { verb: 'bisect', object }; }
   / "交" object:Objects "分别"? at:At { return { verb: 'meet', object, at }; }
+  / "内切于" object:Objects { return { verb: 'tangent', object }; }
+  / "相差" amount:Sum { return { verb: 'differ', object: [], amount }; }
   / "内接于" object:Objects { return { verb: 'inscribed', object }; }
   / "靠近" object:Objects { return { verb: 'near', object }; }
   / &[0-9√(] amount:Sum { return { verb: '=', object: [amount] }; }
@@ -200,7 +222,10 @@ Within
   = "上" { return 'on'; }
   / "的"? "内" "部"? { return 'in'; }
   / "外" { return 'off'; }
-  / "的"? [两异] "侧" { return 'oppositeSides'; }
+  / Side
+
+Side
+  = "的"? [两异] "侧" { return 'oppositeSides'; }
   / "的"? "同" "一"? "侧" { return 'sameSide'; }
 
-At = "于" "一"? @Points
+At = "于" "一"? @(Points / "直线"? line:(Name / Letter) { return [line]; })

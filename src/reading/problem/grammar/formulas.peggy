@@ -2,7 +2,7 @@
 
 // A formula that is more than a name.
 Amount
-  = ("实数" / "常数" / "角" &[θαβφ])? &[0-9A-Za-zα-ω√(|<∠→.二三四五六七八九十-] first:Sum rest:(":" @Sum)*
+  = ("实数" / "常数" / "角" &[θαβφ])? &[0-9A-Za-zα-ω√(|<∠→向.二三四五六七八九十-] first:Sum rest:(":" @Sum)*
     &{ return rest.length > 0 || (first.kind === 'nominal' ? first.of.length > 0 : !/^[αβγl]$/.test(first.name)); } {
       return rest.length > 0 ? operation(':', first, ...rest) : first;
     }
@@ -33,7 +33,7 @@ Factor
       return operation(sign, mark ? { kind: 'measured', amount: angle, unit: 'degree' } : angle);
     }
   / "∠" name:$Point+ { return nominal('angle', { names: [name] }); }
-  / "→" name:$(Point|2| / [a-z]) { return nominal('vector', { names: [name] }); }
+  / ("向量" "→"? / "→") name:$(Point|2| / [a-z]) { return nominal('vector', { names: [name] }); }
   / "S" of:("_‹" @Bare "›" / &"△" @Plain) { return nominal('area', { of: [of] }); }
   / "V_‹" of:Bare "›" { return nominal('volume', { of: [of] }); }
   / !(Point+ "-" (Point|3| / Point+ "-") / "Rt") name:$Point+ { return named(name); }

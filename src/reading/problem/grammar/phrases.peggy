@@ -53,11 +53,13 @@ Part
   = "截" "得"? cut:Described "的球面"? ("所"? "得" "到"? "的"? / "的") ("截面" "圆"? / "圆" ("面" !"积")?) name:OwnName? {
       return nominal('section', { onto: [cut], names: name ? [name] : [] });
     }
-  / ("同一" "个"? / "过"? "一个") "顶点" ("上" / "处" / "出发")? "的三条棱" { return nominal('cornerEdges'); }
   / !(Count "个"? "点" / "点" / "边上") @Described / "内" "半径"? "最大的球" { return nominal('largestSphere'); }
 
 Described
-  = &[\u4e00-\u9fff△∠→R] !Stop @(
+  = [过从]? "同"? "一" "个"? "顶点" ("上" / "处" / "出发")? "的三条棱" { return nominal('cornerEdges'); }
+  / "以" points:Points "为顶点的" (Count / "多") "面体" { return nominal('polyhedron', { names: [points.join('')] }); }
+  / "以" near:OnePoint "为" [端顶] "点的三条棱" { return nominal('cornerEdges', { near }); }
+  / &[\u4e00-\u9fff△∠→R0-9] !Stop @(
       before:Article? where:Modifier* after:Article? head:Head name:OwnName? {
         return { ...head, names: name ? [name] : head.names, article: before ?? after, where: where.flat() };
       }
@@ -69,24 +71,26 @@ Stop = [为是的在与和且均都分于到时之相互]
 
 Plain = article:Article? head:Head name:OwnName? { return { ...head, names: name ? [name] : head.names, article }; }
 
-OwnName = Name / $([αβγlrha-c] [0-9]? ![a-z])
+OwnName = Name / $([αβγlmnrha-c] [0-9]? ![a-z])
 
 Article
-  = ("所有" "的"? / [各每] [条个]? / ("十二" / [两三四五六八九] / [2-9] / "12") [条个] / [三四] &("边" !"形")) { return 'every'; }
-  / ("该" / "此" / "这" [个条]? / "上述" / Picture "中"? "的" / "原") { return 'the'; }
+  = "这"? "甲、乙"? "两" "个"? &SolidNoun { return 'both'; }
+  / "所"? ("得" "到"? / [形围] "成") "的"? &SolidNoun { return 'the'; }
+  / ("所有" "的"? / [各每] [条个]? / ("十二" / [两三四五六八九] / [2-9] / "12") [条个] / [三四] &("边" !"形")) { return 'every'; }
+  / ("该" / "此" / "这" [个条]? / "上述" / Picture "中"? "的" / "原" / [翻折] [折叠起] "后的") { return 'the'; }
   / "另一" [个条]? { return 'another'; }
   / ("同一" "个"? / "某" "个"? / "一" [个条块根只段]?) { return 'a'; }
 
 // A description before its noun: 底面半径为2,母线长为4的.
 Modifier
   = first:Property rest:(("," "且"? / [、且])? @Property)* "的" { return [first, ...rest]; }
-  / "以" Points "为顶点的" &(Count "面体" / "多面体") { return []; }
+  / "以" corner:Object "为直角的" { return [relation([corner], '=', [degrees('90')])]; }
   / "以" names:Objects "为" role:Plain "的" { return [relation(names, 'be', [role])]; }
   / predicates:Passing "的" { return [{ kind: 'relation', subject: null, predicates }]; }
 
 // 过点A且与PC垂直.
 Passing
-  = "经"? "过" !"轴" object:Bare|1..4, And| (Count "个"? "点")? more:(","? [且并]? @Direction)* {
+  = "经"? "过" !"轴" object:Bare|1..4, And !(Bare Position)| (Count "个"? "点")? more:(","? [且并]? @Direction)* {
       return [{ verb: 'through', object }, ...more];
     }
 
@@ -102,9 +106,11 @@ Property
   = subject:Attribute|1..3, And| inTurn:Adverbs predicate:(
       (Is / &[0-9√(]) !(Point Point) object:Sum|1..3, And| { return { verb: 'be', object }; }
     / Is where:(@Size "的")? shape:Plain { return { verb: 'be', object: [{ ...shape, where: where ? [where] : [] }] }; }
+    / "在" object:Plain "上" { return { verb: 'on', object: [object] }; }
     / "相等" { return { verb: 'same', object: [] }; }
     / "垂直" "于"? object:Plain { return { verb: 'perpendicular', object: [object] }; }
   ) { return { kind: 'relation', subject, predicates: [{ ...predicate, inTurn }] }; }
+  / &"∠" corner:Factor "=" size:Sum { return relation([corner], '=', [size]); }
 
 Size = subject:Attribute Is amount:Sum { return relation([subject], 'be', [amount]); }
 

@@ -25,6 +25,7 @@ export type LineNoun =
   | 'line'
   | 'segment'
   | 'extension'
+  | 'backExtension'
   | 'edge'
   | 'lateralEdge'
   | 'baseEdge'
@@ -68,6 +69,7 @@ export type SurfaceNoun =
 export type SolidNoun =
   | 'pyramid'
   | 'tetrahedron'
+  | 'skewQuadrilateral'
   | 'prism'
   | 'frustum'
   | 'cube'
@@ -115,16 +117,17 @@ export interface Nominal {
   onto?: Node[];
   /** The factor in 的2倍. */
   times?: Node;
-  /** The end that a dividing point is near. */
+  /** The end that a dividing point is near, or the corner that edges start from. */
   near?: string | null;
   /** What stands before it to describe it: 边长为2的. */
   where?: Statement[];
   /** Its number of sides, or of equal parts. */
   count?: number | null;
   shape?: Shape;
-  form?: 'regular' | 'right' | 'acute' | 'inscribed' | 'vessel' | null;
-  /** 所有, 该, 一个, 另一个. */
-  article?: 'every' | 'the' | 'a' | 'another' | null;
+  form?: 'regular' | 'right' | 'acute' | 'obtuse' | 'vessel' | null;
+  inscribed?: boolean;
+  /** 所有, 两个, 该, 一个, 另一个. */
+  article?: 'every' | 'both' | 'the' | 'a' | 'another' | null;
 }
 
 export type Sign =
@@ -185,6 +188,7 @@ export type Verb =
   | 'oppositeSides'
   | 'congruent'
   | 'turned'
+  | 'differ'
   | 'exceed'
   | 'fallShort'
   | 'sameBaseAndHeight'
@@ -211,6 +215,7 @@ export type Statement =
   | { kind: 'ask'; of: Node[]; unit?: Unit | null }
   | { kind: 'askPosition'; point: string }
   | { kind: 'fold'; what: Node[]; about: Node[]; into: Node[] | null; angle?: Node | null }
+  | { kind: 'revolve'; what: Node[]; axis: Node | null }
   | { kind: 'choose'; count: number }
   /** `prove`, `list` and `suppose` say how what follows is meant: 求证, 求:, 若. */
   | { kind: 'prove' | 'list' | 'suppose' | 'exists' };

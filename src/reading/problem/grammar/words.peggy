@@ -3,7 +3,7 @@
 Head
   = Solid
   / Polygon
-  / form:[锐直]? "二面角" &Name { return nominal('dihedral', { form: form && (form === '锐' ? 'acute' : 'right') }); }
+  / form:[锐直钝]? "二面角" &Name { return nominal('dihedral', { form: { 锐: 'acute', 直: 'right', 钝: 'obtuse' }[form] }); }
   / ("∠" / "角" &Name) { return nominal('angle'); }
   / ("向量" "→"? / "→") { return nominal('vector'); }
   / "它们" { return nominal('they'); }
@@ -13,7 +13,8 @@ Head
   / noun:PartNoun { return nominal(noun); }
 
 Solid
-  = solid:SolidNoun vessel:(("形状" / [形状])? "的"? @Everyday / [形状] { return false; })? {
+  = "内接" solid:SolidNoun { return { ...solid, inscribed: true }; }
+  / solid:SolidNoun vessel:(("形状" / [形状])? "的"? @Everyday / [形状] { return false; })? {
       return vessel ? { ...solid, form: 'vessel' } : solid;
     }
 
@@ -26,7 +27,8 @@ SolidNoun
   / [正立] "方体" { return nominal('cube'); }
   / "长方体" { return nominal('box'); }
   / "平行六面体" { return nominal('parallelepiped'); }
-  / regular:"正"? ("四面体" / "空间四边形") { return nominal('tetrahedron', { form: regular && 'regular' }); }
+  / "空间四边形" { return nominal('skewQuadrilateral'); }
+  / regular:"正"? "四面体" { return nominal('tetrahedron', { form: regular && 'regular' }); }
   / ([多五六七八] "面体" / "空间"? "几何体") { return nominal('polyhedron'); }
   / Classic
   / "外接球" { return nominal('circumsphere'); }
@@ -47,7 +49,7 @@ Everyday
   / "玻璃"? ("容器" / "缸" / [水油] [桶箱池杯槽缸] / "鱼缸" / "蓄水池" / "量杯" / "杯子" / "粮囤") { return true; }
 
 Polygon
-  = inscribed:"内接"? shape:Shape { return nominal('polygon', { shape: shape[0], count: shape[1], form: inscribed && 'inscribed' }); }
+  = inscribed:"内接"? shape:Shape { return nominal('polygon', { shape: shape[0], count: shape[1], inscribed: inscribed !== null }); }
 
 Shape
   = shape:TriangleKind? ("三角形" / "△") { return [shape ?? 'polygon', 3]; }
@@ -69,7 +71,7 @@ TriangleKind
 PartNoun
   = &[上下底两侧表平截面轴过展] @SurfaceNoun !"积"
   / &[圆半外扇弧劣直母弦轴旋球] @RoundNoun
-  / &[异直线延侧底棱斜边腰体面对高深宽角平中交] @LineNoun
+  / &[异直线延反射侧底棱斜边腰体面对高深宽角平中交] @LineNoun
   / PointNoun
 
 SurfaceNoun
@@ -101,6 +103,8 @@ RoundNoun
 LineNoun
   = "异面"? "直线" { return 'line'; }
   / "线段" { return 'segment'; }
+  / "反向延长线" { return 'backExtension'; }
+  / "射线" { return 'line'; }
   / "延长线" { return 'extension'; }
   / "侧棱" { return 'lateralEdge'; }
   / "底" [边棱] { return 'baseEdge'; }
@@ -132,7 +136,7 @@ MeasureNoun = noun:MeasureWord { return nominal(noun); }
 
 MeasureWord
   = "所" [成夹] "的"? "钝二面角" { return 'obtuseBetween'; }
-  / ("所" [形构]? [成夹] "的"? "锐"? ("二面" / "夹")? "角" / "夹角" / "锐二面角" !Name) { return 'angleBetween'; }
+  / ("所" [形构]? [成夹] "的"? "锐"? ([二线] "面" / "夹")? "角" / "夹角" / "锐二面角" !Name) { return 'angleBetween'; }
   / ("长" !"方" "度"? / "模" "长"?) { return 'length'; }
   / "周长" { return 'perimeter'; }
   / [表全] "面积" { return 'surfaceArea'; }

@@ -8,6 +8,7 @@ import type { Ball, Thing } from './things';
 
 /** What is known of the whole text before its first clause is read. */
 export interface Survey {
+  text: string;
   /** The capitals that it uses. */
   capitals: ReadonlySet<PointId>;
   /** The same, leaving out its uses as the name of a sphere. */
@@ -26,6 +27,8 @@ export interface Said {
   /** What 其, 该 or a missing owner may stand for, the likeliest first. */
   topics: readonly Thing[];
   subject: readonly Thing[];
+  /** The last several things that something was said of together, which 它们 may stand for. */
+  owners: readonly Thing[];
   /** What letters such as a, θ, V₁ and α stand for. */
   letters: Readonly<Record<string, Thing | undefined>>;
   /** The unit that lengths are counted in, which is the first one met. */
@@ -48,6 +51,7 @@ export const NOTHING_SAID: Said = {
   polygons: [],
   topics: [],
   subject: [],
+  owners: [],
   letters: {},
   mood: 'given',
   helpers: 0,

@@ -1,11 +1,11 @@
 /** The nouns for planes, faces and polygons. */
 import { equal } from '../../../geometry/conditions/terms';
-import type { Shape, SolidMeasure, SolidSpec } from '../../../geometry/conditions/types';
+import type { Claim, Shape, SolidMeasure, SolidSpec } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import { around } from '../../../geometry/space/polygon';
 import { flatOf, lettered, putOnCircle, rimsOf } from './circles';
-import type { Context } from './Context';
-import { type Meaning, namedPlane, namedSegment, ofEach, type PartMeaning } from './names';
+import { alike, type Context } from './Context';
+import { byName, type Meaning, namedPlane, namedSegment, ofEach, type PartMeaning } from './names';
 import { solidMeasure } from './sizes';
 import { all, lettersOf, need, polygon, sameSet, type Thing, times, unreadable, verticesOf } from './things';
 
@@ -55,14 +55,14 @@ function shapeRound(context: Context, kind: 'net' | 'section', spec: SolidSpec, 
   return context.speakOf({ kind, spec, equilateral: shape === 'square' || shape === 'equilateralTriangle' });
 }
 
-const shaped: PartMeaning = (context, owner, name, { shape = 'polygon', count, form }) => {
+const shaped: PartMeaning = (context, owner, name, { shape = 'polygon', count, inscribed }) => {
   if (owner?.kind === 'net' || owner?.kind === 'section')
     return name ? undefined : shapeRound(context, owner.kind, owner.spec, shape);
   if (owner?.kind === 'all') {
     return all(owner.things.map((face) => shapePolygon(context, face, shape, count)));
   }
   const thing = shapePolygon(context, name ? namedPlane(context, name) : (owner ?? unreadable()), shape, count);
-  if (form === 'inscribed') {
+  if (inscribed) {
     need(owner?.kind === 'circle');
     for (const id of thing.points) putOnCircle(context, id, owner);
   }
@@ -74,7 +74,13 @@ function shapePolygon(context: Context, thing: Thing, shape: Shape, count: numbe
   const { points } = thing;
   const isKnown = context.conditions.some((other) => other.kind === 'shape' && sameSet(other.of, points));
   const saysNothing = shape === 'polygon' && (isKnown || (count === 3 && points.every((id) => context.knows(id))));
-  if (!saysNothing) context.add({ kind: 'shape', shape, of: points });
+  if (saysNothing) return thing;
+  const bare: Claim = { kind: 'shape', shape: 'polygon', of: points };
+  // In 四边形ABCD是菱形 the rhombus says all that the quadrilateral did.
+  context.said.conditions = context.said.conditions.filter(
+    ({ condition, span }) => span !== context.span || !alike(condition, bare),
+  );
+  context.add({ ...bare, shape });
   return thing;
 }
 
@@ -90,10 +96,13 @@ const polygonNoun: Meaning = (context, node, owners) => {
 const plane =
   (bounded: boolean): Meaning =>
   (context, node, owners) => {
+    // A plane that has only a Greek letter so far is left for the next noun to place.
+    if (node.names.length === 1 && lettersOf(node.names[0]).length === 0) return [byName(context, node.names[0])];
     if (node.names.length > 0) return node.names.map((name) => namedPlane(context, name, bounded));
     if (node.article === 'every') return FACE_NOUNS.surface(context, node, owners);
-    need(owners.length > 0);
-    return owners.map((owner): Thing => {
+    const carriers = node.of.length > 0 && owners.length === 0 ? context.said.subject : owners;
+    need(carriers.length > 0);
+    return carriers.map((owner): Thing => {
       const points = flatOf(context, owner);
       need(points.length > 2);
       return { kind: 'plane', points, bounded: false };

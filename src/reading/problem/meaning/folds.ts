@@ -8,6 +8,7 @@ import { endsOf, need, only, sameSet, type Thing, unreadable } from './things';
 
 const cornersOf = (thing: Thing): PointId[] => (thing.kind === 'plane' ? thing.points : unreadable());
 const foldsIn = (context: Context): Fold[] => context.conditions.filter((condition) => condition.kind === 'fold');
+export const hasFold = (context: Context) => foldsIn(context).length > 0;
 const hasSide = (ring: PointId[], side: Pair) => around(ring).some((other) => sameSet(other, side));
 
 /** The lines or polygons that a condition puts a point on. */
@@ -75,7 +76,7 @@ export function arriveIn(context: Context, ids: PointId[], folds = foldsIn(conte
 
 /** Folds each polygon about its line. `into` holds the letters of what each becomes. Gives the dihedral angles' points. */
 export function fold(context: Context, polygons: Thing[], lines: Thing[], into: PointId[][]): PointId[][] {
-  need(context.solids.length === 0 && foldsIn(context).length === 0);
+  need(context.solids.length === 0 && !hasFold(context));
   const hinges = lines.map(endsOf);
   const outline = outlineOf(context, hinges);
   need(polygons.length <= 1 || polygons.length === hinges.length);

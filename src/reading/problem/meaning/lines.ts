@@ -9,7 +9,20 @@ import { formOf, isRegular, unlike } from './faces';
 import { byName, type Meaning, namedSegment, ofEach, type PartMeaning } from './names';
 import { axisOf, revolvedIn } from './roundParts';
 import { solidMeasure, twice } from './sizes';
-import { all, endsOf, exactly, lettersOf, need, only, sameSet, segment, type Thing, unreadable, value } from './things';
+import {
+  all,
+  endsOf,
+  exactly,
+  lettersOf,
+  need,
+  only,
+  sameSet,
+  segment,
+  type Thing,
+  unreadable,
+  value,
+  verticesOf,
+} from './things';
 
 /** A noun that adds nothing to letters after it, and without them is some part of its owner. */
 const plain = (unnamed: (context: Context, owner: Thing) => Thing | undefined): Meaning =>
@@ -64,6 +77,10 @@ function spaceDiagonal(_: Context, owner: Thing): Thing | undefined {
   return box && value(lengthOf(box.base[0], box.top[2]), 1, { tool: 'viewer' });
 }
 
+/** 空间四边形ABCD is read as a tetrahedron, but has sides and diagonals. */
+const skewQuadrilateral = (owner: Thing) =>
+  owner.kind === 'solid' && owner.isSkew ? verticesOf(owner.spec) : undefined;
+
 const isConeSection = (owner: Thing) => owner.kind === 'section' && owner.spec.kind === 'cone';
 
 /** Says that a segment falls from its first end, or from the given one, at right angles onto a line or plane. */
@@ -91,7 +108,8 @@ const height: PartMeaning = (context, owner, name) => {
   if (revolved) return axisOf(context, revolved, name);
   if (!('base' in spec)) return undefined;
   if (!name) return { ...solidMeasure(context, spec, 'height'), line: { is: 'height', of: spec } };
-  return spec.kind === 'pyramid' ? drop(context, name, spec.base, spec.apex) : undefined;
+  const top = spec.kind === 'pyramid' ? spec.apex : lettersOf(name).find((id) => spec.top.includes(id));
+  return top ? drop(context, name, spec.base, top) : undefined;
 };
 
 const slantHeight: PartMeaning = (context, owner, name) => {
@@ -146,6 +164,9 @@ const vector: Meaning = (context, { names }) => {
 export const LINE_NOUNS = {
   line: extended('line'),
   extension: extended('extension'),
+  backExtension: ofEach((_, owner) =>
+    owner?.kind === 'line' ? { ...owner, ends: [owner.ends[1], owner.ends[0]], extent: 'extension' } : undefined,
+  ),
   segment: plain(() => undefined),
   vector,
   commonLine,
@@ -159,9 +180,11 @@ export const LINE_NOUNS = {
     return all(edges.map(segment), solidMeasure(context, spec, 'edgeSum').term);
   }),
   lateralEdge: plain((_, owner) => (owner.kind === 'solid' ? allOf(lateralEdges(owner.spec)) : undefined)),
-  cornerEdges: ofEach((_, owner) => {
-    const box = boxIn(owner);
-    return box && [box.base[1], box.base[3], box.top[0]].map((id) => segment([box.base[0], id]));
+  cornerEdges: ofEach((_, owner, __, { near }) => {
+    if (owner?.kind !== 'solid' || owner.spec.kind !== 'prism' || owner.spec.base.length !== 4) return undefined;
+    const { base, top } = owner.spec;
+    need((near ?? base[0]) === base[0]);
+    return [base[1], base[3], top[0]].map((to): Thing => ({ kind: 'vector', sum: [{ from: base[0], to }] }));
   }),
   baseEdge: ofEach((context, owner, name) => {
     if (name) {
@@ -188,6 +211,8 @@ export const LINE_NOUNS = {
         ? solidMeasure(context, owner.spec, owner.spec.kind === 'cone' ? 'slantHeight' : 'height')
         : unreadable();
     }
+    const skew = skewQuadrilateral(owner);
+    if (skew) return allOf(around(skew));
     if (owner.kind === 'solid')
       return ['cube', 'equilateral'].includes(formOf(owner.spec) ?? '') ? allOf(baseEdges(owner.spec)) : undefined;
     if (owner.kind !== 'plane') return undefined;
@@ -201,8 +226,9 @@ export const LINE_NOUNS = {
     owner.kind === 'section' ? solidMeasure(context, owner.spec, 'slantHeight') : undefined,
   ),
   diagonal: plain((context, owner) => {
-    if (owner.kind !== 'plane' || owner.points.length !== 4) return spaceDiagonal(context, owner);
-    const [a, b, c, d] = owner.points;
+    const corners = owner.kind === 'plane' ? owner.points : skewQuadrilateral(owner);
+    if (corners?.length !== 4) return spaceDiagonal(context, owner);
+    const [a, b, c, d] = corners;
     return allOf([
       [a, c],
       [b, d],

@@ -1,5 +1,6 @@
 /** The nouns for lengths, areas, volumes, angles and distances. */
 import type { Flat, SolidMeasure, Term } from '../../../geometry/conditions/types';
+import { around } from '../../../geometry/space/polygon';
 import type { MeasureNoun } from '../grammar/syntax';
 import type { Measured, Working } from '../types';
 import { flatOf } from './circles';
@@ -86,6 +87,7 @@ function between(of: (context: Context, a: Thing, b: Thing) => Value): Meaning {
       const values = spread([owners[0]]).flatMap((a) => spread([owners[1]]).map((b) => of(context, a, b)));
       return values.length === 1 ? values : [all(values)];
     }
+    if (owners.every(({ kind }) => kind === 'vector')) return [all(around(owners).map(([a, b]) => of(context, a, b)))];
     const odd = only(
       [owners[0], owners[owners.length - 1]].filter((end) =>
         owners.every((other) => other === end || other.kind !== end.kind),
@@ -128,7 +130,8 @@ const dihedral: Meaning = (context, { names, form }) => {
   const term: Term = { kind: 'dihedral', of: [p, a, b, q] };
   context.mention([p, a, b]);
   context.mention([a, b, q]);
-  if (form) context.add({ kind: form === 'acute' ? 'less' : 'equal', of: [term, '90'] });
+  if (form)
+    context.add({ kind: form === 'right' ? 'equal' : 'less', of: form === 'obtuse' ? ['90', term] : [term, '90'] });
   return [angle(term, { tool: 'measure', kind: 'dihedralAngle', picks })];
 };
 

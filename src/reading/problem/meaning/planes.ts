@@ -1,16 +1,16 @@
 /** Planes that are described and not lettered, and what they cut. */
-import { isSolid } from '../../../geometry/conditions/solids';
-import type { Statement } from '../grammar/syntax';
+import { cornersOf, isSolid } from '../../../geometry/conditions/solids';
+import type { Nominal, Statement } from '../grammar/syntax';
 import { flatOf } from './circles';
 import { alike } from './Context';
 import type { Meaning } from './names';
 import { relate } from './positions';
 import type { Resolver } from './resolve';
-import { sphereCentreIn } from './roundParts';
+import { revolvedIn, sphereCentreIn } from './roundParts';
 import { lettersOf, need, type Thing, unreadable } from './things';
 
 /** 过B₁C₁和P的平面, 过点A且与PC垂直的平面α. Helpers make up its three points. */
-export function planeThrough(resolver: Resolver, name: string | undefined, description: Statement): Thing {
+export function planeThrough(resolver: Resolver, { names: [name], noun }: Nominal, description: Statement): Thing {
   const { context } = resolver;
   need(description.kind === 'relation' && description.predicates[0].verb === 'through');
   const [through, ...directions] = description.predicates;
@@ -18,7 +18,7 @@ export function planeThrough(resolver: Resolver, name: string | undefined, descr
   const points = [...new Set([...given, ...lettersOf(name ?? '')])];
   if (points.length > 3) context.add({ kind: 'coplanar', of: points });
   points.push(...['J', 'K'].slice(points.length - 1).map((letter) => `_${letter}${++context.said.helpers}`));
-  const plane: Thing = { kind: 'plane', points, bounded: false };
+  const plane: Thing = { kind: 'plane', points, bounded: false, cuts: noun === 'face' || undefined };
   for (const { verb, object } of directions) {
     need(verb === 'perpendicular' || verb === 'parallel');
     for (const other of resolver.all(object)) relate(context, verb, [other, plane]);
@@ -31,6 +31,10 @@ export function planeThrough(resolver: Resolver, name: string | undefined, descr
 /** 平面α截球O所得的圆, 平面AEF截正方体所得的截面. */
 export const section: Meaning = (context, { names: [name] }, [plane, cut]) => {
   const from = sphereCentreIn(context, cut);
+  const revolved = revolvedIn(cut);
+  if (revolved && plane.kind === 'plane' && cornersOf(revolved).every((id) => plane.points.includes(id))) {
+    return [context.speakOf({ kind: 'section', spec: revolved })];
+  }
   if (!from) {
     need(
       plane.kind === 'plane' &&

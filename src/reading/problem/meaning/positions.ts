@@ -42,6 +42,8 @@ export function meet(context: Context, pairs: Couple[], at: readonly string[]): 
 /** A point or a line on or in something. */
 export function lieOn(context: Context, where: 'on' | 'in' | 'off', [thing, host]: Couple): void {
   if (thing.kind === 'point') return place(context, thing.id, where, host);
+  // That a sphere is somewhere in a solid fixes nothing.
+  if (where === 'in' && thing.kind === 'solid' && host.kind === 'solid') return;
   need(where !== 'off' && host.kind === 'plane');
   for (const id of endsOf(thing)) if (!host.points.includes(id)) place(context, id, 'on', host);
 }

@@ -2,10 +2,11 @@
 import type { SolidSpec } from '../../../geometry/conditions/types';
 import { around } from '../../../geometry/space/polygon';
 import type { SphereKind } from '../../../geometry/spheres/findSphere';
-import type { Node, Nominal, Noun, Predicate } from '../grammar/syntax';
+import type { Node, Nominal, Noun, Predicate, Verb } from '../grammar/syntax';
 import { flatOf } from './circles';
+import { isSolidNoun, likeSubject, ofBoth, shareOf } from './ellipsis';
 import { equate, order } from './equations';
-import { arrive, copyTurned } from './folds';
+import { arrive, copyTurned, hasFold } from './folds';
 import { bisectAngle } from './lines';
 import { angleOf } from './measures';
 import { nameOf } from './names';
@@ -13,22 +14,28 @@ import { POINT_NOUNS } from './points';
 import { couples, lieNear, lieOn, matchLengths, meet, relate, wholeOf } from './positions';
 import { isMeasure, type Resolver } from './resolve';
 import { solidMeasure } from './sizes';
-import { SOLID_NOUNS, touchAll } from './solids';
+import { touchAll } from './spheres';
 import { endsOf, exactly, idOf, lettersOf, need, only, segment, spread, type Thing, unreadable } from './things';
 import { operate } from './values';
 
 /** Nouns that say what shape their subject has. */
 const SHAPE_NOUNS: readonly (Noun | undefined)[] = ['polygon', 'semicircle', 'sector', 'circle'];
 
+const SOLID_NAME = /[A-Z]-[A-Z]+|球[A-Z]/g;
+
 /** A noun that waits for its letters: BC的中点, 圆O的直径. */
 function unlettered(node: Node): node is Nominal {
   return node.kind === 'nominal' && node.names.length === 0 && !isMeasure(node);
 }
 
+const isLonePoint = (node: Node) =>
+  node.kind === 'nominal' && (node.noun ?? 'point') === 'point' && lettersOf(node.names.join('')).length === 1;
+
 /** Whether a phrase can give a noun its letters. 半径为R gives a length instead. */
-function canName(node: Node, { noun }: Nominal): node is Nominal {
+function canName(node: Node, role: Nominal): node is Nominal {
+  const { noun } = role;
   if (node.kind !== 'nominal' || isMeasure(node) || !noun) return false;
-  const takesOneLetter = noun in POINT_NOUNS || noun in SOLID_NOUNS || /circle|commonLine/.test(noun);
+  const takesOneLetter = noun in POINT_NOUNS || isSolidNoun(role) || /circle|commonLine/.test(noun);
   if (node.names.length === 0) return takesOneLetter || noun === 'polygon';
   return takesOneLetter || lettersOf(node.names[0]).length > 1;
 }
@@ -52,7 +59,10 @@ function equateAll(resolver: Resolver, subjects: readonly Thing[], objects: Thin
   need(!(kinds.includes('point') && kinds.includes('line')) && !(inTurn && objects.length === 1));
   if (objects.length === 1) return equate(resolver.context, [...subjects, ...objects]);
   // Which of 三条侧棱 is which matters only where the text has letters of its own.
-  const each = subjects.length === 1 && resolver.context.survey.asPoints.size === 0 ? spread(subjects) : subjects;
+  const each =
+    subjects.length === 1 && !/[A-Z]/.test(resolver.context.survey.text.replace(SOLID_NAME, ''))
+      ? spread(subjects)
+      : subjects;
   need(each.length === objects.length);
   each.forEach((subject, index) => equate(resolver.context, [subject, objects[index]]));
 }
@@ -67,7 +77,7 @@ function sphereOf(resolver: Resolver, spec: SolidSpec, which: SphereKind, nodes:
 
 /** 球与圆柱的上、下底面及母线均相切. */
 function touch(resolver: Resolver, sphere: readonly Node[], faces: Thing[]): Thing[] {
-  const isWhole = faces.length === 1 && faces[0].kind === 'surface';
+  const isWhole = faces.length === 1 && (faces[0].kind === 'surface' || faces[0].kind === 'solid');
   const spec = only(resolver.context.solids.filter(({ kind }) => kind !== 'sphere'));
   need(isWhole || faces.length === ('apex' in spec ? 2 : 3));
   need(spread(faces).every(({ kind }) => kind !== 'line') && (isWhole || faces.some(({ kind }) => kind !== 'plane')));
@@ -77,6 +87,17 @@ function touch(resolver: Resolver, sphere: readonly Node[], faces: Thing[]): Thi
 
 /** What needs the subject's words, and not only the things that they refer to. Gives those things if it applies. */
 function byWords(resolver: Resolver, subject: Node[], { verb, object, inTurn }: Predicate): Thing[] | undefined {
+  if (
+    verb === 'be' &&
+    hasFold(resolver.context) &&
+    [...subject, ...object].every(isLonePoint) &&
+    subject.length === object.length
+  ) {
+    // 记折起后的点D为P.
+    const [before, after] = [resolver.all(subject), resolver.all(object)];
+    before.forEach((from, index) => arrive(resolver.context, idOf(from), idOf(after[index])));
+    return after;
+  }
   if (verb === 'tangent') return touch(resolver, subject.slice(0, 1), resolver.all([...subject.slice(1), ...object]));
   if (verb !== 'be' || describesShape(object)) return undefined;
   for (const [roles, bearers] of [
@@ -98,7 +119,9 @@ function be(resolver: Resolver, subjects: readonly Thing[], object: Node[], inTu
   if (describesShape(object)) {
     need(object.length === 1 || object.length === subjects.length);
     const shapes = object.filter(unlettered);
-    subjects.forEach((subject, index) => resolver.nominal(shapes[index] ?? shapes[0], [subject]));
+    subjects.forEach((subject, index) =>
+      resolver.nominal(shapes.length > 1 ? shapes[index] : shareOf(shapes[0], index, subjects.length), [subject]),
+    );
   } else if (object.length === 1 && unlettered(first) && subjects.every(({ kind }) => kind === 'point')) {
     resolver.nominal({ ...first, names: subjects.map(nameOf) });
   } else equateAll(resolver, subjects, resolver.all(object), inTurn);
@@ -193,6 +216,12 @@ function predicate(
       for (const pair of couples(own, other, true)) matchLengths(context, pair);
       break;
     }
+    case 'differ':
+      equate(context, [
+        ...operate(context, 'abs', operate(context, '-', [...subjects])),
+        ...resolver.all([amount ?? unreadable()]),
+      ]);
+      break;
     case 'exceed':
     case 'fallShort': {
       const sides = [only(subjects), only(objects)];
@@ -213,18 +242,32 @@ function predicate(
     case 'turned':
       copyTurned(context, only(subjects), only(resolver.all([amount ?? unreadable()])));
       break;
-    case 'arrive':
-      for (const [from, to] of couples(subjects, objects.length > 0 ? objects : [first], true))
-        arrive(context, idOf(from), idOf(to));
+    case 'arrive': {
+      // Points that are only said to meet take the letter that is new, or else the first.
+      const target = subjects.find((subject) => !context.knows(idOf(subject))) ?? first;
+      for (const [from, to] of couples(subjects, objects.length > 0 ? objects : [target], true)) {
+        if (from !== to) arrive(context, idOf(from), idOf(to));
+      }
       break;
+    }
     case 'tangent':
       unreadable();
   }
   return objects;
 }
 
-export function relation(resolver: Resolver, subject: Node[] | null, predicates: readonly Predicate[]): void {
+const COMPARES: readonly Verb[] = ['be', '=', 'exceed', 'fallShort'];
+
+const isOfSeveral = (subject: Node, { verb, inTurn }: Predicate) =>
+  inTurn || verb === 'same' || verb === 'differ' || (subject.kind === 'operation' && ':+-'.includes(subject.sign));
+
+export function relation(resolver: Resolver, named: Node[] | null, said: readonly Predicate[]): void {
   const { context } = resolver;
+  const one = named?.length === 1 && said.length > 0 ? named[0] : undefined;
+  const subject = one && context.solids.length === 2 && isOfSeveral(one, said[0]) ? [ofBoth(one)] : named;
+  const predicates = said.map((each) =>
+    one && COMPARES.includes(each.verb) ? { ...each, object: each.object.map((node) => likeSubject(node, one)) } : each,
+  );
   const worded = subject && predicates.length > 0 ? byWords(resolver, subject, predicates[0]) : undefined;
   const subjects = worded ?? (subject ? resolver.all(subject) : context.said.subject);
   need(subjects.length > 0);

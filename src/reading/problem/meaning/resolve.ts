@@ -1,6 +1,7 @@
 /** From phrases to the things that they refer to. What a phrase says on the way is added to the context. */
 import type { Node, Nominal, Noun, Statement } from '../grammar/syntax';
 import type { Context } from './Context';
+import { isSolidNoun, spelledOut } from './ellipsis';
 import { equate } from './equations';
 import { FACE_NOUNS } from './faces';
 import { LINE_NOUNS } from './lines';
@@ -10,6 +11,7 @@ import { planeThrough, section } from './planes';
 import { POINT_NOUNS } from './points';
 import { ROUND_NOUNS } from './roundParts';
 import { SOLID_NOUNS } from './solids';
+import { SPHERE_NOUNS } from './spheres';
 import { lettersOf, only, type Thing } from './things';
 import { letterValue, measured, numberValue, operate } from './values';
 
@@ -19,48 +21,14 @@ const MEANINGS: Record<Noun, Meaning> = {
   ...FACE_NOUNS,
   ...ROUND_NOUNS,
   ...SOLID_NOUNS,
+  ...SPHERE_NOUNS,
   ...MEASURE_NOUNS,
   section,
 };
 
 const SIZES: readonly (Noun | undefined)[] = ['height', 'slantHeight', 'generatrix', 'radius', 'diameter', 'width'];
-/** In 母线SA,SB the noun is said once for both. */
-const SHARED: readonly (Noun | undefined)[] = [
-  'generatrix',
-  'diameter',
-  'radius',
-  'chord',
-  'arc',
-  'line',
-  'vector',
-  'polygon',
-];
 
 export const isMeasure = ({ noun }: Nominal) => noun !== undefined && noun in MEASURE_NOUNS;
-const isSolidNoun = (node: Node): boolean =>
-  node.kind === 'nominal' && node.noun !== undefined && node.noun in SOLID_NOUNS;
-
-/** The path from a solid to its part, put onto another solid. Undefined if the path starts at no solid. */
-function grafted(path: Node, solid: Nominal): Node | undefined {
-  if (isSolidNoun(path)) return solid;
-  const owner =
-    path.kind === 'nominal' && path.names.length === 0 && path.of.length === 1 && grafted(path.of[0], solid);
-  return owner && path.kind === 'nominal' ? { ...path, of: [owner] } : undefined;
-}
-
-/** Spells out what a list says only once: 母线SA,SB, and 圆柱和圆锥的高. */
-function spelledOut(nodes: readonly Node[]): Node[] {
-  const last = nodes[nodes.length - 1];
-  let model: Nominal | undefined;
-  return nodes.map((node) => {
-    if (node.kind !== 'nominal') return node;
-    if (node !== last && isSolidNoun(node)) return grafted(last, node) ?? node;
-    if (node.noun) model = SHARED.includes(node.noun) && node.names.length === 1 ? node : undefined;
-    else if (model && lettersOf(model.names[0]).length === lettersOf(node.names[0]).length)
-      return { ...model, names: node.names };
-    return node;
-  });
-}
 
 /** Reads phrases. A description before a noun is a statement, so the reader of statements is handed in. */
 export class Resolver {
@@ -79,13 +47,14 @@ export class Resolver {
     const { noun, names, where = [] } = node;
     if (!noun) return names.map((name) => byName(context, name));
     if (node.times) return operate(context, '*', [only(this.one(node.times)), only(owners)]);
-    if ((noun === 'plane' || noun === 'face') && where.length > 0) return [planeThrough(this, names[0], only(where))];
+    if ((noun === 'plane' || noun === 'face') && where.length > 0) return [planeThrough(this, node, only(where))];
     const isSize = SIZES.includes(noun) || (isMeasure(node) && noun !== 'angle');
     if (isSize && names.length === 1 && lettersOf(names[0]).length < 2) {
       const things = this.nominal({ ...node, names: [] }, owners);
       equate(context, [only(things), letterValue(context, names[0])]);
       return things;
     }
+    if (owners.length > 1) context.said.owners = owners;
     if (node.form === 'vessel') context.said.vessel = true;
     const things = MEANINGS[noun](context, node, node.onto ? [...owners, only(this.all(node.onto))] : owners);
     if (where.length > 0) for (const thing of things) this.describe(thing, where);
@@ -106,7 +75,7 @@ export class Resolver {
         return operate(
           this.context,
           node.sign,
-          node.sign === ':' ? this.all(node.of) : node.of.flatMap((part) => this.one(part)),
+          node.of.some(isSolidNoun) ? this.all(node.of) : node.of.flatMap((part) => this.one(part)),
         );
     }
   }

@@ -5,7 +5,7 @@ import { circlesIn, freeCircle, letter, lettered, makeDiameter, putOnCircle, rim
 import type { Context } from './Context';
 import { namedPlane, namedSegment, ofEach, type PartMeaning } from './names';
 import { radiusOf, solidMeasure, twice } from './sizes';
-import { centreOfBall } from './solids';
+import { centreOfBall } from './spheres';
 import { type Circle, endsOf, exactly, lettersOf, need, only, type Thing, unreadable } from './things';
 
 type Revolved = Extract<SolidSpec, { kind: 'cone' | 'cylinder' | 'coneFrustum' }>;
@@ -33,6 +33,14 @@ export function sphereCentreIn(context: Context, owner: Thing | undefined, name?
   return name ? letter(context, owner.spec.centre, name) : owner.spec.centre;
 }
 
+/** AA₁ is read upward and PA downward. Of other letters, the end of a diameter is taken to be in the lower base. */
+function readsDownward({ survey: { text } }: Context, ends: Pair): boolean {
+  if (ends[0][0] === ends[1][0]) return ends[0] > ends[1];
+  if (/^[PSV]/.test(ends[0])) return true;
+  const diameters = text.split(/[,;。]/).filter((clause) => /直径|过.*圆心/.test(clause) && !clause.includes('上'));
+  return only(ends.filter((id) => lettersOf(diameters.join('')).includes(id))) === ends[1];
+}
+
 function makeGeneratrix(context: Context, spec: Revolved, ends: Pair): void {
   if (spec.kind === 'cone') {
     const known = apexOver(context, spec.centre);
@@ -42,8 +50,7 @@ function makeGeneratrix(context: Context, spec: Revolved, ends: Pair): void {
   }
   const { centre, top } = spec;
   const [first, second] = ends.map((id) => rimWith(context, id));
-  // AA₁ is read upward, but PA downward.
-  const isDownward = first || second ? first === top || second === centre : ends[0] > ends[1];
+  const isDownward = first || second ? first === top || second === centre : readsDownward(context, ends);
   const [lower, upper] = isDownward ? [ends[1], ends[0]] : ends;
   context.add({ kind: 'onRim', point: lower, centre }, { kind: 'onRim', point: upper, centre: top });
   context.add({
@@ -66,6 +73,22 @@ export function axisOf(context: Context, spec: Revolved, name: string | undefine
   return namedSegment(context, name);
 }
 
+/** Which sides of an axial section are diameters is left to the picture, so the rest of the text has to give it away. */
+function startsWithDiameter({ survey: { text } }: Context, [a, b, c, d]: string[]): boolean {
+  const isCalled = (noun: string, ...sides: Pair[]) => {
+    const names = `(?:${sides.flatMap(([from, to]) => [from + to, to + from]).join('|')})`;
+    return new RegExp(`(?:${noun})${names}|${names}[为是][^,。]*(?:${noun})(?![A-Z])`).test(text);
+  };
+  if (a[0] === b[0] || isCalled('直径|弧', [a, d], [b, c]) || isCalled('母线', [a, b], [c, d])) return false;
+  need(
+    a[0] === d[0] ||
+      isCalled('直径|弧', [a, b], [c, d]) ||
+      isCalled('母线', [a, d], [b, c]) ||
+      /正方形|圆台/.test(text),
+  );
+  return true;
+}
+
 const axialSection: PartMeaning = (context, owner, name) => {
   const spec = revolvedIn(owner);
   if (!spec) return undefined;
@@ -80,9 +103,8 @@ const axialSection: PartMeaning = (context, owner, name) => {
     makeDiameter(context, [from, to], lower);
     return namedPlane(context, name);
   }
-  // Only the picture says which side is a diameter. It is the first, unless that is one like AA₁.
   const ids = exactly(4, name);
-  const [a, b, c, d] = ids[0][0] === ids[1][0] ? [ids[0], ids[3], ids[2], ids[1]] : ids;
+  const [a, b, c, d] = startsWithDiameter(context, ids) ? ids : [ids[0], ids[3], ids[2], ids[1]];
   makeDiameter(context, [a, b], lower);
   makeDiameter(context, [d, c], upper);
   makeGeneratrix(context, spec, [a, d]);
@@ -163,6 +185,7 @@ export const ROUND_NOUNS = {
     return namedSegment(context, name);
   }),
   circle: ofEach((context, owner, name, node) => {
+    if (owner?.kind === 'all' && !name) return owner.things.every(({ kind }) => kind === 'circle') ? owner : undefined;
     const known = name && node.of.length === 0 && circlesIn(context).find(({ centre }) => centre === name);
     const circle = known || circleIn(owner);
     if (circle) return lettered(context, circle, name);

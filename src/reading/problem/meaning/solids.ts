@@ -1,26 +1,27 @@
 /** The nouns for solids: each introduces one, or refers to one that is there. */
+import { cornersOf } from '../../../geometry/conditions/solids';
 import { equal } from '../../../geometry/conditions/terms';
-import type { PolyhedronSpec, RoundSpec, SolidSpec } from '../../../geometry/conditions/types';
+import type { PolyhedronSpec, SolidMeasure, SolidSpec, Term } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
-import type { SphereKind } from '../../../geometry/spheres/findSphere';
 import type { Nominal, SolidNoun } from '../grammar/syntax';
 import { alike, type Context } from './Context';
-import { FACE_NOUNS } from './faces';
-import { type Meaning, ofEach } from './names';
-import { radiusOf, solidMeasure } from './sizes';
-import { type Ball, exactly, lettersOf, need, sameSet, type Thing, unreadable, verticesOf } from './things';
+import type { Meaning } from './names';
+import { solidMeasure } from './sizes';
+import { exactly, lettersOf, need, only, sameSet, type Thing, unreadable, verticesOf } from './things';
 
 const ALPHABET = [...'ABCDEFGHIJKLMNQRTUVWXYZ'];
 const APEXES = [...'PSVQT'];
-const CENTRES = [...'OQMNK'];
+export const CENTRES = [...'OQMNK'];
 const BOXES = ['cube', 'box', 'parallelepiped'] as const;
 
 const solid = (spec: SolidSpec): Thing => ({ kind: 'solid', spec });
 
-/** Letters for a solid that the text gives none. They are free with the subscript 1 too. */
-function freeLetters(context: Context, from: readonly string[], count: number): PointId[] {
+/** Letters for a solid that the text gives none. They are free with the subscript 1 too. Only the first solid is drawn. */
+export function freeLetters(context: Context, from: readonly string[], count: number): PointId[] {
   const isFree = (id: PointId) => !context.survey.capitals.has(id) && !context.knows(id);
-  const free = from.filter((letter) => isFree(letter) && isFree(`${letter}1`));
+  const free = from
+    .map((letter) => (context.solids.length > 0 ? `_${letter}` : letter))
+    .filter((letter) => isFree(letter) && isFree(`${letter}1`));
   need(free.length >= count);
   return free.slice(0, count);
 }
@@ -78,7 +79,7 @@ function earlier(context: Context, node: Nominal): SolidSpec | undefined {
   return found[0];
 }
 
-function introduce(context: Context, spec: SolidSpec): Thing {
+export function introduce(context: Context, spec: SolidSpec): Thing {
   context.add(spec);
   return context.speakOf(solid(spec));
 }
@@ -106,9 +107,6 @@ const polyhedron: Meaning = (context, node, owners) => {
   ];
 };
 
-const axisOf = (spec: SolidSpec): PointId[] =>
-  spec.kind === 'cone' ? [spec.apex, spec.centre] : 'centre' in spec && 'top' in spec ? [spec.top, spec.centre] : [];
-
 /** The centres of the top and the base. O is below O₁ and O′, and O₁ is above O₂. */
 function topFirst([first, second]: PointId[]): PointId[] {
   return first.length < second.length ? [second, first] : [first, second];
@@ -120,7 +118,7 @@ const revolved =
     need(owners.length === 0);
     const ids = node.names.length > 0 ? exactly(2, node.names[0]) : undefined;
     const known = ids
-      ? context.solids.find((spec) => spec.kind === kind && sameSet(axisOf(spec), ids))
+      ? context.solids.find((spec) => spec.kind === kind && sameSet(cornersOf(spec), ids))
       : earlier(context, node);
     if (known) return [context.speakOf(solid(known))];
     const [free] = freeLetters(context, CENTRES, 1);
@@ -128,110 +126,67 @@ const revolved =
       const [top, centre] = ids ? topFirst(ids) : [`${free}1`, free];
       return [introduce(context, { kind, centre, top })];
     }
-    const apexes = APEXES.filter((letter) => letter !== free);
+    const apexes = APEXES.filter((letter) => !free.endsWith(letter));
     const [apex, centre] = ids?.[0].startsWith('O')
       ? ids.reverse()
       : (ids ?? [...freeLetters(context, apexes, 1), free]);
     return [introduce(context, { kind, apex, centre })];
   };
 
-/** Puts the centre of a solid's sphere into the figure. */
-export function centreOfBall(context: Context, ball: Ball, name?: PointId): PointId {
-  const vertices = verticesOf(ball.spec);
-  need(ball.which === 'circumscribed' && vertices.length > 0);
-  const centre = name ?? ball.centre ?? context.helper('O');
-  context.add({ kind: 'sphere', centre }, ...vertices.map((id) => ({ kind: 'onSphere', point: id, centre }) as const));
-  context.speakOf({ ...ball, centre });
-  return centre;
-}
-
-function knownSphere(context: Context, { names: [name], article }: Nominal): Thing | undefined {
-  if (article === 'a' || article === 'another') return undefined;
-  return context.said.topics.find((topic) => {
-    if (topic.kind === 'ball') return !name || name === topic.centre;
-    return topic.kind === 'solid' && topic.spec.kind === 'sphere' && (!name || name === topic.spec.centre);
+/** A solid inside a sphere or a cone that it touches. */
+function inscribe(context: Context, inner: Thing, outer: Thing | undefined): void {
+  need(inner.kind === 'solid' && outer?.kind === 'solid');
+  const size = (spec: SolidSpec, name: SolidMeasure) => solidMeasure(context, spec, name).term;
+  if (outer.spec.kind === 'sphere')
+    return context.add(equal(size(inner.spec, 'circumradius'), size(outer.spec, 'radius')));
+  need(outer.spec.kind === 'cone' && inner.spec.kind === 'cylinder');
+  const share = (name: SolidMeasure): Term => ({
+    kind: 'quotient',
+    of: [size(inner.spec, name), size(outer.spec, name)],
   });
+  context.add(equal({ kind: 'sum', of: [share('radius'), share('height')] }, '1'));
 }
 
-/** Says that the sphere of this name, which may have been met before, is a solid's. */
-function asBall(context: Context, ball: Ball, name: string | undefined, known: Thing | undefined): Thing {
-  if (name && context.survey.asPoints.has(name)) centreOfBall(context, ball, exactly(1, name)[0]);
-  else if (known && !(known.kind === 'ball' && known.which === ball.which && alike(known.spec, ball.spec))) {
-    const [own, other] = [ball, known].map((sphere) => radiusOf(context, sphere) ?? unreadable());
-    context.add(equal(other.term, own.term));
-  }
-  return context.speakOf({ ...ball, centre: name ?? ball.centre });
-}
+/** The solids in the order in which they were introduced. */
+export const solidsInOrder = (context: Context): Thing[] =>
+  context.conditions.flatMap((condition) => context.solids.filter((spec) => alike(spec, condition)).map(solid));
 
-const sphere: Meaning = (context, node, owners) => {
-  // 球O的球面.
-  if (owners.length > 0) return FACE_NOUNS.surface(context, node, owners);
-  need(node.article !== 'every');
-  const [name] = node.names;
-  const known = knownSphere(context, node);
-  const { awaited } = context.said;
-  context.said.awaited = undefined;
-  if (awaited) return [asBall(context, awaited, name, known)];
-  if (known) return [context.speakOf(known)];
-  const spec: RoundSpec = { kind: 'sphere', centre: name ? exactly(1, name)[0] : freeLetters(context, CENTRES, 1)[0] };
-  return [introduce(context, spec)];
-};
+/** Adds what may be said with any solid's noun: 两个圆锥, 球的内接正方体. */
+export const anySolid =
+  (meaning: Meaning): Meaning =>
+  (context, node, owners) => {
+    if (node.article === 'both') {
+      const known = solidsInOrder(context).filter((thing) => thing.kind === 'solid' && fits(thing.spec, node));
+      need(owners.length === 0 && node.names.length === 0 && (known.length === 0 || known.length === 2));
+      return known.length > 0 ? known : [0, 1].flatMap(() => meaning(context, { ...node, article: 'a' }, []));
+    }
+    if (!node.inscribed) return meaning(context, node, owners);
+    const outer = owners[0] ?? only(solidsInOrder(context));
+    const inner = only(meaning(context, node, []));
+    inscribe(context, inner, outer);
+    return [inner];
+  };
 
-const ballOf = (which: SphereKind, has: (spec: SolidSpec) => boolean = () => true) =>
-  ofEach((context, owner, name, node) => {
-    if (owner?.kind !== 'solid' || owner.spec.kind === 'sphere' || !has(owner.spec)) return undefined;
-    return asBall(
-      context,
-      { kind: 'ball', spec: owner.spec, which },
-      name,
-      name ? knownSphere(context, node) : undefined,
-    );
-  });
+const anyPolyhedron = anySolid(polyhedron);
 
-/** Says that a solid has an inscribed sphere, which for most kinds is a condition. */
-export function touchAll(context: Context, spec: SolidSpec): void {
-  const size = (name: Parameters<typeof solidMeasure>[2]) => solidMeasure(context, spec, name).term;
-  const twice = (term: ReturnType<typeof size>) => ({ kind: 'product' as const, of: ['2', term] });
-  if (spec.kind === 'cylinder') context.add(equal(size('height'), twice(size('radius'))));
-  if (spec.kind === 'coneFrustum')
-    context.add(equal(size('slantHeight'), { kind: 'sum', of: [size('radius'), size('topRadius')] }));
-  if (spec.kind === 'prism' && spec.form !== 'cube') {
-    need(spec.form && spec.form !== 'parallelepiped');
-    context.add(
-      equal(size('height'), twice({ kind: 'quotient', of: [twice(size('baseArea')), size('basePerimeter')] })),
-    );
-  }
-}
-
-const insphere: Meaning = (context, node, owners) => {
-  const balls = ballOf('inscribed')(context, node, owners);
-  for (const ball of balls) if (ball.kind === 'ball') touchAll(context, ball.spec);
-  return balls;
-};
-
-export const SOLID_NOUNS: Record<SolidNoun, Meaning> = {
-  pyramid: polyhedron,
-  tetrahedron: polyhedron,
-  prism: polyhedron,
-  frustum: polyhedron,
-  cube: polyhedron,
-  box: polyhedron,
-  parallelepiped: polyhedron,
-  polyhedron,
-  cone: revolved('cone'),
-  cylinder: revolved('cylinder'),
-  coneFrustum: revolved('coneFrustum'),
-  sphere,
-  circumsphere: ballOf('circumscribed'),
-  insphere,
-  // These always have a sphere that touches every face, and none inside them is larger.
-  largestSphere: ballOf('inscribed', (spec) => spec.kind === 'cone' || verticesOf(spec).length === 4),
+export const SOLID_NOUNS = {
+  pyramid: anyPolyhedron,
+  tetrahedron: anyPolyhedron,
+  prism: anyPolyhedron,
+  frustum: anyPolyhedron,
+  cube: anyPolyhedron,
+  box: anyPolyhedron,
+  parallelepiped: anyPolyhedron,
+  polyhedron: anyPolyhedron,
+  skewQuadrilateral: (context, node, owners) => {
+    const [thing] = polyhedron(context, { ...node, noun: 'tetrahedron' }, owners);
+    context.said.topics = context.said.topics.filter((topic) => topic !== thing);
+    return [context.speakOf(thing.kind === 'solid' ? { ...thing, isSkew: true } : unreadable())];
+  },
+  cone: anySolid(revolved('cone')),
+  cylinder: anySolid(revolved('cylinder')),
+  coneFrustum: anySolid(revolved('coneFrustum')),
   // With no owner, the next noun looks for one among the topics.
   it: () => [],
-  they: (context) => {
-    const solids = context.conditions.flatMap(
-      (condition) => context.solids.find((spec) => alike(spec, condition)) ?? [],
-    );
-    return solids.length > 1 ? solids.map(solid) : [...context.said.subject];
-  },
-};
+  they: (context) => (context.solids.length > 1 ? solidsInOrder(context) : [...context.said.owners]),
+} satisfies Partial<Record<SolidNoun, Meaning>>;

@@ -11,6 +11,7 @@ import { equate } from './equations';
 import { arriveIn, fold } from './folds';
 import { relation } from './relations';
 import { Resolver } from './resolve';
+import { revolve } from './revolving';
 import { constant } from './sizes';
 import { angle, lettersOf, need, only, type Thing, unreadable } from './things';
 import { operand, unitFactor } from './values';
@@ -132,6 +133,8 @@ function state(resolver: Resolver, statement: Statement): void {
       return put(context, { kind: 'exists' });
     case 'fold':
       return foldAsSaid(resolver, statement);
+    case 'revolve':
+      return revolve(resolver, statement.what, statement.axis);
     case 'prove':
       context.said.mood = 'toProve';
       return;

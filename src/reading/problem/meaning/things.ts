@@ -1,5 +1,6 @@
 /** What the phrases of a problem refer to. */
 import type { Real } from '../../../exact/Real';
+import { cornersOf, isPolyhedron } from '../../../geometry/conditions/solids';
 import type { Pair, SolidSpec, Term, VectorSum } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import type { SphereKind } from '../../../geometry/spheres/findSphere';
@@ -49,7 +50,7 @@ export type Thing =
   /** `cuts` is set on the section that the plane makes of the figure's body. */
   | { kind: 'plane'; points: PointId[]; bounded: boolean; cuts?: true }
   | { kind: 'arc'; ends: Pair; circle: Circle }
-  | { kind: 'solid'; spec: SolidSpec }
+  | { kind: 'solid'; spec: SolidSpec; isSkew?: true }
   /** A solid's whole surface, its curved side, that side unrolled, and its axial section. */
   | { kind: 'surface' | 'side' | 'net' | 'section'; spec: SolidSpec; equilateral?: boolean }
   /** All edges or the like. Where they are alike by the solid's kind one stands for the others, so their sum is given apart. */
@@ -104,8 +105,4 @@ export const spread = (things: readonly Thing[]): Thing[] =>
 export const idOf = (thing: Thing): PointId => (thing.kind === 'point' ? thing.id : unreadable());
 export const endsOf = (thing: Thing): Pair => (thing.kind === 'line' ? thing.ends : unreadable());
 
-export function verticesOf(spec: SolidSpec): PointId[] {
-  if (spec.kind === 'pyramid') return [spec.apex, ...spec.base];
-  if (spec.kind === 'polyhedron') return spec.vertices;
-  return 'base' in spec ? [...spec.base, ...spec.top] : [];
-}
+export const verticesOf = (spec: SolidSpec): PointId[] => (isPolyhedron(spec) ? cornersOf(spec) : []);

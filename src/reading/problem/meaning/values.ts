@@ -142,6 +142,7 @@ export function operate(context: Context, sign: Sign, things: Thing[]): Thing[] 
     const parts = things.map((thing) =>
       thing.kind === 'all' ? value(thing.total ?? unreadable(), 1) : operand(context, thing),
     );
+    need(parts.length > 1 || things[0].kind === 'all');
     return [parts.reduce((sum, part) => arithmetic(sign, sum, part))];
   }
   if (sign === ':' || sign === '-' || sign === '*' || sign === '/') {

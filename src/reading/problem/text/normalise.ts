@@ -24,8 +24,8 @@ const COMMANDS = spellings({
   '∈': 'in',
   '∉': 'notin',
   '⊂': 'subset subseteq',
-  '<': 'lt',
-  '>': 'gt',
+  '<': 'lt langle',
+  '>': 'gt rangle',
   '≤': 'le leq leqslant',
   '≥': 'ge geq geqslant',
   '≠': 'ne neq',
@@ -121,6 +121,8 @@ const LEFTOVERS: Rule[] = [
 
 const LAYOUT: Rule[] = [
   [HEADING, ''],
+  [/\(?注:(?:如果|若)选择[^A-Z求]*?[计给]分\)?/g, ''],
+  [/成的?(?:二面)?角\(锐角\)/g, '成角'],
   [/\(不?包?[含括]端点\)/g, ''],
   [
     OPTIONS,

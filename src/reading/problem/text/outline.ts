@@ -6,12 +6,16 @@ export interface Stretch {
   to: number;
 }
 
+/** The words of 条件①. `at` is where its label starts. */
+export interface Offer extends Stretch {
+  label: string;
+  at: number;
+}
+
 export interface Section {
   label: string;
   /** Its own text, up to its first sub-part. */
   body: Stretch[];
-  /** 条件①, 条件②. */
-  offers: (Stretch & { label: string })[];
   sections: Section[];
 }
 
@@ -27,37 +31,42 @@ const NUMBERINGS = [
 
 /** A part's number, unless it belongs to a formula or refers back: √(2), 在(1)的条件下, 图①. */
 const NUMBER = /(^|[^√/*^=在由图])(\((?:[1-6Ⅰ-Ⅳⅰ-ⅳ]|I{1,3}|IV|i{1,3}|iv)\)|[①-④§])(?![中的问/])/g;
-const OFFER = /(?:条件)?([①-④]):?(?![①-④、,这中和两三]|条件|分别)((?:(?!条件[①-④])[^①-④;。])+)/g;
+const OFFER =
+  /(?:条件)?([①-④]):?(?![①-④、,这中和两三]|条件|分别)((?:(?!条件[①-④]|这?[两三]个条件|中任?选)[^①-④;。])+)/g;
 const CHOICE = /选[择取]?出?[一两二]个/;
 
 export const ordinalOf = (label: string): number => Math.max(...NUMBERINGS.map((labels) => labels.indexOf(label)));
 
-function section(text: string, label: string, from: number, to: number): Section {
-  const own = text.slice(from, to);
-  const found: Section = { label, body: [], offers: [], sections: [] };
-  let done = from;
-  for (const { 0: whole, 1: mark, 2: words, index } of CHOICE.test(own) ? own.matchAll(OFFER) : []) {
-    found.body.push({ from: done, to: from + index });
-    done = from + index + whole.length;
-    found.offers.push({ label: mark, from: done - words.length, to: done });
-  }
-  found.body.push({ from: done, to });
-  return found;
+function section(label: string, { from, to }: Stretch, offers: readonly Offer[]): Section {
+  const within = offers.filter(({ at }) => at >= from && at < to);
+  const body = [...within, undefined].map((next, index) => ({
+    from: within[index - 1]?.to ?? from,
+    to: next?.at ?? to,
+  }));
+  return { label, body, sections: [] };
 }
 
-export function outline(text: string): Section {
+export function outline(text: string): { stem: Section; offers: Offer[] } {
   const offersChoice = CHOICE.test(text);
+  const offers = [...(offersChoice ? text.matchAll(OFFER) : [])].map(({ 0: whole, 1: label, 2: words, index: at }) => ({
+    label,
+    at,
+    from: at + whole.length - words.length,
+    to: at + whole.length,
+  }));
   const marks = [...text.matchAll(NUMBER)]
     .map(({ 1: before, 2: label, index }) => ({ label, at: index + before.length }))
     .filter(({ label }) => !(offersChoice && /[①-④]/.test(label)));
-  const stem = section(text, '', 0, marks[0]?.at ?? text.length);
+  const stem = section('', { from: 0, to: marks[0]?.at ?? text.length }, offers);
   const styleOf = (label: string) => NUMBERINGS.findIndex((labels) => labels.includes(label));
   // Scans mix (I) with (Ⅱ), so both capitals count as one style.
   const isTop = (label: string) => styleOf(label) === styleOf(marks[0].label) || /[IⅠ-Ⅳ]/.test(label);
   marks.forEach(({ label, at }, index) => {
     const parent = isTop(label) ? stem : stem.sections[stem.sections.length - 1];
     const shown = label === '§' ? `(${parent.sections.length + 1})` : label;
-    parent.sections.push(section(text, parent.label + shown, at + label.length, marks[index + 1]?.at ?? text.length));
+    parent.sections.push(
+      section(parent.label + shown, { from: at + label.length, to: marks[index + 1]?.at ?? text.length }, offers),
+    );
   });
-  return stem;
+  return { stem, offers };
 }

@@ -1,0 +1,70 @@
+/** Puts back the words that Chinese leaves out. */
+import type { Node, Nominal, Noun } from '../grammar/syntax';
+import { SOLID_NOUNS } from './solids';
+import { SPHERE_NOUNS } from './spheres';
+import { lettersOf } from './things';
+
+/** In 母线SA,SB the noun is said once for both. */
+const SHARED: readonly (Noun | undefined)[] = [
+  'generatrix',
+  'diameter',
+  'radius',
+  'chord',
+  'arc',
+  'line',
+  'vector',
+  'polygon',
+];
+
+export const isSolidNoun = (node: Node): boolean =>
+  node.kind === 'nominal' && node.noun !== undefined && (node.noun in SOLID_NOUNS || node.noun in SPHERE_NOUNS);
+
+/** The path from a solid to its part, put onto another solid. Undefined if the path starts at no solid. */
+function grafted(path: Node, solid: Nominal): Node | undefined {
+  if (isSolidNoun(path)) return solid;
+  const owner =
+    path.kind === 'nominal' && path.names.length === 0 && path.of.length === 1 && grafted(path.of[0], solid);
+  return owner && path.kind === 'nominal' ? { ...path, of: [owner] } : undefined;
+}
+
+/** Spells out what a list says only once: 母线SA,SB, and 圆柱和圆锥的高. */
+export function spelledOut(nodes: readonly Node[]): Node[] {
+  const last = nodes[nodes.length - 1];
+  let model: Nominal | undefined;
+  return nodes.map((node) => {
+    if (node.kind !== 'nominal') return node;
+    if (node !== last && isSolidNoun(node)) return grafted(last, node) ?? node;
+    if (node.noun) model = SHARED.includes(node.noun) && node.names.length === 1 ? node : undefined;
+    else if (model && lettersOf(model.names[0]).length === lettersOf(node.names[0]).length)
+      return { ...model, names: node.names };
+    return node;
+  });
+}
+
+const THEY: Nominal = { kind: 'nominal', noun: 'they', names: [], of: [] };
+
+/** 侧面积相等 and 体积之比, where no owner is named, are said of both solids. */
+export function ofBoth(node: Node): Node {
+  if (!('of' in node) || node.of.length > 1 || isSolidNoun(node) || (node.kind === 'nominal' && node.names.length > 0))
+    return node;
+  return { ...node, of: [node.of.length === 0 ? THEY : ofBoth(node.of[0])] };
+}
+
+/** In 圆柱的体积是圆锥的3倍, the cone stands for its volume. */
+export function likeSubject(object: Node, subject: Node): Node {
+  if (object.kind !== 'nominal' || isSolidNoun(subject)) return object;
+  if (object.times) return { ...object, of: object.of.map((owner) => likeSubject(owner, subject)) };
+  return (isSolidNoun(object) && grafted(subject, object)) || object;
+}
+
+/** Of 边长为1和2的正方形, said of several faces in turn, what is said of one. */
+export function shareOf(shape: Nominal, index: number, count: number): Nominal {
+  const where = shape.where?.map((statement) => {
+    if (statement.kind !== 'relation' || statement.subject?.length !== 1) return statement;
+    const [predicate] = statement.predicates;
+    return predicate.object.length === count
+      ? { ...statement, predicates: [{ ...predicate, object: [predicate.object[index]] }] }
+      : statement;
+  });
+  return { ...shape, where };
+}
