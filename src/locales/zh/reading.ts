@@ -10,6 +10,7 @@ export const reading = {
   outOfReach: {
     extremum: '最大值、最小值和取值范围的问题，本应用不能解答。可以在图中观察。',
     wordProblem: '这是一道应用题，本应用不能解答。可以把其中的几何体和尺寸单独写出来再试。',
+    noNumber: '作图、写表达式或坐标的小题，本应用不能解答。',
     threeViews: '这道题的条件在三视图里，本应用不能识别图片。可以把几何体用文字写出来再试。',
   },
 } as const;

@@ -20,7 +20,7 @@ export interface Amendments {
 }
 
 /** Kinds of problem that the app does not answer. */
-export type OutOfReach = 'extremum' | 'wordProblem' | 'threeViews';
+export type OutOfReach = 'extremum' | 'wordProblem' | 'threeViews' | 'noNumber';
 
 export interface Clause {
   span: Span;

@@ -15,7 +15,7 @@ Clause
   = first:Step rest:(&Joint @Step)* { return [first, ...rest].flat(); }
 
 // What joins statements without a comma.
-Joint = [且并使则求若] / "满足" / "得到" / "形成" / "所" / "那么" / &{ return '中时后'.includes(input[offset() - 1]); } [^点的]
+Joint = [且并使则求若] / "满足" / "得" / "形成" / "所" / "那么" / &{ return '中时后'.includes(input[offset() - 1]); } [^点的]
 
 Step
   = leads:Lead* body:Statement Tail* { return [...leads.flat(), ...body]; }
@@ -30,7 +30,7 @@ Lead
   / "在"? Picture "中"? ":"? !"的" { return []; }
   / "在"? Unlettered "中" { return []; }
   / "在" of:Terms "中" !"点" { return [{ kind: 'mention', of }]; }
-  / ("并且" / "而且" / "使得" / "满足" / "其中" !("点" ![A-Z]) / "那么" / "此时" / "同时" / "这里" / "请你" / "现有" / "在"? "空间中" / "判断" / "探究" / "从里面量" "得"? / "量得" / "测得"
+  / ("并且" / "在其" [中内] "部"? / "而且" / "使得" / "满足" / "其中" !("点" ![A-Z]) / "那么" / "此时" / "同时" / "这里" / "请你" / "现有" / "在"? "空间中" / "判断" / "探究" / "从里面量" "得"? / "量得" / "测得"
     / "在"? [翻折] [折叠起] ("后" ![的得] / "的"? "过程中") / [且并使则又而记问请试再现有即令] / "能" &"使") ":"? { return []; }
 
 Picture = ("如" [下右左上]? / [下右左上])? "图" ([0-9]+ ("-" [0-9]+)* / [①-⑳甲乙丙] / [一二] !"个")? "所示"? ("是" / "为")?
@@ -50,7 +50,8 @@ Statement
 
 AfterSubject
   = unit:Blank { return (of) => [{ kind: 'ask', of, unit }]; }
-  / verb:Within asked:ThereIs point:Term { return (place) => [...asked, relation(point, verb, place)]; }
+  / [为是] whole:Term "的" ("几倍" / "多少倍" / "□倍" / "几分之几") { return (of) => [{ kind: 'askShare', of: [...of, ...whole] }]; }
+  / verb:Within asked:ThereIs point:Located { return (place) => [...asked, relation(point, verb, place)]; }
   / ("是否" [为是] / "是不是") "定值" { return (of) => [{ kind: 'ask', of }]; }
   / ("分别"? &"满足" / "变化" / "运动") { return (of) => [{ kind: 'join', of }]; }
   / about:Hinge result:Folding { return (what) => [{ kind: 'fold', what, about, ...result }]; }
@@ -73,9 +74,9 @@ Idle
   / Object? ("存在且唯一" "确定"? / "唯一确定")
   / "不" ("含" / "包含" / "包括") ("线段" "的"?)? "端点" Points? / "端点除外" / ("含" / "包含" / "包括") "端点"
   / Points? ("不与" ("端点" Points? / Points) "重合" / "与" Points "不重合" / "异于" ("端点" / Points)) !.
-  / Letter ("为" ("常数" / "实数") / "∈R")
+  / Letter|1.., And| "均"? ("为" ("常数" / "实数") / "∈R")
   / "求" "出"? ("该" / "此" / "这个") "定值"
-  / ("得到" / "形成" / "构成") (Unlettered / Picture !.)
+  / ("得" "到"? / "形成" / "构成") (Unlettered / Picture !.)
   / ("补充" / "填") [在到] [^A-Z,]+ / "□" !. / "作答" / "解答" ("该" / "此")? "问"? "题"? !. / "问题" ":"? !.
   / ([从在] / "给出" / "有")? ("下列" / "下面" / "以下")? Count "个条件" ":"? !. / [从在] !.
   / [^《A-Z0-9,]* "《" [^》]+ "》" ("中" / "是" (!("名著" / "著作") [^,0-9])+ ("名著" / "著作")) !.
@@ -85,17 +86,20 @@ Idle
   / ("解答" / "回答" / "完成" / "求解") ("下列" / "以下") ("问题" / "各题")
 
 Question
-  = ("确定" / "指出" / "求" "出"? / "找出") "点"? point:Point "点"? "的位置" { return [{ kind: 'askPosition', point }]; }
-  / "分别"? ("求" "出"? / "计算" / "写出" / "确定") ("此时" / [翻折] [折叠起] "后" "的"?)? of:Terms unit:Blank? {
+  = ("确定" / "指出" / "说明" / "求" "出"? / "找出") "点"? point:Point "点"? "的位置" { return [{ kind: 'askPosition', point }]; }
+  / "分别"? ("求" "出"? / "计算" / "写出" / "确定") ":"? ("此时" / [翻折] [折叠起] "后" "的"?)? of:Terms unit:Blank? {
       return [{ kind: 'ask', of, unit }];
     }
+  / ("用" (!"表示" [^=求])+ "表示" [^,=求\u4e00-\u9fff]* ("向量" [^,=\u4e00-\u9fff]+)?
+    / ("求" / "写出") Objects "的" "一个"? ("法向量" / "坐标")) { return [{ kind: 'askOther' }]; }
   / ("能否" / "分别")? "在" place:Objects verb:Within ","? asked:ThereIs point:Term { return [...asked, relation(point, verb, place)]; }
   / &("是否"? "存在") asked:ThereIs of:Terms { return [...asked, { kind: 'join', of }]; }
   / [从在这中] [^选A-Z]* "选" [择取]? "出"? count:Count "个" [^A-Z求,]* { return [{ kind: 'choose', count }]; }
 
 ThereIs
   = "是否存在" "这样的"? (("异于" / "不同于") ("端点" / Points) "的")? { return [{ kind: 'exists' }]; }
-  / ("分别" / "各")? ("存在" / "有" / "任"? "取" / "找" [到出]? / "确定") { return []; }
+  / "存在" { return [{ kind: 'thereIs' }]; }
+  / ("分别" / "各")? ("有" / "任"? "取" / "找" [到出]? / "确定") { return []; }
 
 // The end of a question that has no 求. It gives the unit that is asked for.
 Blank
@@ -121,7 +125,13 @@ Construction
       return [{ kind: 'relation', subject: line, predicates: [meets] }, relation(line, kind === '垂' ? 'perpendicular' : 'parallel', [model])];
     }
   / ("在" Object "内")? ("过" Points)? "作" subject:Terms predicates:Predicate+ { return [{ kind: 'relation', subject, predicates }]; }
-  / ("挖去" / "挖掉" / "有") of:Terms &{ return of[0].inscribed; } { return [{ kind: 'mention', of }]; }
+  / [挖截切] [去掉] of:Terms { return [{ kind: 'remove', of }]; }
+  / "内接" !"于" solid:Described { return [{ kind: 'mention', of: [{ ...solid, inscribed: true }] }]; }
+  / "用" "一"? "个"? gap:([与距到离] "离"? "球心" "的"? "距离"? Is? @Sum "的")? "平面" "去"? "截" sphere:Object {
+      const circle = nominal('section', { of: [named('α')], onto: [sphere] });
+      const distance = nominal('distance', { of: [nominal('sphereCentre'), named('α')] });
+      return [{ kind: 'join', of: [circle] }, ...(gap ? [relation([distance], '=', [gap])] : [])];
+    }
   / "延长" line:Object [到至] points:Points {
       return [relation(points.map(named), 'on', [nominal('extension', { of: [line] })])];
     }
@@ -132,6 +142,9 @@ Fold
   = "分别"? [将把] what:Objects about:Hinge result:Folding { return [{ kind: 'fold', what, about, ...result }]; }
   / about:Hinge ","? [将把] what:Objects result:Folding { return [{ kind: 'fold', what, about, ...result }]; }
   / about:Hinge result:Folding { return [{ kind: 'fold', what: [], about, ...result }]; }
+  / [将把用] sheet:Described ("纸" [片板]? / "铁皮")? [卷围] "成" cone:Described "的"? "侧面"? "筒"? &{ return cone.noun === 'cone'; } {
+      return [relation([nominal('net', { of: [cone] })], 'be', [sheet])];
+    }
   / [将把] what:Objects axis:Revolving { return [{ kind: 'revolve', what, axis }]; }
   / axis:Axis ","? what:([将把] @Objects)? FullTurn { return [{ kind: 'revolve', what: what ?? [], axis }]; }
 
@@ -146,11 +159,11 @@ FullTurn = "旋转" ("一周" / "一圈" / "360°")
 Hinge = "分别"? @("沿" "着"? @Objects / "以" @Objects "为" ("折痕" / "轴" / "棱"))
 
 Folding
-  = "向上"? "进行"? ("翻折" / "折起" / "折叠" / "对折" / "折" / "翻转") result:Folded? "后"? { return { into: null, ...result }; }
+  = ("向上" / "向"? "同" "一"? "侧")? "进行"? ("翻折" / "折起" / "折叠" / "对折" / "折" / "翻转") result:Folded? "后"? { return { into: null, ...result }; }
 
 Folded
-  = "成" "一个"? "直二面角" Name? { return { angle: degrees('90') }; }
-  / "成" "一个"? "大小为"? angle:Sum "的"? "二面角" Name? { return { angle }; }
+  = "成" "一个"? (Picture "的")? "直二面角" Name? { return { angle: degrees('90') }; }
+  / "成" "一个"? (Picture "的")? "大小为"? angle:Sum "的"? "二面角" Name? { return { angle }; }
   / [到至成为] (Unlettered / Picture "的"? "位置") { return {}; }
   / [到至成为] (Picture "中"? "的"?)? into:Objects ("的"? "位置" / "处")? { return { into }; }
 
@@ -161,24 +174,26 @@ Predicate
   / "⊥" object:Objects at:At? { return { verb: 'perpendicular', object, at, sign: true }; }
   / "∥" object:Objects { return { verb: 'parallel', object, sign: true }; }
   / "∩" object:Object "=" "点"? at:(Name / Letter) { return { verb: 'meet', object: [object], at: [at] }; }
-  / "∈" [[(] low:Sum "," high:Sum [\])] { return { verb: 'in', object: [low, high] }; }
+  / "∈" open:[[(] low:Sum "," high:Sum close:[\])] { return { verb: open + close === '()' ? 'strictlyBetween' : 'between', object: [low, high] }; }
   / sign:[∈⊂∉] object:Object { return { verb: sign === '∉' ? 'off' : 'on', object: [object] }; }
-  / before:Adverbs predicate:Verbal { return { ...predicate, inTurn: predicate.inTurn || before }; }
+  / before:Adverbs predicate:Verbal { return { ...predicate, manner: predicate.manner || before }; }
 
 // True if they pair subjects with objects.
 Adverbs
   = words:$("分别" / "依次" / "彼此" / "保持" / "刚好" / "两两" / "互相" / "相互" / "恰好" / "正好" / "始终" / [均都也恰全])* {
-      return /分别|依次/.test(words);
+      return /分别|依次/.test(words) ? 'inTurn' : /两两|互|彼此/.test(words) ? 'mutually' : null;
     }
 
 Verbal
   = Is kind:[锐直钝] "二面"? "角" ![三梯△] {
       return { verb: { 锐: '<', 直: '=', 钝: '>' }[kind], object: [degrees('90')] };
     }
+  / [为是] "异面直线" !Name { return { verb: 'skew', object: [] }; }
+  / "落"? "在" object:Located "处" { return { verb: 'be', object }; }
   / [为是] object:Objects verb:Side "的" Count "个"? "点" { return { verb, object }; }
   / [为是] object:Terms { return { verb: 'be', object }; }
   / "等于" object:Terms { return { verb: '=', object }; }
-  / [与和跟] object:Objects inTurn:Adverbs predicate:Mutual { return { ...predicate, object, inTurn }; }
+  / [与和跟] object:Objects manner:Adverbs predicate:Mutual { return { ...predicate, object, manner }; }
   / "平行且等于" object:Objects { return { verb: 'parallelAndEqual', object }; }
   / "垂直" "于"? object:Objects at:At? { return { verb: 'perpendicular', object, at }; }
   / "平行" "于"? object:Objects { return { verb: 'parallel', object }; }
@@ -208,6 +223,7 @@ Mutual
   / "平行" { return { verb: 'parallel' }; }
   / ("相等" / "相同" / "等长") { return { verb: 'same' }; }
   / ("共面" / "在同一" "个"? "平面" [内上]) { return { verb: 'coplanar' }; }
+  / ("异面" / "不共面" / "不在同一" "个"? "平面" [内上]) { return { verb: 'skew' }; }
   / ("共线" / "在同一" "条"? "直线上") { return { verb: 'collinear' }; }
   / "重合" ![于为] { return { verb: 'arrive' }; }
   / ("等底" "、"? "等高" / "同底等高") { return { verb: 'sameBaseAndHeight' }; }

@@ -21,7 +21,7 @@ Product
 // Factors side by side: 2√3AB.
 Run = first:Power rest:(!Unit ![0-9|] @Power / &{ return first.kind === 'number'; } @Bars)* { return rest.reduce((left, right) => operation('*', left, right), first); }
 
-Power = base:Factor power:("^" @[23])? { return power ? operation(power === '2' ? 'square' : 'cube', base) : base; }
+Power = base:Factor power:("^" @[23] !{ return /\D/.test(base.text ?? ''); })? { return power ? operation(power === '2' ? 'square' : 'cube', base) : base; }
 
 Factor
   = Constant
@@ -45,7 +45,7 @@ Letter = $([a-zαβγθφλμ] [0-9]?)
 
 Constant = (Numeral+ ("/" Numeral+)* / Spoken) { return number(text()); }
 
-Numeral = [0-9.π]+ ("分之" &Numeral)? / "√" (Numeral / Figures) / "(" "-"? Numeral ([+*/-]? Numeral)* ")"
+Numeral = ("π^2" / [0-9.π])+ ("分之" &Numeral)? / "√" (Numeral / Figures) / "(" "-"? Numeral ([+*/-]? Numeral)* ")"
 
 Spoken = Figures "分之" (Figures / Numeral)+
 Figures = [一二三四五六七八九十]+

@@ -17,7 +17,7 @@ Term
       return chain(from.flatMap((one) => to.map((other) => nominal('distance', { of: [one, other] }))), steps);
     }
   / owners:Located steps:(Measure / Function)* { return chain(owners, steps); }
-  / !"的" Article? first:Measure steps:Function* { return chain([], [first, ...steps]); }
+  / !"的" article:Article? first:Measure steps:Function* { return chain([], [{ ...first, ...article }, ...steps]); }
 
 // Things, or the points that they fix: AB,CD的中点M,N.
 Located
@@ -27,6 +27,7 @@ Located
 
 Location
   = "边"? "上"? "的"? "中点" { return nominal('midpoint'); }
+  / "的"? noun:Centre { return nominal(noun); }
   / "的"? "交点" { return nominal('crossing'); }
   / "在" onto:Objects [上内]? "的"? "正"? [射投] "影" "点"? { return nominal('projection', { onto }); }
   / "上"? "的"? "一个"? near:(("靠近" / "靠") @OnePoint ("一"? [端侧] / "处")? "的"?)? "一个"? count:Count "等"? "分点" {
@@ -37,7 +38,7 @@ Location
 Anyhow
   = ("异于" / "不同于") ("端点" / Points) / "不与" Points "重合" / "任意" / "不同" / "除" ("端点" / Points) "以"? "外" / [的任某个动定] / Count
 
-Objects = first:Object rest:(And @Object !NoObject)* (Count "个"? "点")? { return [first, ...rest]; }
+Objects = first:Object rest:(and:And next:Object !NoObject { return and === '与' ? { ...next, opposed: true } : next; })* (Count "个"? "点")? { return [first, ...rest]; }
 
 // After these a name belongs to a formula.
 NoObject = [+*/^·]
@@ -53,15 +54,15 @@ Part
   = "截" "得"? cut:Described "的球面"? ("所"? "得" "到"? "的"? / "的") ("截面" "圆"? / "圆" ("面" !"积")?) name:OwnName? {
       return nominal('section', { onto: [cut], names: name ? [name] : [] });
     }
-  / !(Count "个"? "点" / "点" / "边上") @Described / "内" "半径"? "最大的球" { return nominal('largestSphere'); }
+  / !(Count "个"? "点" / "点" / "边" [上的中] / Centre) @Described / "内" "半径"? "最大的球" { return nominal('largestSphere'); }
 
 Described
   = [过从]? "同"? "一" "个"? "顶点" ("上" / "处" / "出发")? "的三条棱" { return nominal('cornerEdges'); }
   / "以" points:Points "为顶点的" (Count / "多") "面体" { return nominal('polyhedron', { names: [points.join('')] }); }
   / "以" near:OnePoint "为" [端顶] "点的三条棱" { return nominal('cornerEdges', { near }); }
-  / &[\u4e00-\u9fff△∠→R0-9] !Stop @(
-      before:Article? where:Modifier* after:Article? head:Head name:OwnName? {
-        return { ...head, names: name ? [name] : head.names, article: before ?? after, where: where.flat() };
+  / &[\u4e00-\u9fff△∠→R0-9] (!Stop / &([与和] [它其之] "等底")) @(
+      before:Article? where:Modifier* !{ return where.length > 0 && before?.quantity; } after:Article? head:Head name:OwnName? {
+        return { ...head, names: name ? [name] : head.names, ...(where.length > 0 && before?.article === 'every' ? after : (before ?? after)), where: where.flat() };
       }
     / Plain
   )
@@ -69,23 +70,27 @@ Described
 // No noun phrase starts with one of these, so nothing need be tried.
 Stop = [为是的在与和且均都分于到时之相互]
 
-Plain = article:Article? head:Head name:OwnName? { return { ...head, names: name ? [name] : head.names, article }; }
+Plain = article:Article? head:Head name:OwnName? { return { ...head, names: name ? [name] : head.names, ...article }; }
 
 OwnName = Name / $([αβγlmnrha-c] [0-9]? ![a-z])
 
 Article
-  = "这"? "甲、乙"? "两" "个"? &SolidNoun { return 'both'; }
-  / "所"? ("得" "到"? / [形围] "成") "的"? &SolidNoun { return 'the'; }
-  / ("所有" "的"? / [各每] [条个]? / ("十二" / [两三四五六八九] / [2-9] / "12") [条个] / [三四] &("边" !"形")) { return 'every'; }
-  / ("该" / "此" / "这" [个条]? / "上述" / Picture "中"? "的" / "原" / [翻折] [折叠起] "后的") { return 'the'; }
-  / "另一" [个条]? { return 'another'; }
-  / ("同一" "个"? / "某" "个"? / "一" [个条块根只段]?) { return 'a'; }
+  = "这"? "甲、乙"? "两" "个"? &SolidNoun { return { article: 'both' }; }
+  / "所"? ("得" "到"? / [形围] "成") "的"? &(SolidNoun / "截面") { return { article: 'the' }; }
+  / ("所有" "的"? / [各每] [条个]?) { return { article: 'every' }; }
+  / quantity:(("十二" / "12") { return 12; } / [2-9] { return Number(text()); } / !"一" @Count) ([条个] / &("边" !"形" / "点")) {
+      return { article: 'every', quantity };
+    }
+  / ("该" / "此" / "这" [个条块根段堆]? / "上述" / Picture "中"? "的" / "原" / [翻折] [折叠起] "后的") { return { article: 'the' }; }
+  / "另一" [个条]? { return { article: 'another' }; }
+  / ("同一" "个"? / "某" "个"? / "一" [个条块根只段]?) { return { article: 'a' }; }
 
 // A description before its noun: 底面半径为2,母线长为4的.
 Modifier
   = first:Property rest:(("," "且"? / [、且])? @Property)* "的" { return [first, ...rest]; }
   / "以" corner:Object "为直角的" { return [relation([corner], '=', [degrees('90')])]; }
   / "以" names:Objects "为" role:Plain "的" { return [relation(names, 'be', [role])]; }
+  / [与和] [它其之] "等底等高的" { return [relation([nominal('they')], 'sameBaseAndHeight', [])]; }
   / predicates:Passing "的" { return [{ kind: 'relation', subject: null, predicates }]; }
 
 // 过点A且与PC垂直.
@@ -103,23 +108,24 @@ Position = "垂直" { return 'perpendicular'; } / "平行" { return 'parallel'; 
 Bare = Plain / name:Name { return named(name); }
 
 Property
-  = subject:Attribute|1..3, And| inTurn:Adverbs predicate:(
-      (Is / &[0-9√(]) !(Point Point) object:Sum|1..3, And| { return { verb: 'be', object }; }
-    / Is where:(@Size "的")? shape:Plain { return { verb: 'be', object: [{ ...shape, where: where ? [where] : [] }] }; }
-    / "在" object:Plain "上" { return { verb: 'on', object: [object] }; }
+  = subject:Attribute|1..3, And| manner:Adverbs predicate:(
+      (Is / &[0-9√(]) !(Point Point) object:Sum|1..3, And !"∠"| { return { verb: 'be', object }; }
+    / Is where:(@Size "的")? &Polygon shape:Plain { return { verb: 'be', object: [{ ...shape, where: where ? [where] : [] }] }; }
+    / "在" object:Plain "的球面"? "上" { return { verb: 'on', object: [object] }; }
+    / "垂直" &"的" { return { verb: 'perpendicular', object: [] }; }
     / "相等" { return { verb: 'same', object: [] }; }
     / "垂直" "于"? object:Plain { return { verb: 'perpendicular', object: [object] }; }
-  ) { return { kind: 'relation', subject, predicates: [{ ...predicate, inTurn }] }; }
+  ) { return { kind: 'relation', subject, predicates: [{ ...predicate, manner }] }; }
   / &"∠" corner:Factor "=" size:Sum { return relation([corner], '=', [size]); }
 
 Size = subject:Attribute Is amount:Sum { return relation([subject], 'be', [amount]); }
 
 Attribute
   = article:Article? parts:PartNoun|0..3| measure:Measure? &{ return parts.length > 0 || measure; } {
-      return chain([], [...parts.map((noun) => nominal(noun, { article })), ...(measure ? [measure] : [])])[0];
+      return chain([], [...parts.map((noun) => nominal(noun, article)), ...(measure ? [measure] : [])])[0];
     }
 
-Measure = ("之间" / "间")? "的"? measure:MeasureNoun name:$(Letter / [SVRL] [0-9]? ![A-Z])? { return { ...measure, names: name ? [name] : [] }; }
+Measure = ("彼此" / "两两")? ("之间" / "间")? "的"? measure:MeasureNoun name:$(Letter / [SVRL] [0-9]? ![A-Z])? { return { ...measure, names: name ? [name] : [] }; }
 
 // What is made of one quantity: 的正弦值.
 Function

@@ -34,6 +34,7 @@ export type LineNoun =
   | 'leg'
   | 'diagonal'
   | 'spaceDiagonal'
+  | 'faceDiagonal'
   | 'height'
   | 'slantHeight'
   | 'generatrix'
@@ -83,6 +84,7 @@ export type SolidNoun =
   | 'circumsphere'
   | 'insphere'
   | 'largestSphere'
+  | 'remainder'
   | 'it'
   | 'they';
 
@@ -97,6 +99,7 @@ export type MeasureNoun =
   | 'distance'
   | 'angle'
   | 'angleBetween'
+  | 'dihedralBetween'
   | 'obtuseBetween'
   | 'dihedral'
   | 'sectorAngle'
@@ -123,9 +126,13 @@ export interface Nominal {
   where?: Statement[];
   /** Its number of sides, or of equal parts. */
   count?: number | null;
+  /** How many of them the text speaks of: 三条. */
+  quantity?: number;
   shape?: Shape;
   form?: 'regular' | 'right' | 'acute' | 'obtuse' | 'vessel' | null;
   inscribed?: boolean;
+  /** Set after 与, which parts a list in two. */
+  opposed?: boolean;
   /** 所有, 两个, 该, 一个, 另一个. */
   article?: 'every' | 'both' | 'the' | 'a' | 'another' | null;
 }
@@ -175,6 +182,9 @@ export type Verb =
   | 'on'
   | 'in'
   | 'off'
+  | 'skew'
+  | 'between'
+  | 'strictlyBetween'
   | 'coplanar'
   | 'collinear'
   | 'through'
@@ -197,8 +207,8 @@ export type Verb =
 export interface Predicate {
   verb: Verb;
   object: Node[];
-  /** 分别: the first subject goes with the first object, and so on. */
-  inTurn?: boolean;
+  /** 分别 pairs the first subject with the first object, and so on. 两两 pairs the subjects with each other. */
+  manner?: 'inTurn' | 'mutually' | null;
   /** The points after 于, at which things meet. */
   at?: string[] | null;
   /** The angle after 成, the difference after 比, or the figure that the subject is a turned copy of. */
@@ -207,15 +217,23 @@ export interface Predicate {
   sign?: boolean;
 }
 
+/** With no subject it goes on speaking of the last one. */
+export interface Relation {
+  kind: 'relation';
+  subject: Node[] | null;
+  predicates: Predicate[];
+}
+
 export type Statement =
-  /** With no subject it goes on speaking of the last one. */
-  | { kind: 'relation'; subject: Node[] | null; predicates: Predicate[] }
+  | Relation
   /** Things that are only named: 在正方体中. */
-  | { kind: 'mention' | 'join'; of: Node[] }
+  | { kind: 'mention' | 'join' | 'remove' | 'askShare'; of: Node[] }
   | { kind: 'ask'; of: Node[]; unit?: Unit | null }
+  /** A question whose answer is no number, a question whether something exists, and the statement that it does. */
+  | { kind: 'askOther' | 'exists' | 'thereIs' }
   | { kind: 'askPosition'; point: string }
   | { kind: 'fold'; what: Node[]; about: Node[]; into: Node[] | null; angle?: Node | null }
   | { kind: 'revolve'; what: Node[]; axis: Node | null }
   | { kind: 'choose'; count: number }
   /** `prove`, `list` and `suppose` say how what follows is meant: 求证, 求:, 若. */
-  | { kind: 'prove' | 'list' | 'suppose' | 'exists' };
+  | { kind: 'prove' | 'list' | 'suppose' };

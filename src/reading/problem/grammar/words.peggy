@@ -8,6 +8,7 @@ Head
   / ("向量" "→"? / "→") { return nominal('vector'); }
   / "它们" { return nominal('they'); }
   / ("它" / "其" !"中") { return nominal('it'); }
+  / ("剩" [余下] / "余下") "的"? ("部分" / "几何体" / "多面体") { return nominal('remainder'); }
   / "直角顶点" { return nominal('rightCorner'); }
   / Everyday { return nominal('polyhedron'); }
   / noun:PartNoun { return nominal(noun); }
@@ -84,7 +85,7 @@ SurfaceNoun
   / "表面" { return 'surface'; }
   / ("轴截面" / "过轴" Name? "的截面") { return 'axialSection'; }
   / "平面" !"角" { return 'plane'; }
-  / "截"? "面" !"对角线" { return 'face'; }
+  / ("截面圆" !"心" / "截"? "面" !"对角线") { return 'face'; }
 
 RoundNoun
   = "圆心" !"角" { return 'circleCentre'; }
@@ -93,7 +94,7 @@ RoundNoun
   / "半圆" ("弧" / "周" / "面" !"积")? { return 'semicircle'; }
   / [圆劣]? "弧" { return 'arc'; }
   / "圆" !"心" ("周" !"长" / "面" !"积")? { return 'circle'; }
-  / "扇形" { return 'sector'; }
+  / "扇" [形环] { return 'sector'; }
   / "直径" { return 'diameter'; }
   / "半径" { return 'radius'; }
   / "母线" { return 'generatrix'; }
@@ -114,7 +115,7 @@ LineNoun
   / ("直角边" / "腰") { return 'leg'; }
   / "边" { return 'side'; }
   / "体对角线" { return 'spaceDiagonal'; }
-  / "面对角线" &Name { return 'segment'; }
+  / "面对角线" { return 'faceDiagonal'; }
   / "对角线" { return 'diagonal'; }
   / [高深] [线度]? { return 'height'; }
   / "宽" { return 'width'; }
@@ -125,17 +126,21 @@ LineNoun
 PointNoun
   = [动定]? "点" { return 'point'; }
   / "顶点" { return 'vertex'; }
-  / "中心" { return 'centre'; }
+  / "垂足" { return 'foot'; }
+  / Centre
+
+Centre
+  = "中心" { return 'centre'; }
   / "重心" { return 'centroid'; }
   / "外心" { return 'circumcentre'; }
   / "内心" { return 'incentre'; }
   / "垂心" { return 'orthocentre'; }
-  / "垂足" { return 'foot'; }
 
 MeasureNoun = noun:MeasureWord { return nominal(noun); }
 
 MeasureWord
   = "所" [成夹] "的"? "钝二面角" { return 'obtuseBetween'; }
+  / "所" [形构]? [成夹] "的"? "二面角" { return 'dihedralBetween'; }
   / ("所" [形构]? [成夹] "的"? "锐"? ([二线] "面" / "夹")? "角" / "夹角" / "锐二面角" !Name) { return 'angleBetween'; }
   / ("长" !"方" "度"? / "模" "长"?) { return 'length'; }
   / "周长" { return 'perimeter'; }

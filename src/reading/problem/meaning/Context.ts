@@ -1,10 +1,10 @@
 import type { Real } from '../../../exact/Real';
 import { pointsIn } from '../../../geometry/conditions/mentions';
-import type { Condition, Pair, SolidSpec } from '../../../geometry/conditions/types';
+import type { Condition, Pair, Shape, SolidSpec } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import type { Unit } from '../grammar/syntax';
 import type { Question, Span, Stated } from '../types';
-import type { Ball, Thing } from './things';
+import { type Ball, sameSet, type Thing } from './things';
 
 /** What is known of the whole text before its first clause is read. */
 export interface Survey {
@@ -36,6 +36,10 @@ export interface Said {
   mood: 'given' | 'toProve' | 'toFind';
   /** Set once a solid is a bucket or the like, whose surface may lack a lid. */
   vessel?: boolean;
+  /** The first face that was called 底面. */
+  base?: Thing;
+  /** Set once unlettered parts were taken in some order. A second list could then be matched to them wrongly. */
+  ordered?: boolean;
   /** What a sphere is that the rest of this statement names. */
   awaited?: Ball;
   /** What the statement in hand describes, where that stands before its noun. */
@@ -97,6 +101,11 @@ export class Context {
       this.said.conditions = [...this.said.conditions, { condition, span: this.span }];
       this.said.points = [...this.said.points, ...pointsIn(condition).filter((id) => !this.knows(id))];
     }
+  }
+
+  /** All that a polygon has been said to be. */
+  shapesOf(corners: readonly PointId[]): Shape[] {
+    return this.conditions.flatMap((each) => (each.kind === 'shape' && sameSet(each.of, corners) ? each.shape : []));
   }
 
   knows(id: PointId): boolean {

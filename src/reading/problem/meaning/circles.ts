@@ -1,9 +1,10 @@
 /** Circles and arcs, whether they are the rims of a round solid or stand alone. */
+import { isHelper } from '../../../geometry/conditions/mentions';
 import { equal, lengthOf, midpoint } from '../../../geometry/conditions/terms';
 import type { Flat, Pair, SolidSpec } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import type { Context } from './Context';
-import { type Circle, exactly, need, sameSet, type Thing, unreadable } from './things';
+import { type Circle, exactly, need, rightAngle, sameSet, type Thing, unreadable } from './things';
 
 /** The lower rim first. */
 export function rimsOf(of: SolidSpec): Circle[] {
@@ -34,13 +35,7 @@ export function lettered(context: Context, circle: Circle, name: string | undefi
 /** A circle of which only the centre is known. Two helpers, a quarter turn apart, carry its radius and its plane. */
 export function freeCircle(context: Context, centre: PointId, first = context.helper('U')): Circle {
   const second = context.helper('W');
-  context.add(equal(lengthOf(centre, first), lengthOf(centre, second)), {
-    kind: 'perpendicular',
-    of: [
-      [centre, first],
-      [centre, second],
-    ],
-  });
+  context.add(equal(lengthOf(centre, first), lengthOf(centre, second)), rightAngle(first, centre, second));
   return context.speakOf({ kind: 'circle', centre, plane: [first, centre, second] });
 }
 
@@ -56,7 +51,7 @@ export function putOnCircle(context: Context, id: PointId, { centre, plane }: Ci
 
 export function makeDiameter(context: Context, [from, to]: Pair, circle: Circle): void {
   const helper = circle.plane?.[0];
-  if (helper?.startsWith('_')) context.rename(helper, from);
+  if (helper && isHelper(helper)) context.rename(helper, from);
   else putOnCircle(context, from, circle);
   if (circle.of) putOnCircle(context, to, circle);
   context.add(midpoint(circle.centre, from, to));
@@ -84,13 +79,7 @@ function planeOfCircle(context: Context, circle: Circle): Flat {
   const first = context.said.points.find((id) => rimWith(context, id) === centre) ?? context.helper('U');
   const second = context.helper('W');
   for (const id of [first, second]) putOnCircle(context, id, circle);
-  context.add({
-    kind: 'perpendicular',
-    of: [
-      [centre, first],
-      [centre, second],
-    ],
-  });
+  context.add(rightAngle(first, centre, second));
   const points = [first, centre, second];
   context.define(key, { kind: 'plane', points, bounded: false });
   return points;

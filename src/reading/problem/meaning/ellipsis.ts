@@ -1,5 +1,5 @@
 /** Puts back the words that Chinese leaves out. */
-import type { Node, Nominal, Noun } from '../grammar/syntax';
+import type { Node, Nominal, Noun, Relation, Verb } from '../grammar/syntax';
 import { SOLID_NOUNS } from './solids';
 import { SPHERE_NOUNS } from './spheres';
 import { lettersOf } from './things';
@@ -44,7 +44,7 @@ export function spelledOut(nodes: readonly Node[]): Node[] {
 const THEY: Nominal = { kind: 'nominal', noun: 'they', names: [], of: [] };
 
 /** 侧面积相等 and 体积之比, where no owner is named, are said of both solids. */
-export function ofBoth(node: Node): Node {
+function ofBoth(node: Node): Node {
   if (!('of' in node) || node.of.length > 1 || isSolidNoun(node) || (node.kind === 'nominal' && node.names.length > 0))
     return node;
   return { ...node, of: [node.of.length === 0 ? THEY : ofBoth(node.of[0])] };
@@ -67,4 +67,35 @@ export function shareOf(shape: Nominal, index: number, count: number): Nominal {
       : statement;
   });
   return { ...shape, where };
+}
+
+export const combinationOfBoth = (node: Node): Node =>
+  node.kind === 'operation' && ':+-'.includes(node.sign) ? ofBoth(node) : node;
+
+/** The two sides of 与 in a list of more than two: PA与AB、AD. */
+export function sidesOf(nodes: readonly Node[]): [Node[], Node[]] | undefined {
+  const at = nodes.findIndex((node) => node.kind === 'nominal' && node.opposed);
+  return nodes.length > 2 && at > 0 ? [nodes.slice(0, at), nodes.slice(at)] : undefined;
+}
+
+const COMPARING: readonly Verb[] = ['be', '=', 'exceed', 'fallShort'];
+const PAIRING: readonly Verb[] = ['perpendicular', 'parallel', 'meet', 'makeAngle', 'same'];
+
+export function spelledOutSentence(sentence: Relation, hasTwoSolids: boolean): Relation {
+  const { subject, predicates } = sentence;
+  const [first, ...rest] = predicates;
+  if (!subject || !first) return sentence;
+  const sides =
+    first.object.length === 0 && first.manner !== 'mutually' && PAIRING.includes(first.verb) && sidesOf(subject);
+  if (sides) return { ...sentence, subject: sides[0], predicates: [{ ...first, object: sides[1] }, ...rest] };
+  if (subject.length > 1) return sentence;
+  const [one] = subject;
+  const isOfSeveral = first.manner === 'inTurn' || first.verb === 'same' || first.verb === 'differ';
+  return {
+    ...sentence,
+    subject: hasTwoSolids ? [isOfSeveral ? ofBoth(one) : combinationOfBoth(one)] : subject,
+    predicates: predicates.map((each) =>
+      COMPARING.includes(each.verb) ? { ...each, object: each.object.map((node) => likeSubject(node, one)) } : each,
+    ),
+  };
 }

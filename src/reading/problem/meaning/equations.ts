@@ -1,7 +1,7 @@
 /** Equations and inequalities between what phrases refer to. */
 import { equal } from '../../../geometry/conditions/terms';
 import type { Context } from './Context';
-import { need, only, spread, type Thing, unreadable, type Value } from './things';
+import { need, only, samples, spread, type Thing, unreadable, type Value } from './things';
 import { asAngle, asValue, operand } from './values';
 
 const inOneUnit = (values: Value[]): Value[] => (values.some(({ angle }) => angle) ? values.map(asAngle) : values);
@@ -24,7 +24,7 @@ function equateVectors(context: Context, things: Thing[]): void {
 
 /** Says that all these are equal. A letter that is new only comes to stand for the others. */
 export function equate(context: Context, sides: Thing[]): void {
-  const things = spread(sides);
+  const things = samples(sides);
   if (things.some(({ kind }) => kind === 'vector')) return equateVectors(context, things);
   const [left, right] = things;
   if (things.length === 2 && left.kind === 'ratio' && right.kind === 'ratio') {
@@ -49,4 +49,19 @@ export function equate(context: Context, sides: Thing[]): void {
 /** Says that each is less than the next, or at most the next. */
 export function order(context: Context, kind: 'less' | 'atMost', things: Thing[]): void {
   context.add({ kind, of: termsOf(inOneUnit(things.map((thing) => operand(context, thing)))) });
+}
+
+const SOLID_NAME = /[A-Z]-[A-Z]+|球[A-Z]/g;
+
+/** All the subjects equal one object, or each equals its own. */
+export function equateInTurn(context: Context, subjects: readonly Thing[], objects: Thing[]): void {
+  const kinds = [...subjects, ...objects].map(({ kind }) => kind);
+  need(!(kinds.includes('point') && kinds.includes('line')));
+  if (objects.length === 1) return equate(context, [...subjects, ...objects]);
+  // Which of 三条侧棱 is which matters only where the text has letters of its own.
+  const isUnlettered = !/[A-Z]/.test(context.survey.text.replace(SOLID_NAME, ''));
+  const each = subjects.length === 1 && isUnlettered && !context.said.ordered ? spread(subjects) : subjects;
+  context.said.ordered ||= each.length > subjects.length;
+  need(each.length === objects.length);
+  each.forEach((subject, index) => equate(context, [subject, objects[index]]));
 }

@@ -5,15 +5,13 @@ import type { PointId } from '../../../geometry/model/types';
 import { around } from '../../../geometry/space/polygon';
 import { flatOf, lettered, putOnCircle, rimsOf } from './circles';
 import { alike, type Context } from './Context';
+import { unfolded } from './folds';
 import { byName, type Meaning, namedPlane, namedSegment, ofEach, type PartMeaning } from './names';
 import { solidMeasure } from './sizes';
-import { all, lettersOf, need, polygon, sameSet, type Thing, times, unreadable, verticesOf } from './things';
+import { all, lettersOf, need, polygon, sameSet, samples, type Thing, times, unreadable, verticesOf } from './things';
 
 export const formOf = (spec: SolidSpec) => ('form' in spec ? spec.form : undefined);
 export const isRegular = (spec: SolidSpec) => ['regular', 'equilateral', 'cube'].includes(formOf(spec) ?? '');
-
-/** Of parts that the solid's kind makes alike, the first stands for all. */
-export const unlike = <Part>(spec: SolidSpec, parts: Part[]): Part[] => (isRegular(spec) ? parts.slice(0, 1) : parts);
 
 function lateralFaces(spec: SolidSpec): PointId[][] {
   if (spec.kind === 'pyramid') return around(spec.base).map((side) => [spec.apex, ...side]);
@@ -26,18 +24,29 @@ export function basesOf(spec: SolidSpec): Thing[] {
   return (spec.kind === 'pyramid' ? [spec.base] : [spec.base, spec.top]).map(polygon);
 }
 
+export const isBase = (context: Context, thing: Thing): boolean =>
+  thing.kind === 'plane' &&
+  context.solids.flatMap(basesOf).some((base) => base.kind === 'plane' && sameSet(base.points, thing.points));
+
 const base =
   (index: number): PartMeaning =>
   (context, owner, name, { article }) => {
     const count = name ? lettersOf(name).length : 0;
     if (name && count === 2) return namedSegment(context, name);
-    if (name && count > 2) return context.speakOf(namedPlane(context, name));
+    if (name && count > 2) {
+      const face = context.speakOf(namedPlane(context, name));
+      context.said.base ??= face;
+      return face;
+    }
+    // A tetrahedron stands on the face that the text has called its base.
+    const isTetrahedron = owner?.kind === 'solid' && verticesOf(owner.spec).length === 4;
+    if (isTetrahedron && !name && context.said.base && context.solids.includes(owner.spec)) return context.said.base;
     const bases = owner?.kind === 'solid' ? basesOf(owner.spec) : [];
     const found = bases[index];
     if (!found) return undefined;
     if (article === 'every') return all(bases);
     need(article !== 'another' && (found.kind === 'circle' || !name));
-    return found.kind === 'circle' ? lettered(context, found, name) : context.speakOf(found);
+    return found.kind === 'circle' ? lettered(context, found, name) : found;
   };
 
 /** Says what shape an unlettered axial section or unrolled side has. */
@@ -59,9 +68,14 @@ const shaped: PartMeaning = (context, owner, name, { shape = 'polygon', count, i
   if (owner?.kind === 'net' || owner?.kind === 'section')
     return name ? undefined : shapeRound(context, owner.kind, owner.spec, shape);
   if (owner?.kind === 'all') {
-    return all(owner.things.map((face) => shapePolygon(context, face, shape, count)));
+    return all(samples([owner]).map((face) => shapePolygon(context, face, shape, count)));
   }
-  const thing = shapePolygon(context, name ? namedPlane(context, name) : (owner ?? unreadable()), shape, count);
+  const thing = shapePolygon(
+    context,
+    name ? namedPlane(context, unfolded(context, name)) : (owner ?? unreadable()),
+    shape,
+    count,
+  );
   if (inscribed) {
     need(owner?.kind === 'circle');
     for (const id of thing.points) putOnCircle(context, id, owner);
@@ -72,7 +86,7 @@ const shaped: PartMeaning = (context, owner, name, { shape = 'polygon', count, i
 function shapePolygon(context: Context, thing: Thing, shape: Shape, count: number | null | undefined) {
   need(thing.kind === 'plane' && thing.points.length === count);
   const { points } = thing;
-  const isKnown = context.conditions.some((other) => other.kind === 'shape' && sameSet(other.of, points));
+  const isKnown = context.shapesOf(points).length > 0;
   const saysNothing = shape === 'polygon' && (isKnown || (count === 3 && points.every((id) => context.knows(id))));
   if (saysNothing) return thing;
   const bare: Claim = { kind: 'shape', shape: 'polygon', of: points };
@@ -100,6 +114,9 @@ const plane =
     if (node.names.length === 1 && lettersOf(node.names[0]).length === 0) return [byName(context, node.names[0])];
     if (node.names.length > 0) return node.names.map((name) => namedPlane(context, name, bounded));
     if (node.article === 'every') return FACE_NOUNS.surface(context, node, owners);
+    const circle =
+      bounded && owners.length === 0 && context.said.topics.find((topic) => topic.kind === 'circle' && topic.plane);
+    if (circle) return [circle];
     const carriers = node.of.length > 0 && owners.length === 0 ? context.said.subject : owners;
     need(carriers.length > 0);
     return carriers.map((owner): Thing => {
@@ -126,7 +143,9 @@ export const FACE_NOUNS: Record<
     if (owner?.kind !== 'solid' || basesOf(owner.spec).length === 0) return undefined;
     const { spec } = owner;
     need(article !== 'a' || isRegular(spec));
-    return verticesOf(spec).length > 0 ? all(unlike(spec, lateralFaces(spec)).map(polygon)) : { kind: 'side', spec };
+    return verticesOf(spec).length > 0
+      ? { kind: 'all', things: lateralFaces(spec).map(polygon), alike: isRegular(spec) }
+      : { kind: 'side', spec };
   }),
   surface: ofEach((_, owner, name) => {
     if (name || (owner?.kind !== 'solid' && owner?.kind !== 'ball')) return undefined;

@@ -1,10 +1,11 @@
 /** Folds. All that was said before one is true of the plane figure, so a point that keeps its letter leaves a helper there. */
+import { isHelper } from '../../../geometry/conditions/mentions';
 import { equal, lengthOf } from '../../../geometry/conditions/terms';
 import type { Condition, Fold, Pair } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import { around } from '../../../geometry/space/polygon';
 import type { Context } from './Context';
-import { endsOf, need, only, sameSet, type Thing, unreadable } from './things';
+import { endsOf, lettersOf, need, only, sameSet, type Thing, unreadable } from './things';
 
 const cornersOf = (thing: Thing): PointId[] => (thing.kind === 'plane' ? thing.points : unreadable());
 const foldsIn = (context: Context): Fold[] => context.conditions.filter((condition) => condition.kind === 'fold');
@@ -52,6 +53,12 @@ function outlineOf(context: Context, hinges: Pair[]): PointId[] {
   }, first);
 }
 
+/** After a fold, the letters of the whole plane figure still mean it as it lay before. */
+export function unfolded(context: Context, name: string): string {
+  const before = lettersOf(name).map((id) => (context.knows(`_${id}`) ? `_${id}` : id));
+  return before.length > 3 && foldsIn(context).some(({ flat }) => sameSet(flat, before)) ? before.join('') : name;
+}
+
 /** Gives a turned point the letter that it has after the fold. */
 export function arrive(context: Context, from: PointId, to: PointId): void {
   const turned = foldsIn(context).flatMap((each) => each.turned);
@@ -94,6 +101,16 @@ export function fold(context: Context, polygons: Thing[], lines: Thing[], into: 
 
   const loose = context.said.points.filter((id) => !outline.includes(id) && carriersOf(context, id).length === 0);
   for (const id of loose) context.add({ kind: 'on', point: id, place: 'plane', of: outline });
+  // Where the words do not say on which side of the crease a point lies, nothing is known of it afterwards.
+  const stays = (id: PointId) => !moved.includes(id) && (outline.includes(id) || hinges.flat().includes(id));
+  const doubtful = context.said.points.filter(
+    (id) =>
+      !moved.includes(id) &&
+      !stays(id) &&
+      !isHelper(id) &&
+      !carriersOf(context, id).some((carrier) => carrier.every(stays)),
+  );
+  for (const id of doubtful) context.rename(id, `_${id}`);
   const turned = flaps.map((flap) =>
     flap.map((id): Pair => {
       const image = imageOf(context, id);
@@ -101,7 +118,7 @@ export function fold(context: Context, polygons: Thing[], lines: Thing[], into: 
     }),
   );
   const { segments, polygons: shown } = context.said;
-  for (const [before, after] of turned.flat()) if (before.startsWith('_')) context.rename(after, before);
+  for (const [before, after] of turned.flat()) if (isHelper(before)) context.rename(after, before);
   context.said = { ...context.said, segments, polygons: shown.filter((ids) => !sameSet(ids, outline)) };
   const flat = outline.map((id) => (context.knows(`_${id}`) ? `_${id}` : id));
   const start = context.conditions.length;

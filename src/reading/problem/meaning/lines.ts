@@ -1,38 +1,14 @@
-/** The nouns for lines: edges, sides, heights and the like. */
+/** The nouns for lines that are no edges: heights, bisectors and the like. */
 import { equal, lengthOf, midpoint } from '../../../geometry/conditions/terms';
-import type { Pair, SolidSpec } from '../../../geometry/conditions/types';
+import type { Pair } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
-import { around } from '../../../geometry/space/polygon';
-import { flatOf } from './circles';
+import { flatOf, letter } from './circles';
 import type { Context } from './Context';
-import { formOf, isRegular, unlike } from './faces';
+import { isRegular } from './faces';
 import { byName, type Meaning, namedSegment, ofEach, type PartMeaning } from './names';
 import { axisOf, revolvedIn } from './roundParts';
-import { solidMeasure, twice } from './sizes';
-import {
-  all,
-  endsOf,
-  exactly,
-  lettersOf,
-  need,
-  only,
-  sameSet,
-  segment,
-  type Thing,
-  unreadable,
-  value,
-  verticesOf,
-} from './things';
-
-/** A noun that adds nothing to letters after it, and without them is some part of its owner. */
-const plain = (unnamed: (context: Context, owner: Thing) => Thing | undefined): Meaning =>
-  ofEach((context, owner, name, { article }) => {
-    if (name) return namedSegment(context, name);
-    const part = owner && unnamed(context, owner);
-    // 一条侧棱 does not say which.
-    need(part?.kind !== 'all' || part.things.length === 1 || (article !== 'a' && article !== 'another'));
-    return part;
-  });
+import { solidMeasure } from './sizes';
+import { endsOf, exactly, lettersOf, need, only, type Thing } from './things';
 
 const extended =
   (extent: 'line' | 'extension'): Meaning =>
@@ -41,47 +17,6 @@ const extended =
     need(lines.length > 0);
     return lines.map((line) => ({ kind: 'line', ends: endsOf(line), extent }));
   };
-
-function lateralEdges(spec: SolidSpec): Pair[] {
-  if (!('base' in spec)) return [];
-  return unlike(
-    spec,
-    spec.base.map((id, i): Pair => (spec.kind === 'pyramid' ? [spec.apex, id] : [id, spec.top[i]])),
-  );
-}
-
-const baseEdges = (spec: SolidSpec): Pair[] =>
-  'base' in spec && spec.kind !== 'frustum' ? unlike(spec, around(spec.base)) : [];
-const allOf = (edges: Pair[]) => (edges.length > 0 ? all(edges.map(segment)) : undefined);
-
-function isEquilateral(context: Context, points: PointId[]): boolean {
-  return context.conditions.some((condition) => {
-    if (condition.kind === 'shape') {
-      return (
-        sameSet(condition.of, points) &&
-        ['regular', 'square', 'rhombus', 'equilateralTriangle'].includes(condition.shape)
-      );
-    }
-    if (!('base' in condition) || !isRegular(condition)) return false;
-    return sameSet(condition.base, points) || (condition.kind !== 'pyramid' && sameSet(condition.top, points));
-  });
-}
-
-export function boxIn(owner: Thing | undefined) {
-  if (owner?.kind !== 'solid' || owner.spec.kind !== 'prism' || owner.spec.base.length !== 4) return undefined;
-  return owner.spec.form === 'box' || isRegular(owner.spec) ? owner.spec : undefined;
-}
-
-function spaceDiagonal(_: Context, owner: Thing): Thing | undefined {
-  const box = boxIn(owner);
-  return box && value(lengthOf(box.base[0], box.top[2]), 1, { tool: 'viewer' });
-}
-
-/** 空间四边形ABCD is read as a tetrahedron, but has sides and diagonals. */
-const skewQuadrilateral = (owner: Thing) =>
-  owner.kind === 'solid' && owner.isSkew ? verticesOf(owner.spec) : undefined;
-
-const isConeSection = (owner: Thing) => owner.kind === 'section' && owner.spec.kind === 'cone';
 
 /** Says that a segment falls from its first end, or from the given one, at right angles onto a line or plane. */
 function drop(context: Context, name: string, on: PointId[], top?: PointId): Thing {
@@ -96,11 +31,7 @@ const height: PartMeaning = (context, owner, name) => {
   if (owner?.kind === 'line') return name ? drop(context, name, owner.ends) : undefined;
   if (owner?.kind === 'plane') {
     // After a trapezoid, 高 may as well be its own as the solid's.
-    need(
-      !context.conditions.some(
-        (other) => other.kind === 'shape' && /trapezoid/i.test(other.shape) && other.of === owner.points,
-      ),
-    );
+    need(!context.shapesOf(owner.points).some((shape) => /trapezoid/i.test(shape)));
   }
   if (owner?.kind !== 'solid') return undefined;
   const { spec } = owner;
@@ -108,7 +39,13 @@ const height: PartMeaning = (context, owner, name) => {
   if (revolved) return axisOf(context, revolved, name);
   if (!('base' in spec)) return undefined;
   if (!name) return { ...solidMeasure(context, spec, 'height'), line: { is: 'height', of: spec } };
-  const top = spec.kind === 'pyramid' ? spec.apex : lettersOf(name).find((id) => spec.top.includes(id));
+  const ids = exactly(2, name);
+  const top =
+    spec.kind !== 'pyramid'
+      ? ids.find((id) => spec.top.includes(id))
+      : ids.includes(spec.apex)
+        ? spec.apex
+        : letter(context, spec.apex, ids[0]);
   return top ? drop(context, name, spec.base, top) : undefined;
 };
 
@@ -167,95 +104,10 @@ export const LINE_NOUNS = {
   backExtension: ofEach((_, owner) =>
     owner?.kind === 'line' ? { ...owner, ends: [owner.ends[1], owner.ends[0]], extent: 'extension' } : undefined,
   ),
-  segment: plain(() => undefined),
   vector,
   commonLine,
   height: ofEach(height),
   slantHeight: ofEach(slantHeight),
-  edge: plain((context, owner) => {
-    if (owner.kind !== 'solid' || baseEdges(owner.spec).length === 0) return undefined;
-    const { spec } = owner;
-    const areAlike = formOf(spec) === 'cube' || formOf(spec) === 'equilateral';
-    const edges = [...baseEdges(spec), ...(areAlike ? [] : lateralEdges(spec))];
-    return all(edges.map(segment), solidMeasure(context, spec, 'edgeSum').term);
-  }),
-  lateralEdge: plain((_, owner) => (owner.kind === 'solid' ? allOf(lateralEdges(owner.spec)) : undefined)),
-  cornerEdges: ofEach((_, owner, __, { near }) => {
-    if (owner?.kind !== 'solid' || owner.spec.kind !== 'prism' || owner.spec.base.length !== 4) return undefined;
-    const { base, top } = owner.spec;
-    need((near ?? base[0]) === base[0]);
-    return [base[1], base[3], top[0]].map((to): Thing => ({ kind: 'vector', sum: [{ from: base[0], to }] }));
-  }),
-  baseEdge: ofEach((context, owner, name) => {
-    if (name) {
-      const ends = exactly(2, name);
-      const triangle = context.conditions.find(
-        (other) =>
-          other.kind === 'shape' &&
-          /^isosceles.*Triangle/.test(other.shape) &&
-          owner?.kind === 'plane' &&
-          sameSet(other.of, owner.points),
-      );
-      const apex = triangle?.kind === 'shape' && only(triangle.of.filter((id) => !ends.includes(id)));
-      if (apex) context.add(equal(...ends.map((end) => lengthOf(apex, end))));
-      return namedSegment(context, name);
-    }
-    if (!owner) return undefined;
-    if (owner.kind === 'section')
-      return isConeSection(owner) ? twice(solidMeasure(context, owner.spec, 'radius')) : undefined;
-    return owner.kind === 'solid' && isRegular(owner.spec) ? allOf(baseEdges(owner.spec)) : undefined;
-  }),
-  side: plain((context, owner) => {
-    if (owner.kind === 'net' || owner.kind === 'section') {
-      return owner.equilateral
-        ? solidMeasure(context, owner.spec, owner.spec.kind === 'cone' ? 'slantHeight' : 'height')
-        : unreadable();
-    }
-    const skew = skewQuadrilateral(owner);
-    if (skew) return allOf(around(skew));
-    if (owner.kind === 'solid')
-      return ['cube', 'equilateral'].includes(formOf(owner.spec) ?? '') ? allOf(baseEdges(owner.spec)) : undefined;
-    if (owner.kind !== 'plane') return undefined;
-    const sides = around(owner.points).map(segment);
-    return all(isEquilateral(context, owner.points) ? sides.slice(0, 1) : sides, {
-      kind: 'perimeter',
-      of: owner.points,
-    });
-  }),
-  leg: plain((context, owner) =>
-    owner.kind === 'section' ? solidMeasure(context, owner.spec, 'slantHeight') : undefined,
-  ),
-  diagonal: plain((context, owner) => {
-    const corners = owner.kind === 'plane' ? owner.points : skewQuadrilateral(owner);
-    if (corners?.length !== 4) return spaceDiagonal(context, owner);
-    const [a, b, c, d] = corners;
-    return allOf([
-      [a, c],
-      [b, d],
-    ]);
-  }),
-  spaceDiagonal: plain(spaceDiagonal),
-  width: plain((_, owner) => {
-    const box = boxIn(owner);
-    return box && segment([box.base[0], box.base[3]]);
-  }),
-  hypotenuse: ofEach((context, owner, name) => {
-    if (!name)
-      return owner?.kind === 'section' && isConeSection(owner)
-        ? twice(solidMeasure(context, owner.spec, 'radius'))
-        : undefined;
-    const [a, b] = exactly(2, name);
-    const others = owner?.kind === 'plane' ? owner.points.filter((id) => id !== a && id !== b) : [];
-    if (others.length !== 1) return undefined;
-    context.add({
-      kind: 'perpendicular',
-      of: [
-        [others[0], a],
-        [others[0], b],
-      ],
-    });
-    return namedSegment(context, name);
-  }),
   bisector: ofEach((context, owner, name) => {
     if (owner?.kind !== 'value' || !name) return undefined;
     const line = namedSegment(context, name);

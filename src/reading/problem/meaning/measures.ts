@@ -1,12 +1,13 @@
 /** The nouns for lengths, areas, volumes, angles and distances. */
 import type { Flat, SolidMeasure, Term } from '../../../geometry/conditions/types';
+import type { PointId } from '../../../geometry/model/types';
 import { around } from '../../../geometry/space/polygon';
 import type { MeasureNoun } from '../grammar/syntax';
 import type { Measured, Working } from '../types';
 import { flatOf } from './circles';
 import type { Context } from './Context';
-import { basesOf } from './faces';
-import { boxIn } from './lines';
+import { basesOf, FACE_NOUNS, isBase } from './faces';
+import { boxIn } from './edges';
 import { type Meaning, ofEach } from './names';
 import { ballMeasure, piOf, radiusOf, solidMeasure } from './sizes';
 import {
@@ -17,6 +18,8 @@ import {
   need,
   only,
   polygon,
+  sameSet,
+  samples,
   spread,
   type Thing,
   times,
@@ -30,7 +33,7 @@ import { asValue, operate } from './values';
 function measure(of: (context: Context, owner: Thing) => Thing | undefined): Meaning {
   return ofEach((context, owner) => {
     if (owner?.kind !== 'all') return owner && of(context, owner);
-    const things = owner.things.map((thing) => of(context, thing) ?? unreadable());
+    const things = samples([owner]).map((thing) => of(context, thing) ?? unreadable());
     return all(things, owner.total);
   });
 }
@@ -78,22 +81,24 @@ export function angleOf(context: Context, a: Thing, b: Thing): Value {
   return angle({ kind: 'angleBetween', of }, working(ANGLES[rankOf(of[0]) + rankOf(of[1]) - 2], of));
 }
 
-/** A measure between two things. In PA与平面α、平面β, and in PA、PB与底面, the odd one goes with each of the others. */
+/** A measure between two things, or between each two of the three edges at a corner. */
 function between(of: (context: Context, a: Thing, b: Thing) => Value): Meaning {
   return (context, _, given) => {
-    const owners = given.length < 2 ? [...context.said.subject, ...given] : given;
+    const { subject, owners: earlier } = context.said;
+    const owners =
+      given.length === 0 && subject[0]?.kind === 'value' ? earlier : given.length < 2 ? [...subject, ...given] : given;
     need(owners.length >= 2);
     if (owners.length === 2) {
-      const values = spread([owners[0]]).flatMap((a) => spread([owners[1]]).map((b) => of(context, a, b)));
+      // Edges or faces that are alike lie alike only to the base and the height.
+      const isAxial =
+        owners.some((owner) => owner.kind === 'value' || isBase(context, owner)) &&
+        !owners.some((owner) => 'total' in owner && owner.total);
+      const each = isAxial ? samples : spread;
+      const values = each([owners[0]]).flatMap((a) => each([owners[1]]).map((b) => of(context, a, b)));
       return values.length === 1 ? values : [all(values)];
     }
-    if (owners.every(({ kind }) => kind === 'vector')) return [all(around(owners).map(([a, b]) => of(context, a, b)))];
-    const odd = only(
-      [owners[0], owners[owners.length - 1]].filter((end) =>
-        owners.every((other) => other === end || other.kind !== end.kind),
-      ),
-    );
-    return owners.filter((owner) => owner !== odd).map((owner) => of(context, odd, owner));
+    need(owners.length === 3 && owners.every(({ kind }) => kind === 'vector'));
+    return [all(around(owners).map(([a, b]) => of(context, a, b)))];
   };
 }
 
@@ -124,15 +129,28 @@ const planeAngle: Meaning = (context, { names }) => {
   return [angle({ kind: 'angle', of: [a, b, c] })];
 };
 
+export const dihedralAt = (...of: [PointId, PointId, PointId, PointId]): Value =>
+  angle({ kind: 'dihedral', of }, { tool: 'measure', kind: 'dihedralAngle', picks: of });
+
+/** Two faces on one edge make a dihedral angle that may be obtuse. Two whole planes make one that is not. */
+function dihedralBetween(context: Context, first: Thing, second: Thing): Value {
+  if (first.kind !== 'plane' || second.kind !== 'plane' || !first.bounded || !second.bounded)
+    return angleOf(context, first, second);
+  const edge = around(first.points).find((side) => around(second.points).some((other) => sameSet(side, other)));
+  if (!edge) return angleOf(context, first, second);
+  const [p, q] = [first, second].map(({ points }) => points.find((id) => !edge.includes(id)) ?? unreadable());
+  return dihedralAt(p, ...edge, q);
+}
+
 const dihedral: Meaning = (context, { names, form }) => {
   const [p, a, b, q] = exactly(4, only(names));
-  const picks = [p, a, b, q];
-  const term: Term = { kind: 'dihedral', of: [p, a, b, q] };
+  const size = dihedralAt(p, a, b, q);
+  const { term } = size;
   context.mention([p, a, b]);
   context.mention([a, b, q]);
   if (form)
     context.add({ kind: form === 'right' ? 'equal' : 'less', of: form === 'obtuse' ? ['90', term] : [term, '90'] });
-  return [angle(term, { tool: 'measure', kind: 'dihedralAngle', picks })];
+  return [size];
 };
 
 function ofPolygon(kind: 'area' | 'perimeter', { points, bounded, cuts }: Extract<Thing, { kind: 'plane' }>): Thing {
@@ -149,13 +167,28 @@ const ofSolid = (name: SolidMeasure) =>
 
 function ofBody(context: Context, owner: Thing, name: 'volume' | 'surfaceArea'): Value | undefined {
   if (owner.kind === 'ball') return ballMeasure(context, owner, name);
-  need(name === 'volume' || !context.said.vessel);
+  need(name === 'volume' || (!context.said.vessel && owner.kind !== 'remainder'));
+  if (owner.kind === 'remainder') {
+    const [whole, part] = [owner.whole, owner.part].map((spec) => solidMeasure(context, spec, name).term);
+    return value({ kind: 'difference', of: [whole, part] }, 3);
+  }
   return owner.kind === 'solid' || owner.kind === 'surface' ? solidMeasure(context, owner.spec, name) : undefined;
 }
+
+/** With no owner it is read only where there is no doubt which of the bodies is meant. */
+const bodyMeasure =
+  (name: 'volume' | 'surfaceArea'): Meaning =>
+  (context, node, owners) => {
+    const { topics, described } = context.said;
+    const [first, ...others] = topics.filter(({ kind }) => kind === 'solid' || kind === 'ball' || kind === 'remainder');
+    need(owners.length > 0 || described || others.every(({ kind }) => kind === 'ball' && first.kind === 'solid'));
+    return measure((_, owner) => ofBody(context, owner, name))(context, node, owners);
+  };
 
 const length = measure((context, owner) => {
   if (owner.kind === 'vector') return only(operate(context, 'abs', [owner]));
   if (owner.kind === 'line' || (owner.kind === 'value' && owner.power === 1)) return asValue(context, owner);
+  if (owner.kind === 'solid' && owner.spec.kind === 'cylinder') return solidMeasure(context, owner.spec, 'height');
   const box = boxIn(owner);
   return box?.form === 'box'
     ? asValue(context, { kind: 'line', ends: [box.base[0], box.base[1]], extent: 'segment' })
@@ -176,7 +209,7 @@ export const MEASURE_NOUNS: Record<MeasureNoun, Meaning> = {
   }),
   area: (context, node, owners) => {
     // 侧面的面积 may be that of one face or of all.
-    need(owners.every(({ kind }) => kind !== 'all'));
+    need(owners.every(({ kind }) => kind !== 'all' && kind !== 'surface'));
     return measure((_, owner) => {
       if (owner.kind === 'plane') return ofPolygon('area', owner);
       if (owner.kind === 'side' || owner.kind === 'net') return solidMeasure(context, owner.spec, 'lateralArea');
@@ -184,13 +217,18 @@ export const MEASURE_NOUNS: Record<MeasureNoun, Meaning> = {
       const radius = owner.kind === 'circle' && radiusOf(context, owner);
       return radius
         ? value(times(piOf(context), { kind: 'square', of: radius.term }), 2, radius.working)
-        : ofBody(context, owner, 'surfaceArea');
+        : owners.length > 0
+          ? ofBody(context, owner, 'surfaceArea')
+          : undefined;
     })(context, node, owners);
   },
-  volume: measure((context, owner) => ofBody(context, owner, 'volume')),
-  surfaceArea: measure((context, owner) => ofBody(context, owner, 'surfaceArea')),
+  volume: bodyMeasure('volume'),
+  surfaceArea: bodyMeasure('surfaceArea'),
   lateralArea: ofSolid('lateralArea'),
-  baseArea: ofSolid('baseArea'),
+  baseArea: (context, node, owners) =>
+    node.article === 'every'
+      ? MEASURE_NOUNS.area(context, node, FACE_NOUNS.bases(context, { ...node, noun: 'base' }, owners))
+      : ofSolid('baseArea')(context, node, owners),
   sectorAngle: measure((context, owner) =>
     owner.kind === 'net' ? solidMeasure(context, owner.spec, 'sectorAngleDeg') : undefined,
   ),
@@ -202,6 +240,7 @@ export const MEASURE_NOUNS: Record<MeasureNoun, Meaning> = {
   distance: (context, node, owners) => distance(context, node, owners.map(single)),
   angle: planeAngle,
   angleBetween: between(angleOf),
+  dihedralBetween: between(dihedralBetween),
   obtuseBetween: between((context, a, b) => complement('180', angleOf(context, a, b))),
   dihedral,
   size: (context, _, owners) => owners.map((owner) => (owner.kind === 'all' ? owner : asValue(context, owner))),

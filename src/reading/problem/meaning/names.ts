@@ -1,6 +1,7 @@
 /** What letters stand for when nothing else is said of them. */
-import type { Nominal } from '../grammar/syntax';
+import type { Node, Nominal } from '../grammar/syntax';
 import type { Context } from './Context';
+import { countIn } from './counts';
 import { exactly, lettersOf, need, point, polygon, segment, type Thing, unreadable } from './things';
 import { letterValue } from './values';
 
@@ -42,6 +43,9 @@ export function nameOf(thing: Thing): string {
   return thing.kind === 'plane' ? thing.points.join('') : unreadable();
 }
 
+/** True of no words at all, and of 其. */
+export const namesNoOwner = (of: readonly Node[]) => of.every((node) => node.kind === 'nominal' && node.noun === 'it');
+
 /** A part of each owner. With no owner it is a part of the likeliest topic that has one. */
 export const ofEach =
   (part: PartMeaning): Meaning =>
@@ -55,7 +59,10 @@ export const ofEach =
       const { described, topics } = context.said;
       for (const owner of owners.length > 0 ? owners : described ? [described] : [...topics, undefined]) {
         const found = part(context, owner, name, node);
-        if (found) return found;
+        if (!found) continue;
+        need(name || !node.quantity || !node.noun || node.quantity === countIn(owner, node.noun));
+        if (owner?.kind === 'solid' && topics[0]?.kind === 'ball' && owners.length === 0) context.speakOf(owner);
+        return found;
       }
       return unreadable();
     });

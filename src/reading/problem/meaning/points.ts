@@ -5,10 +5,22 @@ import type { PointId } from '../../../geometry/model/types';
 import type { PointNoun } from '../grammar/syntax';
 import { flatOf, isDiameter, letter, lettered, putOnCircle, rimsOf } from './circles';
 import type { Context } from './Context';
-import { boxIn } from './lines';
-import { type Meaning, ofEach } from './names';
+import { boxIn } from './edges';
+import { type Meaning, namesNoOwner, ofEach } from './names';
 import { sphereCentreIn } from './roundParts';
-import { exactly, idOf, need, only, point, spread, type Thing, times, unreadable, verticesOf } from './things';
+import {
+  exactly,
+  idOf,
+  need,
+  only,
+  point,
+  rightAngle,
+  spread,
+  type Thing,
+  times,
+  unreadable,
+  verticesOf,
+} from './things';
 
 const idFor = (context: Context, name: string | undefined): PointId =>
   name ? exactly(1, name)[0] : context.helper('M');
@@ -85,7 +97,9 @@ export const POINT_NOUNS: Record<PointNoun, Meaning> = {
         : { kind: 'all', things: [point(owner.spec.apex)], of: owner.spec };
     }
     if (name) return context.knows(name) ? point(name) : undefined;
-    if (owner?.kind === 'plane' && of.length > 0) return { kind: 'all', things: owner.points.map(point) };
+    const isImplied = namesNoOwner(of);
+    if (owner?.kind === 'plane' && !(isImplied && context.solids.length > 0))
+      return { kind: 'all', things: owner.points.map(point) };
     const vertices = owner?.kind === 'solid' ? verticesOf(owner.spec) : [];
     return owner?.kind === 'solid' && vertices.length > 0
       ? { kind: 'all', things: vertices.map(point), of: owner.spec }
@@ -154,22 +168,19 @@ export const POINT_NOUNS: Record<PointNoun, Meaning> = {
   },
   projection,
   foot: (context, { names }) => {
-    const last = context.conditions.at(-1);
-    need(last?.kind === 'perpendicular');
-    const id = idFor(context, only(names));
-    meetAt(context, id, last.of);
-    return [point(id)];
+    const last = context.conditions.slice(-names.length);
+    need(names.length > 0);
+    return names.map((name, index) => {
+      const [id, condition] = [idFor(context, name), last[index]];
+      need(condition?.kind === 'perpendicular');
+      meetAt(context, id, condition.of);
+      return point(id);
+    });
   },
   rightCorner: ofEach((context, owner, name) => {
     if (owner?.kind !== 'plane' || owner.points.length !== 3 || !name || !owner.points.includes(name)) return undefined;
     const [a, b] = owner.points.filter((id) => id !== name);
-    context.add({
-      kind: 'perpendicular',
-      of: [
-        [name, a],
-        [name, b],
-      ],
-    });
+    context.add(rightAngle(a, name, b));
     return point(name);
   }),
   pointOn: placed('on'),

@@ -1,7 +1,8 @@
 /** From phrases to the things that they refer to. What a phrase says on the way is added to the context. */
 import type { Node, Nominal, Noun, Statement } from '../grammar/syntax';
 import type { Context } from './Context';
-import { isSolidNoun, spelledOut } from './ellipsis';
+import { EDGE_NOUNS } from './edges';
+import { isSolidNoun, sidesOf, spelledOut } from './ellipsis';
 import { equate } from './equations';
 import { FACE_NOUNS } from './faces';
 import { LINE_NOUNS } from './lines';
@@ -9,6 +10,7 @@ import { MEASURE_NOUNS } from './measures';
 import { byName, type Meaning } from './names';
 import { planeThrough, section } from './planes';
 import { POINT_NOUNS } from './points';
+import { couples } from './positions';
 import { ROUND_NOUNS } from './roundParts';
 import { SOLID_NOUNS } from './solids';
 import { SPHERE_NOUNS } from './spheres';
@@ -18,6 +20,7 @@ import { letterValue, measured, numberValue, operate } from './values';
 const MEANINGS: Record<Noun, Meaning> = {
   ...POINT_NOUNS,
   ...LINE_NOUNS,
+  ...EDGE_NOUNS,
   ...FACE_NOUNS,
   ...ROUND_NOUNS,
   ...SOLID_NOUNS,
@@ -63,8 +66,11 @@ export class Resolver {
 
   private one(node: Node): Thing[] {
     switch (node.kind) {
-      case 'nominal':
-        return this.nominal(node);
+      case 'nominal': {
+        const sides = (node.noun === 'angleBetween' || node.noun === 'distance') && sidesOf(node.of);
+        if (!sides) return this.nominal(node);
+        return couples(this.all(sides[0]), this.all(sides[1])).flatMap((pair) => this.nominal(node, [...pair]));
+      }
       case 'number':
         return [numberValue(node.text)];
       case 'letter':

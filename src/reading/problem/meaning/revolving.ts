@@ -30,9 +30,7 @@ export function revolve(resolver: Resolver, what: Node[], axis: Node | null): vo
   const turned = what.length > 0 ? only(resolver.all(lettered)) : only(context.said.topics);
   need(turned.kind === 'plane' && turned.points.length <= 4 && context.solids.length === 0);
   const { points } = turned;
-  const shapes = context.conditions.flatMap((each) =>
-    each.kind === 'shape' && sameSet(each.of, points) ? each.shape : [],
-  );
+  const shapes = context.shapesOf(points);
   need(axis || shapes.includes('square'));
   const ends = axis ? endsOf(only(resolver.all([axis]))) : points.slice(0, 2);
   const sides = around(points);

@@ -8,6 +8,8 @@ import { radiusOf, solidMeasure, twice } from './sizes';
 import { centreOfBall } from './spheres';
 import { type Circle, endsOf, exactly, lettersOf, need, only, type Thing, unreadable } from './things';
 
+const APEX = /^[PSV]/;
+
 type Revolved = Extract<SolidSpec, { kind: 'cone' | 'cylinder' | 'coneFrustum' }>;
 
 export function revolvedIn(owner: Thing | undefined): Revolved | undefined {
@@ -36,7 +38,7 @@ export function sphereCentreIn(context: Context, owner: Thing | undefined, name?
 /** AA₁ is read upward and PA downward. Of other letters, the end of a diameter is taken to be in the lower base. */
 function readsDownward({ survey: { text } }: Context, ends: Pair): boolean {
   if (ends[0][0] === ends[1][0]) return ends[0] > ends[1];
-  if (/^[PSV]/.test(ends[0])) return true;
+  if (APEX.test(ends[0])) return true;
   const diameters = text.split(/[,;。]/).filter((clause) => /直径|过.*圆心/.test(clause) && !clause.includes('上'));
   return only(ends.filter((id) => lettersOf(diameters.join('')).includes(id))) === ends[1];
 }
@@ -44,7 +46,7 @@ function readsDownward({ survey: { text } }: Context, ends: Pair): boolean {
 function makeGeneratrix(context: Context, spec: Revolved, ends: Pair): void {
   if (spec.kind === 'cone') {
     const known = apexOver(context, spec.centre);
-    const apex = ends.includes(known) ? known : letter(context, known, ends[0]);
+    const apex = ends.includes(known) ? known : letter(context, known, ends.find((id) => APEX.test(id)) ?? ends[0]);
     context.add({ kind: 'onRim', point: only(ends.filter((id) => id !== apex)), centre: spec.centre });
     return;
   }
@@ -98,7 +100,7 @@ const axialSection: PartMeaning = (context, owner, name) => {
     const ids = exactly(3, name);
     const apex = ids.includes(spec.apex)
       ? spec.apex
-      : letter(context, spec.apex, ids.find((id) => /^[PSV]/.test(id)) ?? ids[0]);
+      : letter(context, spec.apex, ids.find((id) => APEX.test(id)) ?? ids[0]);
     const [from, to] = ids.filter((id) => id !== apex);
     makeDiameter(context, [from, to], lower);
     return namedPlane(context, name);
@@ -143,7 +145,15 @@ const arc =
     return context.speakOf({ kind: 'arc', ends, circle });
   };
 
-const isConeNet = (owner: Thing | undefined) => owner?.kind === 'net' && owner.spec.kind === 'cone';
+const circle: PartMeaning = (context, owner, name, node) => {
+  if (owner?.kind === 'all' && !name) return owner.things.every(({ kind }) => kind === 'circle') ? owner : undefined;
+  const known = name && node.of.length === 0 && circlesIn(context).find(({ centre }) => centre === name);
+  const found = known || circleIn(owner);
+  if (found) return lettered(context, found, name);
+  return !owner && (name || node.where?.length)
+    ? freeCircle(context, name ? exactly(1, name)[0] : context.helper('O'))
+    : undefined;
+};
 
 export const ROUND_NOUNS = {
   axialSection: ofEach(axialSection),
@@ -154,11 +164,15 @@ export const ROUND_NOUNS = {
       : arc(false)(context, owner, name, node),
   ),
   semicircle: ofEach((context, owner, name, node) => {
-    if (owner?.kind !== 'net' || !isConeNet(owner)) return arc(true)(context, owner, name, node);
+    // 半圆O is taken as the whole circle, which at worst lets in a second figure.
+    if (name && lettersOf(name).length === 1) return circle(context, owner, name, node);
+    if (owner?.kind !== 'net' || owner.spec.kind !== 'cone') return arc(true)(context, owner, name, node);
     context.add({ kind: 'equal', of: [solidMeasure(context, owner.spec, 'sectorAngleDeg').term, '180'] });
     return owner;
   }),
-  sector: ofEach((_, owner, name) => (isConeNet(owner) && !name ? owner : undefined)),
+  sector: ofEach((_, owner, name) =>
+    owner?.kind === 'net' && owner.spec.kind.startsWith('cone') && !name ? owner : undefined,
+  ),
   axis: ofEach((context, owner, name) => {
     const spec = revolvedIn(owner);
     return spec && axisOf(context, spec, name);
@@ -174,7 +188,9 @@ export const ROUND_NOUNS = {
   radius: ofEach((context, owner, name) => {
     if (!name) return radiusOf(context, owner);
     const ids = exactly(2, name);
-    const circle = circlesIn(context).find(({ centre }) => ids.includes(centre)) ?? unreadable();
+    const circle =
+      circlesIn(context).find(({ centre }) => ids.includes(centre)) ??
+      lettered(context, circleIn(owner) ?? unreadable(), ids.find((id) => id[0] === 'O') ?? unreadable());
     putOnCircle(context, only(ids.filter((id) => id !== circle.centre)), circle);
     return namedSegment(context, name);
   }),
@@ -184,15 +200,7 @@ export const ROUND_NOUNS = {
     for (const id of exactly(2, name)) putOnCircle(context, id, circle);
     return namedSegment(context, name);
   }),
-  circle: ofEach((context, owner, name, node) => {
-    if (owner?.kind === 'all' && !name) return owner.things.every(({ kind }) => kind === 'circle') ? owner : undefined;
-    const known = name && node.of.length === 0 && circlesIn(context).find(({ centre }) => centre === name);
-    const circle = known || circleIn(owner);
-    if (circle) return lettered(context, circle, name);
-    return !owner && (name || node.where?.length)
-      ? freeCircle(context, name ? exactly(1, name)[0] : context.helper('O'))
-      : undefined;
-  }),
+  circle: ofEach(circle),
   circumcircle: ofEach((context, owner, name) => {
     if (owner?.kind !== 'plane' || owner.points.length !== 3) return undefined;
     const centre = name ? only(lettersOf(name)) : context.helper('O');

@@ -12,6 +12,7 @@ import { exactly, lettersOf, need, only, sameSet, type Thing, unreadable, vertic
 const ALPHABET = [...'ABCDEFGHIJKLMNQRTUVWXYZ'];
 const APEXES = [...'PSVQT'];
 export const CENTRES = [...'OQMNK'];
+const APEX_LAST = /^(.{3,})-([A-Z][\d′]?)$/;
 const BOXES = ['cube', 'box', 'parallelepiped'] as const;
 
 const solid = (spec: SolidSpec): Thing => ({ kind: 'solid', spec });
@@ -84,14 +85,28 @@ export function introduce(context: Context, spec: SolidSpec): Thing {
   return context.speakOf(solid(spec));
 }
 
+const remainderIn = (context: Context) => context.said.topics.find(({ kind }) => kind === 'remainder');
+
+/** Cuts a solid out of the only other one. */
+export function remove(context: Context, cut: Thing): void {
+  need(cut.kind === 'solid' && !remainderIn(context));
+  context.speakOf({
+    kind: 'remainder',
+    whole: only(context.solids.filter((spec) => !alike(spec, cut.spec))),
+    part: cut.spec,
+  });
+}
+
 const polyhedron: Meaning = (context, node, owners) => {
   need(owners.length === 0 && node.names.length <= 1);
   const [name] = node.names;
+  const remainder = node.noun === 'polyhedron' && !name && remainderIn(context);
+  if (remainder) return [remainder];
   const known = name
     ? context.solids.find((spec) => sameSet(verticesOf(spec), lettersOf(name)))
     : earlier(context, node);
   if (known && (!name || node.noun === 'polyhedron')) return [context.speakOf(solid(known))];
-  const spec = polyhedronOn(name ? lettersOf(name) : inventedLetters(context, node), node);
+  const spec = polyhedronOn(name ? lettersOf(name.replace(APEX_LAST, '$2-$1')) : inventedLetters(context, node), node);
   if (node.shape && 'base' in spec) context.add({ kind: 'shape', shape: node.shape, of: spec.base });
   const saysMore = 'form' in spec && !(known && 'form' in known);
   if (known && known.kind === spec.kind && !saysMore) {
@@ -186,6 +201,7 @@ export const SOLID_NOUNS = {
   cone: anySolid(revolved('cone')),
   cylinder: anySolid(revolved('cylinder')),
   coneFrustum: anySolid(revolved('coneFrustum')),
+  remainder: (context) => [remainderIn(context) ?? unreadable()],
   // With no owner, the next noun looks for one among the topics.
   it: () => [],
   they: (context) => (context.solids.length > 1 ? solidsInOrder(context) : [...context.said.owners]),

@@ -7,13 +7,16 @@ import { type Expr, number, power, symbol } from '../../../notation/expr';
 import type { Node, Statement, Unit } from '../grammar/syntax';
 import type { Asked } from '../types';
 import type { Context } from './Context';
+import { combinationOfBoth, likeSubject } from './ellipsis';
 import { equate } from './equations';
 import { arriveIn, fold } from './folds';
+import { dihedralAt } from './measures';
 import { relation } from './relations';
 import { Resolver } from './resolve';
 import { revolve } from './revolving';
 import { constant } from './sizes';
-import { angle, lettersOf, need, only, type Thing, unreadable } from './things';
+import { remove } from './solids';
+import { lettersOf, need, only, type Thing, unreadable } from './things';
 import { operand, unitFactor } from './values';
 
 function put(context: Context, asked: Asked): void {
@@ -92,7 +95,7 @@ function foldAsSaid(
   resolver.all(solids);
   if (!size) return;
   const [p, a, b, q] = only(dihedrals);
-  equate(resolver.context, [angle({ kind: 'dihedral', of: [p, a, b, q] }), ...resolver.all([size])]);
+  equate(resolver.context, [dihedralAt(p, a, b, q), ...resolver.all([size])]);
 }
 
 const isClaim = (condition: Condition): condition is Claim => condition.kind !== 'fold' && !isSolid(condition);
@@ -115,7 +118,7 @@ function state(resolver: Resolver, statement: Statement): void {
   const { context } = resolver;
   switch (statement.kind) {
     case 'relation': {
-      const say = () => relation(resolver, statement.subject, statement.predicates);
+      const say = () => relation(resolver, statement);
       return context.said.mood === 'toProve' && !context.said.described ? claim(context, say) : say();
     }
     case 'mention':
@@ -125,9 +128,25 @@ function state(resolver: Resolver, statement: Statement): void {
       return;
     case 'ask':
       context.said.mood = 'given';
-      return ask(context, resolver.all(statement.of), statement.unit);
+      return ask(
+        context,
+        resolver.all(context.solids.length === 2 ? statement.of.map(combinationOfBoth) : statement.of),
+        statement.unit,
+      );
+    case 'askShare': {
+      const [part, whole] = statement.of;
+      need(statement.of.length === 2);
+      return ask(context, resolver.all([{ kind: 'operation', sign: '/', of: [part, likeSubject(whole, part)] }]));
+    }
     case 'askPosition':
       return askPosition(context, statement.point);
+    case 'askOther':
+      context.said.mood = 'given';
+      return put(context, { kind: 'outOfReach', why: 'noNumber' });
+    case 'remove':
+      return remove(context, only(resolver.all(statement.of)));
+    case 'thereIs':
+      return context.said.mood === 'toProve' ? state(resolver, { kind: 'exists' }) : undefined;
     case 'exists':
       context.said.mood = 'given';
       return put(context, { kind: 'exists' });

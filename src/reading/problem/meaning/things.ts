@@ -1,7 +1,7 @@
 /** What the phrases of a problem refer to. */
 import type { Real } from '../../../exact/Real';
 import { cornersOf, isPolyhedron } from '../../../geometry/conditions/solids';
-import type { Pair, SolidSpec, Term, VectorSum } from '../../../geometry/conditions/types';
+import type { Claim, Pair, SolidSpec, Term, VectorSum } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import type { SphereKind } from '../../../geometry/spheres/findSphere';
 import type { Working } from '../types';
@@ -51,10 +51,11 @@ export type Thing =
   | { kind: 'plane'; points: PointId[]; bounded: boolean; cuts?: true }
   | { kind: 'arc'; ends: Pair; circle: Circle }
   | { kind: 'solid'; spec: SolidSpec; isSkew?: true }
+  | { kind: 'remainder'; whole: SolidSpec; part: SolidSpec }
   /** A solid's whole surface, its curved side, that side unrolled, and its axial section. */
   | { kind: 'surface' | 'side' | 'net' | 'section'; spec: SolidSpec; equilateral?: boolean }
-  /** All edges or the like. Where they are alike by the solid's kind one stands for the others, so their sum is given apart. */
-  | { kind: 'all'; things: Thing[]; of?: SolidSpec; total?: Term }
+  /** All edges or the like. `alike` is set where the solid's kind makes them congruent. `total` is their summed length. */
+  | { kind: 'all'; things: Thing[]; of?: SolidSpec; alike?: boolean; total?: Term }
   /** It can be asked for, but no condition can hold it. */
   | { kind: 'ofSection'; measure: 'area' | 'perimeter'; through: PointId[] }
   | { kind: 'ratio'; parts: Value[] };
@@ -101,6 +102,18 @@ export const times = (...of: Term[]): Term => ({ kind: 'product', of });
 
 export const spread = (things: readonly Thing[]): Thing[] =>
   things.flatMap((thing) => (thing.kind === 'all' ? thing.things : thing));
+
+/** The same, with one standing for those that are alike. That is enough wherever only sizes matter. */
+export const samples = (things: readonly Thing[]): Thing[] =>
+  things.flatMap((thing) => (thing.kind === 'all' ? thing.things.slice(0, thing.alike ? 1 : undefined) : thing));
+
+export const rightAngle = (a: PointId, corner: PointId, b: PointId): Claim => ({
+  kind: 'perpendicular',
+  of: [
+    [corner, a],
+    [corner, b],
+  ],
+});
 
 export const idOf = (thing: Thing): PointId => (thing.kind === 'point' ? thing.id : unreadable());
 export const endsOf = (thing: Thing): Pair => (thing.kind === 'line' ? thing.ends : unreadable());

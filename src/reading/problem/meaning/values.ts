@@ -6,7 +6,7 @@ import { readNumber } from '../../readSize';
 import type { Sign, Unit } from '../grammar/syntax';
 import type { Context } from './Context';
 import { constant } from './sizes';
-import { angle, need, only, type Thing, times, unreadable, type Value, value } from './things';
+import { angle, need, only, samples, type Thing, times, unreadable, type Value, value } from './things';
 
 const MILLIMETRES = { mm: 1, cm: 10, dm: 100, m: 1000, km: 1_000_000 };
 const QUANTITY_CAPITAL = /^[SVR]/;
@@ -33,7 +33,7 @@ export function asValue(context: Context, thing: Thing): Value {
     return value(lengthOf(...thing.ends), 1, { tool: 'measure', kind: 'length', picks: thing.ends });
   if (thing.kind === 'point' && QUANTITY_CAPITAL.test(thing.id) && !context.knows(thing.id))
     return asValue(context, letterValue(context, thing.id));
-  if (thing.kind === 'all') return asValue(context, only(thing.things));
+  if (thing.kind === 'all') return asValue(context, only(samples([thing])));
   if (thing.kind === 'ratio' && thing.parts.length === 2) return arithmetic('/', thing.parts[0], thing.parts[1]);
   return thing.kind === 'value' ? thing : unreadable();
 }

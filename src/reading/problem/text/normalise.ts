@@ -32,7 +32,9 @@ const COMMANDS = spellings({
   '|': 'vert lvert rvert mid',
   ':': 'colon',
   '′': 'prime',
-  '→': 'overrightarrow vec',
+  '→': 'overrightarrow vec rightarrow to',
+  '≌': 'cong',
+  '▱': 'square Box parallelogram',
   '⊙': 'odot',
   '⌒': 'frown overparen wideparen widehat overarc',
   '§': 'item',
@@ -50,6 +52,9 @@ const COMMANDS = spellings({
 const SIGNS = spellings({
   锥: '雉 椎',
   '∥': '// ‖ ⫽',
+  '∥=': '綊',
+  '∩': '⋂',
+  '≌': '≅',
   '⊥': '丄 ⟂ ┴',
   '△': 'Δ ∆ ▵ ⊿',
   '′': "' ’ ‘",
@@ -80,9 +85,10 @@ const MARKUP: Rule[] = [
   [VULGAR_FRACTION, ([fraction]) => `(${fraction.normalize('NFKC')})`],
   [/[₀-₉]/g, ([digit]) => String(SCRIPT_DIGITS.indexOf(digit))],
   [/<sup>/g, '^'],
+  [/\\{2,}(?=[a-z]{2})/g, '\\'],
   [/<br ?\/?>|<\/?p>|\\\\(?![a-z])|\\(?:begin|end)\{[a-z]+\}|\\par\b/g, '\n'],
-  [/\$|\\[()[\],;:! ]|<\/?(?:sub|sup|i|em)>|<image\d*>|&nbsp;|~|\\hspace\{[^{}]*\}/g, ''],
-  [/\\(?:math[a-z]{2,4}|text(?:bf|it|rm)?|boldsymbol|bm|operatorname|overset|stackrel|mbox)\b/g, ''],
+  [/\$|\\[()[\],;:! ]|<\/?(?:sub|sup|i|em)>|<im(?:g|age)_?\d*>|&nbsp;|~|\\hspace\{[^{}]*\}/g, ''],
+  [/\\(?:math[a-z]{2,4}|text(?:bf|it|rm)?|boldsymbol|bm|operatorname|overset|stackrel|mbox|mathop)\b/g, ''],
   [/\\\|/g, '∥'],
   [/\\underline|\\_/g, '__'],
   [/\\([A-Z]+\b|[A-Za-z][a-z]*)/g, ([command, name]) => COMMANDS.get(name) ?? command],
@@ -99,14 +105,15 @@ const SPACING: Rule[] = [
       const [before, after] = [input.charAt(index - 1), input.slice(index + space.length, index + space.length + 3)];
       if (!space.includes('\n')) return /\d/.test(before) && /^\d/.test(after) ? GAP : '';
       // A scanned line may break anywhere, so a break counts only where a sentence plainly starts.
+      const partsParagraphs = space.split('\n').length > 2 && !/[,、:]/.test(before);
       const partsFormulas = /[\d°]/.test(before) && /^[A-Z∠△]/.test(after);
-      return partsFormulas || /^(?:[求若设当注]|已知|证明|条件|A[.、])/.test(after) ? '。' : '';
+      return partsParagraphs || partsFormulas || /^(?:[求若设当注]|已知|证明|条件|A[.、])/.test(after) ? '。' : '';
     },
   ],
   [new RegExp([...SIGNS.keys()].join('|'), 'g'), ([spelling]) => SIGNS.get(spelling) ?? spelling],
 ];
 
-const OPTIONS = /(?:\(A\)|A[.:])(?=.*?B[).:])(?=.*?C[).:]).*|□。?A、.*/g;
+const OPTIONS = /(?:\(A\)|A[.:])(?=.*?[^A-Z]B[).:])(?=.*?[^A-Z]C[).:])[^求]*$|□。?A、[^求]*$/g;
 const HEADING =
   /^(?:。|(?:例|第|变式|练习)\d+题?[.、:]?|\d+(?:\.(?!\d)|、)|[([【][^()[\]【】]*(?:\d分|(?:19|20)\d\d|[卷题]|模拟|期[中末]|月考)[^()[\]【】]*[)\]】]|\([文理]科?\))+/g;
 /** It says nothing where the text has only one unit. */
@@ -121,7 +128,12 @@ const LEFTOVERS: Rule[] = [
 
 const LAYOUT: Rule[] = [
   [HEADING, ''],
-  [/\(?注:(?:如果|若)选择[^A-Z求]*?[计给]分\)?/g, ''],
+  [/\(?注:(?:如果|若)选择[^A-HJ-Z]{0,80}?[计给]分\)?/g, ''],
+  // A reminder of what a right or regular prism is.
+  [
+    /([直正]\S棱[柱锥][A-Z\d-]*)\((?:即|底面[是为]正[三四多][角边]形|侧棱(?:垂直于?底面|[与和]底面垂直)|的\S{0,2}棱柱|[,且])+\)/g,
+    ([, solid]) => solid,
+  ],
   [/成的?(?:二面)?角\(锐角\)/g, '成角'],
   [/\(不?包?[含括]端点\)/g, ''],
   [
