@@ -1,4 +1,3 @@
-import { getStringAsync } from 'expo-clipboard';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { usePlainPhrase } from '../../Components/Notation/usePlainPhrase';
 import type { Selection } from '../../Components/Sizes/editing';
 import { Alert } from '../../Components/Text/Status';
 import { failure, phrase } from '../../notation/phrase';
+import { copiedText } from '../../services/clipboard';
 import { space } from '../../theme/theme';
 import type { NoFigure } from '../../tools/paste/subject';
 import { MarkedText } from './MarkedText';
@@ -57,7 +57,7 @@ export function ProblemEditor({ text, onChange, action, onDraw }: Props) {
   }
 
   async function paste() {
-    const copied = await getStringAsync().catch(() => null);
+    const copied = await copiedText().catch(() => null);
     if (copied?.trim()) replace(copied);
     else
       setRefused({
