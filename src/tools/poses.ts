@@ -1,6 +1,7 @@
 /** The views in which a tool's result is shown. */
-import type { Vector3 } from 'three';
+import { Vector3 } from 'three';
 
+import { type Camera, homeCamera, isUpsideDown, orientationOf } from '../drawing/camera';
 import { normalOf } from '../drawing/opening/Coincidences';
 import { openingPose } from '../drawing/opening/openingPose';
 import { toDegrees } from '../exact/angles';
@@ -45,4 +46,14 @@ export function readingPose(figure: Figure, preferred: Pose): Pose {
     );
   });
   return openingPose(figure, open, { offLines: true });
+}
+
+/** The same from a camera that the user has set. Null if that will do, or is oblique or upside down. */
+export function readingCamera(figure: Figure, camera: Camera): Camera | null {
+  if (camera.projection === 'oblique' || isUpsideDown(camera)) return null;
+  const { x, y, z } = new Vector3(0, 0, 1).applyQuaternion(orientationOf(camera).invert());
+  const own = { azimuth: toDegrees(Math.atan2(y, x)), elevation: toDegrees(Math.atan2(z, Math.hypot(x, y))) };
+  const pose = readingPose(figure, own);
+  if (pose.azimuth === own.azimuth && pose.elevation === own.elevation) return null;
+  return { ...camera, orientation: homeCamera(pose).orientation };
 }

@@ -11,8 +11,9 @@ function shapeOf({ points, body }: Model): number {
   return lengths.reduce((sum, length, i) => sum + length * Math.sin(i * i + 1), 0) / (Math.hypot(...lengths) || 1);
 }
 
-/** Why a value is not given. */
-export const whyUnfixed = ({ missing }: Freedom): Phrase => phrase('measure.undetermined', { missing });
+/** Why a value is not given. Any but an angle also needs the figure's scale. */
+export const whyUnfixed = ({ missing, assumed }: Freedom, isAngle = false): Phrase =>
+  phrase(assumed && !isAngle ? 'measure.noScale' : 'measure.undetermined', { missing });
 
 /** Whether every size of the body is fixed. */
 export const isRigid = ({ freedom }: Model): boolean =>

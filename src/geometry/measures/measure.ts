@@ -53,7 +53,7 @@ function fixedOutcome(model: Model, kind: MeasureKind, picks: readonly PointId[]
     sameNote &&= other.value.note?.key === note?.key;
     return valueOf(other.value).toNumber();
   });
-  if (!fixed) return failure('undetermined', whyUnfixed(model.freedom));
+  if (!fixed) return failure('undetermined', whyUnfixed(model.freedom, found.value.angle !== undefined));
   return sameNote ? found : ok({ ...found.value, note: undefined });
 }
 

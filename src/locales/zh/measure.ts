@@ -136,6 +136,7 @@ export const measure = {
     '直线 {{line}} 与平面 {{plane}} 平行，所以它平行于两平面的交线。过点 {{point}} 作 {{parallel}}，且 {{length}}。',
   planeAngleOrSupplement: '{{angle}} 或其补角就是两平面的夹角 {{theta}}。',
 
+  noScale: '条件不足，图形的大小还没有给定。{{missing}}。',
   undetermined: '条件不足。{{missing}}。',
   bodyGuessed: '条件只给出了顶点，没有说明几何体有哪些面，所以不给出与它的面有关的结果。',
   asDrawn: '条件没有完全确定图形。下面按图中所画的一种情形计算，换成别的情形，结果不变。',

@@ -7,6 +7,7 @@ import { Choice } from '../../Components/Controls/Choice';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { Picked, PickingPanel } from '../../Components/Picking/PickingPanel';
 import { usePicking } from '../../Components/Picking/usePicking';
+import { useReadableView } from '../../Components/Result/useReadableView';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useRepick, useScene, useSolid } from '../../Components/Scene/useScene';
 import { Verdict } from '../../Components/Scene/Verdict';
@@ -35,6 +36,7 @@ export function Measure() {
   const { headline, findings, notes, steps } = report;
   const { prompts } = PICKS[kind];
   const needed = prompts.length;
+  useReadableView(answer ? animation : null, scene.camera, update);
   const repick = useRepick();
   const picking = usePicking({
     model: solid,

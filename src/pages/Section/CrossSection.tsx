@@ -7,6 +7,7 @@ import { Toggle } from '../../Components/Controls/Toggle';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { Picked, PickingPanel } from '../../Components/Picking/PickingPanel';
 import { usePicking } from '../../Components/Picking/usePicking';
+import { useReadableView } from '../../Components/Result/useReadableView';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useRepick, useScene, useSolid } from '../../Components/Scene/useScene';
 import { Verdict } from '../../Components/Scene/Verdict';
@@ -42,6 +43,7 @@ export function CrossSection() {
 
   const place = (placed?: PlaneSetting) => update({ toolState: { ...state, setting: placed } });
   const { stage, readout, onGrab } = usePlaneDrag(plane, held, place);
+  useReadableView(isCut && !setting && !faceOn ? animation : null, scene.camera, update);
   const repick = useRepick();
   const picking = usePicking({
     model: solid,

@@ -8,6 +8,7 @@ import { Sentence } from '../../Components/Notation/Sentence';
 import { Toggle } from '../../Components/Controls/Toggle';
 import { Picked, PickingPanel } from '../../Components/Picking/PickingPanel';
 import { usePicking } from '../../Components/Picking/usePicking';
+import { useReadableView } from '../../Components/Result/useReadableView';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useRepick, useScene, useSolid } from '../../Components/Scene/useScene';
 import { Verdict } from '../../Components/Scene/Verdict';
@@ -26,6 +27,7 @@ export function Spheres() {
   const solid = useSolid(scene);
   const { animation, report, available, shown, refused } = useMemo(() => presentSpheres(solid, state), [solid, state]);
   const { kind, picks } = state;
+  useReadableView(shown ? animation : null, scene.camera, update);
   const repick = useRepick();
   const pick = (choices: PointChoice[]) => repick({ ...scene, toolState: { kind, picks: picks ?? [] } }, choices);
   const picking = usePicking({
@@ -42,7 +44,7 @@ export function Spheres() {
   const options = SPHERE_KINDS.map((value) => ({
     value,
     label: t(`spheres.${value}`),
-    disabled: !picks && !available.includes(value),
+    disabled: (!picks || shown !== null) && !available.includes(value),
     testID: `sphere-${value}`,
   }));
   const [radius, ...others] = report.findings;

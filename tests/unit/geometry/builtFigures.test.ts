@@ -108,7 +108,7 @@ test('without a scale, an angle is given and says which length was chosen, and a
   }
   const { findings, notes } = presentSection(model, { picks: ids('ABE') }).report;
   expect(findings).toEqual([]);
-  expect(keysIn(notes)).toEqual(expect.arrayContaining(['measure.undetermined', 'section.equalPieces']));
+  expect(keysIn(notes)).toEqual(expect.arrayContaining(['measure.noScale', 'section.equalPieces']));
 });
 
 test('a moving point leaves some values fixed, and their working says that it uses one place of it', () => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { Line3, Plane, Triangle, Vector3 } from 'three';
 
+import { homeCamera, orientationOf } from '../../../src/drawing/camera';
 import { MEASURE_KINDS, type MeasureKind, METHODS, PICKS } from '../../../src/geometry/measures/kinds';
 import { candidatesOf } from '../../../src/geometry/model/candidates';
 import { withMarks } from '../../../src/geometry/model/points';
@@ -10,6 +11,7 @@ import { plainText } from '../../../src/notation/plainText';
 import { shortForm } from '../../../src/notation/quantity';
 import { solidOf } from '../../../src/reading/readSolid';
 import { measureTool, presentMeasure } from '../../../src/tools/measure';
+import { readingCamera, readingPose } from '../../../src/tools/poses';
 import { degreesBetween, phrasesIn, placesIn } from '../../support/claims';
 import { untrueIn } from '../../support/measureClaims';
 import { picking, presentPicks } from '../../support/models';
@@ -204,4 +206,23 @@ test('a plane is extended only when the foot falls outside its polygon', () => {
 test('picks end at a point that the model lacks, and too many are refused', () => {
   expect(presentMeasure(cube, { kind: 'lineLineAngle', picks: ['A', 'B', 'P', 'C'] }).report.findings).toEqual([]);
   expect(() => measureTool.read({ kind: 'lineLineAngle', picks: ['A', 'B', 'C', 'D', 'A1'] }, cube)).toThrow();
+});
+
+test('a view in which the plane of a result is edge-on is left, whether the textbook or the user chose it', () => {
+  const { animation, normals } = onCube('pointPlaneDistance', 'B A C C1');
+  const figure = animation.at(0);
+  const openness = (camera) => Math.abs(normals[0].clone().normalize().applyQuaternion(orientationOf(camera)).z);
+  const edgeOn = { azimuth: -135, elevation: 20 };
+  expect(openness(homeCamera(readingPose(figure, edgeOn)))).toBeGreaterThan(0.12);
+  expect(openness(readingCamera(figure, homeCamera(edgeOn)))).toBeGreaterThan(0.12);
+});
+
+test('a long exact form follows its decimal in the last step', () => {
+  const box = solidOf('cuboid', { a: '99.97', b: '77.71', c: '12.347' });
+  const { steps } = presentMeasure(box, {
+    kind: 'pointPlaneDistance',
+    picks: ['A', 'A1', 'B', 'D'],
+    method: 'coordinates',
+  }).report;
+  expect(plainText(steps!.at(-1)!.values!.equation)).toMatch(/≈ 12\.104, = \d+√\d+\/\d+$/);
 });
