@@ -1,6 +1,7 @@
 /** Guesses the exact number behind a double. A guess counts for nothing until the conditions have been checked with it. */
 import { fractionNear } from '../../../exact/integers';
 import { Real } from '../../../exact/Real';
+import { dotOf as dot } from './Span';
 
 /** The chance that one of the forms below fits a number by accident. It bounds the integers that are tried. */
 const ACCIDENT = 0.003;
@@ -12,7 +13,7 @@ function fraction(value: number, error: number, accident = ACCIDENT): Real | nul
   return near && Math.abs(near[0] / near[1] - value) <= error ? Real.ratio(near[0], near[1]) : null;
 }
 
-const dot = (a: readonly number[], b: readonly number[]) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2] + a[3] * b[3];
+const shortFraction = (value: number, error: number) => fraction(value, error, ACCIDENT ** 2);
 
 /** Small integers with c + bx + ax² = 0, as the shortest vector of a lattice that is reduced pair by pair. */
 function quadraticOf(x: number, error: number): number[] {
@@ -39,23 +40,25 @@ function quadraticOf(x: number, error: number): number[] {
 }
 
 /** p + q√n. The whole part is taken out first, which keeps the equation's integers small. */
-function quadratic(value: number, error: number): Real | null {
+function quadratic(value: number, error: number, accident = ACCIDENT): Real | null {
   const whole = Math.round(value);
   const rest = value - whole;
   const [c, b, a] = quadraticOf(rest, error);
   const discriminant = b * b - 4 * a * c;
   const largest = Math.max(Math.abs(a), Math.abs(b), Math.abs(c));
-  if (a === 0 || discriminant <= 0 || largest ** 3 * error > ACCIDENT) return null;
+  if (a === 0 || discriminant <= 0 || largest ** 3 * error > accident) return null;
   const root = Real.of(discriminant)
     .sqrt()
     .mul(Math.sign(2 * a * rest + b));
   return Real.ratio(root.sub(b), 2 * a).add(whole);
 }
 
+const shortQuadratic = (value: number, error: number) => quadratic(value, error, ACCIDENT ** 2);
+
 function withPi(value: number, error: number): Real | null {
   for (const power of POWERS_OF_PI) {
     const factor = Math.PI ** power;
-    const rest = fraction(value / factor, error / factor, ACCIDENT ** 2);
+    const rest = shortFraction(value / factor, error / factor);
     if (rest) return rest.mul(Real.PI.pow(power));
   }
   return null;
@@ -67,15 +70,20 @@ export function recognise(value: number, error: number): Real | null {
   if (value < 0) return recognise(-value, error)?.neg() ?? null;
   const power = (exponent: number, read: (value: number, error: number) => Real | null) =>
     read(value ** exponent, exponent * value ** (exponent - 1) * error);
+  // The forms that hardly ever fit by accident are tried first.
   return (
-    fraction(value, error, ACCIDENT ** 2) ??
-    power(2, fraction)?.sqrt() ??
-    power(1, fraction) ??
+    shortFraction(value, error) ??
+    power(2, shortFraction)?.sqrt() ??
     power(1, withPi) ??
     power(2, withPi)?.sqrt() ??
+    (power(3, shortFraction) ?? power(3, withPi))?.cbrt() ??
+    power(1, shortQuadratic) ??
+    power(2, shortQuadratic)?.sqrt() ??
+    power(2, fraction)?.sqrt() ??
+    power(1, fraction) ??
     power(1, quadratic) ??
     power(2, quadratic)?.sqrt() ??
-    (power(3, withPi) ?? power(3, fraction) ?? power(6, fraction)?.sqrt())?.cbrt() ??
+    power(6, fraction)?.sqrt().cbrt() ??
     null
   );
 }
