@@ -1,9 +1,9 @@
 import { zh } from '../../src/locales/zh';
-import { PRO_TOOLS } from '../../src/state/scene';
 import { presentScene } from '../../src/tools';
+import { STARTS } from '../support/anyUser';
 import { expect, test } from '../support/browser';
 import { PRO_OWNED, savedScenes, seedStorage, storedData } from '../support/seedStorage';
-import { randomFrom } from '../support/views';
+import { randomFrom } from '../support/random';
 import { actionsOf, expectFigureDrawn, expectSoundText, sceneIds } from '../support/walk';
 
 // A long walk: WALK_STEPS=500 WALK_SEED=2 npx playwright test walk
@@ -11,8 +11,6 @@ const STEPS = Number(process.env.WALK_STEPS ?? 25);
 const SEED = Number(process.env.WALK_SEED ?? 1);
 /** The walk goes back to where it began this often, so that it does not spend itself on Home. */
 const LAP = 50;
-
-const STARTS = ['solid-cube', 'solid-cone', ...PRO_TOOLS.map((tool) => `tool-${tool}`), 'saved-scenes', 'settings'];
 
 test.use({ build: 'development' });
 

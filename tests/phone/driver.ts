@@ -66,12 +66,15 @@ const find = (name) =>
   touchableViews().find((view) => matches(wordsOf(view), name));
 
 function get(name) {
-  const view = find(name);
+  const view = name.tag ? name : find(name);
   check(view, `the screen offers ${name}`);
   return view;
 }
 
 export const has = (name) => find(name) !== undefined;
+
+/** The views that a finger can reach and that pass a test. An action takes one of them in place of a name. */
+export const reachable = (isWanted) => touchableViews().filter(isWanted);
 
 export const testIds = (pattern) =>
   touchableViews().flatMap(({ props }) => (matches(props.testID, pattern) ? props.testID : []));

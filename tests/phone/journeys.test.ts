@@ -8,6 +8,7 @@ import { builtFile, PLATFORMS } from '../../scripts/lib/nativeBundles';
 
 const JOURNEYS = path.join(__dirname, 'journeys');
 const pictures = process.env.PHONE_PICTURES;
+const walk = { steps: Number(process.env.WALK_STEPS ?? 10), seed: Number(process.env.WALK_SEED ?? 1) };
 
 /** The stand-ins and the journey come before the app's bytecode, and the call that starts the journey after it. */
 async function filesFor(journey, platform, folder) {
@@ -23,7 +24,7 @@ const travel = (journey, platform) =>
     if (pictures) mkdirSync(pictures, { recursive: true });
     const files = await filesFor(journey, platform, folder);
     for (let launchIndex = 0, last = { more: true }; last.more; launchIndex++) {
-      const printed = await runOnEngine(files, { platform, launchIndex, disk: last.disk, pictures });
+      const printed = await runOnEngine(files, { platform, launchIndex, disk: last.disk, pictures, walk });
       last = JSON.parse(printed.trim().split('\n').at(-1));
       if (last.fault) throw new Error(last.fault);
     }

@@ -6,11 +6,7 @@ import { viewerAnimation } from '../../src/tools/viewer';
 
 export const PHONE_CANVAS = { width: 390, height: 422 };
 
-/** A seeded source of numbers in 0..1. */
-export function randomFrom(seed) {
-  let state = seed;
-  return () => (state = (state * 48271) % 2147483647) / 2147483647;
-}
+export { randomFrom } from './random';
 
 export const animationOf = (type, params = initialParams(type), chosen = null) =>
   viewerAnimation(solidOf(type, params), { chosen, gores: 12 });

@@ -1,25 +1,10 @@
 import { expect, type Page } from '@playwright/test';
-import { zh } from '../../src/locales/zh';
+import { faultIn, PROBLEMS, TEXTS } from './anyUser';
 import { pictureOf } from './pictures';
 import { storedData } from './seedStorage';
 import { centreOf, type Touch } from './touch';
 
 const CONTROLS = '[role=button], [role=radio], [role=switch], [role=tab], [role=slider], button, input[type=checkbox]';
-const TEXTS = [
-  '3',
-  '0.1',
-  '100',
-  '2√3',
-  '根号2',
-  '０。５',
-  '99.9',
-  '7/3',
-  '',
-  '0',
-  '1+√2',
-  '√9999.99999999999999999999999',
-  '<b>名</b>',
-];
 const WINDOWS = [
   { width: 390, height: 844 },
   { width: 844, height: 390 },
@@ -71,8 +56,9 @@ export function actionsOf(page: Page, touch: Touch, random: () => number) {
     [
       9,
       async () => {
-        const text = oneOf(TEXTS);
-        await (await anyOf('input:not([type=checkbox])'))?.fill(text, { timeout: 1000 }).catch(() => {});
+        const box = await anyOf('textarea');
+        const text = oneOf(box ? PROBLEMS : TEXTS);
+        await (box ?? (await anyOf('input:not([type=checkbox])')))?.fill(text, { timeout: 1000 }).catch(() => {});
         return `type ${text}`;
       },
     ],
@@ -108,8 +94,7 @@ export async function expectSoundText(page: Page) {
       ...[...document.querySelectorAll('[aria-label]')].map((element) => element.ariaLabel),
     ].join('\n'),
   );
-  expect(text).not.toContain(zh.home.crash.title);
-  expect(text.replace(/sin|cos|tan/g, ' ').match(/.*(NaN|∞|[{}]|[a-z]{4}).*/)?.[0]).toBeUndefined();
+  expect(faultIn(text.split('\n'))).toBeUndefined();
 }
 
 export async function expectFigureDrawn(page: Page) {
