@@ -7,6 +7,10 @@ const FOLDER = path.join(__dirname, '../fixtures/cases');
 
 function check(key, actual, wanted) {
   if (key === 'hiddenBaseRimDeg') return expect(Math.abs(actual - wanted)).toBeLessThan(0.01);
+  if (key === 'answers') {
+    expect(actual).toHaveLength(wanted.length);
+    return wanted.forEach((each, index) => check(index, actual[index], each));
+  }
   if (wanted?.value === undefined) return expect(actual).toEqual(wanted);
   expect(Math.abs(actual.value - wanted.value)).toBeLessThanOrEqual(1e-9 * Math.abs(wanted.value));
   expect(actual.exact && termsOf(actual.exact)).toEqual(wanted.exact && termsOf(wanted.exact));
