@@ -1,6 +1,7 @@
 import { Vector3 } from 'three';
 
 import { frameAround, joinParts, meanOf, uncovered } from '../../figure/compose';
+import { minBy } from '../../figure/minBy';
 import { levelCircle, nameLabel, segment } from '../../figure/parts';
 import type { Dot, Figure, Frame, Label, Line, Parts } from '../../figure/types';
 import type { Fill, Tone } from '../../theme/theme';
@@ -24,6 +25,9 @@ function uprightFrame(points: readonly Vector3[]): Frame {
   return { center, radius: Math.max(...points.map((point) => point.distanceTo(center))) };
 }
 
+const tightFrame = (points: readonly Vector3[]): Frame =>
+  minBy([uprightFrame(points), frameAround(points)], ({ radius }) => radius);
+
 function drawPolyhedron(model: Model, { vertices, faces, edges }: Polyhedron, fillOf: FillOf): Drawn {
   const at = Object.fromEntries(Object.entries(vertices).map(([id, vertex]) => [id, vertex.toVector3()]));
   return {
@@ -37,7 +41,8 @@ function drawPolyhedron(model: Model, { vertices, faces, edges }: Polyhedron, fi
       ...segment(at[ends[0]], at[ends[1]], 'edge'),
       name: ends.map((id) => pointOf(model, id).name),
     })),
-    frame: uprightFrame(Object.values(at)),
+    // A figure from conditions has no axis to spin on, and may lean far to one side.
+    frame: model.freedom ? tightFrame(Object.values(at)) : uprightFrame(Object.values(at)),
   };
 }
 

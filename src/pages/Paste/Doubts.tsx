@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { Button } from '../../Components/Controls/Button';
+import { IconButton } from '../../Components/Controls/IconButton';
 import { Alert } from '../../Components/Text/Status';
 import { Txt } from '../../Components/Text/Txt';
 import { shownText } from '../../reading/problem/shownText';
@@ -17,6 +18,7 @@ interface Props {
   clauses: readonly Clause[];
   answers: Answers;
   onChange(problem: PastedProblem): void;
+  onEdit(): void;
 }
 
 export const Note = ({ text }: { text: string }) => (
@@ -26,7 +28,7 @@ export const Note = ({ text }: { text: string }) => (
 );
 
 /** Every way in which the figure differs from the text: words that were not read or were set aside, clashes, changes. */
-export function Doubts({ problem, clauses, answers, onChange }: Props) {
+export function Doubts({ problem, clauses, answers, onChange, onEdit }: Props) {
   const { t } = useTranslation();
   const { text, setAside } = problem;
   const clash = answers.clash();
@@ -37,14 +39,20 @@ export function Doubts({ problem, clauses, answers, onChange }: Props) {
     onChange({ ...problem, setAside: setAside.includes(words) ? others : [...others, words] });
   }
 
+  // The row of a question that is out of reach says so. Setting it aside helps only where its part has another.
+  const hopeless = answers.parts
+    .filter(({ questions }) => questions.every(({ kind }) => kind === 'outOfReach'))
+    .flatMap(({ questions }) => questions.map(({ span }) => span.start));
+
   const rowsOf = (wanted: 'unread' | 'aside') =>
     clauses
-      .filter(({ role }) => role === wanted)
+      .filter(({ role, span }) => role === wanted && !hopeless.includes(span.start))
       .map(({ span }) => (
         <View key={span.start} style={styles.row} testID={`clause-${wanted}`}>
           <Txt userText style={styles.words}>
             <Text style={marks[wanted]}>{shownText(text, span)}</Text>
           </Txt>
+          {wanted === 'unread' && <IconButton icon="rename" label={t('paste.edit')} onPress={onEdit} />}
           <Button
             label={t(wanted === 'unread' ? 'paste.setAside' : 'paste.takeBack')}
             onPress={() => toggle(span)}

@@ -14,7 +14,7 @@ import type { NoFigure } from '../../tools/paste/subject';
 import { MarkedText } from './MarkedText';
 import { SignKeys } from './SignKeys';
 
-/** Five lines, which leave the keys and buttons above the keyboard of a small phone. */
+/** Five lines, which leave the keys above the keyboard of a small phone. */
 const BOX_HEIGHT = 132;
 
 interface Props {

@@ -40,6 +40,7 @@ export function ProblemFigure() {
   const answers = useMemo(() => new Answers(reading, built, problem.part), [reading, built, problem.part]);
   const [uncovered, setUncovered] = useState<string[]>([]);
   const [editing, setEditing] = useState(false);
+  const [firstText] = useState(text);
   const own = () => ownMarking(scene, answers.part);
 
   function tap({ key, index, part }: Row, uncover: boolean) {
@@ -76,7 +77,7 @@ export function ProblemFigure() {
         return span && shownText(text, span);
       }}
       lit={litBy(rows.find(({ key }) => key === uncovered[0])?.question)}
-      isAsGiven={!answers.isAmended}
+      isAsGiven={!answers.isAmended && text === firstText}
       withheld={isInDoubt || rowsOf(answers).some(isCovered)}
     >
       <Doubts
@@ -84,6 +85,7 @@ export function ProblemFigure() {
         clauses={reading.clauses}
         answers={answers}
         onChange={(changed) => update({ problem: changed })}
+        onEdit={() => setEditing(true)}
       />
       <Questions {...{ scene, text, answers, uncovered }} onTap={tap} />
       {freeIds(scene.marks).length > 0 && <Note text={t('paste.movable')} />}

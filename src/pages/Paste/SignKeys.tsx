@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { Tappable } from '../../Components/Controls/Tappable';
 import { Txt } from '../../Components/Text/Txt';
@@ -8,6 +8,8 @@ import { colors, radius, space, TOUCH } from '../../theme/theme';
 /** Two groups, which share a line where there is room. */
 const GROUPS = ['⊥∥∠△°', '√π₁₂′'];
 const SUBSCRIPTS = '₀₁₂';
+/** Alone on a key, these would be hard to make out. */
+const AFTER_A_LETTER = '₁₂′';
 
 export function SignKeys({ onKey }: { onKey(sign: string): void }) {
   const { t } = useTranslation();
@@ -21,7 +23,10 @@ export function SignKeys({ onKey }: { onKey(sign: string): void }) {
         style={styles.key}
         testID={`sign-${sign}`}
       >
-        <Txt userText>{digit < 0 ? sign : `□${sign}`}</Txt>
+        <Txt userText>
+          {AFTER_A_LETTER.includes(sign) && <Text style={styles.letter}>x</Text>}
+          {sign}
+        </Txt>
       </Tappable>
     );
   };
@@ -39,6 +44,7 @@ export function SignKeys({ onKey }: { onKey(sign: string): void }) {
 const styles = StyleSheet.create({
   keys: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   group: { flexGrow: 1, flexDirection: 'row', gap: space.xs },
+  letter: { color: colors.quiet, fontStyle: 'italic' },
   key: {
     flexGrow: 1,
     flexBasis: TOUCH,
