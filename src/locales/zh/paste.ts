@@ -19,6 +19,7 @@ export const paste = {
   redraw: '重新作图',
   undecided: '题目已改动，请选“重新作图”或“取消”',
   unread: '下面的话没有读懂，暂不给答案。可以修改题目，或者自己添加条件后略过它。',
+  beyond: '下面的话没有读懂，图是按其余的条件画的。',
   setAside: '略过',
   takeBack: '不略过',
   isAside: '已略过的话不算作条件：',

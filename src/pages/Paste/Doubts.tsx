@@ -60,11 +60,12 @@ export function Doubts({ problem, clauses, answers, onChange, onEdit }: Props) {
           />
         </View>
       ));
+  const isMendable = answers.parts.some((part) => part.unread.length > 0 && !part.outOfReach);
   const [unread, aside] = [rowsOf('unread'), rowsOf('aside')];
 
   return (
     <>
-      {unread.length > 0 && <Alert variant="caption" text={t('paste.unread')} />}
+      {unread.length > 0 && <Alert variant="caption" text={t(isMendable ? 'paste.unread' : 'paste.beyond')} />}
       {unread}
       {aside.length > 0 && <Note text={t('paste.isAside')} />}
       {aside}

@@ -47,16 +47,19 @@ const byAngle = (point: PointId, corner: PointId, other: PointId): Mover => ({
 /** The points that are said to lie on something, at a place that the conditions leave open. */
 export function moversOf(built: Built): Mover[] {
   const { model } = solutionOf(built);
-  const movers = built.conditions.flatMap((condition) => {
-    if ((condition.kind !== 'on' && condition.kind !== 'onRim') || !model.points.has(condition.point)) return [];
-    if (condition.kind === 'on' && condition.place === 'off') return [];
-    const { point } = condition;
-    const carrier = condition.kind === 'on' ? condition.of : [condition.centre];
-    const [first, ...others] = [...new Set([...carrier, ...model.points.keys()])].filter(
-      (id) => id !== point && model.points.has(id),
-    );
+  const lying = built.conditions.flatMap((each) => {
+    if (each.kind === 'onRim') return { point: each.point, carrier: [each.centre] };
+    return each.kind === 'on' && each.place !== 'off' ? { point: each.point, carrier: each.of } : [];
+  });
+  const isShown = (id: PointId) => model.points.has(id);
+  const isLandmark = (id: PointId) => isShown(id) && !lying.some(({ point }) => point === id);
+  const movers = lying.flatMap(({ point, carrier }) => {
+    if (!isShown(point)) return [];
+    const [corner, ...others] = [...new Set([...carrier, ...model.points.keys()])].filter(isLandmark);
     const ways =
-      carrier.length === 2 ? [alongLine(point, first, others[0])] : others.map((other) => byAngle(point, first, other));
+      carrier.length === 2 && carrier.every(isShown)
+        ? [alongLine(point, carrier[0], carrier[1])]
+        : others.map((other) => byAngle(point, corner, other));
     return ways.find(({ placeIn }) => !isFixed(model, placeIn)) ?? [];
   });
   return movers.filter(({ point }, i) => movers.findIndex((other) => other.point === point) === i);
