@@ -13,7 +13,15 @@ const walk = { steps: Number(process.env.WALK_STEPS ?? 10), seed: Number(process
 /** The stand-ins and the journey come before the app's bytecode, and the call that starts the journey after it. */
 async function filesFor(journey, platform, folder) {
   const [script, start] = ['journey.js', 'start.js'].map((name) => path.join(folder, name));
-  await build({ entryPoints: [path.join(JOURNEYS, `${journey}.ts`)], outfile: script, bundle: true, target: 'es2020' });
+  // Hermes loses the result of an async arrow function that destructures its parameters.
+  const supported = { 'async-await': false };
+  await build({
+    entryPoints: [path.join(JOURNEYS, `${journey}.ts`)],
+    outfile: script,
+    bundle: true,
+    target: 'es2020',
+    supported,
+  });
   writeFileSync(start, 'walk();');
   // Without the flag, Hermes takes `let` for `var`. In the app, Babel has already seen to that.
   return [await compile(script, ['-Xes6-block-scoping']), builtFile(platform, '.hbc'), start];

@@ -1,4 +1,4 @@
-import { check, delivered, disk, drag, press, see, seeFigure, seeSkiaDraw, wait } from '../driver';
+import { check, delivered, disk, drag, has, press, see, seeFigure, seeSkiaDraw, wait } from '../driver';
 import { launch } from '../launch';
 
 disk.hasPro = true;
@@ -19,6 +19,7 @@ launch('a stroke is drawn and saved, and the picture exported', () => {
     press('export');
     press(choice);
     wait(2000);
+    check(!has(/导出失败/), `${choice} does not fail`);
     check(atob(delivered.pop() ?? '').startsWith(signature), `${choice} delivers its file`);
   }
 });
