@@ -40,7 +40,9 @@ function tapOf(word: string): Tap {
 export function tapped(line: string, from: Draft = { flats: [] }, fresh = 'E'): Draft | Condition {
   return line.split(' ').reduce<Draft | Condition>((draft, word) => {
     if ('kind' in draft) throw new Error(`"${line}" is complete before ${word}`);
-    return isValue(word) ? valueOf(valued(askedBy(draft)!, word.split(':'))) : afterTap(draft, tapOf(word), fresh);
+    return isValue(word)
+      ? valueOf(valued(askedBy(draft, fresh)!, word.split(':')))
+      : afterTap(draft, tapOf(word), fresh);
   }, from);
 }
 

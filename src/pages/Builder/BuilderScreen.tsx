@@ -13,6 +13,7 @@ import type { Scene } from '../../state/scene';
 import { builderAnimation } from '../../tools/builder';
 import { withLit } from '../../tools/builder/lit';
 import type { ViewerState } from '../../tools/viewer';
+import { withoutValues } from '../../tools/viewer/cover';
 import { useUnfolding } from '../Viewer/Unfolding/useUnfolding';
 import { Alternatives } from './Alternatives';
 import { Composer } from './Composer';
@@ -56,7 +57,10 @@ export function BuilderScreen({ scene, update, title, sourceOf, withheld, isAsGi
   const stating = useStating({ built, marks, names }, solid, update);
   const { draft, chosen } = stating;
   const shown = chosen === undefined ? lit : conditions[chosen];
-  const plain = useMemo(() => builderAnimation(solid, toolState), [solid, toolState]);
+  const plain = useMemo(() => {
+    const whole = builderAnimation(solid, toolState);
+    return withheld ? withoutValues(whole) : whole;
+  }, [solid, toolState, withheld]);
   const animation = useMemo(
     () => withLit(plain, solid, draft?.flats ?? (shown ? flatsIn(shown) : [])),
     [plain, solid, draft, shown],
@@ -68,7 +72,7 @@ export function BuilderScreen({ scene, update, title, sourceOf, withheld, isAsGi
   const isClosed = scene.progress === 0 && !toolState.cuts;
   const whileStating = {
     onTap: stating.onTap,
-    pinned: <StatingBar stating={stating} />,
+    pinned: <StatingBar stating={stating} withheld={withheld} />,
     // The player gives its room to the choices.
     ...(draft && { animation: { ...animation, motion: undefined }, player: undefined }),
   };

@@ -1,12 +1,16 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LetterDialog } from '../../Components/Constructing/LetterDialog';
 import { offeredPoints } from '../../Components/Constructing/targets';
 import { useReveal } from '../../Components/Scene/PanelScrollView';
 import { asPhrase } from '../../geometry/conditions/termWording';
+import { pointOf } from '../../geometry/model/points';
 import { points } from '../../notation/expr';
+import { phrase } from '../../notation/phrase';
 import { space } from '../../theme/theme';
 import { askedBy, type Draft, isFull, takesFace, verbsFor } from '../../tools/builder/draft';
+import { freshPoint } from '../../tools/builder/edits';
 import { facesOf } from '../../tools/builder/usual';
 import { verbPhrase } from '../../tools/builder/wording';
 import { Chip, Chips } from './Chips';
@@ -16,8 +20,10 @@ import { ValueChoice } from './ValueChoice';
 /** What can come next in a condition. The letters come first, so that they stay in one place from tap to tap. */
 export function Composer({ stating, draft }: { stating: Stating; draft: Draft }) {
   const { model, conditions } = stating;
-  const asked = askedBy(draft);
+  const asked = askedBy(draft, freshPoint(model));
   const last = draft.flats[draft.flats.length - 1] ?? [];
+  const alone = draft.flats.length === 1 && last.length === 1;
+  const [renaming, setRenaming] = useState(false);
   const top = useRef<View>(null);
   const reveal = useReveal();
   return (
@@ -60,7 +66,23 @@ export function Composer({ stating, draft }: { stating: Stating; draft: Draft })
             testID={`say-${verb}`}
           />
         ))}
+        {alone && (
+          <Chip
+            offered
+            label={phrase('construct.modes.rename')}
+            onPress={() => setRenaming(true)}
+            testID="say-rename"
+          />
+        )}
       </Chips>
+      {alone && renaming && (
+        <LetterDialog
+          model={model}
+          point={pointOf(model, last[0])}
+          onRename={(name) => stating.rename(last[0], name)}
+          onClose={() => setRenaming(false)}
+        />
+      )}
     </View>
   );
 }

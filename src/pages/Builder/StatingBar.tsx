@@ -16,13 +16,13 @@ import { useLater } from './useLater';
 import type { Stating } from './useStating';
 
 /** Stays above the panel: the condition as far as it has been tapped, and why the last one was refused. */
-export function StatingBar({ stating }: { stating: Stating }) {
+export function StatingBar({ stating, withheld }: { stating: Stating; withheld?: boolean }) {
   const { t } = useTranslation();
   const plain = usePlainPhrase();
   const { draft, refusal, model, names } = stating;
   const clashing = useLater(refusal?.clashing);
   const refused = refusal && refusalPhrase(refusal.reason, clashing ?? [], names);
-  const said = useMemo(() => draft && draftPhrase(draft, model), [draft, model]);
+  const said = useMemo(() => draft && draftPhrase(draft, model, withheld), [draft, model, withheld]);
   const spoken = refused ?? said;
   useSpoken(spoken ? plain(spoken) : '');
   if (!spoken) return null;

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { asPhrase } from '../../geometry/conditions/termWording';
 import { readMath } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
-import { sizeExpr } from '../../Components/Sizes/sizeExpr';
 import { isAngle, usualValues, valued } from '../../tools/builder/amounts';
 import type { Asked } from '../../tools/builder/draft';
 import { Chip, Chips } from './Chips';
@@ -21,13 +20,13 @@ export function ValueChoice({ asked, stating }: { asked: Asked; stating: Stating
     if (condition.ok) stating.state(condition.value);
   }
   return (
-    <Chips>
+    <Chips oneLine>
+      <Chip offered label={phrase('builder.otherValue')} onPress={() => setTyping(true)} testID="value-other" />
       {usual.map((texts) => {
         const text = texts.join(':');
-        const value = asked.amount === 'length' ? sizeExpr(text)! : readMath(isAngle(asked) ? `${text}°` : text);
+        const value = readMath(isAngle(asked) ? `${text}°` : text.replace('√', '\\sqrt'));
         return <Chip key={text} offered label={asPhrase(value)} onPress={() => give(texts)} testID={`value-${text}`} />;
       })}
-      <Chip offered label={phrase('builder.otherValue')} onPress={() => setTyping(true)} testID="value-other" />
     </Chips>
   );
 }

@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { offeredPoints, pointUnder, segmentUnder } from '../../Components/Constructing/targets';
 import type { ScreenPoint, View } from '../../drawing/View';
 import type { Condition } from '../../geometry/conditions/types';
-import type { Model } from '../../geometry/model/types';
+import { renamed } from '../../geometry/model/constructing';
+import type { PointId } from '../../geometry/model/types';
+import type { BuiltSolid } from '../../state/built';
 import { afterTap, type Draft, reopened, type Tap } from '../../tools/builder/draft';
 import { type BuiltSubject, freshPoint, type Refusal, stated, withConditions } from '../../tools/builder/edits';
 
@@ -23,7 +25,7 @@ const BLANK: Draft = { flats: [] };
 /** Stating, lighting, changing and removing the conditions of a scene. */
 export function useStating(
   subject: BuiltSubject,
-  model: Model,
+  model: BuiltSolid,
   update: (patch: BuiltSubject & { progress: 0 }) => void,
 ) {
   const { conditions } = subject.built;
@@ -55,6 +57,7 @@ export function useStating(
     apply,
     state,
     tap,
+    rename: (id: PointId, name: string) => update({ ...subject, ...renamed(model, subject, id, name), progress: 0 }),
     begin: () => set({ draft: BLANK }),
     cancel: () => set(IDLE),
     choose: (chosen: number) => set(chosen === doing.chosen ? IDLE : { chosen }),

@@ -1,5 +1,6 @@
 /** Giving a value to a length, an angle, a ratio, an area or a volume. */
 import { Real } from '../../exact/Real';
+import { flatsIn } from '../../geometry/conditions/mentions';
 import { termOf } from '../../geometry/conditions/terms';
 import type { Condition, Term } from '../../geometry/conditions/types';
 import { failure, ok, phrase, type Result } from '../../notation/phrase';
@@ -12,19 +13,23 @@ import type { Amount } from './verbs';
 export const ANGLE_FORMS = ['degrees', 'sin', 'cos', 'tan'] as const;
 export type AngleForm = (typeof ANGLE_FORMS)[number];
 
+const RATIOS = ['1:2', '2:1', '1:3', '3:1'];
+
 /** The values that problems give most often, which take one tap. */
 const USUAL: Record<Amount, string[]> = {
-  length: ['1', '2', '3', '4', '√2', '√3'],
+  length: ['1', '2', '3', '4', '√2', '√3', '2√2', '2√3', '√5', '√6', '5', '6', '8'],
   content: [],
   angle: ['30', '45', '60', '90', '120'],
   acuteAngle: ['30', '45', '60'],
-  ratio: ['1:2', '2:1', '1:3', '3:1'],
+  ratio: [...RATIOS, '1:√2', '√2:1', '1:√3', '√3:1'],
+  division: [...RATIOS, '2:3', '3:2'],
 };
 
 export const isAngle = ({ amount }: Asked): boolean => amount === 'angle' || amount === 'acuteAngle';
 
 /** A ratio takes a number for each of its lengths. */
-export const numbersNeeded = ({ amount, terms }: Asked): number => (amount === 'ratio' ? terms.length : 1);
+export const numbersNeeded = ({ amount, terms }: Asked): number =>
+  amount === 'ratio' || amount === 'division' ? terms.length : 1;
 
 export const usualValues = (asked: Asked): string[][] =>
   USUAL[asked.amount].map((text) => text.split(':')).filter(({ length }) => length === numbersNeeded(asked));
@@ -45,16 +50,23 @@ function readAmount(asked: Asked, text: string, form: AngleForm): Result<Real> {
   return failure('range', phrase('builder.between', { least: realExpr(least), most: realExpr(most) }));
 }
 
+/** Only exact numbers are read, and each of those is a term. */
+const exactTerm = (value: Real): Term => termOf(value)!;
+
 /** The condition that quantities have the typed value, or stand in the typed ratio. */
 export function valued(asked: Asked, texts: readonly string[], form: AngleForm = 'degrees'): Result<Condition> {
-  const values: Term[] = [];
+  const numbers: Real[] = [];
   for (const text of texts) {
     const reading = readAmount(asked, text, form);
     if (!reading.ok) return reading;
-    // Only exact numbers are read, and each of those is a term.
-    values.push(termOf(reading.value)!);
+    numbers.push(reading.value);
   }
   const { amount, terms } = asked;
+  if (amount === 'division') {
+    const [[from, point], [, to]] = terms.flatMap(flatsIn);
+    return ok({ kind: 'division', point, from, to, share: exactTerm(numbers[0].div(Real.sum(numbers))) });
+  }
+  const values = numbers.map(exactTerm);
   if (amount === 'ratio') return ok({ kind: 'ratio', of: terms, to: values });
   const sides = form === 'degrees' ? terms : terms.map((of): Term => ({ kind: form, of }));
   return ok({ kind: 'equal', of: [...sides, ...values] });

@@ -101,10 +101,10 @@ export function afterTap(draft: Draft, tap: Tap, fresh: PointId): Draft | Condit
 }
 
 /** What a value would be given to. Lengths and a plane angle need no verb. */
-export function askedBy(draft: Draft): Asked | null {
+export function askedBy(draft: Draft, fresh: PointId): Asked | null {
   const { flats, verb: name = 'equal' } = draft;
   const verb = VERBS[name];
-  if ('terms' in verb) return isWhole(draft) ? { amount: verb.amount, terms: verb.terms(flats) } : null;
+  if ('terms' in verb) return isWhole(draft) ? { amount: verb.amount, terms: verb.terms(flats, fresh) } : null;
   if (name === 'equal' && suits(name, flats)) return { amount: 'length', terms: lengths(flats) };
   if (draft.verb || flats.length !== 1 || flats[0].length !== 3) return null;
   const [[a, b, c]] = flats;
@@ -162,9 +162,9 @@ export function reopened(condition: Condition, replacing: number): Draft {
   const verbs = verbsFor(draft);
   const stated = JSON.stringify(condition);
   const verb = verbs.find((name) => {
-    const asked = askedBy({ ...draft, verb: name });
-    if (!asked || name === 'equal') return false;
-    return name === 'ratio' ? condition.kind === name : stated.includes(JSON.stringify(asked.terms[0]));
+    const each = VERBS[name];
+    if (!('terms' in each) || !isWhole({ ...draft, verb: name })) return false;
+    return name === 'ratio' ? condition.kind === name : stated.includes(JSON.stringify(each.terms(draft.flats, '')[0]));
   });
   return verbs.length > 0 ? { ...draft, verb } : { flats: [], replacing };
 }

@@ -76,8 +76,21 @@ export function withConditions(
   return { ok: true, value: { ...marking, built: made.value } };
 }
 
+/** Where a condition goes: at the end, unless it says just where on its segment a point is that was only said to be on it. */
+function placeFor(conditions: Condition[], condition: Condition): number {
+  const keyOf = (each: Condition) => ('point' in each ? [each.point, ...pointsIn(each).sort()].join() : '');
+  const vaguer = conditions.findIndex(
+    (each) => each.kind === 'on' && each.place === 'segment' && keyOf(each) === keyOf(condition),
+  );
+  return condition.kind === 'division' && vaguer >= 0 ? vaguer : conditions.length;
+}
+
 /** The list with a condition added, or put in another's place. What it already says is not said twice. */
-export function stated(conditions: Condition[], condition: Condition, at = conditions.length): Condition[] {
+export function stated(
+  conditions: Condition[],
+  condition: Condition,
+  at = placeFor(conditions, condition),
+): Condition[] {
   const said = JSON.stringify(condition);
   const isNew = conditions.every((each, i) => i === at || JSON.stringify(each) !== said);
   return [...conditions.slice(0, at), ...(isNew ? [condition] : []), ...conditions.slice(at + 1)];

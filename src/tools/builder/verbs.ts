@@ -13,7 +13,8 @@ import type { PointId } from '../../geometry/model/types';
 /** How many points name a thing. */
 export type Count = readonly [least: number, most: number];
 
-export type Amount = 'length' | 'content' | 'angle' | 'acuteAngle' | 'ratio';
+/** `content` is an area or a volume, and `division` the ratio in which a new point divides a segment. */
+export type Amount = 'length' | 'content' | 'angle' | 'acuteAngle' | 'ratio' | 'division';
 
 interface Takes {
   first: Count;
@@ -25,7 +26,7 @@ interface Takes {
 /** `fresh` is the id that a new point gets. */
 type Claiming = Takes & { claim(flats: Flat[], fresh: PointId): Condition };
 /** Names quantities, whose value the user then gives. */
-type Measuring = Takes & { amount: Amount; terms(flats: Flat[]): Term[] };
+type Measuring = Takes & { amount: Amount; terms(flats: Flat[], fresh: PointId): Term[] };
 
 export type Verb = Claiming | Measuring;
 
@@ -63,6 +64,15 @@ const verbs = {
   equal: { first: LINE, second: LINE, chains: true, claim: (flats) => ({ kind: 'equal', of: lengths(flats) }) },
   ratio: { first: LINE, second: LINE, chains: true, amount: 'ratio', terms: lengths },
   newMidpoint: { first: LINE, claim: ([line], fresh) => halving(fresh, line) },
+  newDivision: {
+    first: LINE,
+    amount: 'division',
+    terms: ([[from, to]], fresh) =>
+      lengths([
+        [from, fresh],
+        [fresh, to],
+      ]),
+  },
   newPoint: { first: LINE, claim: ([line], fresh) => lying(fresh, line) },
   midpoint: { first: POINT, second: LINE, claim: ([[point], line]) => halving(point, line) },
   on: { first: POINT, second: atLeast(2), claim: ([[point], of]) => lying(point, of) },

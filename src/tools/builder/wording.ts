@@ -1,14 +1,16 @@
 import { asPhrase } from '../../geometry/conditions/termWording';
 import type { Condition, Flat } from '../../geometry/conditions/types';
-import { conditionPhrase } from '../../geometry/conditions/wording';
+import { conditionPhrase, termPhrase } from '../../geometry/conditions/wording';
 import { joinOf, lettersOf } from '../../geometry/model/points';
-import type { Model, Names } from '../../geometry/model/types';
+import type { Names } from '../../geometry/model/types';
 import { lengthOf } from '../../geometry/model/wording';
 import { type Expr, points, row, symbol } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { type Phrase, phrase } from '../../notation/phrase';
 import { resultOf } from '../../notation/quantity';
-import type { Draft } from './draft';
+import type { BuiltSolid } from '../../state/built';
+import { askedBy, type Draft } from './draft';
+import { freshPoint } from './edits';
 import type { VerbName } from './verbs';
 
 const SIGNS = { perpendicular: '⊥', parallel: '∥', equal: '=', ratio: ':' };
@@ -28,17 +30,23 @@ export const polygonExpr = (corners: readonly string[]): Expr =>
 export const verbPhrase = (verb: VerbName): Phrase =>
   phrase(`builder.verbs.${verb}`, verb in SIGNS ? { sign: symbol(SIGNS[verb as keyof typeof SIGNS]) } : undefined);
 
-/** A condition as far as it has been tapped. A segment on its own comes with its length, if that is fixed. */
-export function draftPhrase({ flats, verb }: Draft, model: Model): Phrase {
+/** A condition as far as it has been tapped. A segment on its own comes with its length, if that is fixed and not withheld. */
+export function draftPhrase({ flats, verb }: Draft, model: BuiltSolid, withheld = false): Phrase {
   const named = (flat: Flat) => (flat.length > 0 ? lettersOf(model, ...flat) : symbol('…'));
   const joined = (sign: string) => row(flats.flatMap((flat) => [symbol(sign), named(flat)]).slice(1));
   const [first, second] = flats;
   if (!first) return verb ? verbPhrase(verb) : phrase('builder.prompt');
+  if (verb === 'newDivision') {
+    const point = points(freshPoint(model));
+    return asPhrase(math`${named([first[0]])}${point} : ${point}${named([first[1]])}`);
+  }
   if (verb && verb in SIGNS) return asPhrase(joined(SIGNS[verb as keyof typeof SIGNS]));
   if (verb === 'on' || verb === 'midpoint' || verb === 'angleBetween' || verb === 'distance')
     return phrase(`builder.drafts.${verb}`, { first: named(first), second: named(second) });
-  if (verb || second) return asPhrase(joined(','));
+  const asked = verb && askedBy({ flats, verb }, freshPoint(model));
+  if (asked) return termPhrase(asked.terms[0], model.names);
+  if (second) return asPhrase(joined(','));
   if (first.length === 3) return phrase('builder.drafts.three', { angle: math`∠${named(first)}`, plane: named(first) });
-  const length = first.length === 2 && lengthOf(model, joinOf(first));
+  const length = !withheld && first.length === 2 && lengthOf(model, joinOf(first));
   return asPhrase(length ? row([named(first), resultOf(length.quantity)]) : named(first));
 }

@@ -23,6 +23,7 @@ test.each([
     ['PD newMidpoint', 'E midpoint P D', 'E PD midpoint'],
     { kind: 'division', point: 'E', from: 'P', to: 'D', share: '1/2' },
   ],
+  [['PB newDivision 1:2'], { kind: 'division', point: 'E', from: 'P', to: 'B', share: '1/3' }],
   [['volume 8/3'], { kind: 'equal', of: [{ kind: 'measure', name: 'volume' }, '8/3'] }],
 ])('%j say the same', (lines, condition) => {
   for (const line of lines) expect(tapped(line)).toEqual(condition);
@@ -69,7 +70,7 @@ test('any taps leave a draft that can be worded, or a condition that can be stor
           return { flats: [] };
         }
         expect(draftPhrase(next, model).key).toBeTruthy();
-        const asked = askedBy(next);
+        const asked = askedBy(next, 'E');
         for (const texts of asked ? usualValues(asked) : []) conditionSchema.parse(valueOf(valued(asked, texts)));
         return next;
       },

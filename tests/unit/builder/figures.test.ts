@@ -75,6 +75,11 @@ test('removing a point removes what was said of it and drawn to it', () => {
   expect(after.marks).toEqual([]);
 });
 
+test('a midpoint takes the place of the condition that it lies on that segment', () => {
+  const { conditions } = stating(pyramid, 'PD newPoint', 'AB 3', 'E midpoint DP').built;
+  expect(conditions.map(({ kind }) => kind)).toEqual(['pyramid', 'division', 'equal']);
+});
+
 test('another solid keeps the conditions whose points it has', () => {
   const after = valueOf(withConditions(trapezoid, restarted(trapezoid.built.conditions, solidStart('prism', 4))));
   expect(after.built.conditions.slice(1)).toEqual(
