@@ -23,6 +23,9 @@ export const bodyOf = (conditions: readonly Condition[]): SolidSpec | Fold | und
 export function figureName(conditions: readonly Condition[]): TextKey {
   const body = bodyOf(conditions);
   if (!body || !('base' in body)) return `builder.names.${body?.kind ?? 'polyhedron'}`;
+  if (body.form === 'cube') return 'solids.cube';
+  if (body.form === 'box') return 'solids.cuboid';
+  if (body.form === 'equilateral' && body.base.length === 3) return 'solids.tetrahedron';
   const sides = SIDE_COUNTS.find((count) => count === body.base.length);
   return sides ? `builder.names.${body.kind}.of${sides}` : `builder.names.${body.kind}.any`;
 }

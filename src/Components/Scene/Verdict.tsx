@@ -13,7 +13,7 @@ import { useSpoken } from '../Text/speech';
 import { LINE_HEIGHT, Txt } from '../Text/Txt';
 
 /** A window lower than this has no room for the verdict as well as the keypad and the size fields. */
-const ROOMY_HEIGHT = 700;
+export const ROOMY_HEIGHT = 700;
 
 interface Props {
   /** What to pick next, why a pick is refused, or what has been found. */

@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LetterDialog } from '../../Components/Constructing/LetterDialog';
 import { offeredPoints } from '../../Components/Constructing/targets';
 import { useReveal } from '../../Components/Scene/PanelScrollView';
+import { ROOMY_HEIGHT } from '../../Components/Scene/Verdict';
 import { asPhrase } from '../../geometry/conditions/termWording';
 import { pointOf } from '../../geometry/model/points';
 import { points } from '../../notation/expr';
@@ -24,13 +25,14 @@ export function Composer({ stating, draft }: { stating: Stating; draft: Draft })
   const last = draft.flats[draft.flats.length - 1] ?? [];
   const alone = draft.flats.length === 1 && last.length === 1;
   const [renaming, setRenaming] = useState(false);
+  const isLow = useWindowDimensions().height < ROOMY_HEIGHT;
   const top = useRef<View>(null);
   const reveal = useReveal();
   return (
     <View style={styles.composer}>
       {!isFull(draft) && (
         <View ref={top} collapsable={false} onLayout={() => reveal(top.current, 'top')}>
-          <Chips>
+          <Chips oneLine={isLow}>
             {offeredPoints(model).map(({ id, name }) => (
               <Chip
                 key={id}

@@ -11,7 +11,10 @@ import type { Stating } from './useStating';
 /** How to state a condition, and those that take one tap: how the solid stands, and the shape of its base. */
 export function UsualCases({ stating: { conditions, model, apply } }: { stating: Stating }) {
   const { t } = useTranslation();
-  const rows = useMemo(() => [stances(conditions, model), baseShapes(conditions)], [conditions, model]);
+  const rows = useMemo(() => {
+    const lacksOnlySize = model.freedom?.missing.key === 'conditions.noScale';
+    return lacksOnlySize ? [] : [stances(conditions, model), baseShapes(conditions)];
+  }, [conditions, model]);
   return (
     <View style={styles.cases}>
       <Txt variant="caption" color={colors.quiet}>

@@ -8,7 +8,7 @@ import { SizeInput } from '../../Components/Sizes/SizeInput';
 import { termPhrase } from '../../geometry/conditions/wording';
 import type { Phrase } from '../../notation/phrase';
 import { colors, space } from '../../theme/theme';
-import { ANGLE_FORMS, type AngleForm, isAngle, numbersNeeded, valued } from '../../tools/builder/amounts';
+import { ANGLE_FORMS, type AngleForm, inForm, isAngle, numbersNeeded, valued } from '../../tools/builder/amounts';
 import type { Asked } from '../../tools/builder/draft';
 import type { Stating } from './useStating';
 
@@ -57,7 +57,7 @@ export function ValueFields({ asked, stating }: { asked: Asked; stating: Stating
           <SizeInput
             key={i}
             {...{ input, area, room }}
-            label={termPhrase(asked.terms[i], stating.names)}
+            label={termPhrase(inForm(asked.terms[i], form), stating.names)}
             text={texts[i]}
             refused={fault !== null}
             focused={focused === i}

@@ -50,6 +50,8 @@ function readAmount(asked: Asked, text: string, form: AngleForm): Result<Real> {
   return failure('range', phrase('builder.between', { least: realExpr(least), most: realExpr(most) }));
 }
 
+export const inForm = (term: Term, form: AngleForm): Term => (form === 'degrees' ? term : { kind: form, of: term });
+
 /** Only exact numbers are read, and each of those is a term. */
 const exactTerm = (value: Real): Term => termOf(value)!;
 
@@ -68,6 +70,5 @@ export function valued(asked: Asked, texts: readonly string[], form: AngleForm =
   }
   const values = numbers.map(exactTerm);
   if (amount === 'ratio') return ok({ kind: 'ratio', of: terms, to: values });
-  const sides = form === 'degrees' ? terms : terms.map((of): Term => ({ kind: form, of }));
-  return ok({ kind: 'equal', of: [...sides, ...values] });
+  return ok({ kind: 'equal', of: [...terms.map((term) => inForm(term, form)), ...values] });
 }

@@ -1,4 +1,5 @@
 /** A condition while it is being tapped together: things, a verb, perhaps more things, perhaps a value. */
+import { isHelper } from '../../geometry/conditions/mentions';
 import type { Condition, Flat, Term } from '../../geometry/conditions/types';
 import type { PointId } from '../../geometry/model/types';
 import { type Amount, type Count, lengths, VERB_NAMES, type VerbName, VERBS } from './verbs';
@@ -166,5 +167,6 @@ export function reopened(condition: Condition, replacing: number): Draft {
     if (!('terms' in each) || !isWhole({ ...draft, verb: name })) return false;
     return name === 'ratio' ? condition.kind === name : stated.includes(JSON.stringify(each.terms(draft.flats, '')[0]));
   });
-  return verbs.length > 0 ? { ...draft, verb } : { flats: [], replacing };
+  // A helper point is not in the figure, so what is said of one has to be begun afresh.
+  return verbs.length > 0 && !draft.flats.flat().some(isHelper) ? { ...draft, verb } : { flats: [], replacing };
 }

@@ -2,13 +2,14 @@
 import { pointsIn } from '../../geometry/conditions/mentions';
 import { isRound } from '../../geometry/conditions/solids';
 import { conditionOf } from '../../geometry/conditions/terms';
-import type { Condition } from '../../geometry/conditions/types';
+import { type Condition, MOST_POINTS } from '../../geometry/conditions/types';
 import { withoutMark } from '../../geometry/model/constructing';
 import type { Marking } from '../../geometry/model/marking';
 import { freeLetters, isJoin } from '../../geometry/model/points';
-import type { Model, PointId, PointMark } from '../../geometry/model/types';
-import type { Phrase } from '../../notation/phrase';
-import { build } from '../../state/built';
+import type { PointId, PointMark } from '../../geometry/model/types';
+import { number } from '../../notation/expr';
+import { type Phrase, phrase } from '../../notation/phrase';
+import { build, type BuiltSolid } from '../../state/built';
 import { bodyOf } from '../../state/figureName';
 import type { Built } from '../../state/scene';
 
@@ -22,9 +23,8 @@ export interface Refusal {
 }
 
 /** The id of a new point, which is also its letter. */
-export function freshPoint(model: Model, ...wanted: string[]): PointId {
-  const taken = [...model.points.values()].flatMap(({ id, name }) => [id, name]);
-  return wanted.find((letter) => !taken.includes(letter)) ?? freeLetters(model, taken)[0];
+export function freshPoint(solid: BuiltSolid): PointId {
+  return freeLetters(solid, [...solid.points.keys(), ...Object.values(solid.names)])[0];
 }
 
 /** A point of the user's own as a condition. One that could be dragged is left free on its segment or rim. */
@@ -71,6 +71,12 @@ export function withConditions(
   const made = build(conditions, built);
   if (!made.ok) return { ok: false, reason: made.reason, clashing: () => made.clashing().map((i) => conditions[i]) };
   const left = new Set(conditions.flatMap(pointsIn));
+  // The solver counts only the points of the conditions.
+  if (
+    left.size + [...own.values()].filter((mark) => !isJoin(mark)).length > MOST_POINTS &&
+    wanted.length > built.conditions.length
+  )
+    return { ok: false, reason: phrase('conditions.tooManyPoints', { most: number(MOST_POINTS) }), clashing: () => [] };
   const gone = built.conditions.flatMap(pointsIn).filter((id) => !left.has(id));
   const marking = gone.reduce(withoutMark, { marks: own.size < marks.length ? [...own.values()] : marks, names });
   return { ok: true, value: { ...marking, built: made.value } };

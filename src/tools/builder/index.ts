@@ -1,5 +1,6 @@
-import { MathUtils } from 'three';
+import { MathUtils, Vector3 } from 'three';
 
+import { viewFrom } from '../../figure/compose';
 import type { FigureAnimation } from '../../figure/types';
 import { foldAnimation } from '../../geometry/conditions/foldAnimation';
 import { modelFigure } from '../../geometry/model/modelFigure';
@@ -17,9 +18,11 @@ export function builderAnimation(solid: BuiltSolid, state: ViewerState): FigureA
   const fold = foldAnimation(solutionOf(solid.built), solid.names);
   if (!fold?.motion) return viewerAnimation(solid, state);
   const closed = modelFigure(solid);
+  const front = MathUtils.degToRad(solid.pose.front ?? solid.pose.azimuth);
+  const fromAbove = viewFrom(new Vector3(0, 0, 1), new Vector3(-Math.cos(front), -Math.sin(front), 0));
   return {
     pose: solid.pose,
-    motion: { seconds: fold.motion.seconds },
+    motion: { seconds: fold.motion.seconds, endView: fromAbove },
     at(t) {
       if (t === 0) return closed;
       const figure = fold.at(1 - t);

@@ -162,6 +162,8 @@ test('the eighty-first condition and the forty-first point are refused', () => {
   const point = (_, i) => ({ kind: 'division', point: `M${i}`, from: 'P', to: 'A', share: `${i + 1}/40` });
   expect(many(35, point).ok).toBe(true);
   expect(many(36, point).reason.key).toBe('conditions.tooManyPoints');
+  const marked = { ...valueOf(many(34, point)), marks: [{ kind: 'centre', of: [...'ABC'], id: 'G' }] };
+  expect(trying(marked, 'AB newMidpoint').reason.key).toBe('conditions.tooManyPoints');
   expect(many(79, () => tapped('AB 2')).ok).toBe(true);
   expect(many(80, () => tapped('AB 2')).reason.key).toBe('conditions.tooManyConditions');
 });
