@@ -21,6 +21,8 @@ const IMAGE_SOURCES = [
 
 /** Missing on a phone. A library tests for each before it uses it, unless the comment gives another reason. */
 export const HARMLESS: Record<string, string[] | undefined> = {
+  '@pdf-lib/upng': ['UZIP'], // In its PNG encoder, which pdf-lib never calls.
+  tslib: ['define'],
   '@react-native/js-polyfills': ['global'],
   '@react-navigation/native': ['REACT_NAVIGATION_DEVTOOLS'], // It defines this itself.
   '@react-three/fiber': ['HTMLCanvasElement', 'OffscreenCanvas', 'reportError', '__REACT_DEVTOOLS_GLOBAL_HOOK__'],
