@@ -1,10 +1,16 @@
 /** Grades files of problems, each a JSON array of `{id, text, expect: {value}}`, through the `problem` tool of `solve`. */
 import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { hermesResults } from '../bench/lib/compute';
+import { formatRow } from '../bench/lib/results';
 import { readProblem } from '../src/reading/problem/readProblem';
 import { shownText } from '../src/reading/problem/shownText';
 import { answer } from '../tools/solve/answer';
+import { hasEngine, NO_ENGINE } from './lib/hermes';
+import { main } from './lib/main';
+import { ROOT } from './lib/paths';
 
 interface Problem {
   id: string;
@@ -21,7 +27,7 @@ const TOLERANCE = 1e-6;
 
 const { values: options, positionals: files } = parseArgs({
   allowPositionals: true,
-  options: { list: { type: 'boolean' }, 'set-aside': { type: 'boolean' } },
+  options: { list: { type: 'boolean' }, time: { type: 'boolean' }, 'set-aside': { type: 'boolean' } },
 });
 
 /** Every third problem, which shows how well the reader carries over as long as nobody looks at it. */
@@ -48,12 +54,7 @@ function printTotals(title: string, verdicts: string[]): void {
   console.log(`${title}: ${count('right')} of ${verdicts.length} right (${share}%): ${counts.join('; ')}`);
 }
 
-if (files.length === 0) {
-  console.error('Usage: npm run -s grade -- [--list] [--set-aside] <file>…');
-  process.exitCode = 2;
-}
-for (const file of files) {
-  const problems: Problem[] = JSON.parse(readFileSync(file, 'utf8'));
+function grade(file: string, problems: Problem[]): void {
   const verdicts = problems.map(({ id, text, expect }, index) => {
     const question = { tool: 'problem', text };
     const reply: Reply = answer(question);
@@ -77,3 +78,16 @@ for (const file of files) {
       verdicts.filter((_, index) => isSetAside(index)),
     );
 }
+
+main(async () => {
+  if (files.length === 0) throw new Error('Usage: npm run -s grade -- [--list] [--set-aside] [--time] <file>…');
+  if (options.time && !hasEngine) throw new Error(`Nothing can be timed: ${NO_ENGINE}.`);
+  for (const file of files) {
+    const problems: Problem[] = JSON.parse(readFileSync(file, 'utf8'));
+    grade(file, problems);
+    if (!options.time) continue;
+    const texts = problems.map(({ text }) => text);
+    const times = await hermesResults(path.join(ROOT, 'bench/reading.compute.ts'), texts);
+    console.log(times.map(formatRow).join('\n'));
+  }
+});

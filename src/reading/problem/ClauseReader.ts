@@ -12,7 +12,9 @@ const MOST_COMMAS = 12;
 const LONGEST_CLAUSE = 160;
 const LONGEST_LIST = 40;
 /** Several times what the longest exam question needs. Past it the rest is left unread, so that no text stalls the app. */
-const MOST_ATTEMPTS = 250;
+const MOST_WORK = 6000;
+/** Work is counted in characters parsed, and each attempt costs this many more. */
+const ATTEMPT = 20;
 /** Each level of brackets multiplies the parser's work. */
 const DEEPEST_BRACKET = 5;
 const MOST_BARS = 11;
@@ -42,7 +44,7 @@ export class ClauseReader {
   /** By where they start. A clause is met once for each choice of conditions. */
   readonly clauses = new Map<number, Clause>();
   private readonly parsed = new Map<string, ReturnType<typeof parse>>();
-  private attempts = 0;
+  private work = 0;
 
   constructor(
     private readonly traced: Traced,
@@ -113,7 +115,8 @@ export class ClauseReader {
   }
 
   private parse(words: string) {
-    if (++this.attempts > MOST_ATTEMPTS || words.length > LONGEST_CLAUSE || isTooDeep(words)) return undefined;
+    this.work += words.length + ATTEMPT;
+    if (this.work > MOST_WORK || words.length > LONGEST_CLAUSE || isTooDeep(words)) return undefined;
     const parsed = this.parsed.get(words) ?? parse(words, { peg$library: true });
     this.parsed.set(words, parsed);
     return parsed;

@@ -90,5 +90,5 @@ export function lastValues({ parts }: Reading): Result<Real[], Refusal> {
   const isAlone =
     last.questions.filter(({ kind, span }) => kind !== 'exists' && span.start === asked.span.start).length === 1;
   if (values.length === 0 || 'position' in asked || !isAlone) return undetermined();
-  return ok(distinct(values));
+  return ok(distinct(values).sort((a, b) => a.compare(b)));
 }

@@ -1,6 +1,7 @@
 /** From a problem's text to its parts, each with its conditions and questions. */
 import { Real } from '../../exact/Real';
 import { isHelper } from '../../geometry/conditions/mentions';
+import type { Pair } from '../../geometry/conditions/types';
 import { number } from '../../notation/expr';
 import { failure, ok, phrase, type Result } from '../../notation/phrase';
 import { ClauseReader, type Progress } from './ClauseReader';
@@ -66,7 +67,7 @@ function branches(
         mood: progress.said.mood,
         questions: found.length === 0 ? progress.said.questions : [],
       };
-      found.push(...branches(reader, text, inner, { ...start, said }, offers));
+      found.push(...branches(reader, text, inner, { ...start, said }, chosen.length > 0 ? [] : offers));
     }
     const marks = chosen.map(({ label }) => label).join('');
     return marks ? found.map((branch): Branch => ({ ...branch, label: branch.label + marks, chosen: true })) : found;
@@ -76,9 +77,16 @@ function branches(
 const distinct = <Ids extends readonly string[]>(lists: readonly Ids[]): Ids[] =>
   lists.filter((ids, index) => lists.findIndex((other) => sameSet(ids, other)) === index);
 
+const segmentsIn = (text: string): Pair[] =>
+  (text.match(/[A-Z][A-Z\d′-]*/g) ?? [])
+    .map(lettersOf)
+    .flatMap(([from, to, third]): Pair[] => (to && to !== from && !third ? [[from, to]] : []));
+
 function partOf({ label, chosen, progress: { said, unread } }: Branch, { added = [] }: Amendments): Part {
   const why = TELLTALES.find(([, words]) => unread.some(({ text }) => words.test(text)))?.[0];
   const isDrawn = (ids: readonly string[]) => ids.every((id) => said.points.includes(id) && !isHelper(id));
+  // The lines whose sum is to be least are still worth watching.
+  const watched = why === 'extremum' ? unread.flatMap(({ text }) => segmentsIn(text)) : [];
   return {
     label,
     chosen,
@@ -88,7 +96,7 @@ function partOf({ label, chosen, progress: { said, unread } }: Branch, { added =
     ),
     unread: unread.map(({ span }) => span),
     outOfReach: why,
-    segments: distinct(said.segments.filter(isDrawn)),
+    segments: distinct([...said.segments, ...watched].filter(isDrawn)),
     polygons: distinct(said.polygons.filter(isDrawn)),
   };
 }

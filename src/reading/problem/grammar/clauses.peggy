@@ -71,7 +71,7 @@ Idle
   / "利"? "用" ("空间" / "基")? ("向量" / "坐标") "的"? ("方法" / "法" / "知识") ("求解" / "解答" / "解决") [^A-Z,]*
   / [a-c] "," [a-c] "," [a-c] [为是] [^A-Z,基]* "基" "底"?
   / "以" Object "为底面" !.
-  / Object? ("存在且唯一" "确定"? / "唯一确定")
+  / (Article? Solid Name?)? ("存在且唯一" "确定"? / "唯一确定")
   / "不" ("含" / "包含" / "包括") ("线段" "的"?)? "端点" Points? / "端点除外" / ("含" / "包含" / "包括") "端点"
   / Points? ("不与" ("端点" Points? / Points) "重合" / "与" Points "不重合" / "异于" ("端点" / Points)) !.
   / Letter|1.., And| "均"? ("为" ("常数" / "实数") / "∈R")
@@ -87,11 +87,11 @@ Idle
 
 Question
   = ("确定" / "指出" / "说明" / "求" "出"? / "找出") "点"? point:Point "点"? "的位置" { return [{ kind: 'askPosition', point }]; }
+  / ("用" (!"表示" [^=求])+ "表示" [^,=求\u4e00-\u9fff]* ("向量" [^,=\u4e00-\u9fff]+)?
+    / ("求" / "写出") Objects "的" "一个"? ("法向量" / "坐标")) { return [{ kind: 'askOther' }]; }
   / "分别"? ("求" "出"? / "计算" / "写出" / "确定") ":"? ("此时" / [翻折] [折叠起] "后" "的"?)? of:Terms unit:Blank? {
       return [{ kind: 'ask', of, unit }];
     }
-  / ("用" (!"表示" [^=求])+ "表示" [^,=求\u4e00-\u9fff]* ("向量" [^,=\u4e00-\u9fff]+)?
-    / ("求" / "写出") Objects "的" "一个"? ("法向量" / "坐标")) { return [{ kind: 'askOther' }]; }
   / ("能否" / "分别")? "在" place:Objects verb:Within ","? asked:ThereIs point:Term { return [...asked, relation(point, verb, place)]; }
   / &("是否"? "存在") asked:ThereIs of:Terms { return [...asked, { kind: 'join', of }]; }
   / [从在这中] [^选A-Z]* "选" [择取]? "出"? count:Count "个" [^A-Z求,]* { return [{ kind: 'choose', count }]; }
@@ -125,7 +125,7 @@ Construction
       return [{ kind: 'relation', subject: line, predicates: [meets] }, relation(line, kind === '垂' ? 'perpendicular' : 'parallel', [model])];
     }
   / ("在" Object "内")? ("过" Points)? "作" subject:Terms predicates:Predicate+ { return [{ kind: 'relation', subject, predicates }]; }
-  / [挖截切] [去掉] of:Terms { return [{ kind: 'remove', of }]; }
+  / "从中"? [挖截切] [去掉] of:Terms { return [{ kind: 'remove', of }]; }
   / "内接" !"于" solid:Described { return [{ kind: 'mention', of: [{ ...solid, inscribed: true }] }]; }
   / "用" "一"? "个"? gap:([与距到离] "离"? "球心" "的"? "距离"? Is? @Sum "的")? "平面" "去"? "截" sphere:Object {
       const circle = nominal('section', { of: [named('α')], onto: [sphere] });

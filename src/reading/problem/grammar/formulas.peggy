@@ -54,7 +54,7 @@ Unit
   = "毫升" { return { length: 'cm', power: 3 }; }
   / "m" [lL] { return { length: 'cm', power: 3 }; }
   / ("升" / "L" ![A-Z]) { return { length: 'dm', power: 3 }; }
-  / length:$([cdkm]? "m") power:("^"? @[23])? { return { length, power: Number(power ?? 1) }; }
+  / length:$([cdkm] "m" / "m") power:("^"? @[23])? { return { length, power: Number(power ?? 1) }; }
   / power:(@[平立] "方")? prefix:[毫厘分千]? "米" {
       return { length: { 毫: 'mm', 厘: 'cm', 分: 'dm', 千: 'km' }[prefix] ?? 'm', power: { 平: 2, 立: 3 }[power] ?? 1 };
     }

@@ -13,10 +13,9 @@ Combination
 
 Term
   = amount:Amount ("的" ("值" / "大小"))? { return [amount]; }
-  / from:Located ("到" / "距" "离"?) to:Located "之间"? "的"? "距离" steps:Function* {
-      return chain(from.flatMap((one) => to.map((other) => nominal('distance', { of: [one, other] }))), steps);
+  / owners:Located to:(("到" / "距" "离"?) @Located "之间"? "的"? "距离")? steps:(Measure / Function)* {
+      return chain(to ? owners.flatMap((one) => to.map((other) => nominal('distance', { of: [one, other] }))) : owners, steps);
     }
-  / owners:Located steps:(Measure / Function)* { return chain(owners, steps); }
   / !"的" article:Article? first:Measure steps:Function* { return chain([], [{ ...first, ...article }, ...steps]); }
 
 // Things, or the points that they fix: AB,CD的中点M,N.
@@ -46,7 +45,7 @@ NoObject = [+*/^·]
 // A path from an owner to its part: 圆锥的底面圆O的直径AB.
 Object
   = first:(Described / name:Name "点"? { return named(name); } / name:$[αβγl] { return named(name); })
-    steps:(Possessive? @Part)* { return chain([first], steps)[0]; }
+    steps:(Possessive? @Part)|0..5| { return chain([first], steps)[0]; }
 
 Possessive = "所在" "的"? / "的" / "边"? "上的" &("高" / "中线")
 
@@ -61,7 +60,7 @@ Described
   / "以" points:Points "为顶点的" (Count / "多") "面体" { return nominal('polyhedron', { names: [points.join('')] }); }
   / "以" near:OnePoint "为" [端顶] "点的三条棱" { return nominal('cornerEdges', { near }); }
   / &[\u4e00-\u9fff△∠→R0-9] (!Stop / &([与和] [它其之] "等底")) @(
-      before:Article? where:Modifier* !{ return where.length > 0 && before?.quantity; } after:Article? head:Head name:OwnName? {
+      before:Article? where:Modifier|0..2| !{ return where.length > 0 && before?.quantity; } after:Article? head:Head name:OwnName? {
         return { ...head, names: name ? [name] : head.names, ...(where.length > 0 && before?.article === 'every' ? after : (before ?? after)), where: where.flat() };
       }
     / Plain
@@ -87,7 +86,7 @@ Article
 
 // A description before its noun: 底面半径为2,母线长为4的.
 Modifier
-  = first:Property rest:(("," "且"? / [、且])? @Property)* "的" { return [first, ...rest]; }
+  = first:Property rest:(("," "且"? / [、且])? @Property)|0..3| "的" { return [first, ...rest]; }
   / "以" corner:Object "为直角的" { return [relation([corner], '=', [degrees('90')])]; }
   / "以" names:Objects "为" role:Plain "的" { return [relation(names, 'be', [role])]; }
   / [与和] [它其之] "等底等高的" { return [relation([nominal('they')], 'sameBaseAndHeight', [])]; }

@@ -13,6 +13,9 @@ const QUANTITY_CAPITAL = /^[SVR]/;
 const ANGLE_LETTER = /^[αβγθφ]/;
 /** No angle of a figure has this many radians, so a larger bare number has only lost its degree sign. */
 const FULL_TURN = 7;
+/** In characters. Letters may stand for formulas of other letters, so without a bound a term could double in each clause. */
+const LONGEST_NUMBER = 13;
+const LARGEST_TERM = 1000;
 
 export function numberValue(text: string): Value {
   const reading = readNumber(text);
@@ -41,7 +44,12 @@ export function asValue(context: Context, thing: Thing): Value {
 /** A value to compute with. From here on its letter is an unknown. */
 export function operand(context: Context, thing: Thing): Value {
   const { fresh, ...used } = asValue(context, thing);
-  need(!used.inverseOf);
+  need(
+    !used.inverseOf &&
+      (typeof used.term === 'string'
+        ? used.term.length <= LONGEST_NUMBER
+        : JSON.stringify(used.term).length <= LARGEST_TERM),
+  );
   if (fresh) context.define(fresh, used);
   return used;
 }

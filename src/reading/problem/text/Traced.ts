@@ -50,6 +50,13 @@ export class Traced {
     return new Traced(text, starts, ends);
   }
 
+  /** What has become of a span. */
+  within({ start, end }: Span): string {
+    const from = this.starts.findIndex((at) => at >= start);
+    const to = this.starts.findIndex((at) => at >= end);
+    return from < 0 ? '' : this.text.slice(from, to < 0 ? undefined : to);
+  }
+
   /** Where the characters from `start` up to `end` stood at first. */
   origin(start: number, end: number): Span {
     return { start: this.starts[start], end: this.ends[end - 1] };

@@ -2,7 +2,7 @@ import type { Traced } from './Traced';
 
 const BRACE = /(\\[cdt]?frac|[√_])?\{|\}/g;
 /** What needs no brackets above a fraction's bar. */
-const SIMPLE = /^(?:\d*√?[\d.]+|\d*π|(?:[A-Z]\d?){1,2})$/;
+const SIMPLE = /^(?:[\d.]+|\d*√\{?\d+\}?|\d*π|(?:[A-Z]\d?){1,2})$/;
 
 type Role = 'top' | 'bottom' | '√' | '_' | 'group';
 

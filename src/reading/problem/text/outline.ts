@@ -33,6 +33,8 @@ const NUMBERINGS = [
 const NUMBER = /(^|[^√/*^=在由图])(\((?:[1-6Ⅰ-Ⅳⅰ-ⅳ]|I{1,3}|IV|i{1,3}|iv)\)|[①-④§])(?![中的问/])/g;
 const OFFER =
   /(?:条件)?([①-④]):?(?![①-④、,这中和两三]|条件|分别)((?:(?!条件[①-④]|这?[两三]个条件|中任?选)[^①-④;。])+)/g;
+/** Each part is solved by itself. Numbers past this many stay in the text, where they are not understood. */
+const MOST_PARTS = 12;
 const CHOICE = /选[择取]?出?[一两二]个/;
 
 export const ordinalOf = (label: string): number => Math.max(...NUMBERINGS.map((labels) => labels.indexOf(label)));
@@ -56,7 +58,8 @@ export function outline(text: string): { stem: Section; offers: Offer[] } {
   }));
   const marks = [...text.matchAll(NUMBER)]
     .map(({ 1: before, 2: label, index }) => ({ label, at: index + before.length }))
-    .filter(({ label }) => !(offersChoice && /[①-④]/.test(label)));
+    .filter(({ label }) => !(offersChoice && /[①-④]/.test(label)))
+    .slice(0, MOST_PARTS);
   const stem = section('', { from: 0, to: marks[0]?.at ?? text.length }, offers);
   const styleOf = (label: string) => NUMBERINGS.findIndex((labels) => labels.includes(label));
   // Scans mix (I) with (Ⅱ), so both capitals count as one style.
