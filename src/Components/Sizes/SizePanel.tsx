@@ -1,7 +1,7 @@
 import { createRef, type Ref, useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
-import { givensOf, symbolOf, unitOf } from '../../geometry/solids/formulas';
+import { givensOf, isFormula, symbolOf, unitOf } from '../../geometry/solids/formulas';
 import type { SolidType } from '../../geometry/solids/registry';
 import type { Sized } from '../../geometry/solids/types';
 import { phrase } from '../../notation/phrase';
@@ -45,7 +45,13 @@ export function SizePanel({ solidType, params, points, onChange, onFocusField, o
   const [room, setRoom] = useState(0);
   const inputs = useMemo(() => kind.fields.map(() => createRef<TextInput>()), [kind]);
   const labels = useMemo(
-    () => stated.map((each) => phrase('sizes.field', { name: phrase(each.name), letter: symbolOf(each, { points }) })),
+    () =>
+      stated.map((each) =>
+        phrase('sizes.field', {
+          name: phrase((isFormula(each) && each.shortName) || each.name),
+          letter: symbolOf(each, { points }),
+        }),
+      ),
     [stated, points],
   );
 
@@ -116,8 +122,8 @@ export function SizePanel({ solidType, params, points, onChange, onFocusField, o
           ))}
         </View>
         <SizeRefusal {...sizeTexts} params={params} />
-        <FitChoice solid={solid} params={params} onChange={onChange} />
       </View>
+      <FitChoice solid={solid} params={params} onChange={onChange} />
       {touchedKey && (
         <FieldTools kind={kind} givens={keys} own={touchedKey} onReplace={(key) => give(key, touchedKey)}>
           {slides && <SizeSlider {...{ solidType, params, onChange, onPreview }} given={touchedKey} />}

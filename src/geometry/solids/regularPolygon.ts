@@ -14,9 +14,11 @@ export const cornerLetters = (sides: SideCount): string[] => [...'ABCDEFGH'.slic
 /** A on the left, B in front and C on the right, with AC dashed. */
 const TRIANGLE_POSE: Pose = { azimuth: -42, elevation: 20, front: -30 };
 
-/** AB is in front, turned halfway between two views in which lateral edges would cover each other. */
+/** AB is in front, turned so that no lateral edge covers another, or the axis. */
+const AZIMUTHS = { 4: -68, 5: -83, 6: -75, 7: -85, 8: -79 };
+
 export const poseOn = (sides: SideCount): Pose =>
-  sides === 3 ? TRIANGLE_POSE : { azimuth: Math.floor(90 / sides) - 90, elevation: 19, front: -90 };
+  sides === 3 ? TRIANGLE_POSE : { azimuth: AZIMUTHS[sides], elevation: 19, front: -90 };
 
 /** A heptagon's corners cannot be written with roots, and sums of their cosines would never simplify. */
 const withRootsOnly = (value: Real): Real =>

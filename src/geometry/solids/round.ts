@@ -27,6 +27,7 @@ const diameter = (source: string): Formula => ({
 const sectorAngle = (source: string): Formula => ({
   key: 'sectorAngleDeg',
   name: 'solids.sectorAngle',
+  shortName: 'solids.centralAngle',
   symbol: 'θ',
   source,
   unit: 'degree',

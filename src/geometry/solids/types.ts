@@ -23,6 +23,8 @@ export type Round = 'cylinder' | 'cone' | 'coneFrustum' | 'sphere' | 'torus';
 export interface Formula {
   key: string;
   name: TextKey;
+  /** For a field's label, where the name is too long. */
+  shortName?: TextKey;
   /** In notation's source form. Absent for a length that is called by its ends, such as AC₁. */
   symbol?: string;
   /** The right side in notation's source form, which is both shown and worked out. Its letters are sizes, or symbols. */

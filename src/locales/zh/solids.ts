@@ -46,6 +46,7 @@ export const solids = {
   generatrix: '母线长',
   lateralEdge: '侧棱长',
   sectorAngle: '侧面展开图的圆心角',
+  centralAngle: '圆心角',
 
   diameter: '直径',
   lowerDiameter: '下底直径',
