@@ -20,7 +20,7 @@ test('a cone from r and l takes eight taps, then takes θ, refuses what fits no 
   await expect(page.getByTestId('measure-r')).toHaveAccessibleName('底面半径 = 2');
 
   await tap(page, 'save-scene');
-  await expect(page.getByText(/已保存/).first()).toBeVisible();
+  await expect(page.getByText('场景已保存')).toBeVisible();
   await page.goto('/');
   await tap(page, 'saved-scenes', 'saved-scene');
   await expect(page.getByTestId('param-sectorAngleDeg')).toHaveValue('240');
