@@ -1,7 +1,8 @@
 import { parse } from './grammar/parser.generated';
 import type { Statement } from './grammar/syntax';
-import { Context, type Said, type Survey } from './meaning/Context';
+import { Context, type Said } from './meaning/Context';
 import { interpret } from './meaning/statements';
+import type { Survey } from './meaning/survey';
 import { UNREADABLE } from './meaning/things';
 import type { Stretch } from './text/outline';
 import type { Traced } from './text/Traced';

@@ -1,11 +1,11 @@
 /** From a problem's text to its parts, each with its conditions and questions. */
-import { Real } from '../../exact/Real';
 import { isHelper } from '../../geometry/conditions/mentions';
 import type { Pair } from '../../geometry/conditions/types';
 import { number } from '../../notation/expr';
 import { failure, ok, phrase, type Result } from '../../notation/phrase';
 import { ClauseReader, type Progress } from './ClauseReader';
-import { NOTHING_SAID, type Survey } from './meaning/Context';
+import { NOTHING_SAID } from './meaning/Context';
+import { surveyOf } from './meaning/survey';
 import { lettersOf, sameSet } from './meaning/things';
 import { normalise } from './text/normalise';
 import { type Offer, ordinalOf, outline, type Section, type Stretch } from './text/outline';
@@ -19,18 +19,7 @@ const TELLTALES: readonly [OutOfReach, RegExp][] = [
 ];
 
 const MOST_OFFERS = 4;
-const GIVEN_PI = /(?:(?:π|圆周率)(?:的值)?取值?|π[=≈])(3(?:\.\d{1,8})?)(?![\d/])/;
 const INHERITS = /在第?(\([^)]+\))问?的?(?:条件|前提)下/;
-
-function surveyOf(text: string): Survey {
-  const pi = GIVEN_PI.exec(text)?.[1];
-  return {
-    text,
-    capitals: new Set(lettersOf(text)),
-    asPoints: new Set(lettersOf(text.replace(/球[A-Z]\d?′*/g, ''))),
-    pi: pi ? Real.ofDigits(pi) : undefined,
-  };
-}
 
 function choices<Item>(items: readonly Item[], count: number): Item[][] {
   if (count === 0) return [[]];

@@ -7,6 +7,8 @@ const number = (text) => ({ kind: 'number', text });
 const degrees = (text) => ({ kind: 'measured', amount: number(text), unit: 'degree' });
 const operation = (sign, ...of) => ({ kind: 'operation', sign, of });
 const relation = (subject, verb, object) => ({ kind: 'relation', subject, predicates: [{ verb, object }] });
+const planeThrough = (name, predicates) =>
+  nominal('plane', { names: name ? [name] : [], where: [{ kind: 'relation', subject: null, predicates }] });
 /** Hangs each step on the one before it, and the first on the owners. */
 const chain = (owners, steps) => steps.reduce((of, step) => [{ ...step, of }], owners);
 }}
@@ -27,10 +29,11 @@ Lead
   / "求" (":" / !.) { return [{ kind: 'list' }]; }
   / ("若" / "如果" / "假设" / "当" / "设" / "已知") ":"? { return [{ kind: 'suppose' }]; }
   / "在" "第"? "(" [^)]+ ")" "问"? "的"? ("条件" / "前提") "下" { return []; }
+  / ("在" "原"? "图" [1①甲一] "中" / "在原图中") { return [{ kind: 'firstPicture' }]; }
   / "在"? Picture "中"? ":"? !"的" { return []; }
   / "在"? Unlettered "中" { return []; }
   / "在" of:Terms "中" !"点" { return [{ kind: 'mention', of }]; }
-  / ("并且" / "在其" [中内] "部"? / "而且" / "使得" / "满足" / "其中" !("点" ![A-Z]) / "那么" / "此时" / "同时" / "这里" / "请你" / "现有" / "在"? "空间中" / "判断" / "探究" / "从里面量" "得"? / "量得" / "测得"
+  / ("并且" / "否则" / "存在的话" / "在其" [中内] "部"? / "而且" / "使得" / "满足" / "其中" !("点" ![A-Z]) / "那么" / "此时" / "同时" / "这里" / "请你" / "现有" / "在"? "空间中" / "判断" / "探究" / "从里面量" "得"? / "量得" / "测得"
     / "在"? [翻折] [折叠起] ("后" ![的得] / "的"? "过程中") / [且并使则又而记问请试再现有即令] / "能" &"使") ":"? { return []; }
 
 Picture = ("如" [下右左上]? / [下右左上])? "图" ([0-9]+ ("-" [0-9]+)* / [①-⑳甲乙丙] / [一二] !"个")? "所示"? ("是" / "为")?
@@ -67,7 +70,7 @@ Idle
   = "不"? ("存在" / "是" / "能") (!. / &"求" / "请"? "说明理由")
   / ("说明" / "给出" / "写出") ("你的" / "其")? ("理由" / "证明" "过程"?) / "证明你的结论" / "加以证明"
   / ("分别"? "以" (!"建立" [^=])+)? "建立" (!"坐标系" [^,=])* "坐标系" [A-Zxyz-]*
-  / ("结果" / "答案" / "得数")? ("用" (!"表示" [^,])+ "表示" / "保留" ("π" / "根号")) !.
+  / ("结果" / "答案" / "得数")? ("用" ("反三角" "函数"? "值"? / "含"? "π" "的式子"? / "根" [号式] / "分数" / "数值") "表示" / "保留" ("π" / "根号")) !.
   / "利"? "用" ("空间" / "基")? ("向量" / "坐标") "的"? ("方法" / "法" / "知识") ("求解" / "解答" / "解决") [^A-Z,]*
   / [a-c] "," [a-c] "," [a-c] [为是] [^A-Z,基]* "基" "底"?
   / "以" Object "为底面" !.
@@ -86,8 +89,11 @@ Idle
   / ("解答" / "回答" / "完成" / "求解") ("下列" / "以下") ("问题" / "各题")
 
 Question
-  = ("确定" / "指出" / "说明" / "求" "出"? / "找出") "点"? point:Point "点"? "的位置" { return [{ kind: 'askPosition', point }]; }
-  / ("用" (!"表示" [^=求])+ "表示" [^,=求\u4e00-\u9fff]* ("向量" [^,=\u4e00-\u9fff]+)?
+  = ("确定" / "指出" / "说明" / "求" "出"? / "找出") "点"? point:Point "点"? place:("在" @Object "上")? "的位置" {
+      return [...(place ? [relation([named(point)], 'on', [place])] : []), { kind: 'askPosition', point }];
+    }
+  / point:OnePoint ("在" / "位于") ("何处" / ("什么" / "何") "位置") { return [{ kind: 'askPosition', point }]; }
+  / ("用" ("向量" / "基底")? [^\u4e00-\u9fff=]+ "来"? "表示" [^,=求\u4e00-\u9fff]* ("向量" [^,=\u4e00-\u9fff]+)?
     / ("求" / "写出") Objects "的" "一个"? ("法向量" / "坐标")) { return [{ kind: 'askOther' }]; }
   / "分别"? ("求" "出"? / "计算" / "写出" / "确定") ":"? ("此时" / [翻折] [折叠起] "后" "的"?)? of:Terms unit:Blank? {
       return [{ kind: 'ask', of, unit }];
@@ -97,9 +103,11 @@ Question
   / [从在这中] [^选A-Z]* "选" [择取]? "出"? count:Count "个" [^A-Z求,]* { return [{ kind: 'choose', count }]; }
 
 ThereIs
-  = "是否存在" "这样的"? (("异于" / "不同于") ("端点" / Points) "的")? { return [{ kind: 'exists' }]; }
-  / "存在" { return [{ kind: 'thereIs' }]; }
+  = "是否存在" "这样的"? Elsewhere? { return [{ kind: 'exists' }]; }
+  / "存在" Elsewhere? { return [{ kind: 'thereIs' }]; }
   / ("分别" / "各")? ("有" / "任"? "取" / "找" [到出]? / "确定") { return []; }
+
+Elsewhere = (("异于" / "不同于") ("端点" / Points) / "不与" ("端点" / Points) "重合") "的"?
 
 // The end of a question that has no 求. It gives the unit that is asked for.
 Blank
@@ -112,9 +120,9 @@ Construction
   = "分别"? ("连" [接结]? / "取") of:Terms predicates:Predicate* {
       return [predicates.length > 0 ? { kind: 'relation', subject: of, predicates } : { kind: 'join', of }];
     }
-  / through:Passing "作" "一个"? more:(@Direction "的")? ("平面" / "截面") name:OwnName? predicates:Predicate* {
-      const where = [{ kind: 'relation', subject: null, predicates: more ? [...through, more] : through }];
-      return [{ kind: 'relation', subject: [nominal('plane', { names: name ? [name] : [], where })], predicates }];
+  / through:Passing "作" "一个"? more:(@(@Direction "的")? ("平面" / "截面") / line:Object "的垂面" { return { verb: 'perpendicular', object: [line] }; })
+    name:OwnName? predicates:Predicate* {
+      return [{ kind: 'relation', subject: [planeThrough(name, more ? [...through, more] : through)], predicates }];
     }
   / "过" from:OnePoint "作" onto:Object "的垂线" Name? "," "垂足" [为是] foot:OnePoint {
       return [{ kind: 'join', of: [nominal('projection', { of: [named(from)], onto: [onto], names: [foot] })] }];
@@ -124,6 +132,8 @@ Construction
       const meets = { verb: 'meet', object: [other], at: [at] };
       return [{ kind: 'relation', subject: line, predicates: [meets] }, relation(line, kind === '垂' ? 'perpendicular' : 'parallel', [model])];
     }
+  / "延长" predicate:Predicate { return [{ kind: 'relation', subject: null, predicates: [predicate] }]; }
+  / "平面" name:$[αβγ] through:Passing { return [{ kind: 'join', of: [planeThrough(name, through)] }]; }
   / ("在" Object "内")? ("过" Points)? "作" subject:Terms predicates:Predicate+ { return [{ kind: 'relation', subject, predicates }]; }
   / "从中"? [挖截切] [去掉] of:Terms { return [{ kind: 'remove', of }]; }
   / "内接" !"于" solid:Described { return [{ kind: 'mention', of: [{ ...solid, inscribed: true }] }]; }
@@ -189,12 +199,13 @@ Verbal
       return { verb: { 锐: '<', 直: '=', 钝: '>' }[kind], object: [degrees('90')] };
     }
   / [为是] "异面直线" !Name { return { verb: 'skew', object: [] }; }
-  / "落"? "在" object:Located "处" { return { verb: 'be', object }; }
+  / ("落"? "在" / [运移] "动"? [到至] / "位于") object:Located &{ return object[0].of.length > 0; } ("处" / "的"? "位置" / &"时" / !.) { return { verb: 'be', object }; }
   / [为是] object:Objects verb:Side "的" Count "个"? "点" { return { verb, object }; }
   / [为是] object:Terms { return { verb: 'be', object }; }
   / "等于" object:Terms { return { verb: '=', object }; }
   / [与和跟] object:Objects manner:Adverbs predicate:Mutual { return { ...predicate, object, manner }; }
   / "平行且等于" object:Objects { return { verb: 'parallelAndEqual', object }; }
+  / "垂直平分" object:Objects { return { verb: 'bisectAtRightAngles', object }; }
   / "垂直" "于"? object:Objects at:At? { return { verb: 'perpendicular', object, at }; }
   / "平行" "于"? object:Objects { return { verb: 'parallel', object }; }
   / predicate:Mutual { return { ...predicate, object: [] }; }
@@ -235,7 +246,7 @@ Mutual
     }
 
 Within
-  = "上" { return 'on'; }
+  = "边"? "上" { return 'on'; }
   / "的"? "内" "部"? { return 'in'; }
   / "外" { return 'off'; }
   / Side

@@ -35,7 +35,7 @@ Factor
   / "∠" name:$Point+ { return nominal('angle', { names: [name] }); }
   / ("向量" "→"? / "→") name:$(Point|2| / [a-z]) { return nominal('vector', { names: [name] }); }
   / "S" of:("_‹" @Bare "›" / &"△" @Plain) { return nominal('area', { of: [of] }); }
-  / "V_‹" of:Bare "›" { return nominal('volume', { of: [of] }); }
+  / "V_‹" of:(Plain / name:Name { return nominal(/^.[\d′]?-/.test(name) ? 'pyramid' : 'polyhedron', { names: [name] }); }) "›" { return nominal('volume', { of: [of] }); }
   / !(Point+ "-" (Point|3| / Point+ "-") / "Rt") name:$Point+ { return named(name); }
   / name:Letter { return { kind: 'letter', name }; }
 

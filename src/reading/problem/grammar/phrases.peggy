@@ -3,26 +3,29 @@
 And = "、" / "," / "和" / "与" / "以及" / "及"
 
 Terms
-  = first:Term rest:(And @Term)* steps:Combination* { return chain([first, ...rest].flat(), steps); }
+  = first:Term rest:(And @Term)* steps:Combination* { return chain([first, ...rest].flat(), steps.flat()); }
 
 // What is made of several quantities: 之比.
 Combination
   = [之的]? "比" "值"? "的值"? &(Is / "□" / !.) { return operation(':'); }
-  / [之的] "差" { return operation('-'); }
+  / [之的] "差" { return [operation('-'), operation('abs')]; }
   / ("之和" / "的"? "总和" / "的和" / "和" &(Is / !.)) { return operation('+'); }
 
 Term
   = amount:Amount ("的" ("值" / "大小"))? { return [amount]; }
-  / owners:Located to:(("到" / "距" "离"?) @Located "之间"? "的"? "距离")? steps:(Measure / Function)* {
-      return chain(to ? owners.flatMap((one) => to.map((other) => nominal('distance', { of: [one, other] }))) : owners, steps);
+  / owners:Located to:(("到" / "距" "离"?) @Located &("之间"? "的"? "距离"))? steps:(Measure / Function)* {
+      if (!to) return chain(owners, steps);
+      return chain(owners.flatMap((one) => to.map((other) => ({ ...steps[0], of: [one, other] }))), steps.slice(1));
     }
   / !"的" article:Article? first:Measure steps:Function* { return chain([], [{ ...first, ...article }, ...steps]); }
 
 // Things, or the points that they fix: AB,CD的中点M,N.
 Located
-  = owners:Objects step:(point:Location names:Points? { return { ...point, names: names ?? [] }; })? {
+  = owners:Objects step:(point:Location names:Points? { return { ...point, names: names ?? [] }; } / CommonLine)? {
       return step ? chain(owners, [step]) : owners;
     }
+
+CommonLine = "的"? "交线" name:OwnName? { return nominal('commonLine', { names: name ? [name] : [] }); }
 
 Location
   = "边"? "上"? "的"? "中点" { return nominal('midpoint'); }
@@ -35,7 +38,7 @@ Location
   / "边"? place:[上内外] "部"? Anyhow* "点" { return nominal({ 上: 'pointOn', 内: 'pointIn', 外: 'pointOff' }[place]); }
 
 Anyhow
-  = ("异于" / "不同于") ("端点" / Points) / "不与" Points "重合" / "任意" / "不同" / "除" ("端点" / Points) "以"? "外" / [的任某个动定] / Count
+  = Elsewhere / "任意" / "不同" / "除" ("端点" / Points) "以"? "外" / [的任某个动定] / Count
 
 Objects = first:Object rest:(and:And next:Object !NoObject { return and === '与' ? { ...next, opposed: true } : next; })* (Count "个"? "点")? { return [first, ...rest]; }
 
@@ -44,7 +47,7 @@ NoObject = [+*/^·]
 
 // A path from an owner to its part: 圆锥的底面圆O的直径AB.
 Object
-  = first:(Described / name:Name "点"? { return named(name); } / name:$[αβγl] { return named(name); })
+  = first:(Described / name:Name "点"? { return named(name); } / name:$[αβγlmn] { return named(name); })
     steps:(Possessive? @Part)|0..5| { return chain([first], steps)[0]; }
 
 Possessive = "所在" "的"? / "的" / "边"? "上的" &("高" / "中线")
@@ -53,7 +56,7 @@ Part
   = "截" "得"? cut:Described "的球面"? ("所"? "得" "到"? "的"? / "的") ("截面" "圆"? / "圆" ("面" !"积")?) name:OwnName? {
       return nominal('section', { onto: [cut], names: name ? [name] : [] });
     }
-  / !(Count "个"? "点" / "点" / "边" [上的中] / Centre) @Described / "内" "半径"? "最大的球" { return nominal('largestSphere'); }
+  / !(Count "个"? "点" / "点" / "边" [上的中] / "交线" / Centre) @Described / "内" "半径"? "最大的球" { return nominal('largestSphere'); }
 
 Described
   = [过从]? "同"? "一" "个"? "顶点" ("上" / "处" / "出发")? "的三条棱" { return nominal('cornerEdges'); }
@@ -77,7 +80,7 @@ Article
   = "这"? "甲、乙"? "两" "个"? &SolidNoun { return { article: 'both' }; }
   / "所"? ("得" "到"? / [形围] "成") "的"? &(SolidNoun / "截面") { return { article: 'the' }; }
   / ("所有" "的"? / [各每] [条个]?) { return { article: 'every' }; }
-  / quantity:(("十二" / "12") { return 12; } / [2-9] { return Number(text()); } / !"一" @Count) ([条个] / &("边" !"形" / "点")) {
+  / quantity:(("十二" / "12") { return 12; } / [2-9] { return Number(text()); } / !"一" @Count) ([条个] / &("边" !"形" / "点" / "平行"? "平面" / "异面"? "直线")) {
       return { article: 'every', quantity };
     }
   / ("该" / "此" / "这" [个条块根段堆]? / "上述" / Picture "中"? "的" / "原" / [翻折] [折叠起] "后的") { return { article: 'the' }; }
@@ -124,13 +127,13 @@ Attribute
       return chain([], [...parts.map((noun) => nominal(noun, article)), ...(measure ? [measure] : [])])[0];
     }
 
-Measure = ("彼此" / "两两")? ("之间" / "间")? "的"? measure:MeasureNoun name:$(Letter / [SVRL] [0-9]? ![A-Z])? { return { ...measure, names: name ? [name] : [] }; }
+Measure = ("彼此" / "两两")? ("之间" / "间")? "的"? measure:MeasureNoun name:$(Letter / [SVRL] [0-9]? ![A-Z_])? ([SV] "_‹" [^›]+ "›")? { return { ...measure, names: name ? [name] : [] }; }
 
 // What is made of one quantity: 的正弦值.
 Function
   = "的"? sign:("正弦" { return 'sin'; } / "余弦" { return 'cos'; } / "正切" { return 'tan'; }) "值"? { return operation(sign); }
   / "的绝对值" { return operation('abs'); }
-  / "的"? ("平面角" / "大小" / "度数" / "值") { return nominal('size'); }
+  / "的"? ("平面角" / "大小" / "度数" / "值") name:$[αβθφ]? { return nominal('size', { names: name ? [name] : [] }); }
   / "的一半" { return nominal('size', { times: number('1/2') }); }
   / "的" factor:(Constant / count:Count &"倍" { return number(String(count)); }) "倍"? { return nominal('size', { times: factor }); }
 

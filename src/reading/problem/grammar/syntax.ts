@@ -26,6 +26,7 @@ export type LineNoun =
   | 'segment'
   | 'extension'
   | 'backExtension'
+  | 'ray'
   | 'edge'
   | 'lateralEdge'
   | 'baseEdge'
@@ -189,6 +190,7 @@ export type Verb =
   | 'collinear'
   | 'through'
   | 'bisect'
+  | 'bisectAtRightAngles'
   | 'meet'
   | 'makeAngle'
   | 'tangent'
@@ -234,6 +236,7 @@ export type Statement =
   | { kind: 'askPosition'; point: string }
   | { kind: 'fold'; what: Node[]; about: Node[]; into: Node[] | null; angle?: Node | null }
   | { kind: 'revolve'; what: Node[]; axis: Node | null }
+  | { kind: 'firstPicture' }
   | { kind: 'choose'; count: number }
   /** `prove`, `list` and `suppose` say how what follows is meant: 求证, 求:, 若. */
   | { kind: 'prove' | 'list' | 'suppose' };

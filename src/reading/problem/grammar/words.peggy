@@ -46,7 +46,7 @@ Classic
 
 // An everyday thing of that shape. True if it may lack a lid.
 Everyday
-  = ([铁木石钢铜冰] [块料材] / "纸盒" / "纸箱" / "零件" / "模型" / "积木" / "魔方" / [沙麦谷] "堆") { return false; }
+  = ([铁木石钢铜冰] [块料材] / "纸盒" / "纸箱" / "零件" / "模型" / "积木" / "魔方" / [沙麦谷] "堆" / "沙" "子"?) { return false; }
   / "玻璃"? ("容器" / "缸" / [水油] [桶箱池杯槽缸] / "鱼缸" / "蓄水池" / "量杯" / "杯子" / "粮囤") { return true; }
 
 Polygon
@@ -84,7 +84,7 @@ SurfaceNoun
   / "侧面" { return 'lateralFace'; }
   / "表面" { return 'surface'; }
   / ("轴截面" / "过轴" Name? "的截面") { return 'axialSection'; }
-  / "平面" !"角" { return 'plane'; }
+  / "平行"? "平面" !"角" { return 'plane'; }
   / ("截面圆" !"心" / "截"? "面" !"对角线") { return 'face'; }
 
 RoundNoun
@@ -105,7 +105,7 @@ LineNoun
   = "异面"? "直线" { return 'line'; }
   / "线段" { return 'segment'; }
   / "反向延长线" { return 'backExtension'; }
-  / "射线" { return 'line'; }
+  / "射线" { return 'ray'; }
   / "延长线" { return 'extension'; }
   / "侧棱" { return 'lateralEdge'; }
   / "底" [边棱] { return 'baseEdge'; }
@@ -141,7 +141,7 @@ MeasureNoun = noun:MeasureWord { return nominal(noun); }
 MeasureWord
   = "所" [成夹] "的"? "钝二面角" { return 'obtuseBetween'; }
   / "所" [形构]? [成夹] "的"? "二面角" { return 'dihedralBetween'; }
-  / ("所" [形构]? [成夹] "的"? "锐"? ([二线] "面" / "夹")? "角" / "夹角" / "锐二面角" !Name) { return 'angleBetween'; }
+  / ("所" [形构]? [成夹] "的"? ("锐" / "较小" "的"?)? ([二线] "面" / "夹")? "角" / "夹角" / "锐二面角" !Name) { return 'angleBetween'; }
   / ("长" !"方" "度"? / "模" "长"?) { return 'length'; }
   / "周长" { return 'perimeter'; }
   / [表全] "面积" { return 'surfaceArea'; }

@@ -1,21 +1,10 @@
-import type { Real } from '../../../exact/Real';
 import { pointsIn } from '../../../geometry/conditions/mentions';
 import type { Condition, Pair, Shape, SolidSpec } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import type { Unit } from '../grammar/syntax';
 import type { Question, Span, Stated } from '../types';
+import type { Survey } from './survey';
 import { type Ball, sameSet, type Thing } from './things';
-
-/** What is known of the whole text before its first clause is read. */
-export interface Survey {
-  text: string;
-  /** The capitals that it uses. */
-  capitals: ReadonlySet<PointId>;
-  /** The same, leaving out its uses as the name of a sphere. */
-  asPoints: ReadonlySet<PointId>;
-  /** The value that π is to be given. */
-  pi?: Real;
-}
 
 /** All that has been said so far. Its fields are replaced and never changed, so a shallow copy is a snapshot. */
 export interface Said {
@@ -36,6 +25,12 @@ export interface Said {
   mood: 'given' | 'toProve' | 'toFind';
   /** Set once a solid is a bucket or the like, whose surface may lack a lid. */
   vessel?: boolean;
+  /** A solid on the figure's points that was named after the figure's own, so that 其 may now mean either. */
+  inner?: { solid: Extract<Thing, { kind: 'solid' }>; span: Span };
+  /** Two solids, in the order of the last clause that named both. */
+  pair?: readonly Thing[];
+  /** Set where it is in doubt which base of a frustum is its top. */
+  upturned?: boolean;
   /** The first face that was called 底面. */
   base?: Thing;
   /** Set once unlettered parts were taken in some order. A second list could then be matched to them wrongly. */
@@ -76,6 +71,8 @@ export const alike = (a: { kind: string }, b: { kind: string }) =>
 /** The reading of one clause, on top of what was said before it. */
 export class Context {
   said: Said;
+  /** The solids that this clause has named. */
+  readonly named: Thing[] = [];
 
   constructor(
     readonly survey: Survey,

@@ -161,10 +161,10 @@ export const EDGE_NOUNS = {
       ? solidMeasure(context, owner.spec, 'slantHeight')
       : bySquares(context, owner, ['isoscelesRightTriangle'], '1/4'),
   ),
-  cornerEdges: ofEach((_, owner, __, { near }) => {
+  cornerEdges: ofEach((context, owner, _, { near }) => {
     if (owner?.kind !== 'solid' || owner.spec.kind !== 'prism' || owner.spec.base.length !== 4) return undefined;
     const { base, top } = owner.spec;
-    need((near ?? base[0]) === base[0]);
+    need(near ? near === base[0] : !context.survey.capitals.has(base[0]));
     return [base[1], base[3], top[0]].map((to): Thing => ({ kind: 'vector', sum: [{ from: base[0], to }] }));
   }),
   width: plain((_, owner) => {

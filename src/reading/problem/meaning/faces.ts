@@ -28,14 +28,21 @@ export const isBase = (context: Context, thing: Thing): boolean =>
   thing.kind === 'plane' &&
   context.solids.flatMap(basesOf).some((base) => base.kind === 'plane' && sameSet(base.points, thing.points));
 
+const namedFace = (context: Context, name: string): Thing =>
+  context.speakOf({ ...namedPlane(context, name), isFace: true });
+
 const base =
   (index: number): PartMeaning =>
   (context, owner, name, { article }) => {
     const count = name ? lettersOf(name).length : 0;
     if (name && count === 2) return namedSegment(context, name);
     if (name && count > 2) {
-      const face = context.speakOf(namedPlane(context, name));
+      const face = namedFace(context, name);
       context.said.base ??= face;
+      const [solid] = context.solids;
+      const other = solid && basesOf(solid)[1 - index];
+      if (other?.kind === 'plane' && sameSet(other.points, lettersOf(name)) && solid.kind === 'frustum')
+        context.said.upturned = true;
       return face;
     }
     // A tetrahedron stands on the face that the text has called its base.
@@ -44,6 +51,7 @@ const base =
     const bases = owner?.kind === 'solid' ? basesOf(owner.spec) : [];
     const found = bases[index];
     if (!found) return undefined;
+    need(!context.said.upturned);
     if (article === 'every') return all(bases);
     need(article !== 'another' && (found.kind === 'circle' || !name));
     return found.kind === 'circle' ? lettered(context, found, name) : found;
@@ -68,7 +76,7 @@ const shaped: PartMeaning = (context, owner, name, { shape = 'polygon', count, i
   if (owner?.kind === 'net' || owner?.kind === 'section')
     return name ? undefined : shapeRound(context, owner.kind, owner.spec, shape);
   if (owner?.kind === 'all') {
-    return all(samples([owner]).map((face) => shapePolygon(context, face, shape, count)));
+    return all(samples([owner]).map((face) => context.speakOf(shapePolygon(context, face, shape, count))));
   }
   const thing = shapePolygon(
     context,
@@ -134,12 +142,13 @@ export const FACE_NOUNS: Record<
   face: plane(true),
   base: ofEach(base(0)),
   top: ofEach(base(1)),
-  bases: ofEach((_, owner, name) => {
+  bases: ofEach((context, owner, name) => {
     const bases = owner?.kind === 'solid' && !name ? basesOf(owner.spec) : [];
+    need(!context.said.upturned);
     return bases.length === 2 ? bases.reverse() : undefined;
   }),
   lateralFace: ofEach((context, owner, name, { article }) => {
-    if (name) return context.speakOf(namedPlane(context, name));
+    if (name) return namedFace(context, name);
     if (owner?.kind !== 'solid' || basesOf(owner.spec).length === 0) return undefined;
     const { spec } = owner;
     need(article !== 'a' || isRegular(spec));

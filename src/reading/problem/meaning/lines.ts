@@ -4,14 +4,14 @@ import type { Pair } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import { flatOf, letter } from './circles';
 import type { Context } from './Context';
-import { isRegular } from './faces';
+import { isBase, isRegular } from './faces';
 import { byName, type Meaning, namedSegment, ofEach, type PartMeaning } from './names';
 import { axisOf, revolvedIn } from './roundParts';
 import { solidMeasure } from './sizes';
 import { endsOf, exactly, lettersOf, need, only, type Thing } from './things';
 
 const extended =
-  (extent: 'line' | 'extension'): Meaning =>
+  (extent: 'line' | 'ray' | 'extension'): Meaning =>
   (context, { names }, owners) => {
     const lines = names.length > 0 ? names.map((name) => byName(context, name)) : owners;
     need(lines.length > 0);
@@ -30,7 +30,8 @@ function drop(context: Context, name: string, on: PointId[], top?: PointId): Thi
 const height: PartMeaning = (context, owner, name) => {
   if (owner?.kind === 'line') return name ? drop(context, name, owner.ends) : undefined;
   if (owner?.kind === 'plane') {
-    // After a trapezoid, 高 may as well be its own as the solid's.
+    // After a trapezoid, or straight after a side face, 高 may as well be its own as the solid's.
+    need(owner !== context.said.topics[0] || isBase(context, owner));
     need(!context.shapesOf(owner.points).some((shape) => /trapezoid/i.test(shape)));
   }
   if (owner?.kind !== 'solid') return undefined;
@@ -100,6 +101,7 @@ const vector: Meaning = (context, { names }) => {
 
 export const LINE_NOUNS = {
   line: extended('line'),
+  ray: extended('ray'),
   extension: extended('extension'),
   backExtension: ofEach((_, owner) =>
     owner?.kind === 'line' ? { ...owner, ends: [owner.ends[1], owner.ends[0]], extent: 'extension' } : undefined,

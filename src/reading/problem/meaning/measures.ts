@@ -8,6 +8,7 @@ import { flatOf } from './circles';
 import type { Context } from './Context';
 import { basesOf, FACE_NOUNS, isBase } from './faces';
 import { boxIn } from './edges';
+import { hasFold } from './folds';
 import { type Meaning, ofEach } from './names';
 import { ballMeasure, piOf, radiusOf, solidMeasure } from './sizes';
 import {
@@ -114,6 +115,8 @@ const distance = between((context, a, b) => {
 
 /** ∠ABC, or ∠B of the polygon that is being spoken of. */
 const planeAngle: Meaning = (context, { names }) => {
+  // After a fold, 其中 may still be speaking of the plane figure.
+  need(!hasFold(context) || !context.survey.text.includes(`其中∠${names[0]}`));
   let ids = lettersOf(only(names));
   if (ids.length === 1) {
     const corners = context.said.topics.flatMap((topic) =>
@@ -137,7 +140,8 @@ function dihedralBetween(context: Context, first: Thing, second: Thing): Value {
   if (first.kind !== 'plane' || second.kind !== 'plane' || !first.bounded || !second.bounded)
     return angleOf(context, first, second);
   const edge = around(first.points).find((side) => around(second.points).some((other) => sameSet(side, other)));
-  if (!edge) return angleOf(context, first, second);
+  // 面 is also short for 平面, but between opposite 侧面 the angle inside the solid may be meant.
+  if (!edge) return first.isFace && second.isFace ? unreadable() : angleOf(context, first, second);
   const [p, q] = [first, second].map(({ points }) => points.find((id) => !edge.includes(id)) ?? unreadable());
   return dihedralAt(p, ...edge, q);
 }
@@ -172,7 +176,7 @@ function ofBody(context: Context, owner: Thing, name: 'volume' | 'surfaceArea'):
     const [whole, part] = [owner.whole, owner.part].map((spec) => solidMeasure(context, spec, name).term);
     return value({ kind: 'difference', of: [whole, part] }, 3);
   }
-  return owner.kind === 'solid' || owner.kind === 'surface' ? solidMeasure(context, owner.spec, name) : undefined;
+  return owner.kind === 'solid' ? solidMeasure(context, owner.spec, name) : undefined;
 }
 
 /** With no owner it is read only where there is no doubt which of the bodies is meant. */
@@ -186,6 +190,7 @@ const bodyMeasure =
   };
 
 const length = measure((context, owner) => {
+  need(owner.kind !== 'net' && owner.kind !== 'section');
   if (owner.kind === 'vector') return only(operate(context, 'abs', [owner]));
   if (owner.kind === 'line' || (owner.kind === 'value' && owner.power === 1)) return asValue(context, owner);
   if (owner.kind === 'solid' && owner.spec.kind === 'cylinder') return solidMeasure(context, owner.spec, 'height');
@@ -224,7 +229,8 @@ export const MEASURE_NOUNS: Record<MeasureNoun, Meaning> = {
   },
   volume: bodyMeasure('volume'),
   surfaceArea: bodyMeasure('surfaceArea'),
-  lateralArea: ofSolid('lateralArea'),
+  // 每个侧面积 is that of one face.
+  lateralArea: (context, node, owners) => (node.article ? unreadable() : ofSolid('lateralArea')(context, node, owners)),
   baseArea: (context, node, owners) =>
     node.article === 'every'
       ? MEASURE_NOUNS.area(context, node, FACE_NOUNS.bases(context, { ...node, noun: 'base' }, owners))
@@ -237,9 +243,13 @@ export const MEASURE_NOUNS: Record<MeasureNoun, Meaning> = {
       ? solidMeasure(context, owner.spec, 'apexAngleDeg')
       : undefined,
   ),
-  distance: (context, node, owners) => distance(context, node, owners.map(single)),
+  distance: (context, node, owners) => {
+    // The nearest point of a segment may be one of its ends.
+    need(!node.of.some((owner) => owner.kind === 'nominal' && (owner.noun === 'segment' || owner.noun === 'ray')));
+    return distance(context, node, owners.map(single));
+  },
   angle: planeAngle,
-  angleBetween: between(angleOf),
+  angleBetween: between((context, a, b) => ('isFace' in a && 'isFace' in b ? dihedralBetween : angleOf)(context, a, b)),
   dihedralBetween: between(dihedralBetween),
   obtuseBetween: between((context, a, b) => complement('180', angleOf(context, a, b))),
   dihedral,

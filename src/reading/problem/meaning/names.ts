@@ -30,7 +30,7 @@ export function namedSegment(context: Context, name: string): Thing {
   return byName(context, name);
 }
 
-export function namedPlane(context: Context, name: string, bounded = true): Thing {
+export function namedPlane(context: Context, name: string, bounded = true): Extract<Thing, { kind: 'plane' }> {
   const plane = byName(context, name);
   need(plane.kind === 'plane');
   return { ...plane, bounded };
@@ -56,10 +56,14 @@ export const ofEach =
       return owners.flatMap((owner, index) => part(context, owner, names[index], node) ?? unreadable());
     }
     return (names.length > 0 ? names : [undefined]).flatMap((name) => {
-      const { described, topics } = context.said;
-      for (const owner of owners.length > 0 ? owners : described ? [described] : [...topics, undefined]) {
+      const { described, inner, topics } = context.said;
+      const isImplied = owners.length === 0 && !described;
+      const rival = isImplied && !name && node.noun !== 'base' ? inner : undefined;
+      const nearest = rival?.span === context.span ? [rival.solid] : [];
+      for (const owner of isImplied ? [...nearest, ...topics, undefined] : [owners[0] ?? described]) {
         const found = part(context, owner, name, node);
         if (!found) continue;
+        need(!rival || owner?.kind !== 'solid' || owner === rival.solid);
         need(name || !node.quantity || !node.noun || node.quantity === countIn(owner, node.noun));
         if (owner?.kind === 'solid' && topics[0]?.kind === 'ball' && owners.length === 0) context.speakOf(owner);
         return found;

@@ -30,12 +30,17 @@ export function place(context: Context, id: PointId, where: 'on' | 'in' | 'off',
     // Outside a polygon or a circle may still be in its plane.
     need((thing.kind === 'plane' && !thing.bounded) || (thing.kind === 'line' && thing.extent === 'line'));
     context.add({ kind: 'on', point: id, place: 'off', of: flatOf(context, thing) });
-  } else if (thing.kind === 'line') context.add({ kind: 'on', point: id, place: thing.extent, of: thing.ends });
-  else if (thing.kind === 'plane') {
+  } else if (thing.kind === 'line') {
+    const { extent, ends } = thing;
+    context.add({ kind: 'on', point: id, place: extent === 'ray' ? 'line' : extent, of: ends });
+    const [from, to] = ends;
+    if (extent === 'ray')
+      context.add({ kind: 'atMost', of: ['0', { kind: 'dot', of: [[{ from, to }], [{ from, to: id }]] }] });
+  } else if (thing.kind === 'plane') {
     context.add({
       kind: 'on',
       point: id,
-      place: thing.bounded && where === 'in' ? 'inside' : 'plane',
+      place: thing.isFace || (thing.bounded && where === 'in') ? 'inside' : 'plane',
       of: thing.points,
     });
   } else if (where === 'in') unreadable();

@@ -49,6 +49,7 @@ export function revolve(resolver: Resolver, what: Node[], axis: Node | null): vo
     const areParallel = (each: Condition) =>
       each.kind === 'parallel' && radii.every((radius) => each.of.some((line) => sameSet(line, radius)));
     need(isRectangle || context.conditions.some(areParallel));
+    context.said.upturned = !isRectangle;
     introduce(context, { kind: isRectangle ? 'cylinder' : 'coneFrustum', centre, top });
     context.add({ kind: 'onRim', point: outerOf(top), centre: top });
   }

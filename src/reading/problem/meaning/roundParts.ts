@@ -3,7 +3,7 @@ import { midpoint } from '../../../geometry/conditions/terms';
 import type { Pair, SolidSpec } from '../../../geometry/conditions/types';
 import { circlesIn, freeCircle, letter, lettered, makeDiameter, putOnCircle, rimsOf, rimWith } from './circles';
 import type { Context } from './Context';
-import { namedPlane, namedSegment, ofEach, type PartMeaning } from './names';
+import { namedPlane, namedSegment, namesNoOwner, ofEach, type PartMeaning } from './names';
 import { radiusOf, solidMeasure, twice } from './sizes';
 import { centreOfBall } from './spheres';
 import { type Circle, endsOf, exactly, lettersOf, need, only, type Thing, unreadable } from './things';
@@ -185,7 +185,9 @@ export const ROUND_NOUNS = {
     makeGeneratrix(context, spec, endsOf(line));
     return line;
   }),
-  radius: ofEach((context, owner, name) => {
+  radius: ofEach((context, owner, name, { of }) => {
+    const hasSphere = context.solids.some(({ kind }) => kind === 'sphere');
+    need(name || !namesNoOwner(of) || context.said.described || owner?.kind !== 'circle' || !hasSphere);
     if (!name) return radiusOf(context, owner);
     const ids = exactly(2, name);
     const circle =

@@ -71,7 +71,8 @@ function fits(spec: SolidSpec, node: Nominal): boolean {
 /** The one solid that a noun without letters refers back to, if it does. */
 function earlier(context: Context, node: Nominal): SolidSpec | undefined {
   if (node.article === 'a' || node.article === 'another') return undefined;
-  const found = context.solids.filter((spec) => fits(spec, node));
+  const { inner } = context.said;
+  const found = [...context.solids, ...(inner ? [inner.solid.spec] : [])].filter((spec) => fits(spec, node));
   need(
     found.length <= 1 &&
       node.article !== 'every' &&
@@ -80,9 +81,19 @@ function earlier(context: Context, node: Nominal): SolidSpec | undefined {
   return found[0];
 }
 
+function recall(context: Context, spec: SolidSpec): Thing {
+  context.said.inner = undefined;
+  return context.speakOf(solid(spec));
+}
+
+function within(context: Context, spec: SolidSpec): Thing {
+  context.said.inner = { solid: { kind: 'solid', spec }, span: context.span };
+  return context.said.inner.solid;
+}
+
 export function introduce(context: Context, spec: SolidSpec): Thing {
   context.add(spec);
-  return context.speakOf(solid(spec));
+  return recall(context, spec);
 }
 
 const remainderIn = (context: Context) => context.said.topics.find(({ kind }) => kind === 'remainder');
@@ -105,21 +116,20 @@ const polyhedron: Meaning = (context, node, owners) => {
   const known = name
     ? context.solids.find((spec) => sameSet(verticesOf(spec), lettersOf(name)))
     : earlier(context, node);
-  if (known && (!name || node.noun === 'polyhedron')) return [context.speakOf(solid(known))];
+  if (known && !context.solids.includes(known)) return [within(context, known)];
+  if (known && (!name || node.noun === 'polyhedron')) return [recall(context, known)];
   const spec = polyhedronOn(name ? lettersOf(name.replace(APEX_LAST, '$2-$1')) : inventedLetters(context, node), node);
   if (node.shape && 'base' in spec) context.add({ kind: 'shape', shape: node.shape, of: spec.base });
   const saysMore = 'form' in spec && !(known && 'form' in known);
   if (known && known.kind === spec.kind && !saysMore) {
     const standsOtherwise = verticesOf(known)[0] !== verticesOf(spec)[0];
-    return [standsOtherwise ? solid(spec) : context.speakOf(solid(known))];
+    return [standsOtherwise ? within(context, spec) : recall(context, known)];
   }
   // A pyramid on points that are there says nothing of them.
   const isWithin = context.solids.length > 0 && verticesOf(spec).every((id) => context.knows(id));
-  return [
-    isWithin && !saysMore && (spec.kind === 'pyramid' || spec.kind === 'polyhedron')
-      ? solid(spec)
-      : introduce(context, spec),
-  ];
+  if (!isWithin || saysMore || (spec.kind !== 'pyramid' && spec.kind !== 'polyhedron'))
+    return [introduce(context, spec)];
+  return [within(context, spec)];
 };
 
 /** The centres of the top and the base. O is below O₁ and O′, and O₁ is above O₂. */
@@ -135,10 +145,12 @@ const revolved =
     const known = ids
       ? context.solids.find((spec) => spec.kind === kind && sameSet(cornersOf(spec), ids))
       : earlier(context, node);
-    if (known) return [context.speakOf(solid(known))];
+    if (known) return [recall(context, known)];
     const [free] = freeLetters(context, CENTRES, 1);
     if (kind !== 'cone') {
       const [top, centre] = ids ? topFirst(ids) : [`${free}1`, free];
+      if (ids && kind === 'coneFrustum')
+        context.said.upturned = /[^面]圆O[\d′]?的(?:半径|面积|周长)/.test(context.survey.text);
       return [introduce(context, { kind, centre, top })];
     }
     const apexes = APEXES.filter((letter) => !free.endsWith(letter));
@@ -175,7 +187,13 @@ export const anySolid =
       need(owners.length === 0 && node.names.length === 0 && (known.length === 0 || known.length === 2));
       return known.length > 0 ? known : [0, 1].flatMap(() => meaning(context, { ...node, article: 'a' }, []));
     }
-    if (!node.inscribed) return meaning(context, node, owners);
+    if (!node.inscribed) {
+      const things = meaning(context, node, owners);
+      const { named } = context;
+      named.push(...things.filter((thing) => !named.some((other) => alike(thing, other))));
+      if (named.length === 2) context.said.pair = [...named];
+      return things;
+    }
     const outer = owners[0] ?? only(solidsInOrder(context));
     const inner = only(meaning(context, node, []));
     inscribe(context, inner, outer);
@@ -204,5 +222,7 @@ export const SOLID_NOUNS = {
   remainder: (context) => [remainderIn(context) ?? unreadable()],
   // With no owner, the next noun looks for one among the topics.
   it: () => [],
-  they: (context) => (context.solids.length > 1 ? solidsInOrder(context) : [...context.said.owners]),
+  they: (context) => [
+    ...(context.said.pair ?? (context.solids.length > 1 ? solidsInOrder(context) : context.said.owners)),
+  ],
 } satisfies Partial<Record<SolidNoun, Meaning>>;

@@ -9,7 +9,7 @@ import type { Asked } from '../types';
 import type { Context } from './Context';
 import { combinationOfBoth, likeSubject } from './ellipsis';
 import { equate } from './equations';
-import { arriveIn, fold } from './folds';
+import { arriveIn, fold, hasFold } from './folds';
 import { dihedralAt } from './measures';
 import { relation } from './relations';
 import { Resolver } from './resolve';
@@ -152,6 +152,8 @@ function state(resolver: Resolver, statement: Statement): void {
       return put(context, { kind: 'exists' });
     case 'fold':
       return foldAsSaid(resolver, statement);
+    case 'firstPicture':
+      return need(!hasFold(context));
     case 'revolve':
       return revolve(resolver, statement.what, statement.axis);
     case 'prove':

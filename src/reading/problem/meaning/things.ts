@@ -45,10 +45,10 @@ export type Thing =
   | Circle
   | Ball
   | { kind: 'point'; id: PointId }
-  | { kind: 'line'; ends: Pair; extent: 'segment' | 'line' | 'extension' }
+  | { kind: 'line'; ends: Pair; extent: 'segment' | 'line' | 'ray' | 'extension' }
   | { kind: 'vector'; sum: VectorSum }
-  /** `cuts` is set on the section that the plane makes of the figure's body. */
-  | { kind: 'plane'; points: PointId[]; bounded: boolean; cuts?: true }
+  /** `cuts` is set on the section that the plane makes of the figure's body, and `isFace` on a 侧面 or 底面. */
+  | { kind: 'plane'; points: PointId[]; bounded: boolean; cuts?: true; isFace?: boolean }
   | { kind: 'arc'; ends: Pair; circle: Circle }
   | { kind: 'solid'; spec: SolidSpec; isSkew?: true }
   | { kind: 'remainder'; whole: SolidSpec; part: SolidSpec }

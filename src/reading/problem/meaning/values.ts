@@ -85,7 +85,10 @@ const OPERATIONS = {
 function arithmetic(sign: keyof typeof OPERATIONS, first: Value, second: Value): Value {
   const [method, kind] = OPERATIONS[sign];
   const adds = sign === '+' || sign === '-';
-  const [a, b] = adds && (first.angle || second.angle) ? [asAngle(first), asAngle(second)] : [first, second];
+  const isPerPi = sign === '/' && first.angle && second.constant && !second.constant.isRational();
+  need(!(first.angle && second.power) && !(second.angle && first.power));
+  const [a, b] =
+    isPerPi || (adds && (first.angle || second.angle)) ? [asAngle(first), asAngle(second)] : [first, second];
   const power = adds ? Math.max(a.power, b.power) : a.power + (sign === '*' ? b.power : -b.power);
   const result =
     a.constant && b.constant ? constant(a.constant[method](b.constant)) : value({ kind, of: [a.term, b.term] }, 0);
@@ -107,7 +110,11 @@ function onVectors(context: Context, sign: Sign, [a, b]: Thing[]): Thing {
   }
   if (sign === 'square') return onVectors(context, '*', [a, a]);
   need(b);
-  if (b.kind !== 'vector') return sign === '*' ? vector(scaled(a.sum, operand(context, b).term)) : unreadable();
+  if (b.kind !== 'vector') {
+    need(sign === '*' || sign === '/');
+    const factor = operand(context, b);
+    return vector(scaled(a.sum, (sign === '*' ? factor : arithmetic(sign, constant(Real.ONE), factor)).term));
+  }
   if (sign === '*') return value({ kind: 'dot', of: [a.sum, b.sum] }, 2);
   need(sign === '+' || sign === '-');
   return vector([...a.sum, ...(sign === '+' ? b.sum : scaled(b.sum, '-1'))]);

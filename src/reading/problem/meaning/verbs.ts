@@ -1,4 +1,5 @@
 /** What each verb says of the things on its two sides. */
+import { equal, lengthOf } from '../../../geometry/conditions/terms';
 import { around } from '../../../geometry/space/polygon';
 import type { Predicate, Verb } from '../grammar/syntax';
 import { flatOf } from './circles';
@@ -62,7 +63,11 @@ const sided =
     context.add({ kind, points: [idOf(subjects[0]), idOf(subjects[1])], of: flatOf(context, only(objects)) });
   };
 
-const gap = (context: Context, ...sides: Thing[]) => operate(context, '-', sides);
+function exceed(context: Context, sides: Thing[], [amount]: Thing[]): void {
+  // 多1/4 means a quarter more.
+  need(amount.kind !== 'value' || amount.power > 0 || !amount.constant?.isRational() || amount.constant.isInteger());
+  equate(context, [...operate(context, '-', sides), amount]);
+}
 
 /** The verbs that need no more than things. The others need the words, and are in relations.ts. */
 export const VERBS: Record<Exclude<Verb, 'be' | 'tangent'>, Action> = {
@@ -78,13 +83,16 @@ export const VERBS: Record<Exclude<Verb, 'be' | 'tangent'>, Action> = {
   between: (context, { subjects, objects: [low, high] }) => order(context, 'atMost', [low, only(subjects), high]),
   strictlyBetween: (context, { subjects, objects: [low, high] }) => order(context, 'less', [low, only(subjects), high]),
   differ: (context, { subjects, amount }) =>
-    equate(context, [...operate(context, 'abs', gap(context, ...subjects)), ...amount]),
-  exceed: (context, { subjects, objects, amount }) =>
-    equate(context, [...gap(context, ...subjects, ...objects), ...amount]),
-  fallShort: (context, { subjects, objects, amount }) =>
-    equate(context, [...gap(context, ...objects, ...subjects), ...amount]),
+    equate(context, [...operate(context, 'abs', operate(context, '-', [...subjects])), ...amount]),
+  exceed: (context, { subjects, objects, amount }) => exceed(context, [...subjects, ...objects], amount),
+  fallShort: (context, { subjects, objects, amount }) => exceed(context, [...objects, ...subjects], amount),
 
   perpendicular: position('perpendicular'),
+  bisectAtRightAngles: eachPair((context, pair) => {
+    const [line, halved] = pair.map(endsOf);
+    context.add({ kind: 'coplanar', of: [...line, ...halved] });
+    for (const id of line) context.add(equal(...halved.map((end) => lengthOf(id, end))));
+  }),
   parallel: position('parallel'),
   parallelAndEqual: eachPair((context, pair) => {
     relate(context, 'parallel', pair);

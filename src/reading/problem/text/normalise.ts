@@ -85,6 +85,7 @@ const MARKUP: Rule[] = [
   [VULGAR_FRACTION, ([fraction]) => `(${fraction.normalize('NFKC')})`],
   [/[₀-₉]/g, ([digit]) => String(SCRIPT_DIGITS.indexOf(digit))],
   [/<sup>/g, '^'],
+  [/\\sqrt\[2?\]/g, '√'],
   [/\\{2,}(?=[a-z]{2})/g, '\\'],
   [/<br ?\/?>|<\/?p>|\\\\(?![a-z])|\\(?:begin|end)\{[a-z]+\}|\\par\b/g, '\n'],
   [/\$|\\[()[\],;:! ]|<\/?(?:sub|sup|i|em)>|<im(?:g|age)_?\d*>|&nbsp;|~|\\hspace\{[^{}]*\}/g, ''],
@@ -113,9 +114,9 @@ const SPACING: Rule[] = [
   [new RegExp([...SIGNS.keys()].join('|'), 'g'), ([spelling]) => SIGNS.get(spelling) ?? spelling],
 ];
 
-const OPTIONS = /(?:\(A\)|A[.:])(?=.*?[^A-Z]B[).:])(?=.*?[^A-Z]C[).:])[^求]*$|□。?A、[^求]*$/g;
+const OPTIONS = /(?:\(A\)|A[.:])(?=.*?[^A-Z]B[).:])(?=.*?[^A-Z]C[).:])[^求则为是取□]*$|□。?A、[^求则为是取□]*$/g;
 const HEADING =
-  /^(?:。|(?:例|第|变式|练习)\d+题?[.、:]?|\d+(?:\.(?!\d)|、)|[([【][^()[\]【】]*(?:\d分|(?:19|20)\d\d|[卷题]|模拟|期[中末]|月考)[^()[\]【】]*[)\]】]|\([文理]科?\))+/g;
+  /^(?:。|(?:例|第|变式|练习)\d+题?[.、:]?|\d+(?:\.(?!\d)|、)|[([【][^()[\]【】]*(?:\d分|(?:19|20)\d\d|卷|[大小真试]题|模拟|期[中末]|月考)[^()[\]【】]*[)\]】]|\([文理]科?\))+/g;
 /** It says nothing where the text has only one unit. */
 const UNIT_NOTE = /\(单位:[^()]{1,6}\)/g;
 const UNIT = /[cdkm]?m|[厘分毫千]?米|升/g;
@@ -134,7 +135,7 @@ const LAYOUT: Rule[] = [
     /([直正]\S棱[柱锥][A-Z\d-]*)\((?:即|底面[是为]正[三四多][角边]形|侧棱(?:垂直于?底面|[与和]底面垂直)|的\S{0,2}棱柱|[,且])+\)/g,
     ([, solid]) => solid,
   ],
-  [/成的?(?:二面)?角\(锐角\)/g, '成角'],
+  [/成的?(?:二面)?角\((?:锐角|小于90°)\)/g, '成角'],
   [/\(不?包?[含括]端点\)/g, ''],
   [
     OPTIONS,
@@ -144,7 +145,7 @@ const LAYOUT: Rule[] = [
     },
   ],
   [UNIT_NOTE, ({ 0: note, input }) => (new Set(input.match(UNIT)).size === 1 ? '' : note)],
-  [PICTURE, ([picture]) => (picture[0] === '图' ? '图' : '')],
+  [PICTURE, ([picture]) => (picture[0] === '图' ? `图${picture[2]}` : '')],
   [/\.(?!\d)|[?!]/g, '。'],
 ];
 
