@@ -28,7 +28,7 @@ test('a free point is put on an edge, joined, dragged, renamed, deleted and save
   await page.getByTestId('undo').tap();
   await page.getByTestId('construct-done').tap();
   await page.getByTestId('save-scene').tap();
-  await expect(page.getByText(/已保存/).first()).toBeVisible();
+  await expect(page.getByText(/已保存/).filter({ visible: true })).toBeVisible();
 
   await page.goto('/');
   await page.getByTestId('saved-scenes').tap();

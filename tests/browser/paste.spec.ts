@@ -14,7 +14,7 @@ test('a problem goes from the clipboard to its answers, and is saved with its te
   for (const id of ['toggle-unread', 'question-1-0']) await page.getByTestId(id).tap();
   await expect(page.getByTestId('answer-vectors')).toBeVisible();
   await page.getByTestId('save-scene').tap();
-  await expect(page.getByText(/已保存/).first()).toBeVisible();
+  await expect(page.getByText(/已保存/).filter({ visible: true })).toBeVisible();
 
   await page.goto('/');
   for (const id of ['saved-scenes', 'saved-scene', 'question-0-0']) await page.getByTestId(id).tap();
