@@ -1,24 +1,13 @@
 /** What a figure made from conditions is called. This needs no solver. */
+import { isSolid } from '../geometry/conditions/solids';
 import type { Condition, Fold, SolidSpec } from '../geometry/conditions/types';
 import type { PointId } from '../geometry/model/types';
 import { SIDE_COUNTS } from '../geometry/solids/regularPolygon';
 import type { TextKey } from '../locales/keys';
 
-const BODIES: readonly Condition['kind'][] = [
-  'pyramid',
-  'prism',
-  'frustum',
-  'polyhedron',
-  'cone',
-  'cylinder',
-  'coneFrustum',
-  'sphere',
-];
-
 /** The condition that the figure's body comes from: the first solid, or else the first fold. */
 export const bodyOf = (conditions: readonly Condition[]): SolidSpec | Fold | undefined =>
-  conditions.find((each): each is SolidSpec => BODIES.includes(each.kind)) ??
-  conditions.find((each) => each.kind === 'fold');
+  conditions.find(isSolid) ?? conditions.find((each) => each.kind === 'fold');
 
 export function figureName(conditions: readonly Condition[]): TextKey {
   const body = bodyOf(conditions);

@@ -1,4 +1,5 @@
-import { isSameSolid, type Scene, type Subject, subjectOf } from './scene';
+import { type Scene, type Subject, subjectOf } from './scene';
+import { isSameSolid } from './whichSolid';
 
 const STEPS_KEPT = 50;
 

@@ -2,10 +2,8 @@ import type { Camera } from '../drawing/camera';
 import type { Condition, Seed } from '../geometry/conditions/types';
 import type { Marking } from '../geometry/model/marking';
 import type { PointId } from '../geometry/model/types';
-import { kindOf, nameOf, type SolidType } from '../geometry/solids/registry';
-import type { TextKey } from '../locales/keys';
-import { type Params, solidOf } from '../reading/readSolid';
-import { figureName, figureTitle } from './figureName';
+import type { SolidType } from '../geometry/solids/registry';
+import type { Params } from '../reading/readSolid';
 
 export const PRO_TOOLS = ['section', 'measure', 'spheres', 'path', 'nets', 'views', 'problems', 'classroom'] as const;
 
@@ -63,20 +61,6 @@ export const subjectOf = ({ solidType, params, built, problem, marks, names }: S
 /** The type of a solid that is given by its sizes. Null for one that is made from conditions. */
 export const sizedType = ({ solidType, built }: Subject): SolidType | null => (built ? null : solidType);
 
-/** What a subject's solid is called. */
-export function solidName({ solidType, params, built }: Subject): TextKey {
-  if (built) return figureName(built.conditions);
-  const kind = kindOf(solidType, params.n)!;
-  return kind.becomes ? nameOf(solidOf(solidType, params)) : kind.name;
-}
-
-/** Whether two subjects are the same solid, perhaps with other sizes, conditions or points. */
-export function isSameSolid(first: Subject, second: Subject): boolean {
-  const keyOf = ({ solidType, params, built }: Subject) =>
-    built ? JSON.stringify(figureTitle(built.conditions)) : kindOf(solidType, params.n);
-  return keyOf(first) === keyOf(second);
-}
-
 /** A scene of a solid with no added points, in the textbook's view. */
 export function plainScene<State>(solidType: SolidType, params: Params, tool: Tool, toolState: State): Scene<State> {
   return { solidType, params, marks: [], names: {}, camera: null, progress: 0, showLabels: true, tool, toolState };
@@ -100,3 +84,5 @@ export interface SceneParams {
   /** On the viewer: `scene` belongs to a Pro tool that is locked. */
   readOnly?: boolean;
 }
+
+export { solidName } from './whichSolid';

@@ -1,7 +1,8 @@
 import { useCallback, useMemo, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Camera } from '../../drawing/camera';
-import { type Scene, solidName } from '../../state/scene';
+import type { Scene } from '../../state/scene';
+import { solidName } from '../../state/whichSolid';
 import { useFigureStyle } from '../Notation/useFigureStyle';
 import { Stage } from '../Stage/Stage';
 import type { StageHandle, StageSettings } from '../Stage/types';

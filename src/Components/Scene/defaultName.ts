@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import * as z from 'zod/mini';
-import { type Scene, solidName } from '../../state/scene';
+import type { Scene } from '../../state/scene';
+import { solidName } from '../../state/whichSolid';
 
 const problemState = z.object({ problemId: z.int() });
 const stackState = z.object({ cubes: z.string() });
