@@ -2,7 +2,7 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState, useSyncExtern
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { quantityOf, symbolOf } from '../../geometry/solids/formulas';
+import { quantityOf, symbolOf, unitOf } from '../../geometry/solids/formulas';
 import type { SolidType } from '../../geometry/solids/registry';
 import { type Params, readingOf } from '../../reading/readSolid';
 import { colors, space, TOUCH } from '../../theme/theme';
@@ -79,7 +79,11 @@ export function SizeSlider({ solidType, params, given, onPreview, onChange }: Pr
         <MathText expr={symbolOf(quantity)} />
         <Goal
           thumb={thumb}
-          textFor={(moved) => (moved === share ? '' : `= ${textAt(quantity, scale, Math.round(moved * scale.steps))}`)}
+          textFor={(moved) =>
+            moved === share
+              ? ''
+              : `= ${textAt(quantity, scale, Math.round(moved * scale.steps))}${unitOf(quantity) ? '°' : ''}`
+          }
         />
       </View>
       <Scrubber

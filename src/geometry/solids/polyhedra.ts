@@ -5,7 +5,7 @@ import { Polyhedron } from '../model/Polyhedron';
 import type { PointId } from '../model/types';
 import { Vector } from '../space/Vector';
 import { valuesOf } from './formulas';
-import { baseArea, PRISM, PYRAMID } from './measures';
+import { baseArea, circumference, PRISM, PYRAMID } from './measures';
 import { baseGuides, prismTitle } from './regular';
 import { aboveCentre, poseOn, regularPolygon } from './regularPolygon';
 import type { Formula, SizeField, SolidKind } from './types';
@@ -75,6 +75,7 @@ export const cuboid: SolidKind = {
     diagonal('sideDiagonal', '\\sqrt{b^2+c^2}', 'B', 'C', 'C1'),
     baseArea('ab'),
   ],
+  otherGivens: [circumference('2(a+b)')],
   implied: [boxHeight('c')],
 };
 
