@@ -114,9 +114,7 @@ function Presenting({ board }: { board: Board }) {
       </View>
       <View style={styles.palette}>{!lesson.open && palette}</View>
       {/* The lower corners are where a writing hand rests. */}
-      {mode === 'turn' && scene.toolState.from === 'viewer' && (
-        <SolidButton value={sizedType(scene)} onChange={changeSolid} />
-      )}
+      {mode === 'turn' && scene.toolState.from === 'viewer' && <SolidButton subject={scene} onChange={changeSolid} />}
       {mode === 'turn' && (
         <CornerButton
           icon="root"

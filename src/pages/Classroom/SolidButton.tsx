@@ -5,11 +5,14 @@ import { Choice } from '../../Components/Controls/Choice';
 import { Dialog } from '../../Components/Controls/Dialog';
 import { CornerButton } from '../../Components/Scene/CornerButton';
 import { SOLID_TYPES, SOLIDS, type SolidType } from '../../geometry/solids/registry';
+import { sizedType, type Subject } from '../../state/scene';
+import { solidName } from '../../state/whichSolid';
 
 /** Puts another solid on the canvas. */
-export function SolidButton({ value, onChange }: { value: SolidType | null; onChange(type: SolidType): void }) {
+export function SolidButton({ subject, onChange }: { subject: Subject; onChange(type: SolidType): void }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const value = sizedType(subject);
 
   function choose(type: SolidType) {
     setOpen(false);
@@ -28,7 +31,10 @@ export function SolidButton({ value, onChange }: { value: SolidType | null; onCh
       <Dialog visible={open} title={t('sizes.solid')} onClose={() => setOpen(false)}>
         <Choice
           label={t('sizes.solid')}
-          options={SOLID_TYPES.map((type) => ({ value: type, label: t(SOLIDS[type].name) }))}
+          options={SOLID_TYPES.map((type) => ({
+            value: type,
+            label: t(type === value ? solidName(subject) : SOLIDS[type].name),
+          }))}
           value={value}
           onChange={choose}
         />

@@ -81,7 +81,7 @@ export function Path() {
       onTap={supported ? tap : undefined}
       pinned={<Verdict headline={report.headline} refused answer={report.findings[0]} />}
     >
-      <SolidPicker value={sizedType(scene)} among={PATH_SOLIDS} onChange={choose} />
+      <SolidPicker value={sizedType(scene)} n={params.n} among={PATH_SOLIDS} onChange={choose} />
       {supported && !scene.built && (
         <>
           <SidesChoice solidType={solidType} params={params} onChange={(sided) => choose(solidType, sided)} />
