@@ -1,11 +1,15 @@
+import { gzipSync } from 'node:zlib';
+
 import type { Page } from '@playwright/test';
 
 import { homeCamera, viewOf } from '../../src/drawing/camera';
 import { meanOf } from '../../src/figure/compose';
 import { modelFigure } from '../../src/geometry/model/modelFigure';
 import { solidStart } from '../../src/tools/builder/starts';
+import stored from '../fixtures/format-2/building.json';
 import { countActivity } from '../support/activity';
 import { expect, test } from '../support/browser';
+import { seedStorage, trial } from '../support/seedStorage';
 import { settle } from '../support/settle';
 import { begun, isValue, ON_A_TRAPEZOID, pointsOfWord, solidOfBuilt, stating } from '../support/building';
 
@@ -80,4 +84,22 @@ test('on a small phone, a typed value that clashes keeps the figure, and a condi
   await expect(shown(page, 'measure-volume')).toHaveAccessibleName('体积 = 27');
   await page.getByRole('button', { name: '返回' }).tap();
   await expect(page.getByText('图形还没有保存')).toBeVisible();
+});
+
+test('a figure from conditions opens read-only after a trial', async ({ page }) => {
+  await seedStorage(page, trial('classroom', 'used'), stored.records);
+  await page.goto('/');
+  await tap(page, 'saved-scenes');
+  await page.getByText('its section PAB in the classroom').tap();
+  await expect(shown(page, 'read-only')).toBeVisible();
+  await expect(shown(page, 'given')).toHaveAccessibleName(/PA = AB = BC = 2/);
+  await expect(shown(page, 'measure-area')).toHaveAccessibleName(/= 2$/);
+});
+
+test('Home loads neither the solids nor the solver, and so stays under 450 kB', async ({ page }) => {
+  const scripts: Promise<Buffer>[] = [];
+  page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.body()));
+  await page.goto('/');
+  await shown(page, 'new-figure').waitFor();
+  expect(gzipSync(Buffer.concat(await Promise.all(scripts))).length).toBeLessThan(450_000);
 });
