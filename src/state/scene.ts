@@ -84,5 +84,3 @@ export interface SceneParams {
   /** On the viewer: `scene` belongs to a Pro tool that is locked. */
   readOnly?: boolean;
 }
-
-export { solidName } from './whichSolid';
