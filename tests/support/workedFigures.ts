@@ -78,6 +78,10 @@ export const WORKED_FIGURES: Record<string, [Condition[], ...[Term, ...number[]]
     [pyramid('PABCDE', 'regular'), same('AB', 2), same('PA', 5)],
     [measure('lateralArea'), 10 * root(6)],
   ],
+  'a flat pyramid or a slender one in one sphere': [
+    [pyramid('PABCD', 'regular'), same('AC', 2), same(measure('circumradius'), '101/20')],
+    [measure('height'), 0.1, 10],
+  ],
   'a regular frustum': [
     [frustum('ABC', 'regular'), same('AB', 6), same('A1B1', 3), same('AA1', 2)],
     [measure('height'), 1],

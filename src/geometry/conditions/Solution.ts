@@ -22,6 +22,7 @@ import { facesOf, isRound, readingsOf } from './solids';
 import { Check } from './system/Check';
 import { Demands } from './system/Demands';
 import { formulaOf } from './system/quantities';
+import { DEGENERATE } from './system/Sketch';
 import { state, stateMeasured } from './system/state';
 import { isSame, type Sample, type System, type Values } from './system/System';
 import { joined, termWords } from './termWording';
@@ -41,6 +42,8 @@ const refusal = (code: NoValue) => failure(code, phrase(`conditions.${code}`));
 
 /** A value below this share of the figure's size may be the error of a zero. */
 const SMALL = 0.1;
+/** Values are compared more finely in a figure thinner than this, by up to so many times. */
+const [SLENDER, MOST_CARE] = [0.05, 1e6];
 
 /** One figure that meets a list of conditions, and what they fix in it. Everything is worked out when it is first asked for. */
 export class Solution {
@@ -88,6 +91,8 @@ export class Solution {
         return whatIsMissing();
       },
       assumed: system.isScalable(sample.at) ? this.assumed(names) : undefined,
+      // A tool's value may be an angle or a volume, so in a small figure it is judged as the smaller of the two.
+      isSame: (value, other) => this.isSame(value, other, Math.min(1, sample.at[0] ** 3)),
       isBodyGuessed: !this.body,
     };
     return { ...modelOf(system, faces, this.evaluate, names), freedom };
@@ -196,7 +201,13 @@ export class Solution {
   private agree({ node }: Question, value: number, other: number | undefined): boolean {
     const { space } = this.system.sketch;
     const size = space.isAngle(node) ? 90 : this.sample.at[0] ** space.dimensions[node];
-    return other !== undefined && isSame(value, other, SMALL * size);
+    return other !== undefined && this.isSame(value, other, SMALL * size);
+  }
+
+  /** In a slender figure a free part may change a long length by as little as the square of the thickness. */
+  private isSame(value: number, other: number, size: number): boolean {
+    const care = Math.min(MOST_CARE, Math.max(1, (SLENDER / this.sample.thickness) ** 2));
+    return isSame(value, value + (other - value) * care, size);
   }
 
   private answer(question: Question): Result<Real, NoValue> {
@@ -204,7 +215,8 @@ export class Solution {
     if (here === undefined) {
       return refusal(this.body && nearby.every((value) => value === undefined) ? 'undefined' : 'undetermined');
     }
-    if (!nearby.every((value) => this.agree(question, here, value))) return refusal('undetermined');
+    const isTooThinToTell = !this.isRigid && this.sample.thickness < DEGENERATE;
+    if (isTooThinToTell || !nearby.every((value) => this.agree(question, here, value))) return refusal('undetermined');
     const value = this.evaluate(question.node);
     return this.agree(question, here, value.toNumber()) ? ok(value) : refusal('undefined');
   }

@@ -11,6 +11,8 @@ export interface Freedom {
   missing: Phrase;
   /** The length that was chosen because the conditions give no scale. */
   assumed?: Phrase;
+  /** Whether two values are one, as finely as this figure's size and proportions call for. */
+  isSame?(value: number, other: number): boolean;
   /** Set where only the vertices were given, and the solid that is meant may not be their convex hull, which is drawn. */
   isBodyGuessed?: boolean;
 }
@@ -29,6 +31,6 @@ export function isFixed(model: Model, valueIn: (model: Model) => number | null):
     );
     const moved = valueIn(withMarks(other, marks, {}));
     if (value === null || moved === null) return value === moved;
-    return Math.abs(moved - value) <= SAME * Math.max(1, Math.abs(value));
+    return model.freedom?.isSame?.(value, moved) ?? Math.abs(moved - value) <= SAME * Math.max(1, Math.abs(value));
   });
 }

@@ -75,6 +75,11 @@ describe('what is fixed', () => {
     expect(solved(conditions, seed).valueOf(VOLUME).ok).toBe(false);
   });
 
+  test('the slight change of a long length in a slender figure is seen', () => {
+    const rod = [prism('ABCD', 'box'), same('AB', 10_000), same('AD', 'AA1', 1), on('E', 'AD')];
+    expect([answer(rod, term('BE')), answer(rod, VOLUME)]).toEqual(['undetermined', exactly(10_000)]);
+  });
+
   test('a point that is free on a circle leaves the rest exact', () => {
     const conditions = [pyramid('PABC'), same('AB', 'BC', 'CA', 2), same('PB', 'PC', sqrt(7))];
     expect(answer(conditions, area('PBC'))).toEqual(exactly(Math.sqrt(6)));
@@ -140,6 +145,7 @@ describe('what is fixed', () => {
     [0.001, 0.002],
     [1, 300],
     [500, 2],
+    [0.01, 2000],
     [9000, 9999],
   ])('a box of %d by %d is solved', (edge, height) => {
     expect(

@@ -76,11 +76,11 @@ export function reread({ unknowns }: System, at: Values, later: number): Values 
 }
 
 /** Every length moved by up to `spread` units. */
-export function shaken(system: System, at: Values, spread: number, key: number, only?: Unknown): Values {
+export function shaken(system: System, at: Values, spread: number, key: number): Values {
   return system.sized(
     at.map((value, i) => {
       const unknown = system.unknowns[i];
-      if (unknown.kind !== 'length' || (only && unknown.point !== only.point)) return value;
+      if (unknown.kind !== 'length') return value;
       const push = spread * (2 * chance(key, i) - 1);
       return unknown.positive ? value * Math.exp(push) : value + push * at[0];
     }),
@@ -104,18 +104,41 @@ function redrawn({ unknowns }: System, at: Values, key: number): Values {
   });
 }
 
-const SPREAD = { some: 0.7, wide: 1.5, point: 2.5 };
+/** Where lengths are drawn from, in units. Those that are positive are drawn evenly in their logarithm. */
+const DRAWN = { lowest: -1.5, highest: 2.5, shortest: 0.1 };
+const SHAKE = 0.7;
+const STRETCH = 50;
+
+/** Some lengths drawn afresh, with no regard to where they were: a low apex beyond the base is as likely as any. */
+function thrown(system: System, at: Values, key: number, isThrown: (unknown: Unknown) => boolean): Values {
+  const { lowest, highest, shortest } = DRAWN;
+  return system.sized(
+    at.map((value, i) => {
+      const unknown = system.unknowns[i];
+      if (unknown.kind !== 'length' || !isThrown(unknown)) return value;
+      const draw = chance(key, i);
+      return at[0] * (unknown.positive ? shortest * (highest / shortest) ** draw : lowest + (highest - lowest) * draw);
+    }),
+  );
+}
+
+/** A flat or a slender figure: each positive length in turn, the last first, made far shorter and then far longer. */
+function stretched(system: System, at: Values, turn: number): Values {
+  const lengths = system.unknowns.flatMap(({ kind, positive }, i) => (kind === 'length' && positive ? i : []));
+  const chosen = lengths.at(-1 - ((turn >> 1) % lengths.length));
+  return system.sized(at.map((value, i) => (i === chosen ? at[0] * STRETCH ** (turn % 2 ? 1 : -1) : value)));
+}
 
 /** One of an endless row of starts that are to lead to other figures than the one at `at`. */
 export function scattered(system: System, at: Values, round: number): Values {
-  const lengths = system.unknowns.filter(({ kind }) => kind === 'length');
   const hasNumbers = system.unknowns.some(({ kind }) => kind === 'number' || kind === 'letter');
   const drawn = redrawn(system, at, round);
   if (round < ENDS.length && hasNumbers) return drawn;
-  if (round % 2 === 1) return shaken(system, drawn, round % 4 === 1 ? SPREAD.some : SPREAD.wide, round);
-  // One point at a time is thrown far, the last first, since nothing hangs on that one.
-  const points = lengths
-    .filter(({ point }, i) => point !== lengths[i + 1]?.point || i === lengths.length - 1)
-    .reverse();
-  return shaken(system, drawn, SPREAD.point, round, points[(round / 2) % points.length]);
+  if (round % 8 === 0) return shaken(system, drawn, SHAKE, round);
+  if (round % 8 === 4) return stretched(system, drawn, round >> 3);
+  if (round % 2 === 0) return thrown(system, drawn, round, () => true);
+  // One point at a time, and most often the last, since nothing hangs on that one.
+  const points = [...new Set(system.unknowns.filter(({ kind }) => kind === 'length').map(({ point }) => point))];
+  const chosen = round % 4 === 1 ? points.at(-1) : points.at(-1 - ((round >> 2) % points.length));
+  return thrown(system, drawn, round, ({ point }) => point === chosen);
 }

@@ -6,6 +6,9 @@ import type { Condition, Pair, RoundSpec, SolidSpec } from '../types';
 
 const AXES = ['x', 'y', 'z'] as const;
 
+/** As a rule, a figure that is thinner than this share of its size is flat, and points nearer than that have met. */
+export const DEGENERATE = 1e-4;
+
 export interface Unknown {
   /** What a seed calls it. */
   name: string;
@@ -38,6 +41,7 @@ export class Sketch {
   readonly unit: Node;
   /** Set once the conditions are stated. What they did not mention then has no value. */
   isClosed = false;
+  degenerate = DEGENERATE;
   private readonly nodes = new Map<string, Node>();
   private looseCount = 0;
 

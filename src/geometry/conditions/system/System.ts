@@ -8,7 +8,7 @@ import { Span } from '../algebra/Span';
 import { isHelper } from '../mentions';
 import { claimsOf, cornersOf, isPolyhedron } from '../solids';
 import type { Condition } from '../types';
-import { Check, DEGENERATE } from './Check';
+import { Check, degenerateFor } from './Check';
 import { Demands, type Equation } from './Demands';
 import { pose } from './pose';
 import { findRecipes } from './recipes';
@@ -27,6 +27,7 @@ export interface Sample {
   places: readonly number[];
   oddities: number;
   isCramped: boolean;
+  thickness: number;
 }
 
 /** An equation whose gradient leaves the others' by less than this adds nothing to them. */
@@ -35,6 +36,8 @@ const DEPENDENT = 1e-6;
 const IDENTITY = 1e-12;
 /** How much more an equation counts than good proportions do, while a figure is shaped. */
 const EQUATION_WEIGHT = 3;
+/** The reach of a very short length, such as a wire's radius, as a multiple of itself. */
+const SHORT_REACH = 10;
 /** The work allowed for moving a figure that has been found. */
 export const SMALL_JOB = 400_000;
 
@@ -80,6 +83,7 @@ export class System {
     for (const condition of conditions) state(demands, condition);
     stateMeasured(demands);
     sketch.isClosed = true;
+    sketch.degenerate = degenerateFor(demands);
 
     this.unknowns = sketch.unknowns;
     this.positive = this.unknowns.map(({ positive }) => positive ?? false);
@@ -130,8 +134,8 @@ export class System {
 
   /** How large a change of each unknown counts as a large change of the figure. */
   reachesAt(at: Values): number[] {
-    return this.unknowns.map(({ kind }, i) => {
-      if (kind === 'length') return at[0];
+    return this.unknowns.map(({ kind, positive }, i) => {
+      if (kind === 'length') return positive ? Math.min(at[0], SHORT_REACH * Math.abs(at[i])) : at[0];
       if (kind === 'letter') return Math.max(1, at[0], 2 * Math.abs(at[i]));
       return kind === 'number' ? 1 : 0;
     });
@@ -181,7 +185,7 @@ export class System {
     const verdict = this.check.at(at);
     if (!verdict) return null;
     const places = verdict.values;
-    const nearest = (DEGENERATE * at[0]) ** 2;
+    const nearest = (this.sketch.degenerate * at[0]) ** 2;
     let { oddities } = verdict;
     for (let i = 1; i < ids.length; i++) {
       for (let j = 0; j < i; j++) {
@@ -190,7 +194,8 @@ export class System {
         oddities++;
       }
     }
-    if (!this.isFlat(places, at[0])) return { at, places, oddities, isCramped: verdict.isCramped };
+    if (!this.isFlat(places, at[0]))
+      return { at, places, oddities, isCramped: verdict.isCramped, thickness: verdict.thickness };
     this.hasPlaneFigure = true;
     return null;
   }
@@ -223,7 +228,7 @@ export class System {
     const span = new Span(3);
     for (const other of others) {
       const spoke = [0, 1, 2].map((axis) => places[other + axis] - places[first + axis]);
-      if (span.add(spoke, DEGENERATE * unit) && span.isFull) return false;
+      if (span.add(spoke, this.sketch.degenerate * unit) && span.isFull) return false;
     }
     return true;
   }
