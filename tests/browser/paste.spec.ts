@@ -21,3 +21,11 @@ test('a problem goes from the clipboard to its answers, and is saved with its te
   await expect(page.getByTestId('answer')).toHaveAccessibleName('答案：3');
   await expect(page.getByTestId('problem-read')).toContainText('饕餮');
 });
+
+test("an example leads to its solid's formulas", async ({ page }) => {
+  await page.goto('/');
+  for (const id of ['open-problem', 'problem-example-1', 'question-0-0', 'answer-working'])
+    await page.getByTestId(id).tap();
+  await expect(page.getByTestId('param-h')).toHaveValue('12');
+  await expect(page.getByTestId('measure-lateralArea').filter({ visible: true })).toHaveAccessibleName(/65π/);
+});

@@ -11,6 +11,7 @@ import { type Loss, useUnsavedWork } from '../../Components/Layout/unsavedWork';
 import { Txt } from '../../Components/Text/Txt';
 import EXAMPLES from '../../content/pasteExamples.json';
 import { NO_MARKING } from '../../geometry/model/marking';
+import { shownText } from '../../reading/problem/shownText';
 import { colors, space } from '../../theme/theme';
 import { drawProblem } from '../../tools/paste/subject';
 import { ProblemEditor } from './ProblemEditor';
@@ -46,7 +47,7 @@ export function Paste() {
               testID={`problem-example-${i}`}
             >
               <Txt userText color={colors.quiet} style={styles.words}>
-                {example}
+                {shownText(example, { start: 0, end: example.length })}
               </Txt>
               <Icon name="chevron" size={18} color={colors.outline} />
             </Tappable>

@@ -3,10 +3,11 @@ import type { SolidSpec, Term } from '../../geometry/conditions/types';
 import type { SolidType } from '../../geometry/solids/registry';
 import { plainText } from '../../notation/plainText';
 import { formExpr } from '../../notation/realExpr';
-import { readParams } from '../../reading/readSolid';
+import { readParams, solidOf } from '../../reading/readSolid';
 import { solutionOf } from '../../state/built';
 import { bodyOf } from '../../state/figureName';
 import { type Built, plainScene, type Scene } from '../../state/scene';
+import { viewerTool } from '../viewer';
 
 const [r, topRadius, h] = (['radius', 'topRadius', 'height'] as const).map((name): Term => ({ kind: 'measure', name }));
 
@@ -26,8 +27,8 @@ function sizedAs(body: SolidSpec): { type: SolidType; sizes: Record<string, Term
   return { type: body.kind, sizes: { n: String(base.length), a, ...upper, h } };
 }
 
-/** The figure's solid in the viewer, whose formula card has the working. Null unless its sizes are fixed and can be typed. */
-export function withFormulaCard(built: Built): Scene | null {
+/** The figure's solid in the viewer, with a measure's working open. Null unless its sizes are fixed and can be typed. */
+export function withFormulaCard(built: Built, measure?: string): Scene | null {
   const body = bodyOf(built.conditions);
   const sized = body && body.kind !== 'fold' && sizedAs(body);
   if (!sized) return null;
@@ -37,5 +38,9 @@ export function withFormulaCard(built: Built): Scene | null {
     return form ? plainText(form) : '';
   };
   const params = Object.fromEntries(Object.entries(sized.sizes).map(([key, term]) => [key, typed(term)]));
-  return readParams(sized.type, params).ok ? plainScene(sized.type, params, 'viewer', null) : null;
+  if (!readParams(sized.type, params).ok) return null;
+  const solid = solidOf(sized.type, params);
+  const chosen = solid.kind.formulas.find(({ key }) => key === measure)?.key ?? null;
+  // Without a state of its own, the scene would take up the viewer's last work, which is the problem.
+  return plainScene(sized.type, params, 'viewer', { ...viewerTool.initial(solid), chosen });
 }

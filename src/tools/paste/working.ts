@@ -30,10 +30,11 @@ export function workingOf(scene: Scene & { built: Built }, question: Question): 
   const { tool, ...state } = question.working;
   if (tool !== 'viewer') return inTool(scene, tool, state);
   const [{ term }, body] = [question, bodyOf(scene.built.conditions)];
-  const isVolume = typeof term === 'object' && term.kind === 'measure' && term.name === 'volume';
-  const picks = isVolume && body?.kind === 'pyramid' ? [body.apex, ...body.base] : [];
+  const measure = typeof term === 'object' && term.kind === 'measure' ? term.name : undefined;
+  const picks = measure === 'volume' && body?.kind === 'pyramid' ? [body.apex, ...body.base] : [];
   return (
-    withFormulaCard(scene.built) ?? (picks.length === 4 ? inTool(scene, 'measure', { kind: 'volume', picks }) : null)
+    withFormulaCard(scene.built, measure) ??
+    (picks.length === 4 ? inTool(scene, 'measure', { kind: 'volume', picks }) : null)
   );
 }
 
