@@ -11,9 +11,19 @@ export interface Phrase {
 
 export const phrase = (key: TextKey, values?: Phrase['values']): Phrase => ({ key, values });
 
+const joinedBy =
+  (key: TextKey) =>
+  <Item extends Expr | Phrase>([head, ...rest]: readonly Item[]): Item | Phrase =>
+    rest.reduce((first: Item | Phrase, second) => phrase(key, { first, second }), head);
+
+/** One or more statements, with commas between them. */
+export const listOf = joinedBy('common.listed');
+
+/** One or more names, with the comma that a series of nouns takes. */
+export const seriesOf = joinedBy('common.series');
+
 /** One or more sentences, run together as a paragraph. */
-export const paragraph = (sentences: readonly Phrase[]): Phrase =>
-  sentences.reduce((first, second) => phrase('common.both', { first, second }));
+export const paragraph = joinedBy('common.both')<Phrase>;
 
 /** Why something has no result: a code for programs, and the sentence for the user. */
 export interface Failure<Code extends string = string> {

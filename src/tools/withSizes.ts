@@ -1,19 +1,19 @@
 import { givensOf, quantityOf, statementOf } from '../geometry/solids/formulas';
 import { nameOf, type Solid } from '../geometry/solids/registry';
-import { type Phrase, phrase } from '../notation/phrase';
+import { listOf, type Phrase, phrase } from '../notation/phrase';
 import type { ToolDefinition } from './types';
 
 /** The solid's name and each of its givens, as one sentence. */
 function sizesOf(solid: Solid): Phrase {
   const { kind, sizes } = solid;
-  const list = givensOf(solid)
-    .map((key) =>
+  const list = listOf(
+    givensOf(solid).map((key) =>
       phrase('viewer.named', {
         name: phrase(quantityOf(kind, key)!.name),
         formula: statementOf(kind, key, sizes[key], solid),
       }),
-    )
-    .reduce((first, second) => phrase('common.listed', { first, second }));
+    ),
+  );
   return phrase('viewer.sizes', { solid: phrase(nameOf(solid)), list });
 }
 

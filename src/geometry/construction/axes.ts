@@ -5,7 +5,7 @@ import { minBy } from '../../figure/minBy';
 import { segment } from '../../figure/parts';
 import type { Expr } from '../../notation/expr';
 import { math } from '../../notation/math';
-import { type Phrase, phrase } from '../../notation/phrase';
+import { listOf, type Phrase, phrase } from '../../notation/phrase';
 import type { Point } from '../model/types';
 import { Line } from '../space/Line';
 import { Plane } from '../space/Plane';
@@ -13,7 +13,7 @@ import { towardEye } from '../space/towardEye';
 import { Vector } from '../space/Vector';
 import { type Axis, chooseAxes, type Floor, type Spot } from './chooseAxes';
 import type { Construction } from './Construction';
-import { isRounded, listOf, names, tuple, UNKNOWNS } from './wording';
+import { isRounded, names, tuple, UNKNOWNS } from './wording';
 
 export interface Axes {
   /** A direction's components. */

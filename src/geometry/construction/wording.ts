@@ -1,7 +1,6 @@
 import { Real } from '../../exact/Real';
 import { type Expr, points, row, symbol } from '../../notation/expr';
 import { math } from '../../notation/math';
-import { type Phrase, phrase } from '../../notation/phrase';
 import { plainText } from '../../notation/plainText';
 import { equalities, resultOf, shortForm } from '../../notation/quantity';
 import { asFactor, formExpr } from '../../notation/realExpr';
@@ -53,7 +52,3 @@ export function linearForm({ coordinates }: Vector): Expr {
   });
   return row(plainText(terms[0]) === '+' ? terms.slice(1) : terms);
 }
-
-/** Items with commas between them. */
-export const listOf = (items: readonly (Expr | Phrase)[]): Expr | Phrase =>
-  items.length === 1 ? items[0] : phrase('measure.list', { first: items[0], rest: listOf(items.slice(1)) });

@@ -1,8 +1,8 @@
 /** The distance between two points, and from a point to a line. */
 import { math } from '../../notation/math';
-import { phrase } from '../../notation/phrase';
+import { listOf, phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
-import { lengthIs, listOf, names, triangleName } from '../construction/wording';
+import { lengthIs, names, triangleName } from '../construction/wording';
 import type { Point } from '../model/types';
 import { byCoordinates } from './byCoordinates';
 import { conclusion } from './conclusion';

@@ -1,8 +1,8 @@
 /** The length of a perpendicular that has been drawn: read off the solid, by equal volumes, or with a normal. */
 import { math } from '../../notation/math';
-import { phrase } from '../../notation/phrase';
+import { listOf, phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
-import { concluding, lengthIs, listOf, names, triangleName } from '../construction/wording';
+import { concluding, lengthIs, names, triangleName } from '../construction/wording';
 import type { Point } from '../model/types';
 import { around, polygonArea } from '../space/polygon';
 import { Vector } from '../space/Vector';

@@ -1,9 +1,9 @@
 import { Real } from '../../exact/Real';
 import type { Expr } from '../../notation/expr';
 import { math } from '../../notation/math';
-import { type Phrase, phrase } from '../../notation/phrase';
+import { listOf, type Phrase, phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
-import { lengthIs, listOf, names, triangleName } from '../construction/wording';
+import { lengthIs, names, triangleName } from '../construction/wording';
 import type { Point } from '../model/types';
 import { acuteAngle, type Angle, supplement } from './angle';
 import { cosineAndSize } from './conclusion';

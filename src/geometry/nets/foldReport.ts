@@ -1,5 +1,5 @@
 import { number } from '../../notation/expr';
-import { phrase, type Phrase, type Report } from '../../notation/phrase';
+import { listOf, type Phrase, phrase, type Report } from '../../notation/phrase';
 import type { Cells } from './cells';
 import { familyOf, flawOf } from './families';
 import { fold, oppositePairs } from './folding';
@@ -18,10 +18,7 @@ export function foldReport(cells: Cells, texts: readonly string[] = []): Report 
   if (missing.length === 0) {
     const family = phrase(`nets.families.${familyOf(cells)}`);
     return {
-      headline: facingTexts(cells, texts).reduce(
-        (first, second) => phrase('common.listed', { first, second }),
-        phrase('nets.folds'),
-      ),
+      headline: listOf([phrase('nets.folds'), ...facingTexts(cells, texts)]),
       findings: [],
       notes: [phrase('nets.inFamily', { family }), phrase(written ? 'nets.pairsColoured' : 'nets.pairsAlike')],
     };

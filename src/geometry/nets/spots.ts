@@ -1,8 +1,8 @@
 /** Points that are marked on a net, and where they land on its cube. */
 import type { Vector3 } from 'three';
 import { Real } from '../../exact/Real';
-import { points, type Expr } from '../../notation/expr';
-import { phrase, type Phrase, type Report } from '../../notation/phrase';
+import { points } from '../../notation/expr';
+import { phrase, type Report, seriesOf } from '../../notation/phrase';
 import type { Cells } from './cells';
 import { fold, SIDES } from './folding';
 
@@ -34,8 +34,7 @@ function landingOn(net: Cells): (spot: Spot) => Vector3 {
   };
 }
 
-const listOf = (names: string[]) =>
-  names.map((name): Expr | Phrase => points(name)).reduce((first, second) => phrase('nets.listed', { first, second }));
+const namesOf = (names: string[]) => seriesOf(names.map((name) => points(name)));
 
 /** Which marked points meet, how far apart the others are, and the unmarked `twins` that land on them. */
 export function landed(net: Cells, marked: Readonly<Record<string, Spot>>) {
@@ -57,7 +56,7 @@ export function landed(net: Cells, marked: Readonly<Record<string, Spot>>) {
     })),
   );
   const notes = [
-    ...groups.filter((group) => group.length > 1).map((group) => phrase('nets.meeting', { points: listOf(group) })),
+    ...groups.filter((group) => group.length > 1).map((group) => phrase('nets.meeting', { points: namesOf(group) })),
     ...(findings.length > 0 ? [phrase('nets.unitEdge')] : []),
     ...(twins.length > 0 ? [phrase('nets.twins')] : []),
   ];

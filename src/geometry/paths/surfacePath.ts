@@ -3,12 +3,12 @@ import { still } from '../../figure/compose';
 import { segment } from '../../figure/parts';
 import { type Expr, row, symbol } from '../../notation/expr';
 import { math } from '../../notation/math';
-import { failure, ok, type Phrase, phrase, type Result } from '../../notation/phrase';
+import { failure, ok, phrase, type Phrase, type Result, seriesOf } from '../../notation/phrase';
 import { equalities, shortForm } from '../../notation/quantity';
-import { names } from '../construction/wording';
+import { cornersAsRead, names } from '../construction/wording';
 import { lettersOf } from '../model/points';
 import type { Face } from '../model/Polyhedron';
-import type { PointId, Segment } from '../model/types';
+import type { Segment } from '../model/types';
 import type { ShortestPath } from './ends';
 import { markedSolid, routeFigure, routesFigures, type Walk } from './routeFigures';
 import { type Route, routesBetween } from './routes';
@@ -20,25 +20,14 @@ export const rootForms = (square: Real): Expr[] => [
   shortForm(square.sqrt()),
 ];
 
-const listed = (items: readonly Expr[]): Expr | Phrase =>
-  items.length === 1 ? items[0] : phrase('path.list', { first: items[0], rest: listed(items.slice(1)) });
-
-/** A face is read from its first letter, toward the earlier of that letter's neighbours. */
-function faceName({ model, body }: Walk, { corners }: Face): Expr {
-  const rank = (id: PointId) => Object.keys(body.vertices).indexOf(id);
-  const first = corners.map(rank).indexOf(Math.min(...corners.map(rank)));
-  const rest = [...corners.slice(first + 1), ...corners.slice(0, first)];
-  return lettersOf(model, corners[first], ...(rank(rest[0]) < rank(rest[rest.length - 1]) ? rest : rest.reverse()));
-}
-
 const edgeNames = ({ model, body }: Walk, hinges: readonly Segment[]) =>
-  listed(hinges.map((hinge) => lettersOf(model, ...body.edgeBetween(...hinge)!.ends)));
+  seriesOf(hinges.map((hinge) => lettersOf(model, ...body.edgeBetween(...hinge)!.ends)));
 
 function routeStep(walk: Walk, { faces, hinges, widths, height, square }: Route): Phrase {
   const across = row(widths.flatMap((width) => [symbol('+'), shortForm(width)]).slice(1));
   const name = names(walk.from, walk.to);
   const values = {
-    faces: listed(faces.map((face) => faceName(walk, face))),
+    faces: seriesOf(faces.map((face) => names(...cornersAsRead(walk.model, face)))),
     edges: edgeNames(walk, hinges),
     edge: edgeNames(walk, hinges.slice(0, 1)),
   };

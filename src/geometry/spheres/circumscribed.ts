@@ -1,9 +1,9 @@
 import { math } from '../../notation/math';
-import { phrase } from '../../notation/phrase';
+import { listOf, phrase } from '../../notation/phrase';
 import { equalities } from '../../notation/quantity';
 import { setUpAxes } from '../construction/axes';
 import type { Construction } from '../construction/Construction';
-import { concluding, linearForm, listOf, names, triangleName, tuple } from '../construction/wording';
+import { concluding, linearForm, names, triangleName, tuple } from '../construction/wording';
 import type { Polyhedron } from '../model/Polyhedron';
 import type { Body, Point } from '../model/types';
 import { Vector } from '../space/Vector';

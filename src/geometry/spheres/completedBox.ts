@@ -2,9 +2,9 @@
 import { segment } from '../../figure/parts';
 import type { Expr } from '../../notation/expr';
 import { math } from '../../notation/math';
-import { phrase } from '../../notation/phrase';
+import { listOf, phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
-import { concluding, lengthIs, listOf, names } from '../construction/wording';
+import { concluding, lengthIs, names } from '../construction/wording';
 import type { Polyhedron } from '../model/Polyhedron';
 import type { Point } from '../model/types';
 import { Vector } from '../space/Vector';

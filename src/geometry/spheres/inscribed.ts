@@ -1,9 +1,9 @@
 import { Real } from '../../exact/Real';
 import { math } from '../../notation/math';
-import { phrase } from '../../notation/phrase';
+import { listOf, phrase } from '../../notation/phrase';
 import { equalities } from '../../notation/quantity';
 import type { Construction } from '../construction/Construction';
-import { concluding, cornersAsRead, lengthIs, listOf, names, triangleName } from '../construction/wording';
+import { concluding, cornersAsRead, lengthIs, names, triangleName } from '../construction/wording';
 import type { Polyhedron } from '../model/Polyhedron';
 import type { Body } from '../model/types';
 import { type Axial, axialOf, openAxial, raisedOf } from './axial';

@@ -1,9 +1,9 @@
 /** The arguments that put the sphere's centre on the axis through the base's circumcentre. */
 import { math } from '../../notation/math';
-import { phrase } from '../../notation/phrase';
+import { listOf, phrase } from '../../notation/phrase';
 import { equalities } from '../../notation/quantity';
 import type { Construction } from '../construction/Construction';
-import { concluding, factor, lengthIs, listOf, names, triangleName } from '../construction/wording';
+import { concluding, factor, lengthIs, names, triangleName } from '../construction/wording';
 import type { Point } from '../model/types';
 import { Line } from '../space/Line';
 import { around } from '../space/polygon';

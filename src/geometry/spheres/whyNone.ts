@@ -1,7 +1,7 @@
 /** Why a body has no sphere of a kind. */
 import { math } from '../../notation/math';
-import { type Phrase, phrase } from '../../notation/phrase';
-import { cornersAsRead, listOf, names } from '../construction/wording';
+import { listOf, type Phrase, phrase } from '../../notation/phrase';
+import { cornersAsRead, names } from '../construction/wording';
 import { pointOf } from '../model/points';
 import type { Face, Polyhedron } from '../model/Polyhedron';
 import type { Model } from '../model/types';

@@ -1,7 +1,7 @@
 import { Real } from '../../exact/Real';
-import { number, type Expr } from '../../notation/expr';
+import { number } from '../../notation/expr';
 import { math, readMath } from '../../notation/math';
-import { phrase, type Finding, type Phrase, type Report } from '../../notation/phrase';
+import { type Finding, listOf, phrase, type Report } from '../../notation/phrase';
 import { isJoined } from '../nets/cells';
 import { EXTREMES, type Extremes } from './fromViews';
 import { countOf, facesOf, footprintOf, frontOf, leftOf, PLACES, rangeOf, type Heights } from './stack';
@@ -35,10 +35,11 @@ export function stackReport(heights: Heights): Report {
 
 /** A stack's heights in words, so that both stacks are told wherever only one is drawn. */
 const rowsOf = (heights: Heights) =>
-  heights
-    .slice(...rangeOf(leftOf(heights)))
-    .map((row): Expr | Phrase => readMath(`(${row.slice(...rangeOf(frontOf(heights))).join()})`))
-    .reduce((first, second) => phrase('common.listed', { first, second }));
+  listOf(
+    heights
+      .slice(...rangeOf(leftOf(heights)))
+      .map((row) => readMath(`(${row.slice(...rangeOf(frontOf(heights))).join()})`)),
+  );
 
 export const extremesReport = (stacks: Extremes): Report => ({
   findings: EXTREMES.map((extreme) => finding(extreme, countOf(stacks[extreme]))),

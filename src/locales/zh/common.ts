@@ -4,6 +4,7 @@ export const common = {
   cancel: '取消',
   both: '{{first}}{{second}}',
   listed: '{{first}}，{{second}}',
+  series: '{{first}}、{{second}}',
   keptSize: '仍按 {{size}} 计算',
   showAll: '全部',
   undo: '撤销',

@@ -86,7 +86,6 @@ export const measure = {
   obtuseDihedral: '这个二面角是钝角；两平面的夹角不大于直角，所以是它的补角。',
   noTangent: '直角的正切值不存在。',
 
-  list: '{{first}}，{{rest}}',
   onSegment: '{{point}} 在线段 {{line}} 上，{{length}}。',
   onExtension: '{{point}} 在 {{line}} 的延长线上，{{length}}。',
   footOnLine: '过点 {{point}} 作直线 {{line}} 的垂线，垂足为 {{foot}}。',

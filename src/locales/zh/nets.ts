@@ -24,7 +24,6 @@ export const nets = {
   facing: '面“{{first}}”与面“{{second}}”相对',
   facingBlank: '面“{{first}}”与空白的面相对',
   meeting: '折好后，点 {{points}} 重合。',
-  listed: '{{first}}、{{second}}',
   twins: '展开图上用蓝色字母标出的位置，折好后与同名的点重合。',
   distance: '折好后 {{ends}}',
   unitEdge: '距离按棱长为 1 计算。',

@@ -14,7 +14,6 @@ export const path = {
   leavesRing: '展开后，连接两点的线段不全在扇环内，不能用这条线段的长作答。',
 
   unfolding: '沿棱{{edge}}展开',
-  list: '{{first}}、{{rest}}',
   shortest: '最短',
 
   way: '走法',

@@ -1,7 +1,7 @@
 /** How the sizes follow from the givens, as a solution on the board says it. */
 import { type Expr, row, symbol } from '../../../notation/expr';
 import { math } from '../../../notation/math';
-import { type Phrase, phrase } from '../../../notation/phrase';
+import { listOf, type Phrase, phrase } from '../../../notation/phrase';
 import { equalities, shortForm } from '../../../notation/quantity';
 import { inputsOf, rightSideOf, statementOf, symbolOf, withValues } from '../formulas';
 import type { Formula, Sized } from '../types';
@@ -35,7 +35,7 @@ function sentenceOf(solid: Sized, formulas: readonly Formula[], finds: readonly 
       finds.includes(formula.key) ? symbolOf(formula) : shortForm({ value: sizes[formula.key], unit: formula.unit }),
     );
   return phrase('formulas.solved', {
-    formulas: formulas.map(named).reduce((first, second) => phrase('common.listed', { first, second })),
+    formulas: listOf(formulas.map(named)),
     equations: withCommas(formulas.map(equation)),
     results: withCommas(finds.map((key) => statementOf(kind, key, sizes[key]))),
   });
