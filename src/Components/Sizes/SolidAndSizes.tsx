@@ -36,7 +36,7 @@ export function SolidAndSizes<State>({ scene, update, stateFor }: Props<State>) 
   const { t } = useTranslation();
   return (
     <TitledGroup title={t('sizes.solidAndSizes')}>
-      <SolidPicker value={solidType} onChange={(type) => update(withSolid(type, stateFor))} />
+      <SolidPicker value={solidType} n={params.n} onChange={(type) => update(withSolid(type, stateFor))} />
       {solidType && (
         <>
           <SidesChoice
