@@ -6,7 +6,7 @@ import { degreesExpr } from '../../notation/realExpr';
 import type { Names, PointId } from '../model/types';
 import { flatsIn, nameOf } from './mentions';
 import { cornersOf, isRound } from './solids';
-import type { Flat, SolidSpec, Term, VectorSum } from './types';
+import type { Condition, Flat, SolidSpec, Term, VectorSum } from './types';
 
 export type Words = Expr | Phrase;
 
@@ -209,4 +209,13 @@ export function termWords(term: Term, names: Names): Words {
   }
 }
 
-export const termPhrase = (term: Term, names: Names = {}): Phrase => asPhrase(termWords(term, names));
+/** Names a round body in those of its measures that have another word on a polyhedron or a sphere. */
+export function ofBody<Item extends Condition | Term>(item: Item, body?: Condition): Item {
+  if (!body || !isRound(body) || body.kind === 'sphere') return item;
+  return JSON.parse(JSON.stringify(item), (_, part) =>
+    part?.kind === 'measure' && ['slantHeight', 'radius'].includes(part.name) ? { of: body, ...part } : part,
+  );
+}
+
+export const termPhrase = (term: Term, names: Names = {}, body?: Condition): Phrase =>
+  asPhrase(termWords(ofBody(term, body), names));

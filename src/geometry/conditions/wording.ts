@@ -12,6 +12,7 @@ import {
   lettersOf,
   listed,
   numeral,
+  ofBody,
   polygonWords,
   run,
   solidPhrase,
@@ -126,5 +127,5 @@ function conditionWords(condition: Condition, names: Names): Words {
   }
 }
 
-export const conditionPhrase = (condition: Condition, names: Names = {}): Phrase =>
-  asPhrase(conditionWords(condition, names));
+export const conditionPhrase = (condition: Condition, names: Names = {}, body?: Condition): Phrase =>
+  asPhrase(conditionWords(ofBody(condition, body), names));

@@ -14,6 +14,7 @@ import {
   fold,
   less,
   letter,
+  measure,
   middle,
   on,
   ON_A_TRAPEZOID,
@@ -43,6 +44,12 @@ test.each<[string, Condition]>([
   ['0<λ<1', less(0, letter('λ'), 1)],
   ['四边形ABCD沿AC翻折', fold('ABC_D', 'AC', '_DD')],
 ])('%s', (expected, condition) => expect(text(conditionPhrase(condition))).toBe(expected));
+
+test('a cone has a generatrix where a pyramid has a slant height', () => {
+  const given = same(measure('slantHeight'), 13);
+  expect(text(conditionPhrase(given, {}, { kind: 'cone', apex: 'P', centre: 'O' }))).toBe('圆锥PO的母线长=13');
+  expect(text(conditionPhrase(given, {}, pyramid('PABC')))).toBe('斜高=13');
+});
 
 test('what is free, and what is assumed, is said in the letters that the user chose', () => {
   const { freedom } = solved([pyramid('PABCD', 'regular'), on('E', 'PB')]).modelWith({ P: 'S', E: 'M' });
