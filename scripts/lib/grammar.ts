@@ -8,7 +8,7 @@ import { ROOT } from './paths';
 
 const FOLDER = path.join(ROOT, 'src/reading/problem/grammar');
 /** The first holds the rule to start from. */
-const SOURCES = ['clauses', 'phrases', 'words', 'formulas'];
+const SOURCES = ['clauses', 'predicates', 'phrases', 'words', 'formulas'];
 
 export const PARSER_FILE = path.join(FOLDER, 'parser.generated.js');
 

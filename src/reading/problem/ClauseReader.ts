@@ -89,10 +89,12 @@ export class ClauseReader {
     return { ...before, said: found.said, choose: choice?.count ?? before.choose };
   }
 
-  /** A claim ends with its sentence. */
+  /** A claim ends with its sentence, or where something new is supposed. */
   private endsClaim({ from, to }: Stretch): boolean {
     const { text } = this.traced;
-    return /[;。]/.test(text.charAt(to)) && !/(?:求证|证明):?$/.test(text.slice(from, to));
+    return (
+      /^(?:。|;(?:[若当设]|已知|如果))/.test(text.slice(to, to + 3)) && !/(?:求证|证明):?$/.test(text.slice(from, to))
+    );
   }
 
   /** The shortest run of pieces from `first` to at least `least` that has a meaning. */

@@ -86,9 +86,10 @@ export function lastValues({ parts }: Reading): Result<Real[], Refusal> {
   const refusal = answers.find((answer) => !answer.ok && answer.error === 'unread') ?? answers[0];
   const values = answers.flatMap((answer) => (answer.ok && answer.value.kind === 'value' ? answer.value.values : []));
   if (!refusal.ok && (refusal.error === 'unread' || values.length === 0)) return refusal;
-  // A verdict or a position is no number, and of two things asked in one breath neither is the last.
+  // A verdict, a position or a size in an unknown unit is no bare number, and of two things asked in one breath neither is the last.
   const isAlone =
     last.questions.filter(({ kind, span }) => kind !== 'exists' && span.start === asked.span.start).length === 1;
-  if (values.length === 0 || 'position' in asked || !isAlone) return undetermined();
+  if (values.length === 0 || (asked.kind === 'value' && (asked.position || asked.anyUnit)) || !isAlone)
+    return undetermined();
   return ok(distinct(values).sort((a, b) => a.compare(b)));
 }

@@ -7,7 +7,7 @@ import { ClauseReader, type Progress } from './ClauseReader';
 import { NOTHING_SAID } from './meaning/Context';
 import { surveyOf } from './meaning/survey';
 import { lettersOf, sameSet } from './meaning/things';
-import { normalise } from './text/normalise';
+import { withoutLayout, withoutMarkup } from './text/normalise';
 import { type Offer, ordinalOf, outline, type Section, type Stretch } from './text/outline';
 import { type Amendments, MAX_PROBLEM_LENGTH, type OutOfReach, type Part, type Question, type Reading } from './types';
 
@@ -94,8 +94,9 @@ export function readProblem(pasted: string, amendments: Amendments = {}): Result
   if (pasted.length > MAX_PROBLEM_LENGTH) {
     return failure('tooLong', phrase('reading.tooLong', { limit: number(MAX_PROBLEM_LENGTH) }));
   }
-  const traced = normalise(pasted);
-  const reader = new ClauseReader(traced, surveyOf(traced.text), amendments.aside ?? []);
+  const whole = withoutMarkup(pasted);
+  const traced = withoutLayout(whole);
+  const reader = new ClauseReader(traced, surveyOf(traced.text, whole.text), amendments.aside ?? []);
   const { stem, offers } = outline(traced.text);
   const found = branches(reader, traced.text, stem, { said: NOTHING_SAID, unread: [] }, offers);
   return ok({

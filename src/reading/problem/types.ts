@@ -1,6 +1,7 @@
 /** What the reader makes of a problem's text. */
 import type { Real } from '../../exact/Real';
 import type { Claim, Condition, Pair, Term } from '../../geometry/conditions/types';
+import type { MeasureKind } from '../../geometry/measures/kinds';
 import type { PointId } from '../../geometry/model/types';
 import type { SphereKind } from '../../geometry/spheres/findSphere';
 import type { Expr } from '../../notation/expr';
@@ -34,31 +35,17 @@ export interface Stated {
   span?: Span;
 }
 
-/** The measure tool's names for what a question can ask. */
-export type Measured =
-  | 'lineLineAngle'
-  | 'linePlaneAngle'
-  | 'planePlaneAngle'
-  | 'dihedralAngle'
-  | 'pointPlaneDistance'
-  | 'pointLineDistance'
-  | 'lineLineDistance'
-  | 'linePlaneDistance'
-  | 'planePlaneDistance'
-  | 'length'
-  | 'area'
-  | 'volume';
-
 /** Where a question is worked out, with the points in the order in which that tool picks them. */
 export type Working =
-  | { tool: 'measure'; kind: Measured; picks: PointId[]; asked?: 'cos' | 'sin' | 'tan' }
+  | { tool: 'measure'; kind: MeasureKind; picks: PointId[]; asked?: 'cos' | 'sin' | 'tan' }
   | { tool: 'spheres'; kind: SphereKind; picks?: PointId[] }
   | { tool: 'viewer' };
 
 export type Asked =
   /** `term` is in `unit`, where the problem has units. An angle's unit is the degree.
-   * `position` is set where the text asks where a point is, and the ratio is only one way to say so. */
-  | { kind: 'value'; term: Term; unit?: Expr; working?: Working; position?: true }
+   * `position` is set where the text asks where a point is, and the ratio is only one way to say so.
+   * `anyUnit` is set where the text has several units and asks for none. */
+  | { kind: 'value'; term: Term; unit?: Expr; working?: Working; position?: true; anyUnit?: true }
   /** Of the body's section by the plane through three points. The section tool works it out. */
   | { kind: 'section'; measure: 'area' | 'perimeter'; picks: PointId[]; unit?: Expr }
   /** To be proved. */

@@ -3,6 +3,9 @@
 {{
 const nominal = (noun, more) => ({ kind: 'nominal', noun, names: [], of: [], ...more });
 const named = (name) => nominal(undefined, { names: [name] });
+/** Letters alone, which name a solid if they have its hyphen. */
+const lettered = (name) =>
+  nominal(/^[^-]+-[^-]{3,}$/.test(name) ? (/^.[\d′]?-/.test(name) ? 'pyramid' : 'polyhedron') : undefined, { names: [name] });
 const number = (text) => ({ kind: 'number', text });
 const degrees = (text) => ({ kind: 'measured', amount: number(text), unit: 'degree' });
 const operation = (sign, ...of) => ({ kind: 'operation', sign, of });
@@ -33,15 +36,16 @@ Lead
   / "在"? Picture "中"? ":"? !"的" { return []; }
   / "在"? Unlettered "中" { return []; }
   / "在" of:Terms "中" !"点" { return [{ kind: 'mention', of }]; }
-  / ("并且" / "否则" / "存在的话" / "在其" [中内] "部"? / "而且" / "使得" / "满足" / "其中" !("点" ![A-Z]) / "那么" / "此时" / "同时" / "这里" / "请你" / "现有" / "在"? "空间中" / "判断" / "探究" / "从里面量" "得"? / "量得" / "测得"
-    / "在"? [翻折] [折叠起] ("后" ![的得] / "的"? "过程中") / [且并使则又而记问请试再现有即令] / "能" &"使") ":"? { return []; }
+  / ("判断" / "探究" / "问") ":"? &{ return /是否|能否|多[少大长]|[何几□]|[为是]$/.test(input); } { return []; }
+  / ("并且" / "否则" / "存在的话" / "在其" [中内] "部"? / "而且" / "使得" / "满足" / "其中" !("点" ![A-Z]) / "那么" / "此时" / "同时" / "这里" / "请你" / "现有" / "在"? "空间中" / "从里面量" "得"? / "量得" / "测得"
+    / "在"? [翻折] [折叠起] ("后" ![的得] / "的"? "过程中") / [且并使则又而记请试再现有即令] / "能" &"使") ":"? { return []; }
 
 Picture = ("如" [下右左上]? / [下右左上])? "图" ([0-9]+ ("-" [0-9]+)* / [①-⑳甲乙丙] / [一二] !"个")? "所示"? ("是" / "为")?
 
 // A solid that only the picture shows.
 Unlettered = (Picture "中"? "的"? / "一个")? ("空间"? "几何体" / [多五六] "面体" / ("立体" / "空间")? "图形") ![A-Z]
 
-Tail = "时" / Picture
+Tail = [时后] / Picture
 
 Statement
   = Idle { return []; }
@@ -56,8 +60,9 @@ AfterSubject
   / [为是] whole:Term "的" ("几倍" / "多少倍" / "□倍" / "几分之几") { return (of) => [{ kind: 'askShare', of: [...of, ...whole] }]; }
   / verb:Within asked:ThereIs point:Located { return (place) => [...asked, relation(point, verb, place)]; }
   / ("是否" [为是] / "是不是") "定值" { return (of) => [{ kind: 'ask', of }]; }
-  / ("分别"? &"满足" / "变化" / "运动") { return (of) => [{ kind: 'join', of }]; }
+  / ("分别"? &"满足" / "变化" / "运动" ![到至]) { return (of) => [{ kind: 'join', of }]; }
   / about:Hinge result:Folding { return (what) => [{ kind: 'fold', what, about, ...result }]; }
+  / ("有" / "存在") "一个"? &("内切球" / "外接球") ball:Described { return (of) => [{ kind: 'join', of: [{ ...ball, of }] }, { kind: 'join', of }]; }
   / axis:Revolving { return (what) => [{ kind: 'revolve', what, axis }]; }
   / "是否" predicate:Predicate {
       return (subject) => [{ kind: 'prove' }, { kind: 'relation', subject, predicates: [predicate] }];
@@ -69,7 +74,7 @@ AfterSubject
 Idle
   = "不"? ("存在" / "是" / "能") (!. / &"求" / "请"? "说明理由")
   / ("说明" / "给出" / "写出") ("你的" / "其")? ("理由" / "证明" "过程"?) / "证明你的结论" / "加以证明"
-  / ("分别"? "以" (!"建立" [^=])+)? "建立" (!"坐标系" [^,=])* "坐标系" [A-Zxyz-]*
+  / ("分别"? "以" (!("建立" / "单位") [^=])+)? "建立" (!"坐标系" [^,=])* "坐标系" [A-Zxyz-]*
   / ("结果" / "答案" / "得数")? ("用" ("反三角" "函数"? "值"? / "含"? "π" "的式子"? / "根" [号式] / "分数" / "数值") "表示" / "保留" ("π" / "根号")) !.
   / "利"? "用" ("空间" / "基")? ("向量" / "坐标") "的"? ("方法" / "法" / "知识") ("求解" / "解答" / "解决") [^A-Z,]*
   / [a-c] "," [a-c] "," [a-c] [为是] [^A-Z,基]* "基" "底"?
@@ -111,7 +116,7 @@ Elsewhere = (("异于" / "不同于") ("端点" / Points) / "不与" ("端点" /
 
 // The end of a question that has no 求. It gives the unit that is asked for.
 Blank
-  = "分别"? Is? ("□" / "多少" / "多大" / "多长" / "何值" / "几") "度"? @Unit? "□"?
+  = "分别"? Is? ("□" / "多少" / "多大" / "多长" / "何值" / "几") [度°]? @Unit? "□"?
   / "分别"? Is !. { return null; }
 
 Is = "为" / "是" / "等于" / "="
@@ -120,7 +125,7 @@ Construction
   = "分别"? ("连" [接结]? / "取") of:Terms predicates:Predicate* {
       return [predicates.length > 0 ? { kind: 'relation', subject: of, predicates } : { kind: 'join', of }];
     }
-  / through:Passing "作" "一个"? more:(@(@Direction "的")? ("平面" / "截面") / line:Object "的垂面" { return { verb: 'perpendicular', object: [line] }; })
+  / through:Passing "作" (Article? Solid Name? "的")? "一个"? more:(@(@Direction "的")? ("平面" / "截面") / line:Object "的垂面" { return { verb: 'perpendicular', object: [line] }; })
     name:OwnName? predicates:Predicate* {
       return [{ kind: 'relation', subject: [planeThrough(name, more ? [...through, more] : through)], predicates }];
     }
@@ -152,7 +157,7 @@ Fold
   = "分别"? [将把] what:Objects about:Hinge result:Folding { return [{ kind: 'fold', what, about, ...result }]; }
   / about:Hinge ","? [将把] what:Objects result:Folding { return [{ kind: 'fold', what, about, ...result }]; }
   / about:Hinge result:Folding { return [{ kind: 'fold', what: [], about, ...result }]; }
-  / [将把用] sheet:Described ("纸" [片板]? / "铁皮")? [卷围] "成" cone:Described "的"? "侧面"? "筒"? &{ return cone.noun === 'cone'; } {
+  / [将把用] sheet:Described "形"? "的"? ("纸" [片板]? / "铁皮")? [卷围] "成" cone:Described "的"? "侧面"? &{ return cone.noun === 'cone'; } {
       return [relation([nominal('net', { of: [cone] })], 'be', [sheet])];
     }
   / [将把] what:Objects axis:Revolving { return [{ kind: 'revolve', what, axis }]; }
@@ -164,7 +169,7 @@ Revolving = @Axis FullTurn
 Axis
   = ("绕" "着"? / "以") @(("其" / "它的") "一" "条"? "边" ("所在" "的"? "直线")? { return null; } / Object) ("为" "旋转"? "轴")?
 
-FullTurn = "旋转" ("一周" / "一圈" / "360°")
+FullTurn = "旋转" ("一周" / "一圈" / "360°") "后"? ([而所] "形成的曲面")?
 
 Hinge = "分别"? @("沿" "着"? @Objects / "以" @Objects "为" ("折痕" / "轴" / "棱"))
 
@@ -176,83 +181,3 @@ Folded
   / "成" "一个"? (Picture "的")? "大小为"? angle:Sum "的"? "二面角" Name? { return { angle }; }
   / [到至成为] (Unlettered / Picture "的"? "位置") { return {}; }
   / [到至成为] (Picture "中"? "的"?)? into:Objects ("的"? "位置" / "处")? { return { into }; }
-
-Predicate
-  = sign:[=<>≤≥] object:Term { return { verb: sign, object, sign: true }; }
-  / "≌" object:Object { return { verb: 'congruent', object: [object] }; }
-  / "∥=" object:Object { return { verb: 'parallelAndEqual', object: [object] }; }
-  / "⊥" object:Objects at:At? { return { verb: 'perpendicular', object, at, sign: true }; }
-  / "∥" object:Objects { return { verb: 'parallel', object, sign: true }; }
-  / "∩" object:Object "=" "点"? at:(Name / Letter) { return { verb: 'meet', object: [object], at: [at] }; }
-  / "∈" open:[[(] low:Sum "," high:Sum close:[\])] { return { verb: open + close === '()' ? 'strictlyBetween' : 'between', object: [low, high] }; }
-  / sign:[∈⊂∉] object:Object { return { verb: sign === '∉' ? 'off' : 'on', object: [object] }; }
-  / before:Adverbs predicate:Verbal { return { ...predicate, manner: predicate.manner || before }; }
-
-// True if they pair subjects with objects.
-Adverbs
-  = words:$("分别" / "依次" / "彼此" / "保持" / "刚好" / "两两" / "互相" / "相互" / "恰好" / "正好" / "始终" / [均都也恰全])* {
-      return /分别|依次/.test(words) ? 'inTurn' : /两两|互|彼此/.test(words) ? 'mutually' : null;
-    }
-
-Verbal
-  = Is kind:[锐直钝] "二面"? "角" ![三梯△] {
-      return { verb: { 锐: '<', 直: '=', 钝: '>' }[kind], object: [degrees('90')] };
-    }
-  / [为是] "异面直线" !Name { return { verb: 'skew', object: [] }; }
-  / ("落"? "在" / [运移] "动"? [到至] / "位于") object:Located &{ return object[0].of.length > 0; } ("处" / "的"? "位置" / &"时" / !.) { return { verb: 'be', object }; }
-  / [为是] object:Objects verb:Side "的" Count "个"? "点" { return { verb, object }; }
-  / [为是] object:Terms { return { verb: 'be', object }; }
-  / "等于" object:Terms { return { verb: '=', object }; }
-  / [与和跟] object:Objects manner:Adverbs predicate:Mutual { return { ...predicate, object, manner }; }
-  / "平行且等于" object:Objects { return { verb: 'parallelAndEqual', object }; }
-  / "垂直平分" object:Objects { return { verb: 'bisectAtRightAngles', object }; }
-  / "垂直" "于"? object:Objects at:At? { return { verb: 'perpendicular', object, at }; }
-  / "平行" "于"? object:Objects { return { verb: 'parallel', object }; }
-  / predicate:Mutual { return { ...predicate, object: [] }; }
-  / "不在" object:Objects Within { return { verb: 'off', object }; }
-  / ("到达" / "落在" / "折到" / "移到" / [到至] / "重合" [于为] / "的"? "对应" "的"? "点为" / "重合后"? "的点"? "仍"? "记为" ![SVR]) "一"? points:Points ("的"? "位置" / "处" / !.) {
-      return { verb: 'arrive', object: points.map(named) };
-    }
-  / ("在" / "位于" / "落在") object:Objects verb:Within ("运动" / "移动" / "滑动")? { return { verb, object }; }
-  / "经"? "过" object:Terms { return { verb: 'through', object }; }
-  / "比" object:Term more:[大多小少] amount:Sum { return { verb: '大多'.includes(more) ? 'exceed' : 'fallShort', object, amount }; }
-  / "大于" object:Term { return { verb: '>', object }; }
-  / "小于" object:Term { return { verb: '<', object }; }
-  / "记" [为作] object:Terms { return { verb: 'be', object }; }
-  / "平分" object:Objects { return { verb: 'bisect', object }; }
-  / "交" object:Objects "分别"? at:At { return { verb: 'meet', object, at }; }
-  / "内切于" object:Objects { return { verb: 'tangent', object }; }
-  / "相差" amount:Sum { return { verb: 'differ', object: [], amount }; }
-  / "内接于" object:Objects { return { verb: 'inscribed', object }; }
-  / "靠近" object:Objects { return { verb: 'near', object }; }
-  / &[0-9√(] amount:Sum { return { verb: '=', object: [amount] }; }
-
-// What is said of several things together.
-Mutual
-  = "垂直" { return { verb: 'perpendicular' }; }
-  / "平行且相等" { return { verb: 'parallelAndEqual' }; }
-  / "平行" { return { verb: 'parallel' }; }
-  / ("相等" / "相同" / "等长") { return { verb: 'same' }; }
-  / ("共面" / "在同一" "个"? "平面" [内上]) { return { verb: 'coplanar' }; }
-  / ("异面" / "不共面" / "不在同一" "个"? "平面" [内上]) { return { verb: 'skew' }; }
-  / ("共线" / "在同一" "条"? "直线上") { return { verb: 'collinear' }; }
-  / "重合" ![于为] { return { verb: 'arrive' }; }
-  / ("等底" "、"? "等高" / "同底等高") { return { verb: 'sameBaseAndHeight' }; }
-  / "相切" { return { verb: 'tangent' }; }
-  / "相"? "交" at:At { return { verb: 'meet', at }; }
-  / "成" amount:Sum "的"? "二面"? "角" { return { verb: 'makeAngle', amount }; }
-  / "可以"? ("通过" / "由") source:Object ("以" Object "为轴" / "绕" Object) "旋转" "而"? "得到" {
-      return { verb: 'turned', amount: source };
-    }
-
-Within
-  = "边"? "上" { return 'on'; }
-  / "的"? "内" "部"? { return 'in'; }
-  / "外" { return 'off'; }
-  / Side
-
-Side
-  = "的"? [两异] "侧" { return 'oppositeSides'; }
-  / "的"? "同" "一"? "侧" { return 'sameSide'; }
-
-At = "于" "一"? @(Points / "直线"? line:(Name / Letter) { return [line]; })

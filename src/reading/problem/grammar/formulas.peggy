@@ -14,14 +14,14 @@ Sum
 
 Product
   = first:Run rest:([*·/] Run)* unit:(Unit / [°度] { return 'degree'; })? {
-      const amount = rest.reduce((left, [sign, right]) => operation(sign === '/' ? sign : '*', left, right), first);
+      const amount = rest.reduce((left, [sign, right]) => operation(sign, left, right), first);
       return unit ? { kind: 'measured', amount, unit } : amount;
     }
 
 // Factors side by side: 2√3AB.
 Run = first:Power rest:(!Unit ![0-9|] @Power / &{ return first.kind === 'number'; } @Bars)* { return rest.reduce((left, right) => operation('*', left, right), first); }
 
-Power = base:Factor power:("^" @[23] !{ return /\D/.test(base.text ?? ''); })? { return power ? operation(power === '2' ? 'square' : 'cube', base) : base; }
+Power = base:Factor power:("^" @[23] ![0-9] !{ return /\D/.test(base.text ?? ''); })? { return power ? operation(power === '2' ? 'square' : 'cube', base) : base; }
 
 Factor
   = Constant
@@ -29,17 +29,19 @@ Factor
   / Bars
   / "<" &[→a-z] first:Sum "," second:Sum ">" { return nominal('angleBetween', { of: [first, second] }); }
   / "√" body:Factor { return operation('sqrt', body); }
-  / &[asct] sign:$("arc"? ("sin" / "cos" / "tan")) angle:Factor mark:"°"? {
+  / &[asct] sign:$("arc"? ("sin" / "cos" / "tan")) angle:Argument mark:"°"? !("/" [0-9]) {
       return operation(sign, mark ? { kind: 'measured', amount: angle, unit: 'degree' } : angle);
     }
   / "∠" name:$Point+ { return nominal('angle', { names: [name] }); }
   / ("向量" "→"? / "→") name:$(Point|2| / [a-z]) { return nominal('vector', { names: [name] }); }
   / "S" of:("_‹" @Bare "›" / &"△" @Plain) { return nominal('area', { of: [of] }); }
-  / "V_‹" of:(Plain / name:Name { return nominal(/^.[\d′]?-/.test(name) ? 'pyramid' : 'polyhedron', { names: [name] }); }) "›" { return nominal('volume', { of: [of] }); }
+  / "V_‹" of:(Plain / name:Name { return lettered(name); }) "›" { return nominal('volume', { of: [of] }); }
   / !(Point+ "-" (Point|3| / Point+ "-") / "Rt") name:$Point+ { return named(name); }
   / name:Letter { return { kind: 'letter', name }; }
 
-Bars = "|" !"|" body:Sum "|" { return operation('abs', body); }
+Argument = first:Factor letter:$[αβγθφ]? { return letter ? operation('*', first, { kind: 'letter', name: letter }) : first; }
+
+Bars = "|" !"|" body:Sum "|" { return operation('bars', body); }
 
 Letter = $([a-zαβγθφλμ] [0-9]?)
 

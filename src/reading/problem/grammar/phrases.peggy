@@ -32,10 +32,12 @@ Location
   / "的"? noun:Centre { return nominal(noun); }
   / "的"? "交点" { return nominal('crossing'); }
   / "在" onto:Objects [上内]? "的"? "正"? [射投] "影" "点"? { return nominal('projection', { onto }); }
-  / "上"? "的"? "一个"? near:(("靠近" / "靠") @OnePoint ("一"? [端侧] / "处")? "的"?)? "一个"? count:Count "等"? "分点" {
-      return nominal('divider', { near, count });
+  / "上"? "的"? "一个"? near:Near? "一个"? count:Count "等"? "分点" remark:("," @Near)? {
+      return nominal('divider', { near: near ?? remark, count });
     }
   / "边"? place:[上内外] "部"? Anyhow* "点" { return nominal({ 上: 'pointOn', 内: 'pointIn', 外: 'pointOff' }[place]); }
+
+Near = "靠" "近"? @Points ("一"? [端侧] / "处")? "的"?
 
 Anyhow
   = Elsewhere / "任意" / "不同" / "除" ("端点" / Points) "以"? "外" / [的任某个动定] / Count
@@ -47,7 +49,7 @@ NoObject = [+*/^·]
 
 // A path from an owner to its part: 圆锥的底面圆O的直径AB.
 Object
-  = first:(Described / name:Name "点"? { return named(name); } / name:$[αβγlmn] { return named(name); })
+  = first:(Described / name:Name "点"? { return lettered(name); } / name:$[αβγlmn] { return named(name); })
     steps:(Possessive? @Part)|0..5| { return chain([first], steps)[0]; }
 
 Possessive = "所在" "的"? / "的" / "边"? "上的" &("高" / "中线")
@@ -59,9 +61,14 @@ Part
   / !(Count "个"? "点" / "点" / "边" [上的中] / "交线" / Centre) @Described / "内" "半径"? "最大的球" { return nominal('largestSphere'); }
 
 Described
-  = [过从]? "同"? "一" "个"? "顶点" ("上" / "处" / "出发")? "的三条棱" { return nominal('cornerEdges'); }
+  = ([过从] / "相"? "交于")? "同"? "一" "个"? "顶点" ("上" / "处" / "出发")? "的三条棱" { return nominal('cornerEdges'); }
   / "以" points:Points "为顶点的" (Count / "多") "面体" { return nominal('polyhedron', { names: [points.join('')] }); }
-  / "以" near:OnePoint "为" [端顶] "点的三条棱" { return nominal('cornerEdges', { near }); }
+  / ("共顶点" / "过"? "同"? "一" "个"? "顶点" / "相邻")? "的"? "三个" "侧"? "面" &"的面积分别" { return nominal('cornerFaces'); }
+  / "其余" "的"? ("各" "条"? / Count "条")? "棱" { return nominal('otherEdges'); }
+  / "以" centre:OnePoint "为球心" [,、]? "以"? size:Sum "长"? "为半径的球" {
+      return nominal('sphere', { names: [centre], where: [relation([nominal('radius')], '=', [size])] });
+    }
+  / "以" near:OnePoint "为" [端顶] "点的三条棱" { return nominal('cornerEdges', { near: [near] }); }
   / &[\u4e00-\u9fff△∠→R0-9] (!Stop / &([与和] [它其之] "等底")) @(
       before:Article? where:Modifier|0..2| !{ return where.length > 0 && before?.quantity; } after:Article? head:Head name:OwnName? {
         return { ...head, names: name ? [name] : head.names, ...(where.length > 0 && before?.article === 'every' ? after : (before ?? after)), where: where.flat() };
@@ -110,7 +117,7 @@ Position = "垂直" { return 'perpendicular'; } / "平行" { return 'parallel'; 
 Bare = Plain / name:Name { return named(name); }
 
 Property
-  = subject:Attribute|1..3, And| manner:Adverbs predicate:(
+  = subject:Attribute|1..3, And| (&[均都分依相] / &{ return subject.length === 1; }) manner:Adverbs predicate:(
       (Is / &[0-9√(]) !(Point Point) object:Sum|1..3, And !"∠"| { return { verb: 'be', object }; }
     / Is where:(@Size "的")? &Polygon shape:Plain { return { verb: 'be', object: [{ ...shape, where: where ? [where] : [] }] }; }
     / "在" object:Plain "的球面"? "上" { return { verb: 'on', object: [object] }; }

@@ -48,7 +48,8 @@ export type LineNoun =
   | 'median'
   | 'commonLine'
   | 'width'
-  | 'cornerEdges';
+  | 'cornerEdges'
+  | 'otherEdges';
 
 export type SurfaceNoun =
   | 'plane'
@@ -58,6 +59,7 @@ export type SurfaceNoun =
   | 'bases'
   | 'lateralFace'
   | 'surface'
+  | 'cornerFaces'
   | 'axialSection'
   | 'section'
   | 'net'
@@ -122,7 +124,7 @@ export interface Nominal {
   /** The factor in 的2倍. */
   times?: Node;
   /** The end that a dividing point is near, or the corner that edges start from. */
-  near?: string | null;
+  near?: string[] | null;
   /** What stands before it to describe it: 边长为2的. */
   where?: Statement[];
   /** Its number of sides, or of equal parts. */
@@ -148,6 +150,8 @@ export type Sign =
   | 'sqrt'
   | 'square'
   | 'cube'
+  | '·'
+  | 'bars'
   | 'abs'
   | 'sin'
   | 'cos'
@@ -203,6 +207,8 @@ export type Verb =
   | 'differ'
   | 'exceed'
   | 'fallShort'
+  | 'sameBase'
+  | 'sameHeight'
   | 'sameBaseAndHeight'
   | 'arrive';
 

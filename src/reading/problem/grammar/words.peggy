@@ -44,10 +44,11 @@ Classic
     / "堑堵" { return nominal('prism', { count: 3, form: 'right', shape: 'rightTriangle' }); }
   ) [”"]?
 
-// An everyday thing of that shape. True if it may lack a lid.
+// An everyday thing of that shape. True if it may lack a lid or a base.
 Everyday
-  = ([铁木石钢铜冰] [块料材] / "纸盒" / "纸箱" / "零件" / "模型" / "积木" / "魔方" / [沙麦谷] "堆" / "沙" "子"?) { return false; }
-  / "玻璃"? ("容器" / "缸" / [水油] [桶箱池杯槽缸] / "鱼缸" / "蓄水池" / "量杯" / "杯子" / "粮囤") { return true; }
+  = ([铁木石钢铜冰] [块料材] / "纸盒" / "纸箱" / "零件" / "模型" / "积木" / "魔方") { return false; }
+  / "玻璃"? ("容器" / "缸" / [水油] [桶箱池杯槽缸] / "鱼缸" / "蓄水池" / "量杯" / "杯子" / "粮囤" / [沙麦谷] "堆" / "沙" "子"?
+    / "漏斗" / "烟囱" "帽"? / "纸帽" / "筒") { return true; }
 
 Polygon
   = inscribed:"内接"? shape:Shape { return nominal('polygon', { shape: shape[0], count: shape[1], inscribed: inscribed !== null }); }

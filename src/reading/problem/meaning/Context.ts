@@ -27,9 +27,13 @@ export interface Said {
   vessel?: boolean;
   /** A solid on the figure's points that was named after the figure's own, so that 其 may now mean either. */
   inner?: { solid: Extract<Thing, { kind: 'solid' }>; span: Span };
+  /** The body that was measured last, in which clause, and after how many conditions. */
+  measured?: { body: Thing; span: Span; conditions: number };
+  /** Set after one solid was compared with another. 它 then means the first, and no owner at all may mean either. */
+  compared?: boolean;
   /** Two solids, in the order of the last clause that named both. */
   pair?: readonly Thing[];
-  /** Set where it is in doubt which base of a frustum is its top. */
+  /** Set where it is in doubt which base of a frustum is its top, or which face a tetrahedron stands on. */
   upturned?: boolean;
   /** The first face that was called 底面. */
   base?: Thing;
@@ -71,7 +75,7 @@ export const alike = (a: { kind: string }, b: { kind: string }) =>
 /** The reading of one clause, on top of what was said before it. */
 export class Context {
   said: Said;
-  /** The solids that this clause has named. */
+  /** The solids that this clause has spoken of, in order. */
   readonly named: Thing[] = [];
 
   constructor(
@@ -126,6 +130,13 @@ export class Context {
   speakOf<Topic extends Thing>(topic: Topic): Topic {
     this.said.topics = [topic, ...this.said.topics.filter((other) => !alike(other, topic))];
     return topic;
+  }
+
+  /** Notes solids that this clause speaks of. */
+  name(solids: readonly Thing[]): void {
+    const { named } = this;
+    named.push(...solids.filter((solid) => !named.some((other) => alike(solid, other))));
+    if (named.length === 2) this.said.pair = [...named];
   }
 
   /** Notes a line or a plane for the figure to show. */

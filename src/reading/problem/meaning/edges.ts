@@ -7,7 +7,20 @@ import type { Context } from './Context';
 import { basesOf, formOf, isRegular } from './faces';
 import { type Meaning, namedSegment, namesNoOwner, ofEach, type PartMeaning } from './names';
 import { solidMeasure, twice } from './sizes';
-import { exactly, need, only, rightAngle, sameSet, segment, type Thing, times, value, verticesOf } from './things';
+import {
+  exactly,
+  need,
+  only,
+  polygon,
+  rightAngle,
+  sameSet,
+  samples,
+  segment,
+  type Thing,
+  times,
+  value,
+  verticesOf,
+} from './things';
 
 type Unnamed = (context: Context, owner: Thing, isImplied: boolean) => Thing | undefined;
 
@@ -38,7 +51,7 @@ const hasEqualEdges = (spec: SolidSpec) => formOf(spec) === 'cube' || formOf(spe
 
 const EQUILATERAL: readonly Shape[] = ['regular', 'square', 'rhombus', 'equilateralTriangle'];
 
-const isEquilateral = (context: Context, corners: PointId[]): boolean =>
+export const isEquilateral = (context: Context, corners: PointId[]): boolean =>
   context.shapesOf(corners).some((shape) => EQUILATERAL.includes(shape)) ||
   context.solids
     .filter(isRegular)
@@ -77,6 +90,8 @@ const sectionBase = (context: Context, owner: Thing) =>
 const edge: Unnamed = (context, owner) => {
   const spec = basedIn(owner);
   if (!spec || spec.kind === 'frustum') return undefined;
+  // Without 都 or 之和, that may be said of each edge or of their sum.
+  need(!/(?:12|十二)条棱的?长[是为]/.test(context.survey.text));
   return allOf(
     [...around(spec.base), ...lateralEdges(spec)],
     hasEqualEdges(spec),
@@ -98,6 +113,7 @@ const side: Unnamed = (context, owner) => {
 };
 
 const diagonal: Unnamed = (context, owner, isImplied) => {
+  if (owner.kind === 'all') return diagonal(context, only(samples([owner])), false);
   // It might be the box's as well as the face's.
   need(!isImplied || owner.kind !== 'plane' || !context.said.topics.some(boxIn));
   const corners = owner.kind === 'plane' ? owner.points : skewQuadrilateral(owner);
@@ -153,8 +169,13 @@ export const EDGE_NOUNS = {
   hypotenuse: ofEach(hypotenuse),
   lateralEdge: plain((_, owner) => {
     const spec = basedIn(owner);
+    if (!spec) return undefined;
+    const edges = lateralEdges(spec);
     // A prism's are parallel as well as equal, so whatever is true of one is true of all.
-    return spec && allOf(lateralEdges(spec).slice(0, spec.kind === 'prism' ? 1 : undefined), isRegular(spec));
+    return allOf(edges.slice(0, spec.kind === 'prism' ? 1 : undefined), isRegular(spec), {
+      kind: 'sum',
+      of: edges.map((ends) => lengthOf(...ends)),
+    });
   }),
   leg: plain((context, owner) =>
     owner.kind === 'section'
@@ -164,8 +185,26 @@ export const EDGE_NOUNS = {
   cornerEdges: ofEach((context, owner, _, { near }) => {
     if (owner?.kind !== 'solid' || owner.spec.kind !== 'prism' || owner.spec.base.length !== 4) return undefined;
     const { base, top } = owner.spec;
-    need(near ? near === base[0] : !context.survey.capitals.has(base[0]));
+    need(near ? near[0] === base[0] : !context.survey.capitals.has(base[0]));
     return [base[1], base[3], top[0]].map((to): Thing => ({ kind: 'vector', sum: [{ from: base[0], to }] }));
+  }),
+  cornerFaces: ofEach((context, owner) => {
+    const box = boxIn(owner);
+    if (!box || context.survey.capitals.has(box.base[0])) return undefined;
+    const { base, top } = box;
+    return [base, ...[1, 3].map((i) => [base[0], base[i], top[i], top[0]])].map(polygon);
+  }),
+  otherEdges: plain((context, owner) => {
+    const spec = basedIn(owner);
+    if (spec?.kind !== 'pyramid') return undefined;
+    const given = context.conditions.flatMap((condition) => (condition.kind === 'equal' ? condition.of : []));
+    const isGiven = (ends: Pair) =>
+      given.some((term) => typeof term === 'object' && term.kind === 'length' && sameSet(term.of, ends));
+    need(context.conditions.every(({ kind }) => kind !== 'shape') && !spec.form);
+    return allOf(
+      [...around(spec.base), ...lateralEdges(spec)].filter((ends) => !isGiven(ends)),
+      false,
+    );
   }),
   width: plain((_, owner) => {
     const box = boxIn(owner);

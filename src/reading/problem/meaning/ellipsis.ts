@@ -99,3 +99,21 @@ export function spelledOutSentence(sentence: Relation, hasTwoSolids: boolean): R
     ),
   };
 }
+
+/** How many solids a phrase names as its owners. */
+function ownerCount(node: Node): number {
+  if (node.kind === 'nominal' && (isSolidNoun(node) || node.names.length > 0))
+    return node.noun === 'they' || node.article === 'both' ? 2 : 1;
+  return 'of' in node ? node.of.reduce((count, owner) => count + ownerCount(owner), 0) : 1;
+}
+
+/** 圆柱和圆锥的体积和高都相等 is one sentence for each measure. */
+export function sentencesIn(sentence: Relation): Relation[] {
+  const [first, ...others] = sentence.subject ?? [];
+  const { verb, manner } = sentence.predicates[0] ?? {};
+  if (verb !== 'same' || others.length === 0 || others.some((node) => ownerCount(node) > 0)) return [sentence];
+  const isOfBoth = ownerCount(first) === 2 || (ownerCount(first) === 0 && manner === 'inTurn');
+  return isOfBoth
+    ? [first, ...others].map((node) => ({ ...sentence, subject: [node], predicates: [{ verb, object: [] }] }))
+    : [sentence];
+}

@@ -40,6 +40,10 @@ export function equate(context: Context, sides: Thing[]): void {
     if (inverse.inverseOf === 'sin') context.add({ kind: 'atMost', of: [term, '90'] });
     return;
   }
+  const powers = values.filter(({ constant, working }) => !constant && working).map(({ power }) => power);
+  need(!(powers.includes(1) && powers.some((power) => power > 1)));
+  const lacksUnit = values.some(({ power }) => power > 0) && values.some(({ constant, power }) => constant && !power);
+  need(!lacksUnit || !context.survey.mixesUnits);
   const known = values.filter(({ fresh }) => !fresh);
   need(known.length > 0 && values.some(({ constant }) => !constant));
   for (const { fresh } of values) if (fresh) context.define(fresh, known[0]);

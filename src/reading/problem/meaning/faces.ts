@@ -28,6 +28,10 @@ export const isBase = (context: Context, thing: Thing): boolean =>
   thing.kind === 'plane' &&
   context.solids.flatMap(basesOf).some((base) => base.kind === 'plane' && sameSet(base.points, thing.points));
 
+export const isBaseEdge = (context: Context, thing: Thing): boolean =>
+  thing.kind === 'line' &&
+  context.solids.some((spec) => 'base' in spec && thing.ends.every((id) => spec.base.includes(id)));
+
 const namedFace = (context: Context, name: string): Thing =>
   context.speakOf({ ...namedPlane(context, name), isFace: true });
 
@@ -35,13 +39,18 @@ const base =
   (index: number): PartMeaning =>
   (context, owner, name, { article }) => {
     const count = name ? lettersOf(name).length : 0;
-    if (name && count === 2) return namedSegment(context, name);
+    if (name && count === 2)
+      return /底面[A-Z]\d?[A-Z]\d?(?![A-Z\d])/.test(context.survey.text)
+        ? namedFace(context, name)
+        : namedSegment(context, name);
     if (name && count > 2) {
       const face = namedFace(context, name);
       context.said.base ??= face;
       const [solid] = context.solids;
       const other = solid && basesOf(solid)[1 - index];
       if (other?.kind === 'plane' && sameSet(other.points, lettersOf(name)) && solid.kind === 'frustum')
+        context.said.upturned = true;
+      if (solid?.kind === 'pyramid' && solid.base.length === 3 && !sameSet(solid.base, lettersOf(name)))
         context.said.upturned = true;
       return face;
     }
@@ -115,12 +124,27 @@ const polygonNoun: Meaning = (context, node, owners) => {
   return found;
 };
 
+/** In a prism, 截面AEF may have more corners than its name. */
+const isPartOfSection = ({ survey, solids }: Context, name: string) =>
+  (lettersOf(name).length === 3 &&
+    solids.length === 1 &&
+    solids[0].kind === 'prism' &&
+    survey.text.includes(`求截面${name}`)) ||
+  undefined;
+
 const plane =
   (bounded: boolean): Meaning =>
   (context, node, owners) => {
     // A plane that has only a Greek letter so far is left for the next noun to place.
     if (node.names.length === 1 && lettersOf(node.names[0]).length === 0) return [byName(context, node.names[0])];
-    if (node.names.length > 0) return node.names.map((name) => namedPlane(context, name, bounded));
+    if (node.names.length > 0)
+      return node.names.map((name) => ({
+        ...namedPlane(context, name, bounded),
+        cuts: isPartOfSection(context, name),
+      }));
+    const [spec] = context.solids;
+    const isOfCube = context.solids.length === 1 && formOf(spec) === 'cube' && !context.said.inner;
+    if (node.article === 'a' && bounded && isOfCube && !context.survey.text.includes('截')) return [basesOf(spec)[0]];
     if (node.article === 'every') return FACE_NOUNS.surface(context, node, owners);
     const circle =
       bounded && owners.length === 0 && context.said.topics.find((topic) => topic.kind === 'circle' && topic.plane);
@@ -145,6 +169,8 @@ export const FACE_NOUNS: Record<
   bases: ofEach((context, owner, name) => {
     const bases = owner?.kind === 'solid' && !name ? basesOf(owner.spec) : [];
     need(!context.said.upturned);
+    // 两底面 does not say which is which.
+    if (/两个?底面.*[上下]底/.test(context.survey.text)) context.said.upturned = true;
     return bases.length === 2 ? bases.reverse() : undefined;
   }),
   lateralFace: ofEach((context, owner, name, { article }) => {

@@ -87,6 +87,8 @@ const commonLine: Meaning = (context, { names: [name] }, owners) => {
   for (const id of ends) {
     for (const of of planes) if (!of.includes(id)) context.add({ kind: 'on', point: id, place: 'plane', of });
   }
+  // Any distance would do to keep a helper off the other end.
+  if (shared.length < 2) context.add(equal(lengthOf(...ends), lengthOf(planes[0][0], planes[0][1])));
   const line: Thing = { kind: 'line', ends, extent: 'line' };
   if (name && !isLettered) context.define(name, line);
   return [line];

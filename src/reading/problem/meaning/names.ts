@@ -1,8 +1,9 @@
 /** What letters stand for when nothing else is said of them. */
+import { facesOf, isPolyhedron } from '../../../geometry/conditions/solids';
 import type { Node, Nominal } from '../grammar/syntax';
 import type { Context } from './Context';
 import { countIn } from './counts';
-import { exactly, lettersOf, need, point, polygon, segment, type Thing, unreadable } from './things';
+import { exactly, isUnfolded, lettersOf, need, only, point, polygon, segment, type Thing, unreadable } from './things';
 import { letterValue } from './values';
 
 /** What a noun means with these owners, taken together. */
@@ -31,7 +32,14 @@ export function namedSegment(context: Context, name: string): Thing {
 }
 
 export function namedPlane(context: Context, name: string, bounded = true): Extract<Thing, { kind: 'plane' }> {
-  const plane = byName(context, name);
+  const ids = lettersOf(name);
+  // 平面AC is the face that has this diagonal.
+  const faces =
+    ids.length === 2 ? context.solids.filter(isPolyhedron).flatMap((spec) => facesOf(spec) ?? []) : undefined;
+  const plane = byName(
+    context,
+    faces ? only(faces.filter((face) => ids.every((id) => face.includes(id)))).join('') : name,
+  );
   need(plane.kind === 'plane');
   return { ...plane, bounded };
 }
@@ -43,31 +51,54 @@ export function nameOf(thing: Thing): string {
   return thing.kind === 'plane' ? thing.points.join('') : unreadable();
 }
 
+/** The parts of a tetrahedron that depend on which face it stands on. */
+const BY_STANCE: readonly Nominal['noun'][] = ['height', 'lateralEdge', 'lateralFace', 'lateralArea', 'baseArea'];
+
 /** True of no words at all, and of 其. */
 export const namesNoOwner = (of: readonly Node[]) => of.every((node) => node.kind === 'nominal' && node.noun === 'it');
 
-/** A part of each owner. With no owner it is a part of the likeliest topic that has one. */
+function partOf(part: PartMeaning, ...[context, owner, name, node]: Parameters<PartMeaning>): ReturnType<PartMeaning> {
+  const found = part(context, owner, name, node);
+  if (!found) return undefined;
+  if (name) need(lettersOf(name).length < 2 || namesNoOwner(node.of) || !isUnfolded(owner));
+  else {
+    const isUnsteady = context.said.upturned && owner?.kind === 'solid' && owner.spec.kind === 'pyramid';
+    need(!isUnsteady || !BY_STANCE.includes(node.noun));
+    need(!node.quantity || !node.noun || node.quantity === countIn(owner, node.noun));
+  }
+  return found;
+}
+
+/** A part of the likeliest topic that has one. It is not read where two solids are about as likely. */
+function partOfTopic(part: PartMeaning, context: Context, name: string | undefined, node: Nominal): Thing | Thing[] {
+  const { compared, inner, topics } = context.said;
+  const isNear = inner?.span === context.span;
+  // 底面 stays that of the figure, unless this very clause names another solid.
+  const rival = !name && (node.noun !== 'base' || isNear) ? inner?.solid : undefined;
+  for (const owner of [...(rival && isNear && node.noun !== 'base' ? [rival] : []), ...topics, undefined]) {
+    const found = partOf(part, context, owner, name, node);
+    if (!found) continue;
+    if (owner?.kind === 'solid' && !name) {
+      need((!rival || owner === rival) && (!compared || node.of.length > 0));
+      need(!topics.some(({ kind }) => kind === 'remainder'));
+      if (topics[0].kind === 'ball' && owner !== rival) context.speakOf(owner);
+      context.name([owner]);
+    }
+    return found;
+  }
+  return unreadable();
+}
+
 export const ofEach =
   (part: PartMeaning): Meaning =>
   (context, node, owners) => {
     const { names } = node;
     if (owners.length > 1) {
       need(names.length === 0 || names.length === owners.length);
-      return owners.flatMap((owner, index) => part(context, owner, names[index], node) ?? unreadable());
+      return owners.flatMap((owner, index) => partOf(part, context, owner, names[index], node) ?? unreadable());
     }
-    return (names.length > 0 ? names : [undefined]).flatMap((name) => {
-      const { described, inner, topics } = context.said;
-      const isImplied = owners.length === 0 && !described;
-      const rival = isImplied && !name && node.noun !== 'base' ? inner : undefined;
-      const nearest = rival?.span === context.span ? [rival.solid] : [];
-      for (const owner of isImplied ? [...nearest, ...topics, undefined] : [owners[0] ?? described]) {
-        const found = part(context, owner, name, node);
-        if (!found) continue;
-        need(!rival || owner?.kind !== 'solid' || owner === rival.solid);
-        need(name || !node.quantity || !node.noun || node.quantity === countIn(owner, node.noun));
-        if (owner?.kind === 'solid' && topics[0]?.kind === 'ball' && owners.length === 0) context.speakOf(owner);
-        return found;
-      }
-      return unreadable();
-    });
+    const owner = owners[0] ?? context.said.described;
+    return (names.length > 0 ? names : [undefined]).flatMap((name) =>
+      owner ? (partOf(part, context, owner, name, node) ?? unreadable()) : partOfTopic(part, context, name, node),
+    );
   };

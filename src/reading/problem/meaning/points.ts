@@ -5,7 +5,7 @@ import type { PointId } from '../../../geometry/model/types';
 import type { PointNoun } from '../grammar/syntax';
 import { flatOf, isDiameter, letter, lettered, putOnCircle, rimsOf } from './circles';
 import type { Context } from './Context';
-import { boxIn } from './edges';
+import { boxIn, isEquilateral } from './edges';
 import { type Meaning, namesNoOwner, ofEach } from './names';
 import { sphereCentreIn } from './roundParts';
 import {
@@ -34,6 +34,9 @@ export function place(context: Context, id: PointId, where: 'on' | 'in' | 'off',
     const { extent, ends } = thing;
     context.add({ kind: 'on', point: id, place: extent === 'ray' ? 'line' : extent, of: ends });
     const [from, to] = ends;
+    if (extent === 'segment' && context.survey.excludesEnds) {
+      context.add({ kind: 'less', of: ['0', times(lengthOf(from, id), lengthOf(to, id))] });
+    }
     if (extent === 'ray')
       context.add({ kind: 'atMost', of: ['0', { kind: 'dot', of: [[{ from, to }], [{ from, to: id }]] }] });
   } else if (thing.kind === 'plane') {
@@ -119,10 +122,11 @@ export const POINT_NOUNS: Record<PointNoun, Meaning> = {
     } else return undefined;
     return point(id);
   }),
-  divider: ofEach((context, owner, name, { near, count }) => {
+  divider: ofEach((context, owner, name, { near: nearEnds, count }) => {
     if (owner?.kind !== 'line') return undefined;
     const id = idFor(context, name);
     const { ends } = owner;
+    const near = nearEnds && only(ends.filter((end) => nearEnds.includes(end)));
     if (near)
       context.add({
         kind: 'division',
@@ -145,6 +149,9 @@ export const POINT_NOUNS: Record<PointNoun, Meaning> = {
     const box = boxIn(owner);
     const of = owner?.kind === 'plane' ? owner.points : box && verticesOf(box);
     if (!of) return undefined;
+    // Of triangles, only an equilateral one has a 中心.
+    if (of.length === 3 && !isEquilateral(context, of))
+      context.add({ kind: 'shape', shape: 'equilateralTriangle', of });
     const id = idFor(context, name);
     context.add({ kind: 'centre', point: id, of });
     return point(id);

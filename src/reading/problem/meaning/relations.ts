@@ -2,6 +2,7 @@
 import type { SolidSpec } from '../../../geometry/conditions/types';
 import type { SphereKind } from '../../../geometry/spheres/findSphere';
 import type { Node, Nominal, Noun, Predicate, Relation } from '../grammar/syntax';
+import { alike, type Context } from './Context';
 import { isSolidNoun, shareOf, spelledOutSentence } from './ellipsis';
 import { equate } from './equations';
 import { arrive, hasFold } from './folds';
@@ -132,6 +133,8 @@ function predicate(
   return objects;
 }
 
+const bodyInHand = ({ said }: Context) => said.topics.find(({ kind }) => kind === 'solid' || kind === 'ball');
+
 export function relation(resolver: Resolver, statement: Relation): void {
   const { context } = resolver;
   const { subject, predicates } = spelledOutSentence(statement, context.solids.length === 2);
@@ -139,7 +142,8 @@ export function relation(resolver: Resolver, statement: Relation): void {
   const subjects = worded ?? (subject ? resolver.all(subject) : context.said.subject);
   need(subjects.length > 0);
   context.said.subject = subjects;
-  const topic = context.said.topics.find(({ kind }) => kind === 'solid' || kind === 'ball');
+  const topic =
+    subjects[0].kind === 'ball' ? subjects[0] : context.named.length > 1 ? context.named[0] : bodyInHand(context);
   const rest = predicates.slice(worded ? 1 : 0);
   if (rest.length > 1 && rest.every(({ verb }) => verb === '=')) {
     equate(context, [only(subjects), ...rest.flatMap(({ object }) => resolver.all(object))]);
@@ -152,5 +156,15 @@ export function relation(resolver: Resolver, statement: Relation): void {
   });
   context.said.subject = subjects;
   // After 它的顶点都在球面上 the talk is still of the solid.
-  if (topic && context.said.topics[0].kind === 'ball' && context.said.topics.includes(topic)) context.speakOf(topic);
+  const last = bodyInHand(context);
+  if (
+    topic &&
+    last &&
+    !alike(topic, last) &&
+    context.said.topics.some((other) => alike(topic, other)) &&
+    !context.said.described
+  ) {
+    context.speakOf(topic);
+    context.said.compared = last.kind === 'solid' && topic.kind === 'solid';
+  }
 }

@@ -14,7 +14,7 @@ import { couples } from './positions';
 import { ROUND_NOUNS } from './roundParts';
 import { SOLID_NOUNS } from './solids';
 import { SPHERE_NOUNS } from './spheres';
-import { lettersOf, only, type Thing } from './things';
+import { lettersOf, need, only, type Thing } from './things';
 import { letterValue, measured, numberValue, operate } from './values';
 
 const MEANINGS: Record<Noun, Meaning> = {
@@ -57,6 +57,7 @@ export class Resolver {
       equate(context, [only(things), letterValue(context, names[0])]);
       return things;
     }
+    need(node.article !== 'another' || isSolidNoun(node));
     if (owners.length > 1) context.said.owners = owners;
     if (node.form === 'vessel') context.said.vessel = true;
     const things = MEANINGS[noun](context, node, node.onto ? [...owners, only(this.all(node.onto))] : owners);
@@ -72,7 +73,7 @@ export class Resolver {
         return couples(this.all(sides[0]), this.all(sides[1])).flatMap((pair) => this.nominal(node, [...pair]));
       }
       case 'number':
-        return [numberValue(node.text)];
+        return [numberValue(this.context, node.text)];
       case 'letter':
         return [letterValue(this.context, node.name)];
       case 'measured':

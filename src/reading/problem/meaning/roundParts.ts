@@ -46,7 +46,9 @@ function readsDownward({ survey: { text } }: Context, ends: Pair): boolean {
 function makeGeneratrix(context: Context, spec: Revolved, ends: Pair): void {
   if (spec.kind === 'cone') {
     const known = apexOver(context, spec.centre);
-    const apex = ends.includes(known) ? known : letter(context, known, ends.find((id) => APEX.test(id)) ?? ends[0]);
+    const apex = ends.includes(known)
+      ? known
+      : letter(context, known, ends.find((id) => APEX.test(id)) ?? unreadable());
     context.add({ kind: 'onRim', point: only(ends.filter((id) => id !== apex)), centre: spec.centre });
     return;
   }
@@ -86,7 +88,8 @@ function startsWithDiameter({ survey: { text } }: Context, [a, b, c, d]: string[
     a[0] === d[0] ||
       isCalled('直径|弧', [a, b], [c, d]) ||
       isCalled('母线', [a, d], [b, c]) ||
-      /正方形|圆台/.test(text),
+      /正方形/.test(text) ||
+      (text.includes('圆台') && text.includes(c + d)),
   );
   return true;
 }
@@ -100,13 +103,14 @@ const axialSection: PartMeaning = (context, owner, name) => {
     const ids = exactly(3, name);
     const apex = ids.includes(spec.apex)
       ? spec.apex
-      : letter(context, spec.apex, ids.find((id) => APEX.test(id)) ?? ids[0]);
+      : letter(context, spec.apex, ids.find((id) => APEX.test(id)) ?? unreadable());
     const [from, to] = ids.filter((id) => id !== apex);
     makeDiameter(context, [from, to], lower);
     return namedPlane(context, name);
   }
   const ids = exactly(4, name);
   const [a, b, c, d] = startsWithDiameter(context, ids) ? ids : [ids[0], ids[3], ids[2], ids[1]];
+  if (spec.kind === 'coneFrustum') context.said.upturned = true;
   makeDiameter(context, [a, b], lower);
   makeDiameter(context, [d, c], upper);
   makeGeneratrix(context, spec, [a, d]);
@@ -145,8 +149,7 @@ const arc =
     return context.speakOf({ kind: 'arc', ends, circle });
   };
 
-const circle: PartMeaning = (context, owner, name, node) => {
-  if (owner?.kind === 'all' && !name) return owner.things.every(({ kind }) => kind === 'circle') ? owner : undefined;
+const circle = (...[context, owner, name, node]: Parameters<PartMeaning>): Circle | undefined => {
   const known = name && node.of.length === 0 && circlesIn(context).find(({ centre }) => centre === name);
   const found = known || circleIn(owner);
   if (found) return lettered(context, found, name);
@@ -165,7 +168,10 @@ export const ROUND_NOUNS = {
   ),
   semicircle: ofEach((context, owner, name, node) => {
     // 半圆O is taken as the whole circle, which at worst lets in a second figure.
-    if (name && lettersOf(name).length === 1) return circle(context, owner, name, node);
+    if (name && lettersOf(name).length === 1) {
+      const whole = circle(context, owner, name, node);
+      return whole && { ...whole, isHalf: true };
+    }
     if (owner?.kind !== 'net' || owner.spec.kind !== 'cone') return arc(true)(context, owner, name, node);
     context.add({ kind: 'equal', of: [solidMeasure(context, owner.spec, 'sectorAngleDeg').term, '180'] });
     return owner;
@@ -186,6 +192,7 @@ export const ROUND_NOUNS = {
     return line;
   }),
   radius: ofEach((context, owner, name, { of }) => {
+    need(owner?.kind !== 'net' || of.length === 0 || !namesNoOwner(of));
     const hasSphere = context.solids.some(({ kind }) => kind === 'sphere');
     need(name || !namesNoOwner(of) || context.said.described || owner?.kind !== 'circle' || !hasSphere);
     if (!name) return radiusOf(context, owner);
@@ -202,7 +209,10 @@ export const ROUND_NOUNS = {
     for (const id of exactly(2, name)) putOnCircle(context, id, circle);
     return namedSegment(context, name);
   }),
-  circle: ofEach(circle),
+  circle: ofEach((context, owner, name, node) => {
+    const areRims = owner?.kind === 'all' && !name && owner.things.every(({ kind }) => kind === 'circle');
+    return areRims ? owner : circle(context, owner, name, node);
+  }),
   circumcircle: ofEach((context, owner, name) => {
     if (owner?.kind !== 'plane' || owner.points.length !== 3) return undefined;
     const centre = name ? only(lettersOf(name)) : context.helper('O');

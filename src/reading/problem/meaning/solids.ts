@@ -12,7 +12,7 @@ import { exactly, lettersOf, need, only, sameSet, type Thing, unreadable, vertic
 const ALPHABET = [...'ABCDEFGHIJKLMNQRTUVWXYZ'];
 const APEXES = [...'PSVQT'];
 export const CENTRES = [...'OQMNK'];
-const APEX_LAST = /^(.{3,})-([A-Z][\d′]?)$/;
+const APEX_LAST = /^([^-]{3,}?)(?:-|(?=[PSV]$))([A-Z][\d′]?)$/;
 const BOXES = ['cube', 'box', 'parallelepiped'] as const;
 
 const solid = (spec: SolidSpec): Thing => ({ kind: 'solid', spec });
@@ -53,6 +53,10 @@ function polyhedronOn(ids: PointId[], node: Nominal): PolyhedronSpec {
   }
   // A₁B₁C₁-ABC and DEF-ABC name the top first.
   const [base, top] = [ids.slice(0, sides), ids.slice(sides)].sort((a, b) => (a[0] < b[0] ? -1 : 1));
+  need(
+    top.every((id, i) => id[0] === base[i][0] || !base.some((other) => other[0] === id[0])) ||
+      !base.every((id) => id.length === 1),
+  );
   if (noun === 'frustum') return { kind: 'frustum', base, top, ...regular };
   const special = BOXES.find((box) => box === noun) ?? (form === 'right' ? form : undefined);
   return { kind: 'prism', base, top, ...(special ? { form: special } : regular) };
@@ -72,6 +76,7 @@ function fits(spec: SolidSpec, node: Nominal): boolean {
 function earlier(context: Context, node: Nominal): SolidSpec | undefined {
   if (node.article === 'a' || node.article === 'another') return undefined;
   const { inner } = context.said;
+  need(node.article !== 'the' || !remainderIn(context));
   const found = [...context.solids, ...(inner ? [inner.solid.spec] : [])].filter((spec) => fits(spec, node));
   need(
     found.length <= 1 &&
@@ -83,6 +88,7 @@ function earlier(context: Context, node: Nominal): SolidSpec | undefined {
 
 function recall(context: Context, spec: SolidSpec): Thing {
   context.said.inner = undefined;
+  context.said.compared = false;
   return context.speakOf(solid(spec));
 }
 
@@ -96,26 +102,33 @@ export function introduce(context: Context, spec: SolidSpec): Thing {
   return recall(context, spec);
 }
 
+/** 该几何体 is more than the solid that was named if the figure has points that may lie outside that. */
+const isWholeFigure = (context: Context, spec: SolidSpec) =>
+  context.said.points.every(
+    (id) => cornersOf(spec).includes(id) || context.conditions.some((each) => 'point' in each && each.point === id),
+  );
+
 const remainderIn = (context: Context) => context.said.topics.find(({ kind }) => kind === 'remainder');
 
 /** Cuts a solid out of the only other one. */
 export function remove(context: Context, cut: Thing): void {
   need(cut.kind === 'solid' && !remainderIn(context));
-  context.speakOf({
-    kind: 'remainder',
-    whole: only(context.solids.filter((spec) => !alike(spec, cut.spec))),
-    part: cut.spec,
-  });
+  const whole = only(context.solids.filter((spec) => !alike(spec, cut.spec)));
+  if (context.solids.length > 1)
+    context.add({ kind: 'less', of: [cut.spec, whole].map((spec) => solidMeasure(context, spec, 'volume').term) });
+  context.speakOf({ kind: 'remainder', whole, part: cut.spec });
 }
 
 const polyhedron: Meaning = (context, node, owners) => {
   need(owners.length === 0 && node.names.length <= 1);
-  const [name] = node.names;
+  // 正方体AC₁ is named by its diagonal.
+  const name = sidesOf(node) === 4 ? node.names[0]?.replace(/^AC1$/, 'ABCDA1B1C1D1') : node.names[0];
   const remainder = node.noun === 'polyhedron' && !name && remainderIn(context);
   if (remainder) return [remainder];
   const known = name
     ? context.solids.find((spec) => sameSet(verticesOf(spec), lettersOf(name)))
     : earlier(context, node);
+  need(name || !known || node.noun !== 'polyhedron' || isWholeFigure(context, known));
   if (known && !context.solids.includes(known)) return [within(context, known)];
   if (known && (!name || node.noun === 'polyhedron')) return [recall(context, known)];
   const spec = polyhedronOn(name ? lettersOf(name.replace(APEX_LAST, '$2-$1')) : inventedLetters(context, node), node);
@@ -127,6 +140,10 @@ const polyhedron: Meaning = (context, node, owners) => {
   }
   // A pyramid on points that are there says nothing of them.
   const isWithin = context.solids.length > 0 && verticesOf(spec).every((id) => context.knows(id));
+  const hasNoApex =
+    spec.kind === 'pyramid' && !isWithin && /^[^PSVO][^-]*[^PSV]$/.test(name ?? '') && spec.form !== 'equilateral';
+  need(!hasNoApex || (spec.base.length === 3 && !saysMore));
+  context.said.upturned ||= hasNoApex;
   if (!isWithin || saysMore || (spec.kind !== 'pyramid' && spec.kind !== 'polyhedron'))
     return [introduce(context, spec)];
   return [within(context, spec)];
@@ -189,9 +206,7 @@ export const anySolid =
     }
     if (!node.inscribed) {
       const things = meaning(context, node, owners);
-      const { named } = context;
-      named.push(...things.filter((thing) => !named.some((other) => alike(thing, other))));
-      if (named.length === 2) context.said.pair = [...named];
+      context.name(things);
       return things;
     }
     const outer = owners[0] ?? only(solidsInOrder(context));

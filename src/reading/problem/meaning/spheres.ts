@@ -23,6 +23,7 @@ export function centreOfBall(context: Context, ball: Ball, name?: PointId): Poin
 
 function knownSphere(context: Context, { names: [name], article }: Nominal): Thing | undefined {
   if (article === 'a' || article === 'another') return undefined;
+  need(name || context.solids.filter(({ kind }) => kind === 'sphere').length < 2);
   return context.said.topics.find((topic) => {
     if (topic.kind === 'ball') return !name || name === topic.centre;
     return topic.kind === 'solid' && topic.spec.kind === 'sphere' && (!name || name === topic.spec.centre);

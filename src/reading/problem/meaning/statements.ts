@@ -6,17 +6,17 @@ import type { Claim, Condition, Term } from '../../../geometry/conditions/types'
 import { type Expr, number, power, symbol } from '../../../notation/expr';
 import type { Node, Statement, Unit } from '../grammar/syntax';
 import type { Asked } from '../types';
+import { dihedralAt } from './angles';
 import type { Context } from './Context';
-import { combinationOfBoth, likeSubject } from './ellipsis';
+import { combinationOfBoth, likeSubject, sentencesIn } from './ellipsis';
 import { equate } from './equations';
 import { arriveIn, fold, hasFold } from './folds';
-import { dihedralAt } from './measures';
 import { relation } from './relations';
 import { Resolver } from './resolve';
 import { revolve } from './revolving';
 import { constant } from './sizes';
 import { remove } from './solids';
-import { lettersOf, need, only, type Thing, unreadable } from './things';
+import { isUnfolded, lettersOf, need, only, type Thing, unreadable } from './things';
 import { operand, unitFactor } from './values';
 
 function put(context: Context, asked: Asked): void {
@@ -47,6 +47,7 @@ function ask(context: Context, things: Thing[], unit?: Unit | null): void {
       kind: 'value',
       term: converted,
       unit: isAngle ? symbol('°') : length && exponent > 0 ? unitExpr(length, exponent) : undefined,
+      anyUnit: (!unit && exponent > 0 && context.survey.mixesUnits) || undefined,
       working: isShown ? working : undefined,
     });
   }
@@ -77,8 +78,11 @@ function mention(resolver: Resolver, nodes: Node[]): void {
     noun === 'dihedral' ||
       noun === 'polygon' ||
       noun === 'base' ||
+      noun === 'axialSection' ||
       things.every(({ kind }) => kind === 'solid' || kind === 'ball'),
   );
+  // What is said of the plane figure after its fold would be taken for the folded one.
+  need(!things.some(isUnfolded));
   context.said.subject = things;
 }
 
@@ -118,7 +122,7 @@ function state(resolver: Resolver, statement: Statement): void {
   const { context } = resolver;
   switch (statement.kind) {
     case 'relation': {
-      const say = () => relation(resolver, statement);
+      const say = () => sentencesIn(statement).forEach((sentence) => relation(resolver, sentence));
       return context.said.mood === 'toProve' && !context.said.described ? claim(context, say) : say();
     }
     case 'mention':

@@ -1,5 +1,6 @@
 import { Real } from '../../../exact/Real';
 import type { PointId } from '../../../geometry/model/types';
+import { unitCount } from '../text/normalise';
 import { lettersOf } from './things';
 
 /** What is known of the whole text before its first clause is read. */
@@ -9,27 +10,36 @@ export interface Survey {
   capitals: ReadonlySet<PointId>;
   /** The same, leaving out its uses as the name of a sphere. */
   asPoints: ReadonlySet<PointId>;
+  /** Whether it has several units, counting those of its options. */
+  mixesUnits: boolean;
+  /** Whether it asks for a point that may not be an end of its segment. */
+  excludesEnds: boolean;
   /** The value that π is to be given. */
   pi?: Real;
 }
 
 const GIVEN_PI = /(?:(?:π|圆周率)(?:的值)?取值?|π[=≈])(3(?:\.\d{1,8})?)(?![\d/])/;
 const ROUND_SIZE = /(?:周长|面积|[体容]积)[^\d,;。]{0,6}([\d.]{1,12})/g;
+const DECIMAL = /(\d{1,6}\.\d{1,6})/g;
 /** The digits of any multiple of 3.14 are a multiple of this prime. */
 const HALF_OF_314 = 157;
 
 /** School problems often give a circumference such as 12.56, and leave it unsaid that π is 3.14. */
 function piIn(text: string): string | undefined {
   if (/保留π|含π|用π/.test(text)) return undefined;
-  const sizes = /[圆球]/.test(text) && !text.includes('π') ? [...text.matchAll(ROUND_SIZE)] : [];
+  const sizes =
+    /[圆球]/.test(text) && !text.includes('π') ? [...text.matchAll(text.includes('展开') ? DECIMAL : ROUND_SIZE)] : [];
   const isImplied = sizes.some(([, digits]) => Number(digits.replace('.', '')) % HALF_OF_314 === 0);
   return GIVEN_PI.exec(text)?.[1] ?? (isImplied ? '3.14' : undefined);
 }
 
-export function surveyOf(text: string): Survey {
+export function surveyOf(text: string, withOptions: string): Survey {
   const pi = piIn(text);
   return {
     text,
+    mixesUnits: unitCount(withOptions) > 1,
+    excludesEnds:
+      text.includes('存在') && /不包?[含括]端点|端点除外|除端点|异于|不同于|不与.{1,8}重合|不重合/.test(withOptions),
     capitals: new Set(lettersOf(text)),
     asPoints: new Set(lettersOf(text.replace(/球[A-Z]\d?′*/g, ''))),
     pi: pi ? Real.ofDigits(pi) : undefined,

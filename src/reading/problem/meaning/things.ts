@@ -1,5 +1,6 @@
 /** What the phrases of a problem refer to. */
 import type { Real } from '../../../exact/Real';
+import { isHelper } from '../../../geometry/conditions/mentions';
 import { cornersOf, isPolyhedron } from '../../../geometry/conditions/solids';
 import type { Claim, Pair, SolidSpec, Term, VectorSum } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
@@ -26,6 +27,7 @@ export interface Value {
 export interface Circle {
   kind: 'circle';
   centre: PointId;
+  isHalf?: true;
   /** The round solid that it is a base of. */
   of?: SolidSpec;
   /** Otherwise three points of its plane, the first of which is on it. */
@@ -114,6 +116,10 @@ export const rightAngle = (a: PointId, corner: PointId, b: PointId): Claim => ({
     [corner, b],
   ],
 });
+
+/** Whether it is a polygon as it lay before a fold. */
+export const isUnfolded = (thing: Thing | undefined) =>
+  thing?.kind === 'plane' && thing.bounded && thing.points.some(isHelper);
 
 export const idOf = (thing: Thing): PointId => (thing.kind === 'point' ? thing.id : unreadable());
 export const endsOf = (thing: Thing): Pair => (thing.kind === 'line' ? thing.ends : unreadable());

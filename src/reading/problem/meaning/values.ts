@@ -17,8 +17,8 @@ const FULL_TURN = 7;
 const LONGEST_NUMBER = 13;
 const LARGEST_TERM = 1000;
 
-export function numberValue(text: string): Value {
-  const reading = readNumber(text);
+export function numberValue({ survey: { pi } }: Context, text: string): Value {
+  const reading = readNumber(pi ? text.replace(/([\d)])π/g, '$1*π').replace(/π/g, String(pi.toNumber())) : text);
   return reading.ok ? constant(reading.value) : unreadable();
 }
 
@@ -120,6 +120,13 @@ function onVectors(context: Context, sign: Sign, [a, b]: Thing[]): Thing {
   return vector([...a.sum, ...(sign === '+' ? b.sum : scaled(b.sum, '-1'))]);
 }
 
+/** By the double-angle formulas, which keep the value exact. */
+function ofDoubled(sign: 'sin' | 'cos' | 'tan', of: Term): Term {
+  const sin = times('2', { kind: 'sin', of }, { kind: 'cos', of });
+  const cos: Term = { kind: 'difference', of: [times('2', { kind: 'square', of: { kind: 'cos', of } }), '1'] };
+  return sign === 'tan' ? { kind: 'quotient', of: [sin, cos] } : { sin, cos }[sign];
+}
+
 function unary(sign: Sign, plain: Value): Value {
   switch (sign) {
     case 'negative':
@@ -138,6 +145,9 @@ function unary(sign: Sign, plain: Value): Value {
     case 'cos':
     case 'tan': {
       const { term, working } = asAngle(plain);
+      if (typeof term === 'object' && term.kind === 'product' && term.of.length === 2 && term.of[0] === '2') {
+        return value(ofDoubled(sign, term.of[1]), 0);
+      }
       return value({ kind: sign, of: term }, 0, working?.tool === 'measure' ? { ...working, asked: sign } : working);
     }
     case 'arcsin':
@@ -151,12 +161,25 @@ function unary(sign: Sign, plain: Value): Value {
   }
 }
 
-export function operate(context: Context, sign: Sign, things: Thing[]): Thing[] {
+/** Copied text often loses its arrows, so AB·AC and |AB+AC| are not taken for lengths. Nor is 1·5 taken for 5. */
+function meantBy(context: Context, written: Sign, things: Thing[]): Sign {
+  const vectors = things.filter(({ kind }) => kind === 'vector').length;
+  need(written !== '*' || vectors < 2);
+  if (written !== '·' && written !== 'bars') return written;
+  const values = vectors > 0 ? [] : things.map((thing) => asValue(context, thing));
+  if (written === 'bars') need(values.every(({ power }) => power === 0) || things[0].kind === 'line');
+  else need(vectors > 0 || !(values.every(({ power }) => power === 1) || values.every((each) => each.constant)));
+  return written === '·' ? '*' : 'abs';
+}
+
+export function operate(context: Context, written: Sign, things: Thing[]): Thing[] {
+  const sign = meantBy(context, written, things);
   if (things.some(({ kind }) => kind === 'vector')) return [onVectors(context, sign, things)];
   if (sign === '+') {
     const parts = things.map((thing) =>
       thing.kind === 'all' ? value(thing.total ?? unreadable(), 1) : operand(context, thing),
     );
+    need(!context.survey.mixesUnits || parts.every(({ power }) => power === parts[0].power));
     need(parts.length > 1 || things[0].kind === 'all');
     return [parts.reduce((sum, part) => arithmetic(sign, sum, part))];
   }

@@ -1,13 +1,14 @@
 /** What each verb says of the things on its two sides. */
 import { equal, lengthOf } from '../../../geometry/conditions/terms';
+import type { SolidMeasure } from '../../../geometry/conditions/types';
 import { around } from '../../../geometry/space/polygon';
 import type { Predicate, Verb } from '../grammar/syntax';
+import { angleOf } from './angles';
 import { flatOf } from './circles';
 import type { Context } from './Context';
 import { equate, equateInTurn, order } from './equations';
 import { arrive, copyTurned } from './folds';
 import { bisectAngle } from './lines';
-import { angleOf } from './measures';
 import { nameOf } from './names';
 import { type Couple, couples, lieNear, lieOn, matchLengths, meet, relate } from './positions';
 import { solidMeasure } from './sizes';
@@ -62,6 +63,14 @@ const sided =
     need(subjects.length === 2);
     context.add({ kind, points: [idOf(subjects[0]), idOf(subjects[1])], of: flatOf(context, only(objects)) });
   };
+
+const sameIn = (...names: SolidMeasure[]) =>
+  eachPair((context, pair) => {
+    const specs = pair.map((solid) =>
+      solid.kind === 'solid' && solid.spec.kind !== 'sphere' ? solid.spec : unreadable(),
+    );
+    for (const name of names) context.add(equal(...specs.map((spec) => solidMeasure(context, spec, name).term)));
+  });
 
 function exceed(context: Context, sides: Thing[], [amount]: Thing[]): void {
   // 多1/4 means a quarter more.
@@ -129,16 +138,9 @@ export const VERBS: Record<Exclude<Verb, 'be' | 'tangent'>, Action> = {
     const [own, other] = pair.map((triangle) => around(exactly(3, nameOf(triangle))).map(segment));
     for (const sides of couples(own, other, true)) matchLengths(context, sides);
   }),
-  sameBaseAndHeight: eachPair((context, pair) => {
-    const specs = pair.map((solid) =>
-      solid.kind === 'solid' && solid.spec.kind !== 'sphere' ? solid.spec : unreadable(),
-    );
-    for (const name of ['baseArea', 'height'] as const)
-      equate(
-        context,
-        specs.map((spec) => solidMeasure(context, spec, name)),
-      );
-  }),
+  sameBase: sameIn('baseArea'),
+  sameHeight: sameIn('height'),
+  sameBaseAndHeight: sameIn('baseArea', 'height'),
   turned: (context, { subjects, amount }) => copyTurned(context, only(subjects), only(amount)),
   arrive: (context, { subjects, objects }) => {
     // Points that are only said to meet take the letter that is new, or else the first.

@@ -85,6 +85,9 @@ const MARKUP: Rule[] = [
   [VULGAR_FRACTION, ([fraction]) => `(${fraction.normalize('NFKC')})`],
   [/[₀-₉]/g, ([digit]) => String(SCRIPT_DIGITS.indexOf(digit))],
   [/<sup>/g, '^'],
+  // In TeX only the first figure is under this root.
+  [/\\sqrt ?\d(?=\d)/g, ([root]) => `${root} `],
+  [/\^\{[0o]\}|\^o/g, '°'],
   [/\\sqrt\[2?\]/g, '√'],
   [/\\{2,}(?=[a-z]{2})/g, '\\'],
   [/<br ?\/?>|<\/?p>|\\\\(?![a-z])|\\(?:begin|end)\{[a-z]+\}|\\par\b/g, '\n'],
@@ -104,7 +107,8 @@ const SPACING: Rule[] = [
     /\s+/g,
     ({ 0: space, index, input }) => {
       const [before, after] = [input.charAt(index - 1), input.slice(index + space.length, index + space.length + 3)];
-      if (!space.includes('\n')) return /\d/.test(before) && /^\d/.test(after) ? GAP : '';
+      if (/\d/.test(before) && /^\d/.test(after)) return GAP;
+      if (!space.includes('\n')) return '';
       // A scanned line may break anywhere, so a break counts only where a sentence plainly starts.
       const partsParagraphs = space.split('\n').length > 2 && !/[,、:]/.test(before);
       const partsFormulas = /[\d°]/.test(before) && /^[A-Z∠△]/.test(after);
@@ -119,7 +123,7 @@ const HEADING =
   /^(?:。|(?:例|第|变式|练习)\d+题?[.、:]?|\d+(?:\.(?!\d)|、)|[([【][^()[\]【】]*(?:\d分|(?:19|20)\d\d|卷|[大小真试]题|模拟|期[中末]|月考)[^()[\]【】]*[)\]】]|\([文理]科?\))+/g;
 /** It says nothing where the text has only one unit. */
 const UNIT_NOTE = /\(单位:[^()]{1,6}\)/g;
-const UNIT = /[cdkm]?m|[厘分毫千]?米|升/g;
+export const unitCount = (text: string): number => new Set(text.match(/[cdkm]?m|[厘分毫千]?米|毫?升/g)).size;
 const PICTURE = /\((?:如[下右左]?)?图[\d①-⑳甲乙丙一二]?(?:所示)?\)|图\(\d\)/g;
 
 const LEFTOVERS: Rule[] = [
@@ -144,7 +148,7 @@ const LAYOUT: Rule[] = [
       return /(?:[□为是=?。.]|等于)$/.test(input.slice(0, index)) ? '' : options;
     },
   ],
-  [UNIT_NOTE, ({ 0: note, input }) => (new Set(input.match(UNIT)).size === 1 ? '' : note)],
+  [UNIT_NOTE, ({ 0: note, input }) => (unitCount(input) === 1 ? '' : note)],
   [PICTURE, ([picture]) => (picture[0] === '图' ? `图${picture[2]}` : '')],
   [/\.(?!\d)|[?!]/g, '。'],
 ];
@@ -167,4 +171,4 @@ export const withoutMarkup = (pasted: string): Traced =>
   apply(withoutBraces(apply(Traced.of(pasted), [...MARKUP, ...SPACING])), LEFTOVERS);
 
 /** The text without its number, score and options, and with one sign for each way of ending a clause. */
-export const normalise = (pasted: string): Traced => withRemarksApart(apply(withoutMarkup(pasted), LAYOUT));
+export const withoutLayout = (plain: Traced): Traced => withRemarksApart(apply(plain, LAYOUT));

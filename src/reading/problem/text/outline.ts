@@ -65,7 +65,11 @@ export function outline(text: string): { stem: Section; offers: Offer[] } {
   // Scans mix (I) with (Ⅱ), so both capitals count as one style.
   const isTop = (label: string) => styleOf(label) === styleOf(marks[0].label) || /[IⅠ-Ⅳ]/.test(label);
   marks.forEach(({ label, at }, index) => {
-    const parent = isTop(label) ? stem : stem.sections[stem.sections.length - 1];
+    const current = stem.sections[stem.sections.length - 1];
+    const parent =
+      isTop(label) || (current.sections.length === 0 && ordinalOf(label) > 0 && !/[①-④iⅰ-ⅳ]/.test(label))
+        ? stem
+        : current;
     const shown = label === '§' ? `(${parent.sections.length + 1})` : label;
     parent.sections.push(
       section(parent.label + shown, { from: at + label.length, to: marks[index + 1]?.at ?? text.length }, offers),
