@@ -6,12 +6,14 @@ import { type Phrase, phrase } from '../../notation/phrase';
 import { plainText } from '../../notation/plainText';
 import { inDegrees, resultOf } from '../../notation/quantity';
 import type { Answer, Part, Question } from '../../reading/problem/types';
+import { bodyOf } from '../../state/figureName';
+import { conditionsOf } from './figure';
 
 /** What a value is of, where the question's words do not say: they ask for two things, or where a point is. */
-export function askedPhrase({ questions }: Part, question: Question, names: Names): Phrase | null {
+export function askedPhrase(part: Part, question: Question, names: Names): Phrase | null {
   if (question.kind !== 'value') return null;
-  const isShared = questions.some((other) => other !== question && other.span.start === question.span.start);
-  return isShared || question.position ? termPhrase(question.term, names) : null;
+  const isShared = part.questions.some((other) => other !== question && other.span.start === question.span.start);
+  return isShared || question.position ? termPhrase(question.term, names, bodyOf(conditionsOf(part))) : null;
 }
 
 /** `2√3 ≈ 3.464 (cm)`, `60°` or `≈ 5.196`. */
