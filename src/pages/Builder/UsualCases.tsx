@@ -5,16 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { Txt } from '../../Components/Text/Txt';
 import { colors, space } from '../../theme/theme';
 import { baseShapes, stances } from '../../tools/builder/usual';
+import { lacksOnlySize } from '../../tools/builder/values';
 import { Chip, Chips } from './Chips';
 import type { Stating } from './useStating';
 
 /** How to state a condition, and those that take one tap: how the solid stands, and the shape of its base. */
 export function UsualCases({ stating: { conditions, model, apply } }: { stating: Stating }) {
   const { t } = useTranslation();
-  const rows = useMemo(() => {
-    const lacksOnlySize = model.freedom?.missing.key === 'conditions.noScale';
-    return lacksOnlySize ? [] : [stances(conditions, model), baseShapes(conditions)];
-  }, [conditions, model]);
+  const rows = useMemo(
+    () => (lacksOnlySize(model) ? [] : [stances(conditions, model), baseShapes(conditions)]),
+    [conditions, model],
+  );
   return (
     <View style={styles.cases}>
       <Txt variant="caption" color={colors.quiet}>

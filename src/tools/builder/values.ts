@@ -29,6 +29,9 @@ function edgeLengths(solution: Solution, model: Model): Finding[] {
   }));
 }
 
+/** Whether the figure's shape is fixed, and its size is not. */
+export const lacksOnlySize = ({ freedom }: Model): boolean => freedom?.missing.key === 'conditions.noScale';
+
 /** The fixed values, and why the others are missing. */
 export function cardOf(model: BuiltSolid): { findings: Finding[]; notes: Phrase[] } {
   const solution = solutionOf(model.built);
@@ -47,6 +50,7 @@ export function cardOf(model: BuiltSolid): { findings: Finding[]; notes: Phrase[
     findings: [...measures, ...edgeLengths(solution, model)],
     notes: [
       ...(solution.isRigid ? [] : [freedom.missing]),
+      ...(freedom.assumed && !lacksOnlySize(model) ? [phrase('builder.noLength')] : []),
       ...(freedom.isBodyGuessed ? [phrase('builder.guessed')] : []),
     ],
   };
