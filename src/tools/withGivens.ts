@@ -14,7 +14,7 @@ export function withGivens<State>(definition: ToolDefinition<State>): ToolDefini
       if (presentation.ownFigure) return presentation;
       return {
         ...presentation,
-        report: { given: conditionsPhrase(solid.built.conditions, solid.names), ...presentation.report },
+        report: { given: conditionsPhrase(solid), ...presentation.report },
       };
     };
   return { ...definition, present: given('present'), whole: definition.whole && given('whole') };

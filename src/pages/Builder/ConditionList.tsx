@@ -6,10 +6,10 @@ import { Button } from '../../Components/Controls/Button';
 import { Dialog } from '../../Components/Controls/Dialog';
 import { useReveal } from '../../Components/Scene/PanelScrollView';
 import { Txt } from '../../Components/Text/Txt';
-import { conditionPhrase } from '../../geometry/conditions/wording';
 import { bodyOf } from '../../state/figureName';
 import { colors, space } from '../../theme/theme';
 import { removed, restarted } from '../../tools/builder/edits';
+import { phrasesOf } from '../../tools/builder/wording';
 import { Chip, Chips } from './Chips';
 import { StartChoice } from './StartChoice';
 import type { Stating } from './useStating';
@@ -63,8 +63,8 @@ function Actions({ stating, sourceOf, at }: Props & { at: number }) {
 /** The conditions in the textbook's notation. One that is tapped lights up in the figure. */
 export function ConditionList({ stating, sourceOf }: Props) {
   const { t } = useTranslation();
-  const { conditions, names, chosen } = stating;
-  const phrases = useMemo(() => conditions.map((each) => conditionPhrase(each, names)), [conditions, names]);
+  const { model, chosen } = stating;
+  const phrases = useMemo(() => phrasesOf(model), [model]);
   return (
     <View style={styles.list}>
       <Chips>

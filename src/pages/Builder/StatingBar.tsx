@@ -19,9 +19,9 @@ import type { Stating } from './useStating';
 export function StatingBar({ stating, withheld }: { stating: Stating; withheld?: boolean }) {
   const { t } = useTranslation();
   const plain = usePlainPhrase();
-  const { draft, refusal, model, names } = stating;
+  const { draft, refusal, model } = stating;
   const clashing = useLater(refusal?.clashing);
-  const refused = refusal && refusalPhrase(refusal.reason, clashing ?? [], names);
+  const refused = refusal && refusalPhrase(refusal.reason, clashing ?? [], model);
   const said = useMemo(() => draft && draftPhrase(draft, model, withheld), [draft, model, withheld]);
   const spoken = refused ?? said;
   useSpoken(spoken ? plain(spoken) : '');

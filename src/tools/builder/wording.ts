@@ -2,13 +2,13 @@ import { asPhrase } from '../../geometry/conditions/termWording';
 import type { Condition, Flat } from '../../geometry/conditions/types';
 import { conditionPhrase, termPhrase } from '../../geometry/conditions/wording';
 import { joinOf, lettersOf } from '../../geometry/model/points';
-import type { Names } from '../../geometry/model/types';
 import { lengthOf } from '../../geometry/model/wording';
 import { type Expr, points, row, symbol } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { type Phrase, phrase } from '../../notation/phrase';
 import { resultOf } from '../../notation/quantity';
 import type { BuiltSolid } from '../../state/built';
+import { bodyOf } from '../../state/figureName';
 import { askedBy, type Draft } from './draft';
 import { freshPoint } from './edits';
 import type { VerbName } from './verbs';
@@ -18,11 +18,17 @@ const SIGNS = { perpendicular: '⊥', parallel: '∥', equal: '=', ratio: ':' };
 const listed = (phrases: readonly Phrase[]): Phrase =>
   phrases.reduce((first, second) => phrase('common.listed', { first, second }));
 
-export const conditionsPhrase = (conditions: readonly Condition[], names: Names): Phrase =>
-  listed(conditions.map((each) => conditionPhrase(each, names)));
+/** Conditions in a figure's own letters and terms. */
+export const phrasesOf = (
+  { built, names }: BuiltSolid,
+  conditions: readonly Condition[] = built.conditions,
+): Phrase[] => conditions.map((each) => conditionPhrase(each, names, bodyOf(built.conditions)));
 
-export const refusalPhrase = (reason: Phrase, clashing: readonly Condition[], names: Names): Phrase =>
-  clashing.length > 0 ? phrase('builder.clash', { conditions: conditionsPhrase(clashing, names) }) : reason;
+export const conditionsPhrase = (solid: BuiltSolid, conditions?: readonly Condition[]): Phrase =>
+  listed(phrasesOf(solid, conditions));
+
+export const refusalPhrase = (reason: Phrase, clashing: readonly Condition[], solid: BuiltSolid): Phrase =>
+  clashing.length > 0 ? phrase('builder.clash', { conditions: conditionsPhrase(solid, clashing) }) : reason;
 
 export const polygonExpr = (corners: readonly string[]): Expr =>
   corners.length === 3 ? math`△${points(...[...corners].sort())}` : points(...corners);
