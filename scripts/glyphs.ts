@@ -16,7 +16,7 @@ const EM = 1000;
 
 const LATIN = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
 const GREEK = { α: '𝛼', β: '𝛽', γ: '𝛾', θ: '𝜃', φ: '𝜑', λ: '𝜆', μ: '𝜇' };
-const UPRIGHT = [...'0123456789π+−-×·÷=≈≠<>±()[]|,.:;/°′∠⊥∈∉⊂⊄∩∴∵⇒→…?', 'sin', 'cos', 'tan'];
+const UPRIGHT = [...'0123456789π+−-×·÷=≈≠<>±()[]|,.:;/°′∠⊥∈∉⊂⊄∩∴∵⇒→…?', 'sin', 'cos', 'tan', 'mm', 'cm', 'dm', 'km'];
 
 /** Chinese textbooks slant these three. */
 const TEXTBOOK_FORMS = { '∥': '⫽', '≤': '⩽', '≥': '⩾' };

@@ -5,15 +5,21 @@ import { ROOT } from './paths';
 /** The text of every file below a folder of the project, by its path. */
 export const sourcesIn = (folder: string): [file: string, text: string][] =>
   readdirSync(path.join(ROOT, folder), { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile() && /\.(tsx?|json)$/.test(entry.name))
+    .filter((entry) => entry.isFile() && /\.(tsx?|json|peggy)$/.test(entry.name))
     .map((entry) => path.join(entry.parentPath, entry.name))
     .map((file) => [path.relative(ROOT, file), readFileSync(file, 'utf8')]);
 
 const COMMENT = /\/\*[^]*?\*\/|^\s*\/\/.*/gm;
 
-/** Printable ASCII, and every other character of the string table and the bundled content outside their comments. */
+const textIn = (folder: string) =>
+  sourcesIn(folder)
+    .map(([, text]) => text.replace(COMMENT, ''))
+    .join('');
+
+/** Printable ASCII, every other character of the string table and the bundled content, and the words that problems use. */
 export function bundledCharacters(): string[] {
   const ascii = Array.from({ length: 95 }, (_, i) => String.fromCharCode(32 + i));
-  const texts = [...sourcesIn('src/locales'), ...sourcesIn('src/content')].map(([, text]) => text.replace(COMMENT, ''));
-  return [...new Set([...ascii, ...texts.join('')])].filter((character) => character >= ' ').sort();
+  const inProblems = textIn('src/reading/problem').match(/\p{Script=Han}/gu) ?? [];
+  const all = new Set([...ascii, ...textIn('src/locales'), ...textIn('src/content'), ...inProblems]);
+  return [...all].filter((character) => character >= ' ').sort();
 }

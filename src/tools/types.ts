@@ -29,8 +29,8 @@ export interface Presentation {
   flat?: FlatFigure;
   /** The sheet without what it gives away, where `flat` shows an answer. */
   flatUnanswered?: FlatFigure;
-  /** True where the figure is not the scene's solid, whose sizes then mean nothing. */
-  ownFigure?: boolean;
+  /** What the figure is called where it is not the scene's solid, whose sizes then mean nothing. */
+  ownFigure?: TextKey;
 }
 
 /** How one tool keeps its state in a scene, and what that state shows. */

@@ -1,9 +1,13 @@
 import EXAMPLES from '../../src/content/pasteExamples.json';
 import { equal, lengthOf } from '../../src/geometry/conditions/terms';
 import { choiceOf, NO_MARKING } from '../../src/geometry/model/marking';
+import { layout } from '../../src/notation/layout';
 import { plainText } from '../../src/notation/plainText';
 import { shortForm } from '../../src/notation/quantity';
 import { build, solutionOf } from '../../src/state/built';
+import { plainScene } from '../../src/state/scene';
+import { presentScene } from '../../src/tools';
+import { answerPhrase } from '../../src/tools/paste/answerPhrase';
 import { Answers } from '../../src/tools/paste/Answers';
 import { moversOf, stepped } from '../../src/tools/paste/movers';
 import { drawPart, drawProblem, readingOf, wordsAt } from '../../src/tools/paste/subject';
@@ -96,4 +100,21 @@ test.each([
   const subject = drawn(text);
   const [question] = answersOf(subject).part.questions;
   expect(workingOf(subject, question)).toMatchObject({ solidType, params });
+});
+
+test.each(['毫米', '厘米', '分米', '米', '千米'])('an answer in %s can be typeset', (unit) => {
+  const answers = answersOf(drawn(`正方体的棱长为2${unit}，求它的体积。`));
+  const [part] = answers.parts;
+  const { value } = answerPhrase(answers.answer(part, part.questions[0])).values.values.values;
+  expect(plainText(value)).toMatch(/^8\(\w?m³\)$/);
+  expect(layout(value, 'subscript').width).toBeGreaterThan(0);
+});
+
+test('the working ends in the function that is asked for', () => {
+  const subject = drawn(`${STEM}，PA=6，求直线PB与平面ABC所成角的正切值。`);
+  const scene = workingOf(
+    { ...plainScene('cube', { a: '1' }, 'viewer', null), ...subject },
+    answersOf(subject).parts[0].questions[0],
+  );
+  expect(plainText(presentScene(scene).report.steps.at(-1).values.equation)).toMatch(/^tan ?θ = 2$/);
 });

@@ -62,11 +62,11 @@ export function Choice<Value extends string | number>({ label, options, value, o
   const [length, setLength] = useState(0);
   const scrolls = oneLine && !spread;
   const scroller = useRef<ScrollView>(null);
-  const reveal = useCallback(
-    ({ nativeEvent }: LayoutChangeEvent) =>
-      scroller.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - 2 * TOUCH), animated: false }),
-    [],
-  );
+  const chosenAt = useRef(0);
+  const reveal = useCallback((chosen?: LayoutChangeEvent) => {
+    chosenAt.current = chosen?.nativeEvent.layout.x ?? chosenAt.current;
+    scroller.current?.scrollTo({ x: Math.max(0, chosenAt.current - 2 * TOUCH), animated: false });
+  }, []);
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.group, !scrolls && styles.wrap]}>
       {options.map(({ value: own, ...option }) => (
@@ -92,6 +92,7 @@ export function Choice<Value extends string | number>({ label, options, value, o
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={setLength}
+        onLayout={() => reveal()}
       >
         {chips}
       </ScrollView>

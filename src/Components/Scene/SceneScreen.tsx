@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { typingEnded } from '../../state/history';
 import { useAppDispatch } from '../../state/hooks';
 import { changeHistory } from '../../state/openScenes';
-import type { Scene } from '../../state/scene';
+import { isProTool, type Scene } from '../../state/scene';
 import { colors } from '../../theme/theme';
 import { Header, type HeaderProps } from '../Layout/Header';
 import { PlayerBar } from '../PlayerBar/PlayerBar';
@@ -11,6 +11,7 @@ import { usePlayhead } from '../PlayerBar/usePlayhead';
 import type { StageHandle, StageSettings } from '../Stage/types';
 import { halt } from './halt';
 import { HistoryButtons, useCanStep } from './HistoryButtons';
+import { OneOfSeveral } from './OneOfSeveral';
 import { SaveSceneButton } from './SaveSceneButton';
 import { SceneStage, type ViewPatch } from './SceneStage';
 import { SplitLayout } from './SplitLayout';
@@ -93,6 +94,7 @@ export function SceneScreen({
         pinned={pinned}
         onFocusMoved={endTyping}
       >
+        {scene.built && isProTool(scene.tool) && <OneOfSeveral built={scene.built} />}
         {children}
       </SplitLayout>
     </View>

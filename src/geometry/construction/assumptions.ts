@@ -1,3 +1,4 @@
+import type { Expr } from '../../notation/expr';
 import { type Phrase, phrase } from '../../notation/phrase';
 import { type Freedom, isFixed } from '../model/freedom';
 import type { Model } from '../model/types';
@@ -30,3 +31,7 @@ export function assumptionsOf(model: Model): Phrase[] {
     ...(hasFreePart(model) ? [phrase('measure.asDrawn')] : []),
   ];
 }
+
+/** States a length without working. Sizes show it at a glance, but conditions do not, so there the step says so. */
+export const asKnown = ({ freedom }: Model, equation: Expr): Phrase =>
+  phrase(freedom ? 'measure.fromConditions' : 'measure.fromSizes', { equation });

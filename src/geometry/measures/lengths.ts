@@ -1,6 +1,7 @@
 /** The distance between two points, and from a point to a line. */
 import { math } from '../../notation/math';
 import { listOf, phrase } from '../../notation/phrase';
+import { asKnown } from '../construction/assumptions';
 import type { Construction } from '../construction/Construction';
 import { lengthIs, names, triangleName } from '../construction/wording';
 import type { Point } from '../model/types';
@@ -25,7 +26,7 @@ function rightAngleOn(construction: Construction, a: Point, b: Point): Point | u
 export const length: Working = (construction, [a, b], outcome) => {
   if (isEvident(construction, direction([a, b]))) {
     construction.markDistance(a, b);
-    return construction.say(phrase('measure.fromSizes', { equation: math`d = ${lengthIs(a, b)}` }));
+    return construction.say(asKnown(construction.model, math`d = ${lengthIs(a, b)}`));
   }
   const corner = rightAngleOn(construction, a, b);
   if (!corner) return byCoordinates('length', construction, [a, b], outcome);

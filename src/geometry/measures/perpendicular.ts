@@ -1,6 +1,7 @@
 /** The length of a perpendicular that has been drawn: read off the solid, by equal volumes, or with a normal. */
 import { math } from '../../notation/math';
 import { listOf, phrase } from '../../notation/phrase';
+import { asKnown } from '../construction/assumptions';
 import type { Construction } from '../construction/Construction';
 import { concluding, lengthIs, names, triangleName } from '../construction/wording';
 import type { Point } from '../model/types';
@@ -21,7 +22,7 @@ export function isEvident({ model }: Construction, along: Vector): boolean {
 
 function readOff(construction: Construction, perpendicular: NamedLine): boolean {
   const evident = isEvident(construction, direction(perpendicular));
-  if (evident) construction.say(phrase('measure.fromSizes', { equation: lengthIs(...perpendicular) }));
+  if (evident) construction.say(asKnown(construction.model, lengthIs(...perpendicular)));
   return evident;
 }
 

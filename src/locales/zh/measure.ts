@@ -122,6 +122,7 @@ export const measure = {
   equilateral: '这是等边三角形，{{equation}}。',
   cosineRule: '由余弦定理，{{equation}}。',
   fromSizes: '由已知尺寸得 {{equation}}。',
+  fromConditions: '由已知条件可求得 {{equation}}（过程从略）。',
   legs: '在 Rt{{triangle}} 中，{{sides}}。',
   areaIs: '{{triangle}} 的面积 {{equation}}。',
   areaFromSides: '由 {{sides}}，得 {{triangle}} 的面积 {{equation}}。',

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Choice } from '../../Components/Controls/Choice';
 import { TitledGroup } from '../../Components/Layout/TitledGroup';
+import { useLater } from '../../Components/Scene/useLater';
 import { alternativesOf } from '../../state/built';
 import type { Built } from '../../state/scene';
-import { useLater } from './useLater';
 
 const searchFrom = (built: Built) => ({ conditions: built.conditions, run: () => alternativesOf(built) });
 

@@ -6,13 +6,13 @@ import { Button } from '../../Components/Controls/Button';
 import { IconButton } from '../../Components/Controls/IconButton';
 import { Sentence } from '../../Components/Notation/Sentence';
 import { usePlainPhrase } from '../../Components/Notation/usePlainPhrase';
+import { useLater } from '../../Components/Scene/useLater';
 import { BarText } from '../../Components/Text/ScaleProvider';
 import { useSpoken } from '../../Components/Text/speech';
 import { colors, space } from '../../theme/theme';
 import { isWhole } from '../../tools/builder/draft';
 import { VERBS } from '../../tools/builder/verbs';
 import { draftPhrase, refusalPhrase } from '../../tools/builder/wording';
-import { useLater } from './useLater';
 import type { Stating } from './useStating';
 
 /** Stays above the panel: the condition as far as it has been tapped, and why the last one was refused. */

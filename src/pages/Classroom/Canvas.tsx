@@ -74,7 +74,7 @@ export function Canvas({ scene, presentation, playhead, onCameraChange, board, t
     worksheet: (answers) => worksheetOf(answers ?? presentation, camera, playhead.value, style, answers !== null),
   }));
 
-  const solid = t(solidName(scene));
+  const solid = t(presentation.ownFigure ?? solidName(scene));
   return (
     <>
       <Stage

@@ -14,7 +14,6 @@ import { colors, space } from '../../theme/theme';
 import { type Answers, valuesIn } from '../../tools/paste/Answers';
 import { answerPhrase } from '../../tools/paste/answerPhrase';
 import { proofsOf, withAxes, workingOf } from '../../tools/paste/working';
-import { Note } from './Doubts';
 
 interface Props {
   scene: Scene;
@@ -74,7 +73,6 @@ export function Uncovered({ scene, answers, part, question, isLocked, onOpen }: 
           />
         )}
       </View>
-      {proofs.length > 0 && <Note text={t('paste.checked')} />}
       {proofs.map((proof, i) => (
         <View key={i} style={styles.answer} testID="answer-vectors">
           {proof.steps.map((step, n) => (

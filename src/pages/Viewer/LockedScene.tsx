@@ -38,14 +38,14 @@ export function LockedScene({ tool, overlay, onDraw, room }: Props) {
   const [scene, update] = useScene(definitionOf(tool));
   useUnlocking(scene);
   const solid = useSolid(scene);
-  const { animation, report, flat } = useMemo(
+  const { animation, report, flat, ownFigure } = useMemo(
     () => definitionOf(tool).present(solid, scene.toolState),
     [tool, solid, scene.toolState],
   );
   const title = t(`home.tools.${tool}.name`);
 
   return (
-    <SceneScreen {...{ title, scene, update, animation, flat, overlay, onDraw, room }}>
+    <SceneScreen {...{ title, scene, update, animation, flat, overlay, onDraw, room }} name={ownFigure && t(ownFigure)}>
       <Txt variant="caption" color={colors.quiet} testID="read-only">
         {t('viewer.readOnly')}
       </Txt>

@@ -38,7 +38,7 @@ export function SolidViewer() {
       {unfolding?.panel}
       {!constructing.open && <SolidPanel {...{ solid, scene, update }} onEdit={setEditing} onPreview={preview} />}
       {unfolding?.entry}
-      <ConstructPanel constructing={constructing} />
+      <ConstructPanel constructing={constructing} lengths={!toolState.cover} />
     </SceneScreen>
   );
 }

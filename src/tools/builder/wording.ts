@@ -5,7 +5,7 @@ import { joinOf, lettersOf } from '../../geometry/model/points';
 import { lengthOf } from '../../geometry/model/wording';
 import { type Expr, points, row, symbol } from '../../notation/expr';
 import { math } from '../../notation/math';
-import { type Phrase, phrase } from '../../notation/phrase';
+import { listOf, phrase, type Phrase } from '../../notation/phrase';
 import { resultOf } from '../../notation/quantity';
 import type { BuiltSolid } from '../../state/built';
 import { bodyOf } from '../../state/figureName';
@@ -15,9 +15,6 @@ import type { VerbName } from './verbs';
 
 const SIGNS = { perpendicular: '⊥', parallel: '∥', equal: '=', ratio: ':' };
 
-const listed = (phrases: readonly Phrase[]): Phrase =>
-  phrases.reduce((first, second) => phrase('common.listed', { first, second }));
-
 /** Conditions in a figure's own letters and terms. */
 export const phrasesOf = (
   { built, names }: BuiltSolid,
@@ -25,7 +22,7 @@ export const phrasesOf = (
 ): Phrase[] => conditions.map((each) => conditionPhrase(each, names, bodyOf(built.conditions)));
 
 export const conditionsPhrase = (solid: BuiltSolid, conditions?: readonly Condition[]): Phrase =>
-  listed(phrasesOf(solid, conditions));
+  listOf(phrasesOf(solid, conditions));
 
 export const refusalPhrase = (reason: Phrase, clashing: readonly Condition[], solid: BuiltSolid): Phrase =>
   clashing.length > 0 ? phrase('builder.clash', { conditions: conditionsPhrase(solid, clashing) }) : reason;

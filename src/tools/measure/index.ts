@@ -2,12 +2,15 @@ import type { Vector3 } from 'three';
 import * as z from 'zod/mini';
 
 import { still } from '../../figure/compose';
+import { concluding } from '../../geometry/construction/wording';
 import { groupsOf, MEASURE_KINDS, METHODS, PICKS } from '../../geometry/measures/kinds';
 import { measure } from '../../geometry/measures/measure';
 import { measureReport } from '../../geometry/measures/measureReport';
 import type { Model } from '../../geometry/model/types';
 import { Plane } from '../../geometry/space/Plane';
-import type { Finding } from '../../notation/phrase';
+import { symbol } from '../../notation/expr';
+import { math } from '../../notation/math';
+import { type Finding, phrase, type Report } from '../../notation/phrase';
 import { pickingPose } from '../picks';
 import { readingPose } from '../poses';
 import type { Presentation, ToolDefinition } from '../types';
@@ -31,19 +34,31 @@ export interface MeasurePresentation extends Presentation {
   normals: Vector3[];
 }
 
+/** The function of an angle that exams usually ask for, and that the working ends in. */
+const usualFunction = ({ kind }: MeasureState) => (kind === 'linePlaneAngle' ? 'sin' : 'cos');
+
+/** Takes the steps on to the function that a problem asks for, where that is another. */
+function concluded(report: Report, state: MeasureState): Report {
+  const { asked } = state;
+  const finding = report.findings.find(({ id }) => id === asked);
+  if (!finding || asked === 'degrees' || asked === usualFunction(state)) return report;
+  const equation = concluding([math`${symbol(finding.id)}θ`], finding.quantity.value);
+  return { ...report, steps: [...(report.steps ?? []), phrase('measure.so', { equation })] };
+}
+
 /** The finding that exams ask for: a special angle itself, or else its sine for a line and a plane, and its cosine. */
-function answerOf({ kind, asked }: MeasureState, findings: readonly Finding[]): Finding | undefined {
-  const wanted = findings.find(({ id }) => id === asked);
+function answerOf(state: MeasureState, findings: readonly Finding[]): Finding | undefined {
+  const wanted = findings.find(({ id }) => id === state.asked);
   if (wanted) return wanted;
   const [first] = findings;
   if (first?.id !== 'degrees' || first.quantity.value.exact) return first;
-  return findings.find(({ id }) => id === (kind === 'linePlaneAngle' ? 'sin' : 'cos'));
+  return findings.find(({ id }) => id === usualFunction(state));
 }
 
 export function presentMeasure(model: Model, state: MeasureState): MeasurePresentation {
   const measurement = measure(model, state.kind, state.picks, state.method);
   const { construction, result } = measurement;
-  const report = measureReport(measurement);
+  const report = concluded(measureReport(measurement), state);
   const figure = construction.figure();
   const pose = pickingPose(model);
   return {

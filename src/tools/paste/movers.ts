@@ -44,6 +44,12 @@ const byAngle = (point: PointId, corner: PointId, other: PointId): Mover => ({
   }),
 });
 
+const byDistance = (point: PointId, corner: PointId, step: number): Mover => ({
+  point,
+  placeIn: (model) => armsOf(model, corner, point)[0].length() / step,
+  pin: (place) => ({ kind: 'equal', of: [{ kind: 'length', of: [corner, point] }, (place * step).toFixed(6)] }),
+});
+
 /** The points that are said to lie on something, at a place that the conditions leave open. */
 export function moversOf(built: Built): Mover[] {
   const { model } = solutionOf(built);
@@ -56,10 +62,11 @@ export function moversOf(built: Built): Mover[] {
   const movers = lying.flatMap(({ point, carrier }) => {
     if (!isShown(point)) return [];
     const [corner, ...others] = [...new Set([...carrier, ...model.points.keys()])].filter(isLandmark);
+    const reach = Math.max(...armsOf(model, corner, point, ...others).map((arm) => arm.length()));
     const ways =
       carrier.length === 2 && carrier.every(isShown)
         ? [alongLine(point, carrier[0], carrier[1])]
-        : others.map((other) => byAngle(point, corner, other));
+        : [...others.map((other) => byAngle(point, corner, other)), byDistance(point, corner, reach / STEPS_A_SEGMENT)];
     return ways.find(({ placeIn }) => !isFixed(model, placeIn)) ?? [];
   });
   return movers.filter(({ point }, i) => movers.findIndex((other) => other.point === point) === i);

@@ -1,7 +1,8 @@
 /** Where a question is worked out. */
 import { prove, type Proof } from '../../geometry/measures/proof';
 import type { Model } from '../../geometry/model/types';
-import type { Question } from '../../reading/problem/types';
+import type { Question, Working } from '../../reading/problem/types';
+import { solutionOf } from '../../state/built';
 import { carried } from '../../state/carry';
 import { bodyOf } from '../../state/figureName';
 import type { Built, ProTool, Scene } from '../../state/scene';
@@ -23,10 +24,18 @@ const inTool = (scene: Scene, tool: ProTool, toolState: object): Scene => ({
   toolState,
 });
 
+/** The measuring tool has no working for an edge's length, and should spend no trial on it. */
+function isAlongEdge(built: Built, working: Working): boolean {
+  if (working.tool !== 'measure' || working.kind !== 'length') return false;
+  const { body } = solutionOf(built).model;
+  return body.kind === 'polyhedron' && body.edgeBetween(working.picks[0], working.picks[1]) !== undefined;
+}
+
 /** The scene in which a question's value is worked out, if there is one. `scene` has the figure of its part. */
 export function workingOf(scene: Scene & { built: Built }, question: Question): Scene | null {
   if (question.kind === 'section') return inTool(scene, 'section', { picks: question.picks });
   if (question.kind !== 'value' || !question.working) return null;
+  if (isAlongEdge(scene.built, question.working)) return null;
   const { tool, ...state } = question.working;
   if (tool !== 'viewer') return inTool(scene, tool, state);
   const [{ term }, body] = [question, bodyOf(scene.built.conditions)];

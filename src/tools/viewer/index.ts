@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { overlay } from '../../figure/compose';
 import type { FigureAnimation } from '../../figure/types';
 import { modelFigure } from '../../geometry/model/modelFigure';
+import { lengthOf } from '../../geometry/model/wording';
 import { type FormulaRow, formulaRows } from '../../geometry/solids/formulaRows';
 import { formulaOf, quantityOf, symbolOf, valueOf } from '../../geometry/solids/formulas';
 import { derivationOf, sentencesOf } from '../../geometry/solids/givens/derivation';
@@ -56,10 +57,12 @@ export const viewerTool: ToolDefinition<ViewerState> = {
   present(solid, state) {
     const isCovered = coveredIn(solid, state.cover);
     const shown = formulaRows(solid).filter(({ key, given }) => !given && !isCovered(key));
+    const joined = state.cover ? [] : (solid.joins ?? []).filter(({ kind }) => kind === 'segment');
+    const findings = [...shown.map(findingOf), ...joined.flatMap((join) => lengthOf(solid, join) ?? [])];
     const steps = sentencesOf(solid, derivationOf(solid), isCovered);
     return {
       animation: viewerAnimation(solid, state),
-      report: { findings: shown.map(findingOf), ...(steps.length > 0 && { steps }) },
+      report: { findings, ...(steps.length > 0 && { steps }) },
     };
   },
   whole: (solid, state) => viewerTool.present(solid, { ...state, cover: undefined }),

@@ -36,7 +36,7 @@ function presentSolid(solid: Solid, { turned, dimensions }: ViewsState): Present
 /** A stack is always drawn by `flat`. The camera takes only its frame and pose from the animation. */
 const framing = (heights: Heights) => ({
   animation: still({ ...joinParts(), frame: stackFrame(heights) }, STACK_POSE),
-  ownFigure: true,
+  ownFigure: 'stacks.name' as const,
 });
 
 function presentBuilt(state: ViewsState): Presentation {
