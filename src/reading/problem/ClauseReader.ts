@@ -13,7 +13,7 @@ const MOST_COMMAS = 12;
 const LONGEST_CLAUSE = 160;
 const LONGEST_LIST = 40;
 /** Several times what the longest exam question needs. Past it the rest is left unread, so that no text stalls the app. */
-const MOST_WORK = 6000;
+const MOST_WORK = 4000;
 /** Work is counted in characters parsed, and each attempt costs this many more. */
 const ATTEMPT = 20;
 /** Each level of brackets multiplies the parser's work. */

@@ -54,6 +54,7 @@ function branches(
       const said = {
         ...start.said,
         mood: progress.said.mood,
+        inner: found.at(-1)?.progress.said.inner ?? start.said.inner,
         questions: found.length === 0 ? progress.said.questions : [],
       };
       found.push(...branches(reader, text, inner, { ...start, said }, chosen.length > 0 ? [] : offers));

@@ -23,9 +23,11 @@ export function shownText(text: string, span: Span): string {
   return last.plain
     .within(span)
     .replace(/([A-Z])(\d)/g, (_, letter: string, digit: string) => letter + SUBSCRIPTS[Number(digit)])
+    .replace(/\(([A-Z₀-₉′]+)\)(?=\/)|(\/)\(([A-Z₀-₉′]+)\)/g, '$1$2$3')
     .replace(/(^|[=\u4e00-\u9fff])\(([^()+-]+\/(?:[^()+-]+|\([^()]+\)))\)(?=$|[=,.;。\u4e00-\u9fff])/g, '$1$2')
     .replace(/\((\([^()]+\))\)/g, '$1')
     .replace(/([\u4e00-\u9fff]):/g, '$1：')
+    .replace(/([.;?。])。+/g, '$1')
     .replace(/_?‹|›|向量(?=→)/g, '')
     .replace(/[,;␣→□]|\^[23]/g, (sign) => SHOWN[sign]);
 }

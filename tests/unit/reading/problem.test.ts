@@ -48,9 +48,15 @@ test.each([
   [String.raw`$KL=2\sqrt{3}$`, 'KL=2√3'],
   [String.raw`$\mathrm{K}L\perp\mathrm{KN}$`, 'KL⊥KN'],
   [String.raw`$\angle LKN=60^{\circ}$`, '∠LKN=60°'],
+  [String.raw`求$\frac{K_{1}T}{K_1L_1}$的值`, '求K₁T/K₁L₁的值'],
   [String.raw`求证:T在$\overset{\LARGE{\frown}}{KL}$上`, '求证：T在弧KL上'],
 ])('the clause %s is shown as %s', (text, shown) => {
   expect(shownText(text, read(text).clauses[0].span)).toBe(shown);
+});
+
+test('a paragraph is shown with one full stop', () => {
+  const text = 'T是KL的中点.\n\n求KT';
+  expect(shownText(text, { start: 0, end: text.length })).toBe('T是KL的中点.求KT');
 });
 
 test('the lines and planes that a problem mentions are listed', () => {

@@ -52,8 +52,14 @@ Statement
   / Question
   / Construction
   / Fold
-  / subject:Terms rest:AfterSubject { return rest(subject); }
+  / subject:(Terms / GoingOn) rest:AfterSubject { return rest(subject); }
   / predicates:Predicate+ { return [{ kind: 'relation', subject: null, predicates }]; }
+
+// 与底面所成的角, of the line that was measured last.
+GoingOn
+  = [与和] other:Object angle:Measure &{ return angle.noun === 'angleBetween'; } steps:Function* {
+      return chain([other], [angle, ...steps]);
+    }
 
 AfterSubject
   = unit:Blank { return (of) => [{ kind: 'ask', of, unit }]; }
@@ -62,7 +68,7 @@ AfterSubject
   / ("是否" [为是] / "是不是") "定值" { return (of) => [{ kind: 'ask', of }]; }
   / ("分别"? &"满足" / "变化" / "运动" ![到至]) { return (of) => [{ kind: 'join', of }]; }
   / about:Hinge result:Folding { return (what) => [{ kind: 'fold', what, about, ...result }]; }
-  / ("有" / "存在") "一个"? &("内切球" / "外接球") ball:Described { return (of) => [{ kind: 'join', of: [{ ...ball, of }] }, { kind: 'join', of }]; }
+  / ("有" / "存在") "一个"? &("内切球" / "外接球") ball:Described { return (of) => [{ kind: 'join', of: [{ ...ball, of }] }]; }
   / axis:Revolving { return (what) => [{ kind: 'revolve', what, axis }]; }
   / "是否" predicate:Predicate {
       return (subject) => [{ kind: 'prove' }, { kind: 'relation', subject, predicates: [predicate] }];
@@ -127,7 +133,8 @@ Construction
     }
   / through:Passing "作" (Article? Solid Name? "的")? "一个"? more:(@(@Direction "的")? ("平面" / "截面") / line:Object "的垂面" { return { verb: 'perpendicular', object: [line] }; })
     name:OwnName? predicates:Predicate* {
-      return [{ kind: 'relation', subject: [planeThrough(name, more ? [...through, more] : through)], predicates }];
+      const plane = planeThrough(name, more ? [...through, more] : through);
+      return [{ kind: 'relation', subject: [{ ...plane, noun: /作.*截面/.test(text()) ? 'face' : 'plane' }], predicates }];
     }
   / "过" from:OnePoint "作" onto:Object "的垂线" Name? "," "垂足" [为是] foot:OnePoint {
       return [{ kind: 'join', of: [nominal('projection', { of: [named(from)], onto: [onto], names: [foot] })] }];

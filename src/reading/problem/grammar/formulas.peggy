@@ -39,7 +39,9 @@ Factor
   / !(Point+ "-" (Point|3| / Point+ "-") / "Rt") name:$Point+ { return named(name); }
   / name:Letter { return { kind: 'letter', name }; }
 
-Argument = first:Factor letter:$[αβγθφ]? { return letter ? operation('*', first, { kind: 'letter', name: letter }) : first; }
+Argument = first:Factor angle:(&{ return first.kind === 'number'; } !("sin" / "cos" / "tan") @Factor)? {
+    return angle ? operation('*', first, angle) : first;
+  }
 
 Bars = "|" !"|" body:Sum "|" { return operation('bars', body); }
 

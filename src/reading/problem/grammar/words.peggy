@@ -15,7 +15,8 @@ Head
 
 Solid
   = "内接" solid:SolidNoun { return { ...solid, inscribed: true }; }
-  / solid:SolidNoun vessel:(("形状" / [形状])? "的"? @Everyday / [形状] { return false; })? {
+  / solid:SolidNoun vessel:(("形状" / [形状])? "的"? @Everyday / [形状] { return false; })?
+    !{ return solid.noun === 'box' && /烟囱|筒/.test(input); } {
       return vessel ? { ...solid, form: 'vessel' } : solid;
     }
 

@@ -31,9 +31,11 @@ export interface Said {
   measured?: { body: Thing; span: Span; conditions: number };
   /** Set after one solid was compared with another. 它 then means the first, and no owner at all may mean either. */
   compared?: boolean;
+  /** What the last measure was of. */
+  lastOwner?: Thing;
   /** Two solids, in the order of the last clause that named both. */
   pair?: readonly Thing[];
-  /** Set where it is in doubt which base of a frustum is its top, or which face a tetrahedron stands on. */
+  /** Set where it is in doubt which base of a frustum is its top, or which face a solid stands on. */
   upturned?: boolean;
   /** The first face that was called 底面. */
   base?: Thing;

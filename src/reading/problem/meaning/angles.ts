@@ -74,9 +74,10 @@ export function angleOf(context: Context, a: Thing, b: Thing): Value {
 /** A measure between two things, or between each two of the three edges at a corner. */
 function between(of: (context: Context, a: Thing, b: Thing) => Value): Meaning {
   return (context, _, given) => {
-    const { subject, owners: earlier } = context.said;
+    const { subject, owners: earlier, lastOwner } = context.said;
+    const first = lastOwner && spread(subject)[0]?.kind === 'value' ? [lastOwner] : subject;
     const owners =
-      given.length === 0 && subject[0]?.kind === 'value' ? earlier : given.length < 2 ? [...subject, ...given] : given;
+      given.length === 0 && subject[0]?.kind === 'value' ? earlier : given.length < 2 ? [...first, ...given] : given;
     need(owners.length >= 2);
     if (owners.length === 2) {
       // Edges or faces that are alike lie alike only to the base and the height.

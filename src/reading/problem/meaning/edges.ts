@@ -186,21 +186,21 @@ export const EDGE_NOUNS = {
     if (owner?.kind !== 'solid' || owner.spec.kind !== 'prism' || owner.spec.base.length !== 4) return undefined;
     const { base, top } = owner.spec;
     need(near ? near[0] === base[0] : !context.survey.capitals.has(base[0]));
+    context.said.upturned ||= !near;
     return [base[1], base[3], top[0]].map((to): Thing => ({ kind: 'vector', sum: [{ from: base[0], to }] }));
   }),
   cornerFaces: ofEach((context, owner) => {
     const box = boxIn(owner);
     if (!box || context.survey.capitals.has(box.base[0])) return undefined;
+    context.said.upturned = true;
     const { base, top } = box;
     return [base, ...[1, 3].map((i) => [base[0], base[i], top[i], top[0]])].map(polygon);
   }),
   otherEdges: plain((context, owner) => {
     const spec = basedIn(owner);
     if (spec?.kind !== 'pyramid') return undefined;
-    const given = context.conditions.flatMap((condition) => (condition.kind === 'equal' ? condition.of : []));
-    const isGiven = (ends: Pair) =>
-      given.some((term) => typeof term === 'object' && term.kind === 'length' && sameSet(term.of, ends));
-    need(context.conditions.every(({ kind }) => kind !== 'shape') && !spec.form);
+    const isGiven = (ends: Pair) => context.said.segments.some((named) => sameSet(named, ends));
+    need(context.conditions.every(({ kind }) => kind === 'pyramid' || kind === 'equal') && !spec.form);
     return allOf(
       [...around(spec.base), ...lateralEdges(spec)].filter((ends) => !isGiven(ends)),
       false,

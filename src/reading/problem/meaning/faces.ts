@@ -146,9 +146,13 @@ const plane =
     const isOfCube = context.solids.length === 1 && formOf(spec) === 'cube' && !context.said.inner;
     if (node.article === 'a' && bounded && isOfCube && !context.survey.text.includes('截')) return [basesOf(spec)[0]];
     if (node.article === 'every') return FACE_NOUNS.surface(context, node, owners);
-    const circle =
-      bounded && owners.length === 0 && context.said.topics.find((topic) => topic.kind === 'circle' && topic.plane);
-    if (circle) return [circle];
+    const section =
+      bounded &&
+      owners.length === 0 &&
+      context.said.topics.find(
+        (topic) => (topic.kind === 'circle' && topic.plane) || (topic.kind === 'plane' && topic.cuts),
+      );
+    if (section) return [section];
     const carriers = node.of.length > 0 && owners.length === 0 ? context.said.subject : owners;
     need(carriers.length > 0);
     return carriers.map((owner): Thing => {

@@ -96,7 +96,7 @@ const commonLine: Meaning = (context, { names: [name] }, owners) => {
 
 const vector: Meaning = (context, { names }) => {
   const meant = byName(context, only(names));
-  if (meant.kind === 'vector') return [meant];
+  if (meant.kind === 'vector' || (meant.kind === 'value' && meant.fresh)) return [meant];
   const [from, to] = endsOf(meant);
   return [{ kind: 'vector', sum: [{ from, to }] }];
 };

@@ -7,7 +7,7 @@ import { boxIn } from './edges';
 import { FACE_NOUNS } from './faces';
 import { type Meaning, ofEach } from './names';
 import { ballMeasure, piOf, radiusOf, solidMeasure } from './sizes';
-import { all, need, only, samples, spread, type Thing, times, unreadable, type Value, value } from './things';
+import { all, need, only, sameSet, samples, spread, type Thing, times, unreadable, type Value, value } from './things';
 import { asValue, operate } from './values';
 
 /** A measure of each owner, and of each of 所有棱. */
@@ -17,6 +17,13 @@ function measure(of: (context: Context, owner: Thing) => Thing | undefined): Mea
     const things = samples([owner]).map((thing) => of(context, thing) ?? unreadable());
     return all(things, owner.total);
   });
+}
+
+/** Whether 其面积 can only mean the last polygon that was a topic, and no other that was mentioned since. */
+function isClearTopic({ said: { described, polygons, topics, vessel } }: Context): boolean {
+  const topic = topics.find((each) => each.kind === 'plane');
+  const last = polygons.at(-1);
+  return described !== undefined || (!vessel && (!topic || !last || sameSet(topic.points, last)));
 }
 
 function ofPolygon(kind: 'area' | 'perimeter', { points, bounded, cuts }: Extract<Thing, { kind: 'plane' }>): Thing {
@@ -84,16 +91,17 @@ export const MEASURE_NOUNS: Record<MeasureNoun, Meaning> = {
     return length(context, node, goesOn ? [...subject] : owners);
   },
   perimeter: measure((context, owner) => {
-    if (owner.kind === 'plane') return ofPolygon('perimeter', owner);
+    if (owner.kind === 'plane') return ofPolygon('perimeter', context.speakOf(owner));
     need(owner.kind !== 'net' && owner.kind !== 'section');
     const radius = owner.kind === 'circle' && !owner.isHalf && radiusOf(context, owner);
     return radius ? value(times('2', piOf(context), radius.term), 1, radius.working) : undefined;
   }),
   area: (context, node, owners) => {
+    need(owners.length > 0 || isClearTopic(context));
     // 侧面的面积 may be that of one face or of all.
     need(owners.every(({ kind }) => kind !== 'all' && kind !== 'surface'));
     return measure((_, owner) => {
-      if (owner.kind === 'plane') return ofPolygon('area', owner);
+      if (owner.kind === 'plane') return ofPolygon('area', context.speakOf(owner));
       if (owner.kind === 'side' || owner.kind === 'net') return solidMeasure(context, owner.spec, 'lateralArea');
       if (owner.kind === 'section') return solidMeasure(context, owner.spec, 'axialArea');
       const radius = owner.kind === 'circle' && !owner.isHalf && radiusOf(context, owner);

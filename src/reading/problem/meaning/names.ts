@@ -51,7 +51,7 @@ export function nameOf(thing: Thing): string {
   return thing.kind === 'plane' ? thing.points.join('') : unreadable();
 }
 
-/** The parts of a tetrahedron that depend on which face it stands on. */
+/** The parts of a tetrahedron or a box that depend on which face it stands on. */
 const BY_STANCE: readonly Nominal['noun'][] = ['height', 'lateralEdge', 'lateralFace', 'lateralArea', 'baseArea'];
 
 /** True of no words at all, and of 其. */
@@ -62,7 +62,8 @@ function partOf(part: PartMeaning, ...[context, owner, name, node]: Parameters<P
   if (!found) return undefined;
   if (name) need(lettersOf(name).length < 2 || namesNoOwner(node.of) || !isUnfolded(owner));
   else {
-    const isUnsteady = context.said.upturned && owner?.kind === 'solid' && owner.spec.kind === 'pyramid';
+    const isUnsteady =
+      context.said.upturned && owner?.kind === 'solid' && ['pyramid', 'prism'].includes(owner.spec.kind);
     need(!isUnsteady || !BY_STANCE.includes(node.noun));
     need(!node.quantity || !node.noun || node.quantity === countIn(owner, node.noun));
   }

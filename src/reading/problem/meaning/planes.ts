@@ -25,7 +25,7 @@ export function planeThrough(resolver: Resolver, { names: [name], noun }: Nomina
   }
   context.mention(points);
   if (name && lettersOf(name).length === 0) context.define(name, plane);
-  return plane;
+  return plane.cuts ? context.speakOf(plane) : plane;
 }
 
 /** 平面α截球O所得的圆, 平面AEF截正方体所得的截面. */

@@ -237,7 +237,8 @@ export const SOLID_NOUNS = {
   remainder: (context) => [remainderIn(context) ?? unreadable()],
   // With no owner, the next noun looks for one among the topics.
   it: () => [],
-  they: (context) => [
-    ...(context.said.pair ?? (context.solids.length > 1 ? solidsInOrder(context) : context.said.owners)),
-  ],
+  they: (context) =>
+    remainderIn(context)
+      ? unreadable()
+      : [...(context.said.pair ?? (context.solids.length > 1 ? solidsInOrder(context) : context.said.owners))],
 } satisfies Partial<Record<SolidNoun, Meaning>>;

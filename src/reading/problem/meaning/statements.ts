@@ -28,6 +28,7 @@ const unitExpr = (length: string, exponent: number): Expr =>
 
 function ask(context: Context, things: Thing[], unit?: Unit | null): void {
   need(things.length > 0);
+  context.said.subject = things;
   for (const thing of things) {
     if (thing.kind === 'ofSection') {
       const { measure, through: picks } = thing;

@@ -28,7 +28,7 @@ const HALF_OF_314 = 157;
 function piIn(text: string): string | undefined {
   if (/保留π|含π|用π/.test(text)) return undefined;
   const sizes =
-    /[圆球]/.test(text) && !text.includes('π') ? [...text.matchAll(text.includes('展开') ? DECIMAL : ROUND_SIZE)] : [];
+    /[圆球]/.test(text) && !text.includes('π') ? [...text.matchAll(DECIMAL), ...text.matchAll(ROUND_SIZE)] : [];
   const isImplied = sizes.some(([, digits]) => Number(digits.replace('.', '')) % HALF_OF_314 === 0);
   return GIVEN_PI.exec(text)?.[1] ?? (isImplied ? '3.14' : undefined);
 }

@@ -1,5 +1,6 @@
 /** Numbers, letters, units and the arithmetic of formulas. */
 import { Real } from '../../../exact/Real';
+import { flatsIn } from '../../../geometry/conditions/mentions';
 import { lengthOf } from '../../../geometry/conditions/terms';
 import type { Term, VectorSum } from '../../../geometry/conditions/types';
 import { readNumber } from '../../readSize';
@@ -161,6 +162,9 @@ function unary(sign: Sign, plain: Value): Value {
   }
 }
 
+const isCombinedFromSegments = (term: Term) =>
+  typeof term === 'object' && ['sum', 'difference', 'product'].includes(term.kind) && flatsIn(term).length > 0;
+
 /** Copied text often loses its arrows, so AB·AC and |AB+AC| are not taken for lengths. Nor is 1·5 taken for 5. */
 function meantBy(context: Context, written: Sign, things: Thing[]): Sign {
   const vectors = things.filter(({ kind }) => kind === 'vector').length;
@@ -180,6 +184,11 @@ export function operate(context: Context, written: Sign, things: Thing[]): Thing
       thing.kind === 'all' ? value(thing.total ?? unreadable(), 1) : operand(context, thing),
     );
     need(!context.survey.mixesUnits || parts.every(({ power }) => power === parts[0].power));
+    // A sum of multiples of segments, or of many, is one of vectors that lost their arrows.
+    need(
+      parts.length === 1 ||
+        !parts.some(({ term, power, constant }) => power === 1 && !constant && isCombinedFromSegments(term)),
+    );
     need(parts.length > 1 || things[0].kind === 'all');
     return [parts.reduce((sum, part) => arithmetic(sign, sum, part))];
   }
