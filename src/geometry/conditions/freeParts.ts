@@ -1,5 +1,5 @@
 /** Says what the conditions leave open, in the quantities that a problem would give. */
-import { type Phrase, phrase } from '../../notation/phrase';
+import { type Phrase, phrase, seriesOf } from '../../notation/phrase';
 import type { Names, PointId } from '../model/types';
 import { around } from '../space/polygon';
 import type { Node } from './algebra/Graph';
@@ -12,7 +12,7 @@ import { turnOf } from './system/folds';
 import { formulaOf } from './system/quantities';
 import { isSame, type System, type Values } from './system/System';
 import { lengthOf } from './terms';
-import { lettersOf, listed, termPhrase } from './termWording';
+import { lettersOf, termPhrase } from './termWording';
 import type { SolidMeasure, Term } from './types';
 
 /** No more free parts than this are named. */
@@ -94,6 +94,6 @@ export function freeParts(system: System, at: Values, neighbour: Values, names: 
     .filter(({ point }, i) => !point || free.findIndex((other) => other.point === point) === i)
     .slice(system.isScalable(at) ? 1 : 0);
   if (parts.length === 0) return null;
-  const list = listed(parts.slice(0, MOST_NAMED).map(({ name }) => name()));
+  const list = seriesOf(parts.slice(0, MOST_NAMED).map(({ name }) => name()));
   return phrase(parts.length > MOST_NAMED ? 'conditions.stillFreeAndMore' : 'conditions.stillFree', { list });
 }

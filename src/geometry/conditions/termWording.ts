@@ -31,9 +31,6 @@ export function run(...parts: Words[]): Words {
 export const joined = (parts: readonly Words[], sign: string): Words =>
   run(...parts.flatMap((part, i) => (i ? [symbol(sign), part] : part)));
 
-export const listed = (parts: readonly Words[]): Words =>
-  parts.reduce((first, second) => phrase('conditions.list', { first, second }));
-
 export const lettersOf = (ids: readonly PointId[], names: Names): Expr => points(...ids.map((id) => nameOf(id, names)));
 
 export const flatWords = (flat: Flat, names: Names): Words =>

@@ -1,6 +1,6 @@
 /** Conditions as the textbook writes them. */
 import { symbol } from '../../notation/expr';
-import { type Phrase, phrase } from '../../notation/phrase';
+import { type Phrase, phrase, seriesOf } from '../../notation/phrase';
 import type { Names, PointId } from '../model/types';
 import { equal, lengthOf } from './terms';
 import {
@@ -10,7 +10,6 @@ import {
   isAngle,
   joined,
   lettersOf,
-  listed,
   numeral,
   ofBody,
   polygonWords,
@@ -47,7 +46,7 @@ function divisionWords({ point, from, to, share }: Extract<Claim, { kind: 'divis
 
 function conditionWords(condition: Condition, names: Names): Words {
   const letters = (...ids: PointId[]) => lettersOf(ids, names);
-  const each = (ids: readonly PointId[]) => listed(ids.map((id) => letters(id)));
+  const each = (ids: readonly PointId[]) => seriesOf(ids.map((id) => letters(id)));
   const flat = (ids: PointId[]) => flatWords(ids, names);
   const point = letters(...('point' in condition ? [condition.point] : []));
   switch (condition.kind) {
