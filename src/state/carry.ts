@@ -4,7 +4,12 @@ import type { ProTool, Scene } from './scene';
 export function carried(scene: Scene, tool: ProTool): Scene | undefined {
   if (tool === 'nets' || tool === 'problems') return undefined;
   if (tool === 'classroom') {
-    return scene.tool === tool ? scene : { ...scene, tool, toolState: { from: scene.tool, state: scene.toolState } };
+    // A pasted problem's values are its answers, so the class starts with them covered.
+    const isQuestion = scene.problem && scene.tool === 'viewer';
+    const state = isQuestion
+      ? Object.assign({}, scene.toolState, { cover: { revealed: [], sizes: '' } })
+      : scene.toolState;
+    return scene.tool === tool ? scene : { ...scene, tool, toolState: { from: scene.tool, state } };
   }
   // The way the solid is turned goes along, but each tool frames its own figure.
   const turned = scene.progress === 0 && scene.tool !== 'nets' ? scene.camera : null;

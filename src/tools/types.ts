@@ -17,7 +17,7 @@ export interface SceneReport extends Omit<Report, 'steps'> {
   /** The solid and its sizes, or a problem's statement. */
   given?: Wording;
   /** A problem's hint and answer. */
-  remarks?: readonly { title: TextKey; text: string }[];
+  remarks?: readonly { title: TextKey; text: Wording }[];
   steps?: Wording[];
 }
 

@@ -5,11 +5,13 @@ import { layout } from '../../src/notation/layout';
 import { plainText } from '../../src/notation/plainText';
 import { shortForm } from '../../src/notation/quantity';
 import { build, solutionOf } from '../../src/state/built';
+import { carried } from '../../src/state/carry';
 import { plainScene } from '../../src/state/scene';
 import { presentScene } from '../../src/tools';
 import { answerPhrase } from '../../src/tools/paste/answerPhrase';
 import { Answers } from '../../src/tools/paste/Answers';
 import { moversOf, stepped } from '../../src/tools/paste/movers';
+import { problemReport } from '../../src/tools/paste/problemReport';
 import { drawPart, drawProblem, readingOf, wordsAt } from '../../src/tools/paste/subject';
 import { workingOf } from '../../src/tools/paste/working';
 import { unwrapped } from '../support/models';
@@ -117,4 +119,13 @@ test('the working ends in the function that is asked for', () => {
     answersOf(subject).parts[0].questions[0],
   );
   expect(plainText(presentScene(scene).report.steps.at(-1).values.equation)).toMatch(/^tan ?θ = 2$/);
+});
+
+test('a class sees no value of a pasted problem until its lesson gives the answer', () => {
+  const subject = drawn('圆锥的底面半径为3，母线长为5，求它的侧面展开图的圆心角。');
+  const scene = { ...plainScene('cube', { a: '1' }, 'viewer', { chosen: null, gores: 12 }), ...subject };
+  const { animation, report } = presentScene(carried(scene, 'classroom'));
+  expect([report.findings, animation.at(1).labels.filter(({ role }) => role === 'value')]).toEqual([[], []]);
+  const [{ text }] = problemReport(scene).remarks;
+  expect(plainText(text.values.answer.values.values.values.value)).toBe('216°');
 });

@@ -104,14 +104,12 @@ function OpenPanel({ constructing }: Props) {
 }
 
 /** Closed, it is one row under the lengths of the joined segments. Open, it has the modes, and lists all that was made. */
-export function ConstructPanel({ constructing, lengths = true }: Props & { lengths?: boolean }) {
+export function ConstructPanel({ constructing }: Props) {
   const { t } = useTranslation();
   if (constructing.open) return <OpenPanel constructing={constructing} />;
   return (
     <View>
-      {lengths && (
-        <MadeList constructing={constructing} entries={constructing.entries.filter(({ length }) => length)} />
-      )}
+      <MadeList constructing={constructing} entries={constructing.entries.filter(({ length }) => length)} />
       <ListRow
         title={t('construct.title')}
         detail={t('construct.detail')}

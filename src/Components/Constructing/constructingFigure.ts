@@ -9,10 +9,11 @@ import type { Finding } from '../../notation/phrase';
 import { briefForm } from '../../notation/quantity';
 import { offeredPoints } from './targets';
 
-/** A mark that the figure holds. A segment has its length, unless that is not fixed. */
+/** A mark that the figure holds. */
 export interface Entry {
   mark: Mark;
-  length: Finding | null;
+  /** Of a segment, unless it is withheld. Null where it is not fixed. */
+  length?: Finding | null;
 }
 
 function litParts(model: Model, { mark, length }: Entry): Partial<Parts> {

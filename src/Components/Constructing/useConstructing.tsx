@@ -24,20 +24,22 @@ interface Options {
   model: Model;
   /** What the page shows while nothing is being constructed. */
   animation: FigureAnimation;
+  /** Holds the segments' lengths back, while results are covered. */
+  withheld?: boolean;
   stageRef?: RefObject<StageHandle | null>;
 }
 
-const entriesOf = (model: Model, marks: readonly Mark[]): Entry[] =>
+const entriesOf = (model: Model, marks: readonly Mark[], withheld?: boolean): Entry[] =>
   marks
     .filter((mark) => (isJoin(mark) ? mark.through : [mark.id]).every((id) => model.points.has(id)))
-    .map((mark) => ({ mark, length: mark.kind === 'segment' ? lengthOf(model, mark) : null }));
+    .map((mark) => ({ mark, length: mark.kind === 'segment' && !withheld ? lengthOf(model, mark) : undefined }));
 
 /** Lets the user add points, segments and planes to any model. `screen` is for `SceneScreen`, and the whole for `ConstructPanel`. */
-export function useConstructing({ scene, update, model, animation: own, stageRef }: Options) {
+export function useConstructing({ scene, update, model, animation: own, withheld, stageRef }: Options) {
   const { marks, names, progress } = scene;
   const [open, setOpen] = useState(false);
   const steps = useSteps(model, { marks, names }, update);
-  const entries = useMemo(() => entriesOf(model, marks), [model, marks]);
+  const entries = useMemo(() => entriesOf(model, marks, withheld), [model, marks, withheld]);
   const lit = entries.find(({ mark }) => mark.id === steps.chosen);
 
   const { picks } = steps;

@@ -54,9 +54,9 @@ export function ReportCard({ report }: { report: SceneReport }) {
     <View style={{ gap }}>
       {given && <Worded wording={given} testID="given" />}
       {headline && <Sentence phrase={headline} variant="title" testID="headline" />}
-      {remarks.map(({ title, text }) => (
-        <TitledGroup key={title} title={t(title)}>
-          <RichText text={text} />
+      {remarks.map(({ title, text }, i) => (
+        <TitledGroup key={i} title={t(title)}>
+          <Worded wording={text} />
         </TitledGroup>
       ))}
       {findings.length > 0 && (

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useEffect, useRef } from 'react';
+import { createContext, type ReactNode, useCallback, useContext, useEffect, useRef } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { space } from '../../theme/theme';
 import { useKeypadTarget } from '../Sizes/KeypadProvider';
@@ -9,6 +9,22 @@ type Reveal = (part: View | null | undefined, end: 'top' | 'bottom') => void;
 const RevealContext = createContext<Reveal>(() => {});
 
 export const useReveal = (): Reveal => useContext(RevealContext);
+
+/** A part of the panel that is scrolled into view when it first appears, if that is `wanted`. */
+export function Revealed({ wanted, children }: { wanted: boolean; children: ReactNode }) {
+  const reveal = useReveal();
+  const part = useRef<View>(null);
+  const isDue = useRef(wanted);
+  function laidOut() {
+    if (isDue.current) reveal(part.current, 'top');
+    isDue.current = false;
+  }
+  return (
+    <View ref={part} collapsable={false} onLayout={laidOut}>
+      {children}
+    </View>
+  );
+}
 
 type Props = Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children' | 'testID'>;
 

@@ -14,7 +14,9 @@ function shapeOf({ points, body }: Model): number {
 
 /** Why a value is not given. Any but an angle also needs the figure's scale. */
 export const whyUnfixed = ({ missing, assumed }: Freedom, isAngle = false): Phrase =>
-  phrase(assumed && !isAngle ? 'measure.noScale' : 'measure.undetermined', { missing });
+  phrase(assumed && !isAngle && missing.key !== 'conditions.noScale' ? 'measure.noScale' : 'measure.undetermined', {
+    missing,
+  });
 
 /** Whether every size of the body is fixed. */
 export const isRigid = ({ freedom }: Model): boolean =>

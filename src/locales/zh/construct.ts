@@ -61,7 +61,7 @@ export const construct = {
     noCentre: '这些点没有中心，可以改作对角线的交点',
     taken: '这个位置已经有点 {{point}}',
     manyPoints: '一个图形最多有 {{most}} 个点，请先删除一些',
-    manyJoins: '最多作 {{most}} 个线段和平面，请先删除一些',
+    manyJoins: '线段和平面合计最多 {{most}} 个，请先删除一些',
     ratio: '请把比写成两个不太大的整数、小数或分数',
   },
 

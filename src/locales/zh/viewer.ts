@@ -1,4 +1,5 @@
 export const viewer = {
+  reason: '{{says}}：{{formula}}',
   named: '{{name}} {{formula}}',
   sizes: '{{solid}}：{{list}}',
   readOnly: '这个场景来自专业版工具，现在只能查看。',

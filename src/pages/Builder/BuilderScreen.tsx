@@ -1,10 +1,10 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConstructPanel } from '../../Components/Constructing/ConstructPanel';
 import { useConstructing } from '../../Components/Constructing/useConstructing';
-import { type Loss, useUnsavedWork } from '../../Components/Layout/unsavedWork';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
+import { useUnsavedFigure } from '../../Components/Scene/useUnsavedFigure';
 import { flatsIn } from '../../geometry/conditions/mentions';
 import type { Condition, Term } from '../../geometry/conditions/types';
 import { titleOf } from '../../geometry/solids/registry';
@@ -22,8 +22,6 @@ import { StatingBar } from './StatingBar';
 import { useStating } from './useStating';
 import { UsualCases } from './UsualCases';
 import { ValueCard } from './ValueCard';
-
-const UNSAVED: Loss = { title: 'builder.unsaved.title', text: 'builder.unsaved.text', go: 'builder.unsaved.go' };
 
 interface Props {
   /** It must have `built`. */
@@ -51,8 +49,7 @@ export function BuilderScreen({ scene, update, title, sourceOf, withheld, isAsGi
   const { conditions } = built;
   const solid = useMemo(() => builtSolid(built, { marks, names }), [built, marks, names]);
   const subject = useMemo(() => (solid.kind.title.length > 0 ? titleOf(solid) : undefined), [solid]);
-  const [saved, setSaved] = useState(conditions);
-  useUnsavedWork(isAsGiven || saved === conditions ? null : UNSAVED);
+  const { onSaved } = useUnsavedFigure(scene, isAsGiven);
 
   const stating = useStating({ built, marks, names }, solid, update);
   const { draft, chosen } = stating;
@@ -66,7 +63,7 @@ export function BuilderScreen({ scene, update, title, sourceOf, withheld, isAsGi
     [plain, solid, draft, shown],
   );
 
-  const constructing = useConstructing({ scene, update, model: solid, animation });
+  const constructing = useConstructing({ scene, update, model: solid, animation, withheld });
   const net = useUnfolding(solid, scene, update);
   const unfolding = conditions.some(({ kind }) => kind === 'fold') ? null : net;
   const isClosed = scene.progress === 0 && !toolState.cuts;
@@ -80,8 +77,7 @@ export function BuilderScreen({ scene, update, title, sourceOf, withheld, isAsGi
   return (
     <SceneScreen
       title={title ?? t(solid.kind.name)}
-      {...{ subject, scene, update }}
-      onSaved={() => setSaved(conditions)}
+      {...{ subject, scene, update, onSaved }}
       {...unfolding?.screen}
       {...constructing.screen}
       {...(!constructing.open && (isClosed || draft || stating.refusal) && whileStating)}
@@ -100,7 +96,7 @@ export function BuilderScreen({ scene, update, title, sourceOf, withheld, isAsGi
               {!withheld && <ValueCard solid={solid} />}
             </>
           )}
-          <ConstructPanel constructing={constructing} lengths={!withheld} />
+          <ConstructPanel constructing={constructing} />
           {!constructing.open && unfolding?.entry}
         </>
       )}

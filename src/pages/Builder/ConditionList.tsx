@@ -6,6 +6,8 @@ import { Button } from '../../Components/Controls/Button';
 import { Dialog } from '../../Components/Controls/Dialog';
 import { useReveal } from '../../Components/Scene/PanelScrollView';
 import { Txt } from '../../Components/Text/Txt';
+import { isHelper, pointsIn } from '../../geometry/conditions/mentions';
+import { phrase } from '../../notation/phrase';
 import { bodyOf } from '../../state/figureName';
 import { colors, space } from '../../theme/theme';
 import { removed, restarted } from '../../tools/builder/edits';
@@ -63,14 +65,30 @@ function Actions({ stating, sourceOf, at }: Props & { at: number }) {
 /** The conditions in the textbook's notation. One that is tapped lights up in the figure. */
 export function ConditionList({ stating, sourceOf }: Props) {
   const { t } = useTranslation();
-  const { model, chosen } = stating;
+  const { model, conditions, chosen } = stating;
   const phrases = useMemo(() => phrasesOf(model), [model]);
+  // A condition on points that the figure does not show goes by the words that it was read from, once for all of them.
+  const words = conditions.map((each, i) =>
+    each.kind !== 'fold' && each !== bodyOf(conditions) && pointsIn(each).some(isHelper) ? sourceOf?.(i) : undefined,
+  );
+  const labels = words.map((value, i) =>
+    value ? words.indexOf(value) === i && phrase('paste.value', { value }) : phrases[i],
+  );
   return (
     <View style={styles.list}>
       <Chips>
-        {phrases.map((label, i) => (
-          <Chip key={i} label={label} on={i === chosen} onPress={() => stating.choose(i)} testID={`condition-${i}`} />
-        ))}
+        {labels.map(
+          (label, i) =>
+            label && (
+              <Chip
+                key={i}
+                label={label}
+                on={i === chosen}
+                onPress={() => stating.choose(i)}
+                testID={`condition-${i}`}
+              />
+            ),
+        )}
         <Button kind="quiet" icon="plus" label={t('builder.add')} onPress={stating.begin} testID="condition-add" />
       </Chips>
       {chosen !== undefined && <Actions key={chosen} {...{ stating, sourceOf }} at={chosen} />}

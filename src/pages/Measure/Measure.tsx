@@ -8,6 +8,7 @@ import { ReportCard } from '../../Components/Notation/ReportCard';
 import { Picked, PickingPanel } from '../../Components/Picking/PickingPanel';
 import { usePicking } from '../../Components/Picking/usePicking';
 import { useReadableView } from '../../Components/Result/useReadableView';
+import { Revealed } from '../../Components/Scene/PanelScrollView';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useRepick, useScene, useSolid } from '../../Components/Scene/useScene';
 import { Verdict } from '../../Components/Scene/Verdict';
@@ -108,7 +109,9 @@ export function Measure() {
         />
       )}
       {/* These grow from pick to pick, so they follow the controls. */}
-      <ReportCard report={{ findings: [], notes: answer ? [] : notes, steps }} />
+      <Revealed wanted={Boolean(scene.problem && answer)}>
+        <ReportCard report={{ findings: [], notes: answer ? [] : notes, steps }} />
+      </Revealed>
       <SolidAndSizes scene={scene} update={update} stateFor={() => ({ kind, picks: [], method })} />
     </SceneScreen>
   );

@@ -36,8 +36,8 @@ export function FormulaLine({ row, covered, working, onPress, onGive }: Props) {
   const open = working !== null;
   const reveal = useReveal();
   const line = useRef<View>(null);
-  // A row that grows under a tap is scrolled into view. One that grows because a size is being typed is not.
-  const opening = useRef(false);
+  // A row that starts open or grows under a tap is scrolled into view. One that grows because a size is being typed is not.
+  const opening = useRef(open);
 
   function press() {
     Keyboard.dismiss();

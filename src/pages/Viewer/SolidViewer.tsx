@@ -5,6 +5,7 @@ import { ConstructPanel } from '../../Components/Constructing/ConstructPanel';
 import { useConstructing } from '../../Components/Constructing/useConstructing';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useScene, useSolid } from '../../Components/Scene/useScene';
+import { useUnsavedFigure } from '../../Components/Scene/useUnsavedFigure';
 import { sizePreview } from '../../Components/Sizes/sizePreview';
 import type { StageHandle } from '../../Components/Stage/types';
 import { nameOf, titleOf } from '../../geometry/solids/registry';
@@ -22,7 +23,9 @@ export function SolidViewer() {
   const animation = useMemo(() => viewerAnimation(solid, toolState, editing), [solid, toolState, editing]);
   const subject = useMemo(() => titleOf(solid), [solid]);
   const ownUnfolding = useUnfolding(solid, scene, update);
-  const constructing = useConstructing({ scene, update, model: solid, animation, stageRef: stage });
+  const withheld = toolState.cover !== undefined;
+  const { onSaved } = useUnsavedFigure(scene);
+  const constructing = useConstructing({ scene, update, model: solid, animation, withheld, stageRef: stage });
   const unfolding = toolState.revolving || constructing.open ? null : ownUnfolding;
   const preview = sizePreview(stage, scene, (sliding, key) =>
     viewerAnimation(sliding, toolState, editing ?? toolState.chosen ?? key),
@@ -31,14 +34,14 @@ export function SolidViewer() {
   return (
     <SceneScreen
       title={t(nameOf(solid))}
-      {...{ subject, scene, update, animation }}
+      {...{ subject, scene, update, animation, onSaved }}
       {...unfolding?.screen}
       {...constructing.screen}
     >
       {unfolding?.panel}
       {!constructing.open && <SolidPanel {...{ solid, scene, update }} onEdit={setEditing} onPreview={preview} />}
       {unfolding?.entry}
-      <ConstructPanel constructing={constructing} lengths={!toolState.cover} />
+      <ConstructPanel constructing={constructing} />
     </SceneScreen>
   );
 }

@@ -8,6 +8,7 @@ import { phrase } from '../../notation/phrase';
 import { type BuiltSolid, isBuilt, solutionOf } from '../../state/built';
 import { type Presentation, presentWhole, type ToolDefinition } from '../types';
 import { viewerAnimation, type ViewerState, viewerTool } from '../viewer';
+import { withoutValues } from '../viewer/cover';
 import { cardOf } from './values';
 
 /** The share of a fold's motion in which the camera moves from the solid's frame to the sheet's. */
@@ -39,6 +40,7 @@ export function builderAnimation(solid: BuiltSolid, state: ViewerState): FigureA
 }
 
 function presentBuilt(solid: BuiltSolid, state: ViewerState): Presentation {
+  if (state.cover) return { animation: withoutValues(builderAnimation(solid, state)), report: { findings: [] } };
   const { findings, notes } = cardOf(solid);
   const hasOthers = solutionOf(solid.built).alternatives().length > 1;
   return {
@@ -51,5 +53,6 @@ function presentBuilt(solid: BuiltSolid, state: ViewerState): Presentation {
 export const builderTool: ToolDefinition<ViewerState> = {
   ...viewerTool,
   present: (solid, state) => (isBuilt(solid) ? presentBuilt(solid, state) : viewerTool.present(solid, state)),
-  whole: (solid, state) => (isBuilt(solid) ? presentBuilt(solid, state) : presentWhole(viewerTool, solid, state)),
+  whole: (solid, state) =>
+    isBuilt(solid) ? presentBuilt(solid, { ...state, cover: undefined }) : presentWhole(viewerTool, solid, state),
 };

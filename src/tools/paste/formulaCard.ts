@@ -32,6 +32,9 @@ export function withFormulaCard(built: Built, measure?: string): Scene | null {
   const body = bodyOf(built.conditions);
   const sized = body && body.kind !== 'fold' && sizedAs(body);
   if (!sized) return null;
+  // A size would only stand in its field, with no working.
+  if (Object.values(sized.sizes).some((size) => typeof size === 'object' && 'name' in size && size.name === measure))
+    return null;
   const typed = (term: Term) => {
     const size = solutionOf(built).valueOf(term);
     const form = size.ok && formExpr(size.value);

@@ -10,6 +10,7 @@ import { derivationOf, sentencesOf } from '../../geometry/solids/givens/derivati
 import { type Caption, marksOf } from '../../geometry/solids/marks';
 import type { Solid } from '../../geometry/solids/registry';
 import { revolvingAnimation } from '../../geometry/solids/revolving';
+import { reasonsFor } from '../../geometry/unfolding/reasons';
 import { DEFAULT_GORES, unfoldingAnimation } from '../../geometry/unfolding/unfold';
 import { type Finding, phrase } from '../../notation/phrase';
 import { briefStatement, equalities } from '../../notation/quantity';
@@ -59,7 +60,11 @@ export const viewerTool: ToolDefinition<ViewerState> = {
     const shown = formulaRows(solid).filter(({ key, given }) => !given && !isCovered(key));
     const joined = state.cover ? [] : (solid.joins ?? []).filter(({ kind }) => kind === 'segment');
     const findings = [...shown.map(findingOf), ...joined.flatMap((join) => lengthOf(solid, join) ?? [])];
-    const steps = sentencesOf(solid, derivationOf(solid), isCovered);
+    const reasons = state.cover ? [] : reasonsFor(solid);
+    const steps = [
+      ...sentencesOf(solid, derivationOf(solid), isCovered),
+      ...reasons.map(({ says, formula }) => phrase('viewer.reason', { says, formula })),
+    ];
     return {
       animation: viewerAnimation(solid, state),
       report: { findings, ...(steps.length > 0 && { steps }) },

@@ -4,7 +4,7 @@ import { row, itemsOf, type LabelStyle } from '../../../notation/expr';
 import type { Finding } from '../../../notation/phrase';
 import { resultOf } from '../../../notation/quantity';
 import { colors, space } from '../../../theme/theme';
-import type { SceneReport } from '../../../tools/types';
+import type { SceneReport, Wording } from '../../../tools/types';
 import type { Runs } from '../flow';
 import { phraseRuns, textRuns } from '../phraseRuns';
 import { setRuns, type Block } from './setRuns';
@@ -23,6 +23,7 @@ export function drawCard(report: SceneReport, width: number, t: TFunction, label
   const card: Picture = { ...BLANK, width, height: 0, strokes: [], letterings: [] };
   const set = (runs: Runs, room: number, size = SIZES.body, color: string = colors.ink) =>
     setRuns(runs, room, { size, color, labelStyle });
+  const runsOf = (wording: Wording) => (typeof wording === 'string' ? textRuns(wording) : phraseRuns(wording, t));
 
   /** Blocks side by side, `pitch` apart and centred on one line. */
   function addRow(blocks: Block[], pitch = 0): void {
@@ -41,10 +42,10 @@ export function drawCard(report: SceneReport, width: number, t: TFunction, label
     dash: null,
   });
   card.height += space.s;
-  if (given) addRow([set(typeof given === 'string' ? textRuns(given) : phraseRuns(given, t), inner)]);
+  if (given) addRow([set(runsOf(given), inner)]);
   if (headline) addRow([set(phraseRuns(headline, t), inner, SIZES.headline)]);
   for (const { title, text } of remarks)
-    addRow([set([t('classroom.export.remark', { title: t(title) }), ...textRuns(text)], inner)]);
+    addRow([set([t('classroom.export.remark', { title: t(title) }), ...runsOf(text)], inner)]);
 
   const columns = Math.max(1, Math.floor(width / COLUMN_WIDTH));
   const pitch = (inner + space.l) / columns;
