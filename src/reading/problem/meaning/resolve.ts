@@ -60,6 +60,7 @@ export class Resolver {
     need(node.article !== 'another' || isSolidNoun(node));
     if (isMeasure(node) && noun !== 'size' && owners.length >= (noun === 'angleBetween' ? 2 : 1))
       context.said.lastOwner = owners[0];
+    if (SIZES.includes(noun)) context.said.lastOwner = undefined;
     if (owners.length > 1) context.said.owners = owners;
     if (node.form === 'vessel') context.said.vessel = true;
     const things = MEANINGS[noun](context, node, node.onto ? [...owners, only(this.all(node.onto))] : owners);

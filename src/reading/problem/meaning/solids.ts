@@ -13,6 +13,7 @@ const ALPHABET = [...'ABCDEFGHIJKLMNQRTUVWXYZ'];
 const APEXES = [...'PSVQT'];
 export const CENTRES = [...'OQMNK'];
 const APEX_LAST = /^([^-]{3,}?)(?:-|(?=[PSV]$))([A-Z][\d′]?)$/;
+const SIZE_OF_EITHER_BASE = /[^上下两个]底面(?:积|的?(?:周长|[半直]径|面积))/;
 const BOXES = ['cube', 'box', 'parallelepiped'] as const;
 
 const solid = (spec: SolidSpec): Thing => ({ kind: 'solid', spec });
@@ -99,6 +100,7 @@ function within(context: Context, spec: SolidSpec): Thing {
 
 export function introduce(context: Context, spec: SolidSpec): Thing {
   context.add(spec);
+  context.said.upturned ||= /frustum/i.test(spec.kind) && SIZE_OF_EITHER_BASE.test(context.survey.text);
   return recall(context, spec);
 }
 
