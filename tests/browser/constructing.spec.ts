@@ -27,6 +27,8 @@ test('a free point is put on an edge, joined, dragged, renamed, deleted and save
   await expect(page.getByTestId('made')).toHaveCount(0);
   await page.getByTestId('undo').tap();
   await page.getByTestId('construct-done').tap();
+  await page.getByRole('button', { name: '返回', exact: true }).tap();
+  await page.getByTestId('stay').tap();
   await page.getByTestId('save-scene').tap();
   await expect(page.getByText(/已保存/).filter({ visible: true })).toBeVisible();
 

@@ -12,7 +12,7 @@ const SEED = Number(process.env.WALK_SEED ?? 1);
 /** The walk goes back to where it began this often, so that it does not spend itself on Home. */
 const LAP = 50;
 
-test.use({ build: 'development' });
+test.use({ build: 'development', serviceWorkers: 'allow' });
 
 STARTS.forEach((start, index) => {
   test(`a random walk from ${start} breaks nothing`, async ({ page, touch }) => {
@@ -25,6 +25,7 @@ STARTS.forEach((start, index) => {
       for (let step = 0; step < STEPS; step++) {
         if (step % LAP === 0) {
           await page.goto('/');
+          await page.waitForFunction(() => navigator.serviceWorker.controller);
           await page.getByTestId(start).tap();
           await expect(page.getByTestId('solid-cube')).toBeHidden();
           await expect(page.getByRole('progressbar')).toHaveCount(0);

@@ -6,8 +6,6 @@ import { viewerAnimation } from '../../src/tools/viewer';
 
 export const PHONE_CANVAS = { width: 390, height: 422 };
 
-export { randomFrom } from './random';
-
 export const animationOf = (type, params = initialParams(type), chosen = null) =>
   viewerAnimation(solidOf(type, params), { chosen, gores: 12 });
 

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { zh } from '../../src/locales/zh';
 import { faultIn, PROBLEMS, TEXTS } from './anyUser';
 import { pictureOf } from './pictures';
 import { storedData } from './seedStorage';
@@ -71,6 +72,14 @@ export function actionsOf(page: Page, touch: Touch, random: () => number) {
       },
     ],
     [3, () => page.setViewportSize(oneOf(WINDOWS)).then(() => 'turn the device')],
+    [
+      3,
+      () =>
+        page
+          .context()
+          .setOffline(random() < 0.7)
+          .then(() => 'cut or restore the network'),
+    ],
     [1, () => page.reload().then(() => 'reload')],
     [
       1,

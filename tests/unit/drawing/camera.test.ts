@@ -4,7 +4,8 @@ import { cameraAt, homeCamera, orientationOf, turned, viewOf, zoomed } from '../
 import { CameraRig } from '../../../src/drawing/CameraRig';
 import { drawAnimation } from '../../../src/drawing/drawFigure';
 import { DEFAULT_STYLE } from '../../../src/drawing/drawing';
-import { PHONE_CANVAS, randomCamera, randomFrom, animationOf } from '../../support/views';
+import { randomFrom } from '../../support/random';
+import { PHONE_CANVAS, randomCamera, animationOf } from '../../support/views';
 
 const cube = animationOf('cube');
 const { frame } = cube.at(0);

@@ -5,7 +5,8 @@ import { drawAnimation } from '../../../src/drawing/drawFigure';
 import { DEFAULT_STYLE } from '../../../src/drawing/drawing';
 import { projectSurfaces } from '../../../src/drawing/surfaces/projectSurfaces';
 import { segment } from '../../../src/figure/parts';
-import { animationOf, PHONE_CANVAS, randomCamera, randomFrom } from '../../support/views';
+import { randomFrom } from '../../support/random';
+import { animationOf, PHONE_CANVAS, randomCamera } from '../../support/views';
 
 const hiddenEdges = (animation, camera) =>
   drawAnimation(animation, camera, 0, PHONE_CANVAS, DEFAULT_STYLE)

@@ -10,7 +10,8 @@ import { repick } from '../../../src/state/subject';
 import { presentScene } from '../../../src/tools';
 import { PROBLEMS, sceneOfProblem } from '../../../src/tools/problems/catalogue';
 import { choiceFor } from '../../../tools/solve/middleSchool';
-import { animationOf, boxOf, randomCamera, randomFrom } from '../../support/views';
+import { randomFrom } from '../../support/random';
+import { animationOf, boxOf, randomCamera } from '../../support/views';
 
 import measures from '../../fixtures/cases/measures.json';
 import paths from '../../fixtures/cases/paths.json';

@@ -5,7 +5,8 @@ import { drawAnimation } from '../../../src/drawing/drawFigure';
 import { DEFAULT_STYLE } from '../../../src/drawing/drawing';
 import { LabelMemory } from '../../../src/drawing/labels/LabelMemory';
 import { viewFrom } from '../../../src/figure/compose';
-import { animationOf, boxOf, PHONE_CANVAS, randomCamera, randomFrom } from '../../support/views';
+import { randomFrom } from '../../support/random';
+import { animationOf, boxOf, PHONE_CANVAS, randomCamera } from '../../support/views';
 
 const POLYHEDRA = ['cube', 'cuboid', 'tetrahedron', 'pyramid', 'prism'];
 

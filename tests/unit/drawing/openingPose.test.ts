@@ -5,7 +5,8 @@ import { openingPose } from '../../../src/drawing/opening/openingPose';
 import { overlay } from '../../../src/figure/compose';
 import { nameLabel, segment, translucentPolygon } from '../../../src/figure/parts';
 import { crowdedCube } from '../../support/crowded';
-import { animationOf, PHONE_CANVAS, randomFrom } from '../../support/views';
+import { randomFrom } from '../../support/random';
+import { animationOf, PHONE_CANVAS } from '../../support/views';
 
 const cube = animationOf('cube', { a: '2' }).at(0);
 const at = Object.fromEntries(cube.labels.map((label) => [label.id, label.at]));

@@ -17,7 +17,8 @@ import { trianglesOf } from '../../../tools/solve/triangles';
 import { unfolding } from '../../../tools/solve/unfolding';
 import { areaOf, clashes, pieces, sideLengths } from '../../support/meshes';
 import { anyModel, baseOf, POSE } from '../../support/polyhedra';
-import { PHONE_CANVAS, randomFrom } from '../../support/views';
+import { randomFrom } from '../../support/random';
+import { PHONE_CANVAS } from '../../support/views';
 
 const CUBE = { solid: 'cube', params: { a: '2' } };
 const prism = (corners, h) => polyhedronModel(prismOn(baseOf(corners), Real.of(h)), POSE);
