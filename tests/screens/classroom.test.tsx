@@ -146,7 +146,7 @@ test('the card is drawn below the figure, with no screenshot', async () => {
 
 test('a card with a character that the app’s font lacks is set by the system and captured at the export’s scale', async () => {
   await openClassroom();
-  i18next.addResource('zh', 'translation', 'solids.cube', '堑堵');
+  i18next.addResource('zh', 'translation', 'solids.cube', '饕餮');
   const cardPixels = { width: 2 * RATIO * 200, height: 60 * RATIO };
   jest.mocked(captureRef).mockResolvedValue(Buffer.from(toPng(cardPixels, '#E01010', () => {})).toString('base64'));
   await tap('export');

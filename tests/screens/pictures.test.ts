@@ -50,9 +50,9 @@ test('a word is painted in its square, the right way up', () => {
 });
 
 test('a character without an outline is noticed, and stays text in an SVG', () => {
-  const card = cardOf({ given: '鳖臑', findings: [] });
+  const card = cardOf({ given: '饕餮', findings: [] });
   expect(isOutlined(card)).toBe(false);
-  expect([...toSvg(card, 'white').matchAll(/>(.)<\/text>/g)].map(([, text]) => text)).toEqual(['鳖', '臑']);
+  expect([...toSvg(card, 'white').matchAll(/>(.)<\/text>/g)].map(([, text]) => text)).toEqual(['饕', '餮']);
 });
 
 test.each([200, 320, 844])('every card keeps inside a width of %d, with nothing overprinted', (width) => {
