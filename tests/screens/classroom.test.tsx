@@ -27,7 +27,7 @@ import outlines from '../../src/Components/Notation/card/words.generated.json';
 jest.mock('../../src/Components/Stage/GlCanvas', () => ({
   GlCanvas({ controller }: { controller: { attach(frame: () => void): () => void; frame(seconds: number): void } }) {
     require('react').useEffect(
-      () => controller.attach(() => void Promise.resolve().then(() => controller.frame(0))),
+      () => controller.attach(() => void Promise.resolve().then(() => controller.frame(1 / 60))),
       [controller],
     );
     return null;

@@ -3,7 +3,7 @@ import type { Real } from '../../exact/Real';
 import { pointsIn } from '../../geometry/conditions/mentions';
 import { solveConditions, type Solved } from '../../geometry/conditions/solve';
 import type { Solution } from '../../geometry/conditions/Solution';
-import type { Seed } from '../../geometry/conditions/types';
+import type { Condition, Seed, Term } from '../../geometry/conditions/types';
 import { isFixed } from '../../geometry/model/freedom';
 import { pointOf } from '../../geometry/model/points';
 import type { Model } from '../../geometry/model/types';
@@ -24,6 +24,27 @@ export const solvePart = ({ conditions }: Part, seed?: Seed): Solved =>
     conditions.map(({ condition }) => condition),
     seed,
   );
+
+/** The solver passes over a figure at the very end of a range if another fits. These ask for the ends that the text allows. */
+const endCases = ({ conditions, includesEnds }: Part): Condition[] =>
+  conditions.flatMap(({ condition: each }): Condition[] => {
+    if (each.kind === 'atMost') return each.of.slice(1).map((bound, i) => ({ kind: 'equal', of: [each.of[i], bound] }));
+    if (each.kind !== 'on' || each.place !== 'segment' || !includesEnds) return [];
+    return ['0', '1'].map((share) => ({
+      kind: 'division',
+      point: each.point,
+      from: each.of[0],
+      to: each.of[1],
+      share,
+    }));
+  });
+
+const valuesAtEnds = (part: Part, term: Term): Real[] =>
+  endCases(part).flatMap((condition) => {
+    const figure = solvePart({ ...part, conditions: [...part.conditions, { condition }] });
+    const values = figure.ok && figure.value.valuesOf(term);
+    return values && values.ok ? values.value : [];
+  });
 
 function sectionAnswer(solution: Solution, { measure, picks, unit }: Extract<Question, { kind: 'section' }>): Answer {
   const sizeIn = (model: Model) => {
@@ -70,7 +91,11 @@ export function answerQuestion(part: Part, question: Question, solved?: Solved):
     return failure('undetermined', phrase('reading.unknownPoint'));
   const values = solution.valuesOf(question.term);
   return values.ok
-    ? ok({ kind: 'value', values: values.value, unit: question.unit })
+    ? ok({
+        kind: 'value',
+        values: distinct([...values.value, ...valuesAtEnds(part, question.term)]),
+        unit: question.unit,
+      })
     : failure('undetermined', values.reason);
 }
 

@@ -5,7 +5,7 @@ import { number } from '../../notation/expr';
 import { failure, ok, phrase, type Result } from '../../notation/phrase';
 import { ClauseReader, type Progress } from './ClauseReader';
 import { NOTHING_SAID } from './meaning/Context';
-import { surveyOf } from './meaning/survey';
+import { type Survey, surveyOf } from './meaning/survey';
 import { lettersOf, sameSet } from './meaning/things';
 import { withoutLayout, withoutMarkup } from './text/normalise';
 import { type Offer, ordinalOf, outline, type Section, type Stretch } from './text/outline';
@@ -72,7 +72,11 @@ const segmentsIn = (text: string): Pair[] =>
     .map(lettersOf)
     .flatMap(([from, to, third]): Pair[] => (to && to !== from && !third ? [[from, to]] : []));
 
-function partOf({ label, chosen, progress: { said, unread } }: Branch, { added = [] }: Amendments): Part {
+function partOf(
+  { label, chosen, progress: { said, unread } }: Branch,
+  { added = [] }: Amendments,
+  survey: Survey,
+): Part {
   const why = TELLTALES.find(([, words]) => unread.some(({ text }) => words.test(text)))?.[0];
   const isDrawn = (ids: readonly string[]) => ids.every((id) => said.points.includes(id) && !isHelper(id));
   // The lines whose sum is to be least are still worth watching.
@@ -84,6 +88,7 @@ function partOf({ label, chosen, progress: { said, unread } }: Branch, { added =
     questions: said.questions.map((question): Question =>
       why && question.kind === 'unread' ? { kind: 'outOfReach', why, span: question.span } : question,
     ),
+    includesEnds: survey.includesEnds,
     unread: unread.map(({ span }) => span),
     outOfReach: why,
     segments: distinct([...said.segments, ...watched].filter(isDrawn)),
@@ -97,11 +102,12 @@ export function readProblem(pasted: string, amendments: Amendments = {}): Result
   }
   const whole = withoutMarkup(pasted);
   const traced = withoutLayout(whole);
-  const reader = new ClauseReader(traced, surveyOf(traced.text, whole.text), amendments.aside ?? []);
+  const survey = surveyOf(traced.text, whole.text);
+  const reader = new ClauseReader(traced, survey, amendments.aside ?? []);
   const { stem, offers } = outline(traced.text);
   const found = branches(reader, traced.text, stem, { said: NOTHING_SAID, unread: [] }, offers);
   return ok({
     clauses: [...reader.clauses.values()].sort((a, b) => a.span.start - b.span.start),
-    parts: found.map((branch) => partOf(branch, amendments)),
+    parts: found.map((branch) => partOf(branch, amendments, survey)),
   });
 }

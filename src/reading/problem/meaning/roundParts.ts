@@ -162,7 +162,7 @@ export const ROUND_NOUNS = {
   axialSection: ofEach(axialSection),
   diameter: ofEach(diameter),
   arc: ofEach((context, owner, name, node) =>
-    owner?.kind === 'net' && !name
+    owner?.kind === 'net' && owner.spec.kind === 'cone' && !name
       ? solidMeasure(context, owner.spec, 'basePerimeter')
       : arc(false)(context, owner, name, node),
   ),

@@ -14,6 +14,8 @@ export interface Survey {
   mixesUnits: boolean;
   /** Whether it asks for a point that may not be an end of its segment. */
   excludesEnds: boolean;
+  /** Whether it says that a point may be an end of its segment. */
+  includesEnds: boolean;
   /** The value that π is to be given. */
   pi?: Real;
 }
@@ -40,6 +42,7 @@ export function surveyOf(text: string, withOptions: string): Survey {
     mixesUnits: unitCount(withOptions) > 1,
     excludesEnds:
       text.includes('存在') && /不包?[含括]端点|端点除外|除端点|异于|不同于|不与.{1,8}重合|不重合/.test(withOptions),
+    includesEnds: /(?<![不包])(?:包[含括]|含)端点/.test(withOptions),
     capitals: new Set(lettersOf(text)),
     asPoints: new Set(lettersOf(text.replace(/球[A-Z]\d?′*/g, ''))),
     pi: pi ? Real.ofDigits(pi) : undefined,
