@@ -17,6 +17,10 @@ export const phrasesIn = (phrase: Phrase): Phrase[] => [
 export const notationOf = (phrase: Phrase) =>
   Object.values(phrase.values ?? {}).filter((value): value is Expr => !('key' in value));
 
+/** The notation of a phrase and of those inside it, in reading order. */
+export const notationIn = (phrase: Phrase): Expr[] =>
+  Object.values(phrase.values ?? {}).flatMap((value) => ('key' in value ? notationIn(value) : [value]));
+
 function splitAt(items: readonly Expr[], signs: string[]) {
   const parts: Expr[][] = [[]];
   for (const item of items) {

@@ -4,7 +4,7 @@ import type { Figure } from '../../src/figure/types';
 import { type Expr, itemsOf, row, symbol } from '../../src/notation/expr';
 import type { Phrase } from '../../src/notation/phrase';
 import { plainText } from '../../src/notation/plainText';
-import { degreesBetween, isDrawn, notationOf, phrasesIn, Reader } from './claims';
+import { degreesBetween, isDrawn, notationIn, notationOf, phrasesIn, Reader } from './claims';
 
 /** The sentences of some working that are not true of its figure, as their keys and notation. */
 export function untrueIn(steps: readonly Phrase[], figure: Figure, variables: Record<string, number>): string[] {
@@ -43,7 +43,7 @@ function isTrue(sentence: Phrase, figure: Figure, reader: Reader): boolean {
   /** Gives the letter that an equation begins with its true value. */
   const define = (value: number) => ((variables[plainText(itemsOf(values.equation)[0])] = value), true);
 
-  const listed = (name: string) => phrasesIn(sentence.values![name] as Phrase).flatMap(notationOf);
+  const listed = (name: string) => notationIn(sentence.values![name] as Phrase);
   if (values.bottom && values.unknown) variables.d = at('point').distanceTo(at('bottom'));
 
   function defineNormal(): boolean {

@@ -9,7 +9,7 @@ import { solidOf } from '../../../src/reading/readSolid';
 import { presentMeasure } from '../../../src/tools/measure';
 import { presentSection } from '../../../src/tools/section';
 import { presentSpheres } from '../../../src/tools/spheres';
-import { notationOf, phrasesIn } from '../../support/claims';
+import { notationIn, phrasesIn } from '../../support/claims';
 import { untrueIn } from '../../support/measureClaims';
 import { picking } from '../../support/models';
 import {
@@ -89,8 +89,7 @@ test.each([
 ])('the axes start from %s', (_, model, letters, coordinates) => {
   const located = byCoordinates(model, 'area', letters).steps!.find(({ key }) => key === 'measure.axes.located')!;
   expect(
-    phrasesIn(located)
-      .flatMap(notationOf)
+    notationIn(located)
       .map((expr) => plainText(expr))
       .join(' '),
   ).toBe(coordinates);
@@ -108,7 +107,7 @@ test('without a scale, an angle is given and says which length was chosen, and a
   }
   const { findings, notes } = presentSection(model, { picks: ids('ABE') }).report;
   expect(findings).toEqual([]);
-  expect(keysIn(notes)).toEqual(expect.arrayContaining(['measure.noScale', 'section.equalPieces']));
+  expect(keysIn(notes)).toEqual(expect.arrayContaining(['conditions.noScale', 'section.equalPieces']));
 });
 
 test('a moving point leaves some values fixed, and their working says that it uses one place of it', () => {
