@@ -2,7 +2,7 @@
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { create, type Font, type Path } from 'fontkit';
-import type { Glyph } from '../src/notation/glyphs';
+import { type Glyph, signId } from '../src/notation/glyphs';
 import { zh } from '../src/locales/zh';
 import { ROOT } from './lib/paths';
 
@@ -16,7 +16,8 @@ const EM = 1000;
 
 const LATIN = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
 const GREEK = { α: '𝛼', β: '𝛽', γ: '𝛾', θ: '𝜃', φ: '𝜑', λ: '𝜆', μ: '𝜇' };
-const UPRIGHT = [...'0123456789π+−-×·÷=≈≠<>±()[]|,.:;/°′∠⊥∈∉⊂⊄∩∴∵⇒→…?', 'sin', 'cos', 'tan', 'mm', 'cm', 'dm', 'km'];
+const UPRIGHT = [...'0123456789π+−-×·÷=≈≠<>±()[]|,.:;/°′∠⊥∈∉⊂⊄∩∴∵⇒→…?', 'sin', 'cos', 'tan'];
+const UNITS = ['mm', 'cm', 'dm', 'm', 'km'];
 
 /** Chinese textbooks slant these three. */
 const TEXTBOOK_FORMS = { '∥': '⫽', '≤': '⩽', '≥': '⩾' };
@@ -60,7 +61,7 @@ function letterOf(text: string): Glyph {
 const glyphs = Object.fromEntries([
   ...[...LATIN].map((letter) => [letter, letterOf(italic(letter))]),
   ...Object.entries(GREEK).map(([letter, shape]) => [letter, letterOf(shape)]),
-  ...UPRIGHT.map((sign) => [sign, glyphOf(sign)]),
+  ...[...UPRIGHT, ...UNITS].map((sign) => [signId(sign), glyphOf(sign)]),
   ...Object.entries(TEXTBOOK_FORMS).map(([sign, shape]) => [sign, glyphOf(shape)]),
   // The font's triangle is a large operator. Before ABC it stands on the baseline, as tall as a capital.
   ['△', glyphOf('△', { scale: 0.72, dy: 94 })],

@@ -14,3 +14,6 @@ export interface Glyph {
 
 /** By the sign's text. Letters are italic, and `sin`, `cos` and `tan` are one glyph each. `npm run assets:glyphs` writes it. */
 export const GLYPHS: Readonly<Record<string, Glyph>> = table;
+
+/** An upright sign that is spelt like a letter, as the metre is, has a glyph of its own. */
+export const signId = (text: string): string => (/^[a-z]$/.test(text) ? `\\${text}` : text);

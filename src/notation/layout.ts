@@ -1,5 +1,6 @@
 import type { MathBox } from './box';
 import { itemsOf, styled, type Expr, type LabelStyle } from './expr';
+import { signId } from './glyphs';
 import {
   emptyBox,
   fractionBox,
@@ -44,7 +45,7 @@ function typeset(expr: Expr, style: LabelStyle): MathBox {
     case 'number':
       return glyphBox(expr.text);
     case 'symbol':
-      return glyphBox([expr.text]);
+      return glyphBox([signId(expr.text)]);
     case 'letter': {
       const { name, sub } = styled(expr, style);
       return sub ? subscriptBox(glyphBox(name), glyphBox(sub)) : glyphBox(name);

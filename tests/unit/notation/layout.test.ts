@@ -104,3 +104,8 @@ test('the same expression is laid out only once for each label style', () => {
 test('a sign without a glyph is an error, not a gap', () => {
   expect(() => set(symbol('∮'))).toThrow('∮');
 });
+
+test('the metre is set like the m of mm, and not like the letter m', () => {
+  expect(2 * set(symbol('m')).width).toBeCloseTo(set(symbol('mm')).width);
+  expect(set(symbol('m')).glyphs[0].id).not.toBe(set(math`m`).glyphs[0].id);
+});
