@@ -86,19 +86,21 @@ test('the card goes below the figure, as sharp as it', async ({ page }) => {
   expect(edgeSoftness(card)).toBeLessThan(1);
 });
 
-test('a PNG that is cancelled while it holds up the page is not downloaded', async ({ page, touch }) => {
+test('a PNG that is cancelled while it holds up the page is not downloaded', async ({ page }) => {
   const downloads = [];
   page.on('download', (download) => downloads.push(download.suggestedFilename()));
   await openWithPen(page);
-  await page.getByTestId('export').tap();
-  await page.getByTestId('export-gif').tap();
-  const cancel = await centreOf(button(page, '取消'));
-  await button(page, '取消').tap();
-
+  // Pressed from within the page, so that however slow the machine, it falls due just after the work has begun.
+  await page.evaluate(() => {
+    new MutationObserver((_, observer) => {
+      const cancel = document.querySelector('[data-testid=export-cancel]');
+      if (!cancel) return;
+      observer.disconnect();
+      setTimeout(() => cancel.click(), 70);
+    }).observe(document.body, { childList: true, subtree: true });
+  });
   await page.getByTestId('export').tap();
   await page.getByTestId('export-png-4x').tap();
-  await new Promise((resolve) => setTimeout(resolve, 150));
-  await touch.tap(cancel);
   await expect(page.getByTestId('export-progress')).toBeHidden();
   const { name } = await exported(page, 'svg');
   expect(downloads).toEqual([name]);

@@ -34,7 +34,7 @@ export function Progress({ work: { share, cancel } }: { work: Work }) {
             <View style={[styles.done, { width: `${percent}%` }]} />
           </View>
         )}
-        <Button label={t('common.cancel')} disabled={!cancel} onPress={() => cancel?.()} />
+        <Button label={t('common.cancel')} disabled={!cancel} onPress={() => cancel?.()} testID="export-cancel" />
       </View>
     </SafeAreaView>
   );
