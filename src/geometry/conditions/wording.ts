@@ -1,6 +1,6 @@
 /** Conditions as the textbook writes them. */
 import { symbol } from '../../notation/expr';
-import { type Phrase, phrase, seriesOf } from '../../notation/phrase';
+import { listOf, type Phrase, phrase, seriesOf } from '../../notation/phrase';
 import type { Names, PointId } from '../model/types';
 import { equal, lengthOf } from './terms';
 import {
@@ -38,10 +38,7 @@ function divisionWords({ point, from, to, share }: Extract<Claim, { kind: 'divis
     return conditionWords({ kind: 'equalVectors', of: [[{ from, to: point }], [{ from, to, times: share }]] }, names);
   }
   const lengths = equal(lengthOf(from, point), { kind: 'product', of: [share, lengthOf(from, to)] });
-  return phrase('common.listed', {
-    first: phrase('conditions.on.segment', values),
-    second: conditionWords(lengths, names),
-  });
+  return listOf([phrase('conditions.on.segment', values), conditionWords(lengths, names)]);
 }
 
 function conditionWords(condition: Condition, names: Names): Words {
@@ -64,7 +61,7 @@ function conditionWords(condition: Condition, names: Names): Words {
         shape === 'isoscelesTriangle'
           ? equal(lengthOf(at, p), lengthOf(at, q))
           : equal({ kind: 'angle', of: [p, at, q] }, '90');
-      return phrase('common.listed', { first: is, second: conditionWords(detail, names) });
+      return listOf([is, conditionWords(detail, names)]);
     }
     case 'perpendicular':
     case 'parallel':
