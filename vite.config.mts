@@ -1,6 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
+import { compileAhead, groups, withoutThreeCatalogue } from './web/chunks.mjs';
 import { offline } from './web/offline.mjs';
 import { awaitCanvasKit, canvasKitFile, worklets } from './web/plugins.mjs';
 import { privacyPage } from './web/privacy.mjs';
@@ -18,7 +19,16 @@ export default defineConfig(({ mode }) => {
     base: './',
     publicDir: 'assets/icon/site',
     define,
-    plugins: [worklets(), react(), awaitCanvasKit(), canvasKitFile(), privacyPage(), offline()],
+    plugins: [
+      worklets(),
+      react(),
+      withoutThreeCatalogue(),
+      compileAhead(),
+      awaitCanvasKit(),
+      canvasKitFile(),
+      privacyPage(),
+      offline(),
+    ],
     resolve: {
       extensions,
       alias: [
@@ -45,7 +55,7 @@ export default defineConfig(({ mode }) => {
       reportCompressedSize: false,
       chunkSizeWarningLimit: 2000,
       // React Native libraries publish JSX in .js files.
-      rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+      rolldownOptions: { moduleTypes: { '.js': 'jsx' }, output: { codeSplitting: { groups } } },
     },
   };
 });

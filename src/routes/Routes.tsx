@@ -8,6 +8,7 @@ import { ScreenGuard } from './ScreenGuard';
 import { SCREENS } from './screens';
 import { StackLayout } from './StackLayout';
 import type { RootParams } from './types';
+import { useViewerAhead } from './useViewerAhead';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
@@ -16,6 +17,7 @@ const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const AS_A_TAB = { animation: 'none' } as const;
 
 export function Routes() {
+  useViewerAhead();
   return (
     <Stack.Navigator
       initialRouteName="home"

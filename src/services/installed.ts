@@ -1,0 +1,2 @@
+/** Whether all of the app's code is on the device, so that loading some costs no download. */
+export const isInstalled = (): boolean => true;
