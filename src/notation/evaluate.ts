@@ -1,6 +1,6 @@
 import { cosDegrees, sinDegrees, tanDegrees } from '../exact/angles';
 import { Real } from '../exact/Real';
-import { type Expr, itemsOf, partsOf } from './expr';
+import { type Expr, itemsOf, partsOf, signOf } from './expr';
 
 /** The value of a letter, by its name and subscript: `r`, `h′`, `S1`. */
 export type Scope = (letter: string) => Real;
@@ -13,8 +13,6 @@ const FUNCTIONS: Record<string, ((degrees: Real) => Real) | undefined> = {
 };
 /** Signs between or around factors that leave a product as it is. Angles are in degrees. */
 const SILENT = ['×', '·', '°', '|'];
-
-const signOf = (item: Expr): string => (item.kind === 'symbol' ? item.text : '');
 
 /** A part that holds no letter is worked out only once. */
 function folded(evaluator: Evaluator): Evaluator {

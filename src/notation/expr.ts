@@ -28,6 +28,9 @@ export const group = (body: Expr): Expr => ({ kind: 'group', body });
 
 export const itemsOf = (expr: Expr): readonly Expr[] => (expr.kind === 'row' ? expr.items : [expr]);
 
+/** The text of a symbol, and nothing for any other item. */
+export const signOf = (item: Expr): string => (item.kind === 'symbol' ? item.text : '');
+
 /** Sets expressions side by side. Rows never nest directly. */
 export function row(parts: readonly Expr[]): Expr {
   const items: Expr[] = [];

@@ -1,5 +1,6 @@
 import type { Real } from '../exact/Real';
-import { type Expr, itemsOf, partsOf, row, symbol } from './expr';
+import { type Expr, itemsOf, partsOf, row, signOf, symbol } from './expr';
+import { rolesOf } from './layoutSpacing';
 import { plainText } from './plainText';
 import { decimalExpr, degreesExpr, formExpr } from './realExpr';
 
@@ -32,18 +33,15 @@ const decimalOf = (quantity: Quantity): Expr => withUnit(decimalExpr(quantity.va
 const isWithin = (length: number, form: Expr | null): form is Expr => form !== null && plainText(form).length <= length;
 
 const isRounded = (expr: Expr): boolean => (expr.kind === 'number' ? !!expr.rounded : partsOf(expr).some(isRounded));
-const isEquals = (expr: Expr): boolean => expr.kind === 'symbol' && expr.text === '=';
-
-/** Writes ≈ for each = that has a rounded decimal on either side. */
+/** Writes ≈ for each = that has a rounded decimal on either side. A side ends at the next relation or comma. */
 export function markRounding(expr: Expr): Expr {
   if (expr.kind !== 'row' || !isRounded(expr)) return expr;
-  const sides: Expr[][] = [[]];
-  for (const item of expr.items) {
-    if (isEquals(item)) sides.push([]);
-    else sides[sides.length - 1].push(item);
-  }
-  const sign = (i: number) => ([...sides[i - 1], ...sides[i]].some(isRounded) ? ABOUT : EQUALS);
-  return row(sides.flatMap((side, i) => (i === 0 ? side : [sign(i), ...side])));
+  const { items } = expr;
+  const endsSide = rolesOf(items).map((role) => role === 'relation' || role === 'pause');
+  const isRoundedFrom = (i: number, step: 1 | -1): boolean =>
+    i in items && !endsSide[i] && (isRounded(items[i]) || isRoundedFrom(i + step, step));
+  const isInexact = (i: number) => isRoundedFrom(i - 1, -1) || isRoundedFrom(i + 1, 1);
+  return row(items.map((item, i) => (signOf(item) === '=' && isInexact(i) ? ABOUT : item)));
 }
 
 /** The shortest way to write a quantity in a step: its form if that can be read, and else its rounded decimal. */
