@@ -3,6 +3,7 @@ import { points } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { failure, ok, phrase, type Result } from '../../notation/phrase';
 import { equalities, inDegrees, shortForm } from '../../notation/quantity';
+import { factor } from '../construction/wording';
 import { freeLetters, letterFor, shareValue } from '../model/points';
 import type { Model, Revolved } from '../model/types';
 import { Vector } from '../space/Vector';
@@ -29,7 +30,7 @@ function onRectangle({ body, from, far }: Course, turn: Real, rise: Real): Worki
   const layout = phrase('path.steps.rectangle', {
     circumference: shortForm(circumference),
     turn: shortForm(inDegrees(turn)),
-    across: math`\frac{${turn}}{360}×${circumference} = ${arc}`,
+    across: math`\frac{${turn}}{360}×${factor(circumference)} = ${arc}`,
   });
   const last = rise.isZero()
     ? phrase('path.steps.level', { length: math`${name} = ${arc}` })

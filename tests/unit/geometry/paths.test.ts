@@ -253,3 +253,10 @@ test('a flat path is labelled with its exact length, or with the decimal of one 
   const byCosines = Math.sqrt(20 + 5 - 20 * Math.cos(Math.PI / Math.sqrt(5)));
   expect(labelOn('cone', { r: '2', h: '4' }, '1/2')).toBe(`≈ ${byCosines.toFixed(3)}`);
 });
+
+test('a circumference that is a sum is bracketed where a share of it is taken', () => {
+  const cylinder = revolvedModel(Real.PI.add(1), Real.PI.add(1), Real.ONE);
+  const { model, points } = picking(cylinder, ['A', 'B']);
+  const [layout] = shortestPath(model, { from: points[0], to: points[1] }).value.steps;
+  expect(plainText(layout.values.across)).toBe('180/360×(2π+2π²) = π+π²');
+});
