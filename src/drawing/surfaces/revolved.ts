@@ -15,12 +15,13 @@ function hiddenBy({ baseRadius, topRadius, height }: Revolved, { x: ex, y: ey, z
   const low = SURFACE_TOLERANCE * height;
   const high = height - low;
   const inside = -SURFACE_TOLERANCE * baseRadius * baseRadius;
+  const size = Math.max(baseRadius, topRadius) + height;
   const a = ex * ex + ey * ey - slope * slope * ez * ez;
   return ({ x, y, z }) => {
     // The stretch of the line of sight between the planes of the base and the top.
     let near = 0;
     // Any distance that is surely past the solid.
-    let far = 4 * baseRadius + height + Math.abs(x) + Math.abs(y) + Math.abs(z);
+    let far = size + Math.abs(x) + Math.abs(y) + Math.abs(z);
     if (ez !== 0) {
       near = Math.max(near, ((ez > 0 ? low : high) - z) / ez);
       far = Math.min(far, ((ez > 0 ? high : low) - z) / ez);

@@ -5,6 +5,8 @@ import { drawAnimation } from '../../../src/drawing/drawFigure';
 import { DEFAULT_STYLE } from '../../../src/drawing/drawing';
 import { projectSurfaces } from '../../../src/drawing/surfaces/projectSurfaces';
 import { segment } from '../../../src/figure/parts';
+import { modelFigure } from '../../../src/geometry/model/modelFigure';
+import { solidOf } from '../../../src/reading/readSolid';
 import { randomFrom } from '../../support/random';
 import { animationOf, PHONE_CANVAS, randomCamera } from '../../support/views';
 
@@ -200,4 +202,12 @@ test('leaving hidden edges out keeps what is being measured', () => {
     ).length;
   // AD, CD and DD₁ are edges. AC and AC₁ belong to the diagonal's triangle.
   expect([dashes('dashed'), dashes('dotted'), dashes('none')]).toEqual([5, 5, 2]);
+});
+
+test('a frustum that widens upward hides what is seen through its overhang', () => {
+  // From (0, 0, −1), at 18° above the level, the line of sight is at z = 1.92 when 9 from the axis, where the radius is 9.66.
+  const figure = modelFigure(solidOf('coneFrustum', { R: '1', r: '10', h: '2' }));
+  const view = viewOf(figure.frame, homeCamera({ azimuth: -90, elevation: 18 }), PHONE_CANVAS);
+  const axis = segment(new Vector3(0, 0, -1), new Vector3(0, 0, -0.5), 'helper');
+  expect(projectSurfaces(figure.surfaces, view).body.hiddenSpans(axis, view.projectAll(axis.points))).toEqual([0, 1]);
 });
