@@ -4,6 +4,7 @@ import { minBy } from '../../figure/minBy';
 import { type Phrase, phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
 import { lengthIs, names } from '../construction/wording';
+import { isOnExtension } from '../model/marking';
 import type { Point } from '../model/types';
 import { lineOf, type NamedLine } from './named';
 
@@ -40,7 +41,7 @@ export function placeOnLine(construction: Construction, point: Point, line: Name
   const share = lineOf(line).shareOf(point.at);
   if (share.mul(2).equals(1)) return isMidpoint(point, line);
   const [from, to] = share.sign() < 0 ? [line[1], line[0]] : line;
-  const beyond = share.sign() < 0 || share.compare(1) > 0;
+  const beyond = isOnExtension(share);
   return phrase(beyond ? 'measure.onExtension' : 'measure.onSegment', {
     point: names(point),
     line: names(from, to),

@@ -1,6 +1,6 @@
 /** Adding points to a scene, and taking them away again. */
 import type { Real } from '../../exact/Real';
-import { points as letters } from '../../notation/expr';
+import { type Expr, points as letters } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { type Phrase, phrase } from '../../notation/phrase';
 import { shortForm } from '../../notation/quantity';
@@ -81,15 +81,21 @@ export function pickedPoints(model: Model, picks: readonly PointId[]): ModelPoin
   return picks.slice(0, missing < 0 ? undefined : missing).map((id) => pointOf(model, id));
 }
 
-/** "E is the midpoint of AB", or "E is on AB, and AE = ⅓AB". */
+export const isOnExtension = (share: Real): boolean => share.sign() < 0 || share.compare(1) > 0;
+
+/** AE = ⅓AB, for a share that is not negative. */
+export const divisionRatio = (point: Point, from: Point, to: Point, share: Real): Expr =>
+  math`${letters(from.name, point.name)} = ${asFactor(shortForm(share))}${letters(from.name, to.name)}`;
+
+/** "E is the midpoint of AB", "E is on AB, and AE = ⅓AB", or "E is on the extension of AB, and AE = 2AB". */
 export function divisionPhrase(point: Point, from: Point, to: Point, share: Real): Phrase {
+  if (share.sign() < 0) return divisionPhrase(point, to, from, share.neg().add(1));
   const values = { point: letters(point.name), line: letters(from.name, to.name) };
   if (share.mul(2).equals(1)) return phrase('picking.isMidpoint', values);
-  const factor = asFactor(shortForm(share));
-  return phrase('picking.divides', {
-    ...values,
-    ratio: math`${letters(from.name, point.name)} = ${factor}${values.line}`,
-  });
+  const ratio = divisionRatio(point, from, to, share);
+  return isOnExtension(share)
+    ? phrase('measure.onExtension', { ...values, length: ratio })
+    : phrase('picking.divides', { ...values, ratio });
 }
 
 /** What each of these points is, where it divides a segment. */

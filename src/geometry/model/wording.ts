@@ -1,11 +1,10 @@
 /** What is said of the things that were added to a figure. */
 import { number } from '../../notation/expr';
-import { math } from '../../notation/math';
 import { type Finding, type Phrase, phrase } from '../../notation/phrase';
-import { shortForm } from '../../notation/quantity';
-import { asFactor, degreesExpr } from '../../notation/realExpr';
+import { degreesExpr } from '../../notation/realExpr';
 import { isFixed } from './freedom';
-import { lettersOf, shareValue } from './points';
+import { divisionPhrase, divisionRatio, isOnExtension } from './marking';
+import { lettersOf, pointOf, shareValue } from './points';
 import type { Join, Mark, Model, PointId } from './types';
 
 /** A segment's length. Null where the figure's conditions do not fix it. */
@@ -33,7 +32,9 @@ export function markPhrase(model: Model, mark: Mark): Phrase {
     case 'division': {
       const [line, share] = [named([mark.from, mark.to]), shareValue(mark.share)];
       if (!mark.free && share.mul(2).equals(1)) return phrase('construct.said.midpoint', { point, line });
-      const ratio = math`${named([mark.from, mark.id])} = ${asFactor(shortForm(share))}${line}`;
+      const [own, from, to] = [mark.id, mark.from, mark.to].map((id) => pointOf(model, id));
+      if (isOnExtension(share)) return divisionPhrase(own, from, to, share);
+      const ratio = divisionRatio(own, from, to, share);
       return phrase(mark.free ? 'construct.said.free' : 'construct.said.division', { point, line, ratio });
     }
     case 'side':

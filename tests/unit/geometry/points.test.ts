@@ -5,6 +5,7 @@ import { pick } from '../../../src/drawing/picking';
 import { candidatesOf } from '../../../src/geometry/model/candidates';
 import { choiceOf, choosePoints, definitionsOf, NO_MARKING } from '../../../src/geometry/model/marking';
 import { modelFigure } from '../../../src/geometry/model/modelFigure';
+import { markPhrase } from '../../../src/geometry/model/wording';
 import { SOLID_TYPES } from '../../../src/geometry/solids/registry';
 import type { Expr } from '../../../src/notation/expr';
 import { math } from '../../../src/notation/math';
@@ -126,4 +127,15 @@ describe('tapping', () => {
     expect(pick(candidates, { x: x - 15, y: y + 15 }, view)?.key).toBe('A');
     expect(pick(candidates, { x: x - 30, y: y + 30 }, view)).toBeNull();
   });
+});
+
+test.each([
+  ['A-B@3/2', 'AB', 'AE = (3/2)AB'],
+  ['A-B@-1/3', 'BA', 'BE = (4/3)BA'],
+])('%s is said to lie on the extension of %s, with %s', (choice, line, length) => {
+  const { model, points } = picking(cube, [choice]);
+  const [{ id, definition }] = points;
+  for (const { key, values } of [...definitionsOf(model, points), markPhrase(model, { ...definition, id })]) {
+    expect([key, plainText(values.line), plainText(values.length)]).toEqual(['measure.onExtension', line, length]);
+  }
 });
