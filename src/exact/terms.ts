@@ -79,7 +79,7 @@ function arctanOfInverse(x: bigint, unit: bigint): bigint {
   return sum;
 }
 
-/** The sum of the terms times `unit`, right to within a few thousand times its largest power of π's coefficient. */
+/** The sum of the terms times `unit`, in whole numbers. Each is off by 1, or by a few thousand times its size if it holds π. */
 export function scaledSum(terms: readonly Term[], unit: bigint): bigint {
   const needsPi = terms.some((each) => each.pi !== 0);
   // Machin's formula.

@@ -1,8 +1,8 @@
 import { cosDegrees, sinDegrees, tanDegrees } from '../exact/angles';
 import { Real } from '../exact/Real';
-import { type Expr, itemsOf, partsOf, signOf } from './expr';
+import { type Expr, itemsOf, partsOf, signOf, spelling } from './expr';
 
-/** The value of a letter, by its name and subscript: `r`, `h′`, `S1`. */
+/** The value of a letter, by its `spelling`. */
 export type Scope = (letter: string) => Real;
 export type Evaluator = (scope: Scope) => Real;
 
@@ -50,7 +50,7 @@ export function termsOf(expr: Expr): { negative: boolean; items: Expr[] }[] {
 
 /** The letters in a piece of notation, as a `Scope` is asked for them. */
 export const lettersIn = (expr: Expr): string[] =>
-  expr.kind === 'letter' ? [expr.name + (expr.sub ?? '')] : partsOf(expr).flatMap(lettersIn);
+  expr.kind === 'letter' ? [spelling(expr)] : partsOf(expr).flatMap(lettersIn);
 
 function sum(expr: Expr): Evaluator {
   const total = termsOf(expr)
@@ -67,7 +67,7 @@ function unfolded(expr: Expr): Evaluator {
     case 'number':
       return () => Real.ofDigits(expr.text);
     case 'letter': {
-      const letter = expr.name + (expr.sub ?? '');
+      const letter = spelling(expr);
       return (scope) => scope(letter);
     }
     case 'fraction': {

@@ -15,6 +15,8 @@ export type Expr =
   /** Round brackets, as tall as their body. */
   | { kind: 'group'; body: Expr };
 
+type Letter = Extract<Expr, { kind: 'letter' }>;
+
 /** Whether the top face is lettered A₁ or A′. */
 export type LabelStyle = 'subscript' | 'prime';
 
@@ -26,10 +28,19 @@ export const vector = (body: Expr): Expr => ({ kind: 'vector', body });
 export const power = (base: Expr, exponent: Expr): Expr => ({ kind: 'power', base, exponent });
 export const group = (body: Expr): Expr => ({ kind: 'group', body });
 
+export const EQUALS = symbol('=');
+
 export const itemsOf = (expr: Expr): readonly Expr[] => (expr.kind === 'row' ? expr.items : [expr]);
 
 /** The text of a symbol, and nothing for any other item. */
 export const signOf = (item: Expr): string => (item.kind === 'symbol' ? item.text : '');
+
+/** Whether it has a plus or a minus outside all brackets, roots and fractions. */
+export const isSum = (expr: Expr): boolean =>
+  itemsOf(expr).some((item) => signOf(item) === '+' || signOf(item) === '−');
+
+/** A letter by its name and subscript: `r`, `h′`, `S1`. */
+export const spelling = ({ name, sub = '' }: Letter): string => name + sub;
 
 /** Sets expressions side by side. Rows never nest directly. */
 export function row(parts: readonly Expr[]): Expr {
@@ -40,6 +51,10 @@ export function row(parts: readonly Expr[]): Expr {
   }
   return items.length === 1 ? items[0] : { kind: 'row', items };
 }
+
+/** Expressions with a sign between each and the next. */
+export const separated = (parts: readonly Expr[], sign: string): Expr =>
+  row(parts.flatMap((part) => [symbol(sign), part]).slice(1));
 
 /** The expressions that one is made of. */
 export function partsOf(expr: Expr): readonly Expr[] {
@@ -61,7 +76,7 @@ export const points = (...names: string[]): Expr => row(names.map(pointName));
 const PRIMES: Record<string, string | undefined> = { 1: '′', 2: '′′' };
 
 /** A letter as the label style writes it. */
-export function styled(letter: Extract<Expr, { kind: 'letter' }>, style: LabelStyle): { name: string; sub?: string } {
+export function styled(letter: Letter, style: LabelStyle): { name: string; sub?: string } {
   const primes = style === 'prime' && letter.sub && /^[A-Z]$/.test(letter.name) && PRIMES[letter.sub];
   return primes ? { name: letter.name + primes } : letter;
 }

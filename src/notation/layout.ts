@@ -1,5 +1,5 @@
 import type { MathBox } from './box';
-import { itemsOf, styled, type Expr, type LabelStyle } from './expr';
+import { type Expr, itemsOf, type LabelStyle, signOf, styled } from './expr';
 import { signId } from './glyphs';
 import {
   emptyBox,
@@ -34,7 +34,7 @@ export function layoutTerms(expr: Expr, style: LabelStyle): MathBox[] {
     }
     const box = layout(item, style);
     // A degree sign stays at the top of tall brackets.
-    const degrees = item.kind === 'symbol' && item.text === '°' && items[i - 1]?.kind === 'group';
+    const degrees = signOf(item) === '°' && items[i - 1]?.kind === 'group';
     place(term, box, term.width, degrees ? box.ascent - layout(items[i - 1], style).ascent : 0);
   });
   return terms;

@@ -1,13 +1,10 @@
-import { itemsOf, styled, type Expr, type LabelStyle } from './expr';
+import { type Expr, isSum, type LabelStyle, styled } from './expr';
 
 const SUBSCRIPTS = '₀₁₂₃₄₅₆₇₈₉';
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const SPACED = '=≈';
 
 const shifted = (digits: string, into: string): string => digits.replace(/\d/g, (digit) => into[Number(digit)]);
-
-const isSum = (expr: Expr): boolean =>
-  itemsOf(expr).some((item) => item.kind === 'symbol' && (item.text === '+' || item.text === '−'));
 
 const enclosed = (part: Expr, style: LabelStyle): string =>
   part.kind === 'row' || part.kind === 'fraction' ? `(${plainText(part, style)})` : plainText(part, style);

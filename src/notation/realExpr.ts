@@ -4,7 +4,7 @@ import { Exact } from '../exact/Exact';
 import { abs, divides, type Integer } from '../exact/integers';
 import type { Real } from '../exact/Real';
 import type { Term } from '../exact/terms';
-import { type Expr, fraction, group, number, power, root, row, symbol } from './expr';
+import { type Expr, fraction, group, isSum, number, power, root, row, symbol } from './expr';
 
 const PI = symbol('π');
 const PLUS = symbol('+');
@@ -78,8 +78,6 @@ function inDecimals({ terms }: Exact): Expr | null {
   return written.length > 0 && written.length === terms.length ? signedSum(written) : null;
 }
 
-const isSum = (expr: Expr): boolean =>
-  expr.kind === 'row' && expr.items.some((item) => item === PLUS || item === MINUS);
 /** In brackets if it is a sum, so that it can be multiplied or taken away. */
 export const asFactor = (expr: Expr): Expr => (isSum(expr) ? group(expr) : expr);
 

@@ -1,4 +1,4 @@
-import { fraction, group, itemsOf, root, row, symbol, type Expr } from './expr';
+import { type Expr, fraction, group, itemsOf, root, row, signOf, spelling, symbol } from './expr';
 import { rolesOf } from './layoutSpacing';
 import { raised } from './math';
 
@@ -9,7 +9,7 @@ export type ValueOf = (letter: string) => Expr | undefined;
 
 const isSigned = (value: Expr): boolean => rolesOf(itemsOf(value)).some((role) => role !== 'operand');
 
-const isBar = (item: Expr): boolean => item.kind === 'symbol' && item.text === '|';
+const isBar = (item: Expr): boolean => signOf(item) === '|';
 
 function substituteInRow(items: readonly Expr[], valueOf: ValueOf): Expr[] {
   const roles = rolesOf(items);
@@ -33,7 +33,7 @@ export function substitute(expr: Expr, valueOf: ValueOf): Expr {
   };
   switch (expr.kind) {
     case 'letter':
-      return valueOf(expr.name + (expr.sub ?? '')) ?? expr;
+      return valueOf(spelling(expr)) ?? expr;
     case 'row': {
       const items = substituteInRow(expr.items, valueOf);
       return items.every((item, i) => item === expr.items[i]) ? expr : row(items);

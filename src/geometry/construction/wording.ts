@@ -1,5 +1,5 @@
 import { Real } from '../../exact/Real';
-import { type Expr, points, row, symbol } from '../../notation/expr';
+import { type Expr, points, row, signOf, symbol } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { plainText } from '../../notation/plainText';
 import { equalities, resultOf, shortForm } from '../../notation/quantity';
@@ -50,5 +50,5 @@ export function linearForm({ coordinates }: Vector): Expr {
     const size = value.abs();
     return [symbol(value.sign() < 0 ? '−' : '+'), ...(size.equals(Real.ONE) ? [] : [factor(size)]), UNKNOWNS[i]];
   });
-  return row(plainText(terms[0]) === '+' ? terms.slice(1) : terms);
+  return row(signOf(terms[0]) === '+' ? terms.slice(1) : terms);
 }

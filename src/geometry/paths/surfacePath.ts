@@ -1,7 +1,7 @@
 import type { Real } from '../../exact/Real';
 import { still } from '../../figure/compose';
 import { segment } from '../../figure/parts';
-import { type Expr, row, symbol } from '../../notation/expr';
+import { type Expr, separated } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { failure, ok, phrase, type Phrase, type Result, seriesOf } from '../../notation/phrase';
 import { equalities, shortForm } from '../../notation/quantity';
@@ -24,7 +24,7 @@ const edgeNames = ({ model, body }: Walk, hinges: readonly Segment[]) =>
   seriesOf(hinges.map((hinge) => lettersOf(model, ...body.edgeBetween(...hinge)!.ends)));
 
 function routeStep(walk: Walk, { faces, hinges, widths, height, square }: Route): Phrase {
-  const across = row(widths.flatMap((width) => [symbol('+'), shortForm(width)]).slice(1));
+  const across = separated(widths.map(shortForm), '+');
   const name = names(walk.from, walk.to);
   const values = {
     faces: seriesOf(faces.map((face) => names(...cornersAsRead(walk.model, face)))),

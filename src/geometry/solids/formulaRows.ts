@@ -1,5 +1,5 @@
 import type { TextKey } from '../../locales/keys';
-import { type Expr, row, symbol } from '../../notation/expr';
+import { EQUALS, type Expr, row, symbol } from '../../notation/expr';
 import { readMath } from '../../notation/math';
 import { type Phrase, phrase } from '../../notation/phrase';
 import { markRounding, type Quantity, resultOf } from '../../notation/quantity';
@@ -38,7 +38,6 @@ export interface Working {
   lines: Expr[];
 }
 
-const EQUALS = symbol('=');
 const SIGNS = { equals: EQUALS, plus: symbol('+') };
 
 /** The sizes that follow from the givens, then every formula of the solid. */

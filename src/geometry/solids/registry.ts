@@ -1,5 +1,5 @@
 import type { TextKey } from '../../locales/keys';
-import { type Expr, row, symbol } from '../../notation/expr';
+import { type Expr, separated } from '../../notation/expr';
 import { lettersOf } from '../model/points';
 import type { Model } from '../model/types';
 import { cube, cuboid, tetrahedron } from './polyhedra';
@@ -49,4 +49,7 @@ export const nameOf = ({ kind, sizes }: Pick<Solid, 'kind' | 'sizes'>): TextKey 
 
 /** The solid's name in letters, such as P-ABCD. */
 export const titleOf = (solid: Solid): Expr =>
-  row(solid.kind.title.flatMap((ids) => [symbol('-'), lettersOf(solid, ...ids)]).slice(1));
+  separated(
+    solid.kind.title.map((ids) => lettersOf(solid, ...ids)),
+    '-',
+  );

@@ -13,7 +13,7 @@ import { lengthIs, names } from '../construction/wording';
 import { definitionsOf, pickedPoints } from '../model/marking';
 import { pointAt, withMarks } from '../model/points';
 import type { Body, Model } from '../model/types';
-import { rightSideOf, valuesOf } from '../solids/formulas';
+import { formulaOf, rightSideOf, valuesOf } from '../solids/formulas';
 import { SOLIDS } from '../solids/registry';
 import { Vector } from '../space/Vector';
 import { deriveCircumscribed } from './circumscribed';
@@ -91,7 +91,7 @@ function figureOf(construction: Construction, sphere: OwnedSphere, derivation: D
 
 function reportOf({ radius }: Sphere, steps: readonly Phrase[]): Report {
   const { surfaceArea, volume } = valuesOf(SOLIDS.sphere, { r: radius });
-  const rightSide = (key: string) => rightSideOf(SOLIDS.sphere.formulas.find((formula) => formula.key === key)!).expr;
+  const rightSide = (key: string) => rightSideOf(formulaOf(SOLIDS.sphere, key)!).expr;
   return {
     findings: [
       { id: 'radius', name: phrase('spheres.radius', { symbol: math`R` }), quantity: { value: radius } },

@@ -1,7 +1,8 @@
 import { Real } from '../../exact/Real';
+import { separated } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { listOf, phrase } from '../../notation/phrase';
-import { equalities } from '../../notation/quantity';
+import { equalities, shortForm } from '../../notation/quantity';
 import type { Construction } from '../construction/Construction';
 import { concluding, cornersAsRead, lengthIs, names, triangleName } from '../construction/wording';
 import type { Polyhedron } from '../model/Polyhedron';
@@ -110,7 +111,7 @@ function byVolume(construction: Construction, sphere: Sphere, body: Polyhedron):
     'T',
   );
   const areas = body.faces.map((face) => body.area([face]));
-  const sum = areas.map((area) => math`${area}`).reduce((before, next) => math`${before}+${next}`);
+  const sum = separated(areas.map(shortForm), '+');
   construction.say(
     phrase('spheres.volumeAndArea', {
       volume: math`V_1 = ${body.volume()}`,

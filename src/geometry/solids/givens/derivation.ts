@@ -1,5 +1,5 @@
 /** How the sizes follow from the givens, as a solution on the board says it. */
-import { type Expr, row, symbol } from '../../../notation/expr';
+import { type Expr, separated } from '../../../notation/expr';
 import { math } from '../../../notation/math';
 import { listOf, type Phrase, phrase } from '../../../notation/phrase';
 import { equalities, shortForm } from '../../../notation/quantity';
@@ -20,7 +20,7 @@ const subsetsOf = <Item>(items: readonly Item[]): Item[][] =>
     .reduce((subsets: Item[][], item) => [...subsets, [item], ...subsets.map((subset) => [...subset, item])], [])
     .sort((a, b) => a.length - b.length);
 
-export const withCommas = (parts: readonly Expr[]): Expr => row(parts.flatMap((part) => [symbol(','), part]).slice(1));
+export const withCommas = (parts: readonly Expr[]): Expr => separated(parts, ',');
 
 function sentenceOf(solid: Sized, formulas: readonly Formula[], finds: readonly string[]): Phrase {
   const { kind, sizes } = solid;
@@ -47,12 +47,12 @@ export function derivationOf(solid: Sized): Step[] {
   if (!givens) return [];
   const known = [...givens];
   const steps: Step[] = [];
-  const keysIn = (formulas: Formula[]) => [...new Set(formulas.flatMap((each) => [...inputsOf(kind, each), each.key]))];
-  const unknownIn = (formulas: Formula[]) => keysIn(formulas).filter((key) => !known.includes(key));
+  const keysOf = (formulas: Formula[]) => [...new Set(formulas.flatMap((each) => [...inputsOf(kind, each), each.key]))];
+  const unknownIn = (formulas: Formula[]) => keysOf(formulas).filter((key) => !known.includes(key));
   for (let unused = systemOf(kind, givens).formulas; unused.length > 0;) {
     const used = subsetsOf(unused).find((subset) => unknownIn(subset).length === subset.length)!;
     const finds = unknownIn(used);
-    const from = keysIn(used).filter((key) => known.includes(key));
+    const from = keysOf(used).filter((key) => known.includes(key));
     steps.push({ from, finds, sentence: sentenceOf(solid, used, finds) });
     known.push(...finds);
     unused = unused.filter((formula) => !used.includes(formula));

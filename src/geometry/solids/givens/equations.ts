@@ -1,7 +1,7 @@
 /** The card's formulas as equations between givens and sizes. */
 import { Real } from '../../../exact/Real';
 import { compile, isAbsolute, lettersIn, termsOf } from '../../../notation/evaluate';
-import { type Expr, partsOf } from '../../../notation/expr';
+import { type Expr, partsOf, spelling } from '../../../notation/expr';
 import { formulaOf, inputsOf, meaningOf, rightSideOf } from '../formulas';
 import type { Formula, SolidKind } from '../types';
 import { Polynomial } from './Polynomial';
@@ -27,7 +27,7 @@ function equationOf(kind: SolidKind, formula: Formula, keys: readonly string[]):
     if (lettersIn(expr).length === 0) return monomial(constantIn(expr));
     switch (expr.kind) {
       case 'letter':
-        return monomial(Real.ONE, meaningOf(kind, expr.name)!.key);
+        return monomial(Real.ONE, meaningOf(kind, spelling(expr))!.key);
       case 'fraction':
         return read(expr.top).mul(read(expr.bottom).reciprocal());
       case 'power':
