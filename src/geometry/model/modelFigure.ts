@@ -9,6 +9,7 @@ import { Vector } from '../space/Vector';
 import { carriersOf, joinedParts } from './ownParts';
 import { parentsOf, pointAt, pointOf } from './points';
 import type { Polyhedron, Region } from './Polyhedron';
+import { profileOf } from './revolved';
 import type { Join, Model, ModelPoint, Point, PointId, Revolved } from './types';
 
 type Drawn = Pick<Figure, 'surfaces' | 'lines' | 'frame'>;
@@ -53,7 +54,7 @@ function rim(model: Model, centre: Vector, radius: number): Line {
 }
 
 function drawRevolved(model: Model, body: Revolved, fillOf: FillOf): Drawn {
-  const [baseRadius, topRadius, height] = [body.baseRadius, body.topRadius, body.height].map((each) => each.toNumber());
+  const { baseRadius, topRadius, height } = profileOf(body);
   const top = new Vector(0, 0, body.height);
   const fills = { sideFill: fillOf('side'), baseFill: fillOf('base'), topFill: fillOf('top') };
   return {

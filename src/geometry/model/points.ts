@@ -4,6 +4,7 @@ import { type Expr, points as letters } from '../../notation/expr';
 import { Line } from '../space/Line';
 import { Plane } from '../space/Plane';
 import { Vector } from '../space/Vector';
+import { radiusAt } from './revolved';
 import type { Join, Mark, Model, ModelPoint, Names, PointDefinition, PointId, Revolved } from './types';
 
 /** O, P, R, S and V are left out: they stand for centres, the apex, radii, areas and volumes. */
@@ -80,8 +81,8 @@ function onCircle(radius: Real, z: Real, angleDeg: number): Vector {
   return new Vector(radius.mul(cosDegrees(degrees)), radius.mul(sinDegrees(degrees)), z);
 }
 
-export const onSide = ({ baseRadius, topRadius, height }: Revolved, angleDeg: number, share: Real): Vector =>
-  onCircle(baseRadius.add(topRadius.sub(baseRadius).mul(share)), height.mul(share), angleDeg);
+export const onSide = (body: Revolved, angleDeg: number, share: Real): Vector =>
+  onCircle(radiusAt(body, share), body.height.mul(share), angleDeg);
 
 function onLatitude(radius: Real, angleDeg: number, share: Real): Vector {
   const z = radius.mul(share.mul(2).sub(1));

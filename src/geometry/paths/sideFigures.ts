@@ -7,8 +7,9 @@ import { curve, lengthLabel, nameLabel, rightAngleMark, segment } from '../../fi
 import type { Figure, Line, Parts } from '../../figure/types';
 import { briefForm } from '../../notation/quantity';
 import { modelFigure } from '../model/modelFigure';
+import { isCylinder, profileOf } from '../model/revolved';
 import type { Model, Revolved } from '../model/types';
-import { type BentSide, bentSide, leanOf, profileOf, spineAt } from '../unfolding/bending';
+import { bentSide, type BentSide, leanOf, spineAt } from '../unfolding/bending';
 import { progress, together } from '../unfolding/hinges';
 import { fillsOf, opening, type Opened } from '../unfolding/opening';
 import { spanning, STRIPS } from '../unfolding/rim';
@@ -109,7 +110,7 @@ function triangle(course: Course, flat: BentSide, length: Real): Parts {
   const { body, to, inside } = course;
   const [start, finish] = [0, 1].map(straightLine(course));
   const [near, far] = [flat.point(...start), flat.point(...finish)];
-  const tapers = !body.topRadius.equals(body.baseRadius);
+  const tapers = !isCylinder(body);
   const corner = tapers
     ? flat.point(0, body.baseRadius.div(body.baseRadius.sub(body.topRadius)).toNumber())
     : flat.point(finish[0], start[1]);

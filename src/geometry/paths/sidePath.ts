@@ -5,12 +5,15 @@ import { failure, ok, phrase, type Result } from '../../notation/phrase';
 import { equalities, inDegrees, shortForm } from '../../notation/quantity';
 import { factor } from '../construction/wording';
 import { freeLetters, letterFor, shareValue } from '../model/points';
+import { generatrixOf, isCylinder } from '../model/revolved';
 import type { Model, Revolved } from '../model/types';
 import { Vector } from '../space/Vector';
 import type { Ends, ShortestPath } from './ends';
 import { onSector, type Working } from './sectorWorking';
 import { type Course, sideFigures } from './sideFigures';
-import { generatrixOf, isApex, type SidePoint, turnBetween, wrapped } from './sidePoints';
+import { isApex, type SidePoint, turnBetween, wrapped } from './sidePoints';
+
+export { isCylinder };
 
 /** How a path on a round side goes, where not simply the short way round. */
 export interface Way {
@@ -19,8 +22,6 @@ export interface Way {
   /** The finish is on the inner wall of a cylinder that has no top. */
   inside?: boolean;
 }
-
-export const isCylinder = ({ baseRadius, topRadius }: Revolved): boolean => baseRadius.equals(topRadius);
 
 function onRectangle({ body, from, far }: Course, turn: Real, rise: Real): Working {
   const name = points(from.name, far);

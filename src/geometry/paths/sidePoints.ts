@@ -6,9 +6,11 @@ import { minBy } from '../../figure/minBy';
 import { plainText } from '../../notation/plainText';
 import { expandedExpr } from '../../notation/realExpr';
 import { onSide, shareValue } from '../model/points';
+import { profileOf } from '../model/revolved';
 import type { ModelPoint, Point, PointDefinition, Revolved } from '../model/types';
-import { Vector } from '../space/Vector';
 import type { Ends } from './ends';
+
+export { generatrixOf } from '../model/revolved';
 
 /** A point on the side of a revolved body. */
 export interface SidePoint extends Point {
@@ -37,9 +39,6 @@ export function sidePointOf(body: Revolved, { name, at, definition }: ModelPoint
   return isOnSide ? { name, at, angle, share } : null;
 }
 
-export const generatrixOf = ({ baseRadius, topRadius, height }: Revolved): Real =>
-  new Vector(baseRadius.sub(topRadius), 0, height).length();
-
 export const isApex = (body: Revolved, { share }: SidePoint): boolean => body.topRadius.isZero() && share.equals(1);
 
 /** The turn from one end to the other the short way round. Of two half turns, the one by the front. */
@@ -60,8 +59,8 @@ export function sidePointAt(
   towardEye: Vector3,
   slack: number,
 ): SideDefinition | null {
-  const [r, h] = [body.baseRadius.toNumber(), body.height.toNumber()];
-  const slope = (body.topRadius.toNumber() - r) / h;
+  const { baseRadius: r, topRadius, height: h } = profileOf(body);
+  const slope = (topRadius - r) / h;
   const hitWith = (extra: number) => {
     // Along the line, (distance from the axis)² − radius² is as² + 2bs + c.
     const radius = r + extra + slope * through.z;

@@ -2,6 +2,7 @@ import type { Vector3 } from 'three';
 
 import { type Degrees, toDegrees } from '../../exact/angles';
 import type { Polyhedron } from '../model/Polyhedron';
+import { type Profile, profileOf } from '../model/revolved';
 import type { Body } from '../model/types';
 import type { CuttingPlane } from './CuttingPlane';
 import { polyhedronCut } from './polygonCut';
@@ -37,7 +38,7 @@ function polyhedronCutter(body: Polyhedron): Cutter {
   };
 }
 
-function revolvedCutter(r: number, topRadius: number, h: number): Cutter {
+function revolvedCutter({ baseRadius: r, topRadius, height: h }: Profile): Cutter {
   return {
     cut: (plane) => revolvedCut(r, topRadius, h, plane),
     span: (direction) =>
@@ -73,7 +74,7 @@ export function cutterOf(body: Body): Cutter {
     case 'polyhedron':
       return polyhedronCutter(body);
     case 'revolved':
-      return revolvedCutter(body.baseRadius.toNumber(), body.topRadius.toNumber(), body.height.toNumber());
+      return revolvedCutter(profileOf(body));
     case 'sphere':
       return sphereCutter(body.radius.toNumber());
     case 'torus':

@@ -1,5 +1,6 @@
 import { Real } from '../../exact/Real';
 import type { Polyhedron } from '../model/Polyhedron';
+import { generatrixOf, radiusAt } from '../model/revolved';
 import type { Body, Revolved } from '../model/types';
 import { Plane } from '../space/Plane';
 import { Vector } from '../space/Vector';
@@ -21,16 +22,14 @@ export const holdsGeneratrices = ({ baseRadius, topRadius, height }: Revolved, {
 function revolvedSizes(body: Revolved, plane: Plane): ExactSizes | null {
   const { baseRadius, topRadius, height } = body;
   const { normal, offset } = plane;
-  const taper = baseRadius.sub(topRadius).div(height);
   const lean = normal.x.square().add(normal.y.square());
-  if (lean.isZero()) return disc(baseRadius.sub(taper.mul(offset).div(normal.z)).square());
+  if (lean.isZero()) return disc(radiusAt(body, offset.div(normal.z.mul(height))).square());
   if (!holdsGeneratrices(body, plane)) return null;
   const scale = topRadius.div(baseRadius);
   const gapSquared = offset.square().div(lean);
   const halfChords = baseRadius.square().sub(gapSquared).sqrt().mul(scale.add(1));
   const betweenChords = height.square().add(gapSquared.mul(scale.sub(1).square()));
-  const generatrix = height.square().add(baseRadius.sub(topRadius).square()).sqrt();
-  return { area: halfChords.mul(betweenChords.sqrt()), perimeter: halfChords.add(generatrix).mul(2) };
+  return { area: halfChords.mul(betweenChords.sqrt()), perimeter: halfChords.add(generatrixOf(body)).mul(2) };
 }
 
 /** The sizes of a section that is bounded by circles or by straight lines, else null. The plane must cut the body. */

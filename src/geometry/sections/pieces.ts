@@ -2,6 +2,7 @@
 import { degreesOfCosine } from '../../exact/angles';
 import { Real } from '../../exact/Real';
 import type { Polyhedron } from '../model/Polyhedron';
+import { isCylinder, radiusAt } from '../model/revolved';
 import type { Body, Revolved } from '../model/types';
 import type { Plane } from '../space/Plane';
 import { around, doubledArea } from '../space/polygon';
@@ -57,14 +58,13 @@ function onSegment({ baseRadius, topRadius, height }: Revolved, { normal, offset
 }
 
 function revolvedPiece(body: Revolved, plane: Plane, isClosed: boolean): Real | null {
-  const { baseRadius, topRadius, height } = body;
+  const { baseRadius, height } = body;
   if (holdsGeneratrices(body, plane)) return onSegment(body, plane);
-  const isCylinder = baseRadius.equals(topRadius);
   const level = plane.offset.div(plane.normal.z);
   // A cylinder gains as much on one side of its axis as it loses on the other.
-  const isAsIfLevel = isCylinder ? isClosed || level.mul(2).equals(height) : plane.normal.isParallelTo(Vector.UP);
+  const isAsIfLevel = isCylinder(body) ? isClosed || level.mul(2).equals(height) : plane.normal.isParallelTo(Vector.UP);
   if (!isAsIfLevel) return null;
-  return frustumVolume(baseRadius, baseRadius.add(topRadius.sub(baseRadius).mul(level).div(height)), level);
+  return frustumVolume(baseRadius, radiusAt(body, level.div(height)), level);
 }
 
 /** Null where school geometry has no formula for it. */

@@ -1,6 +1,7 @@
 /** The volume of a round body below a plane, summed over level slices in doubles. */
 import { MathUtils } from 'three';
 
+import { profileOf } from '../model/revolved';
 import type { CuttingPlane } from './CuttingPlane';
 import type { Round } from './exactRound';
 import { integrate } from './integrate';
@@ -22,7 +23,7 @@ function segmentArea(radius: number, distance: number): number {
 
 function ringsOf(body: Round, { sin, cos, offset }: CuttingPlane): Rings {
   if (body.kind === 'revolved') {
-    const [r, top, h] = [body.baseRadius, body.topRadius, body.height].map((size) => size.toNumber());
+    const { baseRadius: r, topRadius: top, height: h } = profileOf(body);
     const taper = (r - top) / h;
     const breaks = [sin, -sin].map((lean) => (offset - r * lean) / (cos - taper * lean));
     return { low: 0, high: h, radiiAt: (z) => [0, r - taper * z], breaks };

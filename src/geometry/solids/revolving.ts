@@ -5,6 +5,7 @@ import { joinParts, overlay } from '../../figure/compose';
 import { arc, segment, sides, translucentPolygon } from '../../figure/parts';
 import type { Figure, FigureAnimation, Parts, Sheet } from '../../figure/types';
 import type { Tone } from '../../theme/theme';
+import { profileOf } from '../model/revolved';
 import type { Body, Model } from '../model/types';
 
 const SECONDS = 5;
@@ -16,15 +17,15 @@ const AXIS_REACH = 0.98;
 const ON_AXIS = 1e-9;
 
 /** The figure that revolves, in the half-plane y = 0, x ≥ 0: a polygon, or a disc or half of one. Both run anticlockwise. */
-type Profile = { corners: Vector3[] } | { centre: Vector3; radius: number; angle: number };
+type HalfSection = { corners: Vector3[] } | { centre: Vector3; radius: number; angle: number };
 
 const at = (x: number, z: number) => new Vector3(x, 0, z);
 const turned = ({ x, z }: Vector3, angle: number) => new Vector3(x * Math.cos(angle), x * Math.sin(angle), z);
 
-function profileOf(body: Body): Profile | null {
+function halfSectionOf(body: Body): HalfSection | null {
   switch (body.kind) {
     case 'revolved': {
-      const [base, top, height] = [body.baseRadius, body.topRadius, body.height].map((each) => each.toNumber());
+      const { baseRadius: base, topRadius: top, height } = profileOf(body);
       return { corners: [at(0, 0), at(base, 0), ...(top ? [at(top, height)] : []), at(0, height)] };
     }
     case 'sphere':
@@ -36,41 +37,41 @@ function profileOf(body: Body): Profile | null {
   }
 }
 
-function planeFigure(profile: Profile, angle: number, tone: Tone): Pick<Parts, 'surfaces' | 'lines'> {
-  if ('corners' in profile) {
-    const corners = profile.corners.map((corner) => turned(corner, angle));
+function planeFigure(half: HalfSection, angle: number, tone: Tone): Pick<Parts, 'surfaces' | 'lines'> {
+  if ('corners' in half) {
+    const corners = half.corners.map((corner) => turned(corner, angle));
     return { surfaces: [translucentPolygon(corners, 'accentTint')], lines: sides(corners, tone).slice(0, -1) };
   }
-  const { centre, radius } = profile;
-  const rim = arc(turned(centre, angle), at(0, -radius), turned(at(radius, 0), angle), profile.angle, tone);
-  const corners = profile.angle < FULL_TURN ? rim.points : rim.points.slice(1);
+  const { centre, radius } = half;
+  const rim = arc(turned(centre, angle), at(0, -radius), turned(at(radius, 0), angle), half.angle, tone);
+  const corners = half.angle < FULL_TURN ? rim.points : rim.points.slice(1);
   return { surfaces: [translucentPolygon(corners, 'accentTint')], lines: [rim] };
 }
 
 /** The section through the axis that faces the reader. */
 export const axialSection = ({ body }: Model): Parts =>
-  joinParts(...[0, Math.PI].map((angle) => planeFigure(profileOf(body)!, angle, 'accent')));
+  joinParts(...[0, Math.PI].map((angle) => planeFigure(halfSectionOf(body)!, angle, 'accent')));
 
 /** The smooth stretches of the outline that lie off the axis, as points with their outward normals. */
-function stretchesOf(profile: Profile): { point: Vector3; normal: Vector3 }[][] {
-  if ('corners' in profile) {
-    return profile.corners.slice(1).map((to, i) => {
-      const from = profile.corners[i];
+function stretchesOf(half: HalfSection): { point: Vector3; normal: Vector3 }[][] {
+  if ('corners' in half) {
+    return half.corners.slice(1).map((to, i) => {
+      const from = half.corners[i];
       const normal = at(to.z - from.z, from.x - to.x).normalize();
       return [from, to].map((point) => ({ point, normal }));
     });
   }
   const samples = Array.from({ length: STEPS.along + 1 }, (_, i) => {
-    const angle = (profile.angle * i) / STEPS.along;
+    const angle = (half.angle * i) / STEPS.along;
     const normal = at(Math.sin(angle), -Math.cos(angle));
-    return { point: profile.centre.clone().addScaledVector(normal, profile.radius), normal };
+    return { point: half.centre.clone().addScaledVector(normal, half.radius), normal };
   });
   return [samples];
 }
 
 /** The surface that the outline has swept after turning through an angle. */
-function sweepOf(profile: Profile): (angle: number) => Sheet {
-  const stretches = stretchesOf(profile);
+function sweepOf(half: HalfSection): (angle: number) => Sheet {
+  const stretches = stretchesOf(half);
   const samples = stretches.flat();
   const shares = Array.from({ length: STEPS.around + 1 }, (_, i) => i / STEPS.around);
   const facets = samples.flatMap((sample, row) => {
@@ -93,7 +94,7 @@ function sweepOf(profile: Profile): (angle: number) => Sheet {
 
 /** From the plane figure beside its axis, at t = 0, to the whole solid with that figure inside. */
 export function revolvingAnimation(model: Model, closed: Figure): FigureAnimation {
-  const profile = profileOf(model.body)!;
+  const half = halfSectionOf(model.body)!;
   const { frame } = closed;
   const [foot, head] = [-1, 1].map((side) => at(0, frame.center.z + side * AXIS_REACH * frame.radius));
   const isOnAxis = ({ at: { x, y } }: { at: Vector3 }) => Math.hypot(x, y) < ON_AXIS;
@@ -102,18 +103,18 @@ export function revolvingAnimation(model: Model, closed: Figure): FigureAnimatio
     dots: closed.dots.filter(isOnAxis),
     labels: closed.labels.filter((label) => label.role === 'name' && isOnAxis(label)),
   };
-  const rims = 'corners' in profile ? profile.corners.filter(({ x }) => x > 0) : [];
+  const rims = 'corners' in half ? half.corners.filter(({ x }) => x > 0) : [];
   let sweep: ReturnType<typeof sweepOf> | undefined;
   const swept = (angle: number): Partial<Parts> => ({
-    surfaces: [(sweep ??= sweepOf(profile))(angle)],
+    surfaces: [(sweep ??= sweepOf(half))(angle)],
     lines: [
-      ...planeFigure(profile, 0, 'edge').lines,
+      ...planeFigure(half, 0, 'edge').lines,
       ...rims.map(({ x, z }) => arc(at(0, z), at(x, 0), new Vector3(0, x, 0), angle, 'edge')),
     ],
   });
   return {
     at(t) {
-      const figure = planeFigure(profile, t * FULL_TURN, 'accent');
+      const figure = planeFigure(half, t * FULL_TURN, 'accent');
       if (t >= 1) return overlay(closed, joinParts({ lines: axis.lines }, figure));
       return { ...joinParts(t > 0 ? swept(t * FULL_TURN) : {}, axis, figure), frame };
     },

@@ -1,15 +1,6 @@
 import { Vector3 } from 'three';
 
-import type { Revolved } from '../model/types';
-
-/** A revolved body's sizes in doubles. */
-export type Profile = Record<'baseRadius' | 'topRadius' | 'height', number>;
-
-export const profileOf = ({ baseRadius, topRadius, height }: Revolved): Profile => ({
-  baseRadius: baseRadius.toNumber(),
-  topRadius: topRadius.toNumber(),
-  height: height.toNumber(),
-});
+import type { Profile } from '../model/revolved';
 
 /** The angle by which the side leans toward the axis. */
 export const leanOf = ({ baseRadius, topRadius, height }: Profile): number =>

@@ -6,6 +6,7 @@ import type { Expr } from '../../notation/expr';
 import { math, readMath } from '../../notation/math';
 import { inDegrees, shortForm } from '../../notation/quantity';
 import type { Tone } from '../../theme/theme';
+import { generatrixOf, isCylinder } from '../model/revolved';
 import type { Revolved } from '../model/types';
 import { along, type BentSide, type Spine } from './bending';
 import { TAGS } from './following';
@@ -58,15 +59,15 @@ function angleParts({ baseRadius, topRadius }: Revolved, generatrix: Real, flat:
 /** The radii, the lengths of the flat side's edges, and its angle unless it is a rectangle. */
 export function roundDimensions(body: Revolved, spine: Spine, flat: BentSide): Parts {
   const { baseRadius, topRadius, height } = body;
-  const isCylinder = baseRadius.equals(topRadius);
-  const isFrustum = !isCylinder && !topRadius.isZero();
-  const generatrix = isCylinder ? height : baseRadius.sub(topRadius).square().add(height.square()).sqrt();
-  const text = isCylinder ? math`h = ${height}` : math`l = ${generatrix}`;
+  const tapers = !isCylinder(body);
+  const isFrustum = tapers && !topRadius.isZero();
+  const generatrix = generatrixOf(body);
+  const text = tapers ? math`l = ${generatrix}` : math`h = ${height}`;
   const cut = lengthLabel('generatrix', flat.point(-Math.PI, 0), flat.point(-Math.PI, 1), text, 'cut');
   return joinParts(
     { labels: [{ ...cut, awayFrom: flat.point(-0.8 * Math.PI, 0.5) }] },
     baseParts(isFrustum ? 'R' : 'r', baseRadius, 0, spine, flat),
     isFrustum ? baseParts('r', topRadius, 1, spine, flat) : {},
-    isCylinder ? {} : angleParts(body, generatrix, flat),
+    tapers ? angleParts(body, generatrix, flat) : {},
   );
 }
