@@ -1,6 +1,7 @@
 import { MathUtils, Quaternion, Vector3 } from 'three';
 import { viewFrom } from '../figure/compose';
 import type { Frame, Pose, FigureAnimation } from '../figure/types';
+import { towardEye } from '../geometry/space/towardEye';
 import { figureSize } from '../theme/theme';
 import { View, type CanvasSize, type ScreenPoint, type Viewport } from './View';
 
@@ -46,11 +47,9 @@ export const orientationOf = (camera: Camera): Quaternion => new Quaternion().fr
 /** The textbook's view. Only a pose with a front has an oblique drawing. */
 export function homeCamera(pose: Pose, wanted: Projection = 'orthographic'): Camera {
   const front = wanted === 'oblique' ? pose.front : undefined;
-  const azimuth = MathUtils.degToRad(front ?? pose.azimuth);
-  const elevation = front === undefined ? MathUtils.degToRad(pose.elevation) : 0;
-  const towardEye = new Vector3(Math.cos(azimuth), Math.sin(azimuth), 0).multiplyScalar(Math.cos(elevation));
+  const eye = towardEye(front === undefined ? pose : { azimuth: front, elevation: 0 });
   return {
-    orientation: toTuple(viewFrom(towardEye.setZ(Math.sin(elevation)), Z_AXIS)),
+    orientation: toTuple(viewFrom(eye, Z_AXIS)),
     zoom: 1,
     pan: [0, 0],
     projection: front === undefined ? 'orthographic' : 'oblique',

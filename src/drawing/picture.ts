@@ -22,14 +22,14 @@ export const outlineOf = ({ font = GLYPHS }: Text, id: string): string | undefin
 export const isOutlined = ({ letterings }: Picture): boolean =>
   letterings.every((text) => text.box.glyphs.every(({ id }) => outlineOf(text, id) !== undefined));
 
-const pairsOf = (flat: readonly number[]) =>
+const pointsOf = (flat: readonly number[]) =>
   Array.from({ length: flat.length / 2 }, (_, i): [number, number] => [flat[2 * i], flat[2 * i + 1]]);
 
 /** The box around all that is painted. */
 export function boundsOf({ shading, strokes, spots, letterings }: Picture): Box {
   const boxes = [
-    boxAround(pairsOf(shading.points), 0),
-    ...strokes.map(({ points, width }) => boxAround(pairsOf(points), width / 2)),
+    boxAround(pointsOf(shading.points), 0),
+    ...strokes.map(({ points, width }) => boxAround(pointsOf(points), width / 2)),
     ...spots.map(({ x, y, radius }) => boxAround([[x, y]], radius)),
     ...letterings.map(({ box, x, y, size }) => ({
       left: x,

@@ -1,13 +1,11 @@
 import type { Vector3 } from 'three';
 
 import type { Tone } from '../theme/theme';
-import { frameAround, overlay } from './compose';
+import { frameAround, isOutside, overlay } from './compose';
 import { angleMark, nameLabel, rightAngleMark, segment } from './parts';
 import type { Figure } from './types';
 
 const SAME_POINT = 1e-9;
-/** A point on the frame's own sphere does not widen it. */
-const FRAME_SLACK = 1.001;
 
 type Corner = readonly [arm: string, corner: string, arm: string];
 
@@ -31,8 +29,7 @@ export function withAdditions(figure: Figure, places: Places, additions: Additio
   const marked = (mark: typeof angleMark) => (names: Corner) =>
     mark(places[names[1]], places[names[0]], places[names[2]], 'accentFine');
   const labels = unlettered.map((name) => nameLabel(name, places[name], tone));
-  const { center, radius } = figure.frame;
-  const outside = labels.some(({ at }) => at.distanceTo(center) > radius * FRAME_SLACK);
+  const outside = labels.some(({ at }) => isOutside(figure.frame, at));
   return overlay(figure, {
     lines: [
       ...lines.map(([from, to]) => segment(places[from], places[to], tone)),

@@ -2,6 +2,8 @@ import { Box3, Matrix4, Quaternion, Vector3 } from 'three';
 import type { Figure, Frame, Line, Parts, Pose, FigureAnimation } from './types';
 
 const TOLERANCE = 1e-9;
+/** A point on a frame's own sphere is not outside it. */
+const FRAME_SLACK = 1.001;
 
 export const meanOf = (points: readonly Vector3[]): Vector3 =>
   points.reduce((sum, point) => sum.add(point), new Vector3()).divideScalar(points.length || 1);
@@ -13,6 +15,9 @@ export function frameAround(points: readonly Vector3[]): Frame {
   for (const point of points) farthest = Math.max(farthest, point.distanceToSquared(center));
   return { center, radius: Math.sqrt(farthest) };
 }
+
+export const isOutside = ({ center, radius }: Frame, at: Vector3): boolean =>
+  at.distanceTo(center) > radius * FRAME_SLACK;
 
 /** What is left of a segment once another on the same straight line is laid over it. */
 export function uncovered(line: Line, cover: Line): Line[] {

@@ -1,3 +1,5 @@
+import { toRadians } from '../../exact/angles';
+
 /** A place that a label may take, relative to the point or line that it belongs to. */
 export interface Candidate {
   /** How far along its line it moves from the anchor, as a share of the line. */
@@ -31,7 +33,7 @@ function combine(shifts: number[], steps: number[], extras: number[], leader: bo
   return extras.flatMap((extra) =>
     shifts.flatMap((shift) =>
       steps.map((step) => {
-        const angle = (step * STEP_DEGREES * Math.PI) / 180;
+        const angle = toRadians(step * STEP_DEGREES);
         const cost = Math.abs(extra) + COST.eachStep * Math.abs(step) + COST.wholeShift * Math.abs(shift);
         return {
           shift,

@@ -1,5 +1,6 @@
 import { Line3, MathUtils, Vector3 } from 'three';
 import type { Figure } from '../../figure/types';
+import { areaVector } from '../../geometry/space/polygon';
 import { indexesByValue } from '../indexesByValue';
 import type { Projected, View } from '../View';
 
@@ -19,10 +20,8 @@ const PARALLEL = 1e-6;
 const NEGLIGIBLE = 1e-9;
 
 /** The unit normal of a polygon, or zero if it has no area. */
-export function normalOf([first, ...rest]: readonly Vector3[]): Vector3 {
-  const arms = rest.map((corner) => corner.clone().sub(first));
-  const normal = new Vector3();
-  for (let i = 1; i < arms.length; i++) normal.add(new Vector3().crossVectors(arms[i - 1], arms[i]));
+export function normalOf(corners: readonly Vector3[]): Vector3 {
+  const normal = areaVector(corners);
   return normal.lengthSq() > NEGLIGIBLE ** 2 ? normal.normalize() : normal.set(0, 0, 0);
 }
 

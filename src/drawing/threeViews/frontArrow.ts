@@ -1,6 +1,7 @@
-import { MathUtils, Vector3 } from 'three';
+import { Vector3 } from 'three';
 import { segment } from '../../figure/parts';
 import type { Frame, Line } from '../../figure/types';
+import { towardEye } from '../../geometry/space/towardEye';
 import type { View } from '../View';
 
 /** Lengths on the canvas, in radii of the figure's frame. The tail stays within `reach` of the figure's centre. */
@@ -12,8 +13,7 @@ const END_ON = 0.1;
 
 /** An arrow on the floor that points at a polyhedron with these corners from the azimuth `front`, in degrees. */
 export function frontArrow(points: readonly Vector3[], { center, radius }: Frame, front: number, view: View): Line[] {
-  const azimuth = MathUtils.degToRad(front);
-  const outward = new Vector3(Math.cos(azimuth), Math.sin(azimuth), 0);
+  const outward = towardEye({ azimuth: front, elevation: 0 });
   const [across, down] = [outward.dot(view.right), -outward.dot(view.up)];
   const shortening = Math.hypot(across, down);
   if (shortening < END_ON) return [];

@@ -7,11 +7,9 @@ import { math } from '../../notation/math';
 import { paragraph, type Phrase } from '../../notation/phrase';
 import type { Tone } from '../../theme/theme';
 import { labelOf, modelFigure, pickedParts, shownPoints } from '../model/modelFigure';
-import { letterFor, pointAt } from '../model/points';
+import { letterFor, placeOf, pointAt } from '../model/points';
 import type { Model, Point } from '../model/types';
 import type { Vector } from '../space/Vector';
-
-const place = ({ at }: Point): Vector3 => at.toVector3();
 
 /** A construction as it grows: its points, each with one letter, what is drawn, and the steps. */
 export class Construction {
@@ -60,7 +58,7 @@ export class Construction {
 
   /** Draws the shortest segment that holds all these collinear points. */
   join(tone: Tone, ...points: Point[]): void {
-    const places = points.map(place);
+    const places = points.map(placeOf);
     const farthestFrom = (from: Vector3) =>
       places.reduce((far, each) => (each.distanceToSquared(from) > far.distanceToSquared(from) ? each : far));
     const end = farthestFrom(places[0]);
@@ -68,7 +66,7 @@ export class Construction {
   }
 
   markRightAngle(first: Point, corner: Point, last: Point, tone: Tone = 'helper'): void {
-    this.draw({ lines: [rightAngleMark(place(corner), place(first), place(last), tone)] });
+    this.draw({ lines: [rightAngleMark(placeOf(corner), placeOf(first), placeOf(last), tone)] });
   }
 
   /** Marks the angle that is measured, and calls it θ. */
@@ -86,7 +84,7 @@ export class Construction {
   /** Draws the distance that is measured, and calls it d. */
   markDistance(from: Point, to: Point): void {
     this.join('accent', from, to);
-    this.draw({ labels: [lengthLabel('distance', place(from), place(to), math`d`, 'accent')] });
+    this.draw({ labels: [lengthLabel('distance', placeOf(from), placeOf(to), math`d`, 'accent')] });
   }
 
   /** The model with the construction, in a frame that has grown to hold it. `marked` points take the accent colour. */

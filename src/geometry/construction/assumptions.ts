@@ -1,11 +1,12 @@
 import type { Expr } from '../../notation/expr';
 import { type Phrase, phrase } from '../../notation/phrase';
 import { type Freedom, isFixed } from '../model/freedom';
+import { placeOf } from '../model/points';
 import type { Model } from '../model/types';
 
 /** One number that changes with a figure's shape, but not with its size or place. */
 function shapeOf({ points, body }: Model): number {
-  const places = [...points.values()].filter(({ definition }) => !definition).map(({ at }) => at.toVector3());
+  const places = [...points.values()].filter(({ definition }) => !definition).map(placeOf);
   const lengths = places.flatMap((from, i) => places.slice(0, i).map((to) => from.distanceTo(to)));
   if (body.kind === 'revolved') lengths.push(body.baseRadius.toNumber(), body.topRadius.toNumber());
   // Unrelated weights keep one length's change from cancelling another's.

@@ -2,7 +2,7 @@
 import { Vector3 } from 'three';
 
 import { meanOf } from '../../figure/compose';
-import { pointOf } from '../model/points';
+import { placeOf, pointOf } from '../model/points';
 import type { Model, Point } from '../model/types';
 import { around } from '../space/polygon';
 import { Vector } from '../space/Vector';
@@ -54,7 +54,6 @@ const COST = {
 const TIE = 0.01;
 const TOLERANCE = 1e-9;
 
-const placeOf = ({ at }: Point): Vector3 => at.toVector3();
 const isAlong = (unit: Vector3, other: Vector3): boolean => unit.distanceToSquared(other) < TOLERANCE ** 2;
 const made = (kind: Spot['kind'], of: readonly Point[], at: Vector3): Spot => ({
   kind,

@@ -1,15 +1,14 @@
-import { Box2, ShapeUtils, Vector2, type Vector3 } from 'three';
+import { Box2, ShapeUtils, Vector2 } from 'three';
 
 import { sides, translucentPolygon } from '../../figure/parts';
 import type { Construction } from '../construction/Construction';
 import { chartOf, hullOf } from '../model/flat';
+import { placeOf } from '../model/points';
 import type { Point } from '../model/types';
 import { type NamedPlane, planeOf } from './named';
 
 /** An extended plane reaches past its points by this share of its size. */
 const MARGIN = 0.1;
-
-const placeOf = ({ at }: Point): Vector3 => at.toVector3();
 
 /** The plane's own points, and the solid's lettered points that lie in it: plane ABC of a cube is the whole face. */
 function pointsIn({ model }: Construction, named: NamedPlane): Point[] {

@@ -1,5 +1,4 @@
 /** A free point on the move. */
-import { Real } from '../../exact/Real';
 import { joinParts } from '../../figure/compose';
 import { lengthLabel } from '../../figure/parts';
 import type { Figure } from '../../figure/types';
@@ -8,7 +7,7 @@ import { math } from '../../notation/math';
 import { Vector } from '../space/Vector';
 import { withDependents } from './constructing';
 import { modelFigure, ownParts, underlay, verticesOf } from './modelFigure';
-import { isJoin, pointOf, shareValue, withMarks } from './points';
+import { isJoin, placeOf, pointOf, shareValue, withMarks } from './points';
 import type { Mark, Model, ModelPoint, PointMark } from './types';
 import { lengthOf } from './wording';
 
@@ -24,10 +23,7 @@ const ANYWHERE = { share: '0.37', angleDeg: 37 };
 export const snappedShare = (share: number): string =>
   PLAIN_SHARES.find(({ value }) => Math.abs(value - share) < SNAP)?.text ?? String(Math.round(share * 100) / 100);
 
-function inDecimals(point: ModelPoint): ModelPoint {
-  const [x, y, z] = point.at.coordinates.map((each) => Real.approximate(each.toNumber()));
-  return { ...point, at: new Vector(x, y, z) };
-}
+const inDecimals = (point: ModelPoint): ModelPoint => ({ ...point, at: Vector.approximate(placeOf(point)) });
 
 /**
  * Returns the model's figure for each place of a free point. All that stays is drawn once, and what moves is worked out

@@ -1,6 +1,6 @@
 import { Vector3 } from 'three';
 
-import { frameAround, joinParts, meanOf, uncovered } from '../../figure/compose';
+import { frameAround, isOutside, joinParts, meanOf, uncovered } from '../../figure/compose';
 import { minBy } from '../../figure/minBy';
 import { levelCircle, nameLabel, segment } from '../../figure/parts';
 import type { Dot, Figure, Frame, Label, Line, Parts } from '../../figure/types';
@@ -161,9 +161,8 @@ export function modelFigure(model: Model, lit: readonly Region[] = [], omitted: 
   const body = drawBody(model, (region) => (lit.includes(region) ? 'lit' : 'face'));
   const joins = model.joins?.filter(isDrawn) ?? [];
   const own = ownParts(model, shownPoints(model).filter(isDrawn), joins, joins.length > 0 ? verticesOf(model) : []);
-  const { center, radius } = body.frame;
   const places = own.labels.map(({ at }) => at);
-  const outside = places.some((at) => at.distanceTo(center) > radius * 1.001);
+  const outside = places.some((at) => isOutside(body.frame, at));
   const frame = outside ? frameAround([...places, ...body.lines.flatMap(({ points }) => points)]) : body.frame;
   return underlay({ ...body, dots: [], labels: [], frame }, own);
 }

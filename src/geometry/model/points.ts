@@ -5,7 +5,7 @@ import { Line } from '../space/Line';
 import { Plane } from '../space/Plane';
 import { Vector } from '../space/Vector';
 import { radiusAt } from './revolved';
-import type { Join, Mark, Model, ModelPoint, Names, PointDefinition, PointId, Revolved } from './types';
+import type { Join, Mark, Model, ModelPoint, Names, Point, PointDefinition, PointId, Revolved } from './types';
 
 /** O, P, R, S and V are left out: they stand for centres, the apex, radii, areas and volumes. */
 const NEW_LETTERS = [...'EFGHMNQKLTIJUWXYZ'];
@@ -32,6 +32,9 @@ export function pointAt(model: Model, at: Vector): ModelPoint | undefined {
   const there = [...model.points.values()].filter((point) => point.at.equals(at));
   return there.find(({ lettered }) => lettered) ?? there[0];
 }
+
+/** Where a point is, in doubles. */
+export const placeOf = ({ at }: Point) => at.toVector3();
 
 /** The letters of points, side by side. */
 export const lettersOf = (model: Model, ...ids: PointId[]): Expr =>
@@ -89,7 +92,7 @@ function onLatitude(radius: Real, angleDeg: number, share: Real): Vector {
   return onCircle(radius.square().sub(z.square()).sqrt(), z, angleDeg);
 }
 
-function placeOf({ body }: Pick<Model, 'body'>, definition: PointDefinition, parents: Vector[]): Vector | null {
+function placeFrom({ body }: Pick<Model, 'body'>, definition: PointDefinition, parents: Vector[]): Vector | null {
   const [a, b, c, d, e] = parents;
   switch (definition.kind) {
     case 'division':
@@ -113,7 +116,7 @@ function placeOf({ body }: Pick<Model, 'body'>, definition: PointDefinition, par
 export function locate(model: Pick<Model, 'body' | 'points'>, definition: PointDefinition): Vector | null {
   const ids = parentsOf(definition);
   const parents = ids.flatMap((id) => model.points.get(id)?.at ?? []);
-  const at = parents.length === ids.length ? placeOf(model, definition, parents) : null;
+  const at = parents.length === ids.length ? placeFrom(model, definition, parents) : null;
   return at?.isDefined() ? at : null;
 }
 

@@ -3,6 +3,7 @@ import type { Vector3 } from 'three';
 import { Real } from '../../exact/Real';
 import { points } from '../../notation/expr';
 import { phrase, type Report, seriesOf } from '../../notation/phrase';
+import { pairsOf } from '../space/polygon';
 import type { Cells } from './cells';
 import { fold, SIDES } from './folding';
 
@@ -48,13 +49,11 @@ export function landed(net: Cells, marked: Readonly<Record<string, Spot>>) {
     .filter((spot) => !names.some((name) => atOnePlace(marked[name], spot)))
     .flatMap((spot) => groups.filter(([name]) => at[name].equals(landingOf(spot))).map(([name]) => ({ name, spot })));
   const measured = groups.length > MOST_MEASURED ? [] : groups.map(([first]) => first);
-  const findings: Report['findings'] = measured.flatMap((from, i) =>
-    measured.slice(i + 1).map((to) => ({
-      id: from + to,
-      name: phrase('nets.distance', { ends: points(from, to) }),
-      quantity: { value: Real.ratio(4 * at[from].distanceToSquared(at[to]), 4).sqrt() },
-    })),
-  );
+  const findings: Report['findings'] = pairsOf(measured).map(([from, to]) => ({
+    id: from + to,
+    name: phrase('nets.distance', { ends: points(from, to) }),
+    quantity: { value: Real.ratio(4 * at[from].distanceToSquared(at[to]), 4).sqrt() },
+  }));
   const notes = [
     ...groups.filter((group) => group.length > 1).map((group) => phrase('nets.meeting', { points: namesOf(group) })),
     ...(findings.length > 0 ? [phrase('nets.unitEdge')] : []),

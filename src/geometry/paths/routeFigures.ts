@@ -5,6 +5,7 @@ import { lengthLabel, nameLabel, segment } from '../../figure/parts';
 import type { Figure, Label, Line, Parts } from '../../figure/types';
 import { briefForm, isBrief } from '../../notation/quantity';
 import type { Tone } from '../../theme/theme';
+import { facesAt } from '../model/convex';
 import { modelFigure } from '../model/modelFigure';
 import { pointOf } from '../model/points';
 import type { Face, Polyhedron } from '../model/Polyhedron';
@@ -13,7 +14,6 @@ import { type Flap, hinged, type Hinged, together } from '../unfolding/hinges';
 import { fillsOf, opening } from '../unfolding/opening';
 import { endMarks, type Ends, type PathFigures } from './ends';
 import type { Route } from './routes';
-import { facesAt } from './searchStrips';
 
 const SECONDS = 2.5;
 

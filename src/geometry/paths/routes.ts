@@ -1,11 +1,10 @@
 /** The few strips that are compared, with their exact lengths. */
-import { Vector3 } from 'three';
 
-import { toRadians } from '../../exact/angles';
 import type { Real } from '../../exact/Real';
 import type { Pose } from '../../figure/types';
 import type { Polyhedron } from '../model/Polyhedron';
 import type { PointId } from '../model/types';
+import { towardEye } from '../space/towardEye';
 import { Vector } from '../space/Vector';
 import type { Ends } from './ends';
 import { searchStrips, type Strip, TOLERANCE } from './searchStrips';
@@ -57,8 +56,8 @@ function measured({ vertices }: Polyhedron, { from, to }: Ends<Vector>, strip: S
  * The shortest routes, and beside them those that a student tries first: the ones over the fewest faces. Of routes that
  * are equally long and cross parallel edges, only the one that is most in view is given.
  */
-export function routesBetween(body: Polyhedron, ends: Ends<Vector>, { azimuth, elevation }: Pose): Route[] {
-  const eye = new Vector3(Math.cos(toRadians(azimuth)), Math.sin(toRadians(azimuth)), Math.tan(toRadians(elevation)));
+export function routesBetween(body: Polyhedron, ends: Ends<Vector>, pose: Pose): Route[] {
+  const eye = towardEye(pose);
   const hiddenFaces = ({ faces }: Strip) =>
     faces.filter((face) => body.planeOf(face).normal.toVector3().dot(eye) <= 0).length;
   const directions = ({ hinges }: Strip) =>

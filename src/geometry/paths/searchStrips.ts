@@ -1,11 +1,14 @@
 /** The search, in doubles, for the rows of faces across which a straight line joins two points of a convex polyhedron. */
 import { Vector2, type Vector3 } from 'three';
 
+import { facesAt } from '../model/convex';
 import type { Face, Polyhedron } from '../model/Polyhedron';
 import type { PointId, Segment } from '../model/types';
 import { around } from '../space/polygon';
 import type { Vector } from '../space/Vector';
 import type { Ends } from './ends';
+
+export { facesAt };
 
 /** A row of faces that a path crosses. */
 export interface Strip {
@@ -25,22 +28,6 @@ interface Wedge {
 export const TOLERANCE = 1e-9;
 /** A route that is more than this many times as long as the shortest is not worth comparing. On a box none is above √2. */
 const WORTH_COMPARING = 1.5;
-
-/** How far a place is outside a face's plane, as a share of the face's size. */
-function heightOver(body: Polyhedron, face: Face, at: Vector3): number {
-  const { normal, offset } = body.planeOf(face);
-  const direction = normal.toVector3();
-  return (direction.dot(at) - offset.toNumber()) / direction.length() ** 1.5;
-}
-
-const isWithin = (body: Polyhedron, at: Vector3) => body.faces.every((face) => heightOver(body, face, at) < TOLERANCE);
-
-export const isConvex = (body: Polyhedron): boolean =>
-  Object.values(body.vertices).every((vertex) => isWithin(body, vertex.toVector3()));
-
-/** The faces of a convex polyhedron that a place lies on. */
-export const facesAt = (body: Polyhedron, at: Vector3): Face[] =>
-  isWithin(body, at) ? body.faces.filter((face) => heightOver(body, face, at) > -TOLERANCE) : [];
 
 const turnsLeft = (a: Vector2, b: Vector2) => a.cross(b) >= -TOLERANCE * a.length() * b.length();
 

@@ -1,8 +1,8 @@
 import { failure, phrase, type Result } from '../../notation/phrase';
 import { names } from '../construction/wording';
+import { isConvex } from '../model/convex';
 import type { Body, Model, ModelPoint } from '../model/types';
 import type { Ends, ShortestPath } from './ends';
-import { isConvex } from './searchStrips';
 import { sidePath, type Way } from './sidePath';
 import { sidePointOf } from './sidePoints';
 import { surfacePath } from './surfacePath';

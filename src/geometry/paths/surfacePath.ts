@@ -6,13 +6,13 @@ import { math } from '../../notation/math';
 import { failure, ok, phrase, type Phrase, type Result, seriesOf } from '../../notation/phrase';
 import { equalities, shortForm } from '../../notation/quantity';
 import { cornersAsRead, names } from '../construction/wording';
+import { facesAt } from '../model/convex';
 import { lettersOf } from '../model/points';
 import type { Face } from '../model/Polyhedron';
 import type { Segment } from '../model/types';
 import type { ShortestPath } from './ends';
 import { markedSolid, routeFigure, routesFigures, type Walk } from './routeFigures';
 import { type Route, routesBetween } from './routes';
-import { facesAt } from './searchStrips';
 
 /** A root as it stands, where that is short, and then simplified: √18, 3√2. */
 export const rootForms = (square: Real): Expr[] => [

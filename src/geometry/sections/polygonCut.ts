@@ -1,9 +1,10 @@
 import type { Vector3 } from 'three';
 
 import { sides } from '../../figure/parts';
+import { areaVector } from '../space/polygon';
 import type { CuttingPlane } from './CuttingPlane';
 import { type Chord, polygonShape } from './polygonShape';
-import { areaVector, convexTiles } from './tiling';
+import { convexTiles } from './tiling';
 import type { Tracer } from './trace';
 import { type Cut, type PolygonShape, TOLERANCE } from './types';
 

@@ -1,10 +1,10 @@
 import { choiceOf, type PointChoice } from '../model/marking';
 import { locate, parentsOf } from '../model/points';
 import type { Model } from '../model/types';
+import { areaVector } from '../space/polygon';
 import type { Vector } from '../space/Vector';
 import { cutterOf } from './cutter';
 import { planeAt, settingOf } from './planeSetting';
-import { areaVector } from './tiling';
 import { type SectionShape, TOLERANCE } from './types';
 
 export interface Preset {

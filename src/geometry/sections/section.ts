@@ -4,6 +4,7 @@ import { Real } from '../../exact/Real';
 import { failure, ok, phrase, type Result } from '../../notation/phrase';
 import type { Body } from '../model/types';
 import { Plane } from '../space/Plane';
+import { areaVector } from '../space/polygon';
 import { Vector } from '../space/Vector';
 import { cutterOf } from './cutter';
 import type { CuttingPlane } from './CuttingPlane';
@@ -11,7 +12,6 @@ import { type Corner, exactPolygon } from './exactPolygon';
 import { congruentPlane, exactRound } from './exactRound';
 import { bothPieces, polyhedronPiece, roundPiece } from './pieces';
 import { planeAt, type PlaneSetting, settingOf } from './planeSetting';
-import { areaVector } from './tiling';
 import type { Cut } from './types';
 
 /** A cut with its sizes as they are shown: exact where they can be. */
@@ -33,10 +33,8 @@ const NO_INTERSECTION = failure('noIntersection', phrase('section.noIntersection
 const withPieces = (body: Body, section: Section, piece: () => Real): SectionResult =>
   ok(section.remark === 'face' ? section : { ...section, pieces: bothPieces(body, piece()) });
 
-function inDecimals({ normal, offset }: CuttingPlane): Plane {
-  const [x, y, z, level] = [...normal.toArray(), offset].map((value) => Real.approximate(value));
-  return new Plane(new Vector(x, y, z), level);
-}
+const inDecimals = ({ normal, offset }: CuttingPlane): Plane =>
+  new Plane(Vector.approximate(normal), Real.approximate(offset));
 
 /** The section by a plane that the user has moved into place. `plane` is the same one exactly, if that is known. */
 export function sectionAt(body: Body, setting: PlaneSetting, plane?: Plane): SectionResult {

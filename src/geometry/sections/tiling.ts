@@ -2,16 +2,8 @@
 import { ShapeUtils, Vector3 } from 'three';
 
 import { chartOf } from '../model/flat';
+import { areaVector } from '../space/polygon';
 import { TOLERANCE } from './types';
-
-/** The normal that is as long as the polygon's area. Seen from its tip, the corners run anticlockwise. */
-export function areaVector(corners: readonly Vector3[]): Vector3 {
-  const [sum, first, second] = [new Vector3(), new Vector3(), new Vector3()];
-  for (let i = 2; i < corners.length; i++) {
-    sum.add(first.subVectors(corners[i - 1], corners[0]).cross(second.subVectors(corners[i], corners[0])));
-  }
-  return sum.multiplyScalar(0.5);
-}
 
 /** The sine of the turn at each corner, which is positive where it is anticlockwise about the unit normal. */
 export function turnsOf(corners: readonly Vector3[], normal: Vector3): number[] {

@@ -2,7 +2,8 @@ import type { Vector3 } from 'three';
 
 import type { Polyhedron } from '../model/Polyhedron';
 import type { PointId } from '../model/types';
-import { areaVector, convexTiles, turnsOf } from './tiling';
+import { areaVector } from '../space/polygon';
+import { convexTiles, turnsOf } from './tiling';
 import { TOLERANCE } from './types';
 
 /** A corner of a section: the ends of the edge that it lies inside, or one vertex twice. */

@@ -21,6 +21,11 @@ export class Vector {
     return points.reduce((sum, point) => sum.add(point)).scale(Real.ratio(1, points.length));
   }
 
+  /** A vector that is known only in doubles. */
+  static approximate({ x, y, z }: Vector3): Vector {
+    return new Vector(Real.approximate(x), Real.approximate(y), Real.approximate(z));
+  }
+
   get coordinates(): [Real, Real, Real] {
     return [this.x, this.y, this.z];
   }

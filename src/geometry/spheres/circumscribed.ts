@@ -6,10 +6,11 @@ import type { Construction } from '../construction/Construction';
 import { concluding, linearForm, names, triangleName, tuple } from '../construction/wording';
 import type { Polyhedron } from '../model/Polyhedron';
 import type { Body, Point } from '../model/types';
+import { pairsOf } from '../space/polygon';
 import { Vector } from '../space/Vector';
 import { type Axial, axialOf, axialOn, basesOf, isBox } from './axial';
 import { byDiagonalsOfBox, byEdgesOfBox } from './completedBox';
-import { type Argument, cornersOf, type Derivation, drawRightAngled, pairsOf } from './derivation';
+import { type Argument, cornersOf, type Derivation, drawRightAngled } from './derivation';
 import { fourVertices, type Sphere } from './findSphere';
 import { alongAxis, besideAxis } from './onAxis';
 

@@ -7,8 +7,9 @@ import type { Construction } from '../construction/Construction';
 import { concluding, lengthIs, names } from '../construction/wording';
 import type { Polyhedron } from '../model/Polyhedron';
 import type { Point } from '../model/types';
+import { pairsOf } from '../space/polygon';
 import { Vector } from '../space/Vector';
-import { type Argument, cornersOf, type Derivation, pairsOf } from './derivation';
+import { type Argument, cornersOf, type Derivation } from './derivation';
 import type { Sphere } from './findSphere';
 
 const SAME_PLACE = 1e-9;

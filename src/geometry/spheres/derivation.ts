@@ -3,6 +3,7 @@ import type { Expr } from '../../notation/expr';
 import { math } from '../../notation/math';
 import type { Construction } from '../construction/Construction';
 import { concluding } from '../construction/wording';
+import { placeOf } from '../model/points';
 import type { Polyhedron } from '../model/Polyhedron';
 import type { Point } from '../model/types';
 import type { Sphere } from './findSphere';
@@ -22,12 +23,9 @@ export const radiusIs = ({ radius }: Sphere): Expr => concluding([math`R`], radi
 export const cornersOf = (construction: Construction, { vertices }: Polyhedron): Point[] =>
   Object.values(vertices).map((at) => construction.point(at, 'Q'));
 
-export const pairsOf = <Item>(items: readonly Item[]): [Item, Item][] =>
-  items.flatMap((first, i) => items.slice(i + 1).map((second): [Item, Item] => [first, second]));
-
 /** Draws the polygon in which a step works, with its right angle at the second corner. */
 export function drawRightAngled(construction: Construction, polygon: Point[]): Point[] {
-  const corners = polygon.map(({ at }) => at.toVector3());
+  const corners = polygon.map(placeOf);
   construction.draw({ surfaces: [translucentPolygon(corners, 'accentTint')], lines: sides(corners, 'helper') });
   construction.markRightAngle(polygon[0], polygon[1], polygon[2]);
   return polygon;

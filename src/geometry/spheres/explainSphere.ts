@@ -11,13 +11,14 @@ import { assumptionsOf } from '../construction/assumptions';
 import { Construction } from '../construction/Construction';
 import { lengthIs, names } from '../construction/wording';
 import { definitionsOf, pickedPoints } from '../model/marking';
-import { pointAt, withMarks } from '../model/points';
+import { placeOf, pointAt, withMarks } from '../model/points';
 import type { Body, Model } from '../model/types';
 import { formulaOf, rightSideOf, valuesOf } from '../solids/formulas';
 import { SOLIDS } from '../solids/registry';
+import { pairsOf } from '../space/polygon';
 import { Vector } from '../space/Vector';
 import { deriveCircumscribed } from './circumscribed';
-import { type Derivation, pairsOf } from './derivation';
+import type { Derivation } from './derivation';
 import type { Sphere } from './findSphere';
 import { deriveInscribed } from './inscribed';
 import type { OwnedSphere } from './sphereOf';
@@ -62,9 +63,9 @@ function baseCircle(body: Body, centre: Vector3): Line[] {
 
 function figureOf(construction: Construction, sphere: OwnedSphere, derivation: Derivation): Figure {
   const { body, kind } = sphere;
-  const [center, end] = [derivation.centre, derivation.radiusTo].map(({ at }) => at.toVector3());
+  const [center, end] = [derivation.centre, derivation.radiusTo].map(placeOf);
   const radius = sphere.radius.toNumber();
-  const awayFrom = meanOf(derivation.polygon.map(({ at }) => at.toVector3()));
+  const awayFrom = meanOf(derivation.polygon.map(placeOf));
   construction.draw({
     surfaces:
       body.kind === 'sphere'

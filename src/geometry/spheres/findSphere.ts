@@ -1,4 +1,5 @@
 import { Real } from '../../exact/Real';
+import { isConvex } from '../model/convex';
 import type { Polyhedron } from '../model/Polyhedron';
 import type { Body, PointId, Revolved } from '../model/types';
 import { solveLinear } from '../space/linear';
@@ -31,14 +32,6 @@ export function sphereWithin(planes: readonly Plane[]): Sphere | null {
   if (!solution || solution[3].sign() <= 0) return null;
   return { centre: new Vector(solution[0], solution[1], solution[2]), radius: solution[3] };
 }
-
-/** Whether no vertex lies outside a face's plane. */
-export const isConvex = (body: Polyhedron): boolean =>
-  body.faces.every((face) =>
-    Object.entries(body.vertices).every(
-      ([id, at]) => face.corners.includes(id) || body.planeOf(face).heightOf(at).sign() <= 0,
-    ),
-  );
 
 /** Four vertices that are not coplanar, if the base has a circle round it. */
 export function fourVertices(body: Polyhedron): PointId[] {

@@ -2,11 +2,12 @@
 import { math } from '../../notation/math';
 import { listOf, type Phrase, phrase } from '../../notation/phrase';
 import { cornersAsRead, names } from '../construction/wording';
+import { isConvex } from '../model/convex';
 import { pointOf } from '../model/points';
 import type { Face, Polyhedron } from '../model/Polyhedron';
 import type { Model } from '../model/types';
 import { type Axial, axialOf, cyclicCentre, isBox, raisedOf } from './axial';
-import { fourVertices, isConvex, type SphereKind, sphereThrough, sphereWithin } from './findSphere';
+import { fourVertices, type SphereKind, sphereThrough, sphereWithin } from './findSphere';
 
 function noneCircumscribed(model: Model, body: Polyhedron): Phrase {
   const face = body.faces.find((each) => each.corners.length > 3 && !cyclicCentre(body.cornersOf(each)));

@@ -4,7 +4,7 @@ import { commonPart, convexParts } from '../../figure/polygons';
 import { chartOf } from '../model/flat';
 import type { Face, Polyhedron } from '../model/Polyhedron';
 import type { PointId } from '../model/types';
-import { around } from '../space/polygon';
+import { areaVector } from '../space/polygon';
 import { inTurn, movesAt, type Pin } from './hinges';
 import type { Swing } from './swings';
 
@@ -23,11 +23,7 @@ export class Shell {
 
   constructor(readonly body: Polyhedron) {
     this.places = Object.fromEntries(Object.entries(body.vertices).map(([id, at]) => [id, at.toVector3()]));
-    for (const face of body.faces) {
-      const sides = around(this.cornersOf(face));
-      const area = sides.reduce((sum, [from, to]) => sum.add(from.clone().cross(to)), new Vector3());
-      this.normals.set(face, area.normalize());
-    }
+    for (const face of body.faces) this.normals.set(face, areaVector(this.cornersOf(face)).normalize());
   }
 
   cornersOf(face: Face, move?: Matrix4): Vector3[] {

@@ -1,11 +1,11 @@
 /** Chooses how a polyhedron is cut, and how its net lies. */
 import { Box2, MathUtils, ShapeUtils, Vector2, Vector3 } from 'three';
 
-import { toRadians } from '../../exact/angles';
 import { minBy } from '../../figure/minBy';
 import type { Pose } from '../../figure/types';
 import type { Edge, Face, Polyhedron } from '../model/Polyhedron';
 import { around } from '../space/polygon';
+import { towardEye } from '../space/towardEye';
 import { cutInOrder, cutsLeft, readCuts, shuffledEdges } from './cuts';
 import { type Chart, overlapsOf, Shell } from './Shell';
 import { freedSwings, type Swing, textbookSwings } from './swings';
@@ -42,10 +42,7 @@ export interface NetPlan {
 }
 
 /** The level direction that leads away from the viewer. */
-function awayIn({ front, azimuth }: Pose): Vector3 {
-  const angle = toRadians(front ?? azimuth);
-  return new Vector3(-Math.cos(angle), -Math.sin(angle), 0);
-}
+const awayIn = ({ front, azimuth }: Pose): Vector3 => towardEye({ azimuth: front ?? azimuth, elevation: 0 }).negate();
 
 /** With this face still, the others open toward the viewer. */
 const backOf = (shell: Shell, faces: readonly Face[], away: Vector3): Face =>
