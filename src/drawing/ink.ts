@@ -46,10 +46,10 @@ export function rescaled({ color, width, points }: PenStroke, factor: number): P
 }
 
 /** Carries a stroke on to a place on the canvas. False if that is too near its end to count. */
-export function extend({ points }: PenStroke, to: ScreenPoint, placement: InkTransform): boolean {
-  const end = onCanvas(points[points.length - 1], placement);
+export function extend({ points }: PenStroke, to: ScreenPoint, transform: InkTransform): boolean {
+  const end = onCanvas(points[points.length - 1], transform);
   if (Math.hypot(to.x - end.x, to.y - end.y) < LEAST_STEP) return false;
-  points.push(toInk(to, placement));
+  points.push(toInk(to, transform));
   return true;
 }
 
@@ -87,10 +87,10 @@ export function boxOf(stroke: PenStroke): Box {
 export const extentOf = (strokes: readonly PenStroke[]): Box => unionOf(strokes.map(boxOf));
 
 /** The whole points of the canvas that finished strokes can tint, their soft edges included. */
-export function areaOf(strokes: readonly PenStroke[], placement: InkTransform): Box {
+export function areaOf(strokes: readonly PenStroke[], transform: InkTransform): Box {
   const { left, top, right, bottom } = extentOf(strokes);
-  const from = onCanvas([left, top], placement);
-  const to = onCanvas([right, bottom], placement);
+  const from = onCanvas([left, top], transform);
+  const to = onCanvas([right, bottom], transform);
   return {
     left: Math.floor(from.x - 1),
     top: Math.floor(from.y - 1),
@@ -102,12 +102,12 @@ export function areaOf(strokes: readonly PenStroke[], placement: InkTransform): 
 const overlap = (a: Box, b: Box) => a.left <= b.right && b.left <= a.right && a.top <= b.bottom && b.top <= a.bottom;
 
 /** The strokes that may tint an area of the canvas. */
-export function strokesIn(strokes: readonly PenStroke[], area: Box, placement: InkTransform): PenStroke[] {
+export function strokesIn(strokes: readonly PenStroke[], area: Box, transform: InkTransform): PenStroke[] {
   const corners = [
-    toInk({ x: area.left, y: area.top }, placement),
-    toInk({ x: area.right, y: area.bottom }, placement),
+    toInk({ x: area.left, y: area.top }, transform),
+    toInk({ x: area.right, y: area.bottom }, transform),
   ];
-  const box = boxAround(corners, 1 / placement.scale);
+  const box = boxAround(corners, 1 / transform.scale);
   return strokes.filter((stroke) => overlap(boxOf(stroke), box));
 }
 

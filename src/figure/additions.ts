@@ -7,15 +7,15 @@ import type { Figure } from './types';
 
 const SAME_POINT = 1e-9;
 
-type Corner = readonly [arm: string, corner: string, arm: string];
+type AngleNames = readonly [arm: string, corner: string, arm: string];
 
 /** What a problem draws on a figure, by the names of points. */
 export interface Additions {
   /** The points that it adds, by their letters. */
   points?: Readonly<Record<string, string>>;
   lines?: readonly (readonly [string, string])[];
-  rightAngles?: readonly Corner[];
-  angles?: readonly Corner[];
+  rightAngles?: readonly AngleNames[];
+  angles?: readonly AngleNames[];
 }
 
 type Places = Readonly<Record<string, Vector3>>;
@@ -26,7 +26,7 @@ export function withAdditions(figure: Figure, places: Places, additions: Additio
   const unlettered = [...new Set([...Object.keys(points), ...lines.flat()])].filter(
     (name) => !figure.labels.some(({ role, at }) => role === 'name' && at.distanceTo(places[name]) < SAME_POINT),
   );
-  const marked = (mark: typeof angleMark) => (names: Corner) =>
+  const marked = (mark: typeof angleMark) => (names: AngleNames) =>
     mark(places[names[1]], places[names[0]], places[names[2]], 'accentFine');
   const labels = unlettered.map((name) => nameLabel(name, places[name], tone));
   const outside = labels.some(({ at }) => isOutside(figure.frame, at));

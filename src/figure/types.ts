@@ -37,7 +37,7 @@ export interface Sheet extends Tagged {
 }
 
 /** A closed cylinder or cone whose base is centred on the origin, with its axis along z. */
-export interface Revolved {
+export interface RevolvedSurface {
   kind: 'revolved';
   baseRadius: number;
   topRadius: number;
@@ -80,7 +80,14 @@ export interface TranslucentSphere {
 
 /** A figure holds either one closed solid, or panels and sheets; translucent surfaces go with both. */
 export type Surface =
-  PolyhedronSurface | Panel | Sheet | Revolved | SphereSurface | TorusSurface | TranslucentPolygons | TranslucentSphere;
+  | PolyhedronSurface
+  | Panel
+  | Sheet
+  | RevolvedSurface
+  | SphereSurface
+  | TorusSurface
+  | TranslucentPolygons
+  | TranslucentSphere;
 
 /** A line through its points. It is dashed wherever a surface hides it. */
 export interface Line extends Tagged {

@@ -12,7 +12,7 @@ import type { Stroke } from '../drawing';
 import { BLANK, type Picture, type Text } from '../picture';
 import { inward, TAB_DEPTH, withGlueTabs } from './glueTabs';
 
-export const POINTS_PER_MM = 72 / 25.4;
+const POINTS_PER_MM = 72 / 25.4;
 export const A4 = { width: 210, height: 297 };
 /** What most printers cannot reach. */
 export const PAGE_MARGIN = 10;
@@ -36,6 +36,9 @@ const FOLD_DASH = { on: 3, off: 3, phase: 0 };
 const SIZES = { letter: 12, number: 9 };
 /** How far inside a piece the middle of a text stands. */
 const INSETS = { letter: 6, number: 2.5 };
+
+/** A seam's number stands this share of the way along it, clear of a midpoint's letter. */
+const NUMBER_SHARE = 0.41;
 
 function mapped(net: FlatNet, move: (at: Vector2) => Vector2): FlatNet {
   const all = (lines: Vector2[][]) => lines.map((line) => line.map(move));
@@ -110,9 +113,9 @@ export function cutOutPage(flat: FlatNet, labelStyle: LabelStyle): { picture: Pi
   const outline = withGlueTabs(net).flatMap(({ border, tab }) =>
     tab ? [stroke(border, 'fold'), stroke(tab, 'cut')] : [stroke(border, 'cut')],
   );
-  // Off the middle, where a midpoint's letter may stand, and at places that meet when it is glued.
+  // The two numbers of a seam meet when it is glued.
   const numbers = net.seams.flatMap(([first, second], i) =>
-    [beside(first, 0.41), beside(second, 1 - 0.41)].map((at) => text('number', number(i + 1), at)),
+    [beside(first, NUMBER_SHARE), beside(second, 1 - NUMBER_SHARE)].map((at) => text('number', number(i + 1), at)),
   );
   const picture: Picture = {
     ...BLANK,

@@ -17,6 +17,12 @@ const WEDGE_TOPS = [
   [0.8, 0.9],
   [0.1, 0.2],
 ];
+/** A tooth spans at most this many of an arc's straight sides. */
+const MOST_SIDES_A_TOOTH = 6;
+/** Each end of a tab's top is set in by at most this share of its width. */
+const DEEPEST_INSET = 0.45;
+/** The room on a seam's first border counts this many times, which puts teeth on a round side and leaves its bases whole. */
+const FIRST_BORDER_WEIGHT = 1.2;
 /** Less than this is rounding, in square millimetres. */
 const NO_AREA = 1e-3;
 
@@ -34,7 +40,7 @@ export const inward = (from: Vector2, to: Vector2): Vector2 => new Vector2(from.
 
 function stretchesOf(border: Border): Border[] {
   const sides = border.length - 1;
-  const count = Math.min(sides, Math.max(sides / 6, lengthOf(border) / TOOTH_WIDTH));
+  const count = Math.min(sides, Math.max(sides / MOST_SIDES_A_TOOTH, lengthOf(border) / TOOTH_WIDTH));
   const step = Math.round(sides / count);
   return Array.from({ length: Math.ceil(sides / step) }, (_, i) => border.slice(i * step, (i + 1) * step + 1));
 }
@@ -45,7 +51,7 @@ function trapezoidsOn(border: Border): Vector2[][] {
   const width = from.distanceTo(to);
   return DEPTHS.flatMap((depth) => {
     const out = inward(from, to).multiplyScalar(-depth * Math.min(TAB_DEPTH, width));
-    const insets = LEANS.map((lean) => Math.min(0.45, (lean * depth * TAB_DEPTH) / width));
+    const insets = LEANS.map((lean) => Math.min(DEEPEST_INSET, (lean * depth * TAB_DEPTH) / width));
     const tops = [...insets.map((inset) => [inset, 1 - inset]), ...WEDGE_TOPS];
     return tops.map((top) => [from, ...top.map((share) => from.clone().lerp(to, share).add(out)), to]);
   });
@@ -66,8 +72,7 @@ export function withGlueTabs({ pieces, seams }: FlatNet): Stretch[] {
   return seams.flatMap((seam) => {
     const options = seam.map((border, i): Stretch[] => [...stretchesOf(border).map(tabbed), { border: seam[1 - i] }]);
     const room = (option: Stretch[]) => option.reduce((sum, { tab }) => sum + areaOf(tab), 0);
-    // The first is preferred, which puts teeth on a round side and leaves its bases whole.
-    const chosen = minBy(options, (option) => -room(option) * (option === options[0] ? 1.2 : 1));
+    const chosen = minBy(options, (option) => -room(option) * (option === options[0] ? FIRST_BORDER_WEIGHT : 1));
     taken.push(...chosen.flatMap(({ tab }) => (tab ? [tab] : [])));
     return chosen;
   });

@@ -1,7 +1,7 @@
 import { MathUtils, Vector3 } from 'three';
 
 import { segment } from '../../figure/parts';
-import type { Revolved } from '../../figure/types';
+import type { RevolvedSurface } from '../../figure/types';
 import type { ScreenPoint, View } from '../View';
 import { type Hides, sampledSpans, SURFACE_TOLERANCE } from './sampledSpans';
 import type { ShadingBuilder } from './ShadingBuilder';
@@ -10,7 +10,7 @@ import type { ProjectedBody } from './types';
 /** The angle of one strip of the shading. */
 const STEP = Math.PI / 32;
 
-function hiddenBy({ baseRadius, topRadius, height }: Revolved, { x: ex, y: ey, z: ez }: Vector3): Hides {
+function hiddenBy({ baseRadius, topRadius, height }: RevolvedSurface, { x: ex, y: ey, z: ez }: Vector3): Hides {
   const slope = (topRadius - baseRadius) / height;
   const low = SURFACE_TOLERANCE * height;
   const high = height - low;
@@ -37,7 +37,7 @@ function hiddenBy({ baseRadius, topRadius, height }: Revolved, { x: ex, y: ey, z
 }
 
 /** A cylinder or cone, whose outlines are the generatrices at which its side turns from the eye. */
-export function projectRevolved(solid: Revolved, view: View, mesh: ShadingBuilder): ProjectedBody {
+export function projectRevolved(solid: RevolvedSurface, view: View, mesh: ShadingBuilder): ProjectedBody {
   const { baseRadius, topRadius, height } = solid;
   const { towardEye: eye } = view;
   const taper = baseRadius - topRadius;

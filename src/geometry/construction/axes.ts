@@ -11,7 +11,7 @@ import { Line } from '../space/Line';
 import { Plane } from '../space/Plane';
 import { towardEye } from '../space/towardEye';
 import { Vector } from '../space/Vector';
-import { type Axis, chooseAxes, type Floor, type Spot } from './chooseAxes';
+import { type Axis, chooseAxes, type Floor, type Site } from './chooseAxes';
 import type { Construction } from './Construction';
 import { isRounded, names, tuple, UNKNOWNS } from './wording';
 
@@ -21,10 +21,13 @@ export interface Axes {
   coordinates(place: Vector): Vector;
 }
 
-/** As shares of the figure's radius: how far an axis juts out, its least length, its head, and the most foreshortening made up for. */
+/**
+ * As shares of the figure's radius: how far an axis juts out, its least length, and its head. An arrow that the view
+ * shortens to less than the share `shortest` is lengthened no further.
+ */
 const ARROW = { jut: 0.3, least: 0.7, head: 0.07, halfWidth: 0.025, shortest: 0.45 };
 
-function pointOn(construction: Construction, { kind, of }: Spot, { corners, inward }: Floor, letter: string): Point {
+function pointOn(construction: Construction, { kind, of }: Site, { corners, inward }: Floor, letter: string): Point {
   const places = of.map(({ at }) => at);
   const introduce = (at: Vector, sentence: (point: Expr) => Phrase) => {
     const point = construction.point(at, letter);
@@ -105,8 +108,8 @@ function describe(construction: Construction, origin: Point, axes: readonly Name
 
 /** Chooses, draws and names the axes, and lists the coordinates of the given points. */
 export function setUpAxes(construction: Construction, listed: readonly Point[]): Axes {
-  const { floor, origin: spot, axes: chosen } = chooseAxes(construction.model);
-  const origin = pointOn(construction, spot, floor, 'O');
+  const { floor, origin: site, axes: chosen } = chooseAxes(construction.model);
+  const origin = pointOn(construction, site, floor, 'O');
   const named = chosen.map((axis, i): NamedAxis => {
     const line = axis.to
       ? [origin, pointOn(construction, axis.to, floor, axis.to.kind === 'midpoint' ? 'M' : 'O1')]

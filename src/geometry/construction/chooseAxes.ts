@@ -9,17 +9,17 @@ import { Vector } from '../space/Vector';
 import { cornersAsRead } from './wording';
 
 /** A place that is named, or that one sentence constructs from the points `of`. */
-export interface Spot {
+export interface Site {
   kind: 'named' | 'midpoint' | 'centre' | 'diagonals' | 'foot' | 'roundCentre';
   of: readonly Point[];
   at: Vector3;
   cost: number;
 }
 
-/** An axis runs to a spot, or parallel to an edge, or else is known only as perpendicular to the others. */
+/** An axis runs to a site, or parallel to an edge, or else is known only as perpendicular to the others. */
 export interface Axis {
   along: Vector3;
-  to?: Spot;
+  to?: Site;
   edge?: readonly Point[];
   cost: number;
 }
@@ -32,7 +32,7 @@ export interface Floor {
 
 export interface AxesChoice {
   floor: Floor;
-  origin: Spot;
+  origin: Site;
   /** Right-handed. The last is perpendicular to the floor. */
   axes: Axis[];
   cost: number;
@@ -55,7 +55,7 @@ const TIE = 0.01;
 const TOLERANCE = 1e-9;
 
 const isAlong = (unit: Vector3, other: Vector3): boolean => unit.distanceToSquared(other) < TOLERANCE ** 2;
-const made = (kind: Spot['kind'], of: readonly Point[], at: Vector3): Spot => ({
+const made = (kind: Site['kind'], of: readonly Point[], at: Vector3): Site => ({
   kind,
   of,
   at,
@@ -63,7 +63,7 @@ const made = (kind: Spot['kind'], of: readonly Point[], at: Vector3): Spot => ({
 });
 
 /** The centre of a regular polygon, or where a quadrilateral's diagonals meet. */
-function centresOf(corners: readonly Point[], normal: Vector3): Spot[] {
+function centresOf(corners: readonly Point[], normal: Vector3): Site[] {
   if (corners.length === 0) return [made('roundCentre', [], new Vector3())];
   const places = corners.map(placeOf);
   if (corners.length === 4) {
@@ -80,8 +80,8 @@ function centresOf(corners: readonly Point[], normal: Vector3): Spot[] {
   return isRegular ? [made('centre', corners, centre)] : [];
 }
 
-/** It is named in the same breath as the base's. */
-function topCentreOf(model: Model): Spot[] {
+/** The top's centre. It costs little, since it is constructed as the base's is. */
+function topCentreOf(model: Model): Site[] {
   const { body } = model;
   const top = body.kind === 'polyhedron' && body.faces.find(({ region }) => region === 'top');
   const centres = top ? centresOf(cornersAsRead(model, top), body.planeOf(top).normal.toVector3()) : [];
@@ -90,19 +90,19 @@ function topCentreOf(model: Model): Spot[] {
 
 class Search {
   best?: AxesChoice;
-  private readonly spots: Spot[];
+  private readonly sites: Site[];
   private readonly edges: { ends: Point[]; along: Vector3 }[];
   private readonly slack: number;
 
   constructor(model: Model) {
-    const named = [...model.points.values()].map((point): Spot => ({
+    const named = [...model.points.values()].map((point): Site => ({
       kind: 'named',
       of: [point],
       at: placeOf(point),
       cost: point.definition ? COST.marked : 0,
     }));
     const segments = model.segments.map((ids) => ids.map((id) => pointOf(model, id)));
-    this.spots = [
+    this.sites = [
       ...named,
       ...segments.map((ends) => made('midpoint', ends, meanOf(ends.map(placeOf)))),
       ...topCentreOf(model),
@@ -121,12 +121,12 @@ class Search {
   tryFloor(floor: Floor, cost: number): void {
     const up = floor.inward.toVector3().normalize();
     const level = floor.corners.length > 0 ? placeOf(floor.corners[0]).dot(up) : 0;
-    const isInFloor = ({ at }: Spot) => Math.abs(at.dot(up) - level) < this.slack;
-    const feet = this.spots
-      .filter((spot) => spot.kind === 'named' && spot.cost === 0 && floor.corners.length > 0 && !isInFloor(spot))
+    const isInFloor = ({ at }: Site) => Math.abs(at.dot(up) - level) < this.slack;
+    const feet = this.sites
+      .filter((site) => site.kind === 'named' && site.cost === 0 && floor.corners.length > 0 && !isInFloor(site))
       .map(({ of, at }) => made('foot', of, at.clone().addScaledVector(up, level - at.dot(up))));
     for (const origin of [
-      ...this.spots.filter((spot) => spot.of.length < 3 && isInFloor(spot)),
+      ...this.sites.filter((site) => site.of.length < 3 && isInFloor(site)),
       ...centresOf(floor.corners, up),
       ...feet,
     ]) {
@@ -136,7 +136,7 @@ class Search {
     }
   }
 
-  private tryOrigin(floor: Floor, up: Vector3, origin: Spot, spent: number): void {
+  private tryOrigin(floor: Floor, up: Vector3, origin: Site, spent: number): void {
     const lines = this.linesFrom(origin, up);
     const axisAlong = (along: Vector3, cost: number) =>
       lines.find((line) => isAlong(line.along, along)) ?? { along, cost };
@@ -161,11 +161,11 @@ class Search {
   }
 
   /** The lines from an origin that can be named and run in the floor or straight up from it, cheapest first. */
-  private linesFrom(origin: Spot, up: Vector3): Axis[] {
+  private linesFrom(origin: Site, up: Vector3): Axis[] {
     const suits = (along: Vector3) => Math.abs(along.dot(up)) < TOLERANCE || isAlong(along, up);
     const lines: Axis[] = [];
     const along = new Vector3();
-    for (const to of this.spots) {
+    for (const to of this.sites) {
       if (along.subVectors(to.at, origin.at).length() < this.slack || !suits(along.normalize())) continue;
       const isEdge =
         origin.kind === 'named' &&

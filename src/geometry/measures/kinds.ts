@@ -118,7 +118,7 @@ export interface Outcome {
 }
 
 /** An angle's degrees, or else the one value. */
-export const valueOf = ({ angle, distance, area, volume }: Outcome): Real =>
+export const measuredValue = ({ angle, distance, area, volume }: Outcome): Real =>
   (angle?.degrees ?? distance ?? area ?? volume)!;
 
 /** Writes and draws the way to an outcome that has been found for these points. */

@@ -9,7 +9,7 @@ import { meetingPoint } from './feet';
 import type { Working } from './kinds';
 import { clutterIn, OUTSIDE, placeBetween } from './locating';
 import { direction, type NamedLine } from './named';
-import { type Corner, findAcuteAngle, isObtuse } from './triangle';
+import { findAcuteAngle, isObtuse, type NamedAngle } from './triangle';
 
 /** Where the moved line may start on the kept one, in halves of it: at either end, or else at its middle. */
 const STARTS = [0, 2, 1];
@@ -21,7 +21,7 @@ const PENALTY = { obtuse: 0.6, halved: 0.3 };
 const halves = (count: number): Real => Real.ratio(count, 2);
 
 /** Moves both lines, as midlines of two triangles. Midpoints never leave a convex solid. */
-function midlines(construction: Construction, [first, [c, d]]: [NamedLine, NamedLine]): Corner {
+function midlines(construction: Construction, [first, [c, d]]: [NamedLine, NamedLine]): NamedAngle {
   const [a, b] =
     direction(first)
       .dot(direction([c, d]))
@@ -47,7 +47,7 @@ function midlines(construction: Construction, [first, [c, d]]: [NamedLine, Named
 }
 
 /** Moves one line, whole or halved, to an end or the middle of the other: wherever that adds least to the figure. */
-function translate(construction: Construction, lines: [NamedLine, NamedLine]): Corner {
+function translate(construction: Construction, lines: [NamedLine, NamedLine]): NamedAngle {
   const clutter = clutterIn(construction);
   const options = [lines, [lines[1], lines[0]]].flatMap(([kept, moved]) => {
     const [start, along, shift] = [kept[0].at, direction(kept), direction(moved)].map((each) => each.toVector3());
@@ -89,10 +89,10 @@ function translate(construction: Construction, lines: [NamedLine, NamedLine]): C
   return [arm, corner, end];
 }
 
-function atMeetingPoint(construction: Construction, first: NamedLine, second: NamedLine): Corner {
+function atMeetingPoint(construction: Construction, first: NamedLine, second: NamedLine): NamedAngle {
   const corner = meetingPoint(construction, first, second);
   const ends = (line: NamedLine) => line.filter((end) => end !== corner);
-  const options = ends(first).flatMap((a) => ends(second).map((b): Corner => [a, corner, b]));
+  const options = ends(first).flatMap((a) => ends(second).map((b): NamedAngle => [a, corner, b]));
   return minBy(options, (option) => Number(isObtuse(option)));
 }
 

@@ -7,7 +7,7 @@ import type { Model, Point, PointId } from '../model/types';
 import { area, volume } from './areaAndVolume';
 import { byCoordinates } from './byCoordinates';
 import { dihedralAngle } from './dihedralAngle';
-import { groupsOf, type MeasureKind, type Method, type Outcome, PICKS, valueOf, type Working } from './kinds';
+import { groupsOf, measuredValue, type MeasureKind, type Method, type Outcome, PICKS, type Working } from './kinds';
 import { length, pointLineDistance } from './lengths';
 import { lineLineAngle } from './lineLineAngle';
 import { lineLineDistance } from './lineLineDistance';
@@ -51,7 +51,7 @@ function fixedOutcome(model: Model, kind: MeasureKind, picks: readonly PointId[]
     const other = each === model ? found : points.length === picked.length && outcomeOf(kind, points);
     if (!other || !other.ok) return null;
     sameNote &&= other.value.note?.key === note?.key;
-    return valueOf(other.value).toNumber();
+    return measuredValue(other.value).toNumber();
   });
   if (!fixed) return failure('undetermined', whyUnfixed(model.freedom, found.value.angle !== undefined));
   return sameNote ? found : ok({ ...found.value, note: undefined });

@@ -12,7 +12,7 @@ import type { Working } from './kinds';
 import { clutterIn, placeOnLine } from './locating';
 import { direction, lineOf, type NamedLine, type NamedPlane, planeOf } from './named';
 import { drawHalfPlane, drawPlane } from './planes';
-import { type Corner, findAcuteAngle } from './triangle';
+import { findAcuteAngle, type NamedAngle } from './triangle';
 
 /**
  * Two points of the line in which two planes meet: named ones, or where a side of one triangle meets the other plane.
@@ -78,7 +78,7 @@ function armsFrom(construction: Construction, edge: NamedLine, first: NamedPlane
 }
 
 /** Where each triangle has a side parallel to the common line, the perpendiculars to those sides make the angle. */
-function acrossParallels(construction: Construction, edge: NamedLine, planes: NamedPlane[]): Corner | null {
+function acrossParallels(construction: Construction, edge: NamedLine, planes: NamedPlane[]): NamedAngle | null {
   const line = lineOf(edge);
   const [one, other] = planes.map((plane) =>
     around(plane).find((side) => line.relationTo(lineOf(side)) === 'parallel'),

@@ -9,6 +9,8 @@ import { type NamedPlane, planeOf } from './named';
 
 /** An extended plane reaches past its points by this share of its size. */
 const MARGIN = 0.1;
+/** A difference of this share of a length or an area counts as none. */
+const ROUNDING = 1e-9;
 
 /** The plane's own points, and the solid's lettered points that lie in it: plane ABC of a cube is the whole face. */
 function pointsIn({ model }: Construction, named: NamedPlane): Point[] {
@@ -26,7 +28,7 @@ export function drawPlane(construction: Construction, plane: NamedPlane, held: r
     surfaces: [translucentPolygon(own.map(lift), 'helperTint')],
     lines: sides(own.map(lift), 'helper'),
   });
-  if (ShapeUtils.area(hullOf(all)) <= ShapeUtils.area(own) * (1 + 1e-9)) return;
+  if (ShapeUtils.area(hullOf(all)) <= ShapeUtils.area(own) * (1 + ROUNDING)) return;
   const box = new Box2().setFromPoints(all);
   const { min, max } = box.expandByVector(box.getSize(new Vector2()).multiplyScalar(MARGIN));
   const sheet = [min, new Vector2(max.x, min.y), max, new Vector2(min.x, max.y)].map(lift);
@@ -36,7 +38,7 @@ export function drawPlane(construction: Construction, plane: NamedPlane, held: r
 /** Draws the half-plane that runs from the edge through the third point, large enough for the given points of it. */
 export function drawHalfPlane(construction: Construction, half: NamedPlane, held: readonly Point[] = []): void {
   const { flatten, lift } = chartOf(half.map(placeOf));
-  const least = -1e-9 * flatten(placeOf(half[2])).y;
+  const least = -ROUNDING * flatten(placeOf(half[2])).y;
   const flat = [...pointsIn(construction, half), ...held].map(placeOf).map(flatten);
   const corners = hullOf([...half.map(placeOf).map(flatten), ...flat.filter(({ y }) => y >= least)]).map(lift);
   construction.draw({ surfaces: [translucentPolygon(corners, 'helperTint')], lines: sides(corners, 'helper') });

@@ -10,9 +10,9 @@ import { cosineAndSize } from './conclusion';
 import { direction, squaredLength } from './named';
 
 /** An angle with its corner in the middle. */
-export type Corner = [Point, Point, Point];
+export type NamedAngle = [Point, Point, Point];
 
-export const isObtuse = ([first, corner, last]: Corner): boolean =>
+export const isObtuse = ([first, corner, last]: NamedAngle): boolean =>
   direction([corner, first])
     .dot(direction([corner, last]))
     .sign() < 0;
@@ -75,7 +75,7 @@ export function findSine(construction: Construction, first: Point, corner: Point
 }
 
 /** Works out and marks θ, which is the triangle's angle or, if that is obtuse, its supplement. */
-export function findAcuteAngle(construction: Construction, triangle: Corner, angle: Angle): void {
+export function findAcuteAngle(construction: Construction, triangle: NamedAngle, angle: Angle): void {
   const [arm, corner, end] = triangle;
   const obtuse = isObtuse(triangle);
   solveTriangle(construction, arm, corner, end, obtuse ? supplement(angle) : angle);

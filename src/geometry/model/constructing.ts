@@ -10,7 +10,7 @@ import { idFor, type Marking, withoutIds } from './marking';
 import { freeLetters, joinOf, locate, parentsOf, pointOf } from './points';
 import type { Mark, Model, ModelPoint, PointDefinition, PointId } from './types';
 
-export const MOST_JOINS = 80;
+const MOST_JOINS = 80;
 
 /** A marking after a change, with the id of the mark that it is about. */
 export type Made = Result<{ marking: Marking; id: string }>;

@@ -7,7 +7,7 @@ const id = z.string();
 export const shareSchema = z.string().check(z.regex(/^-?\d{1,16}(\.\d{1,16}|\/[1-9]\d{0,15})?$/));
 const lineOrPlane = z.array(id).check(z.minLength(2), z.maxLength(3));
 
-export const pointDefinitionSchema: z.ZodMiniType<PointDefinition> = z.discriminatedUnion('kind', [
+const pointDefinitionSchema: z.ZodMiniType<PointDefinition> = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('division'), from: id, to: id, share: shareSchema }),
   z.object({ kind: z.literal('side'), angleDeg: z.number(), share: shareSchema }),
   z.object({ kind: z.literal('centre'), of: z.array(id).check(z.minLength(2)) }),

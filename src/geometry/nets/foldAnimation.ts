@@ -31,6 +31,8 @@ export const FACING: Pose = { azimuth: -90, elevation: 0 };
 const PAIR_FILLS: Fill[] = ['pairA', 'pairB', 'pairC'];
 /** A surplus square stays ajar, so that the one beneath it shows. */
 const AJAR = MathUtils.degToRad(68);
+/** Seeing a doubled side is worth this many times seeing a missing one. */
+const DOUBLED_WORTH = 1.5;
 const SQUARE = [
   [0, 0],
   [1, 0],
@@ -53,7 +55,7 @@ function endViewOf({ landings, missing }: Folding) {
   const facing = (side: number, eye: Vector3) => Math.sqrt(Math.max(0, SIDES[side].dot(eye)));
   const worth = (eye: Vector3) =>
     missing.reduce((sum, side) => sum + facing(side, eye), 0) +
-    doubled.reduce((sum, { side }) => sum + 1.5 * facing(side, eye), 0);
+    doubled.reduce((sum, { side }) => sum + DOUBLED_WORTH * facing(side, eye), 0);
   const best = minBy(VIEWPOINTS, (eye) => -worth(eye));
   return viewFrom(best, new Vector3(0, 0, 1));
 }
@@ -126,7 +128,7 @@ export function foldAnimation(cells: Cells, decoration: Decoration = {}): Figure
     );
     const moved = ([cell, row, column]: Spot) => onGrid(row, column).applyMatrix4(moves[placeOf(cell)]);
     const labels = Object.entries(corners).map(([name, spot]) => nameLabel(name, moved(spot)));
-    const echoes = twins.map(({ name, spot }): Label => ({
+    const twinLabels = twins.map(({ name, spot }): Label => ({
       id: `twin ${spot.join()}`,
       at: moved(spot),
       text: group(points(name)),
@@ -137,7 +139,7 @@ export function foldAnimation(cells: Cells, decoration: Decoration = {}): Figure
       surfaces: panels,
       lines: [...lines, ...paint],
       dots: labels.map((label) => ({ at: label.at, tone: 'accent', size: DOT_SIZE })),
-      labels: t < 1 ? [...labels, ...echoes] : labels,
+      labels: t < 1 ? [...labels, ...twinLabels] : labels,
       frame: frameAround(panels.flatMap((panel) => panel.corners)),
     };
     return t < 1 ? figure : gaps.reduce(overlay, figure);

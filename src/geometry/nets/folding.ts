@@ -16,6 +16,9 @@ const FRONT = 0;
 const RIGHT = 2;
 const BOTTOM = 5;
 
+/** A square that lands after a surplus one outweighs any sum of depths. */
+const LATE_COST = 100;
+
 const opposite = (side: number): number => side ^ 1;
 
 /** Which of the three pairs of opposite sides a side belongs to. */
@@ -72,7 +75,7 @@ function wrapFrom(cells: Cells, root: number): Landing[] {
 /** Lower is easier to watch: the surplus squares come last, and the chains of hinges are short. */
 function awkwardness(landings: Landing[]): number {
   const late = landings.filter(({ surplus }, i) => !surplus && landings.slice(0, i).some((each) => each.surplus));
-  return landings.reduce((sum, { depth }) => sum + depth, 100 * late.length);
+  return landings.reduce((sum, { depth }) => sum + depth, LATE_COST * late.length);
 }
 
 /** Folds a shape of one square or more. Where four squares meet at a point, one seam between them is cut. */

@@ -17,6 +17,9 @@ import type { Route } from './routes';
 
 const SECONDS = 2.5;
 
+/** A face whose unit normal has more than this along z is level, so z cannot be up in the view of it. */
+const LEVEL = 0.99;
+
 /** A path's polyhedron and ends. */
 export interface Walk extends Ends<ModelPoint> {
   model: Model;
@@ -102,7 +105,7 @@ export function routesFigures(walk: Walk, routes: readonly Route[]): PathFigures
     const rest = body.faces.filter((face) => !route.faces.includes(face)).map((face) => flapOf(body, face, false));
     const whole = hinged([...strip.flaps, ...rest]);
     const marks = endMarks([walk.from, walk.to]);
-    const isLevel = Math.abs(strip.out.z) > 0.99;
+    const isLevel = Math.abs(strip.out.z) > LEVEL;
     return {
       at(t) {
         // At the end the rest of the solid is straight behind the strip, where its dashes would run along the edges.

@@ -8,7 +8,7 @@ import { equalities, inDegrees, shortForm } from '../../notation/quantity';
 import type { ShortestPath } from './ends';
 import type { Course } from './sideFigures';
 
-export type Working = Pick<ShortestPath, 'length' | 'steps'>;
+export type PathWorking = Pick<ShortestPath, 'length' | 'steps'>;
 
 /** A triangle by the letters of its apex, its two other corners and a spare one for a foot. */
 interface Triangle {
@@ -75,7 +75,7 @@ export function onSector(
   turn: Real,
   generatrix: Real,
   foot: string,
-): Result<Working, 'noStraightLine'> {
+): Result<PathWorking, 'noStraightLine'> {
   const { body, from, to, apex, far } = course;
   const { baseRadius, topRadius } = body;
   const narrowing = baseRadius.sub(topRadius);

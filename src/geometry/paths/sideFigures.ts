@@ -21,6 +21,9 @@ const WHOLE_TURN = 2 * Math.PI;
 /** The inner wall is drawn this share of the radius inside the outer one, which is just behind the wall's strips. */
 const WALL = 0.006;
 
+/** A place within this angle of the cut lies on both of its edges. */
+const ON_CUT: Radians = 1e-9;
+
 /** A path on a round side. */
 export interface Course extends Ends<SidePoint> {
   body: Revolved;
@@ -166,7 +169,7 @@ export function sideFigures(model: Model, course: Course, length: Real): PathFig
   });
 
   function onNet({ x, y, z }: Vector3): Vector3[] {
-    const half = Math.max(Math.PI, toRadians(course.turn) / 2) + 1e-9;
+    const half = Math.max(Math.PI, toRadians(course.turn) / 2) + ON_CUT;
     const places: Vector3[] = [];
     const first = MathUtils.euclideanModulo(Math.atan2(y, x) - facing + half, WHOLE_TURN) - half;
     for (let turn = first; turn <= half; turn += WHOLE_TURN) {

@@ -9,7 +9,7 @@ import { generatrixOf, isCylinder } from '../model/revolved';
 import type { Model, Revolved } from '../model/types';
 import { Vector } from '../space/Vector';
 import type { Ends, ShortestPath } from './ends';
-import { onSector, type Working } from './sectorWorking';
+import { onSector, type PathWorking } from './sectorWorking';
 import { type Course, sideFigures } from './sideFigures';
 import { isApex, type SidePoint, turnBetween, wrapped } from './sidePoints';
 
@@ -23,7 +23,7 @@ export interface Way {
   inside?: boolean;
 }
 
-function onRectangle({ body, from, far }: Course, turn: Real, rise: Real): Working {
+function onRectangle({ body, from, far }: Course, turn: Real, rise: Real): PathWorking {
   const name = points(from.name, far);
   const circumference = body.baseRadius.mul(2).mul(Real.PI);
   const arc = circumference.mul(turn).div(360);
@@ -42,7 +42,7 @@ function onRectangle({ body, from, far }: Course, turn: Real, rise: Real): Worki
   return { length, steps: [layout, last] };
 }
 
-function work(model: Model, course: Course): Result<Working, 'noStraightLine'> {
+function work(model: Model, course: Course): Result<PathWorking, 'noStraightLine'> {
   const { body, from, to, inside, far } = course;
   const generatrix = generatrixOf(body);
   const rise = (inside ? Real.of(2).sub(to.share) : to.share).sub(from.share).abs().mul(generatrix);

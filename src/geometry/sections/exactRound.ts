@@ -7,7 +7,7 @@ import { Vector } from '../space/Vector';
 import type { ExactSizes } from './exactPolygon';
 import type { PlaneSetting } from './planeSetting';
 
-export type Round = Exclude<Body, Polyhedron>;
+export type RoundBody = Exclude<Body, Polyhedron>;
 
 const disc = (radiusSquared: Real): ExactSizes => ({
   area: radiusSquared.mul(Real.PI),
@@ -33,7 +33,7 @@ function revolvedSizes(body: Revolved, plane: Plane): ExactSizes | null {
 }
 
 /** The sizes of a section that is bounded by circles or by straight lines, else null. The plane must cut the body. */
-export function exactRound(body: Round, plane: Plane): ExactSizes | null {
+export function exactRound(body: RoundBody, plane: Plane): ExactSizes | null {
   if (body.kind === 'sphere') return disc(body.radius.square().sub(plane.distanceSquaredTo(Vector.ZERO)));
   if (body.kind === 'revolved') return revolvedSizes(body, plane);
   const { normal, offset } = plane;
@@ -47,7 +47,7 @@ export function exactRound(body: Round, plane: Plane): ExactSizes | null {
 }
 
 /** The least height of a body, its greatest, and its greatest distance from the axis. */
-function extentOf(body: Round): [Real, Real, Real] {
+function extentOf(body: RoundBody): [Real, Real, Real] {
   if (body.kind === 'sphere') return [body.radius.neg(), body.radius, body.radius];
   if (body.kind === 'torus') return [body.tubeRadius.neg(), body.tubeRadius, body.ringRadius.add(body.tubeRadius)];
   return [Real.ZERO, body.height, body.baseRadius.compare(body.topRadius) > 0 ? body.baseRadius : body.topRadius];
@@ -57,7 +57,7 @@ function extentOf(body: Round): [Real, Real, Real] {
  * An exact plane whose section is congruent to that of a plane that the user has set. There is one where the position
  * is a whole number and the plane is level or upright, or cuts a sphere.
  */
-export function congruentPlane(body: Round, { position, tilt }: PlaneSetting): Plane | null {
+export function congruentPlane(body: RoundBody, { position, tilt }: PlaneSetting): Plane | null {
   if (!Number.isInteger(position)) return null;
   const [bottom, top, reach] = extentOf(body);
   const between = (from: Real, to: Real) => from.add(to.sub(from).mul(position).div(100));

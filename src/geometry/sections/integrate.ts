@@ -1,6 +1,7 @@
 const STEP = 1 / 10;
-const NODES = Array.from({ length: 55 }, (_, i) => {
-  const t = (i - 27) * STEP;
+const NODES_A_SIDE = 27;
+const NODES = Array.from({ length: 2 * NODES_A_SIDE + 1 }, (_, i) => {
+  const t = (i - NODES_A_SIDE) * STEP;
   const inner = (Math.PI / 2) * Math.sinh(t);
   return { place: Math.tanh(inner), weight: ((Math.PI / 2) * STEP * Math.cosh(t)) / Math.cosh(inner) ** 2 };
 });

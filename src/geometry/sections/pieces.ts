@@ -8,7 +8,7 @@ import type { Plane } from '../space/Plane';
 import { around, doubledArea } from '../space/polygon';
 import { Vector } from '../space/Vector';
 import type { CuttingPlane } from './CuttingPlane';
-import { holdsGeneratrices, type Round } from './exactRound';
+import { holdsGeneratrices, type RoundBody } from './exactRound';
 import { slicedVolume } from './slices';
 
 const frustumVolume = (from: Real, to: Real, height: Real): Real =>
@@ -68,7 +68,7 @@ function revolvedPiece(body: Revolved, plane: Plane, isClosed: boolean): Real | 
 }
 
 /** Null where school geometry has no formula for it. */
-function exactPiece(body: Round, plane: Plane, isClosed: boolean): Real | null {
+function exactPiece(body: RoundBody, plane: Plane, isClosed: boolean): Real | null {
   if (body.kind === 'revolved') return revolvedPiece(body, plane, isClosed);
   if (body.kind === 'torus') return plane.offset.isZero() ? volumeOf(body).div(2) : null;
   const cap = body.radius.sub(plane.distanceSquaredTo(Vector.ZERO).sqrt());
@@ -79,5 +79,5 @@ function exactPiece(body: Round, plane: Plane, isClosed: boolean): Real | null {
 }
 
 /** One piece of a round body. `exact` cuts it as `plane` does, and `isClosed` says that the cut meets no base. */
-export const roundPiece = (body: Round, plane: CuttingPlane, exact: Plane | null, isClosed: boolean): Real =>
+export const roundPiece = (body: RoundBody, plane: CuttingPlane, exact: Plane | null, isClosed: boolean): Real =>
   (exact && exactPiece(body, exact, isClosed)) ?? Real.approximate(slicedVolume(body, plane));

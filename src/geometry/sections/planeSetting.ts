@@ -27,6 +27,8 @@ export const RANGES = {
   turn: { min: -Infinity, max: Infinity, step: 15, pull: 2.5 },
 } as const;
 
+const TURN_STOPS: Degrees[] = [0, 45, 90, 135, 180, 225, 270, 315, 360];
+
 export function planeAt(cutter: Cutter, { position, tilt, turn }: PlaneSetting): CuttingPlane {
   const slope = new Slope(tilt, turn);
   return { ...slope, offset: MathUtils.lerp(...cutter.span(slope.normal), position / 100) };
@@ -51,7 +53,7 @@ export function settingOf(cutter: Cutter, anyNormal: Vector3, point: Vector3): P
 
 /** The values of a control that give special sections, which whole steps could miss. */
 function stopsOf(cutter: Cutter, { tilt, turn }: PlaneSetting, control: Control): number[] {
-  if (control === 'turn') return Array.from({ length: 9 }, (_, i) => 45 * i);
+  if (control === 'turn') return TURN_STOPS;
   if (control === 'tilt') return [0, 90, cutter.criticalTilt ?? 45];
   const { normal } = new Slope(tilt, turn);
   return [0, 50, 100, ...cutter.stops(normal).map((offset) => positionOf(cutter, normal, offset))];

@@ -3,7 +3,7 @@ import { MathUtils } from 'three';
 
 import { profileOf } from '../model/revolved';
 import type { CuttingPlane } from './CuttingPlane';
-import type { Round } from './exactRound';
+import type { RoundBody } from './exactRound';
 import { integrate } from './integrate';
 
 /** A body as level rings. `breaks` are the heights at which the plane meets its outline. */
@@ -21,7 +21,7 @@ function segmentArea(radius: number, distance: number): number {
   return radius ** 2 * (Math.acos(-share) + share * Math.sqrt(1 - share ** 2));
 }
 
-function ringsOf(body: Round, { sin, cos, offset }: CuttingPlane): Rings {
+function ringsOf(body: RoundBody, { sin, cos, offset }: CuttingPlane): Rings {
   if (body.kind === 'revolved') {
     const { baseRadius: r, topRadius: top, height: h } = profileOf(body);
     const taper = (r - top) / h;
@@ -38,7 +38,7 @@ function ringsOf(body: Round, { sin, cos, offset }: CuttingPlane): Rings {
   return { low: -r, high: r, radiiAt: (z) => [R - halfChord(z), R + halfChord(z)], breaks };
 }
 
-export function slicedVolume(body: Round, plane: CuttingPlane): number {
+export function slicedVolume(body: RoundBody, plane: CuttingPlane): number {
   const { low, high, radiiAt, breaks } = ringsOf(body, plane);
   const areaAt = (z: number) => {
     const distance = (plane.offset - z * plane.cos) / plane.sin || 0;

@@ -1,6 +1,9 @@
 import type { Real } from '../../exact/Real';
 import { minBy } from '../../figure/minBy';
 
+/** An inexact pivot counts as an exact one of more terms than this. */
+const INEXACT_COST = 100;
+
 /** Subtracts the multiple of `pivot`, whose entry in the column is 1, that clears the row's. */
 const eliminated = (row: Real[], pivot: Real[], column: number): Real[] =>
   row[column].isZero() ? row : row.map((entry, i) => entry.sub(pivot[i].mul(row[column])));
@@ -19,7 +22,7 @@ export function solveLinear(equations: readonly Real[][]): Real[] | null {
     // The shortest exact divisor keeps the work small, and the largest inexact one keeps the digits.
     const chosen = minBy(
       usable,
-      (row) => row[column].exact?.terms.length ?? 100 + 1 / Math.abs(row[column].toNumber()),
+      (row) => row[column].exact?.terms.length ?? INEXACT_COST + 1 / Math.abs(row[column].toNumber()),
     );
     const scale = chosen[column].pow(-1);
     const pivot = chosen.map((entry) => entry.mul(scale));

@@ -40,8 +40,9 @@ export const facesOf = (heights: Heights) => ({
 /** A corner of the lattice in space, where the front faces −y. */
 export const inSpace = (row: number, column: number, height: number) => new Vector3(column, SIDE - row, height);
 
-/** From farther than any cube, and a step back from a face that is too short to cross a square. */
+/** A line of sight starts this far out, beyond every cube. */
 const FAR = 20 * SIDE;
+/** A step this long from a face ends in the cell before it. */
 const STEP_BACK = 1e-6;
 
 /**

@@ -8,7 +8,7 @@ import type { Model } from '../model/types';
 import { vertexTag } from './following';
 import { together } from './hinges';
 
-/** A point this near to a surface lies on it. Figures from conditions are solved to far less. */
+/** A point this near to a surface lies on it. The solver's error in a figure from conditions is far smaller. */
 export const ON_SURFACE = 1e-7;
 
 /** Where a place of the closed solid is now, as part of a patch. */

@@ -32,12 +32,6 @@ export interface RoundNet extends Unfolding {
 /** When each part moves, and the tone of its cut edge. */
 export type Staging = Record<Region, { span: Span; tone: Tone }>;
 
-const PLAIN: Staging = {
-  base: { span: [0, 0.4], tone: 'edge' },
-  top: { span: [0, 0.4], tone: 'edge' },
-  side: { span: [0.25, 1], tone: 'edge' },
-};
-
 const TOP = STRIPS + 1;
 const strips = (facet: (i: number) => number[]) => Array.from({ length: STRIPS }, (_, i) => facet(i));
 const QUADS = strips((i) => [i, i + 1, TOP + i + 1, TOP + i]);
@@ -49,7 +43,7 @@ export function roundNet(
   body: Revolved,
   facing: Radians,
   lit: readonly Region[],
-  staging = PLAIN,
+  staging: Staging,
 ): RoundNet {
   const profile = profileOf(body);
   const [baseLabel, topLabel] = [Real.ZERO, body.height].map((z) => {

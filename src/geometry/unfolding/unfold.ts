@@ -25,12 +25,12 @@ export interface UnfoldingOptions {
 }
 
 /** An unfolding, with what is known of it before it is made. */
-interface Course extends Timing {
+interface Schedule extends Timing {
   make(): Unfolding;
   seconds: number;
 }
 
-function polyhedronCourse(model: Model, body: Polyhedron, { lit, cuts }: UnfoldingOptions): Course {
+function polyhedronSchedule(model: Model, body: Polyhedron, { lit, cuts }: UnfoldingOptions): Schedule {
   const plan = once(() => netPlan(body, model.pose, cuts));
   const own = cuts && plan().isOwn ? plan() : null;
   const count = own ? own.swings.length : body.faces.length - 1;
@@ -43,12 +43,12 @@ function polyhedronCourse(model: Model, body: Polyhedron, { lit, cuts }: Unfoldi
   };
 }
 
-function courseOf(model: Model, options: UnfoldingOptions): Course | null {
+function scheduleOf(model: Model, options: UnfoldingOptions): Schedule | null {
   const { body } = model;
   const { lit, gores } = options;
   switch (body.kind) {
     case 'polyhedron':
-      return hasNet(body) ? polyhedronCourse(model, body, options) : null;
+      return hasNet(body) ? polyhedronSchedule(model, body, options) : null;
     case 'revolved':
       return { make: () => unrolling(model, body, lit), seconds: SECONDS.round, ...unrollingTiming(body) };
     case 'sphere':
@@ -60,19 +60,19 @@ function courseOf(model: Model, options: UnfoldingOptions): Course | null {
 
 /** What makes the solid's unfolding, or null if it cannot be laid flat, as a torus cannot. */
 export const unfolderOf = (model: Model, options: UnfoldingOptions): (() => Unfolding) | null =>
-  courseOf(model, options)?.make ?? null;
+  scheduleOf(model, options)?.make ?? null;
 
 /** The solid opening from `closed`, its figure at t = 0, to its net. There is no motion where nothing can open. */
 export function unfoldingAnimation(
   model: Model,
   { closed, followed = [], ...options }: UnfoldingOptions & { closed: Figure },
 ): FigureAnimation {
-  const course = courseOf(model, options);
-  if (!course) return still(closed, model.pose);
-  const make = once(course.make);
+  const schedule = scheduleOf(model, options);
+  if (!schedule) return still(closed, model.pose);
+  const make = once(schedule.make);
   const isMarked = options.cuts !== undefined || followed.length > 0;
   const shut = isMarked ? withMarksOf(lighting(make().at(0), followed), closed) : closed;
-  if (course.seconds === 0) return still(shut, model.pose);
-  const animation = opening(shut, model.pose, course.seconds, make, course);
+  if (schedule.seconds === 0) return still(shut, model.pose);
+  const animation = opening(shut, model.pose, schedule.seconds, make, schedule);
   return { ...animation, at: (t) => (t > 0 ? lighting(animation.at(t), followed) : shut) };
 }

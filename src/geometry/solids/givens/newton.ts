@@ -65,7 +65,7 @@ function linearised(terms: readonly Term[], logs: readonly number[]): number[] {
 }
 
 /** Gauss–Jordan elimination of a square system in place. Null if it is singular. */
-function solveLinear(rows: number[][], leastPivot = 0): number[] | null {
+function gaussJordan(rows: number[][], leastPivot = 0): number[] | null {
   const count = rows.length;
   for (let i = 0; i < count; i++) {
     let best = i;
@@ -96,7 +96,7 @@ function descend(system: readonly Term[][], logs: number[]): number | null {
     if (miss >= closest && miss < NEARLY_SOLVED) return stride;
     idle = miss < closest ? 0 : idle + 1;
     closest = Math.min(closest, miss);
-    const step = solveLinear(rows);
+    const step = gaussJordan(rows);
     if (!step) return null;
     stride = Math.max(...step.map(Math.abs));
     for (let i = 0; i < count; i++) {
@@ -140,7 +140,7 @@ export function isIsolated(
 ): boolean {
   const logs = unknown.map((i) => Math.log(root[i]));
   return (
-    solveLinear(
+    gaussJordan(
       inDoubles(equations, root, unknown).map((terms) => linearised(terms, logs)),
       SINGULAR,
     ) !== null
