@@ -34,7 +34,15 @@ import {
 } from './stating';
 
 const { SQRT2, sqrt: root } = Math;
-const CUBE = [prism('ABCD', 'cube'), same('AB', 2)];
+export const CUBE = [prism('ABCD', 'cube'), same('AB', 2)];
+/** The circle on the diameter CD touches AB, so E can only be its midpoint. The height is free. */
+export const AT_A_DOUBLE_ROOT = [
+  prism('ABCD', 'box'),
+  same('AB', 6),
+  same('AD', 3),
+  on('E', 'AB'),
+  perpendicular('D1E', 'EC'),
+];
 const CONE: Condition = { kind: 'cone', apex: 'P', centre: 'O' };
 const arrow = (letters: string, by?: Term) => [{ from: ids(letters)[0], to: ids(letters)[1], times: by }];
 
@@ -141,10 +149,7 @@ export const WORKED_FIGURES: Record<string, [Condition[], ...[Term, ...number[]]
     [term('AE'), 2 - root(3), 2 + root(3)],
     [area('CDE'), 2],
   ],
-  'a moving point at a double root': [
-    [prism('ABCD', 'box'), same('AB', 6), same('AD', 3), on('E', 'AB'), perpendicular('D1E', 'EC')],
-    [term('DE'), 3 * SQRT2],
-  ],
+  'a moving point at a double root': [AT_A_DOUBLE_ROOT, [term('DE'), 3 * SQRT2]],
   'an angle that may be acute or obtuse': [
     [prism('ABC', 'right'), same('AB', 'AC', 'AA1', 2), same(area('ABC'), sqrt(3))],
     [term('BC'), 2, 2 * root(3)],

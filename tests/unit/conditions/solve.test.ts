@@ -34,8 +34,7 @@ import {
   times,
   VOLUME,
 } from '../../support/stating';
-
-const CUBE = [prism('ABCD', 'cube'), same('AB', 2)];
+import { CUBE } from '../../support/workedFigures';
 
 function answer(conditions: Condition[], asked: Term) {
   const result = solved(conditions).valueOf(asked);

@@ -27,6 +27,7 @@ import {
   solved,
   times,
 } from '../../support/stating';
+import { AT_A_DOUBLE_ROOT } from '../../support/workedFigures';
 
 const text = (phrase?: Phrase) => phrase && plainRuns(phraseRuns(phrase, i18n.t), 'subscript').replace(/ /g, '');
 const root = (n: number) => Real.of(n).sqrt();
@@ -58,8 +59,7 @@ test('what is free, and what is assumed, is said in the letters that the user ch
 });
 
 test('a point that sits on a double root is not called free', () => {
-  const touching = [prism('ABCD', 'box'), same('AB', 6), same('AD', 3), on('E', 'AB'), perpendicular('D1E', 'EC')];
-  expect(text(solved(touching).model.freedom?.missing)).toBe('尚未确定：AA₁');
+  expect(text(solved(AT_A_DOUBLE_ROOT).model.freedom?.missing)).toBe('尚未确定：AA₁');
 });
 
 test('a condition lights its lines and planes, but none through a helper', () => {
