@@ -79,7 +79,32 @@ function withPart(form: Form, added: Part): Form {
   return added.factors.length === 0 ? [added, ...form] : [...form, added];
 }
 
-export const sumOfForms = (first: Form, second: Form): Form => second.reduce(withPart, first);
+const inOrder = (a: Factor, b: Factor) => (a.kind === b.kind ? a.value - b.value : a.kind < b.kind ? 1 : -1);
+
+/** Whether two angles have the same squared cosine. */
+const areAlike = (a: Real, b: Real): boolean => [a.sub(b), a.add(b)].some((turn) => turn.div(180).isInteger());
+
+/** Writes sin² as 1 − cos² in a form that also holds that cosine, so that their sum comes out as 1. */
+function withoutSquaredSines(form: Form): Form {
+  for (const part of form) {
+    const { coefficient, factors } = part;
+    for (let i = 1; i < factors.length; i++) {
+      const { kind, of } = factors[i];
+      if (kind !== 'sin' || !multipleOf(factors[i - 1], factors[i])) continue;
+      const cos = form.flatMap((each) => each.factors).find((each) => each.kind === 'cos' && areAlike(each.of, of));
+      if (!cos) continue;
+      const rest = [...factors.slice(0, i - 1), ...factors.slice(i + 1)];
+      const others = form.filter((other) => other !== part);
+      return sumOfForms(others, [
+        { coefficient, factors: rest },
+        { coefficient: coefficient.neg(), factors: [...rest, cos, cos].sort(inOrder) },
+      ]);
+    }
+  }
+  return form;
+}
+
+export const sumOfForms = (first: Form, second: Form): Form => withoutSquaredSines(second.reduce(withPart, first));
 
 /** The product of two roots of one index, or of two reciprocals. */
 function joined(first: Factor, second: Factor): Form | null {
@@ -89,7 +114,6 @@ function joined(first: Factor, second: Factor): Form | null {
 }
 
 const JOINING: readonly Factor['kind'][] = ['sqrt', 'cbrt', 'reciprocal'];
-const inOrder = (a: Factor, b: Factor) => (a.kind === b.kind ? a.value - b.value : a.kind < b.kind ? 1 : -1);
 
 function productOfParts(first: Part, second: Part): Form | null {
   const coefficient = first.coefficient.mul(second.coefficient);

@@ -139,3 +139,10 @@ test.each([
     expect([key, plainText(values.line), plainText(values.length)]).toEqual(['measure.onExtension', line, length]);
   }
 });
+
+test.each([37, 110, 217, 303])('a rim point at %d° is exactly a radius from O and a generatrix from P', (angleDeg) => {
+  const cone = solidOf('cone', { r: '3', h: '4' });
+  const [O, P, A, B, E] = picking(cone, ['O', 'P', 'A', 'B', { kind: 'side', angleDeg, share: '0' }]).places;
+  const values = [E.distanceTo(O), E.distanceTo(P), E.sub(A).dot(E.sub(B))];
+  expect(values.map(({ exact }) => exact?.toNumber())).toEqual([3, 5, 0]);
+});
