@@ -20,7 +20,7 @@ export interface Survey {
   pi?: Real;
 }
 
-const GIVEN_PI = /(?:(?:π|圆周率)(?:的值)?取值?|π[=≈])(3(?:\.\d{1,8})?)(?![\d/])/;
+const GIVEN_PI = /(?:(?:π|圆周率)(?:的值)?取值?|π[=≈])(3(?:\.\d{1,8})?)(?![\d./])/;
 const ROUND_SIZE = /(?:周长|面积|[体容]积)[^\d,;。]{0,6}([\d.]{1,12})/g;
 const DECIMAL = /(\d{1,6}\.\d{1,6})/g;
 /** The digits of any multiple of 3.14 are a multiple of this prime. */
@@ -31,7 +31,9 @@ function piIn(text: string): string | undefined {
   if (/保留π|含π|用π/.test(text)) return undefined;
   const sizes =
     /[圆球]/.test(text) && !text.includes('π') ? [...text.matchAll(DECIMAL), ...text.matchAll(ROUND_SIZE)] : [];
-  const isImplied = sizes.some(([, digits]) => Number(digits.replace('.', '')) % HALF_OF_314 === 0);
+  const isImplied = sizes
+    .map(([, size]) => Number(size.replace('.', '')))
+    .some((digits) => digits > 0 && digits % HALF_OF_314 === 0);
   return GIVEN_PI.exec(text)?.[1] ?? (isImplied ? '3.14' : undefined);
 }
 

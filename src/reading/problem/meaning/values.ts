@@ -19,6 +19,8 @@ const LONGEST_NUMBER = 13;
 const LARGEST_TERM = 1000;
 
 export function numberValue({ survey: { pi } }: Context, text: string): Value {
+  // 4/3π is no clearer for π having a value.
+  need(!pi || readNumber(text).ok);
   const reading = readNumber(pi ? text.replace(/([\d)])π/g, '$1*π').replace(/π/g, String(pi.toNumber())) : text);
   return reading.ok ? constant(reading.value) : unreadable();
 }
@@ -141,7 +143,7 @@ function unary(sign: Sign, plain: Value): Value {
     case 'abs':
       return typeof plain.term === 'object' && plain.term.kind === 'length'
         ? plain
-        : value({ kind: sign, of: plain.term }, plain.power, plain.working);
+        : { ...value({ kind: sign, of: plain.term }, plain.power, plain.working), angle: plain.angle };
     case 'sin':
     case 'cos':
     case 'tan': {
