@@ -71,11 +71,26 @@ function stateSolid(demands: Demands, solid: SolidSpec): void {
 
 const lettersIn = (flats: readonly Flat[]) => String(flats.map((flat) => [...flat].sort().join(' ')).sort());
 
-/** A trapezoid whose parallel sides are named can be read in fewer ways. */
-function possible(readings: Claim[][], conditions: readonly Condition[]): Claim[][] {
-  const named = conditions.flatMap((each) => (each.kind === 'parallel' ? lettersIn(each.of) : []));
+/** Whether a condition says that two lines are parallel, or that they are perpendicular, as PA⊥平面ABC does of PA and AB. */
+function implies(condition: Condition, claim: Claim): boolean {
+  if (condition.kind === 'parallel' && claim.kind === 'parallel')
+    return lettersIn(condition.of) === lettersIn(claim.of);
+  if (condition.kind !== 'perpendicular' || claim.kind !== 'perpendicular') return false;
+  const [line, other] = [...condition.of].sort((a, b) => a.length - b.length);
+  const [first, second] = claim.of;
+  const has = (flat: Flat, part: Flat) => part.every((id) => flat.includes(id));
+  return line.length === 2 && ((has(line, first) && has(other, second)) || (has(line, second) && has(other, first)));
+}
+
+/** A shape can be read in fewer ways where the conditions name a trapezoid's parallel sides, or a triangle's right angle. */
+function readingsLeft(
+  { shape, of, at }: Extract<Claim, { kind: 'shape' }>,
+  conditions: readonly Condition[],
+): Claim[][] {
+  const readings = readingsOf(shape, of, at);
+  const telling = of.length === 3 ? 'perpendicular' : 'parallel';
   const fitting = readings.filter((claims) =>
-    claims.some((each) => each.kind === 'parallel' && named.includes(lettersIn(each.of))),
+    claims.some((claim) => claim.kind === telling && conditions.some((condition) => implies(condition, claim))),
   );
   return fitting.length > 0 ? fitting : readings;
 }
@@ -90,9 +105,9 @@ export function state(demands: Demands, condition: Condition): void {
   const coincide = (a: Triple, b: Triple) => demands.vanishAll(space.arrow(b, a), sketch.unit);
   switch (condition.kind) {
     case 'shape': {
-      const { shape, of, at } = condition;
+      const { shape, of } = condition;
       demands.normalOf(of, 'strict');
-      const readings = possible(readingsOf(shape, of, at), sketch.conditions).map((claims) => (own: Demands) => {
+      const readings = readingsLeft(condition, sketch.conditions).map((claims) => (own: Demands) => {
         for (const claim of claims) state(own, claim);
       });
       return demands.anyOf(`${shape} ${of.join(' ')}`, readings);

@@ -131,7 +131,10 @@ export interface Nominal {
   count?: number | null;
   /** How many of them the text speaks of: 三条. */
   quantity?: number;
+  /** That of a polygon, or of a solid's base. */
   shape?: Shape;
+  /** The shape of each of a solid's faces. */
+  faces?: Shape;
   form?: 'regular' | 'right' | 'acute' | 'obtuse' | 'vessel' | null;
   inscribed?: boolean;
   /** Set after 与, which parts a list in two. */

@@ -37,11 +37,11 @@ SolidNoun
   / "内切球" { return nominal('insphere'); }
   / "球" !"心" ([体面] !"积")? { return nominal('sphere'); }
 
-// The solids of the Nine Chapters, with the shape of their bases.
+// The solids of the Nine Chapters, with the shape of their bases or of all their faces.
 Classic
   = [“"]? @(
       "阳马" { return nominal('pyramid', { count: 4, shape: 'rectangle' }); }
-    / "鳖臑" { return nominal('pyramid', { count: 3, shape: 'rightTriangle' }); }
+    / "鳖臑" { return nominal('pyramid', { count: 3, faces: 'rightTriangle' }); }
     / "堑堵" { return nominal('prism', { count: 3, form: 'right', shape: 'rightTriangle' }); }
   ) [”"]?
 

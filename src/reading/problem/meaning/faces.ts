@@ -13,7 +13,7 @@ import { all, lettersOf, need, polygon, sameSet, samples, type Thing, times, unr
 export const formOf = (spec: SolidSpec) => ('form' in spec ? spec.form : undefined);
 export const isRegular = (spec: SolidSpec) => ['regular', 'equilateral', 'cube'].includes(formOf(spec) ?? '');
 
-function lateralFaces(spec: SolidSpec): PointId[][] {
+export function lateralFaces(spec: SolidSpec): PointId[][] {
   if (spec.kind === 'pyramid') return around(spec.base).map((side) => [spec.apex, ...side]);
   return 'base' in spec ? around(spec.base).map((side, i) => [...side, ...around(spec.top)[i].reverse()]) : [];
 }

@@ -5,6 +5,7 @@ import type { PolyhedronSpec, SolidMeasure, SolidSpec, Term } from '../../../geo
 import type { PointId } from '../../../geometry/model/types';
 import type { Nominal, SolidNoun } from '../grammar/syntax';
 import { alike, type Context } from './Context';
+import { formOf, lateralFaces } from './faces';
 import type { Meaning } from './names';
 import { solidMeasure } from './sizes';
 import { exactly, lettersOf, need, only, sameSet, type Thing, unreadable, verticesOf } from './things';
@@ -68,7 +69,7 @@ function fits(spec: SolidSpec, node: Nominal): boolean {
   const { noun } = node;
   if (noun === 'polyhedron') return spec.kind !== 'sphere';
   if ('base' in spec && spec.base.length !== (sidesOf(node) ?? spec.base.length)) return false;
-  const form = 'form' in spec ? spec.form : undefined;
+  const form = formOf(spec);
   if (node.form === 'regular' && form !== (noun === 'tetrahedron' ? 'equilateral' : 'regular')) return false;
   return spec.kind === (noun === 'tetrahedron' ? 'pyramid' : noun) || form === noun;
 }
@@ -121,6 +122,12 @@ export function remove(context: Context, cut: Thing): void {
   context.speakOf({ kind: 'remainder', whole, part: cut.spec });
 }
 
+/** Says what a name such as 鳖臑 tells of a solid's faces. */
+function shapeFaces(context: Context, spec: SolidSpec, { faces, shape = faces }: Nominal): void {
+  if (!shape || !('base' in spec)) return;
+  for (const of of [spec.base, ...(faces ? lateralFaces(spec) : [])]) context.add({ kind: 'shape', shape, of });
+}
+
 const polyhedron: Meaning = (context, node, owners) => {
   need(owners.length === 0 && node.names.length <= 1);
   // 正方体AC₁ is named by its diagonal.
@@ -131,10 +138,11 @@ const polyhedron: Meaning = (context, node, owners) => {
     ? context.solids.find((spec) => sameSet(verticesOf(spec), lettersOf(name)))
     : earlier(context, node);
   need(name || !known || node.noun !== 'polyhedron' || isWholeFigure(context, known));
+  if (known && !name) shapeFaces(context, known, node);
   if (known && !context.solids.includes(known)) return [within(context, known)];
   if (known && (!name || node.noun === 'polyhedron')) return [recall(context, known)];
   const spec = polyhedronOn(name ? lettersOf(name.replace(APEX_LAST, '$2-$1')) : inventedLetters(context, node), node);
-  if (node.shape && 'base' in spec) context.add({ kind: 'shape', shape: node.shape, of: spec.base });
+  shapeFaces(context, spec, node);
   const saysMore = 'form' in spec && !(known && 'form' in known);
   if (known && known.kind === spec.kind && !saysMore) {
     const standsOtherwise = verticesOf(known)[0] !== verticesOf(spec)[0];
