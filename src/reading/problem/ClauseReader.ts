@@ -4,6 +4,7 @@ import { Context, type Said } from './meaning/Context';
 import { interpret } from './meaning/statements';
 import type { Survey } from './meaning/survey';
 import { UNREADABLE } from './meaning/things';
+import { suppositionsIn } from './suppositions';
 import type { Stretch } from './text/outline';
 import type { Traced } from './text/Traced';
 import type { Clause, Span } from './types';
@@ -29,6 +30,7 @@ const PIECE = /[^,;。]+/g;
 export interface Progress {
   said: Said;
   unread: readonly { span: Span; text: string }[];
+  suppositions: readonly Span[];
   /** How many of the offered conditions are to be chosen. */
   choose?: number;
 }
@@ -76,7 +78,9 @@ export class ClauseReader {
       previous = found && current;
       next = (found?.last ?? next) + 1;
     }
-    return progress;
+    if (progress.unread.length > 0) return progress;
+    const supposed = suppositionsIn(this.traced, { from, to }, progress.said);
+    return { ...progress, suppositions: [...start.suppositions, ...supposed] };
   }
 
   private take({ from, to }: Stretch, found: Found | undefined, before: Progress): Progress {

@@ -3,12 +3,13 @@ import type { Real } from '../../exact/Real';
 import { pointsIn } from '../../geometry/conditions/mentions';
 import { solveConditions, type Solved } from '../../geometry/conditions/solve';
 import type { Solution } from '../../geometry/conditions/Solution';
-import type { Condition, Seed, Term } from '../../geometry/conditions/types';
+import type { Condition, Term } from '../../geometry/conditions/types';
 import { isFixed } from '../../geometry/model/freedom';
 import { pointOf } from '../../geometry/model/points';
 import type { Model } from '../../geometry/model/types';
 import { sectionThrough } from '../../geometry/sections/section';
 import { failure, ok, phrase, type Result } from '../../notation/phrase';
+import { certainFor } from './suppositions';
 import type { Answer, OutOfReach, Part, Question, Reading, Refusal } from './types';
 
 const outOfReach = (why: OutOfReach) => failure('outOfReach', phrase(`reading.outOfReach.${why}`));
@@ -18,12 +19,13 @@ const undetermined = () => failure('undetermined', phrase('reading.undetermined'
 const distinct = (values: Real[]) =>
   values.filter((value, index) => values.findIndex((other) => other.equals(value)) === index);
 
+export const conditionsOf = (part: Part): Condition[] => part.conditions.map(({ condition }) => condition);
+
+export const valuesIn = (answer: Answer): Real[] =>
+  answer.ok && answer.value.kind === 'value' ? answer.value.values : [];
+
 /** The figure of a part, from the clauses that were understood. */
-export const solvePart = ({ conditions }: Part, seed?: Seed): Solved =>
-  solveConditions(
-    conditions.map(({ condition }) => condition),
-    seed,
-  );
+export const solvePart = (part: Part): Solved => solveConditions(conditionsOf(part));
 
 /** The solver passes over a figure at the very end of a range if another fits. These ask for the ends that the text allows. */
 const endCases = ({ conditions, includesEnds }: Part): Condition[] =>
@@ -41,7 +43,7 @@ const endCases = ({ conditions, includesEnds }: Part): Condition[] =>
 
 const valuesAtEnds = (part: Part, term: Term): Real[] =>
   endCases(part).flatMap((condition) => {
-    const figure = solvePart({ ...part, conditions: [...part.conditions, { condition }] });
+    const figure = solveConditions([...conditionsOf(part), condition]);
     const values = figure.ok && figure.value.valuesOf(term);
     return values && values.ok ? values.value : [];
   });
@@ -64,8 +66,7 @@ function sectionAnswer(solution: Solution, { measure, picks, unit }: Extract<Que
   return ok({ kind: 'value', values: distinct(values), unit });
 }
 
-/** `solved` is the part's figure, where the caller has it already. */
-export function answerQuestion(part: Part, question: Question, solved?: Solved): Answer {
+function answerUnderAll(part: Part, question: Question, solved?: Solved): Answer {
   if (question.kind === 'outOfReach') return outOfReach(question.why);
   if (part.outOfReach) return outOfReach(part.outOfReach);
   if (question.kind === 'unread' || part.unread.length > 0) return unread();
@@ -86,7 +87,7 @@ export function answerQuestion(part: Part, question: Question, solved?: Solved):
       : ok({ kind: 'verdict', holds: true, says: phrase('reading.holds') });
   }
   if (question.kind === 'section') return sectionAnswer(solution, question);
-  const known = new Set(part.conditions.flatMap(({ condition }) => pointsIn(condition)));
+  const known = new Set(conditionsOf(part).flatMap(pointsIn));
   if (!pointsIn(question.term).every((id) => known.has(id)))
     return failure('undetermined', phrase('reading.unknownPoint'));
   const values = solution.valuesOf(question.term);
@@ -99,6 +100,19 @@ export function answerQuestion(part: Part, question: Question, solved?: Solved):
     : failure('undetermined', values.reason);
 }
 
+/**
+ * `solved` is the part's figure, where the caller has it already. What is supposed for another question may or may not be meant
+ * for this one, so the answer has to be the same without it.
+ */
+export function answerQuestion(part: Part, question: Question, solved?: Solved): Answer {
+  const answer = answerUnderAll(part, question, solved);
+  const conditions = certainFor(part, question);
+  if (!answer.ok || conditions.length === part.conditions.length) return answer;
+  const without = answerUnderAll({ ...part, conditions }, question);
+  // More conditions can only take values away, and cannot turn a verdict.
+  return without.ok && valuesIn(without).length === valuesIn(answer).length ? answer : undetermined();
+}
+
 /** The values that the last question can have, under any choice of conditions that fixes it. */
 export function lastValues({ parts }: Reading): Result<Real[], Refusal> {
   const last = parts[parts.length - 1];
@@ -109,7 +123,7 @@ export function lastValues({ parts }: Reading): Result<Real[], Refusal> {
     return question?.span.start === asked.span.start ? answerQuestion(part, question) : [];
   });
   const refusal = answers.find((answer) => !answer.ok && answer.error === 'unread') ?? answers[0];
-  const values = answers.flatMap((answer) => (answer.ok && answer.value.kind === 'value' ? answer.value.values : []));
+  const values = answers.flatMap(valuesIn);
   if (!refusal.ok && (refusal.error === 'unread' || values.length === 0)) return refusal;
   // A verdict, a position or a size in an unknown unit is no bare number, and of two things asked in one breath neither is the last.
   const isAlone =

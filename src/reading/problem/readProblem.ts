@@ -57,7 +57,8 @@ function branches(
         inner: found.at(-1)?.progress.said.inner ?? start.said.inner,
         questions: found.length === 0 ? progress.said.questions : [],
       };
-      found.push(...branches(reader, text, inner, { ...start, said }, chosen.length > 0 ? [] : offers));
+      const { suppositions } = progress;
+      found.push(...branches(reader, text, inner, { ...start, said, suppositions }, chosen.length > 0 ? [] : offers));
     }
     const marks = chosen.map(({ label }) => label).join('');
     return marks ? found.map((branch): Branch => ({ ...branch, label: branch.label + marks, chosen: true })) : found;
@@ -73,7 +74,7 @@ const segmentsIn = (text: string): Pair[] =>
     .flatMap(([from, to, third]): Pair[] => (to && to !== from && !third ? [[from, to]] : []));
 
 function partOf(
-  { label, chosen, progress: { said, unread } }: Branch,
+  { label, chosen, progress: { said, unread, suppositions } }: Branch,
   { added = [] }: Amendments,
   survey: Survey,
 ): Part {
@@ -88,6 +89,7 @@ function partOf(
     questions: said.questions.map((question): Question =>
       why && question.kind === 'unread' ? { kind: 'outOfReach', why, span: question.span } : question,
     ),
+    suppositions,
     includesEnds: survey.includesEnds,
     unread: unread.map(({ span }) => span),
     outOfReach: why,
@@ -105,7 +107,7 @@ export function readProblem(pasted: string, amendments: Amendments = {}): Result
   const survey = surveyOf(traced.text, whole.text);
   const reader = new ClauseReader(traced, survey, amendments.aside ?? []);
   const { stem, offers } = outline(traced.text);
-  const found = branches(reader, traced.text, stem, { said: NOTHING_SAID, unread: [] }, offers);
+  const found = branches(reader, traced.text, stem, { said: NOTHING_SAID, unread: [], suppositions: [] }, offers);
   return ok({
     clauses: [...reader.clauses.values()].sort((a, b) => a.span.start - b.span.start),
     parts: found.map((branch) => partOf(branch, amendments, survey)),

@@ -65,6 +65,8 @@ export interface Part {
   /** Those of the stem, then its own, then the added ones. */
   conditions: Stated[];
   questions: Question[];
+  /** The words from each 若 to the questions that it leads to. It may not be meant for the other questions. */
+  suppositions: readonly Span[];
   /** True where the text lets a point be an end of its segment. */
   includesEnds: boolean;
   /** The clauses, its own and the stem's, that were neither understood nor set aside. While there is one, it has no answers. */

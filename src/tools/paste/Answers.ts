@@ -1,10 +1,12 @@
 import type { Condition } from '../../geometry/conditions/types';
 import { ok } from '../../notation/phrase';
-import { answerQuestion } from '../../reading/problem/answer';
+import { answerQuestion, conditionsOf } from '../../reading/problem/answer';
 import type { Answer, Part, Question, Reading, Span } from '../../reading/problem/types';
 import { build, solutionOf } from '../../state/built';
 import type { Built } from '../../state/scene';
-import { buildMost, conditionsOf, withMovablePoints } from './figure';
+import { buildMost, withMovablePoints } from './figure';
+
+export { valuesIn } from '../../reading/problem/answer';
 
 /** A stored condition comes back with its fields in another order. */
 const keyOf = (condition: Condition): string =>
@@ -84,5 +86,3 @@ export class Answers {
 /** False where the text alone shows that there will be no answer. */
 export const isAnswerable = (part: Part, { kind }: Question): boolean =>
   kind !== 'unread' && kind !== 'outOfReach' && part.unread.length === 0;
-
-export const valuesIn = (answer: Answer) => (answer.ok && answer.value.kind === 'value' ? answer.value.values : []);

@@ -5,9 +5,9 @@ import { type Expr, group, itemsOf, row } from '../../notation/expr';
 import { type Phrase, phrase } from '../../notation/phrase';
 import { plainText } from '../../notation/plainText';
 import { inDegrees, resultOf } from '../../notation/quantity';
+import { conditionsOf } from '../../reading/problem/answer';
 import type { Answer, Part, Question } from '../../reading/problem/types';
 import { bodyOf } from '../../state/figureName';
-import { conditionsOf } from './figure';
 
 /** What a value is of, where the question's words do not say: they ask for two things, or where a point is. */
 export function askedPhrase(part: Part, question: Question, names: Names): Phrase | null {

@@ -4,6 +4,7 @@ import type { Condition } from '../../geometry/conditions/types';
 import { joinOf } from '../../geometry/model/points';
 import type { Join, Model, PointMark } from '../../geometry/model/types';
 import { around } from '../../geometry/space/polygon';
+import { conditionsOf } from '../../reading/problem/answer';
 import type { Part } from '../../reading/problem/types';
 import { build } from '../../state/built';
 import { bodyOf } from '../../state/figureName';
@@ -12,8 +13,6 @@ import { bodyOf } from '../../state/figureName';
 const START = { share: '0.4', angleDeg: 303 };
 /** Finding a clash takes several solutions, so no more than this many are mended. */
 const MOST_CLASHES = 3;
-
-export const conditionsOf = (part: Part): Condition[] => part.conditions.map(({ condition }) => condition);
 
 function asFreePoint(condition: Condition, all: readonly Condition[]): PointMark | null {
   if (condition.kind !== 'on' && condition.kind !== 'onRim') return null;

@@ -87,6 +87,16 @@ describe('a clause that is not understood', () => {
   });
 });
 
+test('what is supposed for a later blank gives an earlier one no value', () => {
+  const text = '圆柱的底面半径为3，则它的体积为____；若高为4，则母线长为____。';
+  expect(answersTo(text)).toEqual(['reading.undetermined', '4']);
+});
+
+test('a supposition of the stem, or of a part that is referred to, holds for every question', () => {
+  expect(answersTo('圆锥的底面半径为3，若高为4，求：(1)母线长；(2)轴截面的面积。')).toEqual(['5', '12']);
+  expect(answersTo('圆锥的底面半径为3。(1)若高为4，求母线长；(2)在(1)的条件下，求轴截面的面积。')).toEqual(['5', '12']);
+});
+
 test('a sub-part has the conditions of its part, and no others', () => {
   const text = `${CUBE}T在KL上。(Ⅰ)若KT=1，求LT；(Ⅱ)若KT=2，(i)求LT；(ii)求△KNT的面积。`;
   expect(read(text).parts.map(({ label }) => label)).toEqual(['(Ⅰ)', '(Ⅱ)(i)', '(Ⅱ)(ii)']);
