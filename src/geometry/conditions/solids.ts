@@ -1,8 +1,8 @@
 /** What the name of a solid or of a shape says, as plainer claims. */
 import type { PointId } from '../model/types';
 import { around } from '../space/polygon';
-import { equal, lengthOf } from './terms';
-import type { Claim, Condition, Flat, Pair, PolyhedronSpec, RoundSpec, Shape, SolidSpec, Term } from './types';
+import { equal, lengthOf, perpendicular, rightAngle } from './terms';
+import type { Claim, Condition, Pair, PolyhedronSpec, RoundSpec, Shape, SolidSpec, Term } from './types';
 
 type Kinded = Condition | Exclude<Term, string>;
 
@@ -76,8 +76,6 @@ const sameVector = (first: Pair, second: Pair, times?: Term): Claim => ({
   kind: 'equalVectors',
   of: [[{ from: first[0], to: first[1] }], [{ from: second[0], to: second[1], times }]],
 });
-const perpendicular = (first: Flat, second: Flat): Claim => ({ kind: 'perpendicular', of: [first, second] });
-const rightAngle = (a: PointId, at: PointId, b: PointId) => perpendicular([at, a], [at, b]);
 const equalArms = (a: PointId, at: PointId, b: PointId) => equal(lengthOf(at, a), lengthOf(at, b));
 
 /** What makes points a polyhedron of this kind, but for its having any height. */

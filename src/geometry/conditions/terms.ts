@@ -3,10 +3,12 @@ import type { Factor } from '../../exact/closedForm';
 import type { Exact } from '../../exact/Exact';
 import type { Real } from '../../exact/Real';
 import type { PointDefinition, PointId } from '../model/types';
-import type { Claim, Term } from './types';
+import type { Claim, Flat, Term } from './types';
 
 export const lengthOf = (from: PointId, to: PointId): Term => ({ kind: 'length', of: [from, to] });
 export const equal = (...terms: Term[]): Claim => ({ kind: 'equal', of: terms });
+export const perpendicular = (first: Flat, second: Flat): Claim => ({ kind: 'perpendicular', of: [first, second] });
+export const rightAngle = (a: PointId, corner: PointId, b: PointId): Claim => perpendicular([corner, a], [corner, b]);
 export const midpoint = (point: PointId, from: PointId, to: PointId): Claim => ({
   kind: 'division',
   point,

@@ -8,7 +8,8 @@ import { readingCount, reread, resized, scattered, shaken, startFrom } from './s
 const ROUNDS = { fewest: 24, fewestEach: 6, most: 56, littleWork: 120_000 };
 /** A plain figure can sit on a ridge between two solutions, and so much of a shake tips it off. */
 const NUDGE = 0.15;
-const MOST_READINGS = 64;
+/** Enough for four right triangles, each with its right angle at any corner. */
+const MOST_READINGS = 3 ** 4;
 
 /** The sum of the squared distances between a figure's points, in first edges. */
 function spreadOf({ at, places }: Sample): number {

@@ -2,8 +2,9 @@
 import { around } from '../../space/polygon';
 import { ONE } from '../algebra/Graph';
 import type { Triple } from '../algebra/Space';
+import { implies } from '../implies';
 import { claimsOf, cornersOf, isRound, readingsOf } from '../solids';
-import type { Claim, Condition, Flat, SolidSpec } from '../types';
+import type { Claim, Condition, SolidSpec } from '../types';
 import { COMFORT, type Demands } from './Demands';
 import { align, bearingOf, centreOf, circleThrough, crossingOf, distanceFrom, footOn, putOn } from './flats';
 import { stateFold } from './folds';
@@ -67,19 +68,6 @@ function stateSolid(demands: Demands, solid: SolidSpec): void {
   if (solid.kind === 'frustum') {
     tapers(space.norm(demands.arrow(base[0], base[1])), space.norm(demands.arrow(summit, solid.top[1])));
   }
-}
-
-const lettersIn = (flats: readonly Flat[]) => String(flats.map((flat) => [...flat].sort().join(' ')).sort());
-
-/** Whether a condition says that two lines are parallel, or that they are perpendicular, as PA⊥平面ABC does of PA and AB. */
-function implies(condition: Condition, claim: Claim): boolean {
-  if (condition.kind === 'parallel' && claim.kind === 'parallel')
-    return lettersIn(condition.of) === lettersIn(claim.of);
-  if (condition.kind !== 'perpendicular' || claim.kind !== 'perpendicular') return false;
-  const [line, other] = [...condition.of].sort((a, b) => a.length - b.length);
-  const [first, second] = claim.of;
-  const has = (flat: Flat, part: Flat) => part.every((id) => flat.includes(id));
-  return line.length === 2 && ((has(line, first) && has(other, second)) || (has(line, second) && has(other, first)));
 }
 
 /** A shape can be read in fewer ways where the conditions name a trapezoid's parallel sides, or a triangle's right angle. */

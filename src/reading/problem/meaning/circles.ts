@@ -1,10 +1,10 @@
 /** Circles and arcs, whether they are the rims of a round solid or stand alone. */
 import { isHelper } from '../../../geometry/conditions/mentions';
-import { equal, lengthOf, midpoint } from '../../../geometry/conditions/terms';
+import { equal, lengthOf, midpoint, rightAngle } from '../../../geometry/conditions/terms';
 import type { Flat, Pair, SolidSpec } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import type { Context } from './Context';
-import { type Circle, exactly, need, rightAngle, sameSet, type Thing, unreadable } from './things';
+import { type Circle, exactly, need, sameSet, type Thing, unreadable } from './things';
 
 /** The lower rim first. */
 export function rimsOf(of: SolidSpec): Circle[] {

@@ -1,5 +1,5 @@
 /** The nouns for points, and the ways of putting a point somewhere. */
-import { equal, lengthOf, midpoint } from '../../../geometry/conditions/terms';
+import { equal, lengthOf, midpoint, rightAngle } from '../../../geometry/conditions/terms';
 import type { CENTRES, Flat, Term } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import type { PointNoun } from '../grammar/syntax';
@@ -8,19 +8,7 @@ import type { Context } from './Context';
 import { boxIn, isEquilateral } from './edges';
 import { type Meaning, namesNoOwner, ofEach } from './names';
 import { sphereCentreIn } from './roundParts';
-import {
-  exactly,
-  idOf,
-  need,
-  only,
-  point,
-  rightAngle,
-  spread,
-  type Thing,
-  times,
-  unreadable,
-  verticesOf,
-} from './things';
+import { exactly, idOf, need, only, point, spread, type Thing, times, unreadable, verticesOf } from './things';
 
 const idFor = (context: Context, name: string | undefined): PointId =>
   name ? exactly(1, name)[0] : context.helper('M');

@@ -1,20 +1,12 @@
 /** A polygon turned once about one of its sides, where that makes a cone, a cylinder or a frustum. */
-import type { Condition, Term } from '../../../geometry/conditions/types';
-import type { PointId } from '../../../geometry/model/types';
+import { implies } from '../../../geometry/conditions/implies';
+import { rightAngle } from '../../../geometry/conditions/terms';
+import type { Claim } from '../../../geometry/conditions/types';
 import { around } from '../../../geometry/space/polygon';
 import type { Node } from '../grammar/syntax';
 import type { Resolver } from './resolve';
 import { freeLetters, introduce } from './solids';
 import { endsOf, need, only, sameSet, unreadable } from './things';
-
-function makesRightAngle(condition: Condition, [a, corner, b]: PointId[]): boolean {
-  const isAngle = (term: Term) =>
-    typeof term === 'object' && term.kind === 'angle' && term.of[1] === corner && sameSet(term.of, [a, corner, b]);
-  if (condition.kind === 'equal') return condition.of.includes('90') && condition.of.some(isAngle);
-  return (
-    condition.kind === 'perpendicular' && [a, b].every((id) => condition.of.some((line) => sameSet(line, [corner, id])))
-  );
-}
 
 export function revolve(resolver: Resolver, what: Node[], axis: Node | null): void {
   const { context } = resolver;
@@ -37,18 +29,15 @@ export function revolve(resolver: Resolver, what: Node[], axis: Node | null): vo
   need(sides.some((side) => sameSet(side, ends)));
   const outerOf = (end: PointId) =>
     only(sides.flatMap((side) => (side.includes(end) ? side.filter((id) => !ends.includes(id)) : [])));
+  const isSaid = (claim: Claim) => context.conditions.some((condition) => implies(condition, claim));
   const isRectangle = shapes.includes('square') || shapes.includes('rectangle');
   const [centre, top] =
-    [ends, [...ends].reverse()].find(
-      ([end, other]) =>
-        isRectangle || context.conditions.some((each) => makesRightAngle(each, [other, end, outerOf(end)])),
-    ) ?? unreadable();
+    [ends, [...ends].reverse()].find(([end, other]) => isRectangle || isSaid(rightAngle(other, end, outerOf(end)))) ??
+    unreadable();
   if (points.length === 3) introduce(context, { kind: 'cone', apex: top, centre });
   else {
-    const radii = ends.map((end) => [end, outerOf(end)]);
-    const areParallel = (each: Condition) =>
-      each.kind === 'parallel' && radii.every((radius) => each.of.some((line) => sameSet(line, radius)));
-    need(isRectangle || context.conditions.some(areParallel));
+    const [lower, upper] = ends.map((end) => [end, outerOf(end)]);
+    need(isRectangle || isSaid({ kind: 'parallel', of: [lower, upper] }));
     context.said.upturned = !isRectangle;
     introduce(context, { kind: isRectangle ? 'cylinder' : 'coneFrustum', centre, top });
     context.add({ kind: 'onRim', point: outerOf(top), centre: top });

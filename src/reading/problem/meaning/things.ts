@@ -2,7 +2,7 @@
 import type { Real } from '../../../exact/Real';
 import { isHelper } from '../../../geometry/conditions/mentions';
 import { cornersOf, isPolyhedron } from '../../../geometry/conditions/solids';
-import type { Claim, Pair, SolidSpec, Term, VectorSum } from '../../../geometry/conditions/types';
+import type { Pair, SolidSpec, Term, VectorSum } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import type { SphereKind } from '../../../geometry/spheres/findSphere';
 import type { Working } from '../types';
@@ -108,14 +108,6 @@ export const spread = (things: readonly Thing[]): Thing[] =>
 /** The same, with one standing for those that are alike. That is enough wherever only sizes matter. */
 export const samples = (things: readonly Thing[]): Thing[] =>
   things.flatMap((thing) => (thing.kind === 'all' ? thing.things.slice(0, thing.alike ? 1 : undefined) : thing));
-
-export const rightAngle = (a: PointId, corner: PointId, b: PointId): Claim => ({
-  kind: 'perpendicular',
-  of: [
-    [corner, a],
-    [corner, b],
-  ],
-});
 
 /** Whether it is a polygon as it lay before a fold. */
 export const isUnfolded = (thing: Thing | undefined) =>
