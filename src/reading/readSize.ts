@@ -9,7 +9,7 @@ import { parseNumber, type SyntaxCause } from './parseNumber';
 import { canonicalText, visibleText } from './typedText';
 
 export const SIZE_LIMITS = { smallest: 0.1, largest: 100 };
-export const MAX_SIZE_LENGTH = 32;
+const MAX_SIZE_LENGTH = 32;
 /** With the spaces and invisible characters that pasting brings along. */
 const MAX_PASTED_LENGTH = 128;
 /** Longer sums would make every later step slow. */

@@ -1,3 +1,4 @@
+/** The questions about sections, measures and spheres. */
 import type { MeasureKind } from '../../src/geometry/measures/kinds';
 import { measure } from '../../src/geometry/measures/measure';
 import { choiceOf } from '../../src/geometry/model/marking';
@@ -5,7 +6,6 @@ import { sectionThrough } from '../../src/geometry/sections/section';
 import { findSphere, type SphereKind } from '../../src/geometry/spheres/findSphere';
 import { pointsIn, printed, printedIfAny, solidIn, type SolidQuestion, valueIn } from './format';
 
-/** The questions about sections, measures and spheres. */
 type PointsQuestion = SolidQuestion & { points: string[] };
 
 export function sections(question: PointsQuestion) {

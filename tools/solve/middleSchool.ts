@@ -1,3 +1,4 @@
+/** The questions about paths and cube nets. */
 import { choiceOf, type PointChoice } from '../../src/geometry/model/marking';
 import type { Cells } from '../../src/geometry/nets/cells';
 import { foldsToCube, oppositePairs } from '../../src/geometry/nets/folding';
@@ -6,7 +7,6 @@ import { shortestPath } from '../../src/geometry/paths/shortestPath';
 import type { Way } from '../../src/geometry/paths/sidePath';
 import { pointsIn, printed, type SolidQuestion, valueIn } from './format';
 
-/** The questions about paths and cube nets. */
 type End = string | { angleDeg: number; t: string | number };
 
 export const choiceFor = (end: End): PointChoice =>

@@ -1,3 +1,4 @@
+/** The questions that the free viewer answers. */
 import { Vector3 } from 'three';
 
 import { hiddenShares } from '../../src/drawing/hiddenShares';
@@ -9,7 +10,6 @@ import { printed, sizesIn, solidIn, type SolidQuestion } from './format';
 
 export { unfolding } from './unfolding';
 
-/** The questions that the free viewer answers. */
 export function typed({ text }: { text: string }) {
   const reading = readSize(text);
   return reading.ok

@@ -2,7 +2,7 @@
 import type { PointId } from '../model/types';
 import { around } from '../space/polygon';
 import { equal, lengthOf, perpendicular, rightAngle } from './terms';
-import type { Claim, Condition, Pair, PolyhedronSpec, RoundSpec, Shape, SolidSpec, Term } from './types';
+import type { Claim, Condition, Flat, Pair, PolyhedronSpec, RoundSpec, Shape, SolidSpec, Term } from './types';
 
 type Kinded = Condition | Exclude<Term, string>;
 
@@ -12,6 +12,10 @@ const ROUND: readonly string[] = ['cone', 'cylinder', 'coneFrustum', 'sphere'];
 export const isPolyhedron = (condition: Kinded): condition is PolyhedronSpec => POLYHEDRA.includes(condition.kind);
 export const isRound = (condition: Kinded): condition is RoundSpec => ROUND.includes(condition.kind);
 export const isSolid = (condition: Kinded): condition is SolidSpec => isPolyhedron(condition) || isRound(condition);
+
+export const formOf = (solid: Condition) => ('form' in solid ? solid.form : undefined);
+export const isRegular = (solid: Condition): boolean =>
+  ['regular', 'equilateral', 'cube'].includes(formOf(solid) ?? '');
 
 /** A polyhedron's vertices in the order in which they are read, or the ends of a round solid's axis from the base up. */
 export function cornersOf(solid: SolidSpec): PointId[] {

@@ -32,6 +32,9 @@ export type RoundSpec =
 
 export type SolidSpec = PolyhedronSpec | RoundSpec;
 
+/** A pyramid, prism or frustum. */
+export type BasedSpec = Extract<SolidSpec, { base: PointId[] }>;
+
 export const SOLID_MEASURES = [
   'volume',
   'surfaceArea',

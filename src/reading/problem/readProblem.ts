@@ -73,11 +73,7 @@ const segmentsIn = (text: string): Pair[] =>
     .map(lettersOf)
     .flatMap(([from, to, third]): Pair[] => (to && to !== from && !third ? [[from, to]] : []));
 
-function partOf(
-  { label, chosen, progress: { said, unread, suppositions } }: Branch,
-  { added = [] }: Amendments,
-  survey: Survey,
-): Part {
+function partOf({ label, chosen, progress: { said, unread, suppositions } }: Branch, survey: Survey): Part {
   const why = TELLTALES.find(([, words]) => unread.some(({ text }) => words.test(text)))?.[0];
   const isDrawn = (ids: readonly string[]) => ids.every((id) => said.points.includes(id) && !isHelper(id));
   // The lines whose sum is to be least are still worth watching.
@@ -85,7 +81,7 @@ function partOf(
   return {
     label,
     chosen,
-    conditions: [...said.conditions, ...added.map((condition) => ({ condition }))],
+    conditions: [...said.conditions],
     questions: said.questions.map((question): Question =>
       why && question.kind === 'unread' ? { kind: 'outOfReach', why, span: question.span } : question,
     ),
@@ -110,6 +106,6 @@ export function readProblem(pasted: string, amendments: Amendments = {}): Result
   const found = branches(reader, traced.text, stem, { said: NOTHING_SAID, unread: [], suppositions: [] }, offers);
   return ok({
     clauses: [...reader.clauses.values()].sort((a, b) => a.span.start - b.span.start),
-    parts: found.map((branch) => partOf(branch, amendments, survey)),
+    parts: found.map((branch) => partOf(branch, survey)),
   });
 }

@@ -16,8 +16,6 @@ export const MAX_PROBLEM_LENGTH = 2000;
 export interface Amendments {
   /** The clauses to pass over, each by the start of its span. */
   aside?: readonly number[];
-  /** Conditions that were added by tapping. They hold in every part. */
-  added?: readonly Condition[];
 }
 
 /** Kinds of problem that the app does not answer. */

@@ -1,7 +1,9 @@
 /** The conditions that most problems state, each of which takes one tap. */
 import { minBy } from '../../figure/minBy';
+import { isRegular } from '../../geometry/conditions/solids';
+import { perpendicular } from '../../geometry/conditions/terms';
 import { asPhrase } from '../../geometry/conditions/termWording';
-import { type Condition, type Flat, SHAPES } from '../../geometry/conditions/types';
+import { type BasedSpec, type Condition, type Flat, SHAPES } from '../../geometry/conditions/types';
 import { lettersOf } from '../../geometry/model/points';
 import type { Model, PointId } from '../../geometry/model/types';
 import { around } from '../../geometry/space/polygon';
@@ -18,16 +20,13 @@ export interface UsualCase {
   conditions: Condition[];
 }
 
-type Based = Extract<Condition, { base: PointId[] }>;
-
 /** The shapes that the base, or the figure that is folded, can be given. None once it has one. */
 export function baseShapes(conditions: Condition[]): UsualCase[] {
   const body = bodyOf(conditions);
   if (!body || !('base' in body || 'flat' in body)) return [];
   const of = 'flat' in body ? body.flat : body.base;
   const isShaped =
-    ('form' in body && ['regular', 'equilateral', 'cube'].includes(body.form ?? '')) ||
-    conditions.some((each) => each.kind === 'shape' && of.every((id) => each.of.includes(id)));
+    isRegular(body) || conditions.some((each) => each.kind === 'shape' && of.every((id) => each.of.includes(id)));
   if (isShaped) return [];
   return verbsFor({ flats: [of] }).flatMap((id) => {
     const shape = SHAPES.find((each) => each === id);
@@ -42,7 +41,7 @@ export function baseShapes(conditions: Condition[]): UsualCase[] {
 }
 
 /** The more special solids that this one can be said to be. */
-function formsOf(body: Based): Based[] {
+function formsOf(body: BasedSpec): BasedSpec[] {
   if (body.kind === 'frustum') return body.form ? [] : [{ ...body, form: 'regular' }];
   const sides = body.base.length;
   if (body.kind === 'pyramid') {
@@ -67,7 +66,6 @@ export function stances(conditions: Condition[], model: Model): UsualCase[] {
   );
   if (upright.some(({ length }) => length === 2) || upright.length > 1) return [];
 
-  const square = (flat: Flat): Condition => ({ kind: 'perpendicular', of: [flat, base] });
   const above = (id: PointId) => (body.kind === 'pyramid' ? body.apex : body.top[base.indexOf(id)]);
   const rising = (ids: PointId[]) =>
     body.kind === 'pyramid' ? [body.apex, ...ids] : [...ids, ...ids.map(above).reverse()];
@@ -76,7 +74,7 @@ export function stances(conditions: Condition[], model: Model): UsualCase[] {
     label: phrase(flat.length === 2 ? 'builder.edgeUpright' : 'builder.faceUpright', {
       said: math`${lettersOf(model, ...flat)} ⊥`,
     }),
-    conditions: [...conditions, square(flat)],
+    conditions: [...conditions, perpendicular(flat, base)],
   });
   const faces = around(base)
     .map((side) => rising([...side]))

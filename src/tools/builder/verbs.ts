@@ -1,9 +1,9 @@
 /** What can be said of the points, lines and planes that the user has tapped. */
+import { lengthOf, midpoint } from '../../geometry/conditions/terms';
 import {
   type Condition,
   type Flat,
   MOST_POINTS,
-  type Pair,
   type Shape,
   type SolidMeasure,
   type Term,
@@ -37,7 +37,7 @@ const THREE: Count = [3, 3];
 const FOUR: Count = [4, 4];
 const atLeast = (least: number): Count => [least, MOST_POINTS];
 
-export const lengths = (flats: Flat[]): Term[] => flats.map((ends) => ({ kind: 'length', of: ends as Pair }));
+export const lengths = (flats: Flat[]): Term[] => flats.map(([from, to]) => lengthOf(from, to));
 
 const relation = (kind: 'perpendicular' | 'parallel'): Verb => ({
   first: atLeast(2),
@@ -50,7 +50,6 @@ const ofSolid = (name: SolidMeasure, amount: Amount): Verb => ({
   amount,
   terms: () => [{ kind: 'measure', name }],
 });
-const halving = (point: PointId, [from, to]: Flat): Condition => ({ kind: 'division', point, from, to, share: '1/2' });
 const lying = (point: PointId, of: Flat): Condition => ({
   kind: 'on',
   point,
@@ -63,7 +62,7 @@ const verbs = {
   parallel: relation('parallel'),
   equal: { first: LINE, second: LINE, chains: true, claim: (flats) => ({ kind: 'equal', of: lengths(flats) }) },
   ratio: { first: LINE, second: LINE, chains: true, amount: 'ratio', terms: lengths },
-  newMidpoint: { first: LINE, claim: ([line], fresh) => halving(fresh, line) },
+  newMidpoint: { first: LINE, claim: ([[from, to]], fresh) => midpoint(fresh, from, to) },
   newDivision: {
     first: LINE,
     amount: 'division',
@@ -74,7 +73,7 @@ const verbs = {
       ]),
   },
   newPoint: { first: LINE, claim: ([line], fresh) => lying(fresh, line) },
-  midpoint: { first: POINT, second: LINE, claim: ([[point], line]) => halving(point, line) },
+  midpoint: { first: POINT, second: LINE, claim: ([[point], [from, to]]) => midpoint(point, from, to) },
   on: { first: POINT, second: atLeast(2), claim: ([[point], of]) => lying(point, of) },
 
   equilateralTriangle: shaped('equilateralTriangle', THREE),

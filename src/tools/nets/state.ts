@@ -59,7 +59,7 @@ export function readFold(stored: unknown): FoldState {
 }
 
 /** What stands on each square, if anything. */
-export function writingsOf(state: FoldState): (Writing | undefined)[] {
+function writingsOf(state: FoldState): (Writing | undefined)[] {
   const cells = squaresOf(state);
   if (state.asked === undefined)
     return cells.map((_, i) => state.writings?.find(({ on }) => indexAt(cells, ...on) === i));

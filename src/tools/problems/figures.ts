@@ -72,11 +72,13 @@ function netFigures(seed: unknown): ProblemFigures {
   };
 }
 
+const SAME_PLACE = 1e-9;
+
 /** Drops the letters that the solution uses for other points, as it does the O of a cone with a sphere. */
 const agreeingWith = (solved: Figure, figure: Figure): Figure => ({
   ...figure,
   labels: figure.labels.filter(({ id, at }) =>
-    solved.labels.every((other) => other.id !== id || other.at.distanceTo(at) < 1e-9),
+    solved.labels.every((other) => other.id !== id || other.at.distanceTo(at) < SAME_PLACE),
   ),
 });
 

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { compileGrammar, PARSER_FILE } from '../../../scripts/lib/grammar';
+import { midpoint } from '../../../src/geometry/conditions/terms';
 import { plainText } from '../../../src/notation/plainText';
-import { answerQuestion, solvePart } from '../../../src/reading/problem/answer';
+import { answerQuestion, solvePart, valuesIn } from '../../../src/reading/problem/answer';
 import { readProblem } from '../../../src/reading/problem/readProblem';
 import { shownText } from '../../../src/reading/problem/shownText';
 import { MAX_PROBLEM_LENGTH } from '../../../src/reading/problem/types';
@@ -78,8 +79,10 @@ describe('a clause that is not understood', () => {
 
   test('can be set aside, and be replaced by a tapped condition', () => {
     expect(answersTo(text, { aside })).toEqual(['conditions.undetermined']);
-    const added = [{ kind: 'division', point: 'T', from: 'K', to: 'L', share: '1/2' }];
-    expect(answersTo(text, { aside, added })).toEqual(['3']);
+    const [part] = read(text, { aside }).parts;
+    const conditions = [...part.conditions, { condition: midpoint('T', 'K', 'L') }];
+    const answer = answerQuestion({ ...part, conditions }, part.questions[0]);
+    expect(valuesIn(answer).map((value) => value.toNumber())).toEqual([3]);
   });
 
   test('withholds only the answers of its own part', () => {

@@ -44,6 +44,8 @@ export function startFrom(system: System, seed?: Seed): { at: Values; isWhole: b
 }
 
 const ALREADY_MET = 1e-9;
+/** In a figure e times as large, the logarithm of a length has grown by 1, and that of a ratio of lengths not at all. */
+const GROWS = 0.5;
 
 /** The same figure at the size that suits the given lengths best. With `unlessMet` it stays if one is already right. */
 export function resized(system: System, at: Values, unlessMet = false): Values {
@@ -51,7 +53,7 @@ export function resized(system: System, at: Values, unlessMet = false): Values {
   let [pull, weight] = [0, 0];
   for (let i = 0; i < here.length; i++) {
     const growth = larger[i] - here[i];
-    if (!system.open[i].isRatio || !(Math.abs(growth) > 0.5)) continue;
+    if (!system.open[i].isRatio || !(Math.abs(growth) > GROWS)) continue;
     if (unlessMet && Math.abs(here[i]) < ALREADY_MET) return at;
     pull -= here[i] * growth;
     weight += growth * growth;

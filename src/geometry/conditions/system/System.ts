@@ -38,6 +38,8 @@ const IDENTITY = 1e-12;
 const EQUATION_WEIGHT = 3;
 /** The reach of a very short length, such as a wire's radius, as a multiple of itself. */
 const SHORT_REACH = 10;
+/** Any factor but 1 shows whether a figure's size is free. */
+const TRIAL_SCALE = 1.25;
 /** The work allowed for moving a figure that has been found. */
 export const SMALL_JOB = 400_000;
 
@@ -157,7 +159,7 @@ export class System {
   }
 
   isScalable(at: Values): boolean {
-    return this.rescaled(at, 1.25) !== null;
+    return this.rescaled(at, TRIAL_SCALE) !== null;
   }
 
   /** Whether nothing is free, or only the size. */

@@ -7,7 +7,7 @@ import { ONE, ZERO } from '../algebra/Graph';
 import { ORIGIN, type Triple } from '../algebra/Space';
 import { flatsIn } from '../mentions';
 import { cornersOf, isPolyhedron } from '../solids';
-import type { Condition, PolyhedronSpec, RoundSpec, Shape } from '../types';
+import type { BasedSpec, Condition, RoundSpec, Shape } from '../types';
 import type { Sketch } from './Sketch';
 
 const EDGE = 2;
@@ -23,6 +23,8 @@ const PLAIN_BASES: Record<number, number[][] | undefined> = {
 /** How far the top of a prism that need not be right is pushed aside. */
 const LEAN = [0.5, 0.25];
 const RING = { x: 1.1, y: 0.9, radius: 0.8, firstTurn: 3.4, dip: 0.25 };
+/** In radians, between the points that start on a rim. No few steps make a half or a whole turn. */
+const RIM_STEP = 2.2;
 const REGULAR: readonly Shape[] = ['regular', 'square', 'equilateralTriangle'];
 
 /** The corners after the first two. */
@@ -71,7 +73,7 @@ function layGround(sketch: Sketch, ids: readonly PointId[], claims: readonly Con
 }
 
 /** Puts a pyramid's apex, or the top of a prism or frustum, over a base that lies on the ground. */
-function raise(sketch: Sketch, solid: Exclude<PolyhedronSpec, { kind: 'polyhedron' }>, claims: readonly Condition[]) {
+function raise(sketch: Sketch, solid: BasedSpec, claims: readonly Condition[]) {
   const { space, points } = sketch;
   const { base } = solid;
   const corners = base.map((id) => sketch.point(id));
@@ -119,7 +121,7 @@ function standRound(sketch: Sketch, solid: RoundSpec, claims: readonly Condition
     if (claim.kind !== 'onRim' || !centres.includes(claim.centre) || points.has(claim.point)) continue;
     const { point } = claim;
     const rim = centres.indexOf(claim.centre);
-    const turn = Math.PI - 2.2 * count;
+    const turn = Math.PI - RIM_STEP * count;
     points.set(point, {
       x: count ? sketch.coordinate(point, 0, Math.cos(turn)) : space.sub(ZERO, radii[rim]),
       y: count ? sketch.coordinate(point, 1, Math.sin(turn)) : ZERO,

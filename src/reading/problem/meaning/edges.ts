@@ -1,10 +1,11 @@
 /** The nouns for the edges of solids and the sides of polygons. */
-import { equal, lengthOf } from '../../../geometry/conditions/terms';
-import type { Pair, Shape, SolidSpec, Term } from '../../../geometry/conditions/types';
+import { formOf, isRegular } from '../../../geometry/conditions/solids';
+import { equal, lengthOf, rightAngle } from '../../../geometry/conditions/terms';
+import type { BasedSpec, Pair, Shape, SolidSpec, Term } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import { around } from '../../../geometry/space/polygon';
 import type { Context } from './Context';
-import { basesOf, formOf, isRegular } from './faces';
+import { basesOf } from './faces';
 import { type Meaning, namedSegment, namesNoOwner, ofEach, type PartMeaning } from './names';
 import { solidMeasure, twice } from './sizes';
 import {
@@ -12,7 +13,6 @@ import {
   need,
   only,
   polygon,
-  rightAngle,
   sameSet,
   samples,
   segment,
@@ -41,11 +41,9 @@ const allOf = (edges: Pair[], alike: boolean, total?: Term): Thing => ({
   total,
 });
 
-type Based = Extract<SolidSpec, { base: PointId[] }>;
-
-const basedIn = (owner: Thing): Based | undefined =>
+const basedIn = (owner: Thing): BasedSpec | undefined =>
   owner.kind === 'solid' && 'base' in owner.spec ? owner.spec : undefined;
-const lateralEdges = (spec: Based) =>
+const lateralEdges = (spec: BasedSpec) =>
   spec.base.map((id, i): Pair => (spec.kind === 'pyramid' ? [spec.apex, id] : [id, spec.top[i]]));
 const hasEqualEdges = (spec: SolidSpec) => formOf(spec) === 'cube' || formOf(spec) === 'equilateral';
 

@@ -1,4 +1,5 @@
 /** The nouns for planes, faces and polygons. */
+import { formOf, isRegular } from '../../../geometry/conditions/solids';
 import { equal } from '../../../geometry/conditions/terms';
 import type { Claim, Shape, SolidMeasure, SolidSpec } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
@@ -9,9 +10,6 @@ import { unfolded } from './folds';
 import { byName, type Meaning, namedPlane, namedSegment, ofEach, type PartMeaning } from './names';
 import { solidMeasure } from './sizes';
 import { all, lettersOf, need, polygon, sameSet, samples, type Thing, times, unreadable, verticesOf } from './things';
-
-export const formOf = (spec: SolidSpec) => ('form' in spec ? spec.form : undefined);
-export const isRegular = (spec: SolidSpec) => ['regular', 'equilateral', 'cube'].includes(formOf(spec) ?? '');
 
 export function lateralFaces(spec: SolidSpec): PointId[][] {
   if (spec.kind === 'pyramid') return around(spec.base).map((side) => [spec.apex, ...side]);

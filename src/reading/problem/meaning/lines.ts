@@ -1,10 +1,11 @@
 /** The nouns for lines that are no edges: heights, bisectors and the like. */
+import { isRegular } from '../../../geometry/conditions/solids';
 import { equal, lengthOf, midpoint } from '../../../geometry/conditions/terms';
 import type { Pair } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import { flatOf, letter } from './circles';
 import type { Context } from './Context';
-import { isBase, isRegular } from './faces';
+import { isBase } from './faces';
 import { byName, type Meaning, namedSegment, ofEach, type PartMeaning } from './names';
 import { axisOf, revolvedIn } from './roundParts';
 import { solidMeasure } from './sizes';

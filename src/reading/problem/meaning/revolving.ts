@@ -2,6 +2,7 @@
 import { implies } from '../../../geometry/conditions/implies';
 import { rightAngle } from '../../../geometry/conditions/terms';
 import type { Claim } from '../../../geometry/conditions/types';
+import type { PointId } from '../../../geometry/model/types';
 import { around } from '../../../geometry/space/polygon';
 import type { Node } from '../grammar/syntax';
 import type { Resolver } from './resolve';

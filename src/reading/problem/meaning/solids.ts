@@ -1,18 +1,18 @@
 /** The nouns for solids: each introduces one, or refers to one that is there. */
-import { cornersOf } from '../../../geometry/conditions/solids';
+import { cornersOf, formOf } from '../../../geometry/conditions/solids';
 import { equal } from '../../../geometry/conditions/terms';
 import type { PolyhedronSpec, SolidMeasure, SolidSpec, Term } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import type { Nominal, SolidNoun } from '../grammar/syntax';
 import { alike, type Context } from './Context';
-import { formOf, lateralFaces } from './faces';
+import { lateralFaces } from './faces';
 import type { Meaning } from './names';
 import { solidMeasure } from './sizes';
 import { exactly, lettersOf, need, only, sameSet, type Thing, unreadable, verticesOf } from './things';
 
 const ALPHABET = [...'ABCDEFGHIJKLMNQRTUVWXYZ'];
 const APEXES = [...'PSVQT'];
-export const CENTRES = [...'OQMNK'];
+export const CENTRE_LETTERS = [...'OQMNK'];
 const APEX_LAST = /^([^-]{3,}?)(?:-|(?=[PSV]$))([A-Z][\d′]?)$/;
 const SIZE_OF_EITHER_BASE = /[^上下两个]底面(?:积|的?(?:周长|[半直]径|面积))/;
 const BOXES = ['cube', 'box', 'parallelepiped'] as const;
@@ -173,7 +173,7 @@ const revolved =
       ? context.solids.find((spec) => spec.kind === kind && sameSet(cornersOf(spec), ids))
       : earlier(context, node);
     if (known) return [recall(context, known)];
-    const [free] = freeLetters(context, CENTRES, 1);
+    const [free] = freeLetters(context, CENTRE_LETTERS, 1);
     if (kind !== 'cone') {
       const [top, centre] = ids ? topFirst(ids) : [`${free}1`, free];
       if (ids && kind === 'coneFrustum')
@@ -202,7 +202,7 @@ function inscribe(context: Context, inner: Thing, outer: Thing | undefined): voi
 }
 
 /** The solids in the order in which they were introduced. */
-export const solidsInOrder = (context: Context): Thing[] =>
+const solidsInOrder = (context: Context): Thing[] =>
   context.conditions.flatMap((condition) => context.solids.filter((spec) => alike(spec, condition)).map(solid));
 
 /** Adds what may be said with any solid's noun: 两个圆锥, 球的内接正方体. */

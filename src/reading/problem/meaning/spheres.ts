@@ -8,7 +8,7 @@ import { alike, type Context } from './Context';
 import { FACE_NOUNS } from './faces';
 import { type Meaning, ofEach } from './names';
 import { radiusOf, solidMeasure } from './sizes';
-import { anySolid, CENTRES, freeLetters, introduce } from './solids';
+import { anySolid, CENTRE_LETTERS, freeLetters, introduce } from './solids';
 import { type Ball, exactly, need, type Thing, times, unreadable, verticesOf } from './things';
 
 /** Puts the centre of a solid's sphere into the figure. */
@@ -50,7 +50,10 @@ const sphere: Meaning = (context, node, owners) => {
   context.said.awaited = undefined;
   if (awaited) return [asBall(context, awaited, name, known)];
   if (known) return [context.speakOf(known)];
-  const spec: RoundSpec = { kind: 'sphere', centre: name ? exactly(1, name)[0] : freeLetters(context, CENTRES, 1)[0] };
+  const spec: RoundSpec = {
+    kind: 'sphere',
+    centre: name ? exactly(1, name)[0] : freeLetters(context, CENTRE_LETTERS, 1)[0],
+  };
   return [introduce(context, spec)];
 };
 

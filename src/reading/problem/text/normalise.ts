@@ -77,13 +77,11 @@ const SIGNS = spellings({
   平行四边形: '▱',
 });
 
-const SCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
-
 const MARKUP: Rule[] = [
   [INVISIBLE, ''],
   [VARIANTS, ([variant]) => variant.normalize('NFKC')],
   [VULGAR_FRACTION, ([fraction]) => `(${fraction.normalize('NFKC')})`],
-  [/[₀-₉]/g, ([digit]) => String(SCRIPT_DIGITS.indexOf(digit))],
+  [/[₀-₉]/g, ([digit]) => digit.normalize('NFKC')],
   [/<sup>/g, '^'],
   // In TeX only the first figure is under this root.
   [/\\sqrt ?\d(?=\d)/g, ([root]) => `${root} `],
