@@ -74,6 +74,12 @@ export class Solution {
     return this.neighbours.length === 0;
   }
 
+  /** Whether the search ran out of work, so that there may be figures besides the `alternatives`. */
+  get mayHaveOthers(): boolean {
+    this.search.all();
+    return this.search.wasCutShort;
+  }
+
   get model(): Model {
     return (this.known.model ??= this.modelWith({}));
   }
@@ -119,12 +125,13 @@ export class Solution {
       if (!other.ok || !isRough(other.value)) return refusal('undetermined');
       values.push(other.value);
     }
-    return this.search.wasCutShort ? refusal('undetermined') : ok(values);
+    return this.mayHaveOthers ? refusal('undetermined') : ok(values);
   }
 
   /** Whether a claim is true of all the figures that the conditions allow, of some, or of none that was found. */
   holds(claim: Claim): 'always' | 'sometimes' | 'never' {
     if (!this.knows(claim)) return 'never';
+    if (this.mayHaveOthers) return 'sometimes';
     const readings = claim.kind === 'shape' ? readingsOf(claim.shape, claim.of, claim.at) : [claim];
     const checks = readings.flatMap((_, reading) => {
       const demands = this.demands(reading);

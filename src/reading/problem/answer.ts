@@ -49,6 +49,7 @@ const valuesAtEnds = (part: Part, term: Term): Real[] =>
   });
 
 function sectionAnswer(solution: Solution, { measure, picks, unit }: Extract<Question, { kind: 'section' }>): Answer {
+  if (solution.mayHaveOthers) return undetermined();
   const sizeIn = (model: Model) => {
     const section = sectionThrough(
       model.body,

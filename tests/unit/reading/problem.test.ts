@@ -100,6 +100,10 @@ test('a supposition of the stem, or of a part that is referred to, holds for eve
   expect(answersTo('圆锥的底面半径为3。(1)若高为4，求母线长；(2)在(1)的条件下，求轴截面的面积。')).toEqual(['5', '12']);
 });
 
+test('a search that runs out of work gives no verdict', () => {
+  expect(answersTo('在鳖臑V-KLM中，VM=3，VK=1，KL=2，LM=2，求证：VK⊥KL。')).toEqual(['reading.undetermined']);
+});
+
 test('a sub-part has the conditions of its part, and no others', () => {
   const text = `${CUBE}T在KL上。(Ⅰ)若KT=1，求LT；(Ⅱ)若KT=2，(i)求LT；(ii)求△KNT的面积。`;
   expect(read(text).parts.map(({ label }) => label)).toEqual(['(Ⅰ)', '(Ⅱ)(i)', '(Ⅱ)(ii)']);
