@@ -5,7 +5,7 @@ import type { Solid } from '../geometry/solids/registry';
 import { solidOf } from '../reading/readSolid';
 import { builtSolid } from './built';
 import { changed, type History, latestOn, typingEnded } from './history';
-import { picksOf, type Scene, type Subject } from './scene';
+import { picksOf, type Scene, type Subject, subjectOf } from './scene';
 
 /** The model of a scene's solid with its added points. */
 export const solidOfScene = ({ solidType, params, built, marks, names }: Subject): Solid =>
@@ -43,5 +43,7 @@ export function withWorkOf<State>(work: Scene<State>, brought: Scene<State>): Sc
 /** A tool's history when a solid is brought back to it. The tool's latest work on that kind of solid goes on. */
 export function resumed<State>(left: History<State>, brought: Scene<State>): History<State> {
   const work = latestOn(left, brought);
-  return changed(typingEnded(left), work ? withWorkOf(work, brought) : brought);
+  const scene = work ? withWorkOf(work, brought) : brought;
+  // `subjectOf` names the optional parts too, so that the conditions of the figure before do not stay.
+  return changed(typingEnded(left), { ...scene, ...subjectOf(scene) });
 }

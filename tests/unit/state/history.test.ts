@@ -67,3 +67,10 @@ test('after any changes, undoing all gives the first scene and redoing all the l
     { seed: 1 },
   );
 });
+
+test('a solid that is brought to a tool takes nothing from the figure of conditions that it replaces', () => {
+  const pasted = { ...CUBE, built: { conditions: [], seed: {} }, problem: { text: '', setAside: [] } };
+  const history = resumed(historyOf(pasted), CUBE);
+  expect(history.scene).toEqual(CUBE);
+  expect(undone(history).scene).toEqual(pasted);
+});
