@@ -3,10 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../Components/Controls/IconButton';
 import { Tappable } from '../../Components/Controls/Tappable';
+import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
 import { Txt } from '../../Components/Text/Txt';
+import { withMarks } from '../../geometry/model/points';
+import { symbolOf, unitOf } from '../../geometry/solids/formulas';
+import { kindOf } from '../../geometry/solids/registry';
+import type { LabelStyle } from '../../notation/expr';
+import { plainText } from '../../notation/plainText';
+import { solidOf, statedIn } from '../../reading/readSolid';
 import { useAppSelector } from '../../state/hooks';
 import type { SavedScene } from '../../state/stored/sceneTables';
 import { accessTo } from '../../state/trials';
+import { solidName } from '../../state/whichSolid';
 import { colors, space } from '../../theme/theme';
 import { Thumbnail } from './Thumbnail';
 
@@ -23,17 +31,27 @@ function localTime(timestamp: string) {
   return { year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate(), time };
 }
 
-const sizesOf = ({ params }: SavedScene) =>
-  Object.entries(params)
-    .map(([key, size]) => `${key} = ${size}`)
+function givensText({ solidType, params, names }: SavedScene, labelStyle: LabelStyle): string {
+  const kind = kindOf(solidType, params.n)!;
+  // Only renamed points call for the solid itself, which is slow to make for each row.
+  const solid = Object.keys(names).length > 0 ? withMarks(solidOf(solidType, params), [], names) : undefined;
+  return statedIn(kind, params)
+    .map((given) => {
+      const typed = params[given.key];
+      return `${plainText(symbolOf(given, solid), labelStyle)} = ${unitOf(given) ? typed.replace(/°?$/, '°') : typed}`;
+    })
+    .concat(params.n ? `n = ${params.n}` : [])
     .join(', ');
+}
 
 export const SceneRow = memo(function SceneRow({ saved, onAction }: Props) {
   const { t } = useTranslation();
   const { name, tool } = saved;
   const access = useAppSelector((state) => (tool === 'viewer' ? 'pro' : accessTo(state, tool)));
+  const { labelStyle } = useFigureStyle();
+  const solidText = () => (saved.built ? t(solidName(saved)) : givensText(saved, labelStyle));
   const kind = [
-    tool === 'viewer' ? sizesOf(saved) : t(`home.tools.${tool}.name`),
+    tool === 'viewer' ? solidText() : t(`home.tools.${tool}.name`),
     // Opening the scene would spend the trial, so the row says so first.
     ...(access === 'unused' ? [t('scenes.usesTrial')] : []),
     ...(access === 'used' ? [t('scenes.readOnly')] : []),
