@@ -5,11 +5,15 @@ import { type Loss, useUnsavedWork } from '../Layout/unsavedWork';
 
 const UNSAVED: Loss = { title: 'builder.unsaved.title', text: 'builder.unsaved.text', go: 'builder.unsaved.go' };
 
-/** Makes leaving ask while conditions or marks are unsaved. A figure that is `asGiven` by a text is no loss. */
-export function useUnsavedFigure({ built, marks }: Subject, asGiven = false): { onSaved(): void } {
+/** Makes leaving ask while conditions or marks are unsaved. Conditions that are `asGiven` by a text are no loss. */
+export function useUnsavedFigure(
+  { built, marks }: Pick<Subject, 'built' | 'marks'>,
+  asGiven = false,
+): { onSaved(): void } {
   const now = { conditions: built?.conditions, marks };
   const [saved, setSaved] = useState(now);
   const hasNewMark = marks.some(({ id, picked }) => !picked && !saved.marks.some((mark) => mark.id === id));
-  useUnsavedWork(!asGiven && (hasNewMark || now.conditions !== saved.conditions) ? UNSAVED : null);
+  const hasNewConditions = !asGiven && now.conditions !== saved.conditions;
+  useUnsavedWork(hasNewMark || hasNewConditions ? UNSAVED : null);
   return { onSaved: () => setSaved(now) };
 }

@@ -35,6 +35,8 @@ interface Props {
   withheld?: boolean;
   /** True while the conditions are just those of a pasted text, so that leaving loses none. */
   isAsGiven?: boolean;
+  /** The marks that the user has made, where the others come from a pasted text. */
+  ownMarks?: Scene['marks'];
   /** Is lit while no condition is. */
   lit?: Condition | Term;
   /** The head of the panel. */
@@ -42,14 +44,14 @@ interface Props {
 }
 
 /** A figure with its conditions, which are stated and changed here, and the values that they fix. */
-export function BuilderScreen({ scene, update, title, sourceOf, withheld, isAsGiven, lit, children }: Props) {
+export function BuilderScreen({ scene, update, title, sourceOf, withheld, isAsGiven, ownMarks, lit, children }: Props) {
   const { t } = useTranslation();
   const { marks, names, toolState } = scene;
   const built = scene.built!;
   const { conditions } = built;
   const solid = useMemo(() => builtSolid(built, { marks, names }), [built, marks, names]);
   const subject = useMemo(() => (solid.kind.title.length > 0 ? titleOf(solid) : undefined), [solid]);
-  const { onSaved } = useUnsavedFigure(scene, isAsGiven);
+  const { onSaved } = useUnsavedFigure({ built, marks: ownMarks ?? marks }, isAsGiven);
 
   const stating = useStating({ built, marks, names }, solid, update);
   const { draft, chosen } = stating;

@@ -51,6 +51,8 @@ export function ProblemEditor({ text, onChange, action, onDraw }: Props) {
   }
 
   function replace(whole: string) {
+    // A second paste of the same text must keep what the first took away.
+    if (whole === text) return;
     selection.current = null;
     edit(whole);
     if (whole !== replaced || whole === '') setReplaced(text);

@@ -41,17 +41,18 @@ export function ProblemFigure() {
   const [uncovered, setUncovered] = useState<string[]>([]);
   const [editing, setEditing] = useState(false);
   const [firstText] = useState(text);
-  const own = () => ownMarking(scene, answers.part);
+  const { marks, names } = scene;
+  const own = useMemo(() => ownMarking({ marks, names }, answers.part), [marks, names, answers]);
 
   function tap({ key, index, part }: Row, uncover: boolean) {
     setUncovered([...(uncover ? [key] : []), ...uncovered.filter((other) => other !== key)]);
     if (index === answers.shown) return;
-    const drawn = drawPart({ ...problem, part: index }, part, own());
+    const drawn = drawPart({ ...problem, part: index }, part, own);
     if (drawn.ok) update({ ...drawn.value, progress: 0 });
   }
 
   function redraw(mended: string) {
-    const drawn = drawProblem(mended, own(), setAside);
+    const drawn = drawProblem(mended, own, setAside);
     if (!drawn.ok) return drawn;
     update({ ...drawn.value, progress: 0, camera: null });
     setUncovered([]);
@@ -78,6 +79,7 @@ export function ProblemFigure() {
       }}
       lit={litBy(rows.find(({ key }) => key === uncovered[0])?.question)}
       isAsGiven={!answers.isAmended && text === firstText}
+      ownMarks={own.marks}
       withheld={isInDoubt || rowsOf(answers).some(isCovered)}
     >
       <Doubts
@@ -88,8 +90,8 @@ export function ProblemFigure() {
         onEdit={() => setEditing(true)}
       />
       <Questions {...{ scene, text, answers, uncovered }} onTap={tap} />
-      {freeIds(scene.marks).length > 0 && <Note text={t('paste.movable')} />}
-      <Movers built={built} names={scene.names} onChange={move} />
+      {freeIds(marks).length > 0 && <Note text={t('paste.movable')} />}
+      <Movers built={built} names={names} onChange={move} />
       <TitledGroup title={t('paste.text')}>
         <MarkedText text={text} clauses={reading.clauses} />
         <Button icon="rename" label={t('paste.edit')} onPress={() => setEditing(true)} testID="problem-edit" />
