@@ -60,6 +60,9 @@ export function SizeInput(props: Props) {
     typed.current = null;
   }, [text, testID, selectAll]);
 
+  // An input that is removed while it has the focus sends no blur.
+  useEffect(() => () => void (latest.current.focused && latest.current.onBlur()), []);
+
   const hasNext = onNext !== undefined;
   useEffect(() => {
     if (!focused) return;
