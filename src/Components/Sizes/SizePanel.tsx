@@ -121,12 +121,12 @@ export function SizePanel({ solidType, params, points, onChange, onFocusField, o
             />
           ))}
         </View>
-        <SizeRefusal {...sizeTexts} params={params} />
+        <SizeRefusal {...sizeTexts} solid={{ ...solid, points }} params={params} />
       </View>
       <FitChoice solid={solid} params={params} onChange={onChange} />
       {touchedKey && (
         <FieldTools kind={kind} givens={keys} own={touchedKey} onReplace={(key) => give(key, touchedKey)}>
-          {slides && <SizeSlider {...{ solidType, params, onChange, onPreview }} given={touchedKey} />}
+          {slides && <SizeSlider {...{ solidType, params, points, onChange, onPreview }} given={touchedKey} />}
         </FieldTools>
       )}
     </View>

@@ -22,7 +22,7 @@ export function SizeRefusal({ solid, params, typed, readings, conflict }: Props)
   const message = reasons.map((reason) => plain(reason)).join('\n');
   const kept = givensOf(solid)
     .filter((key) => typed[key] !== params[key])
-    .map((key) => phrase('common.keptSize', { size: statementOf(solid.kind, key, solid.sizes[key]) }));
+    .map((key) => phrase('common.keptSize', { size: statementOf(solid.kind, key, solid.sizes[key], solid) }));
   return (
     <View style={styles.refusal}>
       <Alert text={message} variant="caption" style={styles.message} testID="size-message" />

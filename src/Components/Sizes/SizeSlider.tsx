@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { quantityOf, symbolOf, unitOf } from '../../geometry/solids/formulas';
 import type { SolidType } from '../../geometry/solids/registry';
+import type { Sized } from '../../geometry/solids/types';
 import { type Params, readingOf } from '../../reading/readSolid';
 import { colors, space, TOUCH } from '../../theme/theme';
 import { KEEP_FOCUS } from '../Controls/Tappable';
@@ -21,6 +22,7 @@ const NAME_WIDTH = 68;
 interface Props {
   solidType: SolidType;
   params: Params;
+  points: Sized['points'];
   /** The key of the given that it changes. */
   given: string;
   onPreview: SizePreview;
@@ -39,7 +41,7 @@ function Goal({ thumb, textFor }: { thumb: Playhead; textFor(share: number): str
 }
 
 /** Changes one given continuously. The scene hears nothing until it rests, on a round value. */
-export function SizeSlider({ solidType, params, given, onPreview, onChange }: Props) {
+export function SizeSlider({ solidType, params, points, given, onPreview, onChange }: Props) {
   const { t } = useTranslation();
   const solid = readingOf(solidType, params);
   const quantity = quantityOf(solid.kind, given)!;
@@ -76,7 +78,7 @@ export function SizeSlider({ solidType, params, given, onPreview, onChange }: Pr
   return (
     <View style={styles.slider} {...KEEP_FOCUS}>
       <View aria-hidden style={[styles.name, { width: NAME_WIDTH * useTextScale() }]}>
-        <MathText expr={symbolOf(quantity)} />
+        <MathText expr={symbolOf(quantity, { points })} />
         <Goal
           thumb={thumb}
           textFor={(moved) =>

@@ -5,8 +5,7 @@ import type { Solid, SolidType } from '../../geometry/solids/registry';
 import { initialParams, solidOf } from '../../reading/readSolid';
 import { type Scene, sizedType, subjectOf } from '../../state/scene';
 import { TitledGroup } from '../Layout/TitledGroup';
-import { SidesChoice } from './SidesChoice';
-import { SizePanel } from './SizePanel';
+import { SidesAndSizes } from './SidesAndSizes';
 import { SolidPicker } from './SolidPicker';
 
 /** The change that gives a scene another solid, by default at its usual sizes, in the textbook's view. */
@@ -24,13 +23,14 @@ export function withSolid<State>(
 
 interface Props<State> {
   scene: Scene<State>;
+  solid: Solid;
   update(patch: Partial<Scene<State>>): void;
   /** The tool's state on a newly chosen solid. */
   stateFor(solid: Solid): State;
 }
 
 /** The part of a tool's panel that chooses its solid and takes the sizes. */
-export function SolidAndSizes<State>({ scene, update, stateFor }: Props<State>) {
+export function SolidAndSizes<State>({ scene, solid, update, stateFor }: Props<State>) {
   const { params } = scene;
   const solidType = sizedType(scene);
   const { t } = useTranslation();
@@ -38,14 +38,12 @@ export function SolidAndSizes<State>({ scene, update, stateFor }: Props<State>) 
     <TitledGroup title={t('sizes.solidAndSizes')}>
       <SolidPicker value={solidType} n={params.n} onChange={(type) => update(withSolid(type, stateFor))} />
       {solidType && (
-        <>
-          <SidesChoice
-            solidType={solidType}
-            params={params}
-            onChange={(sided) => update(withSolid(solidType, stateFor, sided))}
-          />
-          <SizePanel solidType={solidType} params={params} onChange={(typed) => update({ params: typed })} />
-        </>
+        <SidesAndSizes
+          {...{ solidType, params }}
+          points={solid.points}
+          onSizes={(typed) => update({ params: typed })}
+          onSides={(sided) => update(withSolid(solidType, stateFor, sided))}
+        />
       )}
     </TitledGroup>
   );

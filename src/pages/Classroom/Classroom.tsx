@@ -159,6 +159,7 @@ function Presenting({ board }: { board: Board }) {
             <LessonPanel
               solidType={showsSolid(scene.toolState, whole) ? sizedType(scene) : null}
               params={scene.params}
+              points={solid.points}
               report={whole.report}
               revealed={lesson.revealed}
               onSizes={(params) => update({ params })}

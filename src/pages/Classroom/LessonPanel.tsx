@@ -6,12 +6,9 @@ import { Button } from '../../Components/Controls/Button';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { useReveal } from '../../Components/Scene/PanelScrollView';
 import { useKeypadTarget } from '../../Components/Sizes/KeypadProvider';
-import { SidesChoice } from '../../Components/Sizes/SidesChoice';
-import { SizePanel } from '../../Components/Sizes/SizePanel';
-import type { SizePreview } from '../../Components/Sizes/sizePreview';
+import { SidesAndSizes, type SizesProps } from '../../Components/Sizes/SidesAndSizes';
 import { BarText } from '../../Components/Text/ScaleProvider';
 import type { SolidType } from '../../geometry/solids/registry';
-import type { Params } from '../../reading/readSolid';
 import { space } from '../../theme/theme';
 import { firstParts } from '../../tools/classroom/lesson';
 import type { SceneReport } from '../../tools/types';
@@ -57,19 +54,15 @@ export function RevealButtons({ revealed, total, onReveal }: ButtonsProps) {
   );
 }
 
-interface Props {
+interface Props extends Omit<SizesProps, 'solidType'> {
   /** Null where the figure has no sizes to change. */
   solidType: SolidType | null;
-  params: Params;
   report: SceneReport;
   revealed: number;
-  onSizes(params: Params): void;
-  onPreview?: SizePreview;
-  onSides?(params: Params): void;
 }
 
 /** The sizes or the problem, and as much of the report as is revealed, with its newest part in view. */
-export function LessonPanel({ solidType, params, report, revealed, onSizes, onPreview, onSides }: Props) {
+export function LessonPanel({ solidType, report, revealed, ...sizes }: Props) {
   const reveal = useReveal();
   const card = useRef<View>(null);
   const scrolledFor = useRef(revealed);
@@ -82,8 +75,7 @@ export function LessonPanel({ solidType, params, report, revealed, onSizes, onPr
 
   return (
     <>
-      {solidType && onSides && <SidesChoice solidType={solidType} params={params} onChange={onSides} />}
-      {solidType && <SizePanel solidType={solidType} params={params} onChange={onSizes} onPreview={onPreview} />}
+      {solidType && <SidesAndSizes solidType={solidType} {...sizes} />}
       <View ref={card} collapsable={false} onLayout={followNewest}>
         <ReportCard report={solidType ? { ...shown, given: undefined } : shown} />
       </View>

@@ -112,7 +112,7 @@ export function Measure() {
       <Revealed wanted={Boolean(scene.problem && answer)}>
         <ReportCard report={{ findings: [], notes: answer ? [] : notes, steps }} />
       </Revealed>
-      <SolidAndSizes scene={scene} update={update} stateFor={() => ({ kind, picks: [], method })} />
+      <SolidAndSizes {...{ scene, solid, update }} stateFor={() => ({ kind, picks: [], method })} />
     </SceneScreen>
   );
 }

@@ -9,8 +9,7 @@ import { RatioChoice } from '../../Components/Picking/RatioChoice';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useRepick, useScene, useSolid } from '../../Components/Scene/useScene';
 import { Verdict } from '../../Components/Scene/Verdict';
-import { SidesChoice } from '../../Components/Sizes/SidesChoice';
-import { SizePanel } from '../../Components/Sizes/SizePanel';
+import { SidesAndSizes } from '../../Components/Sizes/SidesAndSizes';
 import { withSolid } from '../../Components/Sizes/SolidAndSizes';
 import { SolidPicker } from '../../Components/Sizes/SolidPicker';
 import { Txt } from '../../Components/Text/Txt';
@@ -83,10 +82,12 @@ export function Path() {
     >
       <SolidPicker value={sizedType(scene)} n={params.n} among={PATH_SOLIDS} onChange={choose} />
       {supported && !scene.built && (
-        <>
-          <SidesChoice solidType={solidType} params={params} onChange={(sided) => choose(solidType, sided)} />
-          <SizePanel solidType={solidType} params={params} onChange={(typed) => update({ params: typed })} />
-        </>
+        <SidesAndSizes
+          {...{ solidType, params }}
+          points={solid.points}
+          onSizes={(typed) => update({ params: typed })}
+          onSides={(sided) => choose(solidType, sided)}
+        />
       )}
       {body.kind === 'revolved' && <WayControls body={body} way={wayOf(solid, state)} onChange={go} />}
       {routes.length > 0 && <RouteCards routes={routes} />}

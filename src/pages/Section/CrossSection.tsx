@@ -123,7 +123,7 @@ export function CrossSection() {
       )}
       {!settled && details}
       <Presets model={solid} picks={setting ? [] : picks} onChoose={choosePreset} />
-      <SolidAndSizes scene={scene} update={update} stateFor={sectionTool.initial} />
+      <SolidAndSizes {...{ scene, solid, update }} stateFor={sectionTool.initial} />
     </SceneScreen>
   );
 }

@@ -83,7 +83,7 @@ export function Spheres() {
       <ReportCard report={picks ? { findings: others } : shown ? { findings: report.findings } : report} />
       {picks && <PickingPanel picking={picking} />}
       <ReportCard report={{ findings: [], steps: report.steps }} />
-      <SolidAndSizes scene={scene} update={update} stateFor={() => ({ kind, picks: picks && [] })} />
+      <SolidAndSizes {...{ scene, solid, update }} stateFor={() => ({ kind, picks: picks && [] })} />
     </SceneScreen>
   );
 }

@@ -75,7 +75,7 @@ export function Views() {
       {cubes === 'fromViews' && <FromViewsPanel {...panel} solved={report.findings.length > 0} />}
       {!cubes && (
         <>
-          <SolidAndSizes scene={scene} update={update} stateFor={() => state} />
+          <SolidAndSizes {...{ scene, solid, update }} stateFor={() => state} />
           <DimensionsToggle {...panel} />
           <Toggle
             label={t('views.turned')}
