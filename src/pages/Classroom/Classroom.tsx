@@ -41,7 +41,8 @@ function Presenting({ board }: { board: Board }) {
   const [scene, update] = useScene(classroomTool);
   const { solid, presentation, whole, ...lesson } = useLesson(scene, update);
   const { motion } = presentation.animation;
-  const playhead = usePlayhead(scene.progress, presentation.animation);
+  const motionKey = JSON.stringify([sizedType(scene), scene.params.n]);
+  const playhead = usePlayhead(scene.progress, presentation.animation, motionKey);
   const canvas = useRef<CanvasHandle>(null);
   const [mode, setMode] = useState<Mode>('turn');
   const [pen, setPen] = useState<PenChoice>({ color: 'red', width: 'medium' });
@@ -97,7 +98,7 @@ function Presenting({ board }: { board: Board }) {
 
   const player = motion && (
     <PlayerBar
-      key={scene.solidType}
+      key={motionKey}
       playhead={playhead}
       seconds={motion.seconds}
       onRest={(progress) => update({ progress })}
