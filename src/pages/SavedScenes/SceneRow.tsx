@@ -38,7 +38,7 @@ function givensText({ solidType, params, names }: SavedScene, labelStyle: LabelS
   return statedIn(kind, params)
     .map((given) => {
       const typed = params[given.key];
-      return `${plainText(symbolOf(given, solid), labelStyle)} = ${unitOf(given) ? typed.replace(/°?$/, '°') : typed}`;
+      return `${plainText(symbolOf(given, solid), labelStyle)} = ${unitOf(given) ? typed.replace(/\d$/, '$&°') : typed}`;
     })
     .concat(params.n ? `n = ${params.n}` : [])
     .join(', ');
