@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { phrase } from '../../notation/phrase';
 import { readShare } from '../../reading/readShare';
-import { colors, space } from '../../theme/theme';
+import { colors } from '../../theme/theme';
+import { WrapRow } from '../Layout/WrapRow';
 import { Sentence } from '../Notation/Sentence';
 import { SizeInput } from '../Sizes/SizeInput';
 import type { Steps } from './useSteps';
@@ -19,7 +20,7 @@ export function RatioFields({ steps: { ratio, setRatio } }: { steps: Steps }) {
   const share = readShare(...ratio);
   return (
     <View ref={area} collapsable={false} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
-      <View style={styles.fields}>
+      <WrapRow>
         {LABELS.map((label, i) => (
           <SizeInput
             key={label.key}
@@ -37,10 +38,8 @@ export function RatioFields({ steps: { ratio, setRatio } }: { steps: Steps }) {
             testID={`ratio-${i}`}
           />
         ))}
-      </View>
+      </WrapRow>
       {!share.ok && <Sentence phrase={share.reason} variant="caption" color={colors.error} />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s } });

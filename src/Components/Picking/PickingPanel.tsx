@@ -7,6 +7,7 @@ import { type Phrase, phrase } from '../../notation/phrase';
 import { colors, radius, space } from '../../theme/theme';
 import { Button } from '../Controls/Button';
 import { Tappable } from '../Controls/Tappable';
+import { WrapRow } from '../Layout/WrapRow';
 import { Sentence } from '../Notation/Sentence';
 import { usePlainPhrase } from '../Notation/usePlainPhrase';
 import { RatioChoice } from './RatioChoice';
@@ -15,7 +16,7 @@ import type { Picking } from './usePicking';
 function CandidateList({ picking }: { picking: Picking }) {
   const plain = usePlainPhrase();
   return (
-    <View style={styles.wrap}>
+    <WrapRow>
       {picking.candidates.map(({ key, choice, title }) => (
         <Tappable
           key={key}
@@ -27,7 +28,7 @@ function CandidateList({ picking }: { picking: Picking }) {
           <Sentence phrase={title} />
         </Tappable>
       ))}
-    </View>
+    </WrapRow>
   );
 }
 
@@ -61,7 +62,7 @@ export function PickingPanel({ picking }: Props) {
   return (
     <View style={styles.panel}>
       {!open && <Picked picking={picking} />}
-      <View style={styles.wrap}>
+      <WrapRow>
         <Button label={t('picking.undo')} disabled={none} onPress={picking.undo} testID="pick-undo" />
         <Button label={t('picking.clear')} disabled={none} onPress={picking.clear} testID="pick-clear" />
         {open && (
@@ -71,7 +72,7 @@ export function PickingPanel({ picking }: Props) {
             testID="pick-list"
           />
         )}
-      </View>
+      </WrapRow>
       {open && model.segments.length > 0 && <RatioChoice ratio={picking.ratio} onChange={picking.setRatio} />}
       {open && listed && <CandidateList picking={picking} />}
     </View>
@@ -81,7 +82,6 @@ export function PickingPanel({ picking }: Props) {
 const styles = StyleSheet.create({
   picked: { paddingVertical: space.s },
   panel: { gap: space.s },
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   chip: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,5 @@
 import { createRef, type Ref, useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { givensOf, isFormula, symbolOf, unitOf } from '../../geometry/solids/formulas';
 import type { SolidType } from '../../geometry/solids/registry';
@@ -7,7 +7,7 @@ import type { Sized } from '../../geometry/solids/types';
 import { phrase } from '../../notation/phrase';
 import { type Params, statedIn } from '../../reading/readSolid';
 import { givenToDrop } from '../../reading/restate';
-import { space } from '../../theme/theme';
+import { WrapRow } from '../Layout/WrapRow';
 import { FieldTools } from './FieldTools';
 import { FitChoice } from './FitChoice';
 import { SizeInput } from './SizeInput';
@@ -98,7 +98,7 @@ export function SizePanel({ solidType, params, points, onChange, onFocusField, o
   return (
     <View>
       <View ref={area} collapsable={false} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
-        <View style={styles.fields}>
+        <WrapRow>
           {stated.map((quantity, place) => (
             <SizeInput
               key={place}
@@ -120,7 +120,7 @@ export function SizePanel({ solidType, params, points, onChange, onFocusField, o
               testID={`param-${quantity.key}`}
             />
           ))}
-        </View>
+        </WrapRow>
         <SizeRefusal {...sizeTexts} solid={{ ...solid, points }} params={params} />
       </View>
       <FitChoice solid={solid} params={params} onChange={onChange} />
@@ -132,5 +132,3 @@ export function SizePanel({ solidType, params, points, onChange, onFocusField, o
     </View>
   );
 }
-
-const styles = StyleSheet.create({ fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s } });

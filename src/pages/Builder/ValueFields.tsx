@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { Choice } from '../../Components/Controls/Choice';
+import { WrapRow } from '../../Components/Layout/WrapRow';
 import { Sentence } from '../../Components/Notation/Sentence';
 import { SizeInput } from '../../Components/Sizes/SizeInput';
 import { termPhrase } from '../../geometry/conditions/wording';
@@ -52,7 +53,7 @@ export function ValueFields({ asked, stating }: { asked: Asked; stating: Stating
           onChange={setForm}
         />
       )}
-      <View style={styles.fields}>
+      <WrapRow>
         {inputs.map((input, i) => (
           <SizeInput
             key={i}
@@ -72,7 +73,7 @@ export function ValueFields({ asked, stating }: { asked: Asked; stating: Stating
             testID={`amount-${i}`}
           />
         ))}
-      </View>
+      </WrapRow>
       {fault && (
         <View role="alert">
           <Sentence phrase={fault} variant="caption" color={colors.error} testID="amount-message" />
@@ -84,5 +85,4 @@ export function ValueFields({ asked, stating }: { asked: Asked; stating: Stating
 
 const styles = StyleSheet.create({
   area: { gap: space.xs },
-  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
 });

@@ -1,6 +1,5 @@
 import { useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../Components/Controls/Button';
 import { Choice } from '../../Components/Controls/Choice';
@@ -8,13 +7,13 @@ import { Dialog } from '../../Components/Controls/Dialog';
 import { Toggle } from '../../Components/Controls/Toggle';
 import type { Board } from '../../Components/Ink/Board';
 import { TitledGroup } from '../../Components/Layout/TitledGroup';
+import { WrapRow } from '../../Components/Layout/WrapRow';
 import { Alert } from '../../Components/Text/Status';
 import { Txt } from '../../Components/Text/Txt';
 import type { FlatNet } from '../../geometry/unfolding/flatNet';
 import { PictureTooLarge } from '../../painters/skia/PictureTooLarge';
 import { DESTINATIONS } from '../../services/exports/deliver';
 import type { Format } from '../../services/exports/file';
-import { space } from '../../theme/theme';
 import type { Presentation } from '../../tools/types';
 import type { CanvasHandle } from './Canvas';
 import { CardShot, type CardShotHandle } from './CardShot';
@@ -87,7 +86,7 @@ export function Exporter({
         )}
         <TitledGroup title={t('classroom.export.screen')}>
           <Toggle label={t('classroom.export.withCard')} value={withCard} onChange={setWithCard} />
-          <View style={styles.choices}>
+          <WrapRow>
             {FACTORS.map((factor) => {
               const tooLarge = factor > FACTORS[0] ? 'tooLarge' : withCard ? 'cardTooLarge' : 'failed';
               return (
@@ -105,11 +104,11 @@ export function Exporter({
               onPress={() => start('gif', make.gif())}
               testID="export-gif"
             />
-          </View>
+          </WrapRow>
         </TitledGroup>
         <TitledGroup title={t('classroom.export.worksheet')}>
           <Toggle label={t('classroom.export.withAnswers')} value={withAnswers} onChange={setWithAnswers} />
-          <View style={styles.choices}>
+          <WrapRow>
             <Button
               label={t('classroom.export.worksheetPng')}
               onPress={() => start('png', make.worksheetPng(withAnswers))}
@@ -120,7 +119,7 @@ export function Exporter({
               onPress={() => start('svg', make.worksheetSvg(withAnswers))}
               testID="export-svg"
             />
-          </View>
+          </WrapRow>
         </TitledGroup>
         {net && (
           <TitledGroup title={t('classroom.export.net')}>
@@ -139,5 +138,3 @@ export function Exporter({
     </>
   );
 }
-
-const styles = StyleSheet.create({ choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s } });

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../Components/Controls/Button';
 import { Choice } from '../../Components/Controls/Choice';
+import { WrapRow } from '../../Components/Layout/WrapRow';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { Picked, PickingPanel } from '../../Components/Picking/PickingPanel';
 import { usePicking } from '../../Components/Picking/usePicking';
@@ -20,7 +20,6 @@ import type { SolidType } from '../../geometry/solids/registry';
 import { math } from '../../notation/math';
 import { phrase } from '../../notation/phrase';
 import { sizedType } from '../../state/scene';
-import { space } from '../../theme/theme';
 import { measureTool, presentMeasure } from '../../tools/measure';
 import { FacePlaneButton } from './FacePlaneButton';
 
@@ -90,7 +89,7 @@ export function Measure() {
       />
       {answer && <ReportCard report={{ findings: findings.filter((finding) => finding !== answer), notes }} />}
       <PickingPanel picking={picking} />
-      <View style={styles.buttons}>
+      <WrapRow>
         {/* The example would replace a figure that the user has made. */}
         {!scene.built && <Button label={t('measure.example')} onPress={showExample} testID="example" />}
         <FacePlaneButton
@@ -99,7 +98,7 @@ export function Measure() {
           camera={scene.camera}
           onChange={(camera) => update({ camera })}
         />
-      </View>
+      </WrapRow>
       {answer && (
         <Choice
           label={t('measure.method')}
@@ -116,5 +115,3 @@ export function Measure() {
     </SceneScreen>
   );
 }
-
-const styles = StyleSheet.create({ buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s } });

@@ -1,8 +1,8 @@
 import { Suspense, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../Components/Controls/Button';
 import { Square, SquareGrid } from '../../Components/Controls/SquareGrid';
+import { WrapRow } from '../../Components/Layout/WrapRow';
 import { lazily } from '../../Components/Layout/lazily';
 import { Loading } from '../../Components/Layout/Loading';
 import { ReportCard } from '../../Components/Notation/ReportCard';
@@ -114,20 +114,20 @@ export function Fold() {
           {correct !== undefined && <GuessVerdict correct={correct} />}
           <ReportCard report={{ ...report, given: undefined }} />
           {state.unanswered ? (
-            <View style={rows.buttons}>
+            <WrapRow arrange="centred">
               <Guesses state={state} onGuess={reveal} />
               <Button kind="quiet" label={t('nets.reveal')} onPress={() => reveal()} testID="reveal-fold" />
-            </View>
+            </WrapRow>
           ) : (
             scene.progress === 1 && <UprightFaces state={state} onTurn={(camera) => update({ camera })} />
           )}
-          <View style={rows.buttons}>
+          <WrapRow arrange="centred">
             <Button label={t('nets.write')} onPress={() => setTask('write')} testID="net-write" />
             <Button label={t('nets.mark')} onPress={() => begin('mark')} testID="net-mark" />
             {cells.every(([row]) => row < GRID.rows) && (
               <Button label={t('nets.redraw')} onPress={() => begin('redraw')} testID="net-redraw" />
             )}
-          </View>
+          </WrapRow>
         </>
       )}
       {task === 'redraw' && (

@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../Components/Controls/Button';
 import { Toggle } from '../../Components/Controls/Toggle';
 import { Page } from '../../Components/Layout/Page';
+import { WrapRow } from '../../Components/Layout/WrapRow';
 import { foldsToCube } from '../../geometry/nets/folding';
 import { drawFace } from '../../geometry/nets/quiz';
 import { cellsOf, type PlacedShape } from '../../geometry/nets/shapes';
@@ -12,7 +12,6 @@ import { foldScene, type FoldState } from '../../tools/nets';
 import { Fold } from './Fold';
 import { Gallery } from './Gallery';
 import { NetsTabs } from './NetsTabs';
-import { rows } from './Question';
 
 /** The gallery has told that a net folds, so a net asks for an opposite face. */
 const asQuestion = (shape: PlacedShape): FoldState => ({
@@ -33,7 +32,7 @@ export function Nets({ route, navigation }: ScreenProps<'nets'>) {
   if (route.params?.scene) return <Fold />;
   return (
     <Page title={<NetsTabs />}>
-      <View style={[rows.buttons, rows.spread]}>
+      <WrapRow arrange="spread">
         <Button
           icon="plus"
           label={t('nets.own')}
@@ -41,7 +40,7 @@ export function Nets({ route, navigation }: ScreenProps<'nets'>) {
           testID="own-net"
         />
         <Toggle label={t('nets.guessFirst')} value={guessFirst} onChange={setGuessFirst} testID="guess-first" />
-      </View>
+      </WrapRow>
       <Gallery onOpen={openShape} />
     </Page>
   );

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../Components/Controls/Button';
 import { Status } from '../../Components/Text/Status';
-import { colors, space } from '../../theme/theme';
+import { colors } from '../../theme/theme';
 import { textsOf, type FoldState, type Guess } from '../../tools/nets/state';
 
 /** What can be guessed of a shape that waits: whether it folds, or which face is opposite the one asked about. */
@@ -34,8 +33,3 @@ export function GuessVerdict({ correct }: { correct: boolean }) {
     />
   );
 }
-
-export const rows = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
-  spread: { justifyContent: 'space-between' },
-});

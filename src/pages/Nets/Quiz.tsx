@@ -1,9 +1,9 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../Components/Controls/Button';
 import { Choice } from '../../Components/Controls/Choice';
+import { WrapRow } from '../../Components/Layout/WrapRow';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { still } from '../../figure/compose';
@@ -16,7 +16,7 @@ import { foldScene, presentFold } from '../../tools/nets';
 import { answered } from '../../tools/nets/edits';
 import { rightGuess, type Guess } from '../../tools/nets/state';
 import { NetsTabs } from './NetsTabs';
-import { Guesses, GuessVerdict, rows } from './Question';
+import { Guesses, GuessVerdict } from './Question';
 import { Score } from './Score';
 import { useLayoutText } from './useLayoutText';
 
@@ -69,16 +69,16 @@ export function Quiz() {
       player={{ autoPlay: true }}
     >
       {correct !== null && (
-        <View style={[rows.buttons, rows.spread]}>
+        <WrapRow arrange="spread">
           <GuessVerdict correct={correct} />
           <Button kind="primary" label={t('nets.next')} onPress={() => next(kind)} testID="quiz-next" />
-        </View>
+        </WrapRow>
       )}
       <ReportCard report={{ ...report, given: undefined }} />
       {correct === null && (
-        <View style={rows.buttons}>
+        <WrapRow arrange="centred">
           <Guesses state={shape} onGuess={answer} />
-        </View>
+        </WrapRow>
       )}
       <Score />
       <Choice

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Tappable } from '../../Components/Controls/Tappable';
 import { TitledGroup } from '../../Components/Layout/TitledGroup';
+import { WrapRow } from '../../Components/Layout/WrapRow';
 import { Txt } from '../../Components/Text/Txt';
 import type { Camera } from '../../drawing/camera';
 import { foldsToCube } from '../../geometry/nets/folding';
 import { colors, radius, space } from '../../theme/theme';
 import { squaresOf, type FoldState } from '../../tools/nets/state';
 import { uprightCamera } from '../../tools/nets/uprightCamera';
-import { rows } from './Question';
 
 /** A button for each written face, which turns the folded cube so that the face is in front and the right way up. */
 export function UprightFaces({ state, onTurn }: { state: FoldState; onTurn(camera: Camera): void }) {
@@ -17,7 +17,7 @@ export function UprightFaces({ state, onTurn }: { state: FoldState; onTurn(camer
   if (!state.writings?.length || !foldsToCube(cells)) return null;
   return (
     <TitledGroup title={t('nets.upright')}>
-      <View style={rows.buttons}>
+      <WrapRow arrange="centred">
         {state.writings.map((writing, i) => (
           <Tappable
             key={i}
@@ -29,7 +29,7 @@ export function UprightFaces({ state, onTurn }: { state: FoldState; onTurn(camer
             <Txt userText>{writing.text}</Txt>
           </Tappable>
         ))}
-      </View>
+      </WrapRow>
     </TitledGroup>
   );
 }

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../Components/Controls/Button';
 import { TextField } from '../../Components/Controls/TextField';
+import { WrapRow } from '../../Components/Layout/WrapRow';
 import { usePlainPhrase } from '../../Components/Notation/usePlainPhrase';
 import type { Selection } from '../../Components/Sizes/editing';
 import { Alert } from '../../Components/Text/Status';
@@ -92,7 +93,7 @@ export function ProblemEditor({ text, onChange, action, onDraw }: Props) {
         testID="problem-text"
       />
       <SignKeys onKey={insert} />
-      <View style={styles.buttons}>
+      <WrapRow>
         <Button label={t('paste.paste')} onPress={paste} testID="problem-paste" />
         {replaced ? (
           <Button label={t('paste.restore')} onPress={() => replace(replaced)} testID="problem-restore" />
@@ -102,7 +103,7 @@ export function ProblemEditor({ text, onChange, action, onDraw }: Props) {
         <View style={styles.main}>
           <Button kind="primary" label={action} onPress={draw} testID="problem-draw" />
         </View>
-      </View>
+      </WrapRow>
       {why && <Alert text={plain(why.reason)} testID="problem-refusal" />}
       {why?.clauses && <MarkedText text={text} clauses={why.clauses} />}
     </View>
@@ -112,6 +113,5 @@ export function ProblemEditor({ text, onChange, action, onDraw }: Props) {
 const styles = StyleSheet.create({
   editor: { gap: space.s },
   box: { height: BOX_HEIGHT, paddingVertical: space.s, textAlignVertical: 'top' },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   main: { flexGrow: 1 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../Components/Controls/Button';
+import { WrapRow } from '../../Components/Layout/WrapRow';
 import { Sentence } from '../../Components/Notation/Sentence';
 import { phrase } from '../../notation/phrase';
 import type { Part, Question } from '../../reading/problem/types';
@@ -54,7 +55,7 @@ export function Uncovered({ scene, answers, part, question, isLocked, onOpen }: 
   const working = built && workingOf({ ...scene, built }, question);
   return (
     <View style={styles.answer}>
-      <View style={styles.line}>
+      <WrapRow arrange="spread">
         <Sentence
           phrase={
             isLocked && answer.ok
@@ -72,7 +73,7 @@ export function Uncovered({ scene, answers, part, question, isLocked, onOpen }: 
             onOpen={onOpen}
           />
         )}
-      </View>
+      </WrapRow>
       {proofs.map((proof, i) => (
         <View key={i} style={styles.answer} testID="answer-vectors">
           {proof.steps.map((step, n) => (
@@ -87,5 +88,4 @@ export function Uncovered({ scene, answers, part, question, isLocked, onOpen }: 
 
 const styles = StyleSheet.create({
   answer: { gap: space.s, paddingBottom: space.s },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.s },
 });

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../Components/Controls/Button';
 import { Choice } from '../../Components/Controls/Choice';
 import { ListRow } from '../../Components/Controls/ListRow';
 import { Page } from '../../Components/Layout/Page';
 import { TitledGroup } from '../../Components/Layout/TitledGroup';
+import { WrapRow } from '../../Components/Layout/WrapRow';
 import { MathText } from '../../Components/Notation/MathText';
 import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
 import { useStoreRequest } from '../../Components/Purchase/useStoreRequest';
@@ -16,7 +16,7 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { hasPro } from '../../state/purchases';
 import { changeSettings } from '../../state/settings';
 import { HIDDEN_STYLES, LABEL_STYLES } from '../../state/stored/tables';
-import { colors, space } from '../../theme/theme';
+import { colors } from '../../theme/theme';
 import { PrivacyPolicy } from './PrivacyPolicy';
 
 const EXAMPLE = math`ABCD-A_1B_1C_1D_1`;
@@ -36,12 +36,12 @@ export function Settings({ navigation }: ScreenProps<'settings'>) {
           value={labelStyle}
           onChange={(value) => dispatch(changeSettings({ labelStyle: value }))}
         />
-        <View style={styles.example}>
+        <WrapRow arrange="centred">
           <Txt variant="caption" color={colors.quiet}>
             {t('settings.labelExample')}
           </Txt>
           <MathText expr={EXAMPLE} />
-        </View>
+        </WrapRow>
       </TitledGroup>
       <TitledGroup title={t('settings.hiddenStyle')}>
         <Choice
@@ -60,7 +60,3 @@ export function Settings({ navigation }: ScreenProps<'settings'>) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  example: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
-});

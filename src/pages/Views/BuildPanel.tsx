@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { Choice } from '../../Components/Controls/Choice';
 import { Square, SquareGrid } from '../../Components/Controls/SquareGrid';
 import { Tappable } from '../../Components/Controls/Tappable';
+import { WrapRow } from '../../Components/Layout/WrapRow';
 import { BarText } from '../../Components/Text/ScaleProvider';
 import { Txt } from '../../Components/Text/Txt';
 import type { Cell } from '../../geometry/nets/cells';
 import { PLACES, SIDE, SQUARES, withHeight } from '../../geometry/stacks/stack';
 import { colors, radius, space } from '../../theme/theme';
 import { heightsIn, NO_CUBES } from '../../tools/views/state';
-import { DimensionsToggle, DisplayChoice, GridHint, styles, type PanelProps } from './controls';
+import { DimensionsToggle, DisplayChoice, GridHint, type PanelProps } from './controls';
 
 const TAPPINGS = ['add', 'remove'] as const;
 
@@ -42,7 +43,7 @@ export function BuildPanel({ tapping, onTapping, ...panel }: Props) {
 
   return (
     <>
-      <View style={styles.row}>
+      <WrapRow arrange="spread">
         <DisplayChoice {...panel} />
         {panel.state.alone ? (
           <Choice
@@ -54,7 +55,7 @@ export function BuildPanel({ tapping, onTapping, ...panel }: Props) {
         ) : (
           <DimensionsToggle {...panel} />
         )}
-      </View>
+      </WrapRow>
       <View style={keys.row}>
         <BarText>
           {[...PLACES, SIDE].map((height) => (

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Choice } from '../../Components/Controls/Choice';
 import { Square, SquareGrid } from '../../Components/Controls/SquareGrid';
+import { WrapRow } from '../../Components/Layout/WrapRow';
 import { SIDES, type Side } from '../../drawing/threeViews/Sheet';
 import { EXTREMES } from '../../geometry/stacks/fromViews';
 import { SIDE, withHeight } from '../../geometry/stacks/stack';
 import { NO_VIEWS, viewsIn } from '../../tools/views/state';
-import { DisplayChoice, GridHint, styles, type PanelProps } from './controls';
+import { DisplayChoice, GridHint, type PanelProps } from './controls';
 
 /** A grid on which each given view is drawn in turn. What comes and goes stands below it, so that it holds still. */
 export function FromViewsPanel({ solved, ...panel }: PanelProps & { solved: boolean }) {
@@ -48,7 +48,7 @@ export function FromViewsPanel({ solved, ...panel }: PanelProps & { solved: bool
       </SquareGrid>
       <GridHint hint={t('stacks.viewsHint')} onClear={() => draw(NO_VIEWS[side])} />
       {solved && (
-        <View style={styles.row}>
+        <WrapRow arrange="spread">
           <Choice
             label={t('stacks.shownStack')}
             options={EXTREMES.map((value) => ({
@@ -60,7 +60,7 @@ export function FromViewsPanel({ solved, ...panel }: PanelProps & { solved: bool
             onChange={(extreme) => panel.change({ extreme })}
           />
           <DisplayChoice {...panel} />
-        </View>
+        </WrapRow>
       )}
     </>
   );

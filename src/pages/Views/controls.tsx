@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../Components/Controls/Button';
 import { Choice } from '../../Components/Controls/Choice';
 import { Toggle } from '../../Components/Controls/Toggle';
+import { WrapRow } from '../../Components/Layout/WrapRow';
 import { Txt } from '../../Components/Text/Txt';
-import { colors, space } from '../../theme/theme';
+import { colors } from '../../theme/theme';
 import type { ViewsState } from '../../tools/views/state';
 
 export interface PanelProps {
@@ -43,16 +44,15 @@ export function DimensionsToggle({ state, change }: PanelProps) {
 export function GridHint({ hint, onClear }: { hint: string; onClear(): void }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.row}>
+    <WrapRow arrange="spread">
       <Txt variant="caption" color={colors.quiet} style={styles.hint}>
         {hint}
       </Txt>
       <Button label={t('stacks.clear')} onPress={onClear} testID="stack-clear" />
-    </View>
+    </WrapRow>
   );
 }
 
-export const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.s },
+const styles = StyleSheet.create({
   hint: { flex: 1 },
 });

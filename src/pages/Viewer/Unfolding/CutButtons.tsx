@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../Components/Controls/Button';
-import { space } from '../../../theme/theme';
+import { WrapRow } from '../../../Components/Layout/WrapRow';
 import type { Cutting } from './useCutting';
 
 export function CutButtons({ cutting: { own, start, undo, shuffle, leave } }: { cutting: Cutting }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.row}>
+    <WrapRow>
       {own && !own.lie ? (
         <Button label={t('unfolding.cutting.undo')} disabled={own.cuts.length === 0} onPress={undo} testID="cut-undo" />
       ) : (
@@ -20,8 +19,6 @@ export function CutButtons({ cutting: { own, start, undo, shuffle, leave } }: { 
       )}
       <Button label={t('unfolding.cutting.other')} onPress={shuffle} testID="cut-random" />
       {own && <Button kind="quiet" label={t('unfolding.cutting.leave')} onPress={leave} testID="cut-default" />}
-    </View>
+    </WrapRow>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s } });
