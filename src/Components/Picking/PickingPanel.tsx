@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { points, row, symbol } from '../../notation/expr';
 import { type Phrase, phrase } from '../../notation/phrase';
-import { colors, radius, space } from '../../theme/theme';
+import { space } from '../../theme/theme';
 import { Button } from '../Controls/Button';
-import { Tappable } from '../Controls/Tappable';
+import { TintedKey } from '../Controls/TintedKey';
 import { WrapRow } from '../Layout/WrapRow';
 import { Sentence } from '../Notation/Sentence';
 import { usePlainPhrase } from '../Notation/usePlainPhrase';
@@ -18,7 +18,7 @@ function CandidateList({ picking }: { picking: Picking }) {
   return (
     <WrapRow>
       {picking.candidates.map(({ key, choice, title }) => (
-        <Tappable
+        <TintedKey
           key={key}
           aria-label={plain(title)}
           onPress={() => picking.add(choice)}
@@ -26,7 +26,7 @@ function CandidateList({ picking }: { picking: Picking }) {
           testID={`pick-${key}`}
         >
           <Sentence phrase={title} />
-        </Tappable>
+        </TintedKey>
       ))}
     </WrapRow>
   );
@@ -82,12 +82,5 @@ export function PickingPanel({ picking }: Props) {
 const styles = StyleSheet.create({
   picked: { paddingVertical: space.s },
   panel: { gap: space.s },
-  chip: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    maxWidth: '100%',
-    paddingHorizontal: space.m,
-    borderRadius: radius.control,
-    backgroundColor: colors.tint,
-  },
+  chip: { maxWidth: '100%', paddingHorizontal: space.m },
 });

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Tappable } from '../../Components/Controls/Tappable';
+import { TintedKey } from '../../Components/Controls/TintedKey';
 import { TitledGroup } from '../../Components/Layout/TitledGroup';
 import { WrapRow } from '../../Components/Layout/WrapRow';
 import { Txt } from '../../Components/Text/Txt';
 import type { Camera } from '../../drawing/camera';
 import { foldsToCube } from '../../geometry/nets/folding';
-import { colors, radius, space } from '../../theme/theme';
+import { space } from '../../theme/theme';
 import { squaresOf, type FoldState } from '../../tools/nets/state';
 import { uprightCamera } from '../../tools/nets/uprightCamera';
 
@@ -19,7 +19,7 @@ export function UprightFaces({ state, onTurn }: { state: FoldState; onTurn(camer
     <TitledGroup title={t('nets.upright')}>
       <WrapRow arrange="centred">
         {state.writings.map((writing, i) => (
-          <Tappable
+          <TintedKey
             key={i}
             aria-label={t('nets.faceUpright', { face: writing.text })}
             onPress={() => onTurn(uprightCamera(cells, writing))}
@@ -27,7 +27,7 @@ export function UprightFaces({ state, onTurn }: { state: FoldState; onTurn(camer
             testID={`upright-${i}`}
           >
             <Txt userText>{writing.text}</Txt>
-          </Tappable>
+          </TintedKey>
         ))}
       </WrapRow>
     </TitledGroup>
@@ -35,11 +35,5 @@ export function UprightFaces({ state, onTurn }: { state: FoldState; onTurn(camer
 }
 
 const styles = StyleSheet.create({
-  face: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.s,
-    borderRadius: radius.control,
-    backgroundColor: colors.tint,
-  },
+  face: { paddingHorizontal: space.s },
 });

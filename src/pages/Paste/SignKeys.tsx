@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { Tappable } from '../../Components/Controls/Tappable';
+import { TintedKey } from '../../Components/Controls/TintedKey';
 import { Txt } from '../../Components/Text/Txt';
-import { colors, radius, space, TOUCH } from '../../theme/theme';
+import { colors, space, TOUCH } from '../../theme/theme';
 
 /** Two groups, which share a line where there is room. */
 const GROUPS = ['⊥∥∠△°', '√π₁₂′'];
@@ -16,7 +16,7 @@ export function SignKeys({ onKey }: { onKey(sign: string): void }) {
   const key = (sign: string) => {
     const digit = SUBSCRIPTS.indexOf(sign);
     return (
-      <Tappable
+      <TintedKey
         key={sign}
         aria-label={digit < 0 ? sign : t('paste.subscript', { digit })}
         onPress={() => onKey(sign)}
@@ -27,7 +27,7 @@ export function SignKeys({ onKey }: { onKey(sign: string): void }) {
           {AFTER_A_LETTER.includes(sign) && <Text style={styles.letter}>x</Text>}
           {sign}
         </Txt>
-      </Tappable>
+      </TintedKey>
     );
   };
   return (
@@ -45,12 +45,5 @@ const styles = StyleSheet.create({
   keys: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   group: { flexGrow: 1, flexDirection: 'row', gap: space.xs },
   letter: { color: colors.quiet, fontStyle: 'italic' },
-  key: {
-    flexGrow: 1,
-    flexBasis: TOUCH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-    backgroundColor: colors.tint,
-  },
+  key: { flexGrow: 1, flexBasis: TOUCH },
 });

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Choice } from '../../Components/Controls/Choice';
 import { Square, SquareGrid } from '../../Components/Controls/SquareGrid';
-import { Tappable } from '../../Components/Controls/Tappable';
+import { TintedKey } from '../../Components/Controls/TintedKey';
 import { WrapRow } from '../../Components/Layout/WrapRow';
 import { BarText } from '../../Components/Text/ScaleProvider';
 import { Txt } from '../../Components/Text/Txt';
 import type { Cell } from '../../geometry/nets/cells';
 import { PLACES, SIDE, SQUARES, withHeight } from '../../geometry/stacks/stack';
-import { colors, radius, space } from '../../theme/theme';
+import { colors, space } from '../../theme/theme';
 import { heightsIn, NO_CUBES } from '../../tools/views/state';
 import { DimensionsToggle, DisplayChoice, GridHint, type PanelProps } from './controls';
 
@@ -56,18 +56,18 @@ export function BuildPanel({ tapping, onTapping, ...panel }: Props) {
           <DimensionsToggle {...panel} />
         )}
       </WrapRow>
-      <View style={keys.row}>
+      <View style={styles.keys}>
         <BarText>
           {[...PLACES, SIDE].map((height) => (
-            <Tappable
+            <TintedKey
               key={height}
               aria-label={t('stacks.setHeight', { pile: pileAt(SQUARES[current]), height })}
               onPress={() => type(height)}
-              style={keys.key}
+              style={styles.key}
               testID={`height-${height}`}
             >
               <Txt variant="title">{height}</Txt>
-            </Tappable>
+            </TintedKey>
           ))}
         </BarText>
       </View>
@@ -83,7 +83,7 @@ export function BuildPanel({ tapping, onTapping, ...panel }: Props) {
           />
         )}
       </SquareGrid>
-      <Txt variant="caption" color={colors.helper} style={keys.front}>
+      <Txt variant="caption" color={colors.helper} style={styles.front}>
         {t('stacks.frontSide')}
       </Txt>
       <GridHint hint={t('stacks.buildHint')} onClear={clear} />
@@ -91,14 +91,8 @@ export function BuildPanel({ tapping, onTapping, ...panel }: Props) {
   );
 }
 
-const keys = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.xs },
-  key: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-    backgroundColor: colors.tint,
-  },
+const styles = StyleSheet.create({
+  keys: { flexDirection: 'row', gap: space.xs },
+  key: { flex: 1 },
   front: { textAlign: 'center' },
 });
