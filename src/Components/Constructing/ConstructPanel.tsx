@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { pointOf } from '../../geometry/model/points';
 import { points } from '../../notation/expr';
 import { plainText } from '../../notation/plainText';
-import { colors, space } from '../../theme/theme';
+import { space } from '../../theme/theme';
 import { Button } from '../Controls/Button';
 import { Choice } from '../Controls/Choice';
 import { ListRow } from '../Controls/ListRow';
+import { Note } from '../Layout/Note';
 import { useReveal } from '../Scene/PanelScrollView';
-import { Txt } from '../Text/Txt';
 import { LetterDialog } from './LetterDialog';
 import { MadeList } from './MadeList';
 import { MODES } from './modes';
@@ -41,9 +41,7 @@ function Targets({ constructing: { model, steps } }: Props) {
     const last = steps.picks[steps.picks.length - 1] ?? null;
     return (
       <View style={styles.letters}>
-        <Txt variant="caption" color={colors.quiet} aria-hidden>
-          {t('construct.points')}
-        </Txt>
+        <Note aria-hidden>{t('construct.points')}</Note>
         <Choice label={t('construct.points')} options={options} value={last} onChange={steps.toggle} />
       </View>
     );

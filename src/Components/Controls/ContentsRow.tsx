@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { colors, space } from '../../theme/theme';
+import { Note } from '../Layout/Note';
 import { Txt } from '../Text/Txt';
 import { Tappable } from './Tappable';
 
@@ -41,9 +42,7 @@ export function ContentsRow({ number, title, detail, badge, testID, onPress }: P
             {badge.text}
           </Txt>
         </View>
-        <Txt variant="caption" color={colors.quiet}>
-          {detail}
-        </Txt>
+        <Note>{detail}</Note>
       </View>
     </Tappable>
   );

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../theme/theme';
+import { Note } from '../Layout/Note';
 import { Txt } from '../Text/Txt';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -17,17 +18,9 @@ export const ListRow = ({ title, detail, badge, onPress, testID }: Props) => (
   <Tappable onPress={() => onPress()} pressedColor={colors.tint} style={styles.row} testID={testID}>
     <View style={styles.words}>
       <Txt>{title}</Txt>
-      {!!detail && (
-        <Txt variant="caption" color={colors.quiet}>
-          {detail}
-        </Txt>
-      )}
+      {!!detail && <Note>{detail}</Note>}
     </View>
-    {!!badge && (
-      <Txt variant="caption" color={colors.quiet} style={styles.badge}>
-        {badge}
-      </Txt>
-    )}
+    {!!badge && <Note style={styles.badge}>{badge}</Note>}
     <Icon name="chevron" size={18} color={colors.outline} />
   </Tappable>
 );

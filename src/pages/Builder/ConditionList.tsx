@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../Components/Controls/Button';
 import { Dialog } from '../../Components/Controls/Dialog';
+import { Note } from '../../Components/Layout/Note';
 import { useReveal } from '../../Components/Scene/PanelScrollView';
-import { Txt } from '../../Components/Text/Txt';
 import { isHelper, pointsIn } from '../../geometry/conditions/mentions';
 import { phrase } from '../../notation/phrase';
 import { bodyOf } from '../../state/figureName';
-import { colors, space } from '../../theme/theme';
+import { space } from '../../theme/theme';
 import { removed, restarted } from '../../tools/builder/edits';
 import { phrasesOf } from '../../tools/builder/wording';
 import { Chip, Chips } from './Chips';
@@ -35,9 +35,9 @@ function Actions({ stating, sourceOf, at }: Props & { at: number }) {
   return (
     <View ref={row} collapsable={false} onLayout={() => reveal(row.current, 'bottom')} style={styles.list}>
       {source !== undefined && (
-        <Txt variant="caption" color={colors.quiet} userText testID="condition-source">
+        <Note userText testID="condition-source">
           {t('builder.source', { source })}
-        </Txt>
+        </Note>
       )}
       <Chips>
         <Button icon="rename" label={t('builder.change')} onPress={change} testID="condition-change" />

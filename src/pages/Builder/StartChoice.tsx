@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Note } from '../../Components/Layout/Note';
 import { TitledGroup } from '../../Components/Layout/TitledGroup';
-import { Txt } from '../../Components/Text/Txt';
 import { asPhrase } from '../../geometry/conditions/termWording';
 import type { Condition } from '../../geometry/conditions/types';
 import { SIDE_COUNTS } from '../../geometry/solids/regularPolygon';
 import { points } from '../../notation/expr';
 import { phrase } from '../../notation/phrase';
 import { figureName, figureTitle } from '../../state/figureName';
-import { colors } from '../../theme/theme';
 import {
   APEXES,
   FAMILIES,
@@ -39,9 +38,7 @@ function FamilyChoice({ family, onChoose }: Props & { family: Family }) {
   return (
     <TitledGroup title={t(`builder.names.${family}.any`)}>
       <Chips oneLine>
-        <Txt variant="caption" color={colors.quiet}>
-          {t(`builder.lettering.${part}`)}
-        </Txt>
+        <Note>{t(`builder.lettering.${part}`)}</Note>
         {letterings.map((each) => (
           <Chip
             key={each[part]}

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Txt } from '../../Components/Text/Txt';
-import { colors, space } from '../../theme/theme';
+import { Note } from '../../Components/Layout/Note';
+import { space } from '../../theme/theme';
 import { baseShapes, stances } from '../../tools/builder/usual';
 import { lacksOnlySize } from '../../tools/builder/values';
 import { Chip, Chips } from './Chips';
@@ -18,9 +18,7 @@ export function UsualCases({ stating: { conditions, model, apply } }: { stating:
   );
   return (
     <View style={styles.cases}>
-      <Txt variant="caption" color={colors.quiet}>
-        {t('builder.hint')}
-      </Txt>
+      <Note>{t('builder.hint')}</Note>
       {rows.map(
         (cases, i) =>
           cases.length > 0 && (

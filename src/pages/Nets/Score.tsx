@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../Components/Controls/Button';
 import { Dialog } from '../../Components/Controls/Dialog';
+import { Note } from '../../Components/Layout/Note';
 import { Txt } from '../../Components/Text/Txt';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { quizScoreOf, resetQuizScore } from '../../state/practice';
-import { colors, TOUCH } from '../../theme/theme';
+import { TOUCH } from '../../theme/theme';
 
 /** The quiz's score, and the way to start it again from nothing. */
 export function Score() {
@@ -23,9 +24,7 @@ export function Score() {
 
   return (
     <View style={styles.row}>
-      <Txt variant="caption" color={colors.quiet} testID="score">
-        {t('nets.score', { ...score })}
-      </Txt>
+      <Note testID="score">{t('nets.score', { ...score })}</Note>
       {score.answered > 0 && (
         <Button kind="quiet" label={t('nets.reset')} onPress={() => setAsking(true)} testID="reset-score" />
       )}

@@ -5,8 +5,9 @@ import { Button } from '../../Components/Controls/Button';
 import { Choice } from '../../Components/Controls/Choice';
 import { Dialog } from '../../Components/Controls/Dialog';
 import { SquareGrid } from '../../Components/Controls/SquareGrid';
+import { Note } from '../../Components/Layout/Note';
 import { Status } from '../../Components/Text/Status';
-import { systemFont, Txt } from '../../Components/Text/Txt';
+import { systemFont } from '../../Components/Text/Txt';
 import { indexAt, inReadingOrder, oriented } from '../../geometry/nets/cells';
 import { dealtOut, FACE_LIMIT, readFace } from '../../reading/readFace';
 import { colors, textSize, TOUCH } from '../../theme/theme';
@@ -89,9 +90,7 @@ export function WriteDialog({ state, onWrite, onClose }: Props) {
         </>
       }
     >
-      <Txt variant="caption" color={colors.quiet}>
-        {t('nets.writeHint')}
-      </Txt>
+      <Note>{t('nets.writeHint')}</Note>
       <SquareGrid label={t('nets.title')} rows={rows} columns={columns}>
         {field}
       </SquareGrid>

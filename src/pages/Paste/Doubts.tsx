@@ -3,12 +3,13 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { Button } from '../../Components/Controls/Button';
 import { IconButton } from '../../Components/Controls/IconButton';
+import { Note } from '../../Components/Layout/Note';
 import { Alert } from '../../Components/Text/Status';
 import { Txt } from '../../Components/Text/Txt';
 import { shownText } from '../../reading/problem/shownText';
 import type { Clause, Span } from '../../reading/problem/types';
 import type { PastedProblem } from '../../state/scene';
-import { colors, space } from '../../theme/theme';
+import { space } from '../../theme/theme';
 import type { Answers } from '../../tools/paste/Answers';
 import { wordsAt } from '../../tools/paste/subject';
 import { marks } from './MarkedText';
@@ -20,12 +21,6 @@ interface Props {
   onChange(problem: PastedProblem): void;
   onEdit(): void;
 }
-
-export const Note = ({ text }: { text: string }) => (
-  <Txt variant="caption" color={colors.quiet}>
-    {text}
-  </Txt>
-);
 
 /** Every way in which the figure differs from the text: words that were not read or were set aside, clashes, changes. */
 export function Doubts({ problem, clauses, answers, onChange, onEdit }: Props) {
@@ -67,7 +62,7 @@ export function Doubts({ problem, clauses, answers, onChange, onEdit }: Props) {
     <>
       {unread.length > 0 && <Alert variant="caption" text={t(isMendable ? 'paste.unread' : 'paste.beyond')} />}
       {unread}
-      {aside.length > 0 && <Note text={t('paste.isAside')} />}
+      {aside.length > 0 && <Note>{t('paste.isAside')}</Note>}
       {aside}
       {clash.length > 0 && (
         <View testID="problem-clash">
@@ -79,7 +74,7 @@ export function Doubts({ problem, clauses, answers, onChange, onEdit }: Props) {
           ))}
         </View>
       )}
-      {answers.isAmended && <Note text={t('paste.amended')} />}
+      {answers.isAmended && <Note>{t('paste.amended')}</Note>}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../Components/Controls/Button';
+import { Note } from '../../Components/Layout/Note';
 import { TitledGroup } from '../../Components/Layout/TitledGroup';
 import { useScene } from '../../Components/Scene/useScene';
 import { homeCamera } from '../../drawing/camera';
@@ -15,7 +16,7 @@ import { Answers } from '../../tools/paste/Answers';
 import { drawPart, drawProblem, ownMarking, readingOf } from '../../tools/paste/subject';
 import { gateOf } from '../../tools/paste/working';
 import { BuilderScreen } from '../Builder/BuilderScreen';
-import { Doubts, Note } from './Doubts';
+import { Doubts } from './Doubts';
 import { EditDialog } from './EditDialog';
 import { MarkedText } from './MarkedText';
 import { Movers } from './Movers';
@@ -90,7 +91,7 @@ export function ProblemFigure() {
         onEdit={() => setEditing(true)}
       />
       <Questions {...{ scene, text, answers, uncovered }} onTap={tap} />
-      {freeIds(marks).length > 0 && <Note text={t('paste.movable')} />}
+      {freeIds(marks).length > 0 && <Note>{t('paste.movable')}</Note>}
       <Movers built={built} names={names} onChange={move} />
       <TitledGroup title={t('paste.text')}>
         <MarkedText text={text} clauses={reading.clauses} />

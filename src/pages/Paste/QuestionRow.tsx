@@ -2,10 +2,10 @@ import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable } from '../../Components/Controls/Tappable';
+import { Note } from '../../Components/Layout/Note';
 import { useReveal } from '../../Components/Scene/PanelScrollView';
 import { Txt } from '../../Components/Text/Txt';
 import { colors, space } from '../../theme/theme';
-import { Note } from './Doubts';
 
 interface Props {
   title: string;
@@ -43,7 +43,7 @@ export function QuestionRow({ title, note, action, onPress, children, testID }: 
       >
         <View style={styles.words}>
           <Txt userText>{title}</Txt>
-          {note !== undefined && <Note text={note} />}
+          {note !== undefined && <Note>{note}</Note>}
         </View>
         {action !== undefined && <Txt color={colors.accent}>{action}</Txt>}
       </Tappable>

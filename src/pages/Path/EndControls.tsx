@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Choice } from '../../Components/Controls/Choice';
 import { Stepper } from '../../Components/Controls/Stepper';
+import { Note } from '../../Components/Layout/Note';
 import { MathText } from '../../Components/Notation/MathText';
 import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
 import { useTextScale } from '../../Components/Text/ScaleProvider';
-import { Txt } from '../../Components/Text/Txt';
 import { Real } from '../../exact/Real';
 import { shareValue } from '../../geometry/model/points';
 import type { Model, PointId, Revolved } from '../../geometry/model/types';
@@ -21,7 +21,7 @@ import {
 import { number, points } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { plainText } from '../../notation/plainText';
-import { colors, space } from '../../theme/theme';
+import { space } from '../../theme/theme';
 
 /** A width that sets the base's four corners in one row and the top's in the next. */
 const FOUR_CORNERS = 236;
@@ -129,9 +129,7 @@ export function SideControls({
         value={value.share}
         onChange={(level) => onChange({ ...value, share: level })}
       />
-      <Txt variant="caption" color={colors.quiet}>
-        {t('path.elsewhere')}
-      </Txt>
+      <Note>{t('path.elsewhere')}</Note>
       <SideSteppers body={body} value={value} onChange={onChange} />
     </View>
   );

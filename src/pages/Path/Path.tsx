@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Choice } from '../../Components/Controls/Choice';
 import { Toggle } from '../../Components/Controls/Toggle';
+import { Note } from '../../Components/Layout/Note';
 import { TitledGroup } from '../../Components/Layout/TitledGroup';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { RatioChoice } from '../../Components/Picking/RatioChoice';
@@ -12,7 +13,6 @@ import { Verdict } from '../../Components/Scene/Verdict';
 import { SidesAndSizes } from '../../Components/Sizes/SidesAndSizes';
 import { withSolid } from '../../Components/Sizes/SolidAndSizes';
 import { SolidPicker } from '../../Components/Sizes/SolidPicker';
-import { Txt } from '../../Components/Text/Txt';
 import type { ScreenPoint, View } from '../../drawing/View';
 import type { Ratio } from '../../geometry/model/candidates';
 import type { PointChoice } from '../../geometry/model/marking';
@@ -22,7 +22,6 @@ import { sideDefinitionOf } from '../../geometry/paths/sidePoints';
 import { SOLID_TYPES, type SolidType } from '../../geometry/solids/registry';
 import { initialParams, type Params, solidOf } from '../../reading/readSolid';
 import { sizedType } from '../../state/scene';
-import { colors } from '../../theme/theme';
 import { endsOf, pathTool, presentPath, wayOf } from '../../tools/path';
 import { CornerChoice, SideControls } from './EndControls';
 import { RouteCards } from './RouteCards';
@@ -94,9 +93,7 @@ export function Path() {
       <ReportCard report={{ findings: [], notes: report.notes }} />
       {supported && (
         <TitledGroup title={t('path.ends')}>
-          <Txt variant="caption" color={colors.quiet}>
-            {t(body.kind === 'polyhedron' ? 'path.tapCorner' : 'path.tapSide')}
-          </Txt>
+          <Note>{t(body.kind === 'polyhedron' ? 'path.tapCorner' : 'path.tapSide')}</Note>
           <Choice
             label={t('path.ends')}
             options={ENDS.map((end, value) => ({ value, label: t(`path.${end}`) }))}

@@ -2,6 +2,7 @@ import { useEffect, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../Components/Controls/Button';
+import { Note } from '../../Components/Layout/Note';
 import { Page } from '../../Components/Layout/Page';
 import { useStoreRequest } from '../../Components/Purchase/useStoreRequest';
 import { Alert } from '../../Components/Text/Status';
@@ -99,16 +100,12 @@ export function Paywall({ insteadOf, route, navigation }: Props) {
               <Txt variant="strong" color={tool === wanted ? colors.accent : colors.ink}>
                 {t(`home.tools.${tool}.name`)}
               </Txt>
-              <Txt variant="caption" color={colors.quiet}>
-                {t(`home.tools.${tool}.about`)}
-              </Txt>
+              <Note>{t(`home.tools.${tool}.about`)}</Note>
             </View>
           ))}
         </View>
         {!owned && <Offer />}
-        <Txt variant="caption" color={colors.quiet}>
-          {t('pro.terms')}
-        </Txt>
+        <Note>{t('pro.terms')}</Note>
       </View>
     </Page>
   );

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../Components/Controls/Button';
 import { Dialog } from '../../Components/Controls/Dialog';
 import { TextField } from '../../Components/Controls/TextField';
+import { Note } from '../../Components/Layout/Note';
 import { Alert } from '../../Components/Text/Status';
-import { Txt } from '../../Components/Text/Txt';
 import { NAME_LIMIT, nameFault, nameLength } from '../../state/stored/sceneTables';
-import { colors } from '../../theme/theme';
 
 interface Props {
   name: string;
@@ -34,9 +33,7 @@ export function RenameDialog({ name, onRename, onClose }: Props) {
         </>
       }
     >
-      <Txt variant="caption" color={colors.quiet}>
-        {t('scenes.nameLength', { length: nameLength(wanted), limit: NAME_LIMIT })}
-      </Txt>
+      <Note>{t('scenes.nameLength', { length: nameLength(wanted), limit: NAME_LIMIT })}</Note>
       {/* No maxLength: it counts UTF-16 units, and cuts off pinyin that is still being composed. */}
       <TextField
         aria-label={t('scenes.name')}

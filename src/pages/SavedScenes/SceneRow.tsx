@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../Components/Controls/IconButton';
 import { Tappable } from '../../Components/Controls/Tappable';
+import { Note } from '../../Components/Layout/Note';
 import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
 import { Txt } from '../../Components/Text/Txt';
 import { withMarks } from '../../geometry/model/points';
@@ -69,12 +70,8 @@ export const SceneRow = memo(function SceneRow({ saved, onAction }: Props) {
           <Txt variant="strong" userText>
             {name}
           </Txt>
-          <Txt variant="caption" color={colors.quiet} userText>
-            {kind.join(' · ')}
-          </Txt>
-          <Txt variant="caption" color={colors.quiet}>
-            {t('scenes.date', localTime(saved.updatedAt))}
-          </Txt>
+          <Note userText>{kind.join(' · ')}</Note>
+          <Note>{t('scenes.date', localTime(saved.updatedAt))}</Note>
         </View>
       </Tappable>
       <IconButton icon="rename" label={t('scenes.renameOne', { name })} onPress={() => onAction('rename', saved)} />

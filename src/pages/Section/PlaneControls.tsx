@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Stepper } from '../../Components/Controls/Stepper';
+import { Note } from '../../Components/Layout/Note';
 import { MathText } from '../../Components/Notation/MathText';
-import { Txt } from '../../Components/Text/Txt';
 import { type Control, CONTROLS, type PlaneSetting, RANGES } from '../../geometry/sections/planeSetting';
 import { readingOf } from '../../geometry/sections/report';
-import { colors } from '../../theme/theme';
 
 interface Props {
   setting: PlaneSetting;
@@ -18,9 +17,7 @@ export function PlaneControls({ setting, onNudge }: Props) {
   const { t } = useTranslation();
   return (
     <View>
-      <Txt variant="caption" color={colors.quiet}>
-        {t('section.dragHint')}
-      </Txt>
+      <Note>{t('section.dragHint')}</Note>
       {CONTROLS.map((control) => (
         <Stepper
           key={control}

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import app from '../../../app.json';
 import { Button } from '../../Components/Controls/Button';
+import { Note } from '../../Components/Layout/Note';
 import { TitledGroup } from '../../Components/Layout/TitledGroup';
 import { Alert } from '../../Components/Text/Status';
 import { Txt } from '../../Components/Text/Txt';
 import { privacy } from '../../locales/zh/privacy';
-import { colors } from '../../theme/theme';
 
 const PARTS = Object.keys(privacy.parts) as (keyof typeof privacy.parts)[];
 
@@ -28,9 +28,7 @@ export function PrivacyPolicy() {
           <Txt variant="caption" role="heading" aria-level={3}>
             {t(`privacy.parts.${part}.title`)}
           </Txt>
-          <Txt variant="caption" color={colors.quiet}>
-            {t(`privacy.parts.${part}.text`)}
-          </Txt>
+          <Note>{t(`privacy.parts.${part}.text`)}</Note>
         </View>
       ))}
       {url !== '' && <Button label={t('settings.openPolicy')} onPress={open} testID="privacy-link" />}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../Components/Controls/Button';
 import { Choice } from '../../Components/Controls/Choice';
 import { ListRow } from '../../Components/Controls/ListRow';
+import { Note } from '../../Components/Layout/Note';
 import { Page } from '../../Components/Layout/Page';
 import { TitledGroup } from '../../Components/Layout/TitledGroup';
 import { WrapRow } from '../../Components/Layout/WrapRow';
@@ -9,14 +10,12 @@ import { MathText } from '../../Components/Notation/MathText';
 import { useFigureStyle } from '../../Components/Notation/useFigureStyle';
 import { useStoreRequest } from '../../Components/Purchase/useStoreRequest';
 import { Alert } from '../../Components/Text/Status';
-import { Txt } from '../../Components/Text/Txt';
 import { math } from '../../notation/math';
 import type { ScreenProps } from '../../routes/types';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { hasPro } from '../../state/purchases';
 import { changeSettings } from '../../state/settings';
 import { HIDDEN_STYLES, LABEL_STYLES } from '../../state/stored/tables';
-import { colors } from '../../theme/theme';
 import { PrivacyPolicy } from './PrivacyPolicy';
 
 const EXAMPLE = math`ABCD-A_1B_1C_1D_1`;
@@ -37,9 +36,7 @@ export function Settings({ navigation }: ScreenProps<'settings'>) {
           onChange={(value) => dispatch(changeSettings({ labelStyle: value }))}
         />
         <WrapRow arrange="centred">
-          <Txt variant="caption" color={colors.quiet}>
-            {t('settings.labelExample')}
-          </Txt>
+          <Note>{t('settings.labelExample')}</Note>
           <MathText expr={EXAMPLE} />
         </WrapRow>
       </TitledGroup>

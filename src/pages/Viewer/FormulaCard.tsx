@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../Components/Controls/Button';
 import { Toggle } from '../../Components/Controls/Toggle';
+import { Note } from '../../Components/Layout/Note';
 import { Txt } from '../../Components/Text/Txt';
 import { formulaRows, workingOf } from '../../geometry/solids/formulaRows';
 import type { Solid } from '../../geometry/solids/registry';
@@ -60,9 +61,7 @@ export const FormulaCard = memo(function FormulaCard({ solid, chosen, onChoose, 
       ))}
       {others.length > 0 && (
         <View style={styles.others}>
-          <Txt variant="caption" color={colors.quiet}>
-            {t('formulas.otherGivens')}
-          </Txt>
+          <Note>{t('formulas.otherGivens')}</Note>
           {others.map(({ key, name }) => (
             <Button key={key} kind="quiet" label={t(name)} onPress={() => onGive(key)} testID={`give-${key}`} />
           ))}

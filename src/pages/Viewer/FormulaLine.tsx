@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../Components/Controls/Icon';
 import { Tappable } from '../../Components/Controls/Tappable';
+import { Note } from '../../Components/Layout/Note';
 import { MathText } from '../../Components/Notation/MathText';
 import { useReveal } from '../../Components/Scene/PanelScrollView';
 import { useTextScale } from '../../Components/Text/ScaleProvider';
@@ -66,11 +67,7 @@ export function FormulaLine({ row, covered, working, onPress, onGive }: Props) {
             <Txt variant={open ? 'strong' : 'body'} color={open ? colors.accent : colors.ink} style={nameColumn}>
               {name}
             </Txt>
-            {covered && (
-              <Txt variant="caption" color={colors.quiet} style={styles.cover}>
-                {t('formulas.reveal')}
-              </Txt>
-            )}
+            {covered && <Note style={styles.cover}>{t('formulas.reveal')}</Note>}
             {!covered && !open && <MathText expr={sideBySide([row.symbol, row.result])} />}
             {row.given && (
               <Txt variant="caption" color={colors.helper}>

@@ -3,16 +3,15 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../Components/Controls/Button';
+import { Note } from '../../Components/Layout/Note';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { SceneScreen } from '../../Components/Scene/SceneScreen';
 import { useScene, useSolid } from '../../Components/Scene/useScene';
 import { useSceneRoute } from '../../Components/Scene/useSceneRoute';
 import type { StageSettings } from '../../Components/Stage/types';
-import { Txt } from '../../Components/Text/Txt';
 import { useAppSelector } from '../../state/hooks';
 import { hasPro } from '../../state/purchases';
 import type { ProTool, Scene } from '../../state/scene';
-import { colors } from '../../theme/theme';
 import { definitionOf } from '../../tools';
 
 /** Once Pro is owned and the page is on top, it gives way to the same saved scene in its own tool. */
@@ -46,9 +45,7 @@ export function LockedScene({ tool, overlay, onDraw, room }: Props) {
 
   return (
     <SceneScreen {...{ title, scene, update, animation, flat, overlay, onDraw, room }} name={ownFigure && t(ownFigure)}>
-      <Txt variant="caption" color={colors.quiet} testID="read-only">
-        {t('viewer.readOnly')}
-      </Txt>
+      <Note testID="read-only">{t('viewer.readOnly')}</Note>
       <ReportCard report={report} />
       <Button
         kind="primary"

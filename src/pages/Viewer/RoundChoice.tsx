@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Choice } from '../../Components/Controls/Choice';
-import { Txt } from '../../Components/Text/Txt';
+import { Note } from '../../Components/Layout/Note';
 import type { Round } from '../../geometry/solids/types';
 import type { Scene } from '../../state/scene';
-import { colors, space } from '../../theme/theme';
+import { space } from '../../theme/theme';
 import type { ViewerState } from '../../tools/viewer';
 
 const WAYS = ['solid', 'revolving', 'axial'] as const;
@@ -34,11 +34,7 @@ export function RoundChoice({ round, state, update }: Props) {
         value={shown}
         onChange={show}
       />
-      {shown !== 'solid' && (
-        <Txt variant="caption" color={colors.quiet} testID="round-note">
-          {t(`viewer.${shown}.${round}`)}
-        </Txt>
-      )}
+      {shown !== 'solid' && <Note testID="round-note">{t(`viewer.${shown}.${round}`)}</Note>}
     </View>
   );
 }

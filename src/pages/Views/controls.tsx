@@ -4,9 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../Components/Controls/Button';
 import { Choice } from '../../Components/Controls/Choice';
 import { Toggle } from '../../Components/Controls/Toggle';
+import { Note } from '../../Components/Layout/Note';
 import { WrapRow } from '../../Components/Layout/WrapRow';
-import { Txt } from '../../Components/Text/Txt';
-import { colors } from '../../theme/theme';
 import type { ViewsState } from '../../tools/views/state';
 
 export interface PanelProps {
@@ -45,9 +44,7 @@ export function GridHint({ hint, onClear }: { hint: string; onClear(): void }) {
   const { t } = useTranslation();
   return (
     <WrapRow arrange="spread">
-      <Txt variant="caption" color={colors.quiet} style={styles.hint}>
-        {hint}
-      </Txt>
+      <Note style={styles.hint}>{hint}</Note>
       <Button label={t('stacks.clear')} onPress={onClear} testID="stack-clear" />
     </WrapRow>
   );

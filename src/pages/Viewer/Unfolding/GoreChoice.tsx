@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Choice } from '../../../Components/Controls/Choice';
+import { Note } from '../../../Components/Layout/Note';
 import { Txt } from '../../../Components/Text/Txt';
 import { GORE_COUNTS, type GoreCount } from '../../../geometry/unfolding/unfold';
-import { colors, space } from '../../../theme/theme';
+import { space } from '../../../theme/theme';
 
 const OPTIONS = GORE_COUNTS.map((count) => ({ value: count, label: String(count), testID: `gores-${count}` }));
 
@@ -17,9 +18,7 @@ export function GoreChoice({ value, onChange }: { value: GoreCount; onChange(gor
         <Txt>{t('unfolding.gores')}</Txt>
         <Choice label={t('unfolding.gores')} options={OPTIONS} value={value} onChange={onChange} />
       </View>
-      <Txt variant="caption" color={colors.quiet}>
-        {t('unfolding.approximation')}
-      </Txt>
+      <Note>{t('unfolding.approximation')}</Note>
     </View>
   );
 }

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Txt } from '../../../Components/Text/Txt';
+import { Note } from '../../../Components/Layout/Note';
 import { tagAt } from '../../../drawing/tagAt';
 import type { ScreenPoint, View } from '../../../drawing/View';
 import type { Figure } from '../../../figure/types';
 import type { Solid } from '../../../geometry/solids/registry';
 import type { Scene } from '../../../state/scene';
-import { colors } from '../../../theme/theme';
 import type { UnfoldingState } from '../../../tools/viewer/unfolding';
 import { CutButtons } from './CutButtons';
 import { CutVerdict } from './CutVerdict';
@@ -56,9 +55,7 @@ export function useUnfolding<State extends UnfoldingState>(
       {buttons}
       {!isCutting && (
         <>
-          <Txt variant="caption" color={colors.quiet}>
-            {t('unfolding.follow')}
-          </Txt>
+          <Note>{t('unfolding.follow')}</Note>
           <Reasons solid={solid} followed={toolState.followed} onFollow={follow} />
         </>
       )}
