@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { Button } from '../Controls/Button';
 import { Choice } from '../Controls/Choice';
 import { ListRow } from '../Controls/ListRow';
 import { Note } from '../Layout/Note';
-import { useReveal } from '../Scene/PanelScrollView';
+import { KeptInView } from '../Scene/PanelScrollView';
 import { LetterDialog } from './LetterDialog';
 import { MadeList } from './MadeList';
 import { MODES } from './modes';
@@ -60,11 +60,9 @@ function OpenPanel({ constructing }: Props) {
   const { model, steps, entries } = constructing;
   const { mode, picks } = steps;
   const modes = MODES.filter((each) => each !== 'rim' || rimsOf(model).length > 0);
-  const head = useRef<View>(null);
-  const reveal = useReveal();
   return (
     <View style={styles.panel}>
-      <View ref={head} collapsable={false} onLayout={() => reveal(head.current, 'bottom')}>
+      <KeptInView end="bottom">
         <Choice
           oneLine
           label={t('construct.tool')}
@@ -76,7 +74,7 @@ function OpenPanel({ constructing }: Props) {
           value={mode}
           onChange={steps.setMode}
         />
-      </View>
+      </KeptInView>
       {mode === 'division' && <RatioFields steps={steps} />}
       {mode === 'centre' && (
         <Button

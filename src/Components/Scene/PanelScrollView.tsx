@@ -1,10 +1,12 @@
 import { createContext, type ReactNode, useCallback, useContext, useEffect, useRef } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { ScrollView, type ScrollViewProps, View, type ViewProps } from 'react-native';
 import { space } from '../../theme/theme';
 import { useKeypadTarget } from '../Sizes/KeypadProvider';
 
+type End = 'top' | 'bottom';
+
 /** Scrolls as little as will show a part of the panel. `end` says which end to show of a part that does not fit. */
-type Reveal = (part: View | null | undefined, end: 'top' | 'bottom') => void;
+type Reveal = (part: View | null | undefined, end: End) => void;
 
 const RevealContext = createContext<Reveal>(() => {});
 
@@ -24,6 +26,13 @@ export function Revealed({ wanted, children }: { wanted: boolean; children: Reac
       {children}
     </View>
   );
+}
+
+/** A part of the panel that is scrolled into view whenever it is laid out. */
+export function KeptInView({ end, ...rest }: { end: End } & Pick<ViewProps, 'style' | 'children'>) {
+  const reveal = useReveal();
+  const part = useRef<View>(null);
+  return <View ref={part} collapsable={false} onLayout={() => reveal(part.current, end)} {...rest} />;
 }
 
 type Props = Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children' | 'testID'>;

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { colors, space } from '../../theme/theme';
 import { Choice } from '../Controls/Choice';
 import { Icon } from '../Controls/Icon';
 import { Tappable } from '../Controls/Tappable';
-import { useReveal } from '../Scene/PanelScrollView';
+import { KeptInView } from '../Scene/PanelScrollView';
 import { Txt } from '../Text/Txt';
 
 interface Props {
@@ -26,8 +26,6 @@ interface Props {
 export function FieldTools({ kind, givens, own, onReplace, children }: Props) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const reveal = useReveal();
-  const list = useRef<View>(null);
   const others = open ? quantitiesOf(kind).filter(({ key }) => canReplace(kind, givens, own, key)) : [];
   return (
     <>
@@ -50,7 +48,7 @@ export function FieldTools({ kind, givens, own, onReplace, children }: Props) {
         </Tappable>
       </View>
       {open && (
-        <View ref={list} collapsable={false} onLayout={() => reveal(list.current, 'top')}>
+        <KeptInView end="top">
           <Choice
             label={t('sizes.changeGiven')}
             options={others.map(({ key, name }) => ({ value: key, label: t(name), testID: `given-${key}` }))}
@@ -60,7 +58,7 @@ export function FieldTools({ kind, givens, own, onReplace, children }: Props) {
               onReplace(key);
             }}
           />
-        </View>
+        </KeptInView>
       )}
     </>
   );

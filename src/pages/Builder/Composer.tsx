@@ -1,9 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LetterDialog } from '../../Components/Constructing/LetterDialog';
 import { offeredPoints } from '../../Components/Constructing/targets';
-import { useReveal } from '../../Components/Scene/PanelScrollView';
+import { KeptInView } from '../../Components/Scene/PanelScrollView';
 import { ROOMY_HEIGHT } from '../../Components/Scene/Verdict';
 import { asPhrase } from '../../geometry/conditions/termWording';
 import { pointOf } from '../../geometry/model/points';
@@ -26,12 +26,10 @@ export function Composer({ stating, draft }: { stating: Stating; draft: Draft })
   const alone = draft.flats.length === 1 && last.length === 1;
   const [renaming, setRenaming] = useState(false);
   const isLow = useWindowDimensions().height < ROOMY_HEIGHT;
-  const top = useRef<View>(null);
-  const reveal = useReveal();
   return (
     <View style={styles.composer}>
       {!isFull(draft) && (
-        <View ref={top} collapsable={false} onLayout={() => reveal(top.current, 'top')}>
+        <KeptInView end="top">
           <Chips oneLine={isLow}>
             {offeredPoints(model).map(({ id, name }) => (
               <Chip
@@ -43,7 +41,7 @@ export function Composer({ stating, draft }: { stating: Stating; draft: Draft })
               />
             ))}
           </Chips>
-        </View>
+        </KeptInView>
       )}
       {takesFace(draft) && (
         <Chips oneLine>

@@ -1,11 +1,11 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../Components/Controls/Button';
 import { Dialog } from '../../Components/Controls/Dialog';
 import { Note } from '../../Components/Layout/Note';
-import { useReveal } from '../../Components/Scene/PanelScrollView';
+import { KeptInView } from '../../Components/Scene/PanelScrollView';
 import { isHelper, pointsIn } from '../../geometry/conditions/mentions';
 import { phrase } from '../../notation/phrase';
 import { bodyOf } from '../../state/figureName';
@@ -29,11 +29,9 @@ function Actions({ stating, sourceOf, at }: Props & { at: number }) {
   const [restarting, setRestarting] = useState(false);
   const without = removed(conditions, at);
   const source = sourceOf?.(at);
-  const row = useRef<View>(null);
-  const reveal = useReveal();
   const change = () => (conditions[at] === bodyOf(conditions) ? setRestarting(true) : stating.change(at));
   return (
-    <View ref={row} collapsable={false} onLayout={() => reveal(row.current, 'bottom')} style={styles.list}>
+    <KeptInView end="bottom" style={styles.list}>
       {source !== undefined && (
         <Note userText testID="condition-source">
           {t('builder.source', { source })}
@@ -58,7 +56,7 @@ function Actions({ stating, sourceOf, at }: Props & { at: number }) {
           }}
         />
       </Dialog>
-    </View>
+    </KeptInView>
   );
 }
 
