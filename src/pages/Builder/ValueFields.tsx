@@ -1,11 +1,12 @@
-import { createRef, useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Choice } from '../../Components/Controls/Choice';
 import { WrapRow } from '../../Components/Layout/WrapRow';
 import { Sentence } from '../../Components/Notation/Sentence';
 import { SizeInput } from '../../Components/Sizes/SizeInput';
+import { useFieldRow } from '../../Components/Sizes/useFieldRow';
 import { termPhrase } from '../../geometry/conditions/wording';
 import type { Phrase } from '../../notation/phrase';
 import { colors, space } from '../../theme/theme';
@@ -16,13 +17,10 @@ import type { Stating } from './useStating';
 /** Takes a value from the keypad, or each number of a ratio. The keypad's last key states the condition. */
 export function ValueFields({ asked, stating }: { asked: Asked; stating: Stating }) {
   const { t } = useTranslation();
-  const [inputs] = useState(() => Array.from({ length: numbersNeeded(asked) }, () => createRef<TextInput>()));
+  const { inputs, focused, areaProps, fieldProps } = useFieldRow(numbersNeeded(asked));
   const [texts, setTexts] = useState(inputs.map(() => ''));
   const [form, setForm] = useState<AngleForm>('degrees');
   const [fault, setFault] = useState<Phrase | null>(null);
-  const [focused, setFocused] = useState<number | null>(null);
-  const [room, setRoom] = useState(0);
-  const area = useRef<View>(null);
   useEffect(() => inputs[0].current?.focus(), [inputs]);
 
   function submit() {
@@ -34,12 +32,7 @@ export function ValueFields({ asked, stating }: { asked: Asked; stating: Stating
   }
 
   return (
-    <View
-      ref={area}
-      collapsable={false}
-      style={styles.area}
-      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
-    >
+    <View {...areaProps} style={styles.area}>
       {isAngle(asked) && (
         <Choice
           oneLine
@@ -54,21 +47,18 @@ export function ValueFields({ asked, stating }: { asked: Asked; stating: Stating
         />
       )}
       <WrapRow>
-        {inputs.map((input, i) => (
+        {texts.map((typed, i) => (
           <SizeInput
             key={i}
-            {...{ input, area, room }}
+            {...fieldProps(i)}
             label={termPhrase(inForm(asked.terms[i], form), stating.names)}
-            text={texts[i]}
+            text={typed}
             refused={fault !== null}
             focused={focused === i}
             onChangeText={(text) => {
               setFault(null);
               setTexts(texts.map((old, k) => (k === i ? text : old)));
             }}
-            onFocus={() => setFocused(i)}
-            onBlur={() => setFocused((now) => (now === i ? null : now))}
-            onNext={inputs.length > 1 ? () => inputs[(i + 1) % inputs.length].current?.focus() : undefined}
             onDone={submit}
             testID={`amount-${i}`}
           />
