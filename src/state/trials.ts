@@ -11,6 +11,9 @@ export type Access = 'pro' | TrialUse['state'];
 export const accessTo = (state: AppState, tool: ProTool): Access =>
   hasPro(state) ? 'pro' : (state.records.trials[tool]?.state ?? 'unused');
 
+/** Whether opening a tool would spend its trial or lead to the paywall. */
+export const needsUnlocking = (access: Access): boolean => access === 'unused' || access === 'used';
+
 const writeName = (tool: ProTool) => `trial ${tool}`;
 
 /** Makes a trial unused again, because its tool did not open or did not work. */

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { lettersOf } from '../../geometry/model/points';
 import type { Model } from '../../geometry/model/types';
-import { row, symbol } from '../../notation/expr';
+import { withCommas } from '../../geometry/solids/givens/derivation';
+import { row } from '../../notation/expr';
 import { phrase } from '../../notation/phrase';
 import { colors } from '../../theme/theme';
 import { Button } from '../Controls/Button';
@@ -26,7 +27,7 @@ interface Props {
 export function Prompt({ model, steps: { step, picks, outcome }, lit, onDone }: Props) {
   const { t } = useTranslation();
   if (useKeypadTarget()) return null;
-  const picked = row(picks.flatMap((id) => [symbol(','), lettersOf(model, id)]).slice(1));
+  const picked = withCommas(picks.map((id) => lettersOf(model, id)));
   const ask = phrase(`construct.ask.${step?.ask ?? 'rename'}`);
   return (
     <View style={styles.row}>

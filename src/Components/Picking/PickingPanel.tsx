@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { points, row, symbol } from '../../notation/expr';
+import { withCommas } from '../../geometry/solids/givens/derivation';
+import { points } from '../../notation/expr';
 import { type Phrase, phrase } from '../../notation/phrase';
 import { space } from '../../theme/theme';
 import { Button } from '../Controls/Button';
@@ -38,13 +39,10 @@ interface Props {
 
 /** The picks so far. `advice` stands in their place until the first. */
 export function Picked({ picking: { picked }, advice = phrase('picking.nonePicked') }: Props & { advice?: Phrase }) {
-  const names = picked.flatMap(({ name }) => [symbol(','), points(name)]);
+  const names = withCommas(picked.map(({ name }) => points(name)));
   return (
     <View style={styles.picked}>
-      <Sentence
-        phrase={picked.length === 0 ? advice : phrase('picking.picked', { points: row(names.slice(1)) })}
-        testID="picked"
-      />
+      <Sentence phrase={picked.length === 0 ? advice : phrase('picking.picked', { points: names })} testID="picked" />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { shownText } from '../../reading/problem/shownText';
 import type { Part, Question } from '../../reading/problem/types';
 import { useAppSelector } from '../../state/hooks';
 import { PRO_TOOLS, type Scene } from '../../state/scene';
-import { accessTo } from '../../state/trials';
+import { accessTo, needsUnlocking } from '../../state/trials';
 import { askedPhrase } from '../../tools/paste/answerPhrase';
 import { type Answers, isAnswerable, valuesIn } from '../../tools/paste/Answers';
 import { gateOf, workingOf } from '../../tools/paste/working';
@@ -69,7 +69,7 @@ export function Questions({ scene, text, answers, uncovered, onTap }: Props) {
     }
 
     const tool = gateOf(question);
-    const isLocked = tool !== null && (access[tool] === 'unused' || access[tool] === 'used');
+    const isLocked = tool !== null && needsUnlocking(access[tool]);
     const isOpen = uncovered.includes(key);
     const notes = [
       asked && plain(asked),

@@ -10,7 +10,7 @@ import type { Part, Question } from '../../reading/problem/types';
 import { solutionOf } from '../../state/built';
 import { useAppSelector } from '../../state/hooks';
 import { isProTool, type Scene } from '../../state/scene';
-import { accessTo } from '../../state/trials';
+import { accessTo, needsUnlocking } from '../../state/trials';
 import { colors, space } from '../../theme/theme';
 import { type Answers, valuesIn } from '../../tools/paste/Answers';
 import { answerPhrase } from '../../tools/paste/answerPhrase';
@@ -30,7 +30,7 @@ interface Props {
 function OpenButton({ label, scene, onOpen }: { label: string } & Pick<Props, 'scene' | 'onOpen'>) {
   const { t } = useTranslation();
   const access = useAppSelector((state) => (isProTool(scene.tool) ? accessTo(state, scene.tool) : null));
-  const isLocked = access === 'unused' || access === 'used';
+  const isLocked = access !== null && needsUnlocking(access);
   return (
     <Button
       label={isLocked ? t('paste.locked', { label, access: t(`pro.badge.${access}`) }) : label}
