@@ -26,7 +26,7 @@ export const isBuilt = (solid: Solid): solid is BuiltSolid => 'built' in solid;
 const solutions = new WeakMap<Built, Solution>();
 
 /** What a scene keeps of a solution. */
-export function builtOf(conditions: Condition[], solution: Solution): Built {
+function builtOf(conditions: Condition[], solution: Solution): Built {
   const built = { conditions, seed: solution.seed };
   solutions.set(built, solution);
   return built;

@@ -8,7 +8,7 @@ export type Mode = keyof typeof construct.modes;
 /** One thing that a mode asks for, and the number of points that name it. */
 type Step = readonly [ask: keyof typeof construct.ask, points: number];
 
-export const STEPS: Record<Mode, readonly Step[]> = {
+const STEPS: Record<Mode, readonly Step[]> = {
   midpoint: [['segment', 2]],
   join: [['ends', 2]],
   division: [['directed', 2]],
