@@ -77,7 +77,7 @@ export function builtSolid(built: Built, { marks, names }: Marking): BuiltSolid 
   const title = figureTitle(conditions).filter((ids) => !ids.some(isHelper));
   const kind = { name: figureName(conditions), title, fields: [], formulas: [], model: () => model };
   // The view must not turn under a point that is being dragged.
-  const steady = withMarks(
+  const withFixedMarks = withMarks(
     model,
     marks.filter((mark) => !('free' in mark) && !mark.picked),
   );
@@ -85,6 +85,6 @@ export function builtSolid(built: Built, { marks, names }: Marking): BuiltSolid 
     ...withMarks(makeSolid(kind, {}), marks, names),
     built,
     names,
-    pose: openingPose(modelFigure(steady), broadside(verticesOf(model), model.pose), { offLines: true }),
+    pose: openingPose(modelFigure(withFixedMarks), broadside(verticesOf(model), model.pose), { offLines: true }),
   };
 }

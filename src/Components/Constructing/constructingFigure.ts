@@ -36,5 +36,5 @@ export function withOffers(figure: Figure, model: Model, picks: readonly PointId
   return overlay(figure, joinParts({ labels, dots }, pickedParts(picks.map((id) => pointOf(model, id)))));
 }
 
-export const withLit = (figure: Figure, model: Model, entry?: Entry): Figure =>
+export const withLitEntry = (figure: Figure, model: Model, entry?: Entry): Figure =>
   entry ? overlay(figure, litParts(model, entry)) : figure;

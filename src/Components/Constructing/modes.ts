@@ -48,7 +48,7 @@ export function stepOf(mode: Mode, picks: readonly PointId[]) {
 }
 
 /** What a mode makes of its points. A point on a segment goes at `share`. */
-export function make(mode: Mode, model: Model, marking: Marking, picks: PointId[], share: string): Made {
+export function makeMark(mode: Mode, model: Model, marking: Marking, picks: PointId[], share: string): Made {
   const [first, second, ...rest] = picks;
   const point = (definition: PointDefinition) => addPoint(model, marking, definition, mode === 'free');
   switch (mode) {

@@ -24,7 +24,7 @@ export const pointUnder = (points: readonly ModelPoint[], finger: ScreenPoint, v
   )?.id;
 
 /** The segments that were drawn in making a point. */
-function carried({ id, definition }: ModelPoint): (readonly PointId[])[] {
+function segmentsBehind({ id, definition }: ModelPoint): (readonly PointId[])[] {
   if (definition?.kind === 'division') return [[definition.from, definition.to]];
   if (definition?.kind === 'intersection') return [definition.line, definition.with];
   return definition?.kind === 'foot' ? [[definition.from, id], definition.on] : [];
@@ -33,7 +33,7 @@ function carried({ id, definition }: ModelPoint): (readonly PointId[])[] {
 /** The ends of the segment under a finger, and the share of the way along it at which the finger is. */
 export function segmentUnder(model: Model, finger: ScreenPoint, view: View) {
   const joined = (model.joins ?? []).flatMap(({ through }) => (through.length === 2 ? [through] : around(through)));
-  const targets = [...model.segments, ...joined, ...[...model.points.values()].flatMap(carried)]
+  const targets = [...model.segments, ...joined, ...[...model.points.values()].flatMap(segmentsBehind)]
     .filter((ends) => ends.length === 2)
     .map((ends) => {
       const [from, to] = ends.map((id) => pointOf(model, id).at.toVector3());
@@ -66,7 +66,7 @@ export const rimPointUnder = (model: Model, finger: ScreenPoint, view: View) =>
     view,
   )?.definition;
 
-/** Returns a free point as it is when it has followed a finger along its segment or rim. */
+/** Returns the function that moves a free point along its segment or rim, to the place nearest a finger. */
 export function follower(model: Model, mark: PointMark): (finger: ScreenPoint, view: View) => PointMark {
   if (mark.kind === 'division') {
     const [from, to] = [mark.from, mark.to].map((id) => pointOf(model, id).at.toVector3());

@@ -10,7 +10,7 @@ import { lengthOf } from '../../geometry/model/wording';
 import type { Scene } from '../../state/scene';
 import { pickingPose } from '../../tools/picks';
 import type { StageHandle } from '../Stage/types';
-import { type Entry, withLit, withOffers } from './constructingFigure';
+import { type Entry, withLitEntry, withOffers } from './constructingFigure';
 import { Prompt } from './Prompt';
 import { usePointDrag } from './usePointDrag';
 import { useSteps } from './useSteps';
@@ -46,9 +46,9 @@ export function useConstructing({ scene, update, model, animation: own, withheld
   const animation = useMemo((): FigureAnimation => {
     // A figure from conditions has a view that was chosen for its own points.
     const pose = model.freedom ? own.pose : pickingPose(model);
-    if (open) return still(withLit(withOffers(modelFigure(model), model, picks), model, lit), pose);
+    if (open) return still(withLitEntry(withOffers(modelFigure(model), model, picks), model, lit), pose);
     if (!lit) return own;
-    const closed = withLit(own.at(0), model, lit);
+    const closed = withLitEntry(own.at(0), model, lit);
     return { ...own, at: (t) => (t === 0 ? closed : own.at(t)) };
   }, [open, model, picks, lit, own]);
 

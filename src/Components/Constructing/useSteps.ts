@@ -8,7 +8,7 @@ import type { Model, PointDefinition, PointId } from '../../geometry/model/types
 import { number } from '../../notation/expr';
 import { type Phrase, phrase } from '../../notation/phrase';
 import { readShare } from '../../reading/readShare';
-import { make, type Mode, stepOf } from './modes';
+import { makeMark, type Mode, stepOf } from './modes';
 import { offeredPoints, pointUnder, rimPointUnder, segmentUnder } from './targets';
 
 /** Where a free point starts when its segment is named by its ends: clear of the midpoint, which it is not. */
@@ -49,7 +49,7 @@ export function useSteps(model: Model, marking: Marking, onChange: (marking: Mar
   function finish(all: PointId[], tappedAt = FIRST_SHARE) {
     const typed = mode === 'division' ? readShare(...ratio) : null;
     if (typed && !typed.ok) return accept(typed);
-    accept(make(mode, model, marking, all, typed?.value ?? (mode === 'free' ? tappedAt : '1/2')));
+    accept(makeMark(mode, model, marking, all, typed?.value ?? (mode === 'free' ? tappedAt : '1/2')));
   }
 
   function add(ids: PointId[], tappedAt?: string) {

@@ -9,9 +9,13 @@ import { PanelScrollView } from './PanelScrollView';
 
 /** From this width a window in portrait has room for figure and panel side by side. */
 const TABLET = 720;
+/** A panel beside the figure takes this share of the width. */
+const PANEL_SHARE = 0.46;
 const WIDEST_PANEL = 440;
 /** Room for the size fields and a message. On the smallest phones the figure gives way to them while the keypad is open. */
 const LEAST_PANEL = 92;
+/** That room grows by this power of the text's scale, since a field's box grows less than its words. */
+const PANEL_GROWTH = 0.75;
 
 interface Props {
   figure: ReactNode;
@@ -31,8 +35,8 @@ export function SplitLayout({ figure, bar, pinned, onFocusMoved, footer, childre
   const { width, height } = useWindowDimensions();
   const { left, right, bottom } = useSafeAreaInsets();
   const beside = width > height || width >= TABLET;
-  const panelWidth = Math.min(WIDEST_PANEL, Math.max(KEYPAD_WIDTH, (width - left - right) * 0.46));
-  const least = { height: LEAST_PANEL * useTextScale() ** 0.75 };
+  const panelWidth = Math.min(WIDEST_PANEL, Math.max(KEYPAD_WIDTH, (width - left - right) * PANEL_SHARE));
+  const least = { height: LEAST_PANEL * useTextScale() ** PANEL_GROWTH };
   const stacked = Boolean(children) && !beside;
   return (
     <View style={[styles.fill, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>

@@ -24,7 +24,7 @@ export interface SizePanelHandle {
 interface Props {
   solidType: SolidType;
   params: Params;
-  /** Where points may have been renamed. */
+  /** The solid's points, whose letters name a length such as AC. */
   points?: Sized['points'];
   /** Called only with givens that make a solid. */
   onChange(params: Params): void;

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { deliver } from '../../services/exports/deliver';
 import type { Destination, Format } from '../../services/exports/file';
-import { breathe } from '../../services/exports/makeGif';
+import { yieldToEvents } from '../../services/exports/makeGif';
 import { useAppDispatch } from '../../state/hooks';
 import { announce } from '../../state/notices';
 
@@ -37,9 +37,9 @@ export function useExport() {
     });
     setWork({ cancel });
     try {
-      await breathe(PAUSE_MS);
+      await yieldToEvents(PAUSE_MS);
       const bytes = signal.aborted ? null : await make(signal, (share) => setWork({ share, cancel }));
-      await breathe(PAUSE_MS);
+      await yieldToEvents(PAUSE_MS);
       if (!bytes || signal.aborted) return;
       setWork((last) => ({ share: last?.share }));
       const delivery = await deliver(bytes, format, destination);

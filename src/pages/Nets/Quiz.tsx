@@ -16,7 +16,7 @@ import { foldScene, presentFold } from '../../tools/nets';
 import { answered } from '../../tools/nets/edits';
 import { rightGuess, type Guess } from '../../tools/nets/state';
 import { NetsTabs } from './NetsTabs';
-import { Guesses, GuessVerdict } from './Question';
+import { Guesses, GuessVerdict } from './Guesses';
 import { Score } from './Score';
 import { useLayoutText } from './useLayoutText';
 

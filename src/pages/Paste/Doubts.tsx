@@ -12,7 +12,7 @@ import type { PastedProblem } from '../../state/scene';
 import { space } from '../../theme/theme';
 import type { Answers } from '../../tools/paste/Answers';
 import { wordsAt } from '../../tools/paste/subject';
-import { marks } from './MarkedText';
+import { clauseStyles } from './MarkedText';
 
 interface Props {
   problem: PastedProblem;
@@ -45,7 +45,7 @@ export function Doubts({ problem, clauses, answers, onChange, onEdit }: Props) {
       .map(({ span }) => (
         <View key={span.start} style={styles.row} testID={`clause-${wanted}`}>
           <Txt userText style={styles.words}>
-            <Text style={marks[wanted]}>{shownText(text, span)}</Text>
+            <Text style={clauseStyles[wanted]}>{shownText(text, span)}</Text>
           </Txt>
           {wanted === 'unread' && <IconButton icon="rename" label={t('paste.edit')} onPress={onEdit} />}
           <Button

@@ -15,7 +15,7 @@ export const MarkedText = memo(function MarkedText({ text, clauses }: { text: st
     <Txt userText selectable testID="problem-read">
       {marked.flatMap(({ role, span }, i) => [
         before(i),
-        <Text key={span.start} style={role === 'unread' ? marks.unread : marks.aside}>
+        <Text key={span.start} style={role === 'unread' ? clauseStyles.unread : clauseStyles.aside}>
           {shownText(text, span)}
         </Text>,
       ])}
@@ -24,7 +24,7 @@ export const MarkedText = memo(function MarkedText({ text, clauses }: { text: st
   );
 });
 
-export const marks = StyleSheet.create({
+export const clauseStyles = StyleSheet.create({
   unread: { color: colors.error, backgroundColor: colors.accentWash, textDecorationLine: 'underline' },
   aside: { color: colors.quiet, textDecorationLine: 'line-through' },
 });

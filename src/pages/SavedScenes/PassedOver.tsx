@@ -10,7 +10,7 @@ import { DeleteDialog } from './DeleteDialog';
 /** Says how many scenes the list cannot show. Damaged ones can be deleted, while newer ones wait for an update. */
 export function PassedOver({ list, onDelete }: { list: SceneList; onDelete(ids: string[]): void }) {
   const { t } = useTranslation();
-  const [doomed, setDoomed] = useState<string[] | null>(null);
+  const [toDelete, setToDelete] = useState<string[] | null>(null);
   const reasons = (['damaged', 'newer'] as const).filter((reason) => list[reason].length > 0);
   return (
     <>
@@ -19,16 +19,18 @@ export function PassedOver({ list, onDelete }: { list: SceneList; onDelete(ids: 
           <Txt variant="caption" color={colors.error}>
             {t(`scenes.${reason}`, { number: list[reason].length })}
           </Txt>
-          {reason === 'damaged' && <Button label={t('scenes.deleteDamaged')} onPress={() => setDoomed(list.damaged)} />}
+          {reason === 'damaged' && (
+            <Button label={t('scenes.deleteDamaged')} onPress={() => setToDelete(list.damaged)} />
+          )}
         </View>
       ))}
-      {doomed && (
+      {toDelete && (
         <DeleteDialog
-          question={t('scenes.deleteDamagedQuestion', { number: doomed.length })}
-          onClose={() => setDoomed(null)}
+          question={t('scenes.deleteDamagedQuestion', { number: toDelete.length })}
+          onClose={() => setToDelete(null)}
           onDelete={() => {
-            setDoomed(null);
-            onDelete(doomed);
+            setToDelete(null);
+            onDelete(toDelete);
           }}
         />
       )}

@@ -16,7 +16,7 @@ export interface GifSource {
 }
 
 /** Lets waiting touches and renders through. */
-export const breathe = (ms = 0) => new Promise<void>((resolve) => setTimeout(resolve, ms));
+export const yieldToEvents = (ms = 0) => new Promise<void>((resolve) => setTimeout(resolve, ms));
 
 /** The bytes of a GIF, or null once `signal` is aborted. Touches are served between frames. */
 export async function makeGif(
@@ -37,7 +37,7 @@ export async function makeGif(
   let done = 0;
   const goOn = async () => {
     onProgress(done++ / (PALETTE_TIMES.length + timeline.length + 1));
-    await breathe();
+    await yieldToEvents();
     return !signal.aborted;
   };
 

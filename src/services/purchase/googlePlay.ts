@@ -15,7 +15,7 @@ const PENDING = 2;
 type Holding = 'purchased' | 'pending' | 'nothing' | 'unavailable';
 
 /** Only for calls that show the user nothing and are harmless to repeat. */
-async function persistently<Answer extends { code: number }>(call: () => Promise<Answer>): Promise<Answer> {
+async function withRetries<Answer extends { code: number }>(call: () => Promise<Answer>): Promise<Answer> {
   let answer = await call();
   for (const delay of RETRY_DELAYS_MS) {
     if (!PASSING_FAULTS.includes(answer.code)) break;
@@ -33,12 +33,12 @@ export function googlePlayPurchase(billing: PlayBilling, isOffline: () => Promis
     const paid = ofPro.find(({ state }) => state === PURCHASED);
     if (!paid) return ofPro.some(({ state }) => state === PENDING) ? 'pending' : 'nothing';
     // If this fails, the next query finds the purchase still unacknowledged.
-    if (!paid.acknowledged) persistently(() => billing.acknowledge(paid.token)).catch(() => undefined);
+    if (!paid.acknowledged) withRetries(() => billing.acknowledge(paid.token)).catch(() => undefined);
     return 'purchased';
   }
 
   async function holding(): Promise<Holding> {
-    const found = holdingIn(await persistently(() => billing.purchases('inapp')));
+    const found = holdingIn(await withRetries(() => billing.purchases('inapp')));
     // Offline, Play answers from a cache that may have lapsed, so finding nothing is a failure to find out.
     return found === 'nothing' && (await isOffline()) ? 'unavailable' : found;
   }
@@ -57,7 +57,7 @@ export function googlePlayPurchase(billing: PlayBilling, isOffline: () => Promis
   return {
     isDemonstration: false,
     getPrice: () =>
-      persistently(() => billing.price(PRO_PRODUCT)).then(
+      withRetries(() => billing.price(PRO_PRODUCT)).then(
         ({ code, price }) => (code === OK && price) || null,
         () => null,
       ),

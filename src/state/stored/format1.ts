@@ -23,6 +23,10 @@ const path = z.object({ from: end, to: end });
 const problem = z.object({ problemId: z.number() });
 
 const BOX_POSE: Pose = { azimuth: -68, elevation: 19 };
+/** By id, the problems whose own view has changed since. */
+const PROBLEM_POSES: Partial<Record<number, Pose>> = { 7: BOX_POSE, 18: { ...BOX_POSE, azimuth: -80 } };
+/** The problems up to this id show a cube's net. */
+const LAST_NET_PROBLEM = 3;
 
 /** A size as 1.0 read it: padding counted for nothing, and square brackets were round ones, even after \sqrt. */
 const sizeAsRead = (text: string): string => visibleText(text).replaceAll('[', '(').replaceAll(']', ')');
@@ -30,9 +34,9 @@ const sizeAsRead = (text: string): string => visibleText(text).replaceAll('[', '
 /** The view in which 1.0 opened a scene, where that has changed. Pen strokes were drawn on it. */
 function formerPose(solid: Solid, tool: string, state: unknown): Pose | null {
   const problemId = tool === 'problems' ? problem.safeParse(state).data?.problemId : undefined;
-  if (problemId === 7) return BOX_POSE;
-  if (problemId === 18) return { ...BOX_POSE, azimuth: -80 };
-  const isNet = tool === 'nets' || (problemId !== undefined && problemId <= 3);
+  const ofProblem = problemId && PROBLEM_POSES[problemId];
+  if (ofProblem) return ofProblem;
+  const isNet = tool === 'nets' || (problemId !== undefined && problemId <= LAST_NET_PROBLEM);
   if (solid.kind === SOLIDS.cube && !isNet) return BOX_POSE;
   return tool === 'section' && solid.body.kind !== 'polyhedron' ? solid.pose : null;
 }
