@@ -27,7 +27,7 @@ import {
   type FoldState,
   type Guess,
 } from '../../tools/nets/state';
-import { Guesses, GuessVerdict, rows } from './Guesses';
+import { Guesses, GuessVerdict } from './Guesses';
 import { squareAt } from './squareAt';
 import { UprightFaces } from './UprightFaces';
 import { useLayoutText } from './useLayoutText';
