@@ -80,3 +80,5 @@ export function styled(letter: Letter, style: LabelStyle): { name: string; sub?:
   const primes = style === 'prime' && letter.sub && /^[A-Z]$/.test(letter.name) && PRIMES[letter.sub];
   return primes ? { name: letter.name + primes } : letter;
 }
+
+export const withCommas = (parts: readonly Expr[]): Expr => separated(parts, ',');

@@ -12,14 +12,14 @@ import { answerPhrase } from '../../src/tools/paste/answerPhrase';
 import { Answers } from '../../src/tools/paste/Answers';
 import { moversOf, stepped } from '../../src/tools/paste/movers';
 import { problemReport } from '../../src/tools/paste/problemReport';
-import { drawPart, drawProblem, readingOf, wordsAt } from '../../src/tools/paste/subject';
-import { workingOf } from '../../src/tools/paste/working';
+import { drawPart, drawProblem, readPasted, wordsAt } from '../../src/tools/paste/subject';
+import { workingScene } from '../../src/tools/paste/working';
 import { unwrapped } from '../support/models';
 
 const STEM = '在三棱锥P-ABC中，PA⊥平面ABC，AB⊥AC，AB=AC=3';
 
 const drawn = (text: string) => unwrapped(drawProblem(text, NO_MARKING));
-const answersOf = ({ problem, built }) => new Answers(readingOf(problem).value, built, problem.part);
+const answersOf = ({ problem, built }) => new Answers(readPasted(problem).value, built, problem.part);
 
 function said(answers: Answers) {
   return answers.parts.flatMap((part) =>
@@ -101,7 +101,7 @@ test.each([
 ])('%s opens its formula card', (text, solidType, params) => {
   const subject = drawn(text);
   const [question] = answersOf(subject).part.questions;
-  expect(workingOf(subject, question)).toMatchObject({ solidType, params });
+  expect(workingScene(subject, question)).toMatchObject({ solidType, params });
 });
 
 test.each(['毫米', '厘米', '分米', '米', '千米'])('an answer in %s can be typeset', (unit) => {
@@ -114,7 +114,7 @@ test.each(['毫米', '厘米', '分米', '米', '千米'])('an answer in %s can 
 
 test('the working ends in the function that is asked for', () => {
   const subject = drawn(`${STEM}，PA=6，求直线PB与平面ABC所成角的正切值。`);
-  const scene = workingOf(
+  const scene = workingScene(
     { ...plainScene('cube', { a: '1' }, 'viewer', null), ...subject },
     answersOf(subject).parts[0].questions[0],
   );

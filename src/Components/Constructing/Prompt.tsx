@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { lettersOf } from '../../geometry/model/points';
 import type { Model } from '../../geometry/model/types';
-import { withCommas } from '../../geometry/solids/givens/derivation';
+import { withCommas } from '../../notation/expr';
 import { phrase } from '../../notation/phrase';
 import { colors } from '../../theme/theme';
 import { Button } from '../Controls/Button';

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { withCommas } from '../../geometry/solids/givens/derivation';
-import { points } from '../../notation/expr';
+import { points, withCommas } from '../../notation/expr';
 import { type Phrase, phrase } from '../../notation/phrase';
 import { space } from '../../theme/theme';
 import { Button } from '../Controls/Button';

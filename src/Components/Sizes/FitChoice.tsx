@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { givensOf, symbolOf } from '../../geometry/solids/formulas';
-import { withCommas } from '../../geometry/solids/givens/derivation';
+import { withCommas } from '../../notation/expr';
 import { plainText } from '../../notation/plainText';
 import { briefStatement } from '../../notation/quantity';
 import type { Params, Reading } from '../../reading/readSolid';

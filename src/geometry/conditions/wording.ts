@@ -21,8 +21,6 @@ import {
 } from './termWording';
 import type { Claim, Condition, Shape, Term } from './types';
 
-export { termPhrase } from './termWording';
-
 const SIGNS = { perpendicular: '⊥', parallel: '∥', equal: '=', less: '<', atMost: '≤' };
 const TRIANGLES: Partial<Record<Shape, Shape | 'triangle'>> = { polygon: 'triangle', regular: 'equilateralTriangle' };
 

@@ -5,7 +5,7 @@ import type { Construction } from '../construction/Construction';
 import { names, triangleName } from '../construction/wording';
 import { polygonArea } from '../space/polygon';
 import { conclusion } from './conclusion';
-import type { Working } from './kinds';
+import type { WriteWorking } from './kinds';
 import { direction, type NamedPlane, planeOf } from './named';
 import { isEvident, standings } from './perpendicular';
 import { constructHeight } from './planeDistances';
@@ -27,12 +27,12 @@ function areaFormula(construction: Construction, [a, b, c]: NamedPlane): Expr {
   return sine ? math`${halfProduct}·${sine}` : halfProduct;
 }
 
-export const area: Working = (construction, [a, b, c], outcome) => {
+export const area: WriteWorking = (construction, [a, b, c], outcome) => {
   drawMeasured(construction, [a, b, c]);
   construction.say(conclusion(outcome, math`S`, areaFormula(construction, [a, b, c])));
 };
 
-export const volume: Working = (construction, corners, outcome) => {
+export const volume: WriteWorking = (construction, corners, outcome) => {
   drawMeasured(construction, corners);
   if (outcome.volume!.isZero()) return construction.say(outcome.note, conclusion(outcome, math`V`));
   const ways = standings(corners);

@@ -7,7 +7,7 @@ import type { Point } from '../model/types';
 import { thetaIs } from './angle';
 import { cosineAndSize } from './conclusion';
 import { dropOnLine, farthest, footSentence } from './feet';
-import type { Working } from './kinds';
+import type { WriteWorking } from './kinds';
 import { clutterIn, placeBetween, placeOnLine } from './locating';
 import { dihedralName, lineOf, type NamedLine } from './named';
 import { drawHalfPlane } from './planes';
@@ -50,7 +50,7 @@ export function planeAngle(construction: Construction, edge: NamedLine, p: Point
   return kept === first ? [p, corner, arm] : [arm, corner, q];
 }
 
-export const dihedralAngle: Working = (construction, points, outcome) => {
+export const dihedralAngle: WriteWorking = (construction, points, outcome) => {
   const [p, a, b, q] = points;
   const dihedral = dihedralName(points);
   const angle = outcome.angle!;

@@ -122,4 +122,4 @@ export const measuredValue = ({ angle, distance, area, volume }: Outcome): Real 
   (angle?.degrees ?? distance ?? area ?? volume)!;
 
 /** Writes and draws the way to an outcome that has been found for these points. */
-export type Working = (construction: Construction, points: readonly Point[], outcome: Outcome) => void;
+export type WriteWorking = (construction: Construction, points: readonly Point[], outcome: Outcome) => void;

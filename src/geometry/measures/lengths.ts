@@ -8,7 +8,7 @@ import type { Point } from '../model/types';
 import { byCoordinates } from './byCoordinates';
 import { conclusion } from './conclusion';
 import { dropOnLine, footSentence } from './feet';
-import type { Working } from './kinds';
+import type { WriteWorking } from './kinds';
 import { placeOnLine } from './locating';
 import { direction } from './named';
 import { isEvident } from './perpendicular';
@@ -23,7 +23,7 @@ function rightAngleOn(construction: Construction, a: Point, b: Point): Point | u
   });
 }
 
-export const length: Working = (construction, [a, b], outcome) => {
+export const length: WriteWorking = (construction, [a, b], outcome) => {
   if (isEvident(construction, direction([a, b]))) {
     construction.markDistance(a, b);
     return construction.say(asKnown(construction.model, math`d = ${lengthIs(a, b)}`));
@@ -39,7 +39,7 @@ export const length: Working = (construction, [a, b], outcome) => {
   construction.say(conclusion(outcome, math`d`, math`\sqrt{${names(a, corner)}^2+${names(corner, b)}^2}`));
 };
 
-export const pointLineDistance: Working = (construction, [point, a, b], outcome) => {
+export const pointLineDistance: WriteWorking = (construction, [point, a, b], outcome) => {
   if (outcome.distance!.isZero()) {
     construction.join('helper', a, b, point);
     return construction.say(outcome.note, conclusion(outcome, math`d`));

@@ -6,7 +6,7 @@ import type { Construction } from '../construction/Construction';
 import { names } from '../construction/wording';
 import { thetaIs } from './angle';
 import { meetingPoint } from './feet';
-import type { Working } from './kinds';
+import type { WriteWorking } from './kinds';
 import { clutterIn, OUTSIDE, placeBetween } from './locating';
 import { direction, type NamedLine } from './named';
 import { findAcuteAngle, isObtuse, type NamedAngle } from './triangle';
@@ -96,7 +96,7 @@ function atMeetingPoint(construction: Construction, first: NamedLine, second: Na
   return minBy(options, (option) => Number(isObtuse(option)));
 }
 
-export const lineLineAngle: Working = (construction, [a, b, c, d], { relation, note, angle }) => {
+export const lineLineAngle: WriteWorking = (construction, [a, b, c, d], { relation, note, angle }) => {
   const first: NamedLine = [a, b];
   const second: NamedLine = [c, d];
   construction.join('accent', a, b);

@@ -5,7 +5,7 @@ import type { Construction } from '../construction/Construction';
 import { names } from '../construction/wording';
 import { conclusion } from './conclusion';
 import { farthest, meetingPoint } from './feet';
-import type { Outcome, Working } from './kinds';
+import type { Outcome, WriteWorking } from './kinds';
 import { pointLineDistance } from './lengths';
 import { clutterIn, placeOnLine } from './locating';
 import { lineOf, type NamedLine } from './named';
@@ -45,7 +45,7 @@ function betweenParallels(construction: Construction, first: NamedLine, second: 
   pointLineDistance(construction, [point, ...line], outcome);
 }
 
-export const lineLineDistance: Working = (construction, [a, b, c, d], outcome) => {
+export const lineLineDistance: WriteWorking = (construction, [a, b, c, d], outcome) => {
   const first: NamedLine = [a, b];
   const second: NamedLine = [c, d];
   const { relation } = outcome;

@@ -5,7 +5,7 @@ import type { Construction } from '../construction/Construction';
 import { concluding, lengthIs, names, triangleName } from '../construction/wording';
 import { type Angle, thetaIs } from './angle';
 import { dropOnPlane, farthest, intersectPlane } from './feet';
-import type { Working } from './kinds';
+import type { WriteWorking } from './kinds';
 import { clutterIn, OUTSIDE } from './locating';
 import { type NamedLine, type NamedPlane, planeOf } from './named';
 import { findHeight } from './perpendicular';
@@ -83,7 +83,7 @@ function slanted(construction: Construction, line: NamedLine, plane: NamedPlane,
   );
 }
 
-export const linePlaneAngle: Working = (construction, [a, b, c, d, e], outcome) => {
+export const linePlaneAngle: WriteWorking = (construction, [a, b, c, d, e], outcome) => {
   const angle = outcome.angle!;
   const construct = angle.sin.isZero() ? level : angle.cos.isZero() ? upright : slanted;
   construction.join('accent', a, b);

@@ -7,7 +7,15 @@ import type { Model, Point, PointId } from '../model/types';
 import { area, volume } from './areaAndVolume';
 import { byCoordinates } from './byCoordinates';
 import { dihedralAngle } from './dihedralAngle';
-import { groupsOf, measuredValue, type MeasureKind, type Method, type Outcome, PICKS, type Working } from './kinds';
+import {
+  groupsOf,
+  measuredValue,
+  type MeasureKind,
+  type Method,
+  type Outcome,
+  PICKS,
+  type WriteWorking,
+} from './kinds';
 import { length, pointLineDistance } from './lengths';
 import { lineLineAngle } from './lineLineAngle';
 import { lineLineDistance } from './lineLineDistance';
@@ -17,7 +25,7 @@ import { linePlaneDistance, planePlaneDistance, pointPlaneDistance } from './pla
 import { planePlaneAngle } from './planePlaneAngle';
 import { drawHalfPlane } from './planes';
 
-const CONSTRUCTIONS: Record<MeasureKind, Working> = {
+const CONSTRUCTIONS: Record<MeasureKind, WriteWorking> = {
   lineLineAngle,
   linePlaneAngle,
   dihedralAngle,

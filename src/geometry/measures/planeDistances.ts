@@ -7,7 +7,7 @@ import { names } from '../construction/wording';
 import type { Point } from '../model/types';
 import { conclusion } from './conclusion';
 import { dropOnPlane, farthest } from './feet';
-import type { Outcome, Working } from './kinds';
+import type { Outcome, WriteWorking } from './kinds';
 import { clutterIn } from './locating';
 import { type NamedPlane, planeOf } from './named';
 import { findHeight } from './perpendicular';
@@ -24,7 +24,7 @@ export function constructHeight(construction: Construction, point: Point, plane:
   return foot;
 }
 
-export const pointPlaneDistance: Working = (construction, [point, a, b, c], outcome) => {
+export const pointPlaneDistance: WriteWorking = (construction, [point, a, b, c], outcome) => {
   if (outcome.distance!.isZero()) {
     drawPlane(construction, [a, b, c], [point]);
     const inPlane = phrase('measure.pointInPlane', { point: names(point), plane: names(a, b, c) });
@@ -44,12 +44,12 @@ function fromParallel(construction: Construction, points: Point[], plane: NamedP
   pointPlaneDistance(construction, [point, ...plane], outcome);
 }
 
-export const linePlaneDistance: Working = (construction, [a, b, c, d, e], outcome) => {
+export const linePlaneDistance: WriteWorking = (construction, [a, b, c, d, e], outcome) => {
   construction.join('helper', a, b);
   fromParallel(construction, [a, b], [c, d, e], outcome);
 };
 
-export const planePlaneDistance: Working = (construction, [a, b, c, d, e, f], outcome) => {
+export const planePlaneDistance: WriteWorking = (construction, [a, b, c, d, e, f], outcome) => {
   drawPlane(construction, [a, b, c]);
   fromParallel(construction, [a, b, c], [d, e, f], outcome);
 };

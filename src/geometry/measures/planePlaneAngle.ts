@@ -8,7 +8,7 @@ import { around } from '../space/polygon';
 import { thetaIs } from './angle';
 import { planeAngle } from './dihedralAngle';
 import { dropOnLine, footSentence, intersectPlane } from './feet';
-import type { Working } from './kinds';
+import type { WriteWorking } from './kinds';
 import { clutterIn, placeOnLine } from './locating';
 import { direction, lineOf, type NamedLine, type NamedPlane, planeOf } from './named';
 import { drawHalfPlane, drawPlane } from './planes';
@@ -102,7 +102,7 @@ function acrossParallels(construction: Construction, edge: NamedLine, planes: Na
   return [from, corner, to];
 }
 
-export const planePlaneAngle: Working = (construction, [a, b, c, d, e, f], outcome) => {
+export const planePlaneAngle: WriteWorking = (construction, [a, b, c, d, e, f], outcome) => {
   const first: NamedPlane = [a, b, c];
   const second: NamedPlane = [d, e, f];
   const angle = outcome.angle!;

@@ -7,19 +7,19 @@ import { group, points, symbol } from '../../notation/expr';
 import type { Fill, Tone } from '../../theme/theme';
 import { hinged, inTurn, type Flap } from '../unfolding/hinges';
 import type { Cell, Cells } from './cells';
-import { CROSS, PAIR_MARKS, type Mark } from './faceMarks';
-import { fold, pairOf, SIDES, type Folding, type Landing } from './folding';
-import type { Spot } from './spots';
+import { CROSS, PAIR_MARKS, type FaceMark } from './faceMarks';
+import { fold, pairOf, CUBE_SIDES, type Folding, type Landing } from './folding';
+import type { NetSpot } from './spots';
 
 export interface Decoration {
   /** Leaves out the colours and marks that would tell how the shape folds. */
   plain?: boolean;
   /** A mark for each square, in place of the usual ones. */
-  marks?: readonly Mark[];
+  marks?: readonly FaceMark[];
   /** Lettered points. */
-  corners?: Readonly<Record<string, Spot>>;
+  corners?: Readonly<Record<string, NetSpot>>;
   /** Other places that land on a lettered point. They are answers, so a worksheet leaves them out as it does values. */
-  twins?: readonly { name: string; spot: Spot }[];
+  twins?: readonly { name: string; spot: NetSpot }[];
   /** How `marks` are drawn. */
   tone?: Tone;
 }
@@ -52,7 +52,7 @@ const VIEWPOINTS = [0.5, -0.5].flatMap((z) =>
 /** Looks at the sides that are doubled or missing, or at the doubled one where they lie opposite. */
 function endViewOf({ landings, missing }: Folding) {
   const doubled = landings.filter(({ surplus }) => surplus);
-  const facing = (side: number, eye: Vector3) => Math.sqrt(Math.max(0, SIDES[side].dot(eye)));
+  const facing = (side: number, eye: Vector3) => Math.sqrt(Math.max(0, CUBE_SIDES[side].dot(eye)));
   const worth = (eye: Vector3) =>
     missing.reduce((sum, side) => sum + facing(side, eye), 0) +
     doubled.reduce((sum, { side }) => sum + DOUBLED_WORTH * facing(side, eye), 0);
@@ -62,8 +62,8 @@ function endViewOf({ landings, missing }: Folding) {
 
 /** The outline of a side that no square covers, with a question mark. */
 function gapParts(center: Vector3, side: number): Partial<Parts> {
-  const middle = center.clone().addScaledVector(SIDES[side], 0.5);
-  const [across, down] = [2, 4].map((step) => SIDES[(side + step) % SIDES.length]);
+  const middle = center.clone().addScaledVector(CUBE_SIDES[side], 0.5);
+  const [across, down] = [2, 4].map((step) => CUBE_SIDES[(side + step) % CUBE_SIDES.length]);
   const corners = SQUARE.map(([r, c]) =>
     middle
       .clone()
@@ -77,7 +77,7 @@ function gapParts(center: Vector3, side: number): Partial<Parts> {
   };
 }
 
-function lookOf({ side }: Landing, { landings, missing }: Folding, plain?: boolean): { fill: Fill; mark: Mark } {
+function lookOf({ side }: Landing, { landings, missing }: Folding, plain?: boolean): { fill: Fill; mark: FaceMark } {
   if (!plain && missing.length === 0) return { fill: PAIR_FILLS[pairOf(side)], mark: PAIR_MARKS[pairOf(side)] };
   const doubled = !plain && landings.some((other) => other.surplus && other.side === side);
   return doubled ? { fill: 'pairA', mark: CROSS } : { fill: 'face', mark: [] };
@@ -126,7 +126,7 @@ export function foldAnimation(cells: Cells, decoration: Decoration = {}): Figure
         omitHidden: true,
       })),
     );
-    const moved = ([cell, row, column]: Spot) => onGrid(row, column).applyMatrix4(moves[placeOf(cell)]);
+    const moved = ([cell, row, column]: NetSpot) => onGrid(row, column).applyMatrix4(moves[placeOf(cell)]);
     const labels = Object.entries(corners).map(([name, spot]) => nameLabel(name, moved(spot)));
     const twinLabels = twins.map(({ name, spot }): Label => ({
       id: `twin ${spot.join()}`,

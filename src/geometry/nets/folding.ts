@@ -3,7 +3,7 @@ import { minBy } from '../../figure/minBy';
 import { areNeighbours, type Cells } from './cells';
 
 /** The six sides of the cube by their outward directions. Sides 2k and 2k+1 are opposite. */
-export const SIDES: readonly Vector3[] = [
+export const CUBE_SIDES: readonly Vector3[] = [
   new Vector3(0, -1, 0),
   new Vector3(0, 1, 0),
   new Vector3(1, 0, 0),
@@ -82,10 +82,14 @@ function awkwardness(landings: Landing[]): number {
 export function fold(cells: Cells): Folding {
   const fromEachSquare = cells.map((_, root) => wrapFrom(cells, root));
   const landings = minBy(fromEachSquare, awkwardness);
-  return { landings, missing: [...SIDES.keys()].filter((side) => landings.every((landed) => landed.side !== side)) };
+  return {
+    landings,
+    missing: [...CUBE_SIDES.keys()].filter((side) => landings.every((landed) => landed.side !== side)),
+  };
 }
 
-export const foldsToCube = (cells: Cells): boolean => cells.length === SIDES.length && fold(cells).missing.length === 0;
+export const foldsToCube = (cells: Cells): boolean =>
+  cells.length === CUBE_SIDES.length && fold(cells).missing.length === 0;
 
 /** The square that faces a given one in a net's cube. */
 export const oppositeOf = (net: Cells, cell: number): number =>

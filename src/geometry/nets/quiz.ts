@@ -1,5 +1,5 @@
 import { SYMMETRIES } from './cells';
-import { SIDES } from './folding';
+import { CUBE_SIDES } from './folding';
 import { NETS, TRICKS, type NetShape, type PlacedShape } from './shapes';
 
 function drawFrom(shapes: readonly NetShape[], random: () => number, lastId?: string): PlacedShape {
@@ -18,5 +18,5 @@ export const drawShape = (random: () => number, lastId?: string): PlacedShape =>
 /** A net, and the square whose opposite face is asked for. */
 export const drawFace = (random: () => number, lastId?: string): PlacedShape & { asked: number } => ({
   ...drawFrom(NETS, random, lastId),
-  asked: Math.floor(random() * SIDES.length),
+  asked: Math.floor(random() * CUBE_SIDES.length),
 });

@@ -2,7 +2,7 @@
  * Characters as the centre lines of their strokes. Lines turn, hide and print like any others of a figure, which filled
  * glyphs would not. A character is coded as its width and then its lines, with spaces between, in one digit a number.
  */
-import type { Mark, Outline } from './faceMarks';
+import type { FaceMark, Outline } from './faceMarks';
 
 /** Printable ASCII, less what JSON must escape and the backtick. */
 export const DIGITS = "#$%&'()*+,-./0123456789:;<=>?@ABCDEFGHIJKLMNOPQRSTUVWXYZ[]^_abcdefghijklmnopqrstuvwxyz{|}~";
@@ -15,7 +15,7 @@ const SIZE = 0.62;
 const WIDEST = 0.84;
 
 /** Coded characters side by side in the middle of a square, turned clockwise by some quarter turns. */
-export function writtenMark(characters: readonly string[], turns = 0): Mark {
+export function writtenMark(characters: readonly string[], turns = 0): FaceMark {
   const widths = characters.map((code) => DIGITS.indexOf(code[0]));
   const before = (count: number) => widths.slice(0, count).reduce((sum, width) => sum + width, 0);
   const whole = before(widths.length);

@@ -8,8 +8,6 @@ import { around } from '../space/polygon';
 import type { Vector } from '../space/Vector';
 import type { Ends } from './ends';
 
-export { facesAt };
-
 /** A row of faces that a path crosses. */
 export interface Strip {
   faces: Face[];

@@ -13,8 +13,6 @@ import { onSector, type PathWorking } from './sectorWorking';
 import { type Course, sideFigures } from './sideFigures';
 import { isApex, type SidePoint, turnBetween, wrapped } from './sidePoints';
 
-export { isCylinder };
-
 /** How a path on a round side goes, where not simply the short way round. */
 export interface Way {
   /** It goes anticlockwise to the finish, and this many whole turns further. */

@@ -10,8 +10,6 @@ import { profileOf } from '../model/revolved';
 import type { ModelPoint, Point, PointDefinition, Revolved } from '../model/types';
 import type { Ends } from './ends';
 
-export { generatrixOf } from '../model/revolved';
-
 /** A point on the side of a revolved body. */
 export interface SidePoint extends Point {
   /** Anticlockwise from +x, as seen from above. */

@@ -30,7 +30,7 @@ function degrees(value: Degrees): Expr {
 }
 
 /** A control's letter and value: α = 30°. The position is written as a share of the way through the solid. */
-export function readingOf(setting: PlaneSetting, control: Control): Expr {
+export function controlValue(setting: PlaneSetting, control: Control): Expr {
   const value = setting[control];
   if (control !== 'position') return math`${CONTROL_LETTERS[control]} ${degrees(value)}`;
   const share = `${Number.isInteger(value) ? '=' : '≈'} ${(value / 100).toFixed(2).replace('-', '−')}`;
@@ -43,7 +43,7 @@ function conicNotes(body: Body, { shape, setting }: Section): Phrase[] {
   const { criticalTilt } = cutterOf(body);
   if (!rule || criticalTilt === undefined) return [];
   const generatrix = math`β ${degrees(criticalTilt)}`;
-  return [phrase('section.coneRule', { ...rule, plane: readingOf(setting, 'tilt'), generatrix })];
+  return [phrase('section.coneRule', { ...rule, plane: controlValue(setting, 'tilt'), generatrix })];
 }
 
 type Size = (section: Section) => Real | undefined;

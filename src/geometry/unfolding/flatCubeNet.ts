@@ -1,8 +1,8 @@
 import { Vector2 } from 'three';
 
 import type { Cells } from '../nets/cells';
-import type { Mark } from '../nets/faceMarks';
-import { fold, SIDES } from '../nets/folding';
+import type { FaceMark } from '../nets/faceMarks';
+import { fold, CUBE_SIDES } from '../nets/folding';
 import { around } from '../space/polygon';
 import type { FlatNet } from './flatNet';
 
@@ -12,7 +12,7 @@ const CORNERS = [new Vector2(-0.5, 0.5), new Vector2(0.5, 0.5), new Vector2(0.5,
 /** Six unit squares that fold to a cube, with what is written on each. `points` are by name, as row and column. */
 export function flatCubeNet(
   cells: Cells,
-  marks: readonly Mark[],
+  marks: readonly FaceMark[],
   points: [name: string, row: number, column: number][],
 ): FlatNet {
   const flat = (cell: number, across: number, down: number) =>
@@ -20,7 +20,11 @@ export function flatCubeNet(
   const squares = fold(cells).landings.map(({ cell, side, across, down }) =>
     CORNERS.map(({ x, y }) => ({
       at: flat(cell, x, y),
-      onCube: SIDES[side].clone().divideScalar(2).addScaledVector(SIDES[across], x).addScaledVector(SIDES[down], y),
+      onCube: CUBE_SIDES[side]
+        .clone()
+        .divideScalar(2)
+        .addScaledVector(CUBE_SIDES[across], x)
+        .addScaledVector(CUBE_SIDES[down], y),
     })),
   );
   const sides = squares.flatMap(around);

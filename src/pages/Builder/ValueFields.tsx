@@ -7,7 +7,7 @@ import { WrapRow } from '../../Components/Layout/WrapRow';
 import { Sentence } from '../../Components/Notation/Sentence';
 import { SizeInput } from '../../Components/Sizes/SizeInput';
 import { useFieldRow } from '../../Components/Sizes/useFieldRow';
-import { termPhrase } from '../../geometry/conditions/wording';
+import { termPhrase } from '../../geometry/conditions/termWording';
 import type { Phrase } from '../../notation/phrase';
 import { colors, space } from '../../theme/theme';
 import { ANGLE_FORMS, type AngleForm, inForm, isAngle, numbersNeeded, valued } from '../../tools/builder/amounts';

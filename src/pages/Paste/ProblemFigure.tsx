@@ -13,7 +13,7 @@ import { builtSolid } from '../../state/built';
 import type { Built } from '../../state/scene';
 import { builderTool } from '../../tools/builder';
 import { Answers } from '../../tools/paste/Answers';
-import { drawPart, drawProblem, ownMarking, readingOf } from '../../tools/paste/subject';
+import { drawPart, drawProblem, ownMarking, readPasted } from '../../tools/paste/subject';
 import { gateOf } from '../../tools/paste/working';
 import { BuilderScreen } from '../Builder/BuilderScreen';
 import { Doubts } from './Doubts';
@@ -34,7 +34,7 @@ export function ProblemFigure() {
   const [problem, built] = [scene.problem!, scene.built!];
   const { text, setAside } = problem;
   const reading = useMemo(() => {
-    const read = readingOf({ text, setAside });
+    const read = readPasted({ text, setAside });
     if (!read.ok) throw new RangeError("A scene's problem is too long");
     return read.value;
   }, [text, setAside]);

@@ -10,8 +10,9 @@ import { useAppSelector } from '../../state/hooks';
 import { PRO_TOOLS, type Scene } from '../../state/scene';
 import { accessTo, needsUnlocking } from '../../state/trials';
 import { askedPhrase } from '../../tools/paste/answerPhrase';
-import { type Answers, isAnswerable, valuesIn } from '../../tools/paste/Answers';
-import { gateOf, workingOf } from '../../tools/paste/working';
+import { valuesIn } from '../../reading/problem/answer';
+import { type Answers, isAnswerable } from '../../tools/paste/Answers';
+import { gateOf, workingScene } from '../../tools/paste/working';
 import { QuestionRow } from './QuestionRow';
 import { Uncovered } from './Uncovered';
 
@@ -79,7 +80,7 @@ export function Questions({ scene, text, answers, uncovered, onTap }: Props) {
     function press() {
       // No trial is spent on a refusal, and one figure's value must not pass for the only one.
       const figure = isLocked && valuesIn(answers.answer(part, question)).length === 1 ? answers.figureOf(part) : null;
-      const working = figure?.ok && workingOf({ ...scene, built: figure.value }, question);
+      const working = figure?.ok && workingScene({ ...scene, built: figure.value }, question);
       onTap(row, !working && !isOpen);
       if (working) open(working);
     }

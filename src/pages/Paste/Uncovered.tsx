@@ -12,9 +12,10 @@ import { useAppSelector } from '../../state/hooks';
 import { isProTool, type Scene } from '../../state/scene';
 import { accessTo, needsUnlocking } from '../../state/trials';
 import { colors, space } from '../../theme/theme';
-import { type Answers, valuesIn } from '../../tools/paste/Answers';
+import { valuesIn } from '../../reading/problem/answer';
+import { type Answers } from '../../tools/paste/Answers';
 import { answerPhrase } from '../../tools/paste/answerPhrase';
-import { proofsOf, withAxes, workingOf } from '../../tools/paste/working';
+import { proofsOf, withAxes, workingScene } from '../../tools/paste/working';
 
 interface Props {
   scene: Scene;
@@ -52,7 +53,7 @@ export function Uncovered({ scene, answers, part, question, isLocked, onOpen }: 
     () => (built && holds ? proofsOf(solutionOf(built).modelWith(names), question) : []),
     [built, holds, names, question],
   );
-  const working = built && workingOf({ ...scene, built }, question);
+  const working = built && workingScene({ ...scene, built }, question);
   return (
     <View style={styles.answer}>
       <WrapRow arrange="spread">

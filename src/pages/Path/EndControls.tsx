@@ -10,14 +10,8 @@ import { useTextScale } from '../../Components/Text/ScaleProvider';
 import { Real } from '../../exact/Real';
 import { shareValue } from '../../geometry/model/points';
 import type { Model, PointId, Revolved } from '../../geometry/model/types';
-import {
-  ANGLE_STEP,
-  generatrixOf,
-  HEIGHTS,
-  shareText,
-  type SideDefinition,
-  wrapped,
-} from '../../geometry/paths/sidePoints';
+import { generatrixOf } from '../../geometry/model/revolved';
+import { ANGLE_STEP, HEIGHTS, shareText, type SideDefinition, wrapped } from '../../geometry/paths/sidePoints';
 import { number, points } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { plainText } from '../../notation/plainText';

@@ -5,7 +5,7 @@ import { Stepper } from '../../Components/Controls/Stepper';
 import { Note } from '../../Components/Layout/Note';
 import { MathText } from '../../Components/Notation/MathText';
 import { type Control, CONTROLS, type PlaneSetting, RANGES } from '../../geometry/sections/planeSetting';
-import { readingOf } from '../../geometry/sections/report';
+import { controlValue } from '../../geometry/sections/report';
 
 interface Props {
   setting: PlaneSetting;
@@ -27,7 +27,7 @@ export function PlaneControls({ setting, onNudge }: Props) {
           max={RANGES[control].max}
           onStep={(direction) => onNudge(control, direction)}
         >
-          <MathText expr={readingOf(setting, control)} />
+          <MathText expr={controlValue(setting, control)} />
         </Stepper>
       ))}
     </View>

@@ -111,7 +111,9 @@ export function answerQuestion(part: Part, question: Question, solved?: Solved):
   if (!answer.ok || conditions.length === part.conditions.length) return answer;
   const without = answerUnderAll({ ...part, conditions }, question);
   // More conditions can only take values away, and cannot turn a verdict.
-  return without.ok && valuesIn(without).length === valuesIn(answer).length ? answer : undetermined();
+  return without.ok && valuesIn(without).length === valuesIn(answer).length
+    ? answer
+    : failure('undetermined', phrase('reading.supposition'));
 }
 
 /** The values that the last question can have, under any choice of conditions that fixes it. */

@@ -1,6 +1,6 @@
-import { asPhrase } from '../../geometry/conditions/termWording';
+import { asPhrase, termPhrase } from '../../geometry/conditions/termWording';
 import type { Condition, Flat } from '../../geometry/conditions/types';
-import { conditionPhrase, termPhrase } from '../../geometry/conditions/wording';
+import { conditionPhrase } from '../../geometry/conditions/wording';
 import { joinOf, lettersOf } from '../../geometry/model/points';
 import { lengthOf } from '../../geometry/model/wording';
 import { type Expr, points, row, symbol } from '../../notation/expr';

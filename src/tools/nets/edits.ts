@@ -1,6 +1,6 @@
 import { indexAt, type Cell } from '../../geometry/nets/cells';
-import { SIDES } from '../../geometry/nets/folding';
-import { atOnePlace, type Spot } from '../../geometry/nets/spots';
+import { CUBE_SIDES } from '../../geometry/nets/folding';
+import { atOnePlace, type NetSpot } from '../../geometry/nets/spots';
 import { markedSpots, POINT_NAMES, squaresOf, type FoldState, type Writing } from './state';
 
 /** Adds a square, or takes it away with all that is on it. The new shape waits for a guess. Null for a seventh square. */
@@ -8,13 +8,13 @@ export function withSquareToggled(state: FoldState, cell: Cell): FoldState | nul
   const before = squaresOf(state);
   const index = indexAt(before, ...cell);
   const cells = index < 0 ? [...before, cell] : before.filter((_, i) => i !== index);
-  if (cells.length > SIDES.length) return null;
+  if (cells.length > CUBE_SIDES.length) return null;
   const stays = ({ on }: { on: Cell }) => indexAt(cells, ...on) >= 0;
   return { cells, writings: state.writings?.filter(stays), points: state.points?.filter(stays), unanswered: true };
 }
 
 /** Gives a place the first free letter, or takes its letter away. Null if the letters have run out. */
-export function withPointToggled(state: FoldState, spot: Spot): FoldState | null {
+export function withPointToggled(state: FoldState, spot: NetSpot): FoldState | null {
   const { points = [] } = state;
   const marked = markedSpots(state);
   const others = points.filter(({ name }) => !atOnePlace(marked[name], spot));

@@ -1,6 +1,6 @@
 import { still } from '../../figure/compose';
 import { FACING, foldAnimation, gridFigure, type Decoration } from '../../geometry/nets/foldAnimation';
-import { foldsToCube, oppositeOf, SIDES } from '../../geometry/nets/folding';
+import { foldsToCube, oppositeOf, CUBE_SIDES } from '../../geometry/nets/folding';
 import { foldReport } from '../../geometry/nets/foldReport';
 import { NETS } from '../../geometry/nets/shapes';
 import { landed } from '../../geometry/nets/spots';
@@ -22,7 +22,7 @@ export const onPaper = (state: FoldState) => still(gridFigure(squaresOf(state), 
 export function presentFold(state: FoldState): Presentation {
   const { cells, marks } = printedNet(state);
   if (!isComplete(cells)) {
-    const missing = SIDES.length - cells.length;
+    const missing = CUBE_SIDES.length - cells.length;
     const headline = missing > 0 ? phrase('nets.drawMore', { missing: number(missing) }) : phrase('nets.unjoined');
     return { animation: onPaper(state), report: { headline, findings: [] } };
   }

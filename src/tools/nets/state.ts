@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
 
 import { indexAt, inReadingOrder, isJoined, SYMMETRIES, type Cells } from '../../geometry/nets/cells';
-import type { Mark } from '../../geometry/nets/faceMarks';
+import type { FaceMark } from '../../geometry/nets/faceMarks';
 import faceNumbers from '../../geometry/nets/faceNumbers.generated.json';
-import { foldsToCube, oppositeOf, SIDES } from '../../geometry/nets/folding';
+import { foldsToCube, oppositeOf, CUBE_SIDES } from '../../geometry/nets/folding';
 import { cellsOf, SHAPES } from '../../geometry/nets/shapes';
-import { HALVES, type Spot } from '../../geometry/nets/spots';
+import { HALVES, type NetSpot } from '../../geometry/nets/spots';
 import { CODED, writtenMark } from '../../geometry/nets/strokeFont';
 
 /** Every net fits on the grid either way round, and so does a row of six. */
@@ -14,7 +14,7 @@ export const GRID = { rows: 5, columns: 6 };
 export const POINT_NAMES = [...'ABCDEFGHIJKLMN'];
 
 const below = (count: number) => z.int().check(z.gte(0), z.lt(count));
-const cell = z.readonly(z.tuple([below(SIDES.length), below(SIDES.length)]));
+const cell = z.readonly(z.tuple([below(CUBE_SIDES.length), below(CUBE_SIDES.length)]));
 const half = z.literal(HALVES);
 
 /** The strokes are kept with the text, so that showing a scene needs no table of characters. */
@@ -29,7 +29,7 @@ const additions = {
   /** The shape waits for a guess. */
   unanswered: z.optional(z.boolean()),
   /** The square whose opposite face is asked for. The squares are then numbered. */
-  asked: z.optional(below(SIDES.length)),
+  asked: z.optional(below(CUBE_SIDES.length)),
   writings: z.optional(z.array(writing)),
   /** `at` is down and across from the top left corner of the square. */
   points: z.optional(z.array(z.object({ name: z.enum(POINT_NAMES), on: cell, at: z.tuple([half, half]) }))),
@@ -37,7 +37,7 @@ const additions = {
 
 const schema = z.union([
   z.object({ shapeId: z.enum(SHAPES.map(({ id }) => id)), symmetry: below(SYMMETRIES), ...additions }),
-  z.object({ cells: z.array(cell).check(z.maxLength(SIDES.length)), ...additions }),
+  z.object({ cells: z.array(cell).check(z.maxLength(CUBE_SIDES.length)), ...additions }),
 ]);
 
 /** One of the bundled shapes or the user's own squares, with what is written and marked on it. */
@@ -46,7 +46,7 @@ export type Writing = z.infer<typeof writing>;
 
 export const squaresOf = (state: FoldState): Cells => ('cells' in state ? state.cells : cellsOf(state));
 
-export const isComplete = (cells: Cells): boolean => cells.length === SIDES.length && isJoined(cells);
+export const isComplete = (cells: Cells): boolean => cells.length === CUBE_SIDES.length && isJoined(cells);
 
 export function readFold(stored: unknown): FoldState {
   const state = schema.parse(stored);
@@ -72,12 +72,12 @@ function writingsOf(state: FoldState): (Writing | undefined)[] {
 export const textsOf = (state: FoldState): string[] => writingsOf(state).map((each) => each?.text ?? '');
 
 /** The squares, and the lines of what is written on each. */
-export const printedNet = (state: FoldState): { cells: Cells; marks: Mark[] } => ({
+export const printedNet = (state: FoldState): { cells: Cells; marks: FaceMark[] } => ({
   cells: squaresOf(state),
   marks: writingsOf(state).map((each) => (each ? writtenMark(each.strokes, each.turns) : [])),
 });
 
-export function markedSpots(state: FoldState): Record<string, Spot> {
+export function markedSpots(state: FoldState): Record<string, NetSpot> {
   const cells = squaresOf(state);
   const { points = [] } = state;
   return Object.fromEntries(

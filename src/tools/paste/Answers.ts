@@ -6,8 +6,6 @@ import { build, solutionOf } from '../../state/built';
 import type { Built } from '../../state/scene';
 import { buildMost, withMovablePoints } from './figure';
 
-export { valuesIn } from '../../reading/problem/answer';
-
 /** A stored condition comes back with its fields in another order. */
 const keyOf = (condition: Condition): string =>
   JSON.stringify(condition, (_, value) =>

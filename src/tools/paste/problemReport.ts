@@ -4,7 +4,7 @@ import type { Subject } from '../../state/scene';
 import type { SceneReport } from '../types';
 import { answerPhrase, askedPhrase } from './answerPhrase';
 import { Answers } from './Answers';
-import { readingOf } from './subject';
+import { readPasted } from './subject';
 
 /** A scene's pasted problem as a lesson: its text, and then the answer to each question of the part that is shown. */
 export function problemReport({
@@ -12,7 +12,7 @@ export function problemReport({
   built,
   names,
 }: Pick<Subject, 'problem' | 'built' | 'names'>): SceneReport | null {
-  const reading = problem && readingOf(problem);
+  const reading = problem && readPasted(problem);
   if (!problem || !built || !reading?.ok) return null;
   const { text } = problem;
   const answers = new Answers(reading.value, built, problem.part);

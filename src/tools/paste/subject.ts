@@ -18,7 +18,7 @@ export type Drawn = { ok: true; value: ProblemSubject } | NoFigure;
 export const wordsAt = (text: string, { start, end }: Span): string => text.slice(start, end);
 
 /** Clauses are set aside by their words, so that they stay aside when other words are mended. */
-export function readingOf({ text, setAside }: PastedProblem) {
+export function readPasted({ text, setAside }: PastedProblem) {
   const whole = readProblem(text);
   if (!whole.ok) return whole;
   const aside = whole.value.clauses.filter(
@@ -62,7 +62,7 @@ export function drawPart(problem: PastedProblem, part: Part, own: Marking): Draw
 /** The figure of the first part of a text that has one. */
 export function drawProblem(text: string, own: Marking, setAside: string[] = []): Drawn {
   const problem = { text, setAside: setAside.filter((words) => text.includes(words)) };
-  const reading = readingOf(problem);
+  const reading = readPasted(problem);
   if (!reading.ok) return reading;
   if (text.trim() === '') return failure('empty', phrase('paste.empty'));
   const { parts, clauses } = reading.value;

@@ -32,7 +32,7 @@ function isAlongEdge(built: Built, working: Working): boolean {
 }
 
 /** The scene in which a question's value is worked out, if there is one. `scene` has the figure of its part. */
-export function workingOf(scene: Scene & { built: Built }, question: Question): Scene | null {
+export function workingScene(scene: Scene & { built: Built }, question: Question): Scene | null {
   if (question.kind === 'section') return inTool(scene, 'section', { picks: question.picks });
   if (question.kind !== 'value' || !question.working) return null;
   if (isAlongEdge(scene.built, question.working)) return null;

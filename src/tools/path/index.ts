@@ -9,7 +9,7 @@ import { modelFigure, pickedParts } from '../../geometry/model/modelFigure';
 import { withoutMarks } from '../../geometry/model/points';
 import type { Model, Revolved } from '../../geometry/model/types';
 import type { ComparedRoute, PathFigures } from '../../geometry/paths/ends';
-import { facesAt } from '../../geometry/paths/searchStrips';
+import { facesAt } from '../../geometry/model/convex';
 import { shortestPath, takesPaths, UNSUPPORTED } from '../../geometry/paths/shortestPath';
 import type { Way } from '../../geometry/paths/sidePath';
 import type { SideDefinition } from '../../geometry/paths/sidePoints';

@@ -36,9 +36,10 @@ export function viewerAnimation(solid: Solid, state: ViewerState, editing: strin
   const marked = quantityOf(kind, editing) ?? quantityOf(kind, state.chosen);
   const formula = marked && formulaOf(kind, marked.key);
   const lit = formula?.lit ?? [];
+  const symbol: Caption = (each) => symbolOf(each, solid);
   const withValue: Caption = (each) =>
-    isCovered(each.key) ? symbolOf(each) : briefStatement(symbolOf(each), valueOf(kind, sizes, each.key));
-  const marks = marked ? marksOf(solid, marked, formula?.section ? withValue : symbolOf) : {};
+    isCovered(each.key) ? symbol(each) : briefStatement(symbol(each), valueOf(kind, sizes, each.key));
+  const marks = marked ? marksOf(solid, marked, formula?.section ? withValue : symbol) : {};
   const closed = overlay(modelFigure(solid, lit), marks);
   if (state.revolving && kind.round) return revolvingAnimation(solid, closed);
   const animation = unfoldingAnimation(solid, { ...state, lit, closed });

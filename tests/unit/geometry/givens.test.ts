@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { withMarks } from '../../../src/geometry/model/points';
 import { formulaRows, workingOf } from '../../../src/geometry/solids/formulaRows';
 import { quantitiesOf, valueOf } from '../../../src/geometry/solids/formulas';
 import { derivationOf } from '../../../src/geometry/solids/givens/derivation';
@@ -11,6 +12,7 @@ import { plainText } from '../../../src/notation/plainText';
 import { realExpr } from '../../../src/notation/realExpr';
 import { type Params, readingOf, readSolid, solidOf } from '../../../src/reading/readSolid';
 import { givenToDrop, nearestTo, withGiven, withSides } from '../../../src/reading/restate';
+import { notationIn } from '../../support/claims';
 
 const said = ({ key, values }: Phrase): string =>
   key
@@ -129,4 +131,11 @@ test('another given leaves the solid as it is, though a second one fits', () => 
 test('more sides keep the givens while a solid has them, and then the sizes', () => {
   expect(withSides('pyramid', { a: '2', lateralEdge: '2' }, 5)).toEqual({ a: '2', lateralEdge: '2', n: '5' });
   expect(withSides('pyramid', { a: '2', lateralEdge: '2' }, 6)).toEqual({ a: '2', h: '√2', n: '6' });
+});
+
+test('the working calls a given length by the letters that its ends have now', () => {
+  const renamed = withMarks(solidOf('cube', { spaceDiagonal: '2√3' }), [], { A: 'S' });
+  const written = derivationOf(renamed).flatMap(({ sentence }) => notationIn(sentence).map((expr) => plainText(expr)));
+  expect(written.join()).toContain('SC₁');
+  expect(written.join()).not.toContain('A');
 });

@@ -1,5 +1,5 @@
 /** How the sizes follow from the givens, as a solution on the board says it. */
-import { type Expr, separated } from '../../../notation/expr';
+import { withCommas } from '../../../notation/expr';
 import { math } from '../../../notation/math';
 import { listOf, type Phrase, phrase } from '../../../notation/phrase';
 import { equalities, shortForm } from '../../../notation/quantity';
@@ -20,8 +20,6 @@ const subsetsOf = <Item>(items: readonly Item[]): Item[][] =>
     .reduce((subsets: Item[][], item) => [...subsets, [item], ...subsets.map((subset) => [...subset, item])], [])
     .sort((a, b) => a.length - b.length);
 
-export const withCommas = (parts: readonly Expr[]): Expr => separated(parts, ',');
-
 function sentenceOf(solid: Sized, formulas: readonly Formula[], finds: readonly string[]): Phrase {
   const { kind, sizes } = solid;
   const named = (formula: Formula) =>
@@ -32,12 +30,14 @@ function sentenceOf(solid: Sized, formulas: readonly Formula[], finds: readonly 
   const equation = (formula: Formula) =>
     equalities(
       withValues(kind, rightSideOf(formula).expr, (key) => (finds.includes(key) ? undefined : sizes[key])),
-      finds.includes(formula.key) ? symbolOf(formula) : shortForm({ value: sizes[formula.key], unit: formula.unit }),
+      finds.includes(formula.key)
+        ? symbolOf(formula, solid)
+        : shortForm({ value: sizes[formula.key], unit: formula.unit }),
     );
   return phrase('formulas.solved', {
     formulas: listOf(formulas.map(named)),
     equations: withCommas(formulas.map(equation)),
-    results: withCommas(finds.map((key) => statementOf(kind, key, sizes[key]))),
+    results: withCommas(finds.map((key) => statementOf(kind, key, sizes[key], solid))),
   });
 }
 
