@@ -34,6 +34,43 @@ export const over = (a: Integer, b: Integer): Integer =>
 export const divides = (divisor: Integer, n: Integer): boolean =>
   typeof divisor === 'number' && typeof n === 'number' ? n % divisor === 0 : BigInt(n) % BigInt(divisor) === 0n;
 
+/** A double holds numbers of up to 1,024 bits. */
+const KEPT_BITS = 1000;
+/** So many leading bits of a BigInt leave a double room to calculate exactly. */
+const LEADING_BITS = 48;
+
+/** The number of bits of an n that is not zero, give or take one. */
+function bitLength(n: bigint): number {
+  const size = Math.abs(Number(n));
+  return size < Infinity ? Math.ceil(Math.log2(size)) : KEPT_BITS + bitLength(n >> BigInt(KEPT_BITS));
+}
+
+/** As many of Euclid's steps on a ≥ b > 0 as their leading bits decide, by Lehmer's method. Hermes divides slowly. */
+function euclidSteps(a: bigint, b: bigint): [bigint, bigint] {
+  const shift = BigInt(bitLength(a) - LEADING_BITS);
+  let x = Number(a >> shift);
+  let y = Number(b >> shift);
+  // After the steps, a is pa + qb and b is ra + sb.
+  let p = 1;
+  let q = 0;
+  let r = 0;
+  let s = 1;
+  while (y + r !== 0 && y + s !== 0) {
+    const whole = Math.floor((x + p) / (y + r));
+    if (whole !== Math.floor((x + q) / (y + s))) break;
+    const nextR = p - whole * r;
+    const nextS = q - whole * s;
+    const nextY = x - whole * y;
+    p = r;
+    q = s;
+    x = y;
+    r = nextR;
+    s = nextS;
+    y = nextY;
+  }
+  return q === 0 ? [b, a % b] : [BigInt(p) * a + BigInt(q) * b, BigInt(r) * a + BigInt(s) * b];
+}
+
 export function gcd(first: Integer, second: Integer): Integer {
   if (typeof first === 'number' && typeof second === 'number') {
     let a = first < 0 ? -first : first;
@@ -47,11 +84,10 @@ export function gcd(first: Integer, second: Integer): Integer {
   }
   let a = abs(BigInt(first));
   let b = abs(BigInt(second));
-  while (a > MAX_SAFE || b > MAX_SAFE) {
+  if (a < b) [a, b] = [b, a];
+  while (a > MAX_SAFE) {
     if (b === 0n) return a;
-    const rest = a % b;
-    a = b;
-    b = rest;
+    [a, b] = euclidSteps(a, b);
   }
   return gcd(Number(a), Number(b));
 }
@@ -70,9 +106,6 @@ export function floorSqrt(n: bigint): bigint {
     guess = next;
   }
 }
-
-/** A double holds numbers of up to 1,024 bits. */
-const KEPT_BITS = 1000;
 
 /** n / d as a double, also where n or d alone would overflow one. */
 export function quotient(n: Integer, d: Integer): number {

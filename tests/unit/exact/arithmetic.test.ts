@@ -135,6 +135,19 @@ describe('integers', () => {
       RUNS,
     );
   });
+
+  test("the common divisor of long numbers is Euclid's", () => {
+    const euclid = (a, b) => (b === 0n ? (a < 0n ? -a : a) : euclid(b, a % b));
+    const sizes = [8n, 52n, 54n, 70n, 200n, 1023n, 1025n, 2500n];
+    const long = fc.oneof(...sizes.map((bits) => fc.bigInt(-(2n ** bits), 2n ** bits)));
+    fc.assert(
+      fc.property(long, long, long, (a, b, factor) => {
+        expect(String(gcd(a, b))).toBe(String(euclid(a, b)));
+        expect(gcd(a * factor, b * factor) === narrowed(euclid(a * factor, b * factor))).toBe(true);
+      }),
+      RUNS,
+    );
+  });
 });
 
 describe('textbook form', () => {
