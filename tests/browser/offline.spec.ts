@@ -46,6 +46,13 @@ test('after one visit to Home the site can be installed, and works without its s
   await expect(page.getByTestId('measure-volume')).toBeVisible();
 });
 
+test('once installed, the site loads the code for figures before one is asked for', async ({ page }) => {
+  await firstVisit(page);
+  const [response] = await Promise.all([page.waitForResponse(/\/figure-[^/]*\.js$/), page.reload()]);
+  expect(response.fromServiceWorker()).toBe(true);
+  expect((await response.text()).split('\n')[0]).toBe('//# allFunctionsCalledOnLoad');
+});
+
 test('an update leaves an open page alone, and shows once it is closed', async ({ page, context, server }) => {
   await firstVisit(page);
   const edit = (file, change) => {
