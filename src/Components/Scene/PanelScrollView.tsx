@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useCallback, useContext, useEffect, useRef } from 'react';
+import { createContext, type ReactNode, useCallback, useContext, useEffect, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewProps, View, type ViewProps } from 'react-native';
 import { space } from '../../theme/theme';
 import { useKeypadTarget } from '../Sizes/KeypadProvider';
@@ -35,10 +35,13 @@ export function KeptInView({ end, ...rest }: { end: End } & Pick<ViewProps, 'sty
   return <View ref={part} collapsable={false} onLayout={() => reveal(part.current, end)} {...rest} />;
 }
 
-type Props = Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children' | 'testID'>;
+interface Props extends Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children' | 'testID'> {
+  /** The height to which it may grow in order to show all that belongs to the fields. */
+  mostRoom: number;
+}
 
-/** The panel above a `KeypadDock`. While the keypad is open, it keeps the size fields and their message in view. */
-export function PanelScrollView({ contentContainerStyle, children, ...rest }: Props) {
+/** The panel above a `KeypadDock`. While the keypad is open, it keeps the size fields and what is under them in view. */
+export function PanelScrollView({ style, mostRoom, contentContainerStyle, children, ...rest }: Props) {
   const target = useKeypadTarget();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -55,7 +58,11 @@ export function PanelScrollView({ contentContainerStyle, children, ...rest }: Pr
       scroller.current?.scrollTo({ y, animated: end === 'top' });
     });
   }, []);
+  // It only grows while the keypad is open, so that the figure does not jump as a message comes and goes.
+  const [needed, setNeeded] = useState(0);
+  if (!target && needed > 0) setNeeded(0);
   const revealFields = useCallback(() => {
+    target?.area()?.measure((_x, _y, _width, height) => setNeeded((most) => Math.max(most, height + space.xs)));
     reveal(target?.area(), 'bottom');
     reveal(target?.field(), 'bottom');
   }, [reveal, target]);
@@ -64,6 +71,7 @@ export function PanelScrollView({ contentContainerStyle, children, ...rest }: Pr
   return (
     <ScrollView
       ref={scroller}
+      style={[style, { minHeight: Math.min(needed, mostRoom) }]}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={50}
       onScroll={({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y)}

@@ -16,6 +16,8 @@ const WIDEST_PANEL = 440;
 const LEAST_PANEL = 92;
 /** That room grows by this power of the text's scale, since a field's box grows less than its words. */
 const PANEL_GROWTH = 0.75;
+/** The share of the window's height up to which the figure also gives way to a slider, or to more rows of fields. */
+const MOST_FOR_FIELDS = 0.3;
 
 interface Props {
   figure: ReactNode;
@@ -53,7 +55,12 @@ export function SplitLayout({ figure, bar, pinned, onFocusMoved, footer, childre
           <View style={beside ? [styles.side, { width: panelWidth }] : styles.below}>
             <KeypadProvider onFocusMoved={onFocusMoved}>
               {pinned}
-              <PanelScrollView style={[styles.panel, least]} contentContainerStyle={styles.content} testID="panel">
+              <PanelScrollView
+                style={[styles.panel, least]}
+                mostRoom={beside ? 0 : height * MOST_FOR_FIELDS}
+                contentContainerStyle={styles.content}
+                testID="panel"
+              >
                 {children}
               </PanelScrollView>
               <KeypadDock />

@@ -16,7 +16,7 @@ export interface KeypadTarget {
   /** Absent where the field is the only one. */
   next?(): void;
   done(): void;
-  /** The fields and their messages, which must stay in view. */
+  /** The fields with their messages and slider, which must stay in view. */
   area(): View | null;
   /** The field itself, which matters most where they do not all fit. */
   field(): View | null;

@@ -96,33 +96,31 @@ export function SizePanel({ solidType, params, points, onChange, onFocusField, o
 
   const slides = onPreview && touchedKey && givensOf(solid).includes(touchedKey);
   return (
-    <View>
-      <View ref={area} collapsable={false} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
-        <WrapRow>
-          {stated.map((quantity, place) => (
-            <SizeInput
-              key={place}
-              label={labels[place]}
-              text={texts[quantity.key]}
-              unit={unitOf(quantity)}
-              room={room}
-              refused={texts === typed && (!readings[place].ok || conflict !== null)}
-              focused={quantity.key === focusedKey}
-              input={inputs[place]}
-              area={area}
-              onChangeText={(text) => {
-                note(quantity.key);
-                change(quantity.key, text);
-              }}
-              onFocus={() => focus(place)}
-              onBlur={() => blur(place)}
-              onNext={keys.length > 1 ? () => inputs[(place + 1) % keys.length].current?.focus() : undefined}
-              testID={`param-${quantity.key}`}
-            />
-          ))}
-        </WrapRow>
-        <SizeRefusal {...sizeTexts} solid={{ ...solid, points }} params={params} />
-      </View>
+    <View ref={area} collapsable={false} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      <WrapRow>
+        {stated.map((quantity, place) => (
+          <SizeInput
+            key={place}
+            label={labels[place]}
+            text={texts[quantity.key]}
+            unit={unitOf(quantity)}
+            room={room}
+            refused={texts === typed && (!readings[place].ok || conflict !== null)}
+            focused={quantity.key === focusedKey}
+            input={inputs[place]}
+            area={area}
+            onChangeText={(text) => {
+              note(quantity.key);
+              change(quantity.key, text);
+            }}
+            onFocus={() => focus(place)}
+            onBlur={() => blur(place)}
+            onNext={keys.length > 1 ? () => inputs[(place + 1) % keys.length].current?.focus() : undefined}
+            testID={`param-${quantity.key}`}
+          />
+        ))}
+      </WrapRow>
+      <SizeRefusal {...sizeTexts} solid={{ ...solid, points }} params={params} />
       <FitChoice solid={solid} params={params} onChange={onChange} />
       {touchedKey && (
         <FieldTools kind={kind} givens={keys} own={touchedKey} onReplace={(key) => give(key, touchedKey)}>
