@@ -11,6 +11,7 @@ import { views } from '../../locales/zh/views';
 import { glyphBox } from '../../notation/layoutBoxes';
 import { phrase } from '../../notation/phrase';
 import type { Presentation, ToolDefinition } from '../types';
+import { ownPointsOf, withOwnPoints } from './ownPoints';
 import { heightsIn, NO_CUBES, viewsIn, viewsState, type ViewsState } from './state';
 
 /** Set from the words whose outlines the glyph table was built with. */
@@ -23,12 +24,14 @@ function presentSolid(solid: Solid, { turned, dimensions }: ViewsState): Present
     dimensions ? phrase('views.guides') : phrase(turned ? 'views.turnedNote' : 'views.uprightNote'),
     dimensions && freedom?.assumed,
     dimensions && freedom && freedom.others().length > 0 && phrase('views.onlyFixed'),
+    ownPointsOf(solid).length > 0 && phrase('views.ownPoints'),
+    Boolean(solid.joins?.length) && phrase('views.noOwnLines'),
     phrase('views.rule'),
     phrase('views.lines'),
   ];
   return {
     animation: still(modelFigure(solid), solid.pose),
-    flat: threeViews(solid, CAPTIONS, turned, dimensions),
+    flat: withOwnPoints(threeViews(solid, CAPTIONS, turned, dimensions), solid, CAPTIONS, dimensions),
     report: { findings: [], notes: notes.flatMap((note) => note || []) },
   };
 }
