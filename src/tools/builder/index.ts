@@ -9,6 +9,7 @@ import { type BuiltSolid, isBuilt, solutionOf } from '../../state/built';
 import { type Presentation, presentWhole, type ToolDefinition } from '../types';
 import { viewerAnimation, type ViewerState, viewerTool } from '../viewer';
 import { withoutValues } from '../viewer/cover';
+import { withPassengers } from './foldPassengers';
 import { cardOf } from './values';
 
 /** The share of a fold's motion in which the camera moves from the solid's frame to the sheet's. */
@@ -19,6 +20,7 @@ export function builderAnimation(solid: BuiltSolid, state: ViewerState): FigureA
   const fold = foldAnimation(solutionOf(solid.built), solid.names);
   if (!fold?.motion) return viewerAnimation(solid, state);
   const closed = modelFigure(solid);
+  const carrying = withPassengers(fold, solid);
   const front = MathUtils.degToRad(solid.pose.front ?? solid.pose.azimuth);
   const fromAbove = viewFrom(new Vector3(0, 0, 1), new Vector3(-Math.cos(front), -Math.sin(front), 0));
   return {
@@ -26,7 +28,7 @@ export function builderAnimation(solid: BuiltSolid, state: ViewerState): FigureA
     motion: { seconds: fold.motion.seconds, endView: fromAbove },
     at(t) {
       if (t === 0) return closed;
-      const figure = fold.at(1 - t);
+      const figure = carrying.at(1 - t);
       const [from, to, share] = [closed.frame, figure.frame, MathUtils.smoothstep(t, 0, REFRAMING)];
       return {
         ...figure,
