@@ -4,7 +4,7 @@ import { overlay, still } from '../../figure/compose';
 import { minBy } from '../../figure/minBy';
 import { candidatesOf } from '../../geometry/model/candidates';
 import { isFixed } from '../../geometry/model/freedom';
-import { choosePoints, NO_MARKING, pickedPoints, type PointChoice } from '../../geometry/model/marking';
+import { choosePoints, definitionsOf, NO_MARKING, pickedPoints, type PointChoice } from '../../geometry/model/marking';
 import { modelFigure, pickedParts } from '../../geometry/model/modelFigure';
 import { withoutMarks } from '../../geometry/model/points';
 import type { Model, Revolved } from '../../geometry/model/types';
@@ -101,7 +101,11 @@ export function presentPath(base: Model, state: PathState): PathPresentation {
   const name = nameOf(model, way);
   const notes = [model.freedom?.assumed ?? [], name.key === 'path.alongSide' ? phrase('path.sideOnly') : []].flat();
   const findings = [{ id: 'shortest', name, quantity: { value: length } }];
-  return { ...figures(), report: { findings, notes, steps }, routes: compared };
+  return {
+    ...figures(),
+    report: { findings, notes, steps: [...definitionsOf(model, points), ...steps] },
+    routes: compared,
+  };
 }
 
 export const pathTool: ToolDefinition<PathState> = {
