@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
 import { zh } from '../../src/locales/zh';
-import { launch, PATIENTLY, PRO_OWNED, tap } from '../support/launch';
+import { launch, PATIENTLY, press, PRO_OWNED, relaunch, tap } from '../support/launch';
 
 const CORNER = '在三棱锥P-ABC中，PA⊥平面ABC，AB⊥AC，PA=AB=AC=3';
 const box = () => screen.getByTestId('problem-text');
@@ -68,4 +68,39 @@ it('takes a distance through the gate, unless Pro is owned', async () => {
   await draw(problem);
   await tap('question-0-0');
   expect(spoken('answer')).toContain('√3');
+});
+
+it('puts a moving point back into the condition that fixed it', async () => {
+  await launch(PRO_OWNED);
+  await draw(`${CORNER}，点E在棱PB上，点E到平面ABC的距离为1。求PE/PB的值。`);
+  await tap('question-0-0');
+  expect(spoken('answer')).toContain('2/3');
+  await tap('answer-working');
+  await screen.findAllByTestId('measure-distance', {}, PATIENTLY);
+  expect(spoken('measure-distance')).toMatch(/= 1$/);
+  expect(screen.queryByTestId('open-conditions')).toBeNull();
+});
+
+it('keeps the text with a lesson that opens read-only, and leads back to the problem', async () => {
+  await launch();
+  await draw(`${CORNER}。求PB的长。`);
+  for (const id of ['open-tools', 'menu-classroom', 'save-scene']) await tap(id);
+  await relaunch();
+  for (const id of ['saved-scenes', 'saved-scene']) await tap(id);
+  await screen.findByTestId('read-only', {}, PATIENTLY);
+  expect(screen.getByTestId('given')).toHaveTextContent(/求PB的长/);
+  expect(screen.queryByLabelText(/3√2/)).toBeNull();
+  for (const id of ['open-conditions', 'question-0-0']) await tap(id);
+  expect(spoken('answer')).toContain('3√2');
+});
+
+it('says which letters differ from the text, and asks before they are lost', async () => {
+  await launch();
+  await draw(`${CORNER}。求PB的长。`);
+  for (const id of ['construct', 'construct-rename', 'construct-point-P']) await tap(id);
+  fireEvent.changeText(screen.getByTestId('letter'), 'S');
+  for (const id of ['letter-done', 'construct-done']) await tap(id);
+  expect(spoken('problem-renamed')).toContain('题中的P是图中的S');
+  await press('返回');
+  expect(screen.getByText(zh.builder.unsaved.title)).toBeOnTheScreen();
 });

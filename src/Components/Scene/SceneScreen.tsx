@@ -9,6 +9,7 @@ import { Header, type HeaderProps } from '../Layout/Header';
 import { PlayerBar } from '../PlayerBar/PlayerBar';
 import { usePlayhead } from '../PlayerBar/usePlayhead';
 import type { StageHandle, StageSettings } from '../Stage/types';
+import { ConditionsButton } from './ConditionsButton';
 import { halt } from './halt';
 import { HistoryButtons, useCanStep } from './HistoryButtons';
 import { OneOfSeveral } from './OneOfSeveral';
@@ -96,6 +97,7 @@ export function SceneScreen({
       >
         {scene.built && isProTool(scene.tool) && <OneOfSeveral built={scene.built} />}
         {children}
+        {scene.built && isProTool(scene.tool) && <ConditionsButton scene={scene} />}
       </SplitLayout>
     </View>
   );

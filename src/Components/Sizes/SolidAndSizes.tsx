@@ -7,6 +7,7 @@ import { type Scene, sizedType, subjectOf } from '../../state/scene';
 import { TitledGroup } from '../Layout/TitledGroup';
 import { SidesAndSizes } from './SidesAndSizes';
 import { SolidPicker } from './SolidPicker';
+import { StatedConditions } from './StatedConditions';
 
 /** The change that gives a scene another solid, by default at its usual sizes, in the textbook's view. */
 export function withSolid<State>(
@@ -36,6 +37,7 @@ export function SolidAndSizes<State>({ scene, solid, update, stateFor }: Props<S
   const { t } = useTranslation();
   return (
     <TitledGroup title={t('sizes.solidAndSizes')}>
+      <StatedConditions solid={solid} />
       <SolidPicker value={solidType} n={params.n} onChange={(type) => update(withSolid(type, stateFor))} />
       {solidType && (
         <SidesAndSizes

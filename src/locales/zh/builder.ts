@@ -100,5 +100,6 @@ export const builder = {
   oneOfSeveral: '条件允许几种不同的图形，数值按图中的一种计算。',
   noLength: '还没有给出任何长度',
   guessed: '条件没有说明这些点围成哪些面，所以不求体积和表面积。',
-  unsaved: { title: '图形还没有保存', text: '离开后，添加的条件、点和线会丢失。', go: '不保存，离开' },
+  open: '查看或修改条件',
+  unsaved: { title: '图形还没有保存', text: '离开后，添加的条件、点、线和改过的字母会丢失。', go: '不保存，离开' },
 } as const;

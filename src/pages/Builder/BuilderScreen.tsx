@@ -51,7 +51,7 @@ export function BuilderScreen({ scene, update, title, sourceOf, withheld, isAsGi
   const { conditions } = built;
   const solid = useMemo(() => builtSolid(built, { marks, names }), [built, marks, names]);
   const subject = useMemo(() => (solid.kind.title.length > 0 ? titleOf(solid) : undefined), [solid]);
-  const { onSaved } = useUnsavedFigure({ built, marks: ownMarks ?? marks }, isAsGiven);
+  const { onSaved } = useUnsavedFigure({ built, marks: ownMarks ?? marks, names }, isAsGiven);
 
   const stating = useStating({ built, marks, names }, solid, update);
   const { draft, chosen } = stating;

@@ -4,13 +4,16 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '../../Components/Controls/Button';
 import { IconButton } from '../../Components/Controls/IconButton';
 import { Note } from '../../Components/Layout/Note';
+import { Sentence } from '../../Components/Notation/Sentence';
 import { Alert } from '../../Components/Text/Status';
 import { Txt } from '../../Components/Text/Txt';
+import type { Names } from '../../geometry/model/types';
 import { shownText } from '../../reading/problem/shownText';
 import type { Clause, Span } from '../../reading/problem/types';
 import type { PastedProblem } from '../../state/scene';
-import { space } from '../../theme/theme';
+import { colors, space } from '../../theme/theme';
 import type { Answers } from '../../tools/paste/Answers';
+import { renamedPhrase } from '../../tools/paste/renamedPhrase';
 import { wordsAt } from '../../tools/paste/subject';
 import { clauseStyles } from './MarkedText';
 
@@ -18,15 +21,17 @@ interface Props {
   problem: PastedProblem;
   clauses: readonly Clause[];
   answers: Answers;
+  names: Names;
   onChange(problem: PastedProblem): void;
   onEdit(): void;
 }
 
 /** Every way in which the figure differs from the text: words that were not read or were set aside, clashes, changes. */
-export function Doubts({ problem, clauses, answers, onChange, onEdit }: Props) {
+export function Doubts({ problem, clauses, answers, names, onChange, onEdit }: Props) {
   const { t } = useTranslation();
   const { text, setAside } = problem;
   const clash = answers.clash();
+  const renamed = renamedPhrase(answers.part, names);
 
   function toggle(span: Span) {
     const words = wordsAt(text, span);
@@ -75,6 +80,7 @@ export function Doubts({ problem, clauses, answers, onChange, onEdit }: Props) {
         </View>
       )}
       {answers.isAmended && <Note>{t('paste.amended')}</Note>}
+      {renamed && <Sentence phrase={renamed} variant="caption" color={colors.quiet} testID="problem-renamed" />}
     </>
   );
 }

@@ -87,6 +87,7 @@ export function ProblemFigure() {
         problem={problem}
         clauses={reading.clauses}
         answers={answers}
+        names={names}
         onChange={(changed) => update({ problem: changed })}
         onEdit={() => setEditing(true)}
       />

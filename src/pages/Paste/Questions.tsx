@@ -12,6 +12,7 @@ import { accessTo, needsUnlocking } from '../../state/trials';
 import { askedPhrase } from '../../tools/paste/answerPhrase';
 import { valuesIn } from '../../reading/problem/answer';
 import { type Answers, isAnswerable } from '../../tools/paste/Answers';
+import { partScene } from '../../tools/paste/partScene';
 import { gateOf, workingScene } from '../../tools/paste/working';
 import { QuestionRow } from './QuestionRow';
 import { Uncovered } from './Uncovered';
@@ -79,8 +80,9 @@ export function Questions({ scene, text, answers, uncovered, onTap }: Props) {
 
     function press() {
       // No trial is spent on a refusal, and one figure's value must not pass for the only one.
-      const figure = isLocked && valuesIn(answers.answer(part, question)).length === 1 ? answers.figureOf(part) : null;
-      const working = figure?.ok && workingScene({ ...scene, built: figure.value }, question);
+      const figure =
+        isLocked && valuesIn(answers.answer(part, question)).length === 1 ? partScene(scene, answers, part) : null;
+      const working = figure && workingScene(figure, question);
       onTap(row, !working && !isOpen);
       if (working) open(working);
     }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../Components/Controls/Button';
 import { WrapRow } from '../../Components/Layout/WrapRow';
 import { Sentence } from '../../Components/Notation/Sentence';
+import type { TextKey } from '../../locales/keys';
 import { phrase } from '../../notation/phrase';
 import type { Part, Question } from '../../reading/problem/types';
 import { solutionOf } from '../../state/built';
@@ -15,6 +16,9 @@ import { colors, space } from '../../theme/theme';
 import { valuesIn } from '../../reading/problem/answer';
 import { type Answers } from '../../tools/paste/Answers';
 import { answerPhrase } from '../../tools/paste/answerPhrase';
+import { leadsOf } from '../../tools/paste/leads';
+import { partScene } from '../../tools/paste/partScene';
+import { volumeStep } from '../../tools/paste/volumeStep';
 import { proofsOf, withAxes, workingScene } from '../../tools/paste/working';
 
 interface Props {
@@ -28,9 +32,10 @@ interface Props {
 }
 
 /** Opens a scene, and says beforehand if that takes a trial or a purchase. */
-function OpenButton({ label, scene, onOpen }: { label: string } & Pick<Props, 'scene' | 'onOpen'>) {
+function OpenButton({ title, scene, onOpen }: { title?: TextKey } & Pick<Props, 'scene' | 'onOpen'>) {
   const { t } = useTranslation();
   const access = useAppSelector((state) => (isProTool(scene.tool) ? accessTo(state, scene.tool) : null));
+  const label = t(title ?? (scene.tool === 'viewer' ? 'paste.formulas' : 'paste.working'));
   const isLocked = access !== null && needsUnlocking(access);
   return (
     <Button
@@ -44,16 +49,17 @@ function OpenButton({ label, scene, onOpen }: { label: string } & Pick<Props, 's
 /** A question's answer, with the way to its working. A claim has its vectors here. */
 export function Uncovered({ scene, answers, part, question, isLocked, onOpen }: Props) {
   const { t } = useTranslation();
-  const { names } = scene;
   const answer = answers.answer(part, question);
-  const figure = answers.figureOf(part);
-  const built = answer.ok && figure.ok ? figure.value : undefined;
+  const figure = useMemo(() => (answer.ok ? partScene(scene, answers, part) : null), [answer, scene, answers, part]);
+  const [built, names] = [figure?.built, figure?.names];
   const holds = answer.ok && answer.value.kind === 'verdict' && answer.value.holds;
   const proofs = useMemo(
-    () => (built && holds ? proofsOf(solutionOf(built).modelWith(names), question) : []),
+    () => (built && names && holds ? proofsOf(solutionOf(built).modelWith(names), question) : []),
     [built, holds, names, question],
   );
-  const working = built && workingScene({ ...scene, built }, question);
+  const working = figure && workingScene(figure, question);
+  const formula = built && !working && volumeStep(solutionOf(built), question);
+  const leads = useMemo(() => (figure ? leadsOf(figure, question) : []), [figure, question]);
   return (
     <View style={styles.answer}>
       <WrapRow arrange="spread">
@@ -67,26 +73,32 @@ export function Uncovered({ scene, answers, part, question, isLocked, onOpen }: 
           color={answer.ok ? colors.accent : colors.error}
           testID="answer"
         />
-        {working && (
-          <OpenButton
-            label={t(working.tool === 'viewer' ? 'paste.formulas' : 'paste.working')}
-            scene={working}
-            onOpen={onOpen}
-          />
-        )}
+        {working && <OpenButton scene={working} onOpen={onOpen} />}
       </WrapRow>
-      {proofs.map((proof, i) => (
-        <View key={i} style={styles.answer} testID="answer-vectors">
-          {proof.steps.map((step, n) => (
-            <Sentence key={n} phrase={step} />
-          ))}
-          <OpenButton label={t('paste.withAxes')} scene={withAxes({ ...scene, built }, proof)} onOpen={onOpen} />
+      {formula && <Sentence phrase={formula} testID="answer-formula" />}
+      {leads.map((lead, i) => (
+        <View key={i} style={styles.lead}>
+          <View style={styles.says}>
+            <Sentence phrase={lead.says} testID="answer-lead" />
+          </View>
+          <OpenButton scene={lead.scene} onOpen={onOpen} />
         </View>
       ))}
+      {figure &&
+        proofs.map((proof, i) => (
+          <View key={i} style={styles.answer} testID="answer-vectors">
+            {proof.steps.map((step, n) => (
+              <Sentence key={n} phrase={step} />
+            ))}
+            <OpenButton title="paste.withAxes" scene={withAxes(figure, proof)} onOpen={onOpen} />
+          </View>
+        ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   answer: { gap: space.s, paddingBottom: space.s },
+  lead: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+  says: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

@@ -13,6 +13,7 @@ import { Verdict } from '../../Components/Scene/Verdict';
 import { SidesAndSizes } from '../../Components/Sizes/SidesAndSizes';
 import { withSolid } from '../../Components/Sizes/SolidAndSizes';
 import { SolidPicker } from '../../Components/Sizes/SolidPicker';
+import { StatedConditions } from '../../Components/Sizes/StatedConditions';
 import type { ScreenPoint, View } from '../../drawing/View';
 import type { Ratio } from '../../geometry/model/candidates';
 import type { PointChoice } from '../../geometry/model/marking';
@@ -79,6 +80,7 @@ export function Path() {
       onTap={supported ? tap : undefined}
       pinned={<Verdict headline={report.headline} refused answer={report.findings[0]} />}
     >
+      <StatedConditions solid={solid} />
       <SolidPicker value={sizedType(scene)} n={params.n} among={PATH_SOLIDS} onChange={choose} />
       {supported && !scene.built && (
         <SidesAndSizes

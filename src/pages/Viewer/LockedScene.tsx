@@ -13,6 +13,8 @@ import { useAppSelector } from '../../state/hooks';
 import { hasPro } from '../../state/purchases';
 import type { ProTool, Scene } from '../../state/scene';
 import { definitionOf } from '../../tools';
+import { firstParts } from '../../tools/classroom/lesson';
+import { problemReport } from '../../tools/paste/problemReport';
 
 /** Once Pro is owned and the page is on top, it gives way to the same saved scene in its own tool. */
 function useUnlocking(scene: Scene) {
@@ -41,12 +43,18 @@ export function LockedScene({ tool, overlay, onDraw, room }: Props) {
     () => definitionOf(tool).present(solid, scene.toolState),
     [tool, solid, scene.toolState],
   );
+  const { toolState, problem, built, names } = scene;
+  const pasted = useMemo(() => {
+    if (!('from' in toolState) || toolState.from !== 'viewer') return null;
+    const whole = problemReport({ problem, built, names });
+    return whole && !toolState.lesson?.open ? firstParts(whole, 0) : whole;
+  }, [toolState, problem, built, names]);
   const title = t(`home.tools.${tool}.name`);
 
   return (
     <SceneScreen {...{ title, scene, update, animation, flat, overlay, onDraw, room }} name={ownFigure && t(ownFigure)}>
       <Note testID="read-only">{t('viewer.readOnly')}</Note>
-      <ReportCard report={report} />
+      <ReportCard report={pasted ?? report} />
       <Button
         kind="primary"
         label={t('viewer.unlock')}

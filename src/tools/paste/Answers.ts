@@ -53,6 +53,11 @@ export class Answers {
     return this.parts[this.shown];
   }
 
+  /** The shown part, and the others that state nothing more, so that its figure is theirs too. */
+  partsOfFigure(): Part[] {
+    return this.parts.filter((part) => without(conditionsOf(part), conditionsOf(this.part)).length === 0);
+  }
+
   /** With all its conditions, which the one on screen may lack. */
   figureOf(part: Part): ReturnType<typeof build> {
     if (!this.figures.has(part)) this.figures.set(part, build(conditionsOf(part)));

@@ -1,11 +1,16 @@
+import { isHelper, nameOf } from '../../geometry/conditions/mentions';
 import { lengthOf } from '../../geometry/conditions/terms';
 import type { SolidSpec, Term } from '../../geometry/conditions/types';
-import type { SolidType } from '../../geometry/solids/registry';
+import { renamed } from '../../geometry/model/constructing';
+import { type Marking, NO_MARKING } from '../../geometry/model/marking';
+import { pointOf, withMarks } from '../../geometry/model/points';
+import type { Names } from '../../geometry/model/types';
+import type { Solid, SolidType } from '../../geometry/solids/registry';
 import { plainText } from '../../notation/plainText';
 import { formExpr } from '../../notation/realExpr';
 import { readParams, solidOf } from '../../reading/readSolid';
 import { solutionOf } from '../../state/built';
-import { bodyOf } from '../../state/figureName';
+import { bodyOf, figureTitle } from '../../state/figureName';
 import { type Built, plainScene, type Scene } from '../../state/scene';
 import { viewerTool } from '../viewer';
 
@@ -27,8 +32,19 @@ function sizedAs(body: SolidSpec): { type: SolidType; sizes: Record<string, Term
   return { type: body.kind, sizes: { n: String(base.length), a, ...upper, h } };
 }
 
+/** Gives the viewer's solid the letters that the figure has. */
+function lettered(solid: Solid, { conditions }: Built, names: Names): Marking {
+  const own = solid.kind.title.flat();
+  return figureTitle(conditions)
+    .flat()
+    .reduce((marking, id, i) => {
+      const [model, name] = [withMarks(solid, [], marking.names), nameOf(id, names)];
+      return isHelper(id) || pointOf(model, own[i]).name === name ? marking : renamed(model, marking, own[i], name);
+    }, NO_MARKING);
+}
+
 /** The figure's solid in the viewer, with a measure's working open. Null unless its sizes are fixed and can be typed. */
-export function withFormulaCard(built: Built, measure?: string): Scene | null {
+export function withFormulaCard(built: Built, names: Names, measure?: string): Scene | null {
   const body = bodyOf(built.conditions);
   const sized = body && body.kind !== 'fold' && sizedAs(body);
   if (!sized) return null;
@@ -45,5 +61,6 @@ export function withFormulaCard(built: Built, measure?: string): Scene | null {
   const solid = solidOf(sized.type, params);
   const chosen = solid.kind.formulas.find(({ key }) => key === measure)?.key ?? null;
   // Without a state of its own, the scene would take up the viewer's last work, which is the problem.
-  return plainScene(sized.type, params, 'viewer', { ...viewerTool.initial(solid), chosen });
+  const scene = plainScene(sized.type, params, 'viewer', { ...viewerTool.initial(solid), chosen });
+  return { ...scene, ...lettered(solid, built, names) };
 }

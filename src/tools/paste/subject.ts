@@ -46,10 +46,15 @@ function merged(model: Model, given: readonly Mark[], own: Marking): Marking {
   };
 }
 
-/** The figure of one part, with what the user had drawn on the one before. */
-export function drawPart(problem: PastedProblem, part: Part, own: Marking): Drawn {
+/** The figure of one part, with what the user had drawn on the one before. `solved` is for a caller that has it already. */
+export function drawPart(
+  problem: PastedProblem,
+  part: Part,
+  own: Marking,
+  solved?: ReturnType<typeof buildMost>,
+): Drawn {
   const { conditions, movable } = withMovablePoints(part);
-  const built = buildMost(conditions);
+  const built = solved ?? buildMost(conditions);
   if (!built.ok) {
     if (part.outOfReach) return failure('outOfReach', phrase(`reading.outOfReach.${part.outOfReach}`));
     return built.error === 'malformed' ? failure('noSolid', phrase('paste.noSolid')) : built;

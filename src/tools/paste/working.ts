@@ -1,17 +1,18 @@
 /** Where a question is worked out. */
 import { prove, type Proof } from '../../geometry/measures/proof';
 import type { Model } from '../../geometry/model/types';
-import type { Question, Working } from '../../reading/problem/types';
+import type { Asked, Working } from '../../reading/problem/types';
 import { solutionOf } from '../../state/built';
 import { carried } from '../../state/carry';
 import { bodyOf } from '../../state/figureName';
 import type { Built, ProTool, Scene } from '../../state/scene';
 import { withFormulaCard } from './formulaCard';
+import type { PartScene } from './partScene';
 
 const FREE_MEASURES = ['length', 'area', 'volume'];
 
 /** The Pro tool whose answer this is. Lengths, areas and volumes are free. */
-export function gateOf(question: Question): ProTool | null {
+export function gateOf(question: Asked): ProTool | null {
   if (question.kind === 'section') return 'section';
   const working = question.kind === 'value' ? question.working : undefined;
   return !working || working.tool === 'viewer' || FREE_MEASURES.includes(working.kind) ? null : working.tool;
@@ -31,8 +32,8 @@ function isAlongEdge(built: Built, working: Working): boolean {
   return body.kind === 'polyhedron' && body.edgeBetween(working.picks[0], working.picks[1]) !== undefined;
 }
 
-/** The scene in which a question's value is worked out, if there is one. `scene` has the figure of its part. */
-export function workingScene(scene: Scene & { built: Built }, question: Question): Scene | null {
+/** The scene in which a question's value is worked out, if there is one. */
+export function workingScene(scene: PartScene, question: Asked): Scene | null {
   if (question.kind === 'section') return inTool(scene, 'section', { picks: question.picks });
   if (question.kind !== 'value' || !question.working) return null;
   if (isAlongEdge(scene.built, question.working)) return null;
@@ -42,13 +43,13 @@ export function workingScene(scene: Scene & { built: Built }, question: Question
   const measure = typeof term === 'object' && term.kind === 'measure' ? term.name : undefined;
   const picks = measure === 'volume' && body?.kind === 'pyramid' ? [body.apex, ...body.base] : [];
   return (
-    withFormulaCard(scene.built, measure) ??
+    withFormulaCard(scene.built, scene.names, measure) ??
     (picks.length === 4 ? inTool(scene, 'measure', { kind: 'volume', picks }) : null)
   );
 }
 
 /** The vectors that show each ⊥ and ∥ of a claim. */
-export function proofsOf(model: Model, question: Question): Proof[] {
+export function proofsOf(model: Model, question: Asked): Proof[] {
   return (question.kind === 'claim' ? question.claims : []).flatMap((claim) => {
     if (claim.kind !== 'perpendicular' && claim.kind !== 'parallel') return [];
     const proof = prove(model, { position: claim.kind, first: claim.of[0], second: claim.of[1] });
