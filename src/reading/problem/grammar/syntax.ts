@@ -137,6 +137,10 @@ export interface Nominal {
   faces?: Shape;
   form?: 'regular' | 'right' | 'acute' | 'obtuse' | 'vessel' | null;
   inscribed?: boolean;
+  /** Set on 截面 before letters. */
+  isSection?: boolean;
+  /** Set on a pyramid with a lateral edge at right angles to its base. */
+  hasUprightEdge?: boolean;
   /** Set after 与, which parts a list in two. */
   opposed?: boolean;
   /** 所有, 两个, 该, 一个, 另一个. */

@@ -9,6 +9,7 @@ Head
   / "它们" { return nominal('they'); }
   / ("它" / "其" !"中") { return nominal('it'); }
   / ("剩" [余下] / "余下") "的"? ("部分" / "几何体" / "多面体") { return nominal('remainder'); }
+  / "截面" &Name { return nominal('face', { isSection: true }); }
   / "直角顶点" { return nominal('rightCorner'); }
   / Everyday { return nominal('polyhedron'); }
   / noun:PartNoun { return nominal(noun); }
@@ -40,7 +41,7 @@ SolidNoun
 // The solids of the Nine Chapters, with the shape of their bases or of all their faces.
 Classic
   = [“"]? @(
-      "阳马" { return nominal('pyramid', { count: 4, shape: 'rectangle' }); }
+      "阳马" { return nominal('pyramid', { count: 4, shape: 'rectangle', hasUprightEdge: true }); }
     / "鳖臑" { return nominal('pyramid', { count: 3, faces: 'rightTriangle' }); }
     / "堑堵" { return nominal('prism', { count: 3, form: 'right', shape: 'rightTriangle' }); }
   ) [”"]?

@@ -64,6 +64,11 @@ function angleOfUnlettered(context: Context, { is, of: spec }: NonNullable<Value
 
 export function angleOf(context: Context, a: Thing, b: Thing): Value {
   if (a.kind === 'vector' && b.kind === 'vector') return angle({ kind: 'vectorAngle', of: [a.sum, b.sum] });
+  // The segment may be a vector that lost its arrow, and the angle then obtuse.
+  need(
+    ![a, b].some((each) => each.kind === 'vector') ||
+      ![a, b].some((each) => each.kind === 'line' && each.extent === 'segment'),
+  );
   if (a.kind === 'value') return angleOfUnlettered(context, a.line ?? unreadable(), b);
   if (b.kind === 'value') return angleOf(context, b, a);
   const of = inRank(flatOf(context, a), flatOf(context, b));

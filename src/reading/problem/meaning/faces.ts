@@ -4,6 +4,7 @@ import { equal } from '../../../geometry/conditions/terms';
 import type { Claim, Shape, SolidMeasure, SolidSpec } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import { around } from '../../../geometry/space/polygon';
+import { isWholeSection } from './carriers';
 import { flatOf, lettered, putOnCircle, rimsOf } from './circles';
 import { alike, type Context } from './Context';
 import { unfolded } from './folds';
@@ -122,13 +123,13 @@ const polygonNoun: Meaning = (context, node, owners) => {
   return found;
 };
 
-/** In a prism, 截面AEF may have more corners than its name. */
-const isPartOfSection = ({ survey, solids }: Context, name: string) =>
-  (lettersOf(name).length === 3 &&
-    solids.length === 1 &&
-    solids[0].kind === 'prism' &&
-    survey.text.includes(`求截面${name}`)) ||
-  undefined;
+/** 截面AEF may have more corners than its name. It has no known outline where either of two bodies may be the one cut. */
+function namedSection(context: Context, name: string): Thing {
+  const named = namedPlane(context, name);
+  const { solids } = context;
+  if (solids.length > 1 || context.said.topics.some(({ kind }) => kind === 'ball')) return { ...named, bounded: false };
+  return solids.every((spec) => isWholeSection(context, spec, named.points)) ? named : { ...named, cuts: true };
+}
 
 const plane =
   (bounded: boolean): Meaning =>
@@ -136,10 +137,9 @@ const plane =
     // A plane that has only a Greek letter so far is left for the next noun to place.
     if (node.names.length === 1 && lettersOf(node.names[0]).length === 0) return [byName(context, node.names[0])];
     if (node.names.length > 0)
-      return node.names.map((name) => ({
-        ...namedPlane(context, name, bounded),
-        cuts: isPartOfSection(context, name),
-      }));
+      return node.names.map((name) =>
+        node.isSection ? namedSection(context, name) : namedPlane(context, name, bounded),
+      );
     const [spec] = context.solids;
     const isOfCube = context.solids.length === 1 && formOf(spec) === 'cube' && !context.said.inner;
     if (node.article === 'a' && bounded && isOfCube && !context.survey.text.includes('截')) return [basesOf(spec)[0]];

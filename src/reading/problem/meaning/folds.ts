@@ -1,9 +1,10 @@
 /** Folds. All that was said before one is true of the plane figure, so a point that keeps its letter leaves a helper there. */
 import { isHelper } from '../../../geometry/conditions/mentions';
 import { equal, lengthOf } from '../../../geometry/conditions/terms';
-import type { Condition, Fold, Pair } from '../../../geometry/conditions/types';
+import type { Fold, Pair } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import { around } from '../../../geometry/space/polygon';
+import { carriersOf } from './carriers';
 import type { Context } from './Context';
 import { endsOf, lettersOf, need, only, sameSet, type Thing, unreadable } from './things';
 
@@ -11,18 +12,6 @@ const cornersOf = (thing: Thing): PointId[] => (thing.kind === 'plane' ? thing.p
 const foldsIn = (context: Context): Fold[] => context.conditions.filter((condition) => condition.kind === 'fold');
 export const hasFold = (context: Context) => foldsIn(context).length > 0;
 const hasSide = (ring: PointId[], side: Pair) => around(ring).some((other) => sameSet(other, side));
-
-/** The lines or polygons that a condition puts a point on. */
-function carriersIn(condition: Condition, id: PointId): PointId[][] {
-  if (!('point' in condition) || condition.point !== id) return [];
-  if (condition.kind === 'division') return [[condition.from, condition.to]];
-  if (condition.kind === 'intersection') return [condition.line, condition.with];
-  if (condition.kind === 'foot') return [condition.on];
-  return 'of' in condition ? [condition.of] : [];
-}
-
-const carriersOf = (context: Context, id: PointId) =>
-  context.conditions.flatMap((condition) => carriersIn(condition, id));
 
 /** The corners on each side of a line across a polygon, the fewer first. */
 function sidesOf(context: Context, corners: PointId[], hinge: Pair): PointId[][] {

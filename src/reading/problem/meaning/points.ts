@@ -31,7 +31,7 @@ export function place(context: Context, id: PointId, where: 'on' | 'in' | 'off',
     context.add({
       kind: 'on',
       point: id,
-      place: thing.isFace || (thing.bounded && where === 'in') ? 'inside' : 'plane',
+      place: thing.isFace || (thing.bounded && !thing.cuts && where === 'in') ? 'inside' : 'plane',
       of: thing.points,
     });
   } else if (where === 'in') unreadable();

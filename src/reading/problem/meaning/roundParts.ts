@@ -1,6 +1,7 @@
 /** The nouns for the parts of round solids and circles. */
 import { midpoint } from '../../../geometry/conditions/terms';
 import type { Pair, SolidSpec } from '../../../geometry/conditions/types';
+import type { Node } from '../grammar/syntax';
 import { circlesIn, freeCircle, letter, lettered, makeDiameter, putOnCircle, rimsOf, rimWith } from './circles';
 import type { Context } from './Context';
 import { namedPlane, namedSegment, namesNoOwner, ofEach, type PartMeaning } from './names';
@@ -109,15 +110,23 @@ const axialSection: PartMeaning = (context, owner, name) => {
     return namedPlane(context, name);
   }
   const ids = exactly(4, name);
-  const [a, b, c, d] = startsWithDiameter(context, ids) ? ids : [ids[0], ids[3], ids[2], ids[1]];
-  if (spec.kind === 'coneFrustum') context.said.upturned = true;
+  const ring = startsWithDiameter(context, ids) ? ids : [ids[0], ids[3], ids[2], ids[1]];
+  // A₁ is above A, whichever is named first.
+  const isMarked = ring[0][0] === ring[3][0] && ring[0].length !== ring[3].length;
+  const [a, b, c, d] = isMarked && ring[0].length > ring[3].length ? [...ring].reverse() : ring;
+  if (spec.kind === 'coneFrustum' && !isMarked) context.said.upturned = true;
   makeDiameter(context, [a, b], lower);
   makeDiameter(context, [d, c], upper);
   makeGeneratrix(context, spec, [a, d]);
   return namedPlane(context, name);
 };
 
-const diameter: PartMeaning = (context, owner, name) => {
+/** 它的半径, after a cone and its unrolled side, may be that of either. */
+const isOfNetOrSolid = (owner: Thing | undefined, of: readonly Node[]) =>
+  owner?.kind === 'net' && of.length > 0 && namesNoOwner(of);
+
+const diameter: PartMeaning = (context, owner, name, { of }) => {
+  need(!isOfNetOrSolid(owner, of));
   if (!name) {
     const radius = radiusOf(context, owner);
     return radius && twice(radius);
@@ -192,7 +201,7 @@ export const ROUND_NOUNS = {
     return line;
   }),
   radius: ofEach((context, owner, name, { of }) => {
-    need(owner?.kind !== 'net' || of.length === 0 || !namesNoOwner(of));
+    need(!isOfNetOrSolid(owner, of));
     const hasSphere = context.solids.some(({ kind }) => kind === 'sphere');
     need(name || !namesNoOwner(of) || context.said.described || owner?.kind !== 'circle' || !hasSphere);
     if (!name) return radiusOf(context, owner);

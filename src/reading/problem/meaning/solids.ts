@@ -1,6 +1,6 @@
 /** The nouns for solids: each introduces one, or refers to one that is there. */
 import { cornersOf, formOf } from '../../../geometry/conditions/solids';
-import { equal } from '../../../geometry/conditions/terms';
+import { equal, perpendicular } from '../../../geometry/conditions/terms';
 import type { PolyhedronSpec, SolidMeasure, SolidSpec, Term } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import type { Nominal, SolidNoun } from '../grammar/syntax';
@@ -8,7 +8,7 @@ import { alike, type Context } from './Context';
 import { lateralFaces } from './faces';
 import type { Meaning } from './names';
 import { solidMeasure } from './sizes';
-import { exactly, lettersOf, need, only, sameSet, type Thing, unreadable, verticesOf } from './things';
+import { exactly, lettersOf, need, only, sameSet, type Thing, times, unreadable, verticesOf } from './things';
 
 const ALPHABET = [...'ABCDEFGHIJKLMNQRTUVWXYZ'];
 const APEXES = [...'PSVQT'];
@@ -122,9 +122,22 @@ export function remove(context: Context, cut: Thing): void {
   context.speakOf({ kind: 'remainder', whole, part: cut.spec });
 }
 
+/** Puts an apex above a corner of its rectangle, unless the text itself says above which. */
+function standOverCorner(context: Context, apex: PointId, base: PointId[]): void {
+  const { text, capitals } = context.survey;
+  if (new RegExp(`(?:${apex}[A-Z]|[A-Z]${apex})(?:⊥|垂直于?)[平底]?面(?:${base.join('')}|(?![A-Z]))`).test(text))
+    return;
+  if (!capitals.has(apex)) return context.add(perpendicular([apex, base[0]], base));
+  for (const to of [base[1], base[3]]) {
+    const along = (end: PointId): Term => ({ kind: 'dot', of: [[{ from: end, to: apex }], [{ from: base[0], to }]] });
+    context.add(equal(times(along(base[0]), along(to)), '0'));
+  }
+}
+
 /** Says what a name such as 鳖臑 tells of a solid's faces. */
-function shapeFaces(context: Context, spec: SolidSpec, { faces, shape = faces }: Nominal): void {
+function shapeFaces(context: Context, spec: SolidSpec, { faces, shape = faces, hasUprightEdge }: Nominal): void {
   if (!shape || !('base' in spec)) return;
+  if (hasUprightEdge && spec.kind === 'pyramid') standOverCorner(context, spec.apex, spec.base);
   for (const of of [spec.base, ...(faces ? lateralFaces(spec) : [])]) context.add({ kind: 'shape', shape, of });
 }
 

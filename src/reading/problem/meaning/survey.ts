@@ -12,7 +12,7 @@ export interface Survey {
   asPoints: ReadonlySet<PointId>;
   /** Whether it has several units, counting those of its options. */
   mixesUnits: boolean;
-  /** Whether it asks for a point that may not be an end of its segment. */
+  /** Whether it has a point that may not be an end of its segment. */
   excludesEnds: boolean;
   /** Whether it says that a point may be an end of its segment. */
   includesEnds: boolean;
@@ -20,9 +20,12 @@ export interface Survey {
   pi?: Real;
 }
 
+const NO_ENDS = /不包?[含括]端点|端点除外|除端点/;
+const APART = /异于|不同于|不与.{1,8}重合|不重合/;
 const GIVEN_PI = /(?:(?:π|圆周率)(?:的值)?取值?|π[=≈])(3(?:\.\d{1,8})?)(?![\d./])/;
 const ROUND_SIZE = /(?:周长|面积|[体容]积)[^\d,;。]{0,6}([\d.]{1,12})/g;
-const DECIMAL = /(\d{1,6}\.\d{1,6})/g;
+/** A radius or diameter is matched only to be passed over, since it is no multiple of π. */
+const DECIMAL = /[半直]径[^\d,;。]{0,4}[\d.]+|(\d{1,6}\.\d{1,6})/g;
 /** The digits of any multiple of 3.14 are a multiple of this prime. */
 const HALF_OF_314 = 157;
 
@@ -32,19 +35,21 @@ function piIn(text: string): string | undefined {
   const sizes =
     /[圆球]/.test(text) && !text.includes('π') ? [...text.matchAll(DECIMAL), ...text.matchAll(ROUND_SIZE)] : [];
   const isImplied = sizes
-    .map(([, size]) => Number(size.replace('.', '')))
+    .map(([, size = '0']) => Number(size.replace('.', '')))
     .some((digits) => digits > 0 && digits % HALF_OF_314 === 0);
   return GIVEN_PI.exec(text)?.[1] ?? (isImplied ? '3.14' : undefined);
 }
 
 export function surveyOf(text: string, withOptions: string): Survey {
   const pi = piIn(text);
+  const includesEnds = /(?<![不包])(?:包[含括]|含)端点/.test(withOptions);
   return {
     text,
     mixesUnits: unitCount(withOptions) > 1,
-    excludesEnds:
-      text.includes('存在') && /不包?[含括]端点|端点除外|除端点|异于|不同于|不与.{1,8}重合|不重合/.test(withOptions),
-    includesEnds: /(?<![不包])(?:包[含括]|含)端点/.test(withOptions),
+    excludesEnds: text.includes('存在')
+      ? NO_ENDS.test(withOptions) || APART.test(withOptions)
+      : NO_ENDS.test(withOptions) && !includesEnds,
+    includesEnds,
     capitals: new Set(lettersOf(text)),
     asPoints: new Set(lettersOf(text.replace(/球[A-Z]\d?′*/g, ''))),
     pi: pi ? Real.ofDigits(pi) : undefined,

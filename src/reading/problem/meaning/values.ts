@@ -90,6 +90,7 @@ function arithmetic(sign: keyof typeof OPERATIONS, first: Value, second: Value):
   const adds = sign === '+' || sign === '-';
   const isPerPi = sign === '/' && first.angle && second.constant && !second.constant.isRational();
   need(!(first.angle && second.power) && !(second.angle && first.power));
+  need(sign !== '*' || !first.angle || !second.angle);
   const [a, b] =
     isPerPi || (adds && (first.angle || second.angle)) ? [asAngle(first), asAngle(second)] : [first, second];
   const power = adds ? Math.max(a.power, b.power) : a.power + (sign === '*' ? b.power : -b.power);
@@ -137,6 +138,8 @@ function unary(sign: Sign, plain: Value): Value {
     case 'cube':
       return arithmetic('*', unary('square', plain), plain);
     case 'square':
+      // In degrees it would be another number than in radians.
+      need(!plain.angle);
       return plain.constant ? arithmetic('*', plain, plain) : value({ kind: sign, of: plain.term }, plain.power * 2);
     case 'sqrt':
       return value({ kind: sign, of: plain.term }, plain.power / 2);
