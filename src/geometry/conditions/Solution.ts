@@ -8,7 +8,7 @@ import type { Model, Names, PointId } from '../model/types';
 import { approximately, type Evaluator } from './algebra/evaluate';
 import type { Node } from './algebra/Graph';
 import { freeParts, sizesOf } from './freeParts';
-import { hullFaces, isOnlySolid } from './hull';
+import { hullFaces, isInPlane, isOnlySolid } from './hull';
 import { pointsIn } from './mentions';
 import { modelOf } from './modelOf';
 import { differentFrom } from './search/alternatives';
@@ -174,7 +174,24 @@ export class Solution {
     if (body && (isRound(body) || facesOf(body))) return body;
     const { faces } = this;
     const vertices = body ? [...this.system.corners] : [...new Set(faces.flat())];
-    return isOnlySolid(faces, vertices) ? { kind: 'polyhedron', vertices, faces } : undefined;
+    return isOnlySolid(faces, vertices, () => false) ? { kind: 'polyhedron', vertices, faces } : undefined;
+  }
+
+  /** Gives its faces to a polyhedron on some of the figure's points. What lies in a face of the body is a face of it too. */
+  private withFaces(term: Term): Term {
+    if (typeof term === 'string') return term;
+    if (term.kind === 'quotient' || term.kind === 'difference')
+      return { ...term, of: [this.withFaces(term.of[0]), this.withFaces(term.of[1])] };
+    const { body } = this.system.sketch;
+    if (term.kind !== 'measure' || term.of?.kind !== 'polyhedron' || facesOf(term.of) || !body || !('base' in body))
+      return term;
+    const { vertices } = term.of;
+    const [size] = this.sample.at;
+    const placeOf = (id: PointId) => new Vector3(...this.seed.points[id]);
+    const faces = hullFaces(new Map(vertices.map((id) => [id, placeOf(id)])), size);
+    const isOuter = (face: PointId[]) =>
+      this.faces.some((outer) => isInPlane(face.map(placeOf), outer.map(placeOf), size));
+    return faces.length > 3 && isOnlySolid(faces, vertices, isOuter) ? { ...term, of: { ...term.of, faces } } : term;
   }
 
   private figureOf(sample: Sample): Solution {
@@ -192,7 +209,7 @@ export class Solution {
   private ask(term: Term): Question | null {
     if (!this.knows(term)) return null;
     const demands = this.demands();
-    const node = formulaOf(demands, term);
+    const node = formulaOf(demands, this.withFaces(term));
     const check = this.checkOf(demands, [node]);
     return check && { node, at: (values) => check.at(values)?.values[0] };
   }

@@ -1,4 +1,4 @@
-import { Vector3 } from 'three';
+import { Plane, Vector3 } from 'three';
 
 import { meanOf } from '../../figure/compose';
 import type { PointId } from '../model/types';
@@ -60,13 +60,26 @@ export function hullFaces(places: Places, size: number): PointId[][] {
   return [...faces.values()].sort((a, b) => a.rise - b.rise).map(({ corners }) => corners);
 }
 
+export function isInPlane(points: readonly Vector3[], [a, b, c]: readonly Vector3[], size: number): boolean {
+  const plane = new Plane().setFromCoplanarPoints(a, b, c);
+  return points.every((point) => Math.abs(plane.distanceToPoint(point)) <= TOUCHING * size);
+}
+
 /**
  * Whether a problem that names only these vertices can mean no other solid. Two triangles that share an edge could as well
- * be joined along their other diagonal, unless the solid is a pyramid.
+ * be joined along their other diagonal, unless that already lies in a face, or one of them is known to be a face.
  */
-export function isOnlySolid(faces: readonly PointId[][], vertices: readonly PointId[]): boolean {
+export function isOnlySolid(
+  faces: readonly PointId[][],
+  vertices: readonly PointId[],
+  isKnown: (face: PointId[]) => boolean,
+): boolean {
   if (!vertices.every((id) => faces.some((face) => face.includes(id)))) return false;
-  if (faces.some((face) => face.length === vertices.length - 1)) return true;
-  const triangles = faces.filter((face) => face.length === 3);
-  return triangles.every((a) => triangles.every((b) => a.filter((id) => b.includes(id)).length !== 2));
+  const triangles = faces.filter((face) => face.length === 3 && !isKnown(face));
+  return triangles.every((a) =>
+    triangles.every((b) => {
+      const tips = [...a, ...b].filter((id) => a.includes(id) !== b.includes(id));
+      return tips.length !== 2 || faces.some((face) => tips.every((id) => face.includes(id)));
+    }),
+  );
 }

@@ -10,8 +10,15 @@ const number = (text) => ({ kind: 'number', text });
 const degrees = (text) => ({ kind: 'measured', amount: number(text), unit: 'degree' });
 const operation = (sign, ...of) => ({ kind: 'operation', sign, of });
 const relation = (subject, verb, object) => ({ kind: 'relation', subject, predicates: [{ verb, object }] });
+const sectorOf = (size) => nominal('sector', { where: [relation([nominal('sectorAngle')], '=', [degrees(size)])] });
 const planeThrough = (name, predicates) =>
   nominal('plane', { names: name ? [name] : [], where: [{ kind: 'relation', subject: null, predicates }] });
+/** 用它围成一个圆锥 speaks of the cone that its sector has already brought in. */
+function rolled(sheet, solid) {
+  const isKnown = sheet.noun === 'it' || sheet.article === 'the';
+  const net = nominal('net', { of: [isKnown ? { ...solid, article: 'the' } : solid] });
+  return relation([net], 'be', [sheet.noun === 'it' ? nominal('sector') : sheet]);
+}
 /** Hangs each step on the one before it, and the first on the owners. */
 const chain = (owners, steps) => steps.reduce((of, step) => [{ ...step, of }], owners);
 }}
@@ -37,8 +44,8 @@ Lead
   / "在"? Unlettered "中" { return []; }
   / "在" of:Terms "中" !"点" { return [{ kind: 'mention', of }]; }
   / ("判断" / "探究" / "问") ":"? &{ return /是否|能否|多[少大长]|[何几□]|[为是]$/.test(input); } { return []; }
-  / ("并且" / "否则" / "存在的话" / "在其" [中内] "部"? / "而且" / "使得" / "满足" / "其中" !("点" ![A-Z]) / "那么" / "此时" / "同时" / "这里" / "请你" / "现有" / "在"? "空间中" / "从里面量" "得"? / "量得" / "测得"
-    / "在"? [翻折] [折叠起] ("后" ![的得] / "的"? "过程中") / [且并使则又而记请试再现有即令] / "能" &"使") ":"? { return []; }
+  / ("并且" / "否则" / "存在的话" / "在其" [中内] "部"? / "而且" / "使得" / "满足" / "其中" !("点" ![A-Z]) / "那么" / "此时" / "同时" / "这里" / "请你" / "现有" / "在"? "空间" ("直角坐标系" ("O" "-"? "xyz")?)? "中" / "从里面量" "得"? / "量得" / "测得"
+    / "在"? [翻折] [折叠起纸] ("后" ![的得] / "的"? "过程中") / [且并使则又而记请试再现有即令] / "能" &"使") ":"? { return []; }
 
 Picture = ("如" [下右左上]? / [下右左上])? "图" ([0-9]+ ("-" [0-9]+)* / [①-⑳甲乙丙] / [一二] !"个")? "所示"? ("是" / "为")?
 
@@ -49,11 +56,15 @@ Tail = [时后] / Picture
 
 Statement
   = Idle { return []; }
+  / Coordinates
   / Question
   / Construction
   / Fold
   / subject:(Terms / GoingOn) rest:AfterSubject { return rest(subject); }
   / predicates:Predicate+ { return [{ kind: 'relation', subject: null, predicates }]; }
+
+Coordinates
+  = "点"? point:Point "(" of:Sum|3, ","| ")" more:([、和] @Coordinates)? { return [{ kind: 'coordinates', point, of }, ...(more ?? [])]; }
 
 // 与底面所成的角, of the line that was measured last.
 GoingOn
@@ -69,6 +80,8 @@ AfterSubject
   / ("分别"? &"满足" / "变化" / "运动" ![到至]) { return (of) => [{ kind: 'join', of }]; }
   / about:Hinge result:Folding { return (what) => [{ kind: 'fold', what, about, ...result }]; }
   / ("有" / "存在") "一个"? &("内切球" / "外接球") ball:Described { return (of) => [{ kind: 'join', of: [{ ...ball, of }] }]; }
+  / "被" LevelPlane "所"? "截" ![得去成] { return (of) => [{ kind: 'truncate', of }]; }
+  / solid:Rolled !"的" { return (sheets) => sheets.map((sheet) => rolled(sheet, solid)); }
   / axis:Revolving { return (what) => [{ kind: 'revolve', what, axis }]; }
   / "是否" predicate:Predicate {
       return (subject) => [{ kind: 'prove' }, { kind: 'relation', subject, predicates: [predicate] }];
@@ -86,7 +99,7 @@ Idle
   / [a-c] "," [a-c] "," [a-c] [为是] [^A-Z,基]* "基" "底"?
   / "以" Object "为底面" !.
   / (Article? Solid Name?)? ("存在且唯一" "确定"? / "唯一确定")
-  / "不" ("含" / "包含" / "包括") ("线段" "的"?)? "端点" Points? / "端点除外" / ("含" / "包含" / "包括") "端点"
+  / "不" ("含" / "包含" / "包括") ("线段" "的"?)? "端点" Points? / "端点除外" / ("含" / "包含" / "包括") ("端点" / "边界")
   / Points? ("不与" ("端点" Points? / Points) "重合" / "与" Points "不重合" / "异于" ("端点" / Name|1.., And| !. / Points)) !.
   / Letter|1.., And| "均"? ("为" ("常数" / "实数") / "∈R")
   / "求" "出"? ("该" / "此" / "这个") "定值"
@@ -109,7 +122,7 @@ Question
   / point:OnePoint ("在" / "位于") ("何处" / ("什么" / "何") "位置") { return [{ kind: 'askPosition', point }]; }
   / ("用" ("向量" / "基底")? [^\u4e00-\u9fff=]+ "来"? "表示" [^,=求\u4e00-\u9fff]* ("向量" [^,=\u4e00-\u9fff]+)?
     / ("求" / "写出") Objects "的" "一个"? ("法向量" / "坐标")) { return [{ kind: 'askOther' }]; }
-  / "分别"? ("求" "出"? / "计算" / "写出" / "确定") ":"? ("此时" / [翻折] [折叠起] "后" "的"?)? of:Terms unit:Blank? {
+  / "分别"? ("求" "出"? / "计算" / "写出" / "确定") ":"? ("此时" / [翻折] [折叠起纸] "后" "的"?)? of:Terms unit:Blank? {
       return [{ kind: 'ask', of, unit }];
     }
   / ("能否" / "分别")? "在" place:Objects verb:Within ","? asked:ThereIs point:Term { return [...asked, relation(point, verb, place)]; }
@@ -150,9 +163,13 @@ Construction
   / "延长" predicate:Predicate { return [{ kind: 'relation', subject: null, predicates: [predicate] }]; }
   / "平面" name:$[αβγ] through:Passing { return [{ kind: 'join', of: [planeThrough(name, through)] }]; }
   / ("在" Object "内")? ("过" Points)? "作" subject:Terms predicates:Predicate+ { return [{ kind: 'relation', subject, predicates }]; }
-  / "从中"? [挖截切] [去掉] of:Terms { return [{ kind: 'remove', of }]; }
+  / "用" LevelPlane "去"? "截" solid:Described { return [{ kind: 'truncate', of: [solid] }]; }
+  / "用" &("一个"? "经"? "过") plane:Described "去"? "截" solid:Described {
+      return [{ kind: 'join', of: [nominal('section', { of: [plane], onto: [solid] })] }];
+    }
+  / "从中"? [挖截切] [去掉] !("的" / "小"? SolidNoun "的") of:Terms { return [{ kind: 'remove', of }]; }
   / "内接" !"于" solid:Described { return [{ kind: 'mention', of: [{ ...solid, inscribed: true }] }]; }
-  / "用" "一"? "个"? gap:([与距到离] "离"? "球心" "的"? "距离"? Is? @Sum "的")? "平面" "去"? "截" sphere:Object {
+  / ("用" "一"? / "一") "个"? gap:([与距到离] "离"? "球心" "的"? "距离"? Is? @Sum "的")? "平面" "去"? "截" sphere:Object {
       const circle = nominal('section', { of: [named('α')], onto: [sphere] });
       const distance = nominal('distance', { of: [nominal('sphereCentre'), named('α')] });
       return [{ kind: 'join', of: [circle] }, ...(gap ? [relation([distance], '=', [gap])] : [])];
@@ -163,15 +180,27 @@ Construction
   / "延长" subject:Objects predicate:Predicate { return [{ kind: 'relation', subject, predicates: [predicate] }]; }
   / ("得到" / "形成" / "构成" / "得") !"的" "一个"? of:Terms { return [{ kind: 'mention', of }]; }
 
+LevelPlane = ("一" "个"?)? ("平行于" ItsBase / "与" ItsBase "平行") "的平面"
+
+ItsBase = ("其" / ("该" / "这个")? SolidNoun "的"?)? "底面"
+
 Fold
   = "分别"? [将把] what:Objects about:Hinge result:Folding { return [{ kind: 'fold', what, about, ...result }]; }
   / about:Hinge ","? [将把] what:Objects result:Folding { return [{ kind: 'fold', what, about, ...result }]; }
   / about:Hinge result:Folding { return [{ kind: 'fold', what: [], about, ...result }]; }
-  / [将把用] sheet:Described "形"? "的"? ("纸" [片板]? / "铁皮")? [卷围] "成" cone:Described "的"? "侧面"? &{ return cone.noun === 'cone'; } {
-      return [relation([nominal('net', { of: [cone] })], 'be', [sheet])];
+  / [将把用] sheet:Described ("的"? "纸")? ","? solid:Rolled { return [rolled(sheet, solid)]; }
+  / AlongGeneratrix? [将把] side:Object AlongGeneratrix? ("剪开" ("并"? "展" [平开])? / "展开") {
+      return [{ kind: 'join', of: [nominal('net', { of: [side] })] }];
     }
+  / [将把] what:Objects "绕" "着"? about:Objects "旋转" &[到至] result:Folded { return [{ kind: 'fold', what, about, into: null, ...result }]; }
   / [将把] what:Objects axis:Revolving { return [{ kind: 'revolve', what, axis }]; }
   / axis:Axis ","? what:([将把] @Objects)? FullTurn { return [{ kind: 'revolve', what: what ?? [], axis }]; }
+
+Rolled
+  = ([恰正刚] "好")? ("能" / "可" "以"?)? ([卷围做制] "成" / "制作" "成"? / [作做] "为"?) @solid:Described
+    side:("的"? "侧面")? &{ return solid.noun === 'cone' || (solid.noun === 'cylinder' && side); }
+
+AlongGeneratrix = "沿" "着"? ("其" / "它的")? "一条"? "母线"
 
 Revolving = @Axis FullTurn
 

@@ -32,8 +32,10 @@ Factor
   / &[asct] sign:$("arc"? ("sin" / "cos" / "tan")) angle:Argument mark:"°"? !("/" [0-9]) {
       return operation(sign, mark ? { kind: 'measured', amount: angle, unit: 'degree' } : angle);
     }
+  / &[sct] sign:$("sin" / "cos" / "tan") "^2" ![0-9] angle:Factor !("/" [0-9] / "°") { return operation('square', operation(sign, angle)); }
   / "∠" name:$Point+ { return nominal('angle', { names: [name] }); }
   / ("向量" "→"? / "→") name:$(Point|2| / [a-z]) { return nominal('vector', { names: [name] }); }
+  / letter:[SV] "_"? owner:[甲乙] { return { kind: 'letter', name: letter + owner }; }
   / "S" of:("_‹" @Bare "›" / &"△" @Plain) { return nominal('area', { of: [of] }); }
   / "V_‹" of:(Plain / name:Name { return lettered(name); }) "›" { return nominal('volume', { of: [of] }); }
   / !(Point+ "-" (Point|3| / Point+ "-") / "Rt") name:$Point+ { return named(name); }

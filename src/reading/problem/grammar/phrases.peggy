@@ -30,6 +30,7 @@ CommonLine = "的"? "交线" name:OwnName? { return nominal('commonLine', { name
 Location
   = "边"? "上"? "的"? "中点" { return nominal('midpoint'); }
   / "的"? noun:Centre { return nominal(noun); }
+  / "关于" mirror:Object "的"? "对称" "的"? "点" { return nominal('reflection', { onto: [mirror] }); }
   / "的"? "交点" { return nominal('crossing'); }
   / "在" onto:Objects [上内]? "的"? "正"? [射投] "影" "点"? { return nominal('projection', { onto }); }
   / "上"? "的"? "一个"? near:Near? "一个"? count:Count "等"? "分点" remark:("," @Near)? {
@@ -55,10 +56,13 @@ Object
 Possessive = "所在" "的"? / "的" / "边"? "上的" &("高" / "中线")
 
 Part
-  = "截" "得"? cut:Described "的球面"? ("所"? "得" "到"? "的"? / "的") ("截面" "圆"? / "圆" ("面" !"积")?) name:OwnName? {
-      return nominal('section', { onto: [cut], names: name ? [name] : [] });
+  = "截" "得"? cut:Described ball:("的"? &("外接球" / "内切球") @Plain)? "的球面"? CutFace name:OwnName? {
+      return nominal('section', { onto: chain([cut], ball ? [ball] : []), names: name ? [name] : [] });
     }
+  / "被" plane:Described "所"? "截" CutFace { return nominal('sectionBy', { onto: [plane] }); }
   / !(Count "个"? "点" / "点" / "边" [上的中] / "交线" / Centre) @Described / "内" "半径"? "最大的球" { return nominal('largestSphere'); }
+
+CutFace = ("所"? "得" "到"? "的"? / "的") ("截面" ("圆" / "图形" / "多边形")? / "圆" ("面" !"积")?)
 
 Described
   = ([过从] / "相"? "交于")? "同"? "一" "个"? "顶点" ("上" / "处" / "出发")? "的三条棱" { return nominal('cornerEdges'); }
@@ -69,12 +73,15 @@ Described
       return nominal('sphere', { names: [centre], where: [relation([nominal('radius')], '=', [size])] });
     }
   / "以" near:OnePoint "为" [端顶] "点的三条棱" { return nominal('cornerEdges', { near: [near] }); }
-  / &[\u4e00-\u9fff△∠→R0-9] (!Stop / &([与和] [它其之] "等底")) @(
-      before:Article? where:Modifier|0..2| !{ return where.length > 0 && before?.quantity; } after:Article? head:Head name:OwnName? {
-        return { ...head, names: name ? [name] : head.names, ...(where.length > 0 && before?.article === 'every' ? after : (before ?? after)), where: where.flat() };
+  / &[\u4e00-\u9fff△∠→R0-9] (!Stop / &([与和] [它其之] "等底" / "相邻" / Mutually)) @(
+      before:Article? where:Modifier|0..2| !{ return where.length > 0 && before?.quantity; } after:Article? mutual:Mutually? head:Head name:OwnName? {
+        const article = where.length > 0 && before?.article === 'every' ? after : { ...after, ...before };
+        return { ...head, names: name ? [name] : head.names, ...article, mutual, where: [...(head.where ?? []), ...where.flat()] };
       }
     / Plain
   )
+
+Mutually = ("互相" / "相互") "垂直的" { return 'perpendicular'; } / "全等的" { return 'congruent'; }
 
 // No noun phrase starts with one of these, so nothing need be tried.
 Stop = [为是的在与和且均都分于到时之相互]
@@ -85,14 +92,16 @@ OwnName = Name / $([αβγlmnrha-c] [0-9]? ![a-z])
 
 Article
   = "这"? "甲、乙"? "两" "个"? &SolidNoun { return { article: 'both' }; }
-  / "所"? ("得" "到"? / [形围] "成") "的"? &(SolidNoun / "截面") { return { article: 'the' }; }
+  / ("所"? "截" [去掉] "的"? "小"? / "所"? "截"? "得" "到"? "的"? "小" / "小") &SolidNoun { return { article: 'the', piece: 'cutOff' }; }
+  / "所"? ("截"? "得" "到"? / [形围做卷] "成") "的"? &(SolidNoun / "截面") { return { article: 'the', piece: 'made' }; }
+  / "原" ("来" "的"?)? &SolidNoun { return { article: 'the', piece: 'whole' }; }
   / ("所有" "的"? / [各每] [条个]?) { return { article: 'every' }; }
   / quantity:(("十二" / "12") { return 12; } / [2-9] { return Number(text()); } / !"一" @Count) ([条个] / &("边" !"形" / "点" / "平行"? "平面" / "异面"? "直线")) {
       return { article: 'every', quantity };
     }
-  / ("该" / "此" / "这" [个条块根段堆]? / "上述" / Picture "中"? "的" / "原" / [翻折] [折叠起] "后的") { return { article: 'the' }; }
+  / ("该" / "此" / "这" [个条块根段堆张]? / "上述" / Picture "中"? "的" / "原" / [翻折] [折叠起] "后的") { return { article: 'the' }; }
   / "另一" [个条]? { return { article: 'another' }; }
-  / ("同一" "个"? / "某" "个"? / "一" [个条块根只段]?) { return { article: 'a' }; }
+  / ("同一" "个"? / "某" "个"? / "一" [个条块根只段张]?) { return { article: 'a' }; }
 
 // A description before its noun: 底面半径为2,母线长为4的.
 Modifier
@@ -100,6 +109,7 @@ Modifier
   / "以" corner:Object "为直角的" { return [relation([corner], '=', [degrees('90')])]; }
   / "以" names:Objects "为" role:Plain "的" { return [relation(names, 'be', [role])]; }
   / [与和] [它其之] "等底等高的" { return [relation([nominal('they')], 'sameBaseAndHeight', [])]; }
+  / "由" object:Bare|2..3, And| (Count "点")? "所"? "确定的" { return [relation(null, 'through', object)]; }
   / predicates:Passing "的" { return [{ kind: 'relation', subject: null, predicates }]; }
 
 // 过点A且与PC垂直.

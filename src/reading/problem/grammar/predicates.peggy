@@ -25,6 +25,7 @@ Verbal
   / ("落"? "在" / [运移] "动"? [到至] / "位于") object:Located &{ return object[0].of.length > 0; } ("处" / "的"? "位置" / &"时" / !.) { return { verb: 'be', object }; }
   / [为是] object:Objects verb:Side "的" Count "个"? "点" { return { verb, object }; }
   / [为是] object:Terms { return { verb: 'be', object }; }
+  / "占" object:Term &{ return object[0].times; } { return { verb: '=', object }; }
   / "等于" object:Terms { return { verb: '=', object }; }
   / [与和跟] object:Objects manner:Adverbs predicate:Mutual { return { ...predicate, object, manner }; }
   / "平行且等于" object:Objects { return { verb: 'parallelAndEqual', object }; }
@@ -33,7 +34,7 @@ Verbal
   / "平行" "于"? object:Objects { return { verb: 'parallel', object }; }
   / predicate:Mutual { return { ...predicate, object: [] }; }
   / "不在" object:Objects Within { return { verb: 'off', object }; }
-  / ("到达" / "落在" / "折到" / "移到" / [到至] / "重合" [于为] / "的"? "对应" "的"? "点为" / "重合后"? "的点"? "仍"? "记为" ![SVR]) "一"? points:Points ("的"? "位置" / "处" / !.) {
+  / ("到达" / "变为" / "落在" / "折到" / "移到" / [到至] / "重合" [于为] / "的"? "对应" "的"? "点为" / "重合后"? "的点"? "仍"? "记为" ![SVR]) "一"? points:Points ("的"? "位置" / "处" / !.) {
       return { verb: 'arrive', object: points.map(named) };
     }
   / ("在" / "位于" / "落在") object:Objects verb:Within ("运动" / "移动" / "滑动")? { return { verb, object }; }

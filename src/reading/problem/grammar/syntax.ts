@@ -16,6 +16,7 @@ export type PointNoun =
   | 'crossing'
   | 'projection'
   | 'foot'
+  | 'reflection'
   | 'pointOn'
   | 'pointIn'
   | 'pointOff'
@@ -62,10 +63,14 @@ export type SurfaceNoun =
   | 'cornerFaces'
   | 'axialSection'
   | 'section'
+  | 'sectionBy'
+  | 'adjacentFaces'
+  | 'adjacentSides'
   | 'net'
   | 'polygon'
   | 'circle'
   | 'circumcircle'
+  | 'incircle'
   | 'semicircle'
   | 'sector'
   | 'arc';
@@ -86,6 +91,7 @@ export type SolidNoun =
   | 'sphere'
   | 'circumsphere'
   | 'insphere'
+  | 'midsphere'
   | 'largestSphere'
   | 'remainder'
   | 'it'
@@ -107,6 +113,7 @@ export type MeasureNoun =
   | 'dihedral'
   | 'sectorAngle'
   | 'apexAngle'
+  | 'baseAngle'
   | 'size';
 
 export type Noun = PointNoun | LineNoun | SurfaceNoun | SolidNoun | MeasureNoun;
@@ -137,6 +144,10 @@ export interface Nominal {
   faces?: Shape;
   form?: 'regular' | 'right' | 'acute' | 'obtuse' | 'vessel' | null;
   inscribed?: boolean;
+  /** Which solid is meant once one is cut in two: 原, 截去的, 所得. */
+  piece?: 'whole' | 'cutOff' | 'made';
+  /** What its several things are to each other: 互相垂直的, 全等的. */
+  mutual?: 'perpendicular' | 'congruent' | null;
   /** Set on 截面 before letters. */
   isSection?: boolean;
   /** Set on a pyramid with a lateral edge at right angles to its base. */
@@ -242,7 +253,7 @@ export interface Relation {
 export type Statement =
   | Relation
   /** Things that are only named: 在正方体中. */
-  | { kind: 'mention' | 'join' | 'remove' | 'askShare'; of: Node[] }
+  | { kind: 'mention' | 'join' | 'remove' | 'truncate' | 'askShare'; of: Node[] }
   | { kind: 'ask'; of: Node[]; unit?: Unit | null }
   /** A question whose answer is no number, a question whether something exists, and the statement that it does. */
   | { kind: 'askOther' | 'exists' | 'thereIs' }
@@ -250,6 +261,7 @@ export type Statement =
   | { kind: 'fold'; what: Node[]; about: Node[]; into: Node[] | null; angle?: Node | null }
   | { kind: 'revolve'; what: Node[]; axis: Node | null }
   | { kind: 'firstPicture' }
+  | { kind: 'coordinates'; point: string; of: Node[] }
   | { kind: 'choose'; count: number }
   /** `prove`, `list` and `suppose` say how what follows is meant: 求证, 求:, 若. */
   | { kind: 'prove' | 'list' | 'suppose' };

@@ -3,7 +3,11 @@
 Head
   = Solid
   / Polygon
-  / form:[锐直钝]? "二面角" &Name { return nominal('dihedral', { form: { 锐: 'acute', 直: 'right', 钝: 'obtuse' }[form] }); }
+  / form:[锐直钝]? "二面角" name:(HalfPlanes / &Name) {
+      return nominal('dihedral', { names: name ? [name] : [], form: { 锐: 'acute', 直: 'right', 钝: 'obtuse' }[form] });
+    }
+  / Sheet
+  / "相邻" "的"? ("两" "个"?)? side:"侧"? "面" { return nominal(side ? 'adjacentSides' : 'adjacentFaces'); }
   / ("∠" / "角" &Name) { return nominal('angle'); }
   / ("向量" "→"? / "→") { return nominal('vector'); }
   / "它们" { return nominal('they'); }
@@ -13,6 +17,19 @@ Head
   / "直角顶点" { return nominal('rightCorner'); }
   / Everyday { return nominal('polyhedron'); }
   / noun:PartNoun { return nominal(noun); }
+
+HalfPlanes = $([αβγ] "-" ([lam] / Point|2|) "-" [αβγ])
+
+// What a cone's or a frustum's side is rolled from.
+Sheet
+  = @(
+      "扇形" { return nominal('sector'); }
+    / "半" "个"? "圆环" { return sectorOf('180'); }
+    / "四分之一" "个"? "圆" [环面]? ![锥柱台周弧] { return sectorOf('90'); }
+    / "半圆" ("形" / &Material) { return nominal('semicircle'); }
+  ) Material?
+
+Material = "的"? [硬薄]? ("纸" [片板] / "卡纸" / "彩纸" / "铁" [皮片板])
 
 Solid
   = "内接" solid:SolidNoun { return { ...solid, inscribed: true }; }
@@ -36,6 +53,7 @@ SolidNoun
   / Classic
   / "外接球" { return nominal('circumsphere'); }
   / "内切球" { return nominal('insphere'); }
+  / "棱切球" { return nominal('midsphere'); }
   / "球" !"心" ([体面] !"积")? { return nominal('sphere'); }
 
 // The solids of the Nine Chapters, with the shape of their bases or of all their faces.
@@ -50,10 +68,13 @@ Classic
 Everyday
   = ([铁木石钢铜冰] [块料材] / "纸盒" / "纸箱" / "零件" / "模型" / "积木" / "魔方") { return false; }
   / "玻璃"? ("容器" / "缸" / [水油] [桶箱池杯槽缸] / "鱼缸" / "蓄水池" / "量杯" / "杯子" / "粮囤" / [沙麦谷] "堆" / "沙" "子"?
-    / "漏斗" / "烟囱" "帽"? / "纸帽" / "筒") { return true; }
+    / "帐篷" / "圣诞帽" / "生日帽" / "帽子" / "灯罩" / "纸筒" / "纸杯" / "漏斗" / "烟囱" "帽"? / "纸帽" / "筒") { return true; }
 
 Polygon
-  = inscribed:"内接"? shape:Shape { return nominal('polygon', { shape: shape[0], count: shape[1], inscribed: inscribed !== null }); }
+  = inscribed:"内接"? shape:Shape Material? {
+      return nominal('polygon', { shape: shape[0], count: shape[1], inscribed: inscribed !== null });
+    }
+  / "锐角" ("三角形" / "△") { return nominal('polygon', { shape: 'polygon', count: 3, form: 'acute' }); }
 
 Shape
   = shape:TriangleKind? ("三角形" / "△") { return [shape ?? 'polygon', 3]; }
@@ -73,8 +94,8 @@ TriangleKind
   / ("直角" / "Rt" / "RT") { return 'rightTriangle'; }
 
 PartNoun
-  = &[上下底两侧表平截面轴过展] @SurfaceNoun !"积"
-  / &[圆半外扇弧劣直母弦轴旋球] @RoundNoun
+  = &[上下底两侧表平截面轴过展半] @SurfaceNoun !"积"
+  / &[圆半外内扇弧劣直母弦轴旋球] @RoundNoun
   / &[异直线延反射侧底棱斜边腰体面对高深宽角平中交] @LineNoun
   / PointNoun
 
@@ -87,13 +108,14 @@ SurfaceNoun
   / "侧面" { return 'lateralFace'; }
   / "表面" { return 'surface'; }
   / ("轴截面" / "过轴" Name? "的截面") { return 'axialSection'; }
-  / "平行"? "平面" !"角" { return 'plane'; }
-  / ("截面圆" !"心" / "截"? "面" !"对角线") { return 'face'; }
+  / ("平行" / "半" &("平面" [αβγ]))? "平面" !"角" { return 'plane'; }
+  / ("截面圆" !"心" / "截面" ("图形" / "多边形") !Name / "截"? "面" !"对角线") { return 'face'; }
 
 RoundNoun
   = "圆心" !"角" { return 'circleCentre'; }
   / "球心" { return 'sphereCentre'; }
   / "外接圆" { return 'circumcircle'; }
+  / "内切圆" { return 'incircle'; }
   / "半圆" ("弧" / "周" / "面" !"积")? { return 'semicircle'; }
   / [圆劣]? "弧" { return 'arc'; }
   / "圆" !"心" ("周" !"长" / "面" !"积")? { return 'circle'; }
@@ -155,3 +177,4 @@ MeasureWord
   / "距离" { return 'distance'; }
   / "圆心角" { return 'sectorAngle'; }
   / "顶角" { return 'apexAngle'; }
+  / "底角" { return 'baseAngle'; }

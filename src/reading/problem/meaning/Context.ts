@@ -37,6 +37,10 @@ export interface Said {
   pair?: readonly Thing[];
   /** Set where it is in doubt which base of a frustum is its top, or which face a solid stands on. */
   upturned?: boolean;
+  /** A solid and what a plane parallel to its base has cut it into. */
+  pieces?: Record<'whole' | 'frustum' | 'tip', SolidSpec>;
+  /** Set from that cut until one of the three is named, since 其 may mean any. */
+  isJustCut?: boolean;
   /** The first face that was called 底面. */
   base?: Thing;
   /** Set once unlettered parts were taken in some order. A second list could then be matched to them wrongly. */

@@ -9,6 +9,7 @@ import { flatOf } from './circles';
 import type { Context } from './Context';
 import { basesOf, isBase, isBaseEdge } from './faces';
 import { hasFold } from './folds';
+import { halfPlanes } from './halfPlanes';
 import type { Meaning } from './names';
 import { solidMeasure } from './sizes';
 import {
@@ -145,7 +146,8 @@ function dihedralBetween(context: Context, first: Thing, second: Thing): Value {
 }
 
 const dihedral: Meaning = (context, { names, form }) => {
-  const [p, a, b, q] = exactly(4, only(names));
+  const name = only(names);
+  const [p, a, b, q] = /^[αβγ]/.test(name) ? halfPlanes(context, name) : exactly(4, name);
   const size = dihedralAt(p, a, b, q);
   const { term } = size;
   context.mention([p, a, b]);

@@ -1,7 +1,7 @@
 /** Circles and arcs, whether they are the rims of a round solid or stand alone. */
 import { isHelper } from '../../../geometry/conditions/mentions';
 import { equal, lengthOf, midpoint, rightAngle } from '../../../geometry/conditions/terms';
-import type { Flat, Pair, SolidSpec } from '../../../geometry/conditions/types';
+import type { Flat, Pair, SolidSpec, Term } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import type { Context } from './Context';
 import { type Circle, exactly, need, sameSet, type Thing, unreadable } from './things';
@@ -39,19 +39,19 @@ export function freeCircle(context: Context, centre: PointId, first = context.he
   return context.speakOf({ kind: 'circle', centre, plane: [first, centre, second] });
 }
 
-export function putOnCircle(context: Context, id: PointId, { centre, plane }: Circle): void {
+export function putOnCircle(context: Context, id: PointId, { centre, plane, radius }: Circle): void {
   if (!plane) context.add({ kind: 'onRim', point: id, centre });
-  else if (!plane.includes(id)) {
+  else if (radius || !plane.includes(id)) {
     context.add(
       { kind: 'on', point: id, place: 'plane', of: plane },
-      equal(lengthOf(centre, id), lengthOf(centre, plane[0])),
+      equal(lengthOf(centre, id), radius ?? lengthOf(centre, plane[0])),
     );
   }
 }
 
 export function makeDiameter(context: Context, [from, to]: Pair, circle: Circle): void {
   const helper = circle.plane?.[0];
-  if (helper && isHelper(helper)) context.rename(helper, from);
+  if (helper && isHelper(helper) && !circle.radius) context.rename(helper, from);
   else putOnCircle(context, from, circle);
   if (circle.of) putOnCircle(context, to, circle);
   context.add(midpoint(circle.centre, from, to));
@@ -62,6 +62,10 @@ export const isDiameter = (context: Context, ends: Pair, { centre }: Circle): bo
     (condition) =>
       condition.kind === 'division' && condition.point === centre && sameSet(ends, [condition.from, condition.to]),
   );
+
+/** In degrees, of the shorter arc. */
+export const angleOfArc = (context: Context, ends: Pair, circle: Circle): Term =>
+  isDiameter(context, ends, circle) ? '180' : { kind: 'angle', of: [ends[0], circle.centre, ends[1]] };
 
 /** The centre of the rim that a point was put on. */
 export function rimWith(context: Context, id: PointId): PointId | undefined {

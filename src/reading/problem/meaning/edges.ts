@@ -27,6 +27,8 @@ type Unnamed = (context: Context, owner: Thing, isImplied: boolean) => Thing | u
 /** A noun that adds nothing to letters after it, and without them is some part of its owner. */
 const plain = (unnamed: Unnamed): Meaning =>
   ofEach((context, owner, name, { article, of }) => {
+    const defined = name && context.said.letters[name];
+    if (defined && defined.kind === 'line') return defined;
     if (name) return namedSegment(context, name);
     const part = owner && unnamed(context, owner, namesNoOwner(of));
     // 一条侧棱 does not say which.
@@ -84,6 +86,17 @@ const sectionBase = (context: Context, owner: Thing) =>
   owner.kind === 'section' && owner.spec.kind === 'cone'
     ? twice(solidMeasure(context, owner.spec, 'radius'))
     : undefined;
+
+/** The 长 or 宽 that describes a cylinder's unrolled side. Either may be the one that goes round. */
+export function sideOfNet(context: Context, spec: SolidSpec, which: 'longer' | 'shorter'): Thing {
+  need(spec.kind === 'cylinder' && context.said.described && /长[^。]{1,12}宽/.test(context.survey.text));
+  const [round, up] = (['basePerimeter', 'height'] as const).map((name) => solidMeasure(context, spec, name).term);
+  const of: [Term, Term] = [
+    { kind: 'sum', of: [round, up] },
+    { kind: 'abs', of: { kind: 'difference', of: [round, up] } },
+  ];
+  return value(times('1/2', which === 'longer' ? { kind: 'sum', of } : { kind: 'difference', of }), 1);
+}
 
 const edge: Unnamed = (context, owner) => {
   const spec = basedIn(owner);
@@ -204,7 +217,8 @@ export const EDGE_NOUNS = {
       false,
     );
   }),
-  width: plain((_, owner) => {
+  width: plain((context, owner) => {
+    if (owner.kind === 'net') return sideOfNet(context, owner.spec, 'shorter');
     const box = boxIn(owner);
     return box && segment([box.base[0], box.base[3]]);
   }),

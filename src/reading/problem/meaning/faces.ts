@@ -10,7 +10,19 @@ import { alike, type Context } from './Context';
 import { unfolded } from './folds';
 import { byName, type Meaning, namedPlane, namedSegment, ofEach, type PartMeaning } from './names';
 import { solidMeasure } from './sizes';
-import { all, lettersOf, need, polygon, sameSet, samples, type Thing, times, unreadable, verticesOf } from './things';
+import {
+  all,
+  lettersOf,
+  need,
+  polygon,
+  sameSet,
+  samples,
+  spread,
+  type Thing,
+  times,
+  unreadable,
+  verticesOf,
+} from './things';
 
 export function lateralFaces(spec: SolidSpec): PointId[][] {
   if (spec.kind === 'pyramid') return around(spec.base).map((side) => [spec.apex, ...side]);
@@ -80,7 +92,8 @@ function shapeRound(context: Context, kind: 'net' | 'section', spec: SolidSpec, 
   return context.speakOf({ kind, spec, equilateral: shape === 'square' || shape === 'equilateralTriangle' });
 }
 
-const shaped: PartMeaning = (context, owner, name, { shape = 'polygon', count, inscribed }) => {
+const shaped: PartMeaning = (context, owner, name, { shape = 'polygon', count, inscribed, form }) => {
+  need(!form || name || owner?.kind === 'plane');
   if (owner?.kind === 'net' || owner?.kind === 'section')
     return name ? undefined : shapeRound(context, owner.kind, owner.spec, shape);
   if (owner?.kind === 'all') {
@@ -92,6 +105,15 @@ const shaped: PartMeaning = (context, owner, name, { shape = 'polygon', count, i
     shape,
     count,
   );
+  if (form === 'acute') {
+    const [a, b, c] = thing.points;
+    const corners: [PointId, PointId, PointId][] = [
+      [a, b, c],
+      [b, c, a],
+      [c, a, b],
+    ];
+    for (const of of corners) context.add({ kind: 'less', of: [{ kind: 'angle', of }, '90'] });
+  }
   if (inscribed) {
     need(owner?.kind === 'circle');
     for (const id of thing.points) putOnCircle(context, id, owner);
@@ -113,6 +135,32 @@ function shapePolygon(context: Context, thing: Thing, shape: Shape, count: numbe
   context.add({ ...bare, shape });
   return thing;
 }
+
+/** The measures that fix a polygon of each shape, whichever corners correspond. */
+const FIXED_BY: Partial<Record<Shape, readonly ('perimeter' | 'area')[]>> = {
+  equilateralTriangle: ['perimeter'],
+  isoscelesRightTriangle: ['perimeter'],
+  square: ['perimeter'],
+  rightTriangle: ['perimeter', 'area'],
+  rectangle: ['perimeter', 'area'],
+  rhombus: ['perimeter', 'area'],
+};
+
+export function makeCongruent(context: Context, polygons: readonly Thing[], shape: Shape = 'polygon'): void {
+  const outlines = spread(polygons).map((each) => (each.kind === 'plane' ? each.points : unreadable()));
+  need(outlines.length > 1);
+  for (const kind of FIXED_BY[shape] ?? unreadable()) context.add(equal(...outlines.map((of) => ({ kind, of }))));
+}
+
+/** Two faces on one lateral edge, of a solid in which all such pairs are alike. */
+const adjacent = (areAlike: (spec: SolidSpec) => boolean) =>
+  ofEach((_, owner, name) =>
+    owner?.kind === 'solid' && !name && areAlike(owner.spec)
+      ? lateralFaces(owner.spec)
+          .slice(0, 2)
+          .map((points): Thing => ({ kind: 'plane', points, bounded: true, isFace: true }))
+      : undefined,
+  );
 
 const polygonNoun: Meaning = (context, node, owners) => {
   if (owners.length > 0) return ofEach(shaped)(context, node, owners);
@@ -145,7 +193,7 @@ const plane =
     if (node.article === 'a' && bounded && isOfCube && !context.survey.text.includes('截')) return [basesOf(spec)[0]];
     if (node.article === 'every') return FACE_NOUNS.surface(context, node, owners);
     const section =
-      bounded &&
+      (bounded || (node.article === 'the' && node.of.length === 0 && context.said.polygons.length === 0)) &&
       owners.length === 0 &&
       context.said.topics.find(
         (topic) => (topic.kind === 'circle' && topic.plane) || (topic.kind === 'plane' && topic.cuts),
@@ -161,7 +209,17 @@ const plane =
   };
 
 export const FACE_NOUNS: Record<
-  'plane' | 'face' | 'base' | 'top' | 'bases' | 'lateralFace' | 'surface' | 'net' | 'polygon',
+  | 'plane'
+  | 'face'
+  | 'base'
+  | 'top'
+  | 'bases'
+  | 'lateralFace'
+  | 'surface'
+  | 'net'
+  | 'polygon'
+  | 'adjacentFaces'
+  | 'adjacentSides',
   Meaning
 > = {
   plane: plane(false),
@@ -189,9 +247,11 @@ export const FACE_NOUNS: Record<
     return owner.kind === 'ball' || owner.spec.kind === 'sphere' ? owner : { kind: 'surface', spec: owner.spec };
   }),
   net: ofEach((context, owner, name) =>
-    owner?.kind === 'solid' && !name && basesOf(owner.spec).length > 0
+    (owner?.kind === 'solid' || owner?.kind === 'side') && !name && basesOf(owner.spec).length > 0
       ? context.speakOf({ kind: 'net', spec: owner.spec })
       : undefined,
   ),
   polygon: polygonNoun,
+  adjacentFaces: adjacent((spec) => formOf(spec) === 'equilateral' && verticesOf(spec).length === 4),
+  adjacentSides: adjacent(isRegular),
 };

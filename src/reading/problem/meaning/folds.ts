@@ -48,6 +48,13 @@ export function unfolded(context: Context, name: string): string {
   return before.length > 3 && foldsIn(context).some(({ flat }) => sameSet(flat, before)) ? before.join('') : name;
 }
 
+/** The corners of the folded figure and the ends of its creases, by the letters that they now have. */
+export function foldedCorners(context: Context): PointId[] {
+  const folds = foldsIn(context);
+  const images = new Map(folds.flatMap(({ turned }) => turned));
+  return [...new Set(folds.flatMap(({ flat, about }) => [...flat, ...about]).map((id) => images.get(id) ?? id))];
+}
+
 /** Gives a turned point the letter that it has after the fold. */
 export function arrive(context: Context, from: PointId, to: PointId): void {
   const turned = foldsIn(context).flatMap((each) => each.turned);

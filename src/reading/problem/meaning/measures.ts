@@ -2,8 +2,9 @@
 import type { SolidMeasure } from '../../../geometry/conditions/types';
 import type { MeasureNoun } from '../grammar/syntax';
 import { ANGLE_NOUNS, working } from './angles';
+import { angleOfArc } from './circles';
 import type { Context } from './Context';
-import { boxIn } from './edges';
+import { boxIn, sideOfNet } from './edges';
 import { FACE_NOUNS } from './faces';
 import { type Meaning, ofEach } from './names';
 import { ballMeasure, piOf, radiusOf, solidMeasure } from './sizes';
@@ -74,9 +75,17 @@ const bodyMeasure =
   };
 
 const length = measure((context, owner) => {
-  need(owner.kind !== 'net' && owner.kind !== 'section');
+  if (owner.kind === 'net') return sideOfNet(context, owner.spec, 'longer');
+  need(owner.kind !== 'section');
   if (owner.kind === 'vector') return only(operate(context, 'abs', [owner]));
   if (owner.kind === 'line' || (owner.kind === 'value' && owner.power === 1)) return asValue(context, owner);
+  if (owner.kind === 'arc') {
+    const { term: radius } = radiusOf(context, owner.circle) ?? unreadable();
+    return value(
+      times(piOf(context), radius, { kind: 'quotient', of: [angleOfArc(context, owner.ends, owner.circle), '180'] }),
+      1,
+    );
+  }
   if (owner.kind === 'solid' && owner.spec.kind === 'cylinder') return solidMeasure(context, owner.spec, 'height');
   const box = boxIn(owner);
   return box?.form === 'box'
@@ -92,7 +101,16 @@ export const MEASURE_NOUNS: Record<MeasureNoun, Meaning> = {
   },
   perimeter: measure((context, owner) => {
     if (owner.kind === 'plane') return ofPolygon('perimeter', context.speakOf(owner));
-    need(owner.kind !== 'net' && owner.kind !== 'section');
+    need(owner.kind !== 'net');
+    if (owner.kind === 'section') {
+      const halves = (['radius', 'topRadius', 'slantHeight'] as const).filter(
+        (name) => name !== 'topRadius' || owner.spec.kind !== 'cone',
+      );
+      return value(
+        times('2', { kind: 'sum', of: halves.map((name) => solidMeasure(context, owner.spec, name).term) }),
+        1,
+      );
+    }
     const radius = owner.kind === 'circle' && !owner.isHalf && radiusOf(context, owner);
     return radius ? value(times('2', piOf(context), radius.term), 1, radius.working) : undefined;
   }),
@@ -131,6 +149,11 @@ export const MEASURE_NOUNS: Record<MeasureNoun, Meaning> = {
     (owner.kind === 'section' || owner.kind === 'solid') && owner.spec.kind === 'cone'
       ? solidMeasure(context, owner.spec, 'apexAngleDeg')
       : undefined,
+  ),
+  baseAngle: measure((context, owner) =>
+    owner.kind === 'section' && owner.spec.kind === 'cone'
+      ? solidMeasure(context, owner.spec, 'slantAngleDeg')
+      : unreadable(),
   ),
   ...ANGLE_NOUNS,
   size: (context, _, owners) => owners.map((owner) => (owner.kind === 'all' ? owner : asValue(context, owner))),

@@ -81,7 +81,7 @@ function partOfTopic(part: PartMeaning, context: Context, name: string | undefin
     if (!found) continue;
     if (owner?.kind === 'solid' && !name) {
       need((!rival || owner === rival) && (!compared || node.of.length > 0));
-      need(!topics.some(({ kind }) => kind === 'remainder'));
+      need(!topics.some(({ kind }) => kind === 'remainder') && !context.said.isJustCut);
       if (topics[0].kind === 'ball' && owner !== rival) context.speakOf(owner);
       context.name([owner]);
     }

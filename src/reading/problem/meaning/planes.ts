@@ -1,5 +1,7 @@
 /** Planes that are described and not lettered, and what they cut. */
 import { cornersOf, isSolid } from '../../../geometry/conditions/solids';
+import { lengthOf } from '../../../geometry/conditions/terms';
+import type { Term } from '../../../geometry/conditions/types';
 import type { Nominal, Statement } from '../grammar/syntax';
 import { flatOf } from './circles';
 import { alike } from './Context';
@@ -7,6 +9,7 @@ import type { Meaning } from './names';
 import { relate } from './positions';
 import type { Resolver } from './resolve';
 import { revolvedIn, sphereCentreIn } from './roundParts';
+import { radiusOf } from './sizes';
 import { lettersOf, need, type Thing, unreadable } from './things';
 
 /** 过B₁C₁和P的平面, 过点A且与PC垂直的平面α. Helpers make up its three points. */
@@ -29,7 +32,9 @@ export function planeThrough(resolver: Resolver, { names: [name], noun }: Nomina
 }
 
 /** 平面α截球O所得的圆, 平面AEF截正方体所得的截面. */
-export const section: Meaning = (context, { names: [name] }, [plane, cut]) => {
+export const section: Meaning = (context, { names: [name] }, owners) => {
+  need(owners.length === 2);
+  const [plane, cut] = owners;
   const from = sphereCentreIn(context, cut);
   const revolved = revolvedIn(cut);
   if (revolved && plane.kind === 'plane' && cornersOf(revolved).every((id) => plane.points.includes(id))) {
@@ -42,7 +47,7 @@ export const section: Meaning = (context, { names: [name] }, [plane, cut]) => {
         !name &&
         alike(cut.spec, context.conditions.find(isSolid) ?? unreadable()),
     );
-    return [{ ...plane, bounded: false, cuts: true }];
+    return [context.speakOf({ ...plane, bounded: false, cuts: true })];
   }
   const letter = plane.kind === 'value' && plane.fresh;
   const points = letter ? ['U', 'V', 'W'].map((id) => context.helper(id)) : flatOf(context, plane);
@@ -51,8 +56,18 @@ export const section: Meaning = (context, { names: [name] }, [plane, cut]) => {
     context.add({ kind: 'shape', shape: 'equilateralTriangle', of: points });
     context.define(letter, { kind: 'plane', points, bounded: false });
   }
-  need(points.length > 2 && context.conditions.some((other) => other.kind === 'onSphere' && other.point === points[0]));
+  need(points.length > 2);
+  const startsOnSphere = context.conditions.some(
+    (other) => other.kind === 'onSphere' && other.point === points[0] && other.centre === from,
+  );
   const centre = name ?? context.helper('O');
   context.add({ kind: 'foot', point: centre, from, on: points });
-  return [context.speakOf({ kind: 'circle', centre, plane: points })];
+  const [whole, gap] = [(radiusOf(context, cut) ?? unreadable()).term, lengthOf(from, centre)].map((of): Term => ({
+    kind: 'square',
+    of,
+  }));
+  const radius: Term | undefined = startsOnSphere
+    ? undefined
+    : { kind: 'sqrt', of: { kind: 'difference', of: [whole, gap] } };
+  return [context.speakOf({ kind: 'circle', centre, plane: points, radius })];
 };

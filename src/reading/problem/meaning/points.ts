@@ -1,14 +1,16 @@
 /** The nouns for points, and the ways of putting a point somewhere. */
+import { Real } from '../../../exact/Real';
 import { equal, lengthOf, midpoint, rightAngle } from '../../../geometry/conditions/terms';
 import type { CENTRES, Flat, Term } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import type { PointNoun } from '../grammar/syntax';
-import { flatOf, isDiameter, letter, lettered, putOnCircle, rimsOf } from './circles';
+import { angleOfArc, flatOf, isDiameter, letter, lettered, putOnCircle, rimsOf } from './circles';
 import type { Context } from './Context';
 import { boxIn, isEquilateral } from './edges';
 import { type Meaning, namesNoOwner, ofEach } from './names';
 import { sphereCentreIn } from './roundParts';
-import { exactly, idOf, need, only, point, spread, type Thing, times, unreadable, verticesOf } from './things';
+import { constant } from './sizes';
+import { exactly, idOf, need, only, point, polygon, spread, type Thing, times, unreadable, verticesOf } from './things';
 
 const idFor = (context: Context, name: string | undefined): PointId =>
   name ? exactly(1, name)[0] : context.helper('M');
@@ -34,6 +36,9 @@ export function place(context: Context, id: PointId, where: 'on' | 'in' | 'off',
       place: thing.isFace || (thing.bounded && !thing.cuts && where === 'in') ? 'inside' : 'plane',
       of: thing.points,
     });
+    const [from, , to] = thing.points;
+    if (thing.isHalf)
+      context.add({ kind: 'atMost', of: ['0', { kind: 'dot', of: [[{ from, to }], [{ from, to: id }]] }] });
   } else if (where === 'in') unreadable();
   else if (thing.kind === 'circle') putOnCircle(context, id, thing);
   else if (thing.kind === 'arc') {
@@ -68,11 +73,37 @@ const triangleCentre = (which: (typeof CENTRES)[number]) =>
     return point(id);
   });
 
-/** A projection's owners are the points, and last what they fall on. */
+function footOf(context: Context, from: PointId, on: Flat): PointId {
+  if (on.includes(from)) return from;
+  const foot = context.helper('H');
+  context.add({ kind: 'foot', point: foot, from, on });
+  return foot;
+}
+
+/** Its owners are a point, and the point, line or plane that it is mirrored in. */
+const reflection: Meaning = (context, { names }, owners) => {
+  need(owners.length === 2 && names.length <= 1);
+  const [from, mirror] = [idOf(owners[0]), flatOf(context, owners[1])];
+  const to = mirror.length === 1 ? mirror[0] : footOf(context, from, mirror);
+  const id = idFor(context, names[0]);
+  need(to !== from);
+  context.add({ kind: 'division', point: id, from, to, share: '2' });
+  return [point(id)];
+};
+
+/** A projection's owners are the points, segments or polygons, and last what they fall on. */
 const projection: Meaning = (context, node, owners) => {
   const on = flatOf(context, owners[owners.length - 1]);
   need(on.length > 1);
   return ofEach((_, owner, name) => {
+    if (
+      !name &&
+      (owner?.kind === 'line' || (owner?.kind === 'plane' && owner.bounded && !owner.cuts && on.length > 2))
+    ) {
+      const feet = flatOf(context, owner).map((from) => footOf(context, from, on));
+      need(new Set(feet).size === feet.length);
+      return owner.kind === 'line' ? { ...owner, ends: [feet[0], feet[1]] } : polygon(feet);
+    }
     const [from, id] = [idOf(owner ?? unreadable()), idFor(context, name)];
     context.add(
       on.includes(id) ? { kind: 'perpendicular', of: [[from, id], on] } : { kind: 'foot', point: id, from, on },
@@ -111,11 +142,17 @@ export const POINT_NOUNS: Record<PointNoun, Meaning> = {
     return point(id);
   }),
   divider: ofEach((context, owner, name, { near: nearEnds, count }) => {
-    if (owner?.kind !== 'line') return undefined;
+    if (owner?.kind !== 'line' && owner?.kind !== 'arc') return undefined;
     const id = idFor(context, name);
     const { ends } = owner;
     const near = nearEnds && only(ends.filter((end) => nearEnds.includes(end)));
-    if (near)
+    if (owner.kind === 'arc') {
+      const whole = angleOfArc(context, ends, owner.circle);
+      need(near && count);
+      place(context, id, 'on', owner);
+      const part = whole === '180' ? constant(Real.ratio(180, count)).term : times(`1/${count}`, whole);
+      context.add(equal({ kind: 'angle', of: [near, owner.circle.centre, id] }, part));
+    } else if (near)
       context.add({
         kind: 'division',
         point: id,
@@ -167,6 +204,7 @@ export const POINT_NOUNS: Record<PointNoun, Meaning> = {
     return [point(id)];
   },
   projection,
+  reflection,
   foot: (context, { names }) => {
     const last = context.conditions.slice(-names.length);
     need(names.length > 0);

@@ -5,12 +5,13 @@ import type { Node, Nominal, Noun, Predicate, Relation } from '../grammar/syntax
 import { alike, type Context } from './Context';
 import { isSolidNoun, shareOf, spelledOutSentence } from './ellipsis';
 import { equate } from './equations';
+import { makeCongruent } from './faces';
 import { arrive, hasFold } from './folds';
 import { nameOf } from './names';
 import { POINT_NOUNS } from './points';
 import { wholeOf } from './positions';
 import { isMeasure, type Resolver } from './resolve';
-import { touchAll } from './spheres';
+import { touchAll, touchEdges } from './spheres';
 import { idOf, lettersOf, need, only, spread, type Thing } from './things';
 import { VERBS } from './verbs';
 
@@ -58,6 +59,12 @@ function sphereOf(resolver: Resolver, spec: SolidSpec, which: SphereKind, nodes:
 
 /** 球与圆柱的上、下底面及母线均相切. */
 function touch(resolver: Resolver, sphere: readonly Node[], faces: Thing[]): Thing[] {
+  const [edges] = faces;
+  if (faces.length === 1 && edges.kind === 'all' && typeof edges.total === 'object' && edges.total.kind === 'measure') {
+    const solid = only(resolver.context.solids.filter(({ kind }) => kind !== 'sphere'));
+    need(!resolver.context.said.inner);
+    return [touchEdges(resolver.context, solid, only(resolver.all(sphere)))];
+  }
   const isWhole = faces.length === 1 && (faces[0].kind === 'surface' || faces[0].kind === 'solid');
   const spec = only(resolver.context.solids.filter(({ kind }) => kind !== 'sphere'));
   need(isWhole || faces.length === ('apex' in spec ? 2 : 3));
@@ -100,10 +107,14 @@ function describe(resolver: Resolver, subjects: readonly Thing[], object: Node[]
   const [first] = object;
   if (describesShape(object)) {
     need(object.length === 1 || object.length === subjects.length);
-    const shapes = object.filter(unlettered);
+    const [{ mutual, shape }] = object.filter(unlettered);
+    const shapes = object
+      .filter(unlettered)
+      .map((each) => (object.length === 1 && mutual === 'congruent' ? { ...each, mutual: null } : each));
     subjects.forEach((subject, index) =>
       resolver.nominal(shapes.length > 1 ? shapes[index] : shareOf(shapes[0], index, subjects.length), [subject]),
     );
+    if (mutual) makeCongruent(resolver.context, subjects, shape);
   } else if (object.length === 1 && unlettered(first) && subjects.every(({ kind }) => kind === 'point')) {
     resolver.nominal({ ...first, names: subjects.map(nameOf) });
   } else return false;

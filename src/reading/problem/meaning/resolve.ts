@@ -1,5 +1,6 @@
 /** From phrases to the things that they refer to. What a phrase says on the way is added to the context. */
 import type { Node, Nominal, Noun, Statement } from '../grammar/syntax';
+import { circlesIn } from './circles';
 import type { Context } from './Context';
 import { EDGE_NOUNS } from './edges';
 import { isSolidNoun, sidesOf, spelledOut } from './ellipsis';
@@ -10,7 +11,7 @@ import { MEASURE_NOUNS } from './measures';
 import { byName, type Meaning } from './names';
 import { planeThrough, section } from './planes';
 import { POINT_NOUNS } from './points';
-import { couples } from './positions';
+import { couples, relate } from './positions';
 import { ROUND_NOUNS } from './roundParts';
 import { SOLID_NOUNS } from './solids';
 import { SPHERE_NOUNS } from './spheres';
@@ -27,6 +28,7 @@ const MEANINGS: Record<Noun, Meaning> = {
   ...SPHERE_NOUNS,
   ...MEASURE_NOUNS,
   section,
+  sectionBy: (context, node, owners) => section(context, node, [...owners].reverse()),
 };
 
 const SIZES: readonly (Noun | undefined)[] = ['height', 'slantHeight', 'generatrix', 'radius', 'diameter', 'width'];
@@ -50,6 +52,7 @@ export class Resolver {
     const { noun, names, where = [] } = node;
     if (!noun) return names.map((name) => byName(context, name));
     if (node.times) return operate(context, '*', [only(this.one(node.times)), only(owners)]);
+    need(!node.mutual || (names.length !== 1 && noun !== 'plane' && noun !== 'face'));
     if ((noun === 'plane' || noun === 'face') && where.length > 0) return [planeThrough(this, node, only(where))];
     const isSize = SIZES.includes(noun) || (isMeasure(node) && noun !== 'angle');
     if (isSize && names.length === 1 && lettersOf(names[0]).length < 2) {
@@ -64,8 +67,18 @@ export class Resolver {
     if (owners.length > 1) context.said.owners = owners;
     if (node.form === 'vessel') context.said.vessel = true;
     const things = MEANINGS[noun](context, node, node.onto ? [...owners, only(this.all(node.onto))] : owners);
-    if (where.length > 0) for (const thing of things) this.describe(thing, where);
-    return things;
+    if (node.mutual) {
+      need(node.mutual === 'perpendicular' && things.length === 2);
+      relate(context, node.mutual, [things[0], things[1]]);
+    }
+    if (where.length === 0) return things;
+    for (const thing of things) this.describe(thing, where);
+    // A description may have given letters to a circle's helpers.
+    return things.map((thing) =>
+      thing.kind === 'circle' && thing.plane
+        ? { ...thing, ...circlesIn(context).find(({ centre }) => centre === thing.centre) }
+        : thing,
+    );
   }
 
   private one(node: Node): Thing[] {

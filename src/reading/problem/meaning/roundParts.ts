@@ -6,10 +6,12 @@ import { circlesIn, freeCircle, letter, lettered, makeDiameter, putOnCircle, rim
 import type { Context } from './Context';
 import { namedPlane, namedSegment, namesNoOwner, ofEach, type PartMeaning } from './names';
 import { radiusOf, solidMeasure, twice } from './sizes';
+import { SOLID_NOUNS } from './solids';
 import { centreOfBall } from './spheres';
 import { type Circle, endsOf, exactly, lettersOf, need, only, type Thing, unreadable } from './things';
 
 const APEX = /^[PSV]/;
+const ROLLED_UP = /(?:[它其]|[该此个]扇形)[^,;。]{0,6}(?:[卷围做]成|作为?)(?:一个)?圆锥|[卷围做]成的圆锥/;
 
 type Revolved = Extract<SolidSpec, { kind: 'cone' | 'cylinder' | 'coneFrustum' }>;
 
@@ -185,9 +187,14 @@ export const ROUND_NOUNS = {
     context.add({ kind: 'equal', of: [solidMeasure(context, owner.spec, 'sectorAngleDeg').term, '180'] });
     return owner;
   }),
-  sector: ofEach((_, owner, name) =>
-    owner?.kind === 'net' && owner.spec.kind.startsWith('cone') && !name ? owner : undefined,
-  ),
+  sector: ofEach((context, owner, name, node) => {
+    if (name) return undefined;
+    if (owner) return owner.kind === 'net' && owner.spec.kind.startsWith('cone') ? owner : undefined;
+    // A sector that opens the text brings in the cone that it is later rolled into.
+    need(context.said.topics.length === 0 && ROLLED_UP.test(context.survey.text));
+    const cone = only(SOLID_NOUNS.cone(context, { ...node, noun: 'cone' }, []));
+    return cone.kind === 'solid' ? context.speakOf({ kind: 'net', spec: cone.spec }) : undefined;
+  }),
   axis: ofEach((context, owner, name) => {
     const spec = revolvedIn(owner);
     return spec && axisOf(context, spec, name);
@@ -221,6 +228,18 @@ export const ROUND_NOUNS = {
   circle: ofEach((context, owner, name, node) => {
     const areRims = owner?.kind === 'all' && !name && owner.things.every(({ kind }) => kind === 'circle');
     return areRims ? owner : circle(context, owner, name, node);
+  }),
+  incircle: ofEach((context, owner, name) => {
+    if (owner?.kind !== 'plane' || owner.points.length !== 3 || owner.cuts) return undefined;
+    const { points } = owner;
+    const centre = name ? only(lettersOf(name)) : context.helper('I');
+    context.add({ kind: 'centre', point: centre, of: points, which: 'incentre' });
+    return context.speakOf({
+      kind: 'circle',
+      centre,
+      plane: points,
+      radius: { kind: 'distance', of: [[centre], points.slice(0, 2)] },
+    });
   }),
   circumcircle: ofEach((context, owner, name) => {
     if (owner?.kind !== 'plane' || owner.points.length !== 3) return undefined;

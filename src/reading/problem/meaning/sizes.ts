@@ -57,9 +57,9 @@ export function radiusOf(context: Context, owner: Thing | undefined): Value | un
     case 'net':
       return owner.spec.kind === 'cone' ? solidMeasure(context, owner.spec, 'slantHeight') : undefined;
     case 'circle': {
-      const { of, centre, plane } = owner;
+      const { of, centre, plane, radius } = owner;
       if (of) return solidMeasure(context, of, of.kind === 'coneFrustum' && of.top === centre ? 'topRadius' : 'radius');
-      return plane && value(lengthOf(centre, plane[0]), 1);
+      return plane && value(radius ?? lengthOf(centre, plane[0]), 1);
     }
     default:
       return undefined;

@@ -4,10 +4,11 @@ import { equal, perpendicular } from '../../../geometry/conditions/terms';
 import type { PolyhedronSpec, SolidMeasure, SolidSpec, Term } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import type { Nominal, SolidNoun } from '../grammar/syntax';
-import { alike, type Context } from './Context';
+import { alike, type Context, type Said } from './Context';
 import { lateralFaces } from './faces';
+import { foldedCorners, hasFold } from './folds';
 import type { Meaning } from './names';
-import { solidMeasure } from './sizes';
+import { ballMeasure, solidMeasure } from './sizes';
 import { exactly, lettersOf, need, only, sameSet, type Thing, times, unreadable, verticesOf } from './things';
 
 const ALPHABET = [...'ABCDEFGHIJKLMNQRTUVWXYZ'];
@@ -15,6 +16,8 @@ const APEXES = [...'PSVQT'];
 export const CENTRE_LETTERS = [...'OQMNK'];
 const APEX_LAST = /^([^-]{3,}?)(?:-|(?=[PSV]$))([A-Z][\d′]?)$/;
 const SIZE_OF_EITHER_BASE = /[^上下两个]底面(?:积|的?(?:周长|[半直]径|面积))/;
+const BASE_SHAPE = /底面[为是][^,。形]*(三角|正方|长方|矩|菱|梯|四边)形/;
+const DEPENDS_ON_SIDES = /[A-RT-UW-Z边角侧斜球径长正形点线条]|[表全]面/;
 const BOXES = ['cube', 'box', 'parallelepiped'] as const;
 
 const solid = (spec: SolidSpec): Thing => ({ kind: 'solid', spec });
@@ -33,8 +36,23 @@ function sidesOf({ noun, count }: Nominal): number | null | undefined {
   return noun === 'tetrahedron' ? 3 : BOXES.some((box) => box === noun) ? 4 : count;
 }
 
+/** For a bare 棱柱. Its base's shape tells, and any number will do where only areas, heights and volumes are spoken of. */
+function sidesByText({ survey: { text }, solids }: Context): number {
+  need(solids.length === 0);
+  const shape = BASE_SHAPE.exec(text)?.[1];
+  if (shape) return shape === '三角' ? 3 : 4;
+  return DEPENDS_ON_SIDES.test(text) ? unreadable() : 3;
+}
+
 function inventedLetters(context: Context, node: Nominal): PointId[] {
-  const base = freeLetters(context, ALPHABET, sidesOf(node) ?? unreadable());
+  if (hasFold(context)) {
+    const corners = foldedCorners(context);
+    need(corners.length === 4 && sidesOf(node) === 3 && context.solids.length === 0);
+    need(node.form !== 'regular' || node.noun === 'tetrahedron');
+    context.said.upturned = true;
+    return corners;
+  }
+  const base = freeLetters(context, ALPHABET, sidesOf(node) ?? sidesByText(context));
   const hasApex = node.noun === 'pyramid' || node.noun === 'tetrahedron';
   return hasApex ? [...freeLetters(context, APEXES, 1), ...base] : [...base, ...base.map((id) => `${id}1`)];
 }
@@ -74,8 +92,26 @@ function fits(spec: SolidSpec, node: Nominal): boolean {
   return spec.kind === (noun === 'tetrahedron' ? 'pyramid' : noun) || form === noun;
 }
 
+/** Of a solid and its two pieces, the one that a noun means. A bare 圆锥 is the whole only until the tip is spoken of. */
+function pieceMeant(
+  context: Context,
+  { whole, frustum, tip }: NonNullable<Said['pieces']>,
+  node: Nominal,
+): SolidSpec | undefined {
+  need(node.noun !== 'polyhedron' && node.article !== 'another');
+  if (fits(frustum, node)) return frustum;
+  if (!fits(whole, node)) return undefined;
+  if (node.piece) return node.piece === 'whole' ? whole : tip;
+  need(node.article !== 'a' && !context.solids.some((spec) => alike(spec, tip)));
+  return whole;
+}
+
 /** The one solid that a noun without letters refers back to, if it does. */
 function earlier(context: Context, node: Nominal): SolidSpec | undefined {
+  const { pieces } = context.said;
+  const cut = pieces && pieceMeant(context, pieces, node);
+  if (cut) return cut;
+  need(node.piece !== 'cutOff');
   if (node.article === 'a' || node.article === 'another') return undefined;
   const { inner } = context.said;
   need(node.article !== 'the' || !remainderIn(context));
@@ -91,6 +127,7 @@ function earlier(context: Context, node: Nominal): SolidSpec | undefined {
 function recall(context: Context, spec: SolidSpec): Thing {
   context.said.inner = undefined;
   context.said.compared = false;
+  context.said.isJustCut = false;
   return context.speakOf(solid(spec));
 }
 
@@ -202,8 +239,10 @@ const revolved =
 
 /** A solid inside a sphere or a cone that it touches. */
 function inscribe(context: Context, inner: Thing, outer: Thing | undefined): void {
-  need(inner.kind === 'solid' && outer?.kind === 'solid');
+  need(inner.kind === 'solid' && (outer?.kind === 'solid' || outer?.kind === 'ball') && !alike(inner.spec, outer.spec));
   const size = (spec: SolidSpec, name: SolidMeasure) => solidMeasure(context, spec, name).term;
+  if (outer.kind === 'ball')
+    return context.add(equal(size(inner.spec, 'circumradius'), ballMeasure(context, outer, 'radius').term));
   if (outer.spec.kind === 'sphere')
     return context.add(equal(size(inner.spec, 'circumradius'), size(outer.spec, 'radius')));
   need(outer.spec.kind === 'cone' && inner.spec.kind === 'cylinder');
@@ -222,6 +261,10 @@ const solidsInOrder = (context: Context): Thing[] =>
 export const anySolid =
   (meaning: Meaning): Meaning =>
   (context, node, owners) => {
+    need(
+      node.piece !== 'cutOff' ||
+        (context.said.pieces && node.names.length === 0 && fits(context.said.pieces.tip, node)),
+    );
     if (node.article === 'both') {
       const known = solidsInOrder(context).filter((thing) => thing.kind === 'solid' && fits(thing.spec, node));
       need(owners.length === 0 && node.names.length === 0 && (known.length === 0 || known.length === 2));

@@ -1,22 +1,55 @@
 /** The nouns for spheres, whether they stand alone or belong to a solid. */
-import { equal } from '../../../geometry/conditions/terms';
-import type { RoundSpec, SolidMeasure, SolidSpec, Term } from '../../../geometry/conditions/types';
+import { cornersOf, facesOf, formOf, isPolyhedron, isRegular } from '../../../geometry/conditions/solids';
+import { equal, lengthOf, midpoint } from '../../../geometry/conditions/terms';
+import type { Claim, RoundSpec, SolidMeasure, SolidSpec, Term } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import type { SphereKind } from '../../../geometry/spheres/findSphere';
 import type { Nominal } from '../grammar/syntax';
 import { alike, type Context } from './Context';
 import { FACE_NOUNS } from './faces';
 import { type Meaning, ofEach } from './names';
-import { radiusOf, solidMeasure } from './sizes';
+import { ballMeasure, radiusOf, solidMeasure } from './sizes';
 import { anySolid, CENTRE_LETTERS, freeLetters, introduce } from './solids';
-import { type Ball, exactly, need, type Thing, times, unreadable, verticesOf } from './things';
+import { type Ball, exactly, need, only, type Thing, times, unreadable, verticesOf } from './things';
+
+/** What fixes the centre of a sphere that passes through no vertices. */
+function placesOfCentre(context: Context, { spec, which }: Ball, point: PointId, radius: Term): Claim[] {
+  if (spec.kind === 'prism' && isRegular(spec)) return [{ kind: 'centre', point, of: cornersOf(spec) }];
+  if (isPolyhedron(spec)) {
+    return (facesOf(spec) ?? unreadable()).flatMap((of): Claim[] => [
+      equal({ kind: 'distance', of: [[point], of] }, radius),
+      { kind: 'sameSide', points: [point, cornersOf(spec).find((id) => !of.includes(id)) ?? unreadable()], of },
+    ]);
+  }
+  const [from, to] = cornersOf(spec);
+  if (spec.kind === 'cylinder') return [midpoint(point, from, to)];
+  const size = (name: SolidMeasure) => solidMeasure(context, spec, name).term;
+  const squared = (name: SolidMeasure): Term => ({ kind: 'square', of: size(name) });
+  const toTopRim: Term =
+    spec.kind === 'cone' ? squared('height') : { kind: 'sum', of: [squared('height'), squared('topRadius')] };
+  const of: [Term, Term] =
+    which === 'inscribed'
+      ? [radius, size('height')]
+      : [{ kind: 'difference', of: [toTopRim, squared('radius')] }, times('2', squared('height'))];
+  return [{ kind: 'division', point, from, to, share: { kind: 'quotient', of } }];
+}
 
 /** Puts the centre of a solid's sphere into the figure. */
 export function centreOfBall(context: Context, ball: Ball, name?: PointId): PointId {
   const vertices = verticesOf(ball.spec);
-  need(ball.which === 'circumscribed' && vertices.length > 0);
   const centre = name ?? ball.centre ?? context.helper('O');
-  context.add({ kind: 'sphere', centre }, ...vertices.map((id) => ({ kind: 'onSphere', point: id, centre }) as const));
+  const own: RoundSpec = { kind: 'sphere', centre };
+  need(vertices.length > 0 || !cornersOf(ball.spec).includes(centre));
+  context.add(own);
+  if (ball.which === 'circumscribed' && vertices.length > 0) {
+    context.add(...vertices.map((id) => ({ kind: 'onSphere', point: id, centre }) as const));
+  } else {
+    const radius = ballMeasure(context, ball, 'radius').term;
+    context.add(
+      ...placesOfCentre(context, ball, centre, radius),
+      equal(solidMeasure(context, own, 'radius').term, radius),
+    );
+  }
   context.speakOf({ ...ball, centre });
   return centre;
 }
@@ -83,6 +116,26 @@ export function touchAll(context: Context, spec: SolidSpec): void {
   }
 }
 
+/** Says that a sphere touches every edge of a cube or a regular tetrahedron. */
+export function touchEdges(context: Context, spec: SolidSpec, ball: Thing): Thing {
+  const vertices = verticesOf(spec);
+  need(
+    formOf(spec) === (vertices.length === 4 ? 'equilateral' : 'cube') &&
+      ball.kind === 'solid' &&
+      ball.spec.kind === 'sphere',
+  );
+  const radius = times(
+    vertices.length === 4 ? '1/4' : '1/2',
+    { kind: 'sqrt', of: '2' },
+    lengthOf(vertices[0], vertices[1]),
+  );
+  context.add(
+    { kind: 'centre', point: ball.spec.centre, of: vertices },
+    equal(solidMeasure(context, ball.spec, 'radius').term, radius),
+  );
+  return ball;
+}
+
 const insphere: Meaning = (context, node, owners) => {
   const balls = ballOf('inscribed')(context, node, owners);
   for (const ball of balls) if (ball.kind === 'ball') touchAll(context, ball.spec);
@@ -93,6 +146,11 @@ export const SPHERE_NOUNS = {
   sphere: anySolid(sphere),
   circumsphere: ballOf('circumscribed'),
   insphere,
+  midsphere: ofEach((context, owner, name, node) =>
+    owner?.kind === 'solid' && isPolyhedron(owner.spec)
+      ? touchEdges(context, owner.spec, only(sphere(context, { ...node, article: name ? null : 'a' }, [])))
+      : undefined,
+  ),
   // These always have a sphere that touches every face, and none inside them is larger.
   largestSphere: ballOf('inscribed', (spec) => spec.kind === 'cone' || verticesOf(spec).length === 4),
 };

@@ -8,7 +8,8 @@ import type { Node, Statement, Unit } from '../grammar/syntax';
 import type { Asked } from '../types';
 import { dihedralAt } from './angles';
 import type { Context } from './Context';
-import { combinationOfBoth, likeSubject, sentencesIn } from './ellipsis';
+import { locate } from './coordinates';
+import { combinationOfBoth, isSolidNoun, likeSubject, sentencesIn } from './ellipsis';
 import { equate } from './equations';
 import { arriveIn, fold, hasFold } from './folds';
 import { relation } from './relations';
@@ -17,6 +18,7 @@ import { revolve } from './revolving';
 import { constant } from './sizes';
 import { remove } from './solids';
 import { isUnfolded, lettersOf, need, only, type Thing, unreadable } from './things';
+import { truncate } from './truncating';
 import { operand, unitFactor } from './values';
 
 function put(context: Context, asked: Asked): void {
@@ -80,7 +82,8 @@ function mention(resolver: Resolver, nodes: Node[]): void {
       noun === 'polygon' ||
       noun === 'base' ||
       noun === 'axialSection' ||
-      things.every(({ kind }) => kind === 'solid' || kind === 'ball'),
+      (nodes[0].kind === 'nominal' && noun === 'circle' && nodes[0].where?.length) ||
+      things.every(({ kind }) => kind === 'solid' || kind === 'ball' || (kind === 'net' && noun !== 'net')),
   );
   // What is said of the plane figure after its fold would be taken for the folded one.
   need(!things.some(isUnfolded));
@@ -96,7 +99,7 @@ function foldAsSaid(
   const solids = results.filter(
     (node) => node.kind === 'nominal' && ['pyramid', 'tetrahedron', 'dihedral'].includes(node.noun ?? ''),
   );
-  need(results.every((node) => lettersIn(node).length > 0));
+  need(results.every((node) => lettersIn(node).length > 0 || solids.includes(node)));
   resolver.all(solids);
   if (!size) return;
   const [p, a, b, q] = only(dihedrals);
@@ -149,7 +152,20 @@ function state(resolver: Resolver, statement: Statement): void {
       context.said.mood = 'given';
       return put(context, { kind: 'outOfReach', why: 'noNumber' });
     case 'remove':
-      return remove(context, only(resolver.all(statement.of)));
+      if (!context.said.pieces) return remove(context, only(resolver.all(statement.of)));
+      context.said.subject = resolver.all(
+        statement.of.map((node) =>
+          node.kind === 'nominal' && isSolidNoun(node) && node.names.length === 0
+            ? { ...node, piece: 'cutOff' }
+            : unreadable(),
+        ),
+      );
+      return;
+    case 'truncate':
+      return truncate(context, only(resolver.all(statement.of)));
+    case 'coordinates':
+      need(context.said.mood === 'given');
+      return locate(context, statement.point, resolver.all(statement.of));
     case 'thereIs':
       return context.said.mood === 'toProve' ? state(resolver, { kind: 'exists' }) : undefined;
     case 'exists':

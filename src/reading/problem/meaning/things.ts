@@ -32,6 +32,8 @@ export interface Circle {
   of?: SolidSpec;
   /** Otherwise three points of its plane, the first of which is on it. */
   plane?: PointId[];
+  /** Its radius, where none of those points need be on it. */
+  radius?: Term;
 }
 
 /** A solid's circumscribed or inscribed sphere. Its centre joins the figure only when it is spoken of. */
@@ -49,8 +51,11 @@ export type Thing =
   | { kind: 'point'; id: PointId }
   | { kind: 'line'; ends: Pair; extent: 'segment' | 'line' | 'ray' | 'extension' }
   | { kind: 'vector'; sum: VectorSum }
-  /** `cuts` is set on the section that the plane makes of the figure's body, and `isFace` on a 侧面 or 底面. */
-  | { kind: 'plane'; points: PointId[]; bounded: boolean; cuts?: true; isFace?: boolean }
+  /**
+   * `cuts` is set on the section that the plane makes of the figure's body, and `isFace` on a 侧面 or 底面. A half plane has
+   * its first two points on its edge.
+   */
+  | { kind: 'plane'; points: PointId[]; bounded: boolean; cuts?: true; isFace?: boolean; isHalf?: true }
   | { kind: 'arc'; ends: Pair; circle: Circle }
   | { kind: 'solid'; spec: SolidSpec; isSkew?: true }
   | { kind: 'remainder'; whole: SolidSpec; part: SolidSpec }
