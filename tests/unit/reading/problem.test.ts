@@ -92,7 +92,7 @@ describe('a clause that is not understood', () => {
 
 test('what is supposed for a later blank gives an earlier one no value', () => {
   const text = '圆柱的底面半径为3，则它的体积为____；若高为4，则母线长为____。';
-  expect(answersTo(text)).toEqual(['reading.undetermined', '4']);
+  expect(answersTo(text)).toEqual(['reading.supposition', '4']);
 });
 
 test('a supposition of the stem, or of a part that is referred to, holds for every question', () => {

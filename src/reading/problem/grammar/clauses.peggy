@@ -17,7 +17,7 @@ const planeThrough = (name, predicates) =>
 function rolled(sheet, solid) {
   const isKnown = sheet.noun === 'it' || sheet.article === 'the';
   const net = nominal('net', { of: [isKnown ? { ...solid, article: 'the' } : solid] });
-  return relation([net], 'be', [sheet.noun === 'it' ? nominal('sector') : sheet]);
+  return [relation([net], 'be', [sheet.noun === 'it' ? nominal('sector') : sheet]), { kind: 'rolled' }];
 }
 /** Hangs each step on the one before it, and the first on the owners. */
 const chain = (owners, steps) => steps.reduce((of, step) => [{ ...step, of }], owners);
@@ -44,7 +44,8 @@ Lead
   / "在"? Unlettered "中" { return []; }
   / "在" of:Terms "中" !"点" { return [{ kind: 'mention', of }]; }
   / ("判断" / "探究" / "问") ":"? &{ return /是否|能否|多[少大长]|[何几□]|[为是]$/.test(input); } { return []; }
-  / ("并且" / "否则" / "存在的话" / "在其" [中内] "部"? / "而且" / "使得" / "满足" / "其中" !("点" ![A-Z]) / "那么" / "此时" / "同时" / "这里" / "请你" / "现有" / "在"? "空间" ("直角坐标系" ("O" "-"? "xyz")?)? "中" / "从里面量" "得"? / "量得" / "测得"
+  / ("并且" / "否则" / "存在的话" / "在其" [中内] "部"? / "而且" / "使得" / "满足" / "其中" !("点" ![A-Z]) / "那么" / "此时" / "同时" / "这里" / "请你" / "现有" / ("小" [明红华亮丽刚] / "某同学") &[用将把] / ("存在" / "有") &("一" "个"? "球" Point? "与")
+    / "在"? "空间" ("直角坐标系" ("O" "-"? "xyz")?)? "中" / "从里面量" "得"? / "量得" / "测得"
     / "在"? [翻折] [折叠起纸] ("后" ![的得] / "的"? "过程中") / [且并使则又而记请试再现有即令] / "能" &"使") ":"? { return []; }
 
 Picture = ("如" [下右左上]? / [下右左上])? "图" ([0-9]+ ("-" [0-9]+)* / [①-⑳甲乙丙] / [一二] !"个")? "所示"? ("是" / "为")?
@@ -80,8 +81,9 @@ AfterSubject
   / ("分别"? &"满足" / "变化" / "运动" ![到至]) { return (of) => [{ kind: 'join', of }]; }
   / about:Hinge result:Folding { return (what) => [{ kind: 'fold', what, about, ...result }]; }
   / ("有" / "存在") "一个"? &("内切球" / "外接球") ball:Described { return (of) => [{ kind: 'join', of: [{ ...ball, of }] }]; }
+  / "有" ("一" "条"?)? "公共" "的"? "边" Name { return (of) => [{ kind: 'join', of }]; }
   / "被" LevelPlane "所"? "截" ![得去成] { return (of) => [{ kind: 'truncate', of }]; }
-  / solid:Rolled !"的" { return (sheets) => sheets.map((sheet) => rolled(sheet, solid)); }
+  / solid:Rolled !"的" { return (sheets) => sheets.flatMap((sheet) => rolled(sheet, solid)); }
   / axis:Revolving { return (what) => [{ kind: 'revolve', what, axis }]; }
   / "是否" predicate:Predicate {
       return (subject) => [{ kind: 'prove' }, { kind: 'relation', subject, predicates: [predicate] }];
@@ -169,7 +171,7 @@ Construction
     }
   / "从中"? [挖截切] [去掉] !("的" / "小"? SolidNoun "的") of:Terms { return [{ kind: 'remove', of }]; }
   / "内接" !"于" solid:Described { return [{ kind: 'mention', of: [{ ...solid, inscribed: true }] }]; }
-  / ("用" "一"? / "一") "个"? gap:([与距到离] "离"? "球心" "的"? "距离"? Is? @Sum "的")? "平面" "去"? "截" sphere:Object {
+  / ("用" "一"? / "一") "个"? gap:([与距到离] "离"? "球心" "的"? "距离"? Is? @Sum "的")? "平面" "去"? "截" sphere:(Described / name:Name { return named(name); }) "的球面"? {
       const circle = nominal('section', { of: [named('α')], onto: [sphere] });
       const distance = nominal('distance', { of: [nominal('sphereCentre'), named('α')] });
       return [{ kind: 'join', of: [circle] }, ...(gap ? [relation([distance], '=', [gap])] : [])];
@@ -178,7 +180,9 @@ Construction
       return [relation(points.map(named), 'on', [nominal('extension', { of: [line] })])];
     }
   / "延长" subject:Objects predicate:Predicate { return [{ kind: 'relation', subject, predicates: [predicate] }]; }
-  / ("得到" / "形成" / "构成" / "得") !"的" "一个"? of:Terms { return [{ kind: 'mention', of }]; }
+  / ("得到" / "形成" / "构成" / "得") !"的" "一个"? of:Terms {
+      return [{ kind: 'mention', of: of.map((node) => ({ piece: 'made', ...node })) }];
+    }
 
 LevelPlane = ("一" "个"?)? ("平行于" ItsBase / "与" ItsBase "平行") "的平面"
 
@@ -188,7 +192,7 @@ Fold
   = "分别"? [将把] what:Objects about:Hinge result:Folding { return [{ kind: 'fold', what, about, ...result }]; }
   / about:Hinge ","? [将把] what:Objects result:Folding { return [{ kind: 'fold', what, about, ...result }]; }
   / about:Hinge result:Folding { return [{ kind: 'fold', what: [], about, ...result }]; }
-  / [将把用] sheet:Described ("的"? "纸")? ","? solid:Rolled { return [rolled(sheet, solid)]; }
+  / [将把用] sheet:Described ("的"? "纸")? ","? solid:Rolled { return rolled(sheet, solid); }
   / AlongGeneratrix? [将把] side:Object AlongGeneratrix? ("剪开" ("并"? "展" [平开])? / "展开") {
       return [{ kind: 'join', of: [nominal('net', { of: [side] })] }];
     }

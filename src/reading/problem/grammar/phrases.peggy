@@ -9,10 +9,10 @@ Terms
 Combination
   = [之的]? "比" "值"? "的值"? &(Is / "□" / !.) { return operation(':'); }
   / [之的] "差" { return [operation('-'), operation('abs')]; }
-  / ("之和" / "的"? "总和" / "的和" / "和" &(Is / !.)) { return operation('+'); }
+  / ("之和" / "的"? "总和" / "的和" / [一总] "共" &(Is / [0-9]) / "和" &(Is / !.)) { return operation('+'); }
 
 Term
-  = amount:Amount ("的" ("值" / "大小"))? { return [amount]; }
+  = !([a-z] And [a-z] "所成") amount:Amount ("的" ("值" / "大小"))? { return [amount]; }
   / owners:Located to:(("到" / "距" "离"?) @Located &("之间"? "的"? "距离"))? steps:(Measure / Function)* {
       if (!to) return chain(owners, steps);
       return chain(owners.flatMap((one) => to.map((other) => ({ ...steps[0], of: [one, other] }))), steps.slice(1));
@@ -33,7 +33,7 @@ Location
   / "关于" mirror:Object "的"? "对称" "的"? "点" { return nominal('reflection', { onto: [mirror] }); }
   / "的"? "交点" { return nominal('crossing'); }
   / "在" onto:Objects [上内]? "的"? "正"? [射投] "影" "点"? { return nominal('projection', { onto }); }
-  / "上"? "的"? "一个"? near:Near? "一个"? count:Count "等"? "分点" remark:("," @Near)? {
+  / "上"? "的"? ([一两] "个")? near:Near? "一个"? count:Count "等"? "分点" remark:("," @Near)? {
       return nominal('divider', { near: near ?? remark, count });
     }
   / "边"? place:[上内外] "部"? Anyhow* "点" { return nominal({ 上: 'pointOn', 内: 'pointIn', 外: 'pointOff' }[place]); }
@@ -75,7 +75,7 @@ Described
   / "以" near:OnePoint "为" [端顶] "点的三条棱" { return nominal('cornerEdges', { near: [near] }); }
   / &[\u4e00-\u9fff△∠→R0-9] (!Stop / &([与和] [它其之] "等底" / "相邻" / Mutually)) @(
       before:Article? where:Modifier|0..2| !{ return where.length > 0 && before?.quantity; } after:Article? mutual:Mutually? head:Head name:OwnName? {
-        const article = where.length > 0 && before?.article === 'every' ? after : { ...after, ...before };
+        const article = (where.length > 0 || mutual === 'congruent') && before?.article === 'every' ? after : { ...after, ...before };
         return { ...head, names: name ? [name] : head.names, ...article, mutual, where: [...(head.where ?? []), ...where.flat()] };
       }
     / Plain
@@ -93,10 +93,10 @@ OwnName = Name / $([αβγlmnrha-c] [0-9]? ![a-z])
 Article
   = "这"? "甲、乙"? "两" "个"? &SolidNoun { return { article: 'both' }; }
   / ("所"? "截" [去掉] "的"? "小"? / "所"? "截"? "得" "到"? "的"? "小" / "小") &SolidNoun { return { article: 'the', piece: 'cutOff' }; }
-  / "所"? ("截"? "得" "到"? / [形围做卷] "成") "的"? &(SolidNoun / "截面") { return { article: 'the', piece: 'made' }; }
+  / "所"? ("截"? "得" "到"? / [形围做卷] "成") "的"? &(SolidNoun / "截面" / "圆") { return { article: 'the', piece: 'made' }; }
   / "原" ("来" "的"?)? &SolidNoun { return { article: 'the', piece: 'whole' }; }
   / ("所有" "的"? / [各每] [条个]?) { return { article: 'every' }; }
-  / quantity:(("十二" / "12") { return 12; } / [2-9] { return Number(text()); } / !"一" @Count) ([条个] / &("边" !"形" / "点" / "平行"? "平面" / "异面"? "直线")) {
+  / !("两个底面" [^,分]|0..6| "分别") quantity:(("十二" / "12") { return 12; } / [2-9] { return Number(text()); } / !"一" @Count) ([条个] / &("边" !"形" / "点" / "平行"? "平面" / "异面"? "直线")) {
       return { article: 'every', quantity };
     }
   / ("该" / "此" / "这" [个条块根段堆张]? / "上述" / Picture "中"? "的" / "原" / [翻折] [折叠起] "后的") { return { article: 'the' }; }
@@ -114,8 +114,18 @@ Modifier
 
 // 过点A且与PC垂直.
 Passing
-  = "经"? "过" !"轴" object:Bare|1..4, And !(Bare Position)| (Count "个"? "点")? more:(","? [且并]? @Direction)* {
+  = "经"? "过" !"轴" object:Waypoint|1..4, And !(Bare Position)|
+    // In 过AB,CD的中点 the last words may be said of both.
+    !{ return object.some(({ of }) => of.length > 0) && object.some(({ of, names }) => of.length === 0 && !/^[A-Z][\d′]*$/.test(names[0] ?? '')); }
+    (Count "个"? "点")? more:(","? [且并]? @Direction)* {
       return [{ verb: 'through', object }, ...more];
+    }
+
+// 棱AB的中点E, 正方体的顶点A.
+Waypoint
+  = owner:(Plain / name:Name { return lettered(name); })
+    step:("的"? noun:("中点" { return 'midpoint'; } / "顶点" &Point { return 'vertex'; } / Centre) name:Point? { return nominal(noun, { names: name ? [name] : [] }); })? {
+      return step ? { ...step, of: [owner] } : owner;
     }
 
 Direction

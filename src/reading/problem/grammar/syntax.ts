@@ -65,6 +65,8 @@ export type SurfaceNoun =
   | 'section'
   | 'sectionBy'
   | 'adjacentFaces'
+  | 'diagonalPlane'
+  | 'crossSection'
   | 'adjacentSides'
   | 'net'
   | 'polygon'
@@ -84,6 +86,7 @@ export type SolidNoun =
   | 'cube'
   | 'box'
   | 'parallelepiped'
+  | 'octahedron'
   | 'polyhedron'
   | 'cone'
   | 'cylinder'
@@ -260,7 +263,7 @@ export type Statement =
   | { kind: 'askPosition'; point: string }
   | { kind: 'fold'; what: Node[]; about: Node[]; into: Node[] | null; angle?: Node | null }
   | { kind: 'revolve'; what: Node[]; axis: Node | null }
-  | { kind: 'firstPicture' }
+  | { kind: 'firstPicture' | 'rolled' }
   | { kind: 'coordinates'; point: string; of: Node[] }
   | { kind: 'choose'; count: number }
   /** `prove`, `list` and `suppose` say how what follows is meant: 求证, 求:, 若. */

@@ -3,7 +3,7 @@
 Head
   = Solid
   / Polygon
-  / form:[锐直钝]? "二面角" name:(HalfPlanes / &Name) {
+  / form:[锐直钝]? "二面角" name:(HalfPlanes / &Name / &("的" ("棱" / "两个"))) {
       return nominal('dihedral', { names: name ? [name] : [], form: { 锐: 'acute', 直: 'right', 钝: 'obtuse' }[form] });
     }
   / Sheet
@@ -49,6 +49,7 @@ SolidNoun
   / "平行六面体" { return nominal('parallelepiped'); }
   / "空间四边形" { return nominal('skewQuadrilateral'); }
   / regular:"正"? "四面体" { return nominal('tetrahedron', { form: regular && 'regular' }); }
+  / "正八面体" !Name { return nominal('octahedron'); }
   / ([多五六七八] "面体" / "空间"? "几何体") { return nominal('polyhedron'); }
   / Classic
   / "外接球" { return nominal('circumsphere'); }
@@ -94,21 +95,24 @@ TriangleKind
   / ("直角" / "Rt" / "RT") { return 'rightTriangle'; }
 
 PartNoun
-  = &[上下底两侧表平截面轴过展半] @SurfaceNoun !"积"
+  = &[上下底两侧表平截面轴过展半对横] @SurfaceNoun !"积"
   / &[圆半外内扇弧劣直母弦轴旋球] @RoundNoun
-  / &[异直线延反射侧底棱斜边腰体面对高深宽角平中交] @LineNoun
+  / &[异直线延反射侧底棱斜边腰体面对高深宽角平中交公] @LineNoun
   / PointNoun
 
 SurfaceNoun
   = ("上" [、,]? "下" ("两" "个"?)? / "两") "底" ("面" !"积")? { return 'bases'; }
+  / ("上底面" [和与、] "下底面" / "两个底面") &("的"? ("圆"? "的"? [半直] "径" / "边长" / "面积" / "周长") "长"? "分别") { return 'bases'; }
   / "上底" ("面" !"积")? { return 'top'; }
   / "下底" ("面" !"积")? { return 'base'; }
   / "底" ("面" / &"半径") { return 'base'; }
-  / "侧面" "的"? "展开" ("图" "形"? / "后")? { return 'net'; }
+  / "侧面" "的"? "展开" ("图" "形"? / "后"? ("所"? "得" "到"? &("的"? "扇形"))?) { return 'net'; }
   / "侧面" { return 'lateralFace'; }
+  / "对角面" { return 'diagonalPlane'; }
+  / "横截面" { return 'crossSection'; }
   / "表面" { return 'surface'; }
   / ("轴截面" / "过轴" Name? "的截面") { return 'axialSection'; }
-  / ("平行" / "半" &("平面" [αβγ]))? "平面" !"角" { return 'plane'; }
+  / ("平行" / "半")? "平面" !"角" { return 'plane'; }
   / ("截面圆" !"心" / "截面" ("图形" / "多边形") !Name / "截"? "面" !"对角线") { return 'face'; }
 
 RoundNoun
@@ -135,7 +139,7 @@ LineNoun
   / "侧棱" { return 'lateralEdge'; }
   / "底" [边棱] { return 'baseEdge'; }
   / "棱" { return 'edge'; }
-  / "斜边" { return 'hypotenuse'; }
+  / ("公共" "的"?)? "斜边" { return 'hypotenuse'; }
   / "斜高" { return 'slantHeight'; }
   / ("直角边" / "腰") { return 'leg'; }
   / "边" { return 'side'; }

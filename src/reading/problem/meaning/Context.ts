@@ -39,8 +39,10 @@ export interface Said {
   upturned?: boolean;
   /** A solid and what a plane parallel to its base has cut it into. */
   pieces?: Record<'whole' | 'frustum' | 'tip', SolidSpec>;
-  /** Set from that cut until one of the three is named, since 其 may mean any. */
-  isJustCut?: boolean;
+  /** Set where 其 may mean any of several solids, until one is named. */
+  isTopicUnclear?: boolean;
+  /** Set from the rolling of a sector until it is named again, since 半径 may be its own or the cone's. */
+  isRolled?: boolean;
   /** The first face that was called 底面. */
   base?: Thing;
   /** Set once unlettered parts were taken in some order. A second list could then be matched to them wrongly. */

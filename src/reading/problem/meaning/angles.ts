@@ -9,7 +9,7 @@ import { flatOf } from './circles';
 import type { Context } from './Context';
 import { basesOf, isBase, isBaseEdge } from './faces';
 import { hasFold } from './folds';
-import { halfPlanes } from './halfPlanes';
+import { facesOfDihedral, halfPlanes } from './halfPlanes';
 import type { Meaning } from './names';
 import { solidMeasure } from './sizes';
 import {
@@ -146,6 +146,11 @@ function dihedralBetween(context: Context, first: Thing, second: Thing): Value {
 }
 
 const dihedral: Meaning = (context, { names, form }) => {
+  if (names.length === 0) {
+    const [one, other] = facesOfDihedral(context);
+    need(one && !form);
+    return [dihedralAt(one.points[2], one.points[0], one.points[1], other.points[2])];
+  }
   const name = only(names);
   const [p, a, b, q] = /^[αβγ]/.test(name) ? halfPlanes(context, name) : exactly(4, name);
   const size = dihedralAt(p, a, b, q);

@@ -6,6 +6,7 @@ import type { PointId } from '../../../geometry/model/types';
 import { around } from '../../../geometry/space/polygon';
 import type { Context } from './Context';
 import { basesOf } from './faces';
+import { facesOfDihedral } from './halfPlanes';
 import { type Meaning, namedSegment, namesNoOwner, ofEach, type PartMeaning } from './names';
 import { solidMeasure, twice } from './sizes';
 import {
@@ -99,6 +100,11 @@ export function sideOfNet(context: Context, spec: SolidSpec, which: 'longer' | '
 }
 
 const edge: Unnamed = (context, owner) => {
+  const [face] = facesOfDihedral(context, owner);
+  if (face) return { kind: 'line', ends: [face.points[0], face.points[1]], extent: 'line' };
+  // The only polyhedron that is read with its faces is the regular octahedron.
+  if (owner.kind === 'solid' && owner.spec.kind === 'polyhedron' && owner.spec.faces)
+    return value(lengthOf(owner.spec.vertices[0], owner.spec.vertices[1]), 1);
   const spec = basedIn(owner);
   if (!spec || spec.kind === 'frustum') return undefined;
   // Without 都 or 之和, that may be said of each edge or of their sum.

@@ -27,6 +27,8 @@ export function equate(context: Context, sides: Thing[]): void {
   const things = samples(sides);
   if (things.some(({ kind }) => kind === 'vector')) return equateVectors(context, things);
   const [left, right] = things;
+  if (things.length === 2 && left.kind === 'ofSection')
+    return context.define(asValue(context, right).fresh ?? unreadable(), left);
   if (things.length === 2 && left.kind === 'ratio' && right.kind === 'ratio') {
     need(left.parts.length === right.parts.length);
     return context.add({ kind: 'ratio', of: termsOf(left.parts), to: termsOf(right.parts) });

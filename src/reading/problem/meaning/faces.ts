@@ -8,12 +8,14 @@ import { isWholeSection } from './carriers';
 import { flatOf, lettered, putOnCircle, rimsOf } from './circles';
 import { alike, type Context } from './Context';
 import { unfolded } from './folds';
+import { facesOfDihedral } from './halfPlanes';
 import { byName, type Meaning, namedPlane, namedSegment, ofEach, type PartMeaning } from './names';
 import { solidMeasure } from './sizes';
 import {
   all,
   lettersOf,
   need,
+  only,
   polygon,
   sameSet,
   samples,
@@ -179,6 +181,8 @@ function namedSection(context: Context, name: string): Thing {
   return solids.every((spec) => isWholeSection(context, spec, named.points)) ? named : { ...named, cuts: true };
 }
 
+const BOTH_FACES = /α-[^-]+-β|α[与和](?:平面)?β(?:的夹角|所成)/g;
+
 const plane =
   (bounded: boolean): Meaning =>
   (context, node, owners) => {
@@ -188,6 +192,15 @@ const plane =
       return node.names.map((name) =>
         node.isSection ? namedSection(context, name) : namedPlane(context, name, bounded),
       );
+    if (owners[0]?.kind === 'value') {
+      const faces = facesOfDihedral(context, only(owners));
+      // Which point is in which face is not said, so neither face may be spoken of alone.
+      need(node.quantity === 2 && faces.length > 0 && !/[αβγ]/.test(context.survey.text.replace(BOTH_FACES, '')));
+      return faces;
+    }
+    const { pieces } = context.said;
+    if (pieces && bounded && owners.length === 0 && node.article !== 'every' && node.article !== 'a')
+      return [basesOf(pieces.frustum)[1]];
     const [spec] = context.solids;
     const isOfCube = context.solids.length === 1 && formOf(spec) === 'cube' && !context.said.inner;
     if (node.article === 'a' && bounded && isOfCube && !context.survey.text.includes('截')) return [basesOf(spec)[0]];
@@ -219,7 +232,9 @@ export const FACE_NOUNS: Record<
   | 'net'
   | 'polygon'
   | 'adjacentFaces'
-  | 'adjacentSides',
+  | 'adjacentSides'
+  | 'diagonalPlane'
+  | 'crossSection',
   Meaning
 > = {
   plane: plane(false),
@@ -252,6 +267,25 @@ export const FACE_NOUNS: Record<
       : undefined,
   ),
   polygon: polygonNoun,
+  crossSection: ofEach((context, owner, name) => {
+    if (owner?.kind !== 'solid' || name) return undefined;
+    const { spec } = owner;
+    if (spec.kind === 'cylinder') return context.speakOf(basesOf(spec)[0]);
+    // A beam is cut across its length. With a height given, it may stand on end.
+    need(spec.kind === 'prism' && spec.form === 'box' && !/[高宽深底侧A-Z]/.test(context.survey.text));
+    return polygon([spec.base[0], spec.base[3], spec.top[3], spec.top[0]]);
+  }),
+  diagonalPlane: ofEach((context, owner, name) => {
+    if (name) return namedPlane(context, name);
+    if (owner?.kind !== 'solid' || !('base' in owner.spec) || !isRegular(owner.spec) || owner.spec.base.length !== 4)
+      return undefined;
+    const { spec } = owner;
+    return polygon([
+      spec.base[0],
+      spec.base[2],
+      ...(spec.kind === 'pyramid' ? [spec.apex] : [spec.top[2], spec.top[0]]),
+    ]);
+  }),
   adjacentFaces: adjacent((spec) => formOf(spec) === 'equilateral' && verticesOf(spec).length === 4),
   adjacentSides: adjacent(isRegular),
 };

@@ -2,7 +2,21 @@
 import { equal, lengthOf, rightAngle } from '../../../geometry/conditions/terms';
 import type { PointId } from '../../../geometry/model/types';
 import type { Context } from './Context';
-import { exactly, lettersOf, need, sameSet } from './things';
+import { exactly, lettersOf, need, sameSet, type Thing } from './things';
+
+type Plane = Extract<Thing, { kind: 'plane' }>;
+
+/** The faces of a dihedral angle that was named by them. */
+export function facesOfDihedral({ said }: Context, dihedral?: Thing): Plane[] {
+  const term = dihedral?.kind === 'value' && dihedral.term;
+  const faces = Object.values(said.letters).filter(
+    (thing): thing is Plane => thing?.kind === 'plane' && thing.isHalf === true,
+  );
+  const isTheirs =
+    !dihedral ||
+    (typeof term === 'object' && term.kind === 'dihedral' && faces.every(({ points }) => term.of.includes(points[2])));
+  return faces.length === 2 && isTheirs ? faces : [];
+}
 
 /** Gives the four points of P-KL-Q. Each face is carried by a helper, at right angles to the edge from its first end. */
 export function halfPlanes(context: Context, name: string): PointId[] {

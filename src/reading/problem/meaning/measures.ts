@@ -1,5 +1,5 @@
 /** The nouns for lengths, areas and volumes. */
-import type { SolidMeasure } from '../../../geometry/conditions/types';
+import type { SolidMeasure, Term } from '../../../geometry/conditions/types';
 import type { MeasureNoun } from '../grammar/syntax';
 import { ANGLE_NOUNS, working } from './angles';
 import { angleOfArc } from './circles';
@@ -24,7 +24,10 @@ function measure(of: (context: Context, owner: Thing) => Thing | undefined): Mea
 function isClearTopic({ said: { described, polygons, topics, vessel } }: Context): boolean {
   const topic = topics.find((each) => each.kind === 'plane');
   const last = polygons.at(-1);
-  return described !== undefined || (!vessel && (!topic || !last || sameSet(topic.points, last)));
+  return (
+    described !== undefined ||
+    (!vessel && topics[0]?.kind !== 'solid' && (!topic || !last || sameSet(topic.points, last)))
+  );
 }
 
 function ofPolygon(kind: 'area' | 'perimeter', { points, bounded, cuts }: Extract<Thing, { kind: 'plane' }>): Thing {
@@ -116,6 +119,19 @@ export const MEASURE_NOUNS: Record<MeasureNoun, Meaning> = {
   }),
   area: (context, node, owners) => {
     need(owners.length > 0 || isClearTopic(context));
+    const [faces] = owners;
+    const [words] = node.of;
+    if (owners.length === 1 && words?.kind === 'nominal' && words.article === 'every') {
+      // Only their sum has a meaning.
+      const sum = (term: Term): Thing[] => [{ kind: 'areas', total: value(term, 2) }];
+      if (faces.kind === 'surface' && !context.said.vessel)
+        return sum(solidMeasure(context, faces.spec, 'surfaceArea').term);
+      if (faces.kind === 'all')
+        return sum({
+          kind: 'sum',
+          of: MEASURE_NOUNS.area(context, { ...node, of: [] }, faces.things).map((each) => asValue(context, each).term),
+        });
+    }
     // 侧面的面积 may be that of one face or of all.
     need(owners.every(({ kind }) => kind !== 'all' && kind !== 'surface'));
     return measure((_, owner) => {

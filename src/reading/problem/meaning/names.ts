@@ -70,6 +70,8 @@ function partOf(part: PartMeaning, ...[context, owner, name, node]: Parameters<P
   return found;
 }
 
+const isSphere = (thing: Thing) => thing.kind === 'ball' || (thing.kind === 'solid' && thing.spec.kind === 'sphere');
+
 /** A part of the likeliest topic that has one. It is not read where two solids are about as likely. */
 function partOfTopic(part: PartMeaning, context: Context, name: string | undefined, node: Nominal): Thing | Thing[] {
   const { compared, inner, topics } = context.said;
@@ -79,9 +81,10 @@ function partOfTopic(part: PartMeaning, context: Context, name: string | undefin
   for (const owner of [...(rival && isNear && node.noun !== 'base' ? [rival] : []), ...topics, undefined]) {
     const found = partOf(part, context, owner, name, node);
     if (!found) continue;
-    if (owner?.kind === 'solid' && !name) {
+    const isOnlyOwner = node.noun === 'sphereCentre' && topics.filter(isSphere).length === 1;
+    if (owner?.kind === 'solid' && !name && !isOnlyOwner) {
       need((!rival || owner === rival) && (!compared || node.of.length > 0));
-      need(!topics.some(({ kind }) => kind === 'remainder') && !context.said.isJustCut);
+      need(!topics.some(({ kind }) => kind === 'remainder') && !context.said.isTopicUnclear);
       if (topics[0].kind === 'ball' && owner !== rival) context.speakOf(owner);
       context.name([owner]);
     }

@@ -96,12 +96,12 @@ const projection: Meaning = (context, node, owners) => {
   const on = flatOf(context, owners[owners.length - 1]);
   need(on.length > 1);
   return ofEach((_, owner, name) => {
-    if (
-      !name &&
-      (owner?.kind === 'line' || (owner?.kind === 'plane' && owner.bounded && !owner.cuts && on.length > 2))
-    ) {
+    if (!name && (owner?.kind === 'line' || (owner?.kind === 'plane' && owner.bounded && !owner.cuts))) {
+      // On a line it may be that of a vector that lost its arrow, which has a sign.
+      need(on.length > 2);
       const feet = flatOf(context, owner).map((from) => footOf(context, from, on));
       need(new Set(feet).size === feet.length);
+      if (owner.kind === 'plane') context.add({ kind: 'shape', shape: 'polygon', of: feet });
       return owner.kind === 'line' ? { ...owner, ends: [feet[0], feet[1]] } : polygon(feet);
     }
     const [from, id] = [idOf(owner ?? unreadable()), idFor(context, name)];

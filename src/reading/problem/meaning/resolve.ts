@@ -54,13 +54,13 @@ export class Resolver {
     if (node.times) return operate(context, '*', [only(this.one(node.times)), only(owners)]);
     need(!node.mutual || (names.length !== 1 && noun !== 'plane' && noun !== 'face'));
     if ((noun === 'plane' || noun === 'face') && where.length > 0) return [planeThrough(this, node, only(where))];
-    const isSize = SIZES.includes(noun) || (isMeasure(node) && noun !== 'angle');
+    const isSize = SIZES.includes(noun) || (isMeasure(node) && noun !== 'angle' && noun !== 'dihedral');
     if (isSize && names.length === 1 && lettersOf(names[0]).length < 2) {
       const things = this.nominal({ ...node, names: [] }, owners);
       equate(context, [only(things), letterValue(context, names[0])]);
       return things;
     }
-    need(node.article !== 'another' || isSolidNoun(node));
+    need(node.article !== 'another' || isSolidNoun(node) || (noun === 'lateralFace' && names.length > 0));
     if (isMeasure(node) && noun !== 'size' && owners.length >= (noun === 'angleBetween' ? 2 : 1))
       context.said.lastOwner = owners[0];
     if (SIZES.includes(noun)) context.said.lastOwner = undefined;

@@ -43,7 +43,9 @@ function readsDownward({ survey: { text } }: Context, ends: Pair): boolean {
   if (ends[0][0] === ends[1][0]) return ends[0] > ends[1];
   if (APEX.test(ends[0])) return true;
   const diameters = text.split(/[,;。]/).filter((clause) => /直径|过.*圆心/.test(clause) && !clause.includes('上'));
-  return only(ends.filter((id) => lettersOf(diameters.join('')).includes(id))) === ends[1];
+  const onDiameter = ends.filter((id) => lettersOf(diameters.join('')).includes(id));
+  const saidLower = ends.filter((id) => new RegExp(`(?:^|[^A-Z])${id}[在为是](?:圆[柱台]的?)?下底面`).test(text));
+  return only(saidLower.length > 0 ? saidLower : onDiameter) === ends[1];
 }
 
 function makeGeneratrix(context: Context, spec: Revolved, ends: Pair): void {
@@ -124,11 +126,11 @@ const axialSection: PartMeaning = (context, owner, name) => {
 };
 
 /** 它的半径, after a cone and its unrolled side, may be that of either. */
-const isOfNetOrSolid = (owner: Thing | undefined, of: readonly Node[]) =>
-  owner?.kind === 'net' && of.length > 0 && namesNoOwner(of);
+const isOfNetOrSolid = ({ said }: Context, owner: Thing | undefined, of: readonly Node[]) =>
+  owner?.kind === 'net' && (of.length > 0 ? namesNoOwner(of) : said.isRolled && !said.described);
 
 const diameter: PartMeaning = (context, owner, name, { of }) => {
-  need(!isOfNetOrSolid(owner, of));
+  need(!isOfNetOrSolid(context, owner, of));
   if (!name) {
     const radius = radiusOf(context, owner);
     return radius && twice(radius);
@@ -189,6 +191,7 @@ export const ROUND_NOUNS = {
   }),
   sector: ofEach((context, owner, name, node) => {
     if (name) return undefined;
+    context.said.isRolled = false;
     if (owner) return owner.kind === 'net' && owner.spec.kind.startsWith('cone') ? owner : undefined;
     // A sector that opens the text brings in the cone that it is later rolled into.
     need(context.said.topics.length === 0 && ROLLED_UP.test(context.survey.text));
@@ -208,11 +211,16 @@ export const ROUND_NOUNS = {
     return line;
   }),
   radius: ofEach((context, owner, name, { of }) => {
-    need(!isOfNetOrSolid(owner, of));
+    need(!isOfNetOrSolid(context, owner, of));
     const hasSphere = context.solids.some(({ kind }) => kind === 'sphere');
     need(name || !namesNoOwner(of) || context.said.described || owner?.kind !== 'circle' || !hasSphere);
     if (!name) return radiusOf(context, owner);
     const ids = exactly(2, name);
+    const centre = namesNoOwner(of) ? undefined : sphereCentreIn(context, owner);
+    if (centre) {
+      context.add({ kind: 'onSphere', point: only(ids.filter((id) => id !== centre)), centre });
+      return namedSegment(context, name);
+    }
     const circle =
       circlesIn(context).find(({ centre }) => ids.includes(centre)) ??
       lettered(context, circleIn(owner) ?? unreadable(), ids.find((id) => id[0] === 'O') ?? unreadable());

@@ -1,8 +1,9 @@
 /** The nouns for solids: each introduces one, or refers to one that is there. */
-import { cornersOf, formOf } from '../../../geometry/conditions/solids';
+import { claimsOf, cornersOf, formOf } from '../../../geometry/conditions/solids';
 import { equal, perpendicular } from '../../../geometry/conditions/terms';
 import type { PolyhedronSpec, SolidMeasure, SolidSpec, Term } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
+import { around } from '../../../geometry/space/polygon';
 import type { Nominal, SolidNoun } from '../grammar/syntax';
 import { alike, type Context, type Said } from './Context';
 import { lateralFaces } from './faces';
@@ -102,7 +103,7 @@ function pieceMeant(
   if (fits(frustum, node)) return frustum;
   if (!fits(whole, node)) return undefined;
   if (node.piece) return node.piece === 'whole' ? whole : tip;
-  need(node.article !== 'a' && !context.solids.some((spec) => alike(spec, tip)));
+  need(node.article !== 'a' && !node.where?.length && !context.solids.some((spec) => alike(spec, tip)));
   return whole;
 }
 
@@ -127,7 +128,7 @@ function earlier(context: Context, node: Nominal): SolidSpec | undefined {
 function recall(context: Context, spec: SolidSpec): Thing {
   context.said.inner = undefined;
   context.said.compared = false;
-  context.said.isJustCut = false;
+  context.said.isTopicUnclear = false;
   return context.speakOf(solid(spec));
 }
 
@@ -281,6 +282,19 @@ export const anySolid =
     return [inner];
   };
 
+const octahedron: Meaning = (context, node, owners) => {
+  const known = context.solids.find((spec) => spec.kind === 'polyhedron' && spec.faces);
+  need(owners.length === 0 && (!known || (node.article !== 'a' && node.article !== 'another')));
+  if (known) return [recall(context, known)];
+  const vertices = freeLetters(context, ALPHABET, 6);
+  const [waist, tips] = [vertices.slice(0, 4), vertices.slice(4)];
+  const faces = tips.flatMap((tip) => around(waist).map((side) => [tip, ...side]));
+  const thing = introduce(context, { kind: 'polyhedron', vertices, faces });
+  context.add(...claimsOf({ kind: 'pyramid', apex: tips[0], base: waist, form: 'equilateral' }));
+  context.add({ kind: 'shape', shape: 'parallelogram', of: [waist[0], tips[0], waist[2], tips[1]] });
+  return [thing];
+};
+
 const anyPolyhedron = anySolid(polyhedron);
 
 export const SOLID_NOUNS = {
@@ -292,6 +306,7 @@ export const SOLID_NOUNS = {
   box: anyPolyhedron,
   parallelepiped: anyPolyhedron,
   polyhedron: anyPolyhedron,
+  octahedron: anySolid(octahedron),
   skewQuadrilateral: (context, node, owners) => {
     const [thing] = polyhedron(context, { ...node, noun: 'tetrahedron' }, owners);
     context.said.topics = context.said.topics.filter((topic) => topic !== thing);
@@ -304,7 +319,7 @@ export const SOLID_NOUNS = {
   // With no owner, the next noun looks for one among the topics.
   it: () => [],
   they: (context) =>
-    remainderIn(context)
+    remainderIn(context) || context.said.pieces
       ? unreadable()
       : [...(context.said.pair ?? (context.solids.length > 1 ? solidsInOrder(context) : context.said.owners))],
 } satisfies Partial<Record<SolidNoun, Meaning>>;

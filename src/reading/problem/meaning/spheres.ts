@@ -1,6 +1,6 @@
 /** The nouns for spheres, whether they stand alone or belong to a solid. */
 import { cornersOf, facesOf, formOf, isPolyhedron, isRegular } from '../../../geometry/conditions/solids';
-import { equal, lengthOf, midpoint } from '../../../geometry/conditions/terms';
+import { equal, lengthOf, midpoint, perpendicular } from '../../../geometry/conditions/terms';
 import type { Claim, RoundSpec, SolidMeasure, SolidSpec, Term } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import type { SphereKind } from '../../../geometry/spheres/findSphere';
@@ -81,7 +81,14 @@ const sphere: Meaning = (context, node, owners) => {
   const known = knownSphere(context, node);
   const { awaited } = context.said;
   context.said.awaited = undefined;
-  if (awaited) return [asBall(context, awaited, name, known)];
+  if (awaited) {
+    const ball = asBall(context, awaited, name, known);
+    // That a prism has such a sphere is what makes it upright.
+    const { spec, which } = awaited;
+    if (spec.kind === 'prism' && !spec.form && which === 'circumscribed')
+      context.add(perpendicular([spec.base[0], spec.top[0]], spec.base));
+    return [ball];
+  }
   if (known) return [context.speakOf(known)];
   const spec: RoundSpec = {
     kind: 'sphere',
@@ -133,6 +140,7 @@ export function touchEdges(context: Context, spec: SolidSpec, ball: Thing): Thin
     { kind: 'centre', point: ball.spec.centre, of: vertices },
     equal(solidMeasure(context, ball.spec, 'radius').term, radius),
   );
+  context.said.isTopicUnclear = true;
   return ball;
 }
 

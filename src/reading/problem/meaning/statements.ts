@@ -3,6 +3,7 @@ import { isHelper, pointsIn } from '../../../geometry/conditions/mentions';
 import { isSolid } from '../../../geometry/conditions/solids';
 import { lengthOf } from '../../../geometry/conditions/terms';
 import type { Claim, Condition, Term } from '../../../geometry/conditions/types';
+import type { PointId } from '../../../geometry/model/types';
 import { type Expr, number, power, symbol } from '../../../notation/expr';
 import type { Node, Statement, Unit } from '../grammar/syntax';
 import type { Asked } from '../types';
@@ -11,7 +12,7 @@ import type { Context } from './Context';
 import { locate } from './coordinates';
 import { combinationOfBoth, isSolidNoun, likeSubject, sentencesIn } from './ellipsis';
 import { equate } from './equations';
-import { arriveIn, fold, hasFold } from './folds';
+import { arriveIn, fold, foldedCorners, hasFold } from './folds';
 import { relation } from './relations';
 import { Resolver } from './resolve';
 import { revolve } from './revolving';
@@ -28,14 +29,25 @@ function put(context: Context, asked: Asked): void {
 const unitExpr = (length: string, exponent: number): Expr =>
   exponent === 1 ? symbol(length) : power(symbol(length), number(exponent));
 
+/** A section is picked by points of the drawn figure, so a helper of its plane gets a letter. */
+function shown(context: Context, id: PointId): PointId {
+  if (!isHelper(id)) return id;
+  const letter =
+    [...'XYZUW'].find((each) => !context.survey.capitals.has(each) && !context.knows(each)) ?? unreadable();
+  context.rename(id, letter);
+  return letter;
+}
+
 function ask(context: Context, things: Thing[], unit?: Unit | null): void {
   need(things.length > 0);
   context.said.subject = things;
   for (const thing of things) {
     if (thing.kind === 'ofSection') {
-      const { measure, through: picks } = thing;
+      const { measure, through } = thing;
+      need(through.every((id) => context.knows(id)) && (!hasFold(context) || !through.some(isHelper)));
+      const picks = through.map((id) => shown(context, id));
       const { unit: length } = context.said;
-      need((!unit || unit.length === length) && picks.every((id) => context.knows(id) && !isHelper(id)));
+      need(!unit || unit.length === length);
       put(context, { kind: 'section', measure, picks, unit: length && unitExpr(length, measure === 'area' ? 2 : 1) });
       continue;
     }
@@ -82,6 +94,7 @@ function mention(resolver: Resolver, nodes: Node[]): void {
       noun === 'polygon' ||
       noun === 'base' ||
       noun === 'axialSection' ||
+      noun === 'section' ||
       (nodes[0].kind === 'nominal' && noun === 'circle' && nodes[0].where?.length) ||
       things.every(({ kind }) => kind === 'solid' || kind === 'ball' || (kind === 'net' && noun !== 'net')),
   );
@@ -100,7 +113,8 @@ function foldAsSaid(
     (node) => node.kind === 'nominal' && ['pyramid', 'tetrahedron', 'dihedral'].includes(node.noun ?? ''),
   );
   need(results.every((node) => lettersIn(node).length > 0 || solids.includes(node)));
-  resolver.all(solids);
+  // Corners that have yet to meet leave an unlettered solid for later.
+  resolver.all(solids.filter((node) => lettersIn(node).length > 0 || foldedCorners(resolver.context).length <= 4));
   if (!size) return;
   const [p, a, b, q] = only(dihedrals);
   equate(resolver.context, [dihedralAt(p, a, b, q), ...resolver.all([size])]);
@@ -175,6 +189,9 @@ function state(resolver: Resolver, statement: Statement): void {
       return foldAsSaid(resolver, statement);
     case 'firstPicture':
       return need(!hasFold(context));
+    case 'rolled':
+      context.said.isRolled = true;
+      return;
     case 'revolve':
       return revolve(resolver, statement.what, statement.axis);
     case 'prove':

@@ -65,6 +65,8 @@ export type Thing =
   | { kind: 'all'; things: Thing[]; of?: SolidSpec; alike?: boolean; total?: Term }
   /** It can be asked for, but no condition can hold it. */
   | { kind: 'ofSection'; measure: 'area' | 'perimeter'; through: PointId[] }
+  /** 各面的面积, which waits for 之和. */
+  | { kind: 'areas'; total: Value }
   | { kind: 'ratio'; parts: Value[] };
 
 /** Unwinds the reading of a clause. It is made once, since it is thrown often and its stack is of no use. */

@@ -44,5 +44,5 @@ export function truncate(context: Context, cut: Thing): void {
         ? piecesOfCone(context, whole)
         : unreadable();
   context.said.pieces = { whole, frustum, tip };
-  context.said.isJustCut = true;
+  context.said.isTopicUnclear = true;
 }

@@ -184,6 +184,7 @@ function meantBy(context: Context, written: Sign, things: Thing[]): Sign {
 export function operate(context: Context, written: Sign, things: Thing[]): Thing[] {
   const sign = meantBy(context, written, things);
   if (things.some(({ kind }) => kind === 'vector')) return [onVectors(context, sign, things)];
+  if (sign === '+' && things.length === 1 && things[0].kind === 'areas') return [things[0].total];
   if (sign === '+') {
     const parts = things.map((thing) =>
       thing.kind === 'all' ? value(thing.total ?? unreadable(), 1) : operand(context, thing),
