@@ -39,7 +39,7 @@ Lead
   / "求" (":" / !.) { return [{ kind: 'list' }]; }
   / ("若" / "如果" / "假设" / "当" / "设" / "已知") ":"? { return [{ kind: 'suppose' }]; }
   / "在" "第"? "(" [^)]+ ")" "问"? "的"? ("条件" / "前提") "下" { return []; }
-  / ("在" "原"? "图" [1①甲一] "中" / "在原图中") { return [{ kind: 'firstPicture' }]; }
+  / ("在" "原"? FirstPicture "中" / "在原图中" / "如" FirstPicture "所示"? !.) { return [{ kind: 'firstPicture' }]; }
   / "在"? Picture "中"? ":"? !"的" { return []; }
   / "在"? Unlettered "中" { return []; }
   / "在" of:Terms "中" !"点" { return [{ kind: 'mention', of }]; }
@@ -49,6 +49,8 @@ Lead
     / "在"? [翻折] [折叠起纸] ("后" ![的得] / "的"? "过程中") / [且并使则又而记请试再现有即令] / "能" &"使") ":"? { return []; }
 
 Picture = ("如" [下右左上]? / [下右左上])? "图" ([0-9]+ ("-" [0-9]+)* / [①-⑳甲乙丙] / [一二] !"个")? "所示"? ("是" / "为")?
+
+FirstPicture = "图" [1①甲一]
 
 // A solid that only the picture shows.
 Unlettered = (Picture "中"? "的"? / "一个")? ("空间"? "几何体" / [多五六] "面体" / ("立体" / "空间")? "图形") ![A-Z]

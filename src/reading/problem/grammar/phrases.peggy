@@ -94,12 +94,12 @@ Article
   = "这"? "甲、乙"? "两" "个"? &SolidNoun { return { article: 'both' }; }
   / ("所"? "截" [去掉] "的"? "小"? / "所"? "截"? "得" "到"? "的"? "小" / "小") &SolidNoun { return { article: 'the', piece: 'cutOff' }; }
   / "所"? ("截"? "得" "到"? / [形围做卷] "成") "的"? &(SolidNoun / "截面" / "圆") { return { article: 'the', piece: 'made' }; }
-  / "原" ("来" "的"?)? &SolidNoun { return { article: 'the', piece: 'whole' }; }
+  / ("原" ("来" "的"?)? / "如"? FirstPicture "所示"? "中"? "的") { return { article: 'the', piece: 'whole' }; }
   / ("所有" "的"? / [各每] [条个]?) { return { article: 'every' }; }
   / !("两个底面" [^,分]|0..6| "分别") quantity:(("十二" / "12") { return 12; } / [2-9] { return Number(text()); } / !"一" @Count) ([条个] / &("边" !"形" / "点" / "平行"? "平面" / "异面"? "直线")) {
       return { article: 'every', quantity };
     }
-  / ("该" / "此" / "这" [个条块根段堆张]? / "上述" / Picture "中"? "的" / "原" / [翻折] [折叠起] "后的") { return { article: 'the' }; }
+  / ("该" / "此" / "这" [个条块根段堆张]? / "上述" / Picture "中"? "的" / [翻折] [折叠起] "后的") { return { article: 'the' }; }
   / "另一" [个条]? { return { article: 'another' }; }
   / ("同一" "个"? / "某" "个"? / "一" [个条块根只段张]?) { return { article: 'a' }; }
 

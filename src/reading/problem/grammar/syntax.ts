@@ -147,7 +147,7 @@ export interface Nominal {
   faces?: Shape;
   form?: 'regular' | 'right' | 'acute' | 'obtuse' | 'vessel' | null;
   inscribed?: boolean;
-  /** Which solid is meant once one is cut in two: 原, 截去的, 所得. */
+  /** Which is meant once a figure is cut or folded: 原, 截去的, 所得. */
   piece?: 'whole' | 'cutOff' | 'made';
   /** What its several things are to each other: 互相垂直的, 全等的. */
   mutual?: 'perpendicular' | 'congruent' | null;

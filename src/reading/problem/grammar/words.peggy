@@ -165,7 +165,7 @@ Centre
   / "内心" { return 'incentre'; }
   / "垂心" { return 'orthocentre'; }
 
-MeasureNoun = noun:MeasureWord { return nominal(noun); }
+MeasureNoun = noun:MeasureWord { return nominal(noun, noun === 'angleBetween' && /锐|小|夹角/.test(text()) ? { form: 'acute' } : {}); }
 
 MeasureWord
   = "所" [成夹] "的"? "钝二面角" { return 'obtuseBetween'; }

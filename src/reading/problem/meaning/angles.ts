@@ -175,7 +175,15 @@ export const ANGLE_NOUNS = {
     return distance(context, node, owners.map(single));
   },
   angle: planeAngle,
-  angleBetween: between((context, a, b) => ('isFace' in a && 'isFace' in b ? dihedralBetween : angleOf)(context, a, b)),
+  angleBetween: (context, node, owners) => {
+    const isAcute = node.form === 'acute';
+    // Older books mean the angle inside the solid by 相邻侧面的夹角.
+    need(!isAcute || !node.of.some((owner) => owner.kind === 'nominal' && owner.noun === 'adjacentSides'));
+    const measure = between((_, a, b) =>
+      (!isAcute && 'isFace' in a && 'isFace' in b ? dihedralBetween : angleOf)(context, a, b),
+    );
+    return measure(context, node, owners);
+  },
   dihedralBetween: between(dihedralBetween),
   obtuseBetween: between((context, a, b) => complement('180', angleOf(context, a, b))),
   dihedral,

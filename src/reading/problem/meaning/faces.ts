@@ -73,7 +73,9 @@ const base =
     const bases = owner?.kind === 'solid' ? basesOf(owner.spec) : [];
     const found = bases[index];
     if (!found) return undefined;
-    need(!context.said.upturned);
+    // ADE-BCF is drawn lying on ABCD.
+    const liesOnSide = owner?.kind === 'solid' && lateralFaces(owner.spec).some((face) => sameSet(face, [...'ABCD']));
+    need(!context.said.upturned && !liesOnSide);
     if (article === 'every') return all(bases);
     need(article !== 'another' && (found.kind === 'circle' || !name));
     return found.kind === 'circle' ? lettered(context, found, name) : found;

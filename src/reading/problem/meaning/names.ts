@@ -63,7 +63,9 @@ function partOf(part: PartMeaning, ...[context, owner, name, node]: Parameters<P
   if (name) need(lettersOf(name).length < 2 || namesNoOwner(node.of) || !isUnfolded(owner));
   else {
     const isUnsteady =
-      context.said.upturned && owner?.kind === 'solid' && ['pyramid', 'prism'].includes(owner.spec.kind);
+      owner?.kind === 'solid' &&
+      (context.said.upturned || owner.hasNoBase) &&
+      ['pyramid', 'prism'].includes(owner.spec.kind);
     need(!isUnsteady || !BY_STANCE.includes(node.noun));
     need(!node.quantity || !node.noun || node.quantity === countIn(owner, node.noun));
   }

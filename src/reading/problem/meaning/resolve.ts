@@ -6,6 +6,7 @@ import { EDGE_NOUNS } from './edges';
 import { isSolidNoun, sidesOf, spelledOut } from './ellipsis';
 import { equate } from './equations';
 import { FACE_NOUNS } from './faces';
+import { hasFold, unfolded } from './folds';
 import { LINE_NOUNS } from './lines';
 import { MEASURE_NOUNS } from './measures';
 import { byName, type Meaning } from './names';
@@ -51,6 +52,13 @@ export class Resolver {
     const { context } = this;
     const { noun, names, where = [] } = node;
     if (!noun) return names.map((name) => byName(context, name));
+    // 原△BCD is the triangle as it lay before the fold.
+    if (node.piece === 'whole' && hasFold(context))
+      need(
+        names.every(
+          (name) => unfolded(context, name) !== name || !lettersOf(name).some((id) => context.knows(`_${id}`)),
+        ),
+      );
     if (node.times) return operate(context, '*', [only(this.one(node.times)), only(owners)]);
     need(!node.mutual || (names.length !== 1 && noun !== 'plane' && noun !== 'face'));
     if ((noun === 'plane' || noun === 'face') && where.length > 0) return [planeThrough(this, node, only(where))];

@@ -132,8 +132,9 @@ function recall(context: Context, spec: SolidSpec): Thing {
   return context.speakOf(solid(spec));
 }
 
-function within(context: Context, spec: SolidSpec): Thing {
-  context.said.inner = { solid: { kind: 'solid', spec }, span: context.span };
+function within(context: Context, spec: SolidSpec, { noun, names: [name] }: Nominal): Thing {
+  const hasNoBase = (noun === 'tetrahedron' && !name?.includes('-')) || undefined;
+  context.said.inner = { solid: { kind: 'solid', spec, hasNoBase }, span: context.span };
   return context.said.inner.solid;
 }
 
@@ -190,14 +191,14 @@ const polyhedron: Meaning = (context, node, owners) => {
     : earlier(context, node);
   need(name || !known || node.noun !== 'polyhedron' || isWholeFigure(context, known));
   if (known && !name) shapeFaces(context, known, node);
-  if (known && !context.solids.includes(known)) return [within(context, known)];
+  if (known && !context.solids.includes(known)) return [within(context, known, node)];
   if (known && (!name || node.noun === 'polyhedron')) return [recall(context, known)];
   const spec = polyhedronOn(name ? lettersOf(name.replace(APEX_LAST, '$2-$1')) : inventedLetters(context, node), node);
   shapeFaces(context, spec, node);
   const saysMore = 'form' in spec && !(known && 'form' in known);
   if (known && known.kind === spec.kind && !saysMore) {
     const standsOtherwise = verticesOf(known)[0] !== verticesOf(spec)[0];
-    return [standsOtherwise ? within(context, spec) : recall(context, known)];
+    return [standsOtherwise ? within(context, spec, node) : recall(context, known)];
   }
   // A pyramid on points that are there says nothing of them.
   const isWithin = context.solids.length > 0 && verticesOf(spec).every((id) => context.knows(id));
@@ -207,7 +208,7 @@ const polyhedron: Meaning = (context, node, owners) => {
   context.said.upturned ||= hasNoApex;
   if (!isWithin || saysMore || (spec.kind !== 'pyramid' && spec.kind !== 'polyhedron'))
     return [introduce(context, spec)];
-  return [within(context, spec)];
+  return [within(context, spec, node)];
 };
 
 /** The centres of the top and the base. O is below O₁ and O′, and O₁ is above O₂. */

@@ -57,7 +57,8 @@ export type Thing =
    */
   | { kind: 'plane'; points: PointId[]; bounded: boolean; cuts?: true; isFace?: boolean; isHalf?: true }
   | { kind: 'arc'; ends: Pair; circle: Circle }
-  | { kind: 'solid'; spec: SolidSpec; isSkew?: true }
+  /** `hasNoBase` is set on a tetrahedron whose name does not tell which face it stands on. */
+  | { kind: 'solid'; spec: SolidSpec; isSkew?: true; hasNoBase?: true }
   | { kind: 'remainder'; whole: SolidSpec; part: SolidSpec }
   /** A solid's whole surface, its curved side, that side unrolled, and its axial section. */
   | { kind: 'surface' | 'side' | 'net' | 'section'; spec: SolidSpec; equilateral?: boolean }
