@@ -151,6 +151,8 @@ export interface Nominal {
   piece?: 'whole' | 'cutOff' | 'made';
   /** What its several things are to each other: 互相垂直的, 全等的. */
   mutual?: 'perpendicular' | 'congruent' | null;
+  /** Set on 圆面. */
+  isDisc?: boolean;
   /** Set on 截面 before letters. */
   isSection?: boolean;
   /** Set on a pyramid with a lateral edge at right angles to its base. */

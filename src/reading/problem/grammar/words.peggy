@@ -14,6 +14,7 @@ Head
   / ("它" / "其" !"中") { return nominal('it'); }
   / ("剩" [余下] / "余下") "的"? ("部分" / "几何体" / "多面体") { return nominal('remainder'); }
   / "截面" &Name { return nominal('face', { isSection: true }); }
+  / "圆面" &(Point? [上内]) { return nominal('circle', { isDisc: true }); }
   / "直角顶点" { return nominal('rightCorner'); }
   / Everyday { return nominal('polyhedron'); }
   / noun:PartNoun { return nominal(noun); }

@@ -52,6 +52,7 @@ const complement = (whole: string, { term, working: where }: Value) =>
 
 /** The angle that an unlettered generatrix, slant height or height makes. */
 function angleOfUnlettered(context: Context, { is, of: spec }: NonNullable<Value['line']>, other: Thing): Value {
+  need(other.kind !== 'vector');
   const [base] = basesOf(spec);
   if (is === 'height') return complement('90', angleOf(context, other, base));
   if (other.kind === 'value')

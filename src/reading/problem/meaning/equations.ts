@@ -1,6 +1,7 @@
 /** Equations and inequalities between what phrases refer to. */
 import { equal } from '../../../geometry/conditions/terms';
 import type { Context } from './Context';
+import { mayBeUnfolded } from './folds';
 import { need, only, samples, spread, type Thing, unreadable, type Value } from './things';
 import { asAngle, asValue, operand } from './values';
 
@@ -34,6 +35,7 @@ export function equate(context: Context, sides: Thing[]): void {
     return context.add({ kind: 'ratio', of: termsOf(left.parts), to: termsOf(right.parts) });
   }
   const values = inOneUnit(things.map((thing) => asValue(context, thing)));
+  need(!values.some(({ term }) => mayBeUnfolded(context, term)));
   const inverse = values.find(({ inverseOf }) => inverseOf);
   if (inverse?.inverseOf) {
     const { term, angle } = only(values.filter((other) => other !== inverse));

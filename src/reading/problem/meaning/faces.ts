@@ -78,7 +78,7 @@ const base =
     need(!context.said.upturned && !liesOnSide);
     if (article === 'every') return all(bases);
     need(article !== 'another' && (found.kind === 'circle' || !name));
-    return found.kind === 'circle' ? lettered(context, found, name) : found;
+    return found.kind === 'circle' ? { ...lettered(context, found, name), isDisc: true } : found;
   };
 
 /** Says what shape an unlettered axial section or unrolled side has. */

@@ -1,7 +1,7 @@
 /** Folds. All that was said before one is true of the plane figure, so a point that keeps its letter leaves a helper there. */
 import { isHelper } from '../../../geometry/conditions/mentions';
 import { equal, lengthOf } from '../../../geometry/conditions/terms';
-import type { Fold, Pair } from '../../../geometry/conditions/types';
+import type { Fold, Pair, Term } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import { around } from '../../../geometry/space/polygon';
 import { carriersOf } from './carriers';
@@ -53,6 +53,18 @@ export function foldedCorners(context: Context): PointId[] {
   const folds = foldsIn(context);
   const images = new Map(folds.flatMap(({ turned }) => turned));
   return [...new Set(folds.flatMap(({ flat, about }) => [...flat, ...about]).map((id) => images.get(id) ?? id))];
+}
+
+/** A text that opens with its fold may describe the plane figure only afterwards, and a size across the crease then has two readings. */
+export function mayBeUnfolded(context: Context, term: Term): boolean {
+  if (typeof term === 'string' || (term.kind !== 'length' && term.kind !== 'angle')) return false;
+  const { conditions } = context.said;
+  const first = conditions.find(({ condition }) => condition.kind === 'fold');
+  if (first?.condition.kind !== 'fold' || first.span !== conditions[0].span) return false;
+  const { about, turned } = first.condition;
+  const kept = term.of.filter((id) => turned.some(([before]) => before === `_${id}`));
+  const crosses = kept.length > 0 && term.of.some((id) => !kept.includes(id) && !about.includes(id));
+  return crosses && new RegExp(`折.*(?:其中|已知)[^使若后时]*${term.of.join('')}`).test(context.survey.text);
 }
 
 /** Gives a turned point the letter that it has after the fold. */

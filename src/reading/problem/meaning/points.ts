@@ -9,7 +9,7 @@ import type { Context } from './Context';
 import { boxIn, isEquilateral } from './edges';
 import { type Meaning, namesNoOwner, ofEach } from './names';
 import { sphereCentreIn } from './roundParts';
-import { constant } from './sizes';
+import { constant, radiusOf } from './sizes';
 import { exactly, idOf, need, only, point, polygon, spread, type Thing, times, unreadable, verticesOf } from './things';
 
 const idFor = (context: Context, name: string | undefined): PointId =>
@@ -39,6 +39,11 @@ export function place(context: Context, id: PointId, where: 'on' | 'in' | 'off',
     const [from, , to] = thing.points;
     if (thing.isHalf)
       context.add({ kind: 'atMost', of: ['0', { kind: 'dot', of: [[{ from, to }], [{ from, to: id }]] }] });
+  } else if (thing.kind === 'circle' && thing.isDisc) {
+    context.add(
+      { kind: 'on', point: id, place: 'plane', of: flatOf(context, thing) },
+      { kind: 'atMost', of: [lengthOf(thing.centre, id), (radiusOf(context, thing) ?? unreadable()).term] },
+    );
   } else if (where === 'in') unreadable();
   else if (thing.kind === 'circle') putOnCircle(context, id, thing);
   else if (thing.kind === 'arc') {

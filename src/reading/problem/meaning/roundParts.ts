@@ -235,7 +235,9 @@ export const ROUND_NOUNS = {
   }),
   circle: ofEach((context, owner, name, node) => {
     const areRims = owner?.kind === 'all' && !name && owner.things.every(({ kind }) => kind === 'circle');
-    return areRims ? owner : circle(context, owner, name, node);
+    if (areRims) return owner;
+    const found = circle(context, owner, name, node);
+    return found && node.isDisc ? { ...found, isDisc: true } : found;
   }),
   incircle: ofEach((context, owner, name) => {
     if (owner?.kind !== 'plane' || owner.points.length !== 3 || owner.cuts) return undefined;

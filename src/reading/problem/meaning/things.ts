@@ -28,6 +28,8 @@ export interface Circle {
   kind: 'circle';
   centre: PointId;
   isHalf?: true;
+  /** Set on 底面 and 圆面, on which a point need not be at the rim. */
+  isDisc?: boolean;
   /** The round solid that it is a base of. */
   of?: SolidSpec;
   /** Otherwise three points of its plane, the first of which is on it. */
