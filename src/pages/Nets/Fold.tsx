@@ -89,11 +89,12 @@ export function Fold() {
     update({ ...FLAT, toolState });
   }
 
+  const layout = useLayoutText(cells);
   const prompt = complete ? t(task === 'mark' ? 'nets.markHint' : 'nets.redrawHint') : report.headline;
   return (
     <SceneScreen
       title={t('nets.title')}
-      name={t('nets.shape', { layout: useLayoutText(cells) })}
+      name={complete ? t('nets.shape', { layout }) : t('nets.grid')}
       scene={scene}
       update={update}
       animation={shown}

@@ -48,7 +48,6 @@ function OpenButton({ title, scene, onOpen }: { title?: TextKey } & Pick<Props, 
 
 /** A question's answer, with the way to its working. A claim has its vectors here. */
 export function Uncovered({ scene, answers, part, question, isLocked, onOpen }: Props) {
-  const { t } = useTranslation();
   const answer = answers.answer(part, question);
   const figure = useMemo(() => (answer.ok ? partScene(scene, answers, part) : null), [answer, scene, answers, part]);
   const [built, names] = [figure?.built, figure?.names];
