@@ -55,16 +55,20 @@ export function foldedCorners(context: Context): PointId[] {
   return [...new Set(folds.flatMap(({ flat, about }) => [...flat, ...about]).map((id) => images.get(id) ?? id))];
 }
 
-/** A text that opens with its fold may describe the plane figure only afterwards, and a size across the crease then has two readings. */
+/**
+ * A text that opens with its fold may describe the plane figure only afterwards. A size across the crease then has two readings,
+ * unless a word such as 使 makes it the fold's result.
+ */
 export function mayBeUnfolded(context: Context, term: Term): boolean {
   if (typeof term === 'string' || (term.kind !== 'length' && term.kind !== 'angle')) return false;
   const { conditions } = context.said;
   const first = conditions.find(({ condition }) => condition.kind === 'fold');
-  if (first?.condition.kind !== 'fold' || first.span !== conditions[0].span) return false;
+  if (first?.condition.kind !== 'fold' || first.span?.start !== conditions[0].span?.start) return false;
   const { about, turned } = first.condition;
   const kept = term.of.filter((id) => turned.some(([before]) => before === `_${id}`));
   const crosses = kept.length > 0 && term.of.some((id) => !kept.includes(id) && !about.includes(id));
-  return crosses && new RegExp(`折.*(?:其中|已知)[^使若后时]*${term.of.join('')}`).test(context.survey.text);
+  const withNoResult = `折(?:.*(?:其中|已知))?[^使得若果当后时]*(?<![A-Z-])${term.of.join('')}(?![A-Z-])`;
+  return crosses && new RegExp(withNoResult).test(context.survey.text);
 }
 
 /** Gives a turned point the letter that it has after the fold. */

@@ -1,7 +1,15 @@
 /** The nouns for spheres, whether they stand alone or belong to a solid. */
-import { cornersOf, facesOf, formOf, isPolyhedron, isRegular } from '../../../geometry/conditions/solids';
+import { cornersOf, formOf, isPolyhedron, isRegular } from '../../../geometry/conditions/solids';
 import { equal, lengthOf, midpoint, perpendicular } from '../../../geometry/conditions/terms';
-import type { Claim, RoundSpec, SolidMeasure, SolidSpec, Term } from '../../../geometry/conditions/types';
+import type {
+  Claim,
+  PolyhedronSpec,
+  RoundSpec,
+  SolidMeasure,
+  SolidSpec,
+  Term,
+  VectorSum,
+} from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import type { SphereKind } from '../../../geometry/spheres/findSphere';
 import type { Nominal } from '../grammar/syntax';
@@ -12,15 +20,31 @@ import { ballMeasure, radiusOf, solidMeasure } from './sizes';
 import { anySolid, CENTRE_LETTERS, freeLetters, introduce } from './solids';
 import { type Ball, exactly, need, only, type Thing, times, unreadable, verticesOf } from './things';
 
+/** Constructs a polyhedron's incentre, which a search by its distances from the faces can miss. */
+function placesOfIncentre(context: Context, spec: PolyhedronSpec, point: PointId, radius: Term): Claim[] {
+  const size = (name: SolidMeasure) => solidMeasure(context, spec, name).term;
+  const [from, ...others] = cornersOf(spec);
+  if (others.length === 3) {
+    // Each vertex of a tetrahedron weighs as much as the face opposite it.
+    const sum = others.map((to): VectorSum[number] => {
+      const face: Term = { kind: 'area', of: [from, ...others.filter((id) => id !== to)] };
+      return { from, to, times: { kind: 'quotient', of: [face, size('surfaceArea')] } };
+    });
+    return [{ kind: 'equalVectors', of: [[{ from, to: point }], sum] }];
+  }
+  need(spec.kind !== 'polyhedron' && (isRegular(spec) || (spec.form === 'right' && spec.base.length === 3)));
+  const centreOf = (of: PointId[]) => {
+    const centre = context.helper('I');
+    context.add({ kind: 'centre', point: centre, of, ...(!isRegular(spec) && { which: 'incentre' }) });
+    return centre;
+  };
+  const axis = { from: centreOf(spec.base), to: spec.kind === 'pyramid' ? spec.apex : centreOf(spec.top) };
+  return [{ kind: 'division', point, ...axis, share: { kind: 'quotient', of: [radius, size('height')] } }];
+}
+
 /** What fixes the centre of a sphere that passes through no vertices. */
 function placesOfCentre(context: Context, { spec, which }: Ball, point: PointId, radius: Term): Claim[] {
-  if (spec.kind === 'prism' && isRegular(spec)) return [{ kind: 'centre', point, of: cornersOf(spec) }];
-  if (isPolyhedron(spec)) {
-    return (facesOf(spec) ?? unreadable()).flatMap((of): Claim[] => [
-      equal({ kind: 'distance', of: [[point], of] }, radius),
-      { kind: 'sameSide', points: [point, cornersOf(spec).find((id) => !of.includes(id)) ?? unreadable()], of },
-    ]);
-  }
+  if (isPolyhedron(spec)) return placesOfIncentre(context, spec, point, radius);
   const [from, to] = cornersOf(spec);
   if (spec.kind === 'cylinder') return [midpoint(point, from, to)];
   const size = (name: SolidMeasure) => solidMeasure(context, spec, name).term;
