@@ -152,10 +152,10 @@ export function foldAnimation(cells: Cells, decoration: Decoration = {}): Figure
   };
 }
 
-/** Any squares, lying on a grid of so many rows and columns. */
+/** Any squares, lying on a framed grid of so many rows and columns. */
 export function gridFigure(cells: Cells, rows: number, columns: number): Figure {
   const rules = (count: number, ends: (i: number) => [Vector3, Vector3]) =>
-    Array.from({ length: count + 1 }, (_, i) => segment(...ends(i), 'fold'));
+    Array.from({ length: count + 1 }, (_, i) => segment(...ends(i), i % count === 0 ? 'fine' : 'plane'));
   return {
     surfaces: cells.map((cell) => ({ kind: 'panel', corners: cornersOf(cell), fill: 'face', insideFill: 'face' })),
     lines: [

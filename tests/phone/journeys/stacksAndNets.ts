@@ -6,7 +6,9 @@ disk.hasPro = true;
 const pressEach = (...names) => names.forEach((name) => press(name));
 
 launch('a net is drawn, written on and folded', () => {
-  pressEach('tool-nets', 'own-net', ...['0-1', '1-0', '1-1', '1-2', '1-3', '2-1'].map((place) => `square-${place}`));
+  pressEach('tool-nets', 'own-net');
+  seeFigure('empty-grid');
+  pressEach(...['0-1', '1-0', '1-1', '1-2', '1-3', '2-1'].map((place) => `square-${place}`));
   pressEach('net-done', 'net-write');
   type('face-0', '建设美丽中７');
   pressEach('write-done', 'net-mark');
