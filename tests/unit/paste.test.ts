@@ -14,6 +14,7 @@ import { moversOf, stepped } from '../../src/tools/paste/movers';
 import { problemReport } from '../../src/tools/paste/problemReport';
 import { drawPart, drawProblem, readPasted, wordsAt } from '../../src/tools/paste/subject';
 import { workingScene } from '../../src/tools/paste/working';
+import TEXTS from '../fixtures/cases/texts.json';
 import { unwrapped } from '../support/models';
 
 const STEM = '在三棱锥P-ABC中，PA⊥平面ABC，AB⊥AC，AB=AC=3';
@@ -92,6 +93,20 @@ test('a moving point takes along the one that is tied to it, and stops at the en
   }
   expect(reached.at(-1)).toBeGreaterThan(2.7);
   expect(built).toBeNull();
+});
+
+test('where every point lies on something unlettered, only one on a lettered segment can be moved', () => {
+  const rigid = '二面角α-l-β为60°，点K，L在棱l上，点M在α内，点N在β内，KM⊥l，LN⊥l，KL=2，KM=3，LN=5';
+  const moving = (text) => moversOf(drawn(text).built).map(({ point }) => point);
+  expect(moving(`${rigid}，求MN的长。`)).toEqual([]);
+  expect(moving(`${rigid}，点P在线段MN上，Q是KP的中点，求LQ的最小值。`)).toEqual(['P']);
+});
+
+test('in the figure of any problem, the points on offer to be moved are points that it shows', () => {
+  const figures = TEXTS.flatMap(({ text }) => drawn(text).built ?? []);
+  expect(figures.length).toBeGreaterThan(TEXTS.length / 2);
+  for (const built of figures)
+    expect(moversOf(built).filter(({ point }) => !solutionOf(built).model.points.has(point))).toEqual([]);
 });
 
 test.each([

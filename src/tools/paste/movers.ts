@@ -1,6 +1,8 @@
 /** Moving a point that other conditions are tied to, so that the figure has to be solved again for each place. */
 import { MathUtils } from 'three';
 
+import { pointsIn } from '../../geometry/conditions/mentions';
+import { cornersOf, isSolid } from '../../geometry/conditions/solids';
 import type { Condition } from '../../geometry/conditions/types';
 import { isFixed } from '../../geometry/model/freedom';
 import type { Model, PointId } from '../../geometry/model/types';
@@ -50,6 +52,16 @@ const byDistance = (point: PointId, corner: PointId, step: number): Mover => ({
   pin: (place) => ({ kind: 'equal', of: [{ kind: 'length', of: [corner, point] }, (place * step).toFixed(6)] }),
 });
 
+/** These points, and all that are constructed from them. A solid's own corners stay where they are. */
+function withFollowers(points: PointId[], conditions: readonly Condition[]): Set<PointId> {
+  const corners = conditions.filter(isSolid).flatMap(cornersOf);
+  const all = new Set(points);
+  for (const each of conditions)
+    if ('point' in each && !corners.includes(each.point) && pointsIn(each).some((id) => all.has(id)))
+      all.add(each.point);
+  return all;
+}
+
 /** The points that are said to lie on something, at a place that the conditions leave open. */
 export function moversOf(built: Built): Mover[] {
   const { model } = solutionOf(built);
@@ -58,17 +70,27 @@ export function moversOf(built: Built): Mover[] {
     return each.kind === 'on' && each.place !== 'off' ? { point: each.point, carrier: each.of } : [];
   });
   const isShown = (id: PointId) => model.points.has(id);
-  const isLandmark = (id: PointId) => isShown(id) && !lying.some(({ point }) => point === id);
-  const movers = lying.flatMap(({ point, carrier }) => {
-    if (!isShown(point)) return [];
+  const mayMove = withFollowers(
+    lying.map(({ point }) => point),
+    built.conditions,
+  );
+  const isLandmark = (id: PointId) => isShown(id) && !mayMove.has(id);
+
+  function waysToMove(point: PointId, carrier: PointId[]): Mover[] {
+    if (carrier.length === 2 && carrier.every(isShown)) return [alongLine(point, carrier[0], carrier[1])];
     const [corner, ...others] = [...new Set([...carrier, ...model.points.keys()])].filter(isLandmark);
+    // In α-l-β every lettered point lies on something, so there is none to measure a place from.
+    if (!corner) return [];
     const reach = Math.max(...armsOf(model, corner, point, ...others).map((arm) => arm.length()));
-    const ways =
-      carrier.length === 2 && carrier.every(isShown)
-        ? [alongLine(point, carrier[0], carrier[1])]
-        : [...others.map((other) => byAngle(point, corner, other)), byDistance(point, corner, reach / STEPS_A_SEGMENT)];
-    return ways.find(({ placeIn }) => !isFixed(model, placeIn)) ?? [];
-  });
+    return [
+      ...others.map((other) => byAngle(point, corner, other)),
+      byDistance(point, corner, reach / STEPS_A_SEGMENT),
+    ];
+  }
+
+  const movers = lying
+    .filter(({ point }) => isShown(point))
+    .flatMap(({ point, carrier }) => waysToMove(point, carrier).find(({ placeIn }) => !isFixed(model, placeIn)) ?? []);
   return movers.filter(({ point }, i) => movers.findIndex((other) => other.point === point) === i);
 }
 
