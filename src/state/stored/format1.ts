@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { homeCamera } from '../../drawing/camera';
+import { toDegrees } from '../../exact/angles';
 import type { Pose } from '../../figure/types';
 import { choiceOf, choosePoints, idFor, type Marking, NO_MARKING } from '../../geometry/model/marking';
 import type { Mark } from '../../geometry/model/types';
@@ -28,6 +29,17 @@ const PROBLEM_POSES: Partial<Record<number, Pose>> = { 7: BOX_POSE, 18: { ...BOX
 /** The problems up to this id show a cube's net. */
 const LAST_NET_PROBLEM = 3;
 
+/** These tools now choose a view for each result. In 1.0 it depended on the solid alone. */
+const TOOL_POSES: Partial<Record<string, (solid: Solid) => Pose>> = {
+  section: ({ pose }) => pose,
+  path: ({ pose }) => pose,
+  measure: ({ pose, body }) => (body.kind === 'polyhedron' ? pose : { ...pose, azimuth: pose.azimuth - 22 }),
+  spheres({ pose, kind, sizes }) {
+    const slope = kind === SOLIDS.cone ? toDegrees(Math.atan2(sizes.h.toNumber(), sizes.r.toNumber())) : 90;
+    return { azimuth: pose.azimuth, elevation: Math.min(pose.elevation, slope / 2) };
+  },
+};
+
 /** A size as 1.0 read it: padding counted for nothing, and square brackets were round ones, even after \sqrt. */
 const sizeAsRead = (text: string): string => visibleText(text).replaceAll('[', '(').replaceAll(']', ')');
 
@@ -38,7 +50,7 @@ function formerPose(solid: Solid, tool: string, state: unknown): Pose | null {
   if (ofProblem) return ofProblem;
   const isNet = tool === 'nets' || (problemId !== undefined && problemId <= LAST_NET_PROBLEM);
   if (solid.kind === SOLIDS.cube && !isNet) return BOX_POSE;
-  return tool === 'section' && solid.body.kind !== 'polyhedron' ? solid.pose : null;
+  return TOOL_POSES[tool]?.(solid) ?? null;
 }
 
 /** The ends of a path on a round side were always lettered M and N. */

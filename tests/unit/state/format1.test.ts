@@ -43,6 +43,20 @@ test.each([
   expect(migrated(type, params, tool, state).camera).toEqual(pose && homeCamera(pose));
 });
 
+test.each([
+  ['cuboid', { a: '2', b: '2', c: '2' }, 'section', { picks: ['A', 'B1', 'D'] }, -68, 19],
+  ['cuboid', { a: '2', b: '2', c: '2' }, 'measure', { kind: 'lineLineAngle', picks: ['A', 'C1', 'B', 'C'] }, -68, 19],
+  ['cylinder', { r: '1', h: '2' }, 'measure', { kind: 'lineLineAngle', picks: ['A', 'B1', 'C', 'D1'] }, -112, 18],
+  ['cuboid', { a: '2', b: '2', c: '2' }, 'spheres', { kind: 'circumscribed' }, -68, 19],
+  ['prism', { a: '2', h: '2' }, 'spheres', { kind: 'circumscribed' }, -42, 20],
+  ['cone', { r: '√3', h: '1' }, 'spheres', { kind: 'inscribed' }, -90, 15],
+  ['cuboid', { a: '2', b: '2', c: '1' }, 'path', { from: 'A', to: 'C1' }, -68, 19],
+])('strokes on the %s %j from %s still lie on the same view', (type, params, from, state, azimuth, elevation) => {
+  const scene = migrated(type, params, 'classroom', { from, state });
+  const { orientation } = scene.camera ?? homeCamera(presentScene(scene).animation.pose);
+  expect(orientation).toEqual(homeCamera({ azimuth, elevation }).orientation.map((each) => expect.closeTo(each, 9)));
+});
+
 test('sizes that are no longer accepted keep the value that was shown', () => {
   const scene = migrated('cuboid', { a: `${' '.repeat(1000)}3`, b: '\\sqrt[3]{2\\sqrt{2}}', c: '1' }, 'viewer', null);
   expect(resultOf(scene)).toBe('6√6');
