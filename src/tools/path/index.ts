@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { openingPose } from '../../drawing/opening/openingPose';
 import { overlay, still } from '../../figure/compose';
 import { minBy } from '../../figure/minBy';
 import { candidatesOf } from '../../geometry/model/candidates';
@@ -101,8 +102,15 @@ export function presentPath(base: Model, state: PathState): PathPresentation {
   const name = nameOf(model, way);
   const notes = [model.freedom?.assumed ?? [], name.key === 'path.alongSide' ? phrase('path.sideOnly') : []].flat();
   const findings = [{ id: 'shortest', name, quantity: { value: length } }];
+  const { animation, onNet } = figures();
+  // An end on a round side is moved in small steps, so that view holds still.
+  const pose =
+    model.body.kind === 'polyhedron'
+      ? openingPose(animation.at(0), model.pose, { keepHidden: true, offLines: true })
+      : model.pose;
   return {
-    ...figures(),
+    animation: { ...animation, pose },
+    onNet,
     report: { findings, notes, steps: [...definitionsOf(model, points), ...steps] },
     routes: compared,
   };

@@ -50,6 +50,7 @@ const SOLVERS = {
 const TEXTBOOK_POSES: Partial<Record<SceneSeed['tool'], (solid: Solid) => Pose>> = {
   section: pickingPose,
   spheres: spherePose,
+  path: ({ pose }) => pose,
 };
 
 const corners = z.optional(z.record(z.string(), z.tuple([z.int(), z.int(), z.int()])));

@@ -4,6 +4,8 @@ import { hiddenShares } from '../../../src/drawing/hiddenShares';
 import { openingPose } from '../../../src/drawing/opening/openingPose';
 import { overlay } from '../../../src/figure/compose';
 import { nameLabel, segment, translucentPolygon } from '../../../src/figure/parts';
+import { solidOf } from '../../../src/reading/readSolid';
+import { presentPath } from '../../../src/tools/path';
 import { crowdedCube } from '../../support/crowded';
 import { randomFrom } from '../../support/random';
 import { animationOf, PHONE_CANVAS } from '../../support/views';
@@ -38,6 +40,12 @@ test.each(['cube', 'cuboid', 'tetrahedron', 'pyramid', 'prism', 'cylinder', 'con
     expect(openingPose(at(0), pose)).toEqual(pose);
   },
 );
+
+test('no route from A to C₁ over a cube opens along an edge', () => {
+  const { animation } = presentPath(solidOf('cube', { a: '2' }), { picks: ['A', 'C1'] });
+  // Twice the width of a route's line and an edge together.
+  expect(tightest(animation.at(0), animation.pose).lines).toBeGreaterThan(8);
+});
 
 test('what is close in space too is no reason to move', () => {
   const { at: figureAt, pose } = animationOf('cuboid', { a: '10', b: '10', c: '0.1' });
