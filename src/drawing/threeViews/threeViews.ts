@@ -1,6 +1,6 @@
 import { Box3, type Quaternion, Vector3 } from 'three';
 
-import type { Figure, Frame } from '../../figure/types';
+import type { Figure, Frame, Label } from '../../figure/types';
 import { modelFigure } from '../../geometry/model/modelFigure';
 import { withoutMarks } from '../../geometry/model/points';
 import type { Model } from '../../geometry/model/types';
@@ -9,6 +9,7 @@ import { drawFigure } from '../drawFigure';
 import type { Drawing, FigureStyle } from '../drawing';
 import type { View, Viewport } from '../View';
 import { drawDimensions } from './dimensions';
+import { drawPoints } from './drawPoints';
 import { type Extents, extentsOf } from './extents';
 import { frontArrow } from './frontArrow';
 import { type Captions, drawingOf, type Marks, Sheet, SIDES } from './Sheet';
@@ -53,9 +54,15 @@ function pictorial(figure: Figure, front: number | undefined, sheet: Sheet, size
 
 /**
  * What draws a model's sheet. With `turned`, the camera's direction is the front; otherwise the solid stands upright.
- * With `dimensions`, the guide lines take the free corner.
+ * With `dimensions`, the guide lines take the free corner. `points` are marked in every view.
  */
-export function threeViews(model: Model, captions: Captions, turned: boolean, dimensions = false) {
+export function threeViews(
+  model: Model,
+  captions: Captions,
+  turned: boolean,
+  dimensions = false,
+  points: Label[] = [],
+) {
   const { pose } = model;
   const frontAzimuth = pose.front ?? pose.azimuth;
   const whole = { ...modelFigure(withoutMarks(model)), labels: [] };
@@ -79,6 +86,11 @@ export function threeViews(model: Model, captions: Captions, turned: boolean, di
       if (!measured?.front.equals(front)) measured = { front, extents: extentsOf(model, views.front) };
       parts.unshift(drawDimensions(measured.extents, views, sheet, style));
     } else parts.push(pictorial(whole, turned ? undefined : pose.front, sheet, size, style));
+    if (points.length > 0) {
+      const shown = [...SIDES.map((side) => views[side]), ...(dimensions ? [] : [sheet.corner(whole.frame)])];
+      const strokes = parts.flatMap((part) => part.strokes ?? []);
+      parts.push(...drawPoints({ ...whole, labels: points }, shown, strokes, sheet, size, style));
+    }
     return { ...drawingOf(size, views.whole, parts), snapTo: turned ? snapped(eye, frontAzimuth) : undefined };
   };
 }

@@ -2,7 +2,8 @@ import type { Captions } from '../../drawing/threeViews/Sheet';
 import { STACK_POSE, stackAlone, stackFrame, stackSheet } from '../../drawing/threeViews/stackViews';
 import { threeViews } from '../../drawing/threeViews/threeViews';
 import { joinParts, still } from '../../figure/compose';
-import { modelFigure } from '../../geometry/model/modelFigure';
+import { labelOf, modelFigure } from '../../geometry/model/modelFigure';
+import type { ModelPoint } from '../../geometry/model/types';
 import type { Solid } from '../../geometry/solids/registry';
 import { aligned, extremesOf, viewsOf } from '../../geometry/stacks/fromViews';
 import type { Heights } from '../../geometry/stacks/stack';
@@ -11,27 +12,36 @@ import { views } from '../../locales/zh/views';
 import { glyphBox } from '../../notation/layoutBoxes';
 import { phrase } from '../../notation/phrase';
 import type { Presentation, ToolDefinition } from '../types';
-import { ownPointsOf, withOwnPoints } from './ownPoints';
 import { heightsIn, NO_CUBES, viewsIn, viewsState, type ViewsState } from './state';
 
 /** Set from the words whose outlines the glyph table was built with. */
 const caption = (name: keyof Captions) => glyphBox(views.captions[name]);
 const CAPTIONS = { front: caption('front'), left: caption('left'), top: caption('top'), solid: caption('solid') };
 
+/** The points that the user has made, and those that conditions name besides the solid's own. */
+function ownPointsOf({ points, body, freedom, kind }: Solid): ModelPoint[] {
+  const corners = body.kind === 'polyhedron' ? Object.keys(body.vertices) : kind.title.flat();
+  return [...points.values()].filter(({ id, lettered, definition }) =>
+    definition ? !('picked' in definition && definition.picked) : freedom && lettered && !corners.includes(id),
+  );
+}
+
 function presentSolid(solid: Solid, { turned, dimensions }: ViewsState): Presentation {
   const { freedom } = solid;
+  // Added lines and planes stay off the sheet, where they would be read as edges.
+  const points = ownPointsOf(solid).map((point) => labelOf(point, 'helper'));
   const notes = [
     dimensions ? phrase('views.guides') : phrase(turned ? 'views.turnedNote' : 'views.uprightNote'),
     dimensions && freedom?.assumed,
     dimensions && freedom && freedom.others().length > 0 && phrase('views.onlyFixed'),
-    ownPointsOf(solid).length > 0 && phrase('views.ownPoints'),
+    points.length > 0 && phrase('views.ownPoints'),
     Boolean(solid.joins?.length) && phrase('views.noOwnLines'),
     phrase('views.rule'),
     phrase('views.lines'),
   ];
   return {
     animation: still(modelFigure(solid), solid.pose),
-    flat: withOwnPoints(threeViews(solid, CAPTIONS, turned, dimensions), solid, CAPTIONS, dimensions),
+    flat: threeViews(solid, CAPTIONS, turned, dimensions, points),
     report: { findings: [], notes: notes.flatMap((note) => note || []) },
   };
 }
