@@ -1,6 +1,6 @@
 import type { Expr } from '../../notation/expr';
 import { type Phrase, phrase } from '../../notation/phrase';
-import { type Freedom, isFixed } from '../model/freedom';
+import { type Freedom, isFixed, lacksOnlySize } from '../model/freedom';
 import { placeOf } from '../model/points';
 import type { Model } from '../model/types';
 
@@ -14,9 +14,9 @@ function shapeOf({ points, body }: Model): number {
 }
 
 /** Why a value is not given. Any but an angle also needs the figure's scale. */
-export const whyUnfixed = ({ missing, assumed }: Freedom, isAngle = false): Phrase =>
-  phrase(assumed && !isAngle && missing.key !== 'conditions.noScale' ? 'measure.noScale' : 'measure.undetermined', {
-    missing,
+export const whyUnfixed = (freedom: Freedom, isAngle = false): Phrase =>
+  phrase(freedom.assumed && !isAngle && !lacksOnlySize(freedom) ? 'measure.noScale' : 'measure.undetermined', {
+    missing: freedom.missing,
   });
 
 /** Whether every size of the body is fixed. */

@@ -1,7 +1,7 @@
 import type { Real } from '../../exact/Real';
 import type { Phrase } from '../../notation/phrase';
 import type { Construction } from '../construction/Construction';
-import type { Point } from '../model/types';
+import type { Point, PointId } from '../model/types';
 import type { LineRelation } from '../space/Line';
 import type { Angle } from './angle';
 
@@ -21,6 +21,25 @@ export const MEASURE_KINDS = [
 ] as const;
 
 export type MeasureKind = (typeof MEASURE_KINDS)[number];
+
+/** By how many points pick the two things: 1 for a point, 2 for a line and 3 for a plane. */
+const BETWEEN: Record<'angleBetween' | 'distance', Partial<Record<string, MeasureKind>>> = {
+  angleBetween: { 22: 'lineLineAngle', 23: 'linePlaneAngle', 33: 'planePlaneAngle' },
+  distance: {
+    12: 'pointLineDistance',
+    13: 'pointPlaneDistance',
+    22: 'lineLineDistance',
+    23: 'linePlaneDistance',
+    33: 'planePlaneDistance',
+  },
+};
+
+/** The kind that measures an angle or a distance between two things, and their points in the order in which it takes them. */
+export function measureBetween(what: keyof typeof BETWEEN, flats: readonly (readonly PointId[])[]) {
+  const picked = flats.map((flat) => flat.slice(0, 3)).sort((a, b) => a.length - b.length);
+  const kind = BETWEEN[what][picked.map(({ length }) => length).join('')];
+  return kind && { kind, picks: picked.flat() };
+}
 
 export const METHODS = ['construction', 'coordinates'] as const;
 export type Method = (typeof METHODS)[number];

@@ -2,7 +2,7 @@ import { failure, ok, type Phrase, phrase, type Result } from '../../notation/ph
 import { pickedPoints } from '../model/marking';
 import type { Model, PointId } from '../model/types';
 import { Line } from '../space/Line';
-import type { MeasureKind, Position } from './kinds';
+import { measureBetween, type MeasureKind, type Position } from './kinds';
 import { measure } from './measure';
 
 /** That two lines or planes are ⊥ or ∥. Two points make a line, and three or more a plane. */
@@ -28,10 +28,8 @@ function spanning(model: Model, ids: readonly PointId[]): PointId[] {
 
 /** Shows a claim with coordinates, or says why it cannot be shown. */
 export function prove(model: Model, claim: Claim): Result<Proof> {
-  const [first, second] = [claim.first, claim.second].map((ids) => spanning(model, ids));
-  const kind =
-    first.length !== second.length ? 'linePlaneAngle' : first.length === 2 ? 'lineLineAngle' : 'planePlaneAngle';
-  const picks = first.length > second.length ? [...second, ...first] : [...first, ...second];
+  const flats = [claim.first, claim.second].map((ids) => spanning(model, ids));
+  const { kind, picks } = measureBetween('angleBetween', flats)!;
   const { construction, result } = measure(model, kind, picks, 'coordinates');
   if (result && !result.ok) return result;
   if (result?.value.position !== claim.position) return failure('untrue', phrase('measure.untrue'));

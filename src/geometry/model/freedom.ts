@@ -17,6 +17,9 @@ export interface Freedom {
   isBodyGuessed?: boolean;
 }
 
+/** Whether a figure's shape is fixed, and its size is not. */
+export const lacksOnlySize = (freedom?: Freedom): boolean => freedom?.missing.key === 'conditions.noScale';
+
 /** A value that changes by less than this share between two figures is the same in both. */
 const SAME = 1e-7;
 

@@ -14,7 +14,7 @@ import { type Argument, cornersOf, type Derivation, drawRightAngled } from './de
 import { fourVertices, type Sphere } from './findSphere';
 import { alongAxis, besideAxis } from './onAxis';
 
-/** A box's space diagonal is a diameter. Null for any other body. */
+/** A box's space diagonal is a diameter. */
 function throughDiagonal(construction: Construction, sphere: Sphere, { corners }: Axial): Derivation {
   const [first, second, third] = corners.map((at) => construction.point(at, 'Q'));
   const far = construction.point(sphere.centre.scale(2).sub(third.at), 'Q');

@@ -5,7 +5,7 @@ import { minBy } from '../../figure/minBy';
 import type { Pose } from '../../figure/types';
 import type { Edge, Face, Polyhedron } from '../model/Polyhedron';
 import { around } from '../space/polygon';
-import { towardEye } from '../space/towardEye';
+import { awayIn } from '../space/towardEye';
 import { cutInOrder, cutsLeft, readCuts, shuffledEdges } from './cuts';
 import { type Chart, overlapsOf, Shell } from './Shell';
 import { freedSwings, type Swing, textbookSwings } from './swings';
@@ -40,9 +40,6 @@ export interface NetPlan {
   /** Null until all cuts are made. */
   lie: Lie | null;
 }
-
-/** The level direction that leads away from the viewer. */
-const awayIn = ({ front, azimuth }: Pose): Vector3 => towardEye({ azimuth: front ?? azimuth, elevation: 0 }).negate();
 
 /** With this face still, the others open toward the viewer. */
 const backOf = (shell: Shell, faces: readonly Face[], away: Vector3): Face =>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Note } from '../../Components/Layout/Note';
 import { space } from '../../theme/theme';
 import { baseShapes, stances } from '../../tools/builder/usual';
-import { lacksOnlySize } from '../../tools/builder/values';
+import { lacksOnlySize } from '../../geometry/model/freedom';
 import { Chip, Chips } from './Chips';
 import type { Stating } from './useStating';
 
@@ -13,7 +13,7 @@ import type { Stating } from './useStating';
 export function UsualCases({ stating: { conditions, model, apply } }: { stating: Stating }) {
   const { t } = useTranslation();
   const rows = useMemo(
-    () => (lacksOnlySize(model) ? [] : [stances(conditions, model), baseShapes(conditions)]),
+    () => (lacksOnlySize(model.freedom) ? [] : [stances(conditions, model), baseShapes(conditions)]),
     [conditions, model],
   );
   return (

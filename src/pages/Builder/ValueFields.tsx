@@ -54,7 +54,6 @@ export function ValueFields({ asked, stating }: { asked: Asked; stating: Stating
             label={termPhrase(inForm(asked.terms[i], form), stating.names)}
             text={typed}
             refused={fault !== null}
-            focused={focused === i}
             onChangeText={(text) => {
               setFault(null);
               setTexts(texts.map((old, k) => (k === i ? text : old)));

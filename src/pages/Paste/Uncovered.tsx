@@ -56,7 +56,7 @@ export function Uncovered({ scene, answers, part, question, isLocked, onOpen }: 
     () => (built && names && holds ? proofsOf(solutionOf(built).modelWith(names), question) : []),
     [built, holds, names, question],
   );
-  const working = figure && workingScene(figure, question);
+  const working = useMemo(() => figure && workingScene(figure, question), [figure, question]);
   const formula = built && !working && volumeStep(solutionOf(built), question);
   const leads = useMemo(() => (figure ? leadsOf(figure, question) : []), [figure, question]);
   return (
@@ -76,12 +76,12 @@ export function Uncovered({ scene, answers, part, question, isLocked, onOpen }: 
       </WrapRow>
       {formula && <Sentence phrase={formula} testID="answer-formula" />}
       {leads.map((lead, i) => (
-        <View key={i} style={styles.lead}>
+        <WrapRow key={i} arrange="centred">
           <View style={styles.says}>
             <Sentence phrase={lead.says} testID="answer-lead" />
           </View>
           <OpenButton scene={lead.scene} onOpen={onOpen} />
-        </View>
+        </WrapRow>
       ))}
       {figure &&
         proofs.map((proof, i) => (
@@ -98,6 +98,5 @@ export function Uncovered({ scene, answers, part, question, isLocked, onOpen }: 
 
 const styles = StyleSheet.create({
   answer: { gap: space.s, paddingBottom: space.s },
-  lead: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
   says: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Choice } from '../../Components/Controls/Choice';
+import { WrapRow } from '../../Components/Layout/WrapRow';
 import { ReportCard } from '../../Components/Notation/ReportCard';
 import { Sentence } from '../../Components/Notation/Sentence';
 import { Toggle } from '../../Components/Controls/Toggle';
@@ -16,7 +16,7 @@ import { SolidAndSizes } from '../../Components/Sizes/SolidAndSizes';
 import type { PointChoice } from '../../geometry/model/marking';
 import { SPHERE_KINDS } from '../../geometry/spheres/findSphere';
 import { SPHERE_POINTS } from '../../geometry/spheres/sphereOf';
-import { colors, space } from '../../theme/theme';
+import { colors } from '../../theme/theme';
 import { allDiffer } from '../../tools/picks';
 import { presentSpheres, spheresTool } from '../../tools/spheres';
 
@@ -62,7 +62,7 @@ export function Spheres() {
       onTap={picking.onTap}
       pinned={verdict}
     >
-      <View style={styles.choices}>
+      <WrapRow arrange="spread">
         <Choice
           label={t('spheres.choose')}
           options={options}
@@ -75,7 +75,7 @@ export function Spheres() {
           onChange={(on) => update(on ? pick([]) : { ...pick([]), toolState: { kind } })}
           testID="sphere-byPoints"
         />
-      </View>
+      </WrapRow>
       {/* The reason belongs beside the option that it disables, and the chosen option is the headline. */}
       {report.notes?.map((note) => (
         <Sentence key={note.key} phrase={note} variant="caption" color={colors.quiet} />
@@ -87,7 +87,3 @@ export function Spheres() {
     </SceneScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.s },
-});

@@ -4,6 +4,7 @@ import { viewFrom } from '../../figure/compose';
 import type { FigureAnimation } from '../../figure/types';
 import { foldAnimation } from '../../geometry/conditions/foldAnimation';
 import { modelFigure } from '../../geometry/model/modelFigure';
+import { awayIn } from '../../geometry/space/towardEye';
 import { phrase } from '../../notation/phrase';
 import { type BuiltSolid, isBuilt, solutionOf } from '../../state/built';
 import { type Presentation, presentWhole, type ToolDefinition } from '../types';
@@ -21,8 +22,7 @@ export function builderAnimation(solid: BuiltSolid, state: ViewerState): FigureA
   if (!fold?.motion) return viewerAnimation(solid, state);
   const closed = modelFigure(solid);
   const carrying = withPassengers(fold, solid);
-  const front = MathUtils.degToRad(solid.pose.front ?? solid.pose.azimuth);
-  const fromAbove = viewFrom(new Vector3(0, 0, 1), new Vector3(-Math.cos(front), -Math.sin(front), 0));
+  const fromAbove = viewFrom(new Vector3(0, 0, 1), awayIn(solid.pose));
   return {
     pose: solid.pose,
     motion: { seconds: fold.motion.seconds, endView: fromAbove },

@@ -3,6 +3,7 @@ import type { Real } from '../../exact/Real';
 import { asPhrase } from '../../geometry/conditions/termWording';
 import type { Solution } from '../../geometry/conditions/Solution';
 import { lengthOf } from '../../geometry/conditions/terms';
+import { lacksOnlySize } from '../../geometry/model/freedom';
 import { lettersOf } from '../../geometry/model/points';
 import type { Model, Segment } from '../../geometry/model/types';
 import { type Finding, type Phrase, phrase } from '../../notation/phrase';
@@ -29,9 +30,6 @@ function edgeLengths(solution: Solution, model: Model): Finding[] {
   }));
 }
 
-/** Whether the figure's shape is fixed, and its size is not. */
-export const lacksOnlySize = ({ freedom }: Model): boolean => freedom?.missing.key === 'conditions.noScale';
-
 /** The fixed values, and why the others are missing. */
 export function cardOf(model: BuiltSolid): { findings: Finding[]; notes: Phrase[] } {
   const solution = solutionOf(model.built);
@@ -50,7 +48,7 @@ export function cardOf(model: BuiltSolid): { findings: Finding[]; notes: Phrase[
     findings: [...measures, ...edgeLengths(solution, model)],
     notes: [
       ...(solution.isRigid ? [] : [freedom.missing]),
-      ...(freedom.assumed && !lacksOnlySize(model) ? [phrase('builder.noLength')] : []),
+      ...(freedom.assumed && !lacksOnlySize(freedom) ? [phrase('builder.noLength')] : []),
       ...(freedom.isBodyGuessed ? [phrase('builder.guessed')] : []),
     ],
   };

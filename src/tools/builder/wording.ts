@@ -3,7 +3,7 @@ import type { Condition, Flat } from '../../geometry/conditions/types';
 import { conditionPhrase } from '../../geometry/conditions/wording';
 import { joinOf, lettersOf } from '../../geometry/model/points';
 import { lengthOf } from '../../geometry/model/wording';
-import { type Expr, points, row, symbol } from '../../notation/expr';
+import { type Expr, points, row, separated, symbol } from '../../notation/expr';
 import { math } from '../../notation/math';
 import { listOf, phrase, type Phrase } from '../../notation/phrase';
 import { resultOf } from '../../notation/quantity';
@@ -36,7 +36,7 @@ export const verbPhrase = (verb: VerbName): Phrase =>
 /** A condition as far as it has been tapped. A segment on its own comes with its length, if that is fixed and not withheld. */
 export function draftPhrase({ flats, verb }: Draft, model: BuiltSolid, withheld = false): Phrase {
   const named = (flat: Flat) => (flat.length > 0 ? lettersOf(model, ...flat) : symbol('…'));
-  const joined = (sign: string) => row(flats.flatMap((flat) => [symbol(sign), named(flat)]).slice(1));
+  const joined = (sign: string) => separated(flats.map(named), sign);
   const [first, second] = flats;
   if (!first) return verb ? verbPhrase(verb) : phrase('builder.prompt');
   if (verb === 'newDivision') {

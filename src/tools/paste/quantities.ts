@@ -2,7 +2,7 @@
 import { cornersOf } from '../../geometry/conditions/solids';
 import type { Solution } from '../../geometry/conditions/Solution';
 import type { Flat, Term } from '../../geometry/conditions/types';
-import type { MeasureKind } from '../../geometry/measures/kinds';
+import { measureBetween } from '../../geometry/measures/kinds';
 import type { Working } from '../../reading/problem/types';
 
 type Measured = Exclude<Term, string>;
@@ -12,22 +12,9 @@ export interface Worked {
   working: Working;
 }
 
-/** By how many points pick the two things: 1 for a point, 2 for a line and 3 for a plane. */
-const BETWEEN: Record<'angleBetween' | 'distance', Partial<Record<string, MeasureKind>>> = {
-  angleBetween: { 22: 'lineLineAngle', 23: 'linePlaneAngle', 33: 'planePlaneAngle' },
-  distance: {
-    12: 'pointLineDistance',
-    13: 'pointPlaneDistance',
-    22: 'lineLineDistance',
-    23: 'linePlaneDistance',
-    33: 'planePlaneDistance',
-  },
-};
-
-function between(what: keyof typeof BETWEEN, flats: readonly Flat[]): Working | undefined {
-  const picked = flats.map((flat) => flat.slice(0, 3)).sort((a, b) => a.length - b.length);
-  const kind = BETWEEN[what][picked.map(({ length }) => length).join('')];
-  return kind && { tool: 'measure', kind, picks: picked.flat() };
+function between(what: 'angleBetween' | 'distance', flats: readonly Flat[]): Working | undefined {
+  const measured = measureBetween(what, flats);
+  return measured && { tool: 'measure', ...measured };
 }
 
 function ofSolid({ name, of }: Extract<Measured, { kind: 'measure' }>): Working | undefined {

@@ -11,7 +11,7 @@ Predicate
   / sign:[∈⊂∉] object:Object { return { verb: sign === '∉' ? 'off' : 'on', object: [object] }; }
   / before:Adverbs predicate:Verbal { return { ...predicate, manner: predicate.manner || before }; }
 
-// True if they pair subjects with objects.
+// How they pair things up, if they do.
 Adverbs
   = words:$("分别" / "依次" / "在数值上" / "的数值" / "彼此" / "保持" / "刚好" / "两两" / "互相" / "相互" / "恰好" / "正好" / "始终" / [均都也恰全])* {
       return /分别|依次/.test(words) ? 'inTurn' : /两两|互|彼此/.test(words) ? 'mutually' : null;

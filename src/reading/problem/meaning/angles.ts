@@ -1,6 +1,7 @@
 /** The nouns for what is measured between things: angles and distances. */
-import type { Flat, Term } from '../../../geometry/conditions/types';
-import type { MeasureKind } from '../../../geometry/measures/kinds';
+import { lengthOf } from '../../../geometry/conditions/terms';
+import type { Flat } from '../../../geometry/conditions/types';
+import { measureBetween } from '../../../geometry/measures/kinds';
 import type { PointId } from '../../../geometry/model/types';
 import { around } from '../../../geometry/space/polygon';
 import type { Noun } from '../grammar/syntax';
@@ -29,23 +30,13 @@ import {
   value,
 } from './things';
 
-/** A plane is picked by three of its points. */
-export const working = (kind: MeasureKind, flats: Flat[]): Working => ({
+const working = (what: 'angleBetween' | 'distance', flats: Flat[]): Working => ({
   tool: 'measure',
-  kind,
-  picks: flats.flatMap((flat) => flat.slice(0, 3)),
+  ...(measureBetween(what, flats) ?? unreadable()),
 });
 
 const rankOf = (flat: Flat) => Math.min(flat.length, 3) - 1;
 const inRank = (a: Flat, b: Flat): [Flat, Flat] => (rankOf(a) <= rankOf(b) ? [a, b] : [b, a]);
-
-/** By the ranks of a point, a line or a plane, the lower first. */
-const DISTANCES: MeasureKind[][] = [
-  ['length', 'pointLineDistance', 'pointPlaneDistance'],
-  ['lineLineDistance', 'linePlaneDistance'],
-  ['planePlaneDistance'],
-];
-const ANGLES: MeasureKind[] = ['lineLineAngle', 'linePlaneAngle', 'planePlaneAngle'];
 
 const complement = (whole: string, { term, working: where }: Value) =>
   angle({ kind: 'difference', of: [whole, term] }, where);
@@ -75,7 +66,7 @@ export function angleOf(context: Context, a: Thing, b: Thing): Value {
   if (b.kind === 'value') return angleOf(context, b, a);
   const of = inRank(flatOf(context, a), flatOf(context, b));
   need(of[0].length > 1);
-  return angle({ kind: 'angleBetween', of }, working(ANGLES[rankOf(of[0]) + rankOf(of[1]) - 2], of));
+  return angle({ kind: 'angleBetween', of }, working('angleBetween', of));
 }
 
 /** A measure between two things, or between each two of the three edges at a corner. */
@@ -108,9 +99,8 @@ const NOT_FLATS: readonly (Noun | undefined)[] = ['segment', 'ray', 'circle', 'a
 
 const distance = between((context, a, b) => {
   const of = inRank(flatOf(context, a), flatOf(context, b));
-  const kind = DISTANCES[rankOf(of[0])][rankOf(of[1]) - rankOf(of[0])];
-  const term: Term = kind === 'length' ? { kind, of: [of[0][0], of[1][0]] } : { kind: 'distance', of };
-  return value(term, 1, working(kind, of));
+  if (of[1].length > 1) return value({ kind: 'distance', of }, 1, working('distance', of));
+  return value(lengthOf(of[0][0], of[1][0]), 1, { tool: 'measure', kind: 'length', picks: of.flat() });
 });
 
 /** ∠ABC, or ∠B of the polygon that is being spoken of. */

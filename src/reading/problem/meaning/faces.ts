@@ -4,6 +4,7 @@ import { equal } from '../../../geometry/conditions/terms';
 import type { Claim, Shape, SolidMeasure, SolidSpec } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import { around } from '../../../geometry/space/polygon';
+import type { SurfaceNoun } from '../grammar/syntax';
 import { isWholeSection } from './carriers';
 import { flatOf, lettered, putOnCircle, rimsOf } from './circles';
 import { alike, type Context } from './Context';
@@ -183,6 +184,11 @@ function namedSection(context: Context, name: string): Thing {
   return solids.every((spec) => isWholeSection(context, spec, named.points)) ? named : { ...named, cuts: true };
 }
 
+const surface = ofEach((_, owner, name) => {
+  if (name || (owner?.kind !== 'solid' && owner?.kind !== 'ball')) return undefined;
+  return owner.kind === 'ball' || owner.spec.kind === 'sphere' ? owner : { kind: 'surface', spec: owner.spec };
+});
+
 const BOTH_FACES = /α-[^-]+-β|α[与和](?:平面)?β(?:的夹角|所成)/g;
 
 const plane =
@@ -206,7 +212,7 @@ const plane =
     const [spec] = context.solids;
     const isOfCube = context.solids.length === 1 && formOf(spec) === 'cube' && !context.said.inner;
     if (node.article === 'a' && bounded && isOfCube && !context.survey.text.includes('截')) return [basesOf(spec)[0]];
-    if (node.article === 'every') return FACE_NOUNS.surface(context, node, owners);
+    if (node.article === 'every') return surface(context, node, owners);
     const section =
       (bounded || (node.article === 'the' && node.of.length === 0 && context.said.polygons.length === 0)) &&
       owners.length === 0 &&
@@ -223,22 +229,7 @@ const plane =
     });
   };
 
-export const FACE_NOUNS: Record<
-  | 'plane'
-  | 'face'
-  | 'base'
-  | 'top'
-  | 'bases'
-  | 'lateralFace'
-  | 'surface'
-  | 'net'
-  | 'polygon'
-  | 'adjacentFaces'
-  | 'adjacentSides'
-  | 'diagonalPlane'
-  | 'crossSection',
-  Meaning
-> = {
+export const FACE_NOUNS = {
   plane: plane(false),
   face: plane(true),
   base: ofEach(base(0)),
@@ -259,10 +250,7 @@ export const FACE_NOUNS: Record<
       ? { kind: 'all', things: lateralFaces(spec).map(polygon), alike: isRegular(spec) }
       : { kind: 'side', spec };
   }),
-  surface: ofEach((_, owner, name) => {
-    if (name || (owner?.kind !== 'solid' && owner?.kind !== 'ball')) return undefined;
-    return owner.kind === 'ball' || owner.spec.kind === 'sphere' ? owner : { kind: 'surface', spec: owner.spec };
-  }),
+  surface,
   net: ofEach((context, owner, name) =>
     (owner?.kind === 'solid' || owner?.kind === 'side') && !name && basesOf(owner.spec).length > 0
       ? context.speakOf({ kind: 'net', spec: owner.spec })
@@ -290,4 +278,4 @@ export const FACE_NOUNS: Record<
   }),
   adjacentFaces: adjacent((spec) => formOf(spec) === 'equilateral' && verticesOf(spec).length === 4),
   adjacentSides: adjacent(isRegular),
-};
+} satisfies Partial<Record<SurfaceNoun, Meaning>>;

@@ -1,7 +1,7 @@
 /** The nouns for lengths, areas and volumes. */
 import type { SolidMeasure, Term } from '../../../geometry/conditions/types';
 import type { MeasureNoun } from '../grammar/syntax';
-import { ANGLE_NOUNS, working } from './angles';
+import { ANGLE_NOUNS } from './angles';
 import { angleOfArc } from './circles';
 import type { Context } from './Context';
 import { boxIn, sideOfNet } from './edges';
@@ -34,7 +34,11 @@ function ofPolygon(kind: 'area' | 'perimeter', { points, bounded, cuts }: Extrac
   if (cuts) return { kind: 'ofSection', measure: kind, through: points.slice(0, 3) };
   need(bounded);
   if (kind === 'perimeter') return value({ kind, of: points }, 1);
-  return value({ kind, of: points }, 2, points.length === 3 ? working(kind, [points]) : undefined);
+  return value(
+    { kind, of: points },
+    2,
+    points.length === 3 ? { tool: 'measure', kind, picks: [...points] } : undefined,
+  );
 }
 
 const ofSolid = (name: SolidMeasure) =>

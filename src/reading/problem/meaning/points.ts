@@ -12,6 +12,11 @@ import { sphereCentreIn } from './roundParts';
 import { constant, radiusOf } from './sizes';
 import { exactly, idOf, need, only, point, polygon, spread, type Thing, times, unreadable, verticesOf } from './things';
 
+/** Keeps a point on the side of `from` that `to` is on. */
+function keepAhead(context: Context, id: PointId, from: PointId, to: PointId): void {
+  context.add({ kind: 'atMost', of: ['0', { kind: 'dot', of: [[{ from, to }], [{ from, to: id }]] }] });
+}
+
 const idFor = (context: Context, name: string | undefined): PointId =>
   name ? exactly(1, name)[0] : context.helper('M');
 
@@ -27,8 +32,7 @@ export function place(context: Context, id: PointId, where: 'on' | 'in' | 'off',
     if (extent === 'segment' && context.survey.excludesEnds) {
       context.add({ kind: 'less', of: ['0', times(lengthOf(from, id), lengthOf(to, id))] });
     }
-    if (extent === 'ray')
-      context.add({ kind: 'atMost', of: ['0', { kind: 'dot', of: [[{ from, to }], [{ from, to: id }]] }] });
+    if (extent === 'ray') keepAhead(context, id, from, to);
   } else if (thing.kind === 'plane') {
     context.add({
       kind: 'on',
@@ -37,8 +41,7 @@ export function place(context: Context, id: PointId, where: 'on' | 'in' | 'off',
       of: thing.points,
     });
     const [from, , to] = thing.points;
-    if (thing.isHalf)
-      context.add({ kind: 'atMost', of: ['0', { kind: 'dot', of: [[{ from, to }], [{ from, to: id }]] }] });
+    if (thing.isHalf) keepAhead(context, id, from, to);
   } else if (thing.kind === 'circle' && thing.isDisc) {
     context.add(
       { kind: 'on', point: id, place: 'plane', of: flatOf(context, thing) },

@@ -59,14 +59,13 @@ function sphereOf(resolver: Resolver, spec: SolidSpec, which: SphereKind, nodes:
 
 /** 球与圆柱的上、下底面及母线均相切. */
 function touch(resolver: Resolver, sphere: readonly Node[], faces: Thing[]): Thing[] {
+  const spec = only(resolver.context.solids.filter(({ kind }) => kind !== 'sphere'));
   const [edges] = faces;
   if (faces.length === 1 && edges.kind === 'all' && typeof edges.total === 'object' && edges.total.kind === 'measure') {
-    const solid = only(resolver.context.solids.filter(({ kind }) => kind !== 'sphere'));
     need(!resolver.context.said.inner);
-    return [touchEdges(resolver.context, solid, only(resolver.all(sphere)))];
+    return [touchEdges(resolver.context, spec, only(resolver.all(sphere)))];
   }
   const isWhole = faces.length === 1 && (faces[0].kind === 'surface' || faces[0].kind === 'solid');
-  const spec = only(resolver.context.solids.filter(({ kind }) => kind !== 'sphere'));
   need(isWhole || faces.length === ('apex' in spec ? 2 : 3));
   need(spread(faces).every(({ kind }) => kind !== 'line') && (isWhole || faces.some(({ kind }) => kind !== 'plane')));
   touchAll(resolver.context, spec);

@@ -6,7 +6,8 @@ import type { PointId } from '../../../geometry/model/types';
 import { around } from '../../../geometry/space/polygon';
 import type { Node } from '../grammar/syntax';
 import type { Resolver } from './resolve';
-import { freeLetters, introduce } from './solids';
+import { introduce } from './knownSolids';
+import { freeLetters } from './solidLetters';
 import { endsOf, need, only, sameSet, unreadable } from './things';
 
 export function revolve(resolver: Resolver, what: Node[], axis: Node | null): void {

@@ -1,62 +1,19 @@
 /** The nouns for solids: each introduces one, or refers to one that is there. */
-import { claimsOf, cornersOf, formOf } from '../../../geometry/conditions/solids';
+import { claimsOf, cornersOf } from '../../../geometry/conditions/solids';
 import { equal, perpendicular } from '../../../geometry/conditions/terms';
 import type { PolyhedronSpec, SolidMeasure, SolidSpec, Term } from '../../../geometry/conditions/types';
 import type { PointId } from '../../../geometry/model/types';
 import { around } from '../../../geometry/space/polygon';
 import type { Nominal, SolidNoun } from '../grammar/syntax';
-import { alike, type Context, type Said } from './Context';
+import { alike, type Context } from './Context';
 import { lateralFaces } from './faces';
-import { foldedCorners, hasFold } from './folds';
+import { earlier, fits, introduce, recall, remainderIn, solid, within } from './knownSolids';
 import type { Meaning } from './names';
 import { ballMeasure, solidMeasure } from './sizes';
+import { ALPHABET, APEXES, BOXES, CENTRE_LETTERS, freeLetters, inventedLetters, sidesOf } from './solidLetters';
 import { exactly, lettersOf, need, only, sameSet, type Thing, times, unreadable, verticesOf } from './things';
 
-const ALPHABET = [...'ABCDEFGHIJKLMNQRTUVWXYZ'];
-const APEXES = [...'PSVQT'];
-export const CENTRE_LETTERS = [...'OQMNK'];
 const APEX_LAST = /^([^-]{3,}?)(?:-|(?=[PSV]$))([A-Z][\d′]?)$/;
-const SIZE_OF_EITHER_BASE = /[^上下两个]底面(?:积|的?(?:周长|[半直]径|面积))/;
-const BASE_SHAPE = /底面[为是][^,。形]*(三角|正方|长方|矩|菱|梯|四边)形/;
-const DEPENDS_ON_SIDES = /[A-RT-UW-Z边角侧斜球径长正形点线条]|[表全]面/;
-const BOXES = ['cube', 'box', 'parallelepiped'] as const;
-
-const solid = (spec: SolidSpec): Thing => ({ kind: 'solid', spec });
-
-/** Letters for a solid that the text gives none. They are free with the subscript 1 too. Only the first solid is drawn. */
-export function freeLetters(context: Context, from: readonly string[], count: number): PointId[] {
-  const isFree = (id: PointId) => !context.survey.capitals.has(id) && !context.knows(id);
-  const free = from
-    .map((letter) => (context.solids.length > 0 ? `_${letter}` : letter))
-    .filter((letter) => isFree(letter) && isFree(`${letter}1`));
-  need(free.length >= count);
-  return free.slice(0, count);
-}
-
-function sidesOf({ noun, count }: Nominal): number | null | undefined {
-  return noun === 'tetrahedron' ? 3 : BOXES.some((box) => box === noun) ? 4 : count;
-}
-
-/** For a bare 棱柱. Its base's shape tells, and any number will do where only areas, heights and volumes are spoken of. */
-function sidesByText({ survey: { text }, solids }: Context): number {
-  need(solids.length === 0);
-  const shape = BASE_SHAPE.exec(text)?.[1];
-  if (shape) return shape === '三角' ? 3 : 4;
-  return DEPENDS_ON_SIDES.test(text) ? unreadable() : 3;
-}
-
-function inventedLetters(context: Context, node: Nominal): PointId[] {
-  if (hasFold(context)) {
-    const corners = foldedCorners(context);
-    need(corners.length === 4 && sidesOf(node) === 3 && context.solids.length === 0);
-    need(node.form !== 'regular' || node.noun === 'tetrahedron');
-    context.said.upturned = true;
-    return corners;
-  }
-  const base = freeLetters(context, ALPHABET, sidesOf(node) ?? sidesByText(context));
-  const hasApex = node.noun === 'pyramid' || node.noun === 'tetrahedron';
-  return hasApex ? [...freeLetters(context, APEXES, 1), ...base] : [...base, ...base.map((id) => `${id}1`)];
-}
 
 function polyhedronOn(ids: PointId[], node: Nominal): PolyhedronSpec {
   const { noun, form } = node;
@@ -83,83 +40,11 @@ function polyhedronOn(ids: PointId[], node: Nominal): PolyhedronSpec {
   return { kind: 'prism', base, top, ...(special ? { form: special } : regular) };
 }
 
-/** Whether a noun without letters may refer to this solid. */
-function fits(spec: SolidSpec, node: Nominal): boolean {
-  const { noun } = node;
-  if (noun === 'polyhedron') return spec.kind !== 'sphere';
-  if ('base' in spec && spec.base.length !== (sidesOf(node) ?? spec.base.length)) return false;
-  const form = formOf(spec);
-  if (node.form === 'regular' && form !== (noun === 'tetrahedron' ? 'equilateral' : 'regular')) return false;
-  return spec.kind === (noun === 'tetrahedron' ? 'pyramid' : noun) || form === noun;
-}
-
-/** Of a solid and its two pieces, the one that a noun means. A bare 圆锥 is the whole only until the tip is spoken of. */
-function pieceMeant(
-  context: Context,
-  { whole, frustum, tip }: NonNullable<Said['pieces']>,
-  node: Nominal,
-): SolidSpec | undefined {
-  need(node.noun !== 'polyhedron' && node.article !== 'another');
-  if (fits(frustum, node)) return frustum;
-  if (!fits(whole, node)) return undefined;
-  if (node.piece) return node.piece === 'whole' ? whole : tip;
-  need(node.article !== 'a' && !node.where?.length && !context.solids.some((spec) => alike(spec, tip)));
-  return whole;
-}
-
-/** The one solid that a noun without letters refers back to, if it does. */
-function earlier(context: Context, node: Nominal): SolidSpec | undefined {
-  const { pieces } = context.said;
-  const cut = pieces && pieceMeant(context, pieces, node);
-  if (cut) return cut;
-  need(node.piece !== 'cutOff');
-  if (node.article === 'a' || node.article === 'another') return undefined;
-  const { inner } = context.said;
-  need(node.article !== 'the' || !remainderIn(context));
-  const found = [...context.solids, ...(inner ? [inner.solid.spec] : [])].filter((spec) => fits(spec, node));
-  need(
-    found.length <= 1 &&
-      node.article !== 'every' &&
-      (found.length === 1 || context.solids.length === 0 || node.article !== 'the'),
-  );
-  return found[0];
-}
-
-function recall(context: Context, spec: SolidSpec): Thing {
-  context.said.inner = undefined;
-  context.said.compared = false;
-  context.said.isTopicUnclear = false;
-  return context.speakOf(solid(spec));
-}
-
-function within(context: Context, spec: SolidSpec, { noun, names: [name] }: Nominal): Thing {
-  const hasNoBase = (noun === 'tetrahedron' && !name?.includes('-')) || undefined;
-  context.said.inner = { solid: { kind: 'solid', spec, hasNoBase }, span: context.span };
-  return context.said.inner.solid;
-}
-
-export function introduce(context: Context, spec: SolidSpec): Thing {
-  context.add(spec);
-  context.said.upturned ||= /frustum/i.test(spec.kind) && SIZE_OF_EITHER_BASE.test(context.survey.text);
-  return recall(context, spec);
-}
-
 /** 该几何体 is more than the solid that was named if the figure has points that may lie outside that. */
 const isWholeFigure = (context: Context, spec: SolidSpec) =>
   context.said.points.every(
     (id) => cornersOf(spec).includes(id) || context.conditions.some((each) => 'point' in each && each.point === id),
   );
-
-const remainderIn = (context: Context) => context.said.topics.find(({ kind }) => kind === 'remainder');
-
-/** Cuts a solid out of the only other one. */
-export function remove(context: Context, cut: Thing): void {
-  need(cut.kind === 'solid' && !remainderIn(context));
-  const whole = only(context.solids.filter((spec) => !alike(spec, cut.spec)));
-  if (context.solids.length > 1)
-    context.add({ kind: 'less', of: [cut.spec, whole].map((spec) => solidMeasure(context, spec, 'volume').term) });
-  context.speakOf({ kind: 'remainder', whole, part: cut.spec });
-}
 
 /** Puts an apex above a corner of its rectangle, unless the text itself says above which. */
 function standOverCorner(context: Context, apex: PointId, base: PointId[]): void {

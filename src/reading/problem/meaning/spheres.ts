@@ -17,7 +17,9 @@ import { alike, type Context } from './Context';
 import { FACE_NOUNS } from './faces';
 import { type Meaning, ofEach } from './names';
 import { ballMeasure, radiusOf, solidMeasure } from './sizes';
-import { anySolid, CENTRE_LETTERS, freeLetters, introduce } from './solids';
+import { introduce } from './knownSolids';
+import { CENTRE_LETTERS, freeLetters } from './solidLetters';
+import { anySolid } from './solids';
 import { type Ball, exactly, need, only, type Thing, times, unreadable, verticesOf } from './things';
 
 /** Constructs a polyhedron's incentre, which a search by its distances from the faces can miss. */

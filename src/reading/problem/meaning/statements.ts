@@ -17,7 +17,7 @@ import { relation } from './relations';
 import { Resolver } from './resolve';
 import { revolve } from './revolving';
 import { constant } from './sizes';
-import { remove } from './solids';
+import { remove } from './knownSolids';
 import { isUnfolded, lettersOf, need, only, type Thing, unreadable } from './things';
 import { truncate } from './truncating';
 import { operand, unitFactor } from './values';

@@ -3,7 +3,7 @@ import { equal } from '../../../geometry/conditions/terms';
 import type { SolidMeasure, SolidSpec, Term } from '../../../geometry/conditions/types';
 import type { Context } from './Context';
 import { solidMeasure } from './sizes';
-import { introduce } from './solids';
+import { introduce } from './knownSolids';
 import { need, type Thing, times, unreadable } from './things';
 
 type Pieces = [frustum: SolidSpec, tip: SolidSpec];
